@@ -1,0 +1,5 @@
+import type { StandIn, StandInContext } from '../stand-in.js';
+
+export function createAccountsStandIn(_context: StandInContext): StandIn {
+  return {};
+}

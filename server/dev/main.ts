@@ -1,0 +1,80 @@
+import { once } from 'node:events';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { Adapters } from '../src/adapters.module.js';
+import { exitWithError } from '../src/common/errors.js';
+import { createApp } from '../src/create-app.js';
+import { TaskScheduler } from '../src/scheduler/task-scheduler.js';
+import { type Environment, parseEnvironment, settingsSchema } from '../src/settings/settings.js';
+import { AdjustableClock } from './adjustable-clock.js';
+import { createControlServer } from './control-server.js';
+import { dropDatabase, getDatabaseName, getDevDatabaseUrl, prepareDatabase } from './database.js';
+import { readDevOptions } from './options.js';
+import { createStandIns } from './stand-ins.js';
+
+async function startDevServer(): Promise<void> {
+  const devDatabaseName = getDatabaseName(getDevDatabaseUrl());
+  const options = readDevOptions();
+  const temporaryDatabaseName = options.DEV_TEMPORARY_DATABASE;
+  if (temporaryDatabaseName) await dropDatabase(temporaryDatabaseName);
+  const databaseUrl = await prepareDatabase(temporaryDatabaseName ?? devDatabaseName);
+
+  const clock = new AdjustableClock(options.DEV_START_TIME ? Date.parse(options.DEV_START_TIME) : Date.now());
+  const controlPort = options.PORT + 1;
+  const controlUrl = `http://127.0.0.1:${controlPort}`;
+  const standIns = createStandIns({
+    clock,
+    controlUrl,
+    hasSampleData: options.DEV_SAMPLE_DATA,
+    getApp: () => app,
+    runCycle,
+  });
+
+  const environment: Environment = {
+    LOG_LEVEL: 'warn',
+    VESSEL_FEED_URL: controlUrl,
+    DATABASE_URL: databaseUrl,
+  };
+  const adapters: Adapters = { clock, pushSender: null, receiptVerifier: null };
+  for (const standIn of standIns) {
+    Object.assign(environment, standIn.environment);
+    Object.assign(adapters, standIn.adapters);
+  }
+  const app: NestExpressApplication = await createApp(
+    parseEnvironment(settingsSchema, environment),
+    adapters,
+  );
+  const scheduler = app.get(TaskScheduler);
+
+  async function runCycle(): Promise<void> {
+    scheduler.markStagesDue(['ingest', 'load', 'forecast', 'notify']);
+    await scheduler.runDueTasks();
+  }
+
+  async function advanceClock(durationMs: number): Promise<number> {
+    clock.advanceTime(durationMs);
+    await scheduler.runDueTasks();
+    return clock.getTimeMs();
+  }
+
+  async function stopDevServer(): Promise<void> {
+    await app.close();
+    if (temporaryDatabaseName) await dropDatabase(temporaryDatabaseName);
+    process.exit(0);
+  }
+
+  await once(createControlServer(standIns, advanceClock).listen(controlPort, '127.0.0.1'), 'listening');
+  app.enableCors({ origin: options.DEV_PREVIEW_ORIGIN, maxAge: 600 });
+  await app.init();
+  const seedLines: string[] = [];
+  for (const standIn of standIns) seedLines.push(...((await standIn.seedData?.()) ?? []));
+  await scheduler.runDueTasks();
+  await app.listen(options.PORT, options.DEV_API_HOST);
+  scheduler.startTimer();
+
+  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(stopDevServer);
+  console.log(
+    [`API: http://127.0.0.1:${options.PORT}`, `Dev controls: ${controlUrl}`, ...seedLines].join('\n'),
+  );
+}
+
+await startDevServer().catch(exitWithError);

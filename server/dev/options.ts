@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { parseEnvironment } from '../src/settings/settings.js';
+
+const optionsSchema = z.object({
+  PORT: z.coerce.number().int().default(3000),
+  /** A phone needs 0.0.0.0. The control server stays on loopback in any case. */
+  DEV_API_HOST: z.string().default('127.0.0.1'),
+  DEV_PREVIEW_ORIGIN: z.url().default('http://localhost:8081'),
+  /** Names a database that is created empty at start and dropped at exit, in place of the dev database. */
+  DEV_TEMPORARY_DATABASE: z.string().optional(),
+  DEV_START_TIME: z.iso.datetime().optional(),
+  DEV_SAMPLE_DATA: z.stringbool().default(true),
+});
+
+export function readDevOptions(): z.infer<typeof optionsSchema> {
+  return parseEnvironment(optionsSchema, process.env);
+}

@@ -1,0 +1,78 @@
+import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
+import { ConfigModule } from '@nestjs/config';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AccountsModule } from './accounts/accounts.module.js';
+import { type Adapters, AdaptersModule } from './adapters.module.js';
+import { AlertsModule } from './alerts/alerts.module.js';
+import { createConnectionOptions } from './database/connection-options.js';
+import { FeedbackModule } from './feedback/feedback.module.js';
+import { FerriesModule } from './ferries/ferries.module.js';
+import { ForecastModule } from './forecast/forecast.module.js';
+import { GeographyModule } from './geography/geography.module.js';
+import { HealthModule } from './health/health.module.js';
+import { ErrorFilter } from './http/error.filter.js';
+import { createValidationPipe } from './http/validation.pipe.js';
+import { OnWaterModule } from './on-water/on-water.module.js';
+import { PlacesModule } from './places/places.module.js';
+import { RatingsModule } from './ratings/ratings.module.js';
+import { RoutesModule } from './routes/routes.module.js';
+import { SchedulerModule } from './scheduler/scheduler.module.js';
+import { SessionsModule } from './sessions/sessions.module.js';
+import type { Settings } from './settings/settings.js';
+import { SpotsModule } from './spots/spots.module.js';
+import { SubscriptionModule } from './subscription/subscription.module.js';
+import { TidesModule } from './tides/tides.module.js';
+import { UsageModule } from './usage/usage.module.js';
+import { VesselsModule } from './vessels/vessels.module.js';
+import { WindModule } from './wind/wind.module.js';
+
+@Module({
+  imports: [
+    AccountsModule,
+    AlertsModule,
+    FeedbackModule,
+    FerriesModule,
+    ForecastModule,
+    GeographyModule,
+    OnWaterModule,
+    PlacesModule,
+    RatingsModule,
+    RoutesModule,
+    SessionsModule,
+    SpotsModule,
+    SubscriptionModule,
+    TidesModule,
+    UsageModule,
+    VesselsModule,
+    WindModule,
+    HealthModule,
+    SchedulerModule,
+  ],
+  providers: [
+    { provide: APP_PIPE, useFactory: createValidationPipe },
+    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
+    { provide: APP_FILTER, useClass: ErrorFilter },
+  ],
+})
+export class AppModule {
+  static register(settings: Settings, adapters: Adapters): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [
+        ConfigModule.forRoot({
+          isGlobal: true,
+          ignoreEnvFile: true,
+          skipProcessEnv: true,
+          load: [() => settings],
+        }),
+        TypeOrmModule.forRoot({
+          ...createConnectionOptions(settings.DATABASE_URL),
+          autoLoadEntities: true,
+          retryAttempts: 0,
+        }),
+        AdaptersModule.register(adapters),
+      ],
+    };
+  }
+}

@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createBacktestCommand(): Command {
+  return new Command('backtest');
+}

@@ -1,0 +1,26 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import { pino } from 'pino';
+import type { Adapters } from './adapters.module.js';
+import { AppModule } from './app.module.js';
+import { MAX_BODY_BYTES } from './http/error.filter.js';
+import { createNestLogger, createRequestLogger } from './http/request-logger.js';
+import type { Settings } from './settings/settings.js';
+
+/** Builds the HTTP application. The caller listens and starts the task timer. */
+export async function createApp(settings: Settings, adapters: Adapters): Promise<NestExpressApplication> {
+  const logger = pino({ level: settings.LOG_LEVEL });
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(settings, adapters), {
+    logger: createNestLogger(logger),
+    bodyParser: false,
+    abortOnError: false,
+  });
+  app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+  app.useSecurityHeaders();
+  app.use(createRequestLogger(logger));
+  app.use(compression());
+  app.useBodyParser('json', { limit: MAX_BODY_BYTES });
+  return app;
+}

@@ -1,0 +1,14 @@
+import type { DataSourceOptions } from 'typeorm';
+import { SECOND_MS } from '../common/units.js';
+
+export const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+
+export function createConnectionOptions(databaseUrl: string): DataSourceOptions {
+  return {
+    type: 'postgres',
+    url: databaseUrl,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+  };
+}

@@ -1,0 +1,12 @@
+import { applyDecorators, HttpCode, HttpStatus, SerializeOptions } from '@nestjs/common';
+import { ApiResponse } from '@nestjs/swagger';
+import type { z } from 'zod';
+
+/** Validates and strips a route's response with `schema`, and documents it. */
+export function ResponseSchema(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
+  return applyDecorators(
+    HttpCode(status),
+    SerializeOptions({ schema }),
+    ApiResponse({ status, standardSchema: schema }),
+  );
+}

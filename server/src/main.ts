@@ -1,0 +1,20 @@
+import { createExpoPushSender } from './alerts/expo-push-sender.js';
+import { SystemClock } from './common/clock.js';
+import { exitWithError } from './common/errors.js';
+import { createApp } from './create-app.js';
+import { TaskScheduler } from './scheduler/task-scheduler.js';
+import { parseEnvironment, settingsSchema } from './settings/settings.js';
+
+try {
+  const settings = parseEnvironment(settingsSchema, process.env);
+  const app = await createApp(settings, {
+    clock: new SystemClock(),
+    pushSender: createExpoPushSender(settings),
+    receiptVerifier: null,
+  });
+  app.enableShutdownHooks();
+  await app.listen(settings.PORT);
+  app.get(TaskScheduler).startTimer();
+} catch (error) {
+  exitWithError(error);
+}

@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createImportPlacesCommand(): Command {
+  return new Command('import-places');
+}

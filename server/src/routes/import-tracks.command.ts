@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createImportTracksCommand(): Command {
+  return new Command('import-tracks');
+}

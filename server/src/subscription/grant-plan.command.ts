@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createGrantPlanCommand(): Command {
+  return new Command('grant-plan');
+}
