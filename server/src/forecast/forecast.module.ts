@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ForecastController } from './forecast.controller.js';
 
-@Module({})
+@Module({ controllers: [ForecastController] })
 export class ForecastModule {}
