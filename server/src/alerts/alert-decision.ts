@@ -1,0 +1,113 @@
+import { getLocalMinuteOfDay } from '../common/time-zones.js';
+import { MINUTE_MS } from '../common/units.js';
+
+export const LEAD_MINUTES = [5, 10, 20, 30, 45] as const;
+
+export interface AlertConditions {
+  minQuality: number;
+  leadMins: number[];
+  snoozeUntilMs: number | null;
+  /** Wall-clock times as HH:mm in `timeZone`. Both are null when there are no quiet hours. */
+  quietStart: string | null;
+  quietEnd: string | null;
+  dailyLimit: number;
+  timeZone: string;
+}
+
+export interface UpcomingWake {
+  mmsi: number;
+  passageId: string;
+  arrivalTimeMs: number;
+  quality: number;
+}
+
+export interface AlertHistory {
+  /** Alerts sent for the spot on the current date in the rule's zone. */
+  sentTodayCount: number;
+  /** Leads that were already sent or suppressed for the spot. */
+  decidedLeads: { mmsi: number; passageId: string; leadMin: number }[];
+}
+
+export const ALERT_OUTCOMES = ['sent', 'snoozed', 'muted', 'quiet-hours', 'daily-limit'] as const;
+
+export type AlertOutcome = (typeof ALERT_OUTCOMES)[number];
+
+export interface AlertInput<Wake> {
+  rule: AlertConditions;
+  /** The spot's wakes that pass its filters. */
+  wakes: Wake[];
+  history: AlertHistory;
+  mutedMmsis: number[];
+  isFeedLive: boolean;
+}
+
+export interface AlertDecision<Wake> {
+  wake: Wake;
+  leadMin: number;
+  outcome: AlertOutcome;
+}
+
+/**
+ * Decides every lead of one spot that has come due since `history` was recorded. The caller records
+ * suppressed leads too, which is what keeps them from being replayed when quiet hours or a snooze end.
+ */
+export function decideAlerts<Wake extends UpcomingWake>(
+  input: AlertInput<Wake>,
+  nowMs: number,
+): AlertDecision<Wake>[] {
+  if (!input.isFeedLive) return [];
+  const decisions: AlertDecision<Wake>[] = [];
+  let sentCount = input.history.sentTodayCount;
+  // When the daily limit cannot cover every wake, the best one gets the alert.
+  for (const wake of input.wakes.toSorted((a, b) => b.quality - a.quality)) {
+    const leadMin = findDueLeadMin(input.rule, wake, nowMs);
+    if (leadMin === null || isDecided(input.history, wake, leadMin)) continue;
+    const outcome = getOutcome(input, wake, sentCount, nowMs);
+    if (outcome === 'sent') sentCount += 1;
+    decisions.push({ wake, leadMin, outcome });
+  }
+  return decisions;
+}
+
+/** Returns the shortest lead that the wake is inside, or null if it is too small, too far off or past. */
+export function findDueLeadMin(rule: AlertConditions, wake: UpcomingWake, nowMs: number): number | null {
+  const remainingMs = wake.arrivalTimeMs - nowMs;
+  if (wake.quality < rule.minQuality || remainingMs <= 0) return null;
+  const reachedLeadMins = rule.leadMins.filter((leadMin) => remainingMs <= leadMin * MINUTE_MS);
+  return reachedLeadMins.length > 0 ? Math.min(...reachedLeadMins) : null;
+}
+
+/** A decided lead covers every longer one, so an arrival that drifts later repeats nothing. */
+function isDecided({ decidedLeads }: AlertHistory, wake: UpcomingWake, leadMin: number): boolean {
+  return decidedLeads.some(
+    (decided) =>
+      decided.mmsi === wake.mmsi && decided.passageId === wake.passageId && decided.leadMin <= leadMin,
+  );
+}
+
+function getOutcome(
+  { rule, mutedMmsis }: AlertInput<UpcomingWake>,
+  wake: UpcomingWake,
+  sentCount: number,
+  nowMs: number,
+): AlertOutcome {
+  if (rule.snoozeUntilMs !== null && nowMs < rule.snoozeUntilMs) return 'snoozed';
+  if (mutedMmsis.includes(wake.mmsi)) return 'muted';
+  if (isInQuietHours(rule, nowMs)) return 'quiet-hours';
+  return sentCount < rule.dailyLimit ? 'sent' : 'daily-limit';
+}
+
+function isInQuietHours({ quietStart, quietEnd, timeZone }: AlertConditions, nowMs: number): boolean {
+  if (quietStart === null || quietEnd === null) return false;
+  const minute = getLocalMinuteOfDay(nowMs, timeZone);
+  const startMinute = parseMinuteOfDay(quietStart);
+  const endMinute = parseMinuteOfDay(quietEnd);
+  const crossesMidnight = endMinute < startMinute;
+  return crossesMidnight
+    ? minute >= startMinute || minute < endMinute
+    : minute >= startMinute && minute < endMinute;
+}
+
+function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}

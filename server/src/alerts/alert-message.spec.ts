@@ -1,0 +1,55 @@
+import { describe, expect, it } from 'vitest';
+import { type AlertDelivery, createAlertMessage } from './alert-message.js';
+
+const NOW_MS = Date.parse('2027-01-10T22:00:00Z');
+
+function createMessage(overrides: Partial<AlertDelivery> = {}) {
+  const delivery: AlertDelivery = {
+    token: 'ExponentPushToken[a]',
+    heightUnit: 'ft',
+    spotId: 'spot',
+    spotName: 'West Point',
+    lat: 47.662,
+    lon: -122.436,
+    predictionId: 'prediction',
+    mmsi: 366000001,
+    vesselName: 'NORTHERN AURORA',
+    arrivalTime: new Date('2027-01-10T22:20:00Z'),
+    quality: 7,
+    heightM: 0.42,
+    ...overrides,
+  };
+  return createAlertMessage(delivery, NOW_MS);
+}
+
+describe('createAlertMessage', () => {
+  it('gives the clock time, minutes, spot, quality, height and ship', () => {
+    expect(createMessage()).toMatchObject({
+      title: '2:20 PM, in 20 min · West Point',
+      body: 'Quality 7 wake, about 1.4 ft, from Northern Aurora',
+    });
+  });
+
+  it.each([
+    ['Galveston', 29.33, -94.73, '4:20 PM'],
+    ['Vancouver', 49.3, -123.15, '3:20 PM'],
+  ])('gives the time in the zone of a spot in %s', (_name, lat, lon, clockTime) => {
+    expect(createMessage({ lat, lon }).title).toContain(clockTime);
+  });
+
+  it('gives the height in the unit of the device', () => {
+    expect(createMessage({ heightUnit: 'm' }).body).toContain('0.4 m');
+  });
+
+  it.each([
+    ['MSC ANNA II', 'MSC Anna II'],
+    ["NEPTUNE'S PRIDE", "Neptune's Pride"],
+    [null, 'an unnamed ship'],
+  ])('writes the ship name %s as %s', (vesselName, expected) => {
+    expect(createMessage({ vesselName }).body).toContain(`from ${expected}`);
+  });
+
+  it('expires at arrival', () => {
+    expect(createMessage().timeToLiveS).toBe(1200);
+  });
+});

@@ -1,0 +1,58 @@
+import { formatClockTime, getTimeZone } from '../common/time-zones.js';
+import { METERS_PER_FOOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import type { PushMessage } from './push-sender.js';
+
+export const HEIGHT_UNITS = ['ft', 'm'] as const;
+
+export type HeightUnit = (typeof HEIGHT_UNITS)[number];
+
+/** One alert for one device. */
+export interface AlertDelivery {
+  token: string;
+  heightUnit: HeightUnit;
+  spotId: string;
+  spotName: string;
+  lat: number;
+  lon: number;
+  predictionId: string;
+  mmsi: number;
+  vesselName: string | null;
+  arrivalTime: Date;
+  quality: number;
+  heightM: number;
+}
+
+/** Counts the minutes from `nowMs`, so that a late or retried alert still tells the true time. */
+export function createAlertMessage(delivery: AlertDelivery, nowMs: number): PushMessage {
+  const { token, spotId, spotName, predictionId, mmsi, arrivalTime, quality } = delivery;
+  const remainingMs = arrivalTime.getTime() - nowMs;
+  const remainingMin = Math.max(1, Math.round(remainingMs / MINUTE_MS));
+  const clockTime = formatClockTime(arrivalTime.getTime(), getTimeZone(delivery));
+  const vesselName = delivery.vesselName ? formatVesselName(delivery.vesselName) : null;
+  return {
+    token,
+    // The time comes first because a lock screen truncates a long title.
+    title: `${clockTime}, in ${remainingMin} min · ${spotName}`,
+    body: `Quality ${quality} wake, about ${formatHeight(delivery)}, from ${vesselName ?? 'an unnamed ship'}`,
+    data: {
+      kind: 'wake-alert',
+      spotId,
+      predictionId,
+      mmsi,
+      vesselName,
+      arrivalTime: arrivalTime.toISOString(),
+    },
+    timeToLiveS: Math.ceil(remainingMs / SECOND_MS),
+  };
+}
+
+function formatHeight({ heightM, heightUnit }: AlertDelivery): string {
+  return `${(heightUnit === 'ft' ? heightM / METERS_PER_FOOT : heightM).toFixed(1)} ${heightUnit}`;
+}
+
+/** AIS carries names in capitals. Words with no vowel (MSC, CGM) and Roman numerals stay as they are. */
+function formatVesselName(name: string): string {
+  return name.replace(/[A-Z']+/g, (word) =>
+    /^([^AEIOUY]+|[IVX]+)$/.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
+  );
+}
