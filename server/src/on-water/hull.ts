@@ -1,0 +1,81 @@
+import { pointRotate } from 'geometric';
+import { type Coordinate, getBearingDifferenceDeg } from '../common/geometry.js';
+import { getOffset, type Offset, rotateToHeading } from './offsets.js';
+
+/** Below this speed a GPS course is noise. */
+export const MIN_UNDER_WAY_SPEED_KN = 1;
+/** A double-ended ferry reports the same heading in both directions, so past this angle the course wins. */
+const MAX_DRIFT_ANGLE_DEG = 45;
+const ASSUMED_LENGTH_TO_BEAM_RATIO = 5;
+/** Large for each type, so that an unreported length makes a zone too large and not too small. */
+const ASSUMED_LENGTHS_M = { cargo: 370, tanker: 290, passenger: 330, ferry: 170, other: 60 };
+
+/** What a vessel has reported. Null means not reported. */
+export interface HullReport extends Coordinate {
+  type: keyof typeof ASSUMED_LENGTHS_M;
+  lengthM: number | null;
+  beamM: number | null;
+  sog: number | null;
+  cog: number | null;
+  heading: number | null;
+}
+
+export interface Hull {
+  center: Coordinate;
+  lengthM: number;
+  beamM: number;
+  speedKn: number;
+  /** Direction of the leading end. Null if the hull may point anywhere. */
+  bowBearingDeg: number | null;
+}
+
+function getBowBearingDeg({ sog, cog, heading }: HullReport): number | null {
+  const isCourseReliable = cog !== null && (sog === null || sog >= MIN_UNDER_WAY_SPEED_KN);
+  if (!isCourseReliable) return heading;
+  return heading !== null && getBearingDifferenceDeg(heading, cog) <= MAX_DRIFT_ANGLE_DEG ? heading : cog;
+}
+
+/** Fills each gap in `report` with the cautious value. */
+export function createHull(report: HullReport): Hull {
+  const lengthM = report.lengthM ?? ASSUMED_LENGTHS_M[report.type];
+  return {
+    center: { lat: report.lat, lon: report.lon },
+    lengthM,
+    beamM: report.beamM ?? lengthM / ASSUMED_LENGTH_TO_BEAM_RATIO,
+    speedKn: report.sog ?? 0,
+    bowBearingDeg: getBowBearingDeg(report),
+  };
+}
+
+/** Returns the radius of the circle that holds the hull at any heading. */
+export function getHullRadiusM({ lengthM, beamM }: Hull): number {
+  return Math.hypot(lengthM, beamM) / 2;
+}
+
+/** Measures to the length × beam rectangle, which holds any real hull. Returns 0 inside it. */
+export function getDistanceFromHullM(hull: Hull, position: Coordinate): number {
+  const offset = getOffset(hull.center, position);
+  if (hull.bowBearingDeg === null) return Math.max(0, Math.hypot(...offset) - getHullRadiusM(hull));
+  const [starboardM, forwardM] = pointRotate(offset, hull.bowBearingDeg);
+  return Math.hypot(
+    Math.max(0, Math.abs(starboardM) - hull.beamM / 2),
+    Math.max(0, Math.abs(forwardM) - hull.lengthM / 2),
+  );
+}
+
+/** Starboard side from stem to stern, as fractions of the half beam and the half length. */
+const STARBOARD_OUTLINE: Offset[] = [
+  [0, 1],
+  [0.55, 0.85],
+  [0.9, 0.65],
+  [1, 0.45],
+  [1, -0.9],
+  [0.8, -1],
+];
+
+/** Returns the true-scale outline to draw. */
+export function getHullOutline({ lengthM, beamM, bowBearingDeg }: Hull): Offset[] {
+  const starboard = STARBOARD_OUTLINE.map(([x, y]): Offset => [(x * beamM) / 2, (y * lengthM) / 2]);
+  const port = starboard.map(([x, y]): Offset => [-x, y]).toReversed();
+  return rotateToHeading([...starboard, ...port.slice(0, -1)], bowBearingDeg ?? 0);
+}
