@@ -1,0 +1,95 @@
+import * as Notifications from 'expo-notifications';
+import {
+  ALERT_BUTTONS,
+  type LocalNotification,
+  type NotificationAction,
+  type PushRegistration,
+  type PushService,
+} from './push';
+
+/** The server addresses this Android channel and this action category. */
+const WAKE_ALERT_ID = 'wakeAlert';
+const REMINDER_CHANNEL_ID = 'reminder';
+
+export function createDevicePushService(): PushService {
+  // Without a handler, a notification that arrives while the app is open is dropped.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  return {
+    registerDevice,
+    scheduleNotification,
+    cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    onAction,
+  };
+}
+
+async function registerDevice({ shouldPrompt }: { shouldPrompt: boolean }): Promise<PushRegistration> {
+  try {
+    // Android 13 shows the permission prompt only once a channel exists. On iOS the call does nothing.
+    await Notifications.setNotificationChannelAsync(WAKE_ALERT_ID, {
+      name: 'Wake alerts',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    await Notifications.setNotificationCategoryAsync(
+      WAKE_ALERT_ID,
+      // An action reaches a killed app only if it opens the app.
+      ALERT_BUTTONS.map(({ type, title }) => ({
+        identifier: type,
+        buttonTitle: title,
+        options: { opensAppToForeground: true },
+      })),
+    );
+
+    let permission = await Notifications.getPermissionsAsync();
+    if (!permission.granted && permission.canAskAgain) {
+      if (!shouldPrompt) return { status: 'undetermined' };
+      permission = await Notifications.requestPermissionsAsync();
+    }
+    if (!permission.granted) return { status: 'denied' };
+    return { status: 'registered', token: (await Notifications.getExpoPushTokenAsync()).data };
+  } catch {
+    return { status: 'unavailable' };
+  }
+}
+
+async function scheduleNotification({ id, title, body, data, timeMs }: LocalNotification): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+    name: 'Rating reminders',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: timeMs,
+      channelId: REMINDER_CHANNEL_ID,
+    },
+  });
+}
+
+function onAction(listener: (action: NotificationAction) => void): () => void {
+  function handleResponse({ actionIdentifier, notification }: Notifications.NotificationResponse): void {
+    const { identifier, content } = notification.request;
+    const type =
+      actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER
+        ? 'open'
+        : ALERT_BUTTONS.find((button) => button.type === actionIdentifier)?.type;
+    if (!type) return;
+    // Android leaves a notification in the tray after one of its buttons is pressed.
+    void Notifications.dismissNotificationAsync(identifier);
+    listener({ notificationId: identifier, type, data: content.data });
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}

@@ -1,0 +1,40 @@
+/** The buttons on a wake alert. */
+export const ALERT_BUTTONS = [
+  { type: 'snooze', title: 'Snooze pin 3h' },
+  { type: 'mute', title: 'Mute ship' },
+] as const;
+
+export interface NotificationAction {
+  notificationId: string;
+  /** `open` is a tap on the notification itself. */
+  type: 'open' | (typeof ALERT_BUTTONS)[number]['type'];
+  /** The notification's payload, which the listener validates. */
+  data: unknown;
+}
+
+export interface LocalNotification {
+  /** Scheduling an id again replaces the earlier notification. */
+  id: string;
+  title: string;
+  body: string;
+  data: Record<string, unknown>;
+  timeMs: number;
+}
+
+export type PushRegistration =
+  | { status: 'registered'; token: string }
+  /** `undetermined`: a prompt is still possible. `unavailable`: permitted, but no token could be fetched. */
+  | { status: 'undetermined' | 'denied' | 'unavailable' };
+
+export interface PushService {
+  /** Shows the system's permission prompt only if `shouldPrompt` is set. Never rejects. */
+  registerDevice: (options: { shouldPrompt: boolean }) => Promise<PushRegistration>;
+  /** Never prompts. Without permission the notification is not shown. */
+  scheduleNotification: (notification: LocalNotification) => Promise<void>;
+  cancelNotification: (id: string) => Promise<void>;
+  /**
+   * Calls `listener` for each action, starting with the one that launched the app. The same action can be
+   * reported more than once. Returns a function that removes the listener.
+   */
+  onAction: (listener: (action: NotificationAction) => void) => () => void;
+}
