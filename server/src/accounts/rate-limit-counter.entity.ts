@@ -1,0 +1,14 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('rate_limit_counters')
+export class RateLimitCounter {
+  /** SHA-256 of the route and the client address or handle. */
+  @PrimaryColumn({ type: 'text' })
+  key!: string;
+
+  @Column({ name: 'request_count', type: 'integer' })
+  requestCount!: number;
+
+  @Column({ name: 'expires_at', type: 'timestamptz' })
+  expiresAt!: Date;
+}

@@ -1,0 +1,183 @@
+import { range } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import { DEFAULT_SPOT_FILTERS } from '../src/spots/spot-filters.js';
+import { SpotsService } from '../src/spots/spots.service.js';
+import {
+  addSpot,
+  createInstallation,
+  createSpotInput,
+  signIn,
+  signUp,
+  syncSpots,
+} from './support/accounts.js';
+import { startTestServer } from './support/test-server.js';
+
+async function startWithTwoDevices() {
+  const server = await startTestServer();
+  const phone = await signUp(server);
+  return { server, phone, tablet: await signIn(server, { handle: phone.handle }) };
+}
+
+const createSpotInputs = (count: number) => range(count).map(() => createSpotInput());
+
+describe('spot sync', () => {
+  it('shows a spot from one device on the other', async () => {
+    const { server, phone, tablet } = await startWithTwoDevices();
+    const spot = await addSpot(server, phone, { name: `Kai's "left" <b>; --` });
+
+    const { body } = await server.http.get('/spots').set(tablet.headers);
+
+    expect(body).toEqual({ spots: [{ ...spot, order: 0 }] });
+  });
+
+  it('keeps edits of different fields from two devices', async () => {
+    const { server, phone, tablet } = await startWithTwoDevices();
+    const { id } = await addSpot(server, phone);
+    const filters = { ...DEFAULT_SPOT_FILTERS, daylightOnly: true };
+
+    await syncSpots(server, phone, { updates: [{ id, name: 'Renamed' }] });
+    const { spots } = await syncSpots(server, tablet, { updates: [{ id, filters }] });
+
+    expect(spots).toMatchObject([{ name: 'Renamed', filters }]);
+  });
+
+  it('does not undo a rename when the addition is repeated', async () => {
+    const { server, phone, tablet } = await startWithTwoDevices();
+    const spot = await addSpot(server, phone);
+    await syncSpots(server, tablet, { updates: [{ id: spot.id, name: 'Renamed' }] });
+
+    expect((await syncSpots(server, phone, { spots: [spot] })).spots).toMatchObject([{ name: 'Renamed' }]);
+  });
+
+  it('does not bring a deleted spot back', async () => {
+    const { server, phone, tablet } = await startWithTwoDevices();
+    const spot = await addSpot(server, phone);
+    await syncSpots(server, phone, { deletedIds: [spot.id] });
+
+    const result = await syncSpots(server, tablet, {
+      spots: [spot],
+      updates: [{ id: spot.id, name: 'Back' }],
+    });
+
+    expect(result).toEqual({ spots: [], overflowIds: [] });
+  });
+
+  it('puts spots that a reorder omits last', async () => {
+    const { server, phone, tablet } = await startWithTwoDevices();
+    const unseen = await addSpot(server, tablet);
+    const first = await addSpot(server, phone);
+    const second = await addSpot(server, phone);
+
+    const { spots } = await syncSpots(server, phone, { orderedIds: [second.id, first.id] });
+
+    expect(spots.map(({ id }) => id)).toEqual([second.id, first.id, unseen.id]);
+  });
+
+  it('reports the spots past twelve', async () => {
+    const { server, phone } = await startWithTwoDevices();
+    const spots = createSpotInputs(13);
+
+    expect((await syncSpots(server, phone, { spots })).overflowIds).toEqual([spots[12]!.id]);
+  });
+
+  it('replaces a spot of a full account in one request', async () => {
+    const { server, phone } = await startWithTwoDevices();
+    const spots = createSpotInputs(12);
+    await syncSpots(server, phone, { spots });
+
+    const result = await syncSpots(server, phone, { spots: createSpotInputs(1), deletedIds: [spots[0]!.id] });
+
+    expect(result.overflowIds).toEqual([]);
+  });
+
+  it('holds the limit under concurrent requests to two servers', async () => {
+    const { server, phone } = await startWithTwoDevices();
+    const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });
+
+    await Promise.all(range(30).map((index) => addSpot(index % 2 ? server : secondServer, phone)));
+
+    expect((await syncSpots(server, phone)).spots).toHaveLength(12);
+  });
+
+  it('keeps the same spot id apart in two accounts', async () => {
+    const { server, phone } = await startWithTwoDevices();
+    const spot = await addSpot(server, phone);
+
+    await addSpot(server, await signUp(server), { id: spot.id, name: 'Other account' });
+
+    expect((await syncSpots(server, phone)).spots).toMatchObject([{ name: spot.name }]);
+  });
+
+  it.each([
+    ['name', { name: ' ' }],
+    ['name', { name: 'x'.repeat(41) }],
+    ['lat', { lat: 91 }],
+    ['correction', { correction: 0 }],
+    ['filters.maxTideFt', { filters: { ...DEFAULT_SPOT_FILTERS, minTideFt: 5, maxTideFt: 2 } }],
+  ])('refuses an invalid %s', async (field, overrides) => {
+    const { server, phone } = await startWithTwoDevices();
+
+    const { body } = await server.http
+      .put('/spots')
+      .set(phone.headers)
+      .send({ spots: [createSpotInput(overrides)] })
+      .expect(400);
+
+    expect(Object.keys(body.fieldErrors)).toEqual([`spots.0.${field}`]);
+  });
+});
+
+describe('spots of a signed-out installation', () => {
+  async function startWithInstallationSpot() {
+    const server = await startTestServer();
+    const installation = await createInstallation(server);
+    const service = server.app.get(SpotsService);
+    const spot = createSpotInput();
+    return { server, installation, service, spot, row: await service.saveSpot(installation, spot) };
+  }
+
+  it('updates the same row when the spot is saved again', async () => {
+    const { installation, service, spot, row } = await startWithInstallationSpot();
+
+    expect(await service.saveSpot(installation, { ...spot, name: 'New' })).toEqual({ ...row, name: 'New' });
+  });
+
+  it('moves the row into the account when it is synced', async () => {
+    const { server, installation, service, spot, row } = await startWithInstallationSpot();
+    const user = await signUp(server, { installation });
+
+    await addSpot(server, user, spot);
+
+    expect(await service.getOwnedSpot(user, spot.id)).toEqual({
+      ...row,
+      userId: user.userId,
+      installationId: null,
+    });
+  });
+
+  it("keeps the installation's row and the account's values when both have the spot", async () => {
+    const { server, installation, service, spot, row } = await startWithInstallationSpot();
+    const otherDevice = await signUp(server);
+    await addSpot(server, otherDevice, { ...spot, correction: 2 });
+    const user = await signIn(server, { handle: otherDevice.handle, installation });
+
+    await addSpot(server, user, spot);
+
+    expect(await service.getOwnedSpot(otherDevice, spot.id)).toMatchObject({ id: row.id, correction: 2 });
+  });
+
+  it('refuses a thirteenth spot', async () => {
+    const { installation, service } = await startWithInstallationSpot();
+    await Promise.all(createSpotInputs(11).map((spot) => service.saveSpot(installation, spot)));
+
+    await expect(service.saveSpot(installation, createSpotInput())).rejects.toThrow('Limit of 12 spots');
+  });
+
+  it('deletes a released spot', async () => {
+    const { installation, service, spot } = await startWithInstallationSpot();
+
+    await service.releaseInstallationSpot(installation, spot.id);
+
+    await expect(service.getOwnedSpot(installation, spot.id)).rejects.toThrow('no longer saved');
+  });
+});
