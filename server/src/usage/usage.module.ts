@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { UsageTotal } from './usage-total.entity.js';
+import { UsageController } from './usage.controller.js';
+import { UsageService } from './usage.service.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([UsageTotal])],
+  controllers: [UsageController],
+  providers: [UsageService],
+})
 export class UsageModule {}
