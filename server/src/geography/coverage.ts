@@ -1,0 +1,45 @@
+import { clipPolygon } from 'lineclip';
+import { z } from 'zod';
+import { type BoundingBox, type Coordinate, type LonLat, toLonLat } from '../common/geometry.js';
+import { getBoundingBox, hasBoxOverlap, isInBox } from './boxes.js';
+import { lonLatSchema, readDataFile } from './bundled-data.js';
+import { crossesWestwardRay, getRingEdges } from './edge-index.js';
+
+export interface CoverageRegion {
+  id: string;
+  name: string;
+  /** Whether ships run in a dredged channel, where slow ships also make waves. */
+  isShallowChannel: boolean;
+  ring: LonLat[];
+  bbox: BoundingBox;
+}
+
+const coverageFileSchema = z.array(
+  z.object({
+    id: z.string(),
+    name: z.string(),
+    isShallowChannel: z.boolean(),
+    ring: z.array(lonLatSchema).min(3),
+  }),
+);
+
+export const COVERAGE_REGIONS: readonly CoverageRegion[] = readDataFile(
+  'coverage.json',
+  coverageFileSchema,
+).map((region) => ({ ...region, bbox: getBoundingBox(region.ring) }));
+
+export function findCoverageRegion(coordinate: Coordinate): CoverageRegion | null {
+  return COVERAGE_REGIONS.find((region) => isInRegion(coordinate, region)) ?? null;
+}
+
+export function findCoverageRegionsInBox(bbox: BoundingBox): CoverageRegion[] {
+  return COVERAGE_REGIONS.filter(
+    (region) => hasBoxOverlap(region.bbox, bbox) && clipPolygon(region.ring, bbox).length > 0,
+  );
+}
+
+function isInRegion(coordinate: Coordinate, { bbox, ring }: CoverageRegion): boolean {
+  if (!isInBox(coordinate, bbox)) return false;
+  const point = toLonLat(coordinate);
+  return getRingEdges(ring).filter((edge) => crossesWestwardRay(edge, point)).length % 2 === 1;
+}

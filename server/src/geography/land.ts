@@ -1,0 +1,127 @@
+import { chunk, meanBy, minBy, once, range } from 'es-toolkit';
+import {
+  type Coordinate,
+  createRuler,
+  getDestination,
+  getDistanceM,
+  toCoordinate,
+  toLonLat,
+} from '../common/geometry.js';
+import { isInBox } from './boxes.js';
+import { findCoverageRegion } from './coverage.js';
+import { EdgeIndex } from './edge-index.js';
+import { DETAILED_SHORELINE_BOXES, getShorelinePolygons } from './shoreline-data.js';
+
+// The shoreline is off by a few hundred meters in places, so every rule here errs toward showing the wave.
+
+/** Land narrower than this stops neither a wake nor a ship. */
+const SLIVER_WIDTH_M = 150;
+/** Land within this distance of either end of a wake's path is ignored. */
+const END_TOLERANCE_M = 400;
+/** Rivers are mapped only as the corridor around their lane, so a real bank can lie well inside the mapped land. */
+const CHANNEL_BANK_TOLERANCE_M = 1000;
+const FAR_INLAND_DISTANCE_M = 2000;
+/** `findNearestWater` tries these distances from the shore in order; a narrow inlet fits only the last. */
+const OFFSHORE_DISTANCES_M = [60, 20, 3];
+const COMPASS_BEARINGS_DEG = range(0, 360, 30);
+
+/** Distances along a path, in meters from its start. */
+interface LandInterval {
+  startM: number;
+  endM: number;
+}
+
+const getLandIndex = once(() => new EdgeIndex(getShorelinePolygons(0).flatMap(({ rings }) => rings)));
+
+/** Builds the index now, so that the first request does not wait for it. */
+export function loadLandIndex(): void {
+  getLandIndex();
+}
+
+export function isOnLand(coordinate: Coordinate): boolean {
+  return getLandIndex().containsPoint(toLonLat(coordinate));
+}
+
+/** Returns whether land stands between a ship and a spot. A ship on mapped land is in an unmapped channel, and is never blocked. */
+export function isWakeBlocked(shipPosition: Coordinate, spot: Coordinate): boolean {
+  const intervals = findLandIntervals(shipPosition, spot);
+  if (intervals.length === 0) return false;
+
+  const spotToleranceM = findCoverageRegion(spot)?.isShallowChannel
+    ? CHANNEL_BANK_TOLERANCE_M
+    : END_TOLERANCE_M;
+  const testedEndM = getDistanceM(shipPosition, spot) - spotToleranceM;
+  return intervals.some(
+    ({ startM, endM }) => Math.min(endM, testedEndM) - Math.max(startM, END_TOLERANCE_M) >= SLIVER_WIDTH_M,
+  );
+}
+
+/** Returns where land stops a ship that runs straight from `from` to `to`, or null. A ship that starts on mapped land is not stopped. */
+export function findLandfall(from: Coordinate, to: Coordinate): Coordinate | null {
+  const lengthM = getDistanceM(from, to);
+  if (lengthM === 0) return null;
+
+  // Looking past `to` tells a sliver from the first meters of a coast.
+  const lookaheadEnd = interpolate(from, to, (lengthM + 2 * SLIVER_WIDTH_M) / lengthM);
+  const obstacle = findLandIntervals(from, lookaheadEnd).find(
+    ({ startM, endM }) => startM <= lengthM && endM - startM >= SLIVER_WIDTH_M,
+  );
+  return obstacle ? interpolate(from, to, obstacle.startM / lengthM) : null;
+}
+
+/** Returns `coordinate` if it is on the water, else a point just off the nearest shore within `maxDistanceM`, else null. */
+export function findNearestWater(coordinate: Coordinate, maxDistanceM: number): Coordinate | null {
+  if (!isOnLand(coordinate)) return coordinate;
+  const shore = findNearestShore(coordinate, maxDistanceM);
+  if (!shore) return null;
+
+  for (const offshoreDistanceM of OFFSHORE_DISTANCES_M) {
+    const candidates = COMPASS_BEARINGS_DEG.map((bearingDeg) =>
+      getDestination(shore, offshoreDistanceM, bearingDeg),
+    ).filter((candidate) => !isOnLand(candidate));
+    // The candidate nearest to the mean of all of them points away from the shore rather than along it.
+    const center = getMeanCoordinate(candidates);
+    const water = minBy(candidates, (candidate) => getDistanceM(candidate, center));
+    if (water) return water;
+  }
+  return null;
+}
+
+/** Returns the nearest point of the shoreline within `maxDistanceM`, from land or from the water. */
+export function findNearestShore(coordinate: Coordinate, maxDistanceM: number): Coordinate | null {
+  const ruler = createRuler(coordinate.lat);
+  const point = toLonLat(coordinate);
+  const edges = getLandIndex().findEdges(ruler.bufferPoint(point, maxDistanceM));
+  const edge = minBy(edges, ([start, end]) => ruler.pointToSegmentDistance(point, start, end));
+  if (!edge) return null;
+  const shore = ruler.pointOnLine(edge, point).point;
+  return ruler.distance(point, shore) <= maxDistanceM ? toCoordinate(shore) : null;
+}
+
+/** Always false outside the detailed shoreline, where the outline is too coarse to tell. */
+export function isFarInland(coordinate: Coordinate): boolean {
+  return (
+    DETAILED_SHORELINE_BOXES.some((box) => isInBox(coordinate, box)) &&
+    isOnLand(coordinate) &&
+    !findNearestShore(coordinate, FAR_INLAND_DISTANCE_M)
+  );
+}
+
+/** Returns the parts of the path that lie on land, or none when it starts on land. */
+function findLandIntervals(from: Coordinate, to: Coordinate): LandInterval[] {
+  const fractions = getLandIndex().findCrossingFractions(toLonLat(from), toLonLat(to));
+  if (fractions.length === 0 || isOnLand(from)) return [];
+  const lengthM = getDistanceM(from, to);
+  return chunk(fractions, 2).map(([entry = 0, exit = 1]) => ({
+    startM: entry * lengthM,
+    endM: exit * lengthM,
+  }));
+}
+
+function interpolate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
+  return { lat: from.lat + (to.lat - from.lat) * fraction, lon: from.lon + (to.lon - from.lon) * fraction };
+}
+
+function getMeanCoordinate(coordinates: Coordinate[]): Coordinate {
+  return { lat: meanBy(coordinates, ({ lat }) => lat), lon: meanBy(coordinates, ({ lon }) => lon) };
+}
