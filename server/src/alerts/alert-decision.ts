@@ -1,7 +1,7 @@
 import { getLocalMinuteOfDay } from '../common/time-zones.js';
 import { MINUTE_MS } from '../common/units.js';
 
-export const LEAD_MINUTES = [5, 10, 20, 30, 45] as const;
+export const LEAD_MINUTES = [5, 10, 20, 30, 45];
 
 export interface AlertConditions {
   minQuality: number;
@@ -28,9 +28,7 @@ export interface AlertHistory {
   decidedLeads: { mmsi: number; passageId: string; leadMin: number }[];
 }
 
-export const ALERT_OUTCOMES = ['sent', 'snoozed', 'muted', 'quiet-hours', 'daily-limit'] as const;
-
-export type AlertOutcome = (typeof ALERT_OUTCOMES)[number];
+export type AlertOutcome = 'sent' | 'snoozed' | 'muted' | 'quiet-hours' | 'daily-limit';
 
 export interface AlertInput<Wake> {
   rule: AlertConditions;

@@ -1,4 +1,34 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { SpotsModule } from '../spots/spots.module.js';
+import { SubscriptionModule } from '../subscription/subscription.module.js';
+import { AlertRecord } from './alert-record.entity.js';
+import { AlertRule } from './alert-rule.entity.js';
+import { AlertRulesService } from './alert-rules.service.js';
+import { AlertsCleanup } from './alerts-cleanup.js';
+import { AlertsController } from './alerts.controller.js';
+import { MutedShip } from './muted-ship.entity.js';
+import { MutedShipsService } from './muted-ships.service.js';
+import { PendingReceipt } from './pending-receipt.entity.js';
+import { PushDelivery } from './push-delivery.js';
+import { PushDevice } from './push-device.entity.js';
+import { PushDevicesService } from './push-devices.service.js';
+import { PushQueue } from './push-queue.js';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([AlertRule, AlertRecord, MutedShip, PushDevice, PendingReceipt]),
+    SpotsModule,
+    SubscriptionModule,
+  ],
+  controllers: [AlertsController],
+  providers: [
+    AlertRulesService,
+    MutedShipsService,
+    PushDevicesService,
+    PushQueue,
+    PushDelivery,
+    AlertsCleanup,
+  ],
+})
 export class AlertsModule {}

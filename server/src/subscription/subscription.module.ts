@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { Entitlement } from './entitlement.entity.js';
+import { ReceiptsService } from './receipts.service.js';
+import { SubscriptionController } from './subscription.controller.js';
+import { SubscriptionService } from './subscription.service.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([Entitlement])],
+  controllers: [SubscriptionController],
+  providers: [SubscriptionService, ReceiptsService],
+  exports: [SubscriptionService],
+})
 export class SubscriptionModule {}

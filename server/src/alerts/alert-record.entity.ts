@@ -1,0 +1,51 @@
+import { Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { Spot } from '../spots/spot.entity.js';
+import type { AlertOutcome } from './alert-decision.js';
+
+/** One decided lead of one wake: sent, or suppressed for the reason in `outcome`. */
+@Entity('alert_records')
+@Index(['spotId', 'mmsi', 'passageId', 'leadMin'], { unique: true })
+@Index(['spotId', 'localDate'], { where: `outcome = 'sent'` })
+export class AlertRecord {
+  @PrimaryGeneratedColumn('uuid')
+  id: string;
+
+  @ForeignKey(() => Spot, { onDelete: 'CASCADE' })
+  @Column({ name: 'spot_id', type: 'uuid' })
+  spotId: string;
+
+  @Column({ type: 'integer' })
+  mmsi: number;
+
+  @Column({ name: 'passage_id', type: 'uuid' })
+  passageId: string;
+
+  @Column({ name: 'lead_min', type: 'smallint' })
+  leadMin: number;
+
+  @Column({ type: 'text' })
+  outcome: AlertOutcome;
+
+  @Index()
+  @Column({ name: 'decided_at', type: 'timestamptz' })
+  decidedAt: Date;
+
+  /** The date of `decidedAt` in the rule's zone, by which the daily limit counts. */
+  @Column({ name: 'local_date', type: 'date' })
+  localDate: string;
+
+  @Column({ name: 'prediction_id', type: 'uuid' })
+  predictionId: string;
+
+  @Column({ name: 'vessel_name', type: 'text', nullable: true })
+  vesselName: string | null;
+
+  @Column({ name: 'arrival_time', type: 'timestamptz' })
+  arrivalTime: Date;
+
+  @Column({ type: 'smallint' })
+  quality: number;
+
+  @Column({ name: 'height_m', type: 'double precision' })
+  heightM: number;
+}

@@ -1,0 +1,65 @@
+import { Expo } from 'expo-server-sdk';
+import { z } from 'zod';
+import { createQueryNumberSchema, createTextSchema, timeSchema } from '../common/schemas.js';
+import { isTimeZone } from '../common/time-zones.js';
+import { spotIdSchema, spotInputSchema } from '../spots/spots.schemas.js';
+import { MAX_QUALITY } from '../wakes/wake-model.js';
+import { LEAD_MINUTES } from './alert-decision.js';
+import { HEIGHT_UNITS } from './alert-message.js';
+
+const MAX_DAILY_LIMIT = 20;
+const MAX_MMSI = 999_999_999;
+
+const clockTimeSchema = z.iso.time({ precision: -1, error: 'must be a time as HH:mm' });
+const mmsiSchema = z.int().min(1).max(MAX_MMSI);
+const leadSchema = z
+  .int()
+  .refine((leadMin) => LEAD_MINUTES.includes(leadMin), `must be one of ${LEAD_MINUTES.join(', ')}`);
+
+const ruleFieldsSchema = z.object({
+  minQuality: z.int().min(1).max(MAX_QUALITY),
+  leadMins: z.array(leadSchema).min(1).max(LEAD_MINUTES.length),
+  quietStart: clockTimeSchema.nullable(),
+  quietEnd: clockTimeSchema.nullable().describe('Can be before `quietStart`, to cross midnight'),
+  dailyLimit: z.int().min(1).max(MAX_DAILY_LIMIT),
+  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone'),
+});
+
+export const ruleRequestSchema = ruleFieldsSchema
+  .extend({ spot: spotInputSchema.omit({ id: true }) })
+  .refine(({ quietStart, quietEnd }) => (quietStart === null) === (quietEnd === null), {
+    path: ['quietEnd'],
+    message: 'must be set together with quietStart',
+  })
+  .meta({ id: 'AlertRuleRequest' });
+export type RuleRequest = z.infer<typeof ruleRequestSchema>;
+
+export const spotParamsSchema = z.object({ spotId: spotIdSchema });
+export type SpotParams = z.infer<typeof spotParamsSchema>;
+
+export const snoozeRequestSchema = z.object({ snoozeUntil: timeSchema.nullable() });
+export type SnoozeRequest = z.infer<typeof snoozeRequestSchema>;
+
+export const shipParamsSchema = z.object({ mmsi: createQueryNumberSchema(mmsiSchema) });
+export type ShipParams = z.infer<typeof shipParamsSchema>;
+
+export const muteRequestSchema = z.object({ name: createTextSchema(100).nullable() });
+export type MuteRequest = z.infer<typeof muteRequestSchema>;
+
+export const deviceRequestSchema = z.object({
+  token: createTextSchema(200).refine((token) => Expo.isExpoPushToken(token), 'must be an Expo push token'),
+  heightUnit: z.enum(HEIGHT_UNITS),
+});
+export type DeviceRequest = z.infer<typeof deviceRequestSchema>;
+
+export const alertsResponseSchema = z
+  .object({
+    canSendPush: z.boolean().describe('False while the server has no push gateway'),
+    rules: z.array(ruleFieldsSchema.extend({ spotId: spotIdSchema, snoozeUntil: timeSchema.nullable() })),
+    mutedShips: z.array(z.object({ mmsi: mmsiSchema, name: z.string().nullable() })),
+    alertedWakes: z
+      .array(z.object({ spotId: spotIdSchema, predictionId: z.uuid() }))
+      .describe('The wakes that an alert announced in the last two days'),
+  })
+  .meta({ id: 'Alerts' });
+export type AlertsResponse = z.infer<typeof alertsResponseSchema>;

@@ -1,0 +1,124 @@
+import { Inject, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import { MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { type AlertDelivery, createAlertMessage } from './alert-message.js';
+import { IS_SPOT_DEVICE_SQL, MUTED_MMSIS_SQL } from './alert-sql.js';
+import { logPushFailures } from './log-push-failures.js';
+import { PendingReceipt } from './pending-receipt.entity.js';
+import { PushDevicesService } from './push-devices.service.js';
+import { type PushJob, PushQueue } from './push-queue.js';
+import { PushSender } from './push-sender.js';
+
+export const DELIVERY_INTERVAL_MS = SECOND_MS;
+/** pg-boss doubles its delay without a limit, which would outlast a short lead. */
+export const MAX_BACKOFF_MS = MINUTE_MS;
+/** Five concurrent gateway requests. */
+const BATCH_SIZE = 500;
+/** Frees the batch of a server whose host vanished without closing its connection. */
+const BATCH_LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
+
+type JobDelivery = AlertDelivery & { jobId: string };
+
+/**
+ * Sends the queued pushes. A batch is fetched, sent and deleted in one transaction, so the batch of a server
+ * that is killed returns to the queue at once and is sent again.
+ */
+@Injectable()
+export class PushDelivery implements OnModuleInit {
+  private readonly logger = new Logger(PushDelivery.name);
+  private nextFullRetryTimeMs = -Infinity;
+
+  constructor(
+    @Inject(PushSender) private readonly sender: PushSender | null,
+    private readonly queue: PushQueue,
+    private readonly devices: PushDevicesService,
+    private readonly dataSource: DataSource,
+    private readonly scheduler: TaskScheduler,
+    private readonly clock: Clock,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    const { sender } = this;
+    if (!sender) return;
+    await this.queue.startQueue();
+    this.scheduler.registerTask({
+      name: 'deliver-pushes',
+      stage: 'notify',
+      intervalMs: DELIVERY_INTERVAL_MS,
+      isLeaderOnly: true,
+      run: (signal) => this.deliverPushes(sender, signal),
+    });
+  }
+
+  private async deliverPushes(sender: PushSender, signal: AbortSignal): Promise<void> {
+    const nowMs = this.clock.getTimeMs();
+    const shouldIgnoreBackoff = nowMs >= this.nextFullRetryTimeMs;
+    if (shouldIgnoreBackoff) this.nextFullRetryTimeMs = nowMs + MAX_BACKOFF_MS;
+
+    let shouldContinue = true;
+    while (shouldContinue && !signal.aborted) {
+      shouldContinue = await this.dataSource.transaction(async (manager) => {
+        await manager.query(`SET LOCAL idle_in_transaction_session_timeout = ${BATCH_LOCK_TIMEOUT_MS}`);
+        const jobs = await this.queue.fetchJobs(manager, BATCH_SIZE, shouldIgnoreBackoff);
+        if (jobs.length === 0) return false;
+        const failedCount = await this.deliverBatch(manager, sender, jobs);
+        return jobs.length === BATCH_SIZE && failedCount === 0;
+      });
+    }
+  }
+
+  /** Returns the number of jobs that will be retried. */
+  private async deliverBatch(manager: EntityManager, sender: PushSender, jobs: PushJob[]): Promise<number> {
+    const sentAt = new Date(this.clock.getTimeMs());
+    const deliveries = await findDeliveries(manager, jobs, sentAt);
+    const tickets = await sender.sendMessages(
+      deliveries.map((delivery) => createAlertMessage(delivery, sentAt.getTime())),
+    );
+    logPushFailures(this.logger, tickets);
+
+    const receipts: PendingReceipt[] = [];
+    const unregistered: Omit<PendingReceipt, 'id'>[] = [];
+    const failedJobIds = new Set<string>();
+    for (const [index, { jobId, token }] of deliveries.entries()) {
+      const ticket = tickets[index];
+      if (ticket?.status === 'accepted') receipts.push({ id: ticket.receiptId, token, sentAt });
+      if (ticket?.status === 'unregistered') unregistered.push({ token, sentAt });
+      if (ticket?.status === 'unavailable') {
+        failedJobIds.add(jobId);
+        await this.queue.failJob(manager, jobId, ticket.reason);
+      }
+    }
+
+    await manager.insert(PendingReceipt, receipts);
+    await this.devices.deleteUnregistered(manager, unregistered);
+    await this.queue.deleteJobs(
+      manager,
+      jobs.map(({ id }) => id).filter((id) => !failedJobIds.has(id)),
+    );
+    return failedJobIds.size;
+  }
+}
+
+/** Leaves out a job whose wake has arrived, and one that the rider has since snoozed, muted or turned off. */
+function findDeliveries(manager: EntityManager, jobs: PushJob[], now: Date): Promise<JobDelivery[]> {
+  return manager.query(
+    `SELECT job.id AS "jobId", token, height_unit AS "heightUnit", spots.client_id AS "spotId",
+       spots.name AS "spotName", lat, lon, prediction_id AS "predictionId", mmsi, vessel_name AS "vesselName",
+       arrival_time AS "arrivalTime", quality, height_m AS "heightM"
+     FROM unnest($1::uuid[], $2::uuid[], $3::uuid[]) AS job (id, alert_id, installation_id)
+     JOIN alert_records ON alert_records.id = job.alert_id
+     JOIN alert_rules USING (spot_id)
+     JOIN spots ON spots.id = spot_id
+     JOIN push_devices ON push_devices.installation_id = job.installation_id
+     WHERE arrival_time > $4 AND (snooze_until IS NULL OR snooze_until <= $4)
+       AND mmsi <> ALL(${MUTED_MMSIS_SQL}) AND ${IS_SPOT_DEVICE_SQL}`,
+    [
+      jobs.map(({ id }) => id),
+      jobs.map(({ data }) => data.alertId),
+      jobs.map(({ data }) => data.installationId),
+      now,
+    ],
+  );
+}

@@ -1,0 +1,4 @@
+/** The plans differ in price only. */
+export const PLANS = ['basic', 'supporter', 'patron'] as const;
+
+export type Plan = (typeof PLANS)[number];

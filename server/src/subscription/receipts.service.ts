@@ -1,0 +1,89 @@
+import { Inject, Injectable, Logger, type OnModuleInit, ServiceUnavailableException } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { LessThanOrEqual, Repository } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import { getErrorMessage } from '../common/errors.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/units.js';
+import { FieldErrorException } from '../http/field-error.exception.js';
+import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Entitlement } from './entitlement.entity.js';
+import { ReceiptVerifier } from './receipt-verifier.js';
+
+const STORE_UNAVAILABLE_MESSAGE = "Purchases can't be confirmed right now";
+const RENEWAL_BATCH_SIZE = 500;
+/** The stores charge during the last day of a period, so a check this close to its end sees the renewal. */
+const RENEWAL_LEAD_MS = HOUR_MS;
+/** The stores retry a failed payment for up to 60 days, and the plan resumes if one succeeds. */
+const BILLING_RETRY_MS = 60 * DAY_MS;
+
+/** Turns store receipts into entitlements, and follows renewals and refunds while the app is closed. */
+@Injectable()
+export class ReceiptsService implements OnModuleInit {
+  private readonly logger = new Logger(ReceiptsService.name);
+
+  constructor(
+    @InjectRepository(Entitlement) private readonly entitlements: Repository<Entitlement>,
+    @Inject(ReceiptVerifier) private readonly verifier: ReceiptVerifier | null,
+    private readonly scheduler: TaskScheduler,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    const { verifier } = this;
+    if (!verifier) return;
+    this.scheduler.registerTask({
+      name: 'verify-renewals',
+      stage: 'ingest',
+      intervalMs: MINUTE_MS,
+      isLeaderOnly: true,
+      run: (signal) => this.verifyRenewals(verifier, signal),
+    });
+  }
+
+  async redeemReceipt(installationId: string, receipt: string): Promise<void> {
+    if (!this.verifier) throw new ServiceUnavailableException(STORE_UNAVAILABLE_MESSAGE);
+    const purchase = await this.verifier.verifyReceipt(receipt).catch((error: unknown) => {
+      this.logger.warn(`Receipt verification failed: ${getErrorMessage(error)}`);
+      throw new ServiceUnavailableException(STORE_UNAVAILABLE_MESSAGE);
+    });
+    if (!purchase) throw new FieldErrorException({ receipt: 'The store does not recognize this purchase' });
+
+    // Restoring an old receipt must not replace a newer purchase.
+    await this.entitlements.query(
+      `INSERT INTO entitlements (installation_id, receipt, plan, expires_at, verify_at) VALUES ($1, $2, $3, $4, $5)
+       ON CONFLICT (installation_id) DO UPDATE SET receipt = $2, plan = $3, expires_at = $4, verify_at = $5
+       WHERE entitlements.receipt = $2 OR entitlements.expires_at <= $4`,
+      [installationId, receipt, purchase.plan, purchase.expiresAt, this.getVerifyAt(purchase.expiresAt)],
+    );
+  }
+
+  /** An unreachable store ends the run and leaves every entitlement as it is. */
+  private async verifyRenewals(verifier: ReceiptVerifier, signal: AbortSignal): Promise<void> {
+    const now = new Date(this.clock.getTimeMs());
+    const dueEntitlements = await this.entitlements.find({
+      where: { verifyAt: LessThanOrEqual(now) },
+      order: { verifyAt: 'ASC' },
+      take: RENEWAL_BATCH_SIZE,
+    });
+    for (const { id, receipt } of dueEntitlements) {
+      signal.throwIfAborted();
+      if (receipt === null) continue;
+      const purchase = await verifier.verifyReceipt(receipt);
+      await this.entitlements.update(
+        { id, receipt },
+        purchase
+          ? { ...purchase, verifyAt: this.getVerifyAt(purchase.expiresAt) }
+          : { expiresAt: now, verifyAt: null },
+      );
+    }
+  }
+
+  /** Checks daily, shortly before the end of the period, and at its end. */
+  private getVerifyAt(expiresAt: Date): Date | null {
+    const nowMs = this.clock.getTimeMs();
+    const expiryMs = expiresAt.getTime();
+    if (expiryMs + BILLING_RETRY_MS < nowMs) return null;
+    const checkTimesMs = [nowMs + DAY_MS, expiryMs - RENEWAL_LEAD_MS, expiryMs];
+    return new Date(Math.min(...checkTimesMs.filter((timeMs) => timeMs > nowMs)));
+  }
+}
