@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { TidesController } from './tides.controller.js';
+import { TidesService } from './tides.service.js';
 
-@Module({})
+@Module({ controllers: [TidesController], providers: [TidesService], exports: [TidesService] })
 export class TidesModule {}
