@@ -64,6 +64,9 @@ async function startDevServer(): Promise<void> {
 
   await once(createControlServer(standIns, advanceClock).listen(controlPort, '127.0.0.1'), 'listening');
   app.enableCors({ origin: options.DEV_PREVIEW_ORIGIN, maxAge: 600 });
+  for (const { appRouter } of standIns) {
+    if (appRouter) app.use('/dev', appRouter);
+  }
   await app.init();
   const seedLines: string[] = [];
   for (const standIn of standIns) seedLines.push(...((await standIn.seedData?.()) ?? []));
@@ -71,10 +74,13 @@ async function startDevServer(): Promise<void> {
   await app.listen(options.PORT, options.DEV_API_HOST);
   scheduler.startTimer();
 
-  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(stopDevServer);
-  console.log(
-    [`API: http://127.0.0.1:${options.PORT}`, `Dev controls: ${controlUrl}`, ...seedLines].join('\n'),
-  );
+  // Ctrl-C and the parent's own signal can both arrive, so the listeners stay registered.
+  void new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve).on('disconnect', resolve);
+  }).then(stopDevServer);
+  const summary = [`API: http://127.0.0.1:${options.PORT}`, `Dev controls: ${controlUrl}`, ...seedLines].join('\n');
+  if (process.send) process.send(summary);
+  else console.log(summary);
 }
 
 await startDevServer().catch(exitWithError);

@@ -19,6 +19,8 @@ export interface StandInContext {
 /** One replaced outside service, or one set of sample data. */
 export interface StandIn {
   router?: Router;
+  /** Mounted on the API under /dev, where the app's dev entries reach it, also from a phone. */
+  appRouter?: Router;
   /** Settings that point the server's real clients at `router`. */
   environment?: Environment;
   adapters?: Partial<Adapters>;

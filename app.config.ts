@@ -1,0 +1,91 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_IDENTIFIER = 'app.wakefront.mobile';
+const BACKGROUND_COLOR = '#06111C';
+const ACCENT_COLOR = '#3DDBD0';
+
+const COLLECTED_DATA = [
+  { type: 'UserID', isLinked: true, purpose: 'AppFunctionality' },
+  { type: 'DeviceID', isLinked: true, purpose: 'AppFunctionality' },
+  { type: 'PreciseLocation', isLinked: true, purpose: 'AppFunctionality' },
+  { type: 'PurchaseHistory', isLinked: true, purpose: 'AppFunctionality' },
+  { type: 'OtherUserContent', isLinked: true, purpose: 'AppFunctionality' },
+  { type: 'ProductInteraction', isLinked: false, purpose: 'Analytics' },
+];
+
+const REASONS_BY_ACCESSED_API = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const config: ExpoConfig = {
+  name: 'Wakefront',
+  slug: 'wakefront',
+  version: '1.0.0',
+  scheme: 'wakefront',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map(({ type, isLinked, purpose }) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: isLinked,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: [`NSPrivacyCollectedDataTypePurpose${purpose}`],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_ACCESSED_API).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Wakefront uses your location to drop a pin where you stand, and in on-water mode to show your boat and warn you near ships.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+export function BrowserTimePicker(): null {
+  return null;
+}

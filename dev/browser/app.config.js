@@ -1,0 +1,1 @@
+module.exports = require('../derive-app-config').deriveAppConfig(['web']);

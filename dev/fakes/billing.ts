@@ -1,0 +1,2 @@
+import type { BillingService } from '@/services/billing';
+export const fakeBilling = {} as BillingService;

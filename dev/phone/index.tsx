@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { deviceServices } from '@/services/device-services';
+import { DevApp } from '../DevApp';
+import { fakeBilling } from '../fakes/billing';
+import { addSimulatedBoat } from '../fakes/boat';
+import { fakePush } from '../fakes/push';
+
+const services = {
+  ...deviceServices,
+  billing: fakeBilling,
+  push: fakePush,
+  location: addSimulatedBoat(deviceServices.location),
+};
+
+registerRootComponent(() => <DevApp services={services} />);

@@ -1,0 +1,106 @@
+import { expect, type Page } from '@playwright/test';
+import type { Spot } from '../../src/spots/spot';
+import { API_URL, CONTROL_URL } from './addresses';
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 1180, height: 820 },
+};
+
+/** Chromium's own reports of failed requests and of its software renderer. */
+const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
+const ANIMATION_DURATION_MS = 900;
+
+interface OpenOptions {
+  spots?: Spot[];
+  /** Stored state by store key. */
+  stores?: Record<string, object>;
+  isFreshInstall?: boolean;
+}
+
+/** Drives the preview together with its server. */
+export class AppDriver {
+  readonly consoleProblems: string[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.consoleProblems.push(error.message));
+    page.on('console', (message) => {
+      const isProblem =
+        ['error', 'warning'].includes(message.type()) && !BROWSER_MESSAGE_PATTERN.test(message.text());
+      if (isProblem) this.consoleProblems.push(message.text());
+    });
+  }
+
+  /** Starts the app for the first time. `page.reload()` and `page.goto()` afterwards are cold starts. */
+  async open(path = '/', { spots = [], stores = {}, isFreshInstall = false }: OpenOptions = {}) {
+    const initialStores = isFreshInstall
+      ? {}
+      : { welcome: { isAcknowledged: true }, spots: { spots, selectedSpotId: null }, ...stores };
+    await this.page.addInitScript((states) => {
+      for (const [key, state] of Object.entries(states)) {
+        if (localStorage.getItem(`store/${key}`) === null) {
+          localStorage.setItem(`store/${key}`, JSON.stringify({ version: 1, state }));
+        }
+      }
+    }, initialStores);
+    await this.page.clock.install({ time: await this.getServerTimeMs() });
+    await this.page.goto(path);
+  }
+
+  /** Posts to the dev control server and returns its JSON answer, if any. */
+  async postControl(path: string, data: object = {}) {
+    const response = await this.page.request.post(CONTROL_URL + path, { data, timeout: 120_000 });
+    const text = await response.text();
+    expect(response.ok(), text).toBe(true);
+    return response.headers()['content-type']?.includes('json') ? JSON.parse(text) : text;
+  }
+
+  async getServerTimeMs(): Promise<number> {
+    return (await this.postControl('/clock/advance', { durationMs: 0 })).timeMs;
+  }
+
+  /** Moves the server's clock, runs its due tasks, then moves the browser's clock and fires its due timers. */
+  async advanceClock(durationMs: number) {
+    await this.postControl('/clock/advance', { durationMs });
+    await this.page.clock.fastForward(durationMs);
+  }
+
+  /** Cuts the app off from the API, as airplane mode does. The preview itself still loads. */
+  async setOffline(isOffline: boolean) {
+    if (isOffline) await this.page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+    else await this.page.unroute(`${API_URL}/**`);
+  }
+
+  /** Leaves requests under `pathPrefix` unanswered, for loading states. */
+  async stallRequests(pathPrefix: string) {
+    await this.page.route(`${API_URL}${pathPrefix}**`, () => undefined);
+  }
+
+  /** Answers requests under `pathPrefix` with 500, for error states. */
+  async failRequests(pathPrefix: string) {
+    await this.page.route(`${API_URL}${pathPrefix}**`, (route) =>
+      route.fulfill({
+        status: 500,
+        headers: { 'access-control-allow-origin': '*' },
+        json: { message: 'Internal server error' },
+      }),
+    );
+  }
+
+  /** Writes screenshots/NAME.png, and NAME-small.png and NAME-tablet.png for the other sizes asked for. */
+  async saveScreenshot(name: string, otherSizes: ('small' | 'tablet')[] = []) {
+    const originalViewport = this.page.viewportSize()!;
+    await this.captureViewport(name);
+    for (const size of otherSizes) {
+      await this.page.setViewportSize(VIEWPORTS[size]);
+      await this.captureViewport(`${name}-${size}`);
+    }
+    await this.page.setViewportSize(originalViewport);
+  }
+
+  private async captureViewport(name: string) {
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.screenshot({ path: `screenshots/${name}.png` });
+  }
+}

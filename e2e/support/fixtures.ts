@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { test as base, expect } from '@playwright/test';
+import { spawnDevServer } from '../../dev/server-process';
+import { API_PORT, PREVIEW_URL } from './addresses';
+import { AppDriver } from './app-driver';
+
+interface Options {
+  /** Starts the sample fleet, ferry timetable and test logins. */
+  hasSampleData: boolean;
+  startTime: string;
+}
+
+/** Gives each test its own server and empty database, and fails it on any console error or warning of the app. */
+export const test = base.extend<Options & { app: AppDriver }>({
+  hasSampleData: [false, { option: true }],
+  startTime: ['2027-01-10T22:02:00Z', { option: true }],
+  async app({ page, hasSampleData, startTime }, use) {
+    const server = spawnDevServer({
+      PORT: String(API_PORT),
+      DEV_PREVIEW_ORIGIN: PREVIEW_URL,
+      DEV_TEMPORARY_DATABASE: `wakefront_e2e_${API_PORT}`,
+      DEV_START_TIME: startTime,
+      DEV_SAMPLE_DATA: String(hasSampleData),
+    });
+    const serverExit = once(server.child, 'exit');
+    if ((await server.summary) === null)
+      throw new Error('The dev server did not start. Its message is above.');
+
+    const app = new AppDriver(page);
+    await use(app);
+
+    const consoleProblems = [...app.consoleProblems];
+    server.child.kill();
+    await serverExit;
+    expect(consoleProblems).toEqual([]);
+  },
+});
+
+export { expect };

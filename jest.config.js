@@ -1,0 +1,35 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'cheap-ruler',
+  'three',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    moduleNameMapper: {
+      '^@/assets/(.*)$': '<rootDir>/assets/$1',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@react-three/fiber$': '@react-three/fiber/native',
+    },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  // Logic does not depend on the platform, so only component tests run under both presets.
+  projects: [
+    { ...createProject('ios'), testMatch: ['**/*.test.ts?(x)'] },
+    { ...createProject('android'), testMatch: ['**/*.test.tsx'] },
+  ],
+};

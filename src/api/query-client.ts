@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { DAY_MS } from '@/time/durations';
+
+const CACHE_MAX_AGE_MS = 30 * DAY_MS;
+/** Raise it when a cached response changes shape: entries of another version are dropped. */
+const CACHE_VERSION = '1';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A request is always attempted, and its failure is what marks a screen offline. Polling is the retry.
+    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Pass `queryPersister.persisterFn` as a query's `persister` to keep its response on the device. */
+export const queryPersister = experimental_createQueryPersister({
+  prefix: 'cache',
+  buster: CACHE_VERSION,
+  maxAge: CACHE_MAX_AGE_MS,
+  storage: {
+    getItem: (key) => AsyncStorage.getItem(key),
+    // A response that does not fit on the device is fetched again, so the failure needs no report.
+    setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    async entries() {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache'));
+      return (await AsyncStorage.multiGet(keys)).map(([key, value]): [string, string] => [key, value ?? '']);
+    },
+  },
+});
+
+/** Stops polling in the background, and refetches on return and on reconnection. Returns the cleanup. */
+export function connectQueriesToDevice(): () => void {
+  const subscriptions = [
+    AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active')),
+    addNetworkStateListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}

@@ -1,0 +1,1 @@
+export { ChartScreen as default } from '@/chart/components/ChartScreen';

@@ -1,0 +1,1 @@
+export { SpotListScreen as default } from '@/spot-list/components/SpotListScreen';

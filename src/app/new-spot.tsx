@@ -1,0 +1,1 @@
+export { NewSpotScreen as default } from '@/new-spot/components/NewSpotScreen';

@@ -1,0 +1,2 @@
+import type { BillingService } from './billing';
+export const deviceBilling = {} as BillingService;

@@ -1,0 +1,26 @@
+import { deviceBilling } from './billing-device';
+import { deviceDialogs } from './dialogs';
+import { deviceGeocoder } from './geocoder';
+import { deviceHaptics } from './haptics';
+import { deviceLocation } from './location';
+import { deviceMap } from './map-device';
+import { createDevicePushService } from './push-device';
+import type { Services } from './services';
+import { deviceSharing } from './sharing';
+import { deviceSpeech } from './speech';
+import { DeviceTimePicker } from './time-picker-device';
+import { deviceTokenStorage } from './token-storage';
+
+export const deviceServices: Services = {
+  billing: deviceBilling,
+  dialogs: deviceDialogs,
+  geocoder: deviceGeocoder,
+  haptics: deviceHaptics,
+  location: deviceLocation,
+  map: deviceMap,
+  push: createDevicePushService(),
+  sharing: deviceSharing,
+  speech: deviceSpeech,
+  TimePicker: DeviceTimePicker,
+  tokenStorage: deviceTokenStorage,
+};

@@ -1,0 +1,3 @@
+export function DeviceTimePicker(): null {
+  return null;
+}

@@ -1,0 +1,21 @@
+import { useAccountEffects } from '@/account/hooks/useAccountEffects';
+import { useAlertEffects } from '@/alerts/hooks/useAlertEffects';
+import { useConditionsEffects } from '@/conditions/hooks/useConditionsEffects';
+import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
+import { useRatingEffects } from '@/ratings/hooks/useRatingEffects';
+import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
+import { useSubscriptionEffects } from '@/subscription/hooks/useSubscriptionEffects';
+import { useUsageEffects } from '@/usage/hooks/useUsageEffects';
+
+/** Runs the work that goes on whichever screen is open: sync, uploads, notifications and cache refreshes. */
+export function BackgroundEffects(): null {
+  useAccountEffects();
+  useAlertEffects();
+  useConditionsEffects();
+  useDisplayEffects();
+  useRatingEffects();
+  useSessionEffects();
+  useSubscriptionEffects();
+  useUsageEffects();
+  return null;
+}

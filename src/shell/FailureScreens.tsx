@@ -1,0 +1,34 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+import { useTheme } from '@/ui/theme';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: theme.background }}>
+      <EmptyState
+        icon="warning"
+        color="warning"
+        title="Something went wrong"
+        message="Wakefront couldn’t show this screen. Your spots and sessions are safe."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    </View>
+  );
+}
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen title="Not found">
+      <EmptyState
+        icon="chart"
+        title="Off the chart"
+        message="That link doesn’t lead anywhere in Wakefront."
+        action={{ label: 'Open the chart', onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/Icon';
+import type { IconName } from '@/ui/icons';
+import { useTheme } from '@/ui/theme';
+import { FONTS } from '@/ui/typography';
+
+export const TAB_BAR_HEIGHT = 56;
+
+const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: '(chart)', title: 'Chart', icon: 'chart' },
+  { name: '(spots)', title: 'Spots', icon: 'pin' },
+  { name: 'conditions', title: 'Tide & Wind', icon: 'tide' },
+  { name: 'log', title: 'Log', icon: 'log' },
+  { name: 'settings', title: 'Settings', icon: 'settings' },
+];
+
+export function TabsLayout(): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: theme.accent,
+        tabBarInactiveTintColor: theme.labelTertiary,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        // Without a line height and a fixed size the label's descenders are clipped.
+        tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: 10, lineHeight: 12, flexShrink: 0 },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={24} color={focused ? 'accent' : 'labelTertiary'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

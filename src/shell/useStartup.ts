@@ -1,0 +1,28 @@
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { restoreAccount } from '@/account/restore-account';
+import { connectQueriesToDevice, queryPersister } from '@/api/query-client';
+import { useServices } from '@/services/services';
+import { loadStores } from '@/storage/persisted-store';
+import { FONT_FILES } from '@/ui/typography';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Loads the fonts and what the device has stored, behind the splash screen. Returns whether that is done. */
+export function useStartup(): boolean {
+  const { tokenStorage } = useServices();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const loadStoredState = loadStores().then(() => restoreAccount(tokenStorage));
+    void Promise.allSettled([loadAsync(FONT_FILES), loadStoredState]).then(() => {
+      setIsReady(true);
+      SplashScreen.hide();
+      return queryPersister.persisterGc();
+    });
+    return connectQueriesToDevice();
+  }, [tokenStorage]);
+
+  return isReady;
+}

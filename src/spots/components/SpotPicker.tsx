@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { selectSpot, useSpots } from '@/spots/hooks/useSpots';
+import type { Spot } from '@/spots/spot';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface SpotPickerProps {
+  spot: Spot;
+  variant: 'inline' | 'pill';
+}
+
+/** Shows the selected spot's name and opens the list of spots to choose from. */
+export function SpotPicker({ spot, variant }: SpotPickerProps): ReactElement {
+  const theme = useTheme();
+  const spots = useSpots();
+  const [isOpen, setIsOpen] = useState(false);
+  const isPill = variant === 'pill';
+  const color = isPill ? 'label' : 'labelSecondary';
+  return (
+    <>
+      <Touchable
+        aria-label={`${spot.name}, change spot`}
+        style={[
+          styles.trigger,
+          isPill ? [styles.pill, { backgroundColor: theme.surfaceRaised }] : styles.inline,
+        ]}
+        onPress={() => setIsOpen(true)}
+      >
+        <Text weight="semibold" color={color} numberOfLines={1} style={styles.name}>
+          {spot.name}
+        </Text>
+        <Icon name="chevronDown" size={18} color={color} />
+      </Touchable>
+      {isOpen && (
+        <Sheet title="Choose a spot" onClose={() => setIsOpen(false)}>
+          <ListGroup>
+            {spots.map(({ id, name }) => (
+              <ListRow
+                key={id}
+                title={name}
+                isSelected={id === spot.id}
+                onPress={() => {
+                  setIsOpen(false);
+                  selectSpot(id);
+                }}
+              />
+            ))}
+          </ListGroup>
+          <Button
+            variant="plain"
+            icon="add"
+            label="Add a spot"
+            onPress={() => {
+              setIsOpen(false);
+              router.push('/new-spot');
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  trigger: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  pill: { paddingLeft: 16, paddingRight: 12, borderRadius: RADII.pill },
+  // The touch target is taller than the line of text that it takes in the layout.
+  inline: { alignSelf: 'flex-start', marginVertical: -12, zIndex: 1 },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cloneDeep } from 'es-toolkit';
+import { proxy, snapshot, subscribe } from 'valtio';
+import { mixed, number, object } from 'yup';
+import { markEntryUnreadable, writeEntry } from './storage-writer';
+
+const KEY_PREFIX = 'store/';
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
+
+const entrySchema = object({ version: number().required(), state: mixed().required() });
+
+export interface PersistedStoreOptions<State> {
+  key: string;
+  /** The format version. An entry of another version counts as unreadable. */
+  version: number;
+  schema: { validateSync: (value: unknown) => State };
+  initialState: State;
+}
+
+const storedTextByKey = new Map<string, string>();
+const hydrators: (() => void)[] = [];
+
+/**
+ * Reads every stored entry. The app renders only afterwards, so a store holds its stored state from its first
+ * use, however late its module loads.
+ */
+export async function loadStores(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  storedTextByKey.clear();
+  await Promise.all(
+    keys.map(async (key) => {
+      const text = await AsyncStorage.getItem(key).catch(markEntryUnreadable);
+      if (text) storedTextByKey.set(key, text);
+    }),
+  );
+  for (const hydrateStore of hydrators) hydrateStore();
+}
+
+/** Returns a valtio proxy that is validated when read from the device and written back on every change. */
+export function createPersistedStore<State extends object>(options: PersistedStoreOptions<State>): State {
+  const storageKey = KEY_PREFIX + options.key;
+  const state = proxy(cloneDeep(options.initialState));
+  let unsubscribe: (() => void) | undefined;
+
+  function hydrateStore(): void {
+    unsubscribe?.();
+    Object.assign(state, cloneDeep(options.initialState), readStoredState(storageKey, options));
+    unsubscribe = subscribe(state, () =>
+      writeEntry(storageKey, JSON.stringify({ version: options.version, state: snapshot(state) })),
+    );
+  }
+
+  hydrators.push(hydrateStore);
+  hydrateStore();
+  return state;
+}
+
+function readStoredState<State>(
+  storageKey: string,
+  { version, schema }: PersistedStoreOptions<State>,
+): State | null {
+  const text = storedTextByKey.get(storageKey);
+  if (!text) return null;
+  try {
+    const entry = entrySchema.validateSync(JSON.parse(text));
+    if (entry.version !== version) throw new Error(`Expected version ${version}, found ${entry.version}`);
+    return schema.validateSync(entry.state);
+  } catch {
+    // The text moves aside, so that the next write does not destroy what may still be recoverable.
+    writeEntry(UNREADABLE_KEY_PREFIX + storageKey, text);
+    writeEntry(storageKey, '');
+    markEntryUnreadable();
+    return null;
+  }
+}

@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { usePageStyle } from './usePageStyle';
+
+interface ScreenProps {
+  title: string;
+  headerRight?: ReactNode;
+  children: ReactNode;
+}
+
+/** A pushed screen: the platform's header over content that scrolls and stays clear of the keyboard. */
+export function Screen({ title, headerRight, children }: ScreenProps): ReactElement {
+  const pageStyle = usePageStyle();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={use(HeaderHeightContext)}
+      style={styles.fill}
+    >
+      <Stack.Screen
+        options={{ title, headerShown: true, headerRight: headerRight ? () => headerRight : undefined }}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageStyle}>
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { type ReactElement, useEffect } from 'react';
+import type { DimensionValue } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { useTheme } from './theme';
+
+const PULSE_DURATION_MS = 900;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height: number;
+  radius?: number;
+}
+
+/** A pulsing block in place of content that is loading. Reanimated holds it still under reduced motion. */
+export function Skeleton({ width = '100%', height, radius = 8 }: SkeletonProps): ReactElement {
+  const theme = useTheme();
+  const opacity = useSharedValue(0.9);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true)),
+    [opacity],
+  );
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      aria-hidden
+      style={[{ width, height, borderRadius: radius, backgroundColor: theme.separator }, pulseStyle]}
+    />
+  );
+}

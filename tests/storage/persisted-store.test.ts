@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { number, object } from 'yup';
+import { createPersistedStore, loadStores } from '@/storage/persisted-store';
+import { flushWrites } from '@/storage/storage-writer';
+
+function createCounterStore(key: string) {
+  return createPersistedStore({
+    key,
+    version: 1,
+    schema: object({ count: number().required() }),
+    initialState: { count: 0 },
+  });
+}
+
+const counter = createCounterStore('counter');
+const otherCounter = createCounterStore('other');
+
+const UNREADABLE_ENTRIES = [
+  ['truncated JSON', '{"version":1,"state":{"cou'],
+  ['the wrong shape', '{"version":1,"state":{"count":"many"}}'],
+  ['an unknown version', '{"version":2,"state":{"count":5}}'],
+];
+
+describe('createPersistedStore', () => {
+  it('restores its state after a restart', async () => {
+    counter.count = 3;
+    await flushWrites();
+    await loadStores();
+    expect(counter.count).toBe(3);
+  });
+
+  it('restores a store whose module loads after the start', async () => {
+    await AsyncStorage.setItem('store/late', '{"version":1,"state":{"count":7}}');
+    await loadStores();
+    expect(createCounterStore('late').count).toBe(7);
+  });
+
+  it.each(UNREADABLE_ENTRIES)('starts from the initial state on %s', async (_name, text) => {
+    await AsyncStorage.setItem('store/counter', text);
+    await loadStores();
+    expect(counter.count).toBe(0);
+  });
+
+  it.each(UNREADABLE_ENTRIES)('keeps a copy of an entry with %s', async (_name, text) => {
+    await AsyncStorage.setItem('store/counter', text);
+    await loadStores();
+    await flushWrites();
+    expect(await AsyncStorage.getItem('unreadable/store/counter')).toBe(text);
+  });
+
+  it('opens the other stores when one entry is corrupt', async () => {
+    otherCounter.count = 4;
+    await flushWrites();
+    await AsyncStorage.setItem('store/counter', '{');
+    await loadStores();
+    expect(otherCounter.count).toBe(4);
+  });
+
+  it('writes a change once full storage has room again', async () => {
+    const setItem = jest.mocked(AsyncStorage.setItem);
+    const writeItem = setItem.getMockImplementation();
+    setItem.mockRejectedValue(new Error('database or disk is full'));
+    counter.count = 9;
+    expect(await flushWrites()).toBe(false);
+
+    setItem.mockImplementation(writeItem);
+    await flushWrites();
+    await loadStores();
+    expect(counter.count).toBe(9);
+  });
+});

@@ -1,0 +1,34 @@
+import { deviceMap } from '@/services/map-device';
+import type { Services } from '@/services/services';
+import { createTestBilling, createTestPush } from './subscription-services';
+
+/** Returns services that record their calls. The map is the real react-native-maps implementation. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  const tokens = new Map<string, string>();
+  return {
+    billing: createTestBilling(),
+    dialogs: {
+      requestConfirmation: jest.fn(async () => true),
+      openAppSettings: jest.fn(async () => undefined),
+    },
+    geocoder: { needsLocationPermission: false, geocodeAddress: jest.fn(async () => null) },
+    haptics: { playEffect: jest.fn() },
+    location: {
+      getPermission: jest.fn(async () => 'granted' as const),
+      requestPermission: jest.fn(async () => 'granted' as const),
+      getCurrentPosition: jest.fn(async () => ({ lat: 47.662, lon: -122.4375 })),
+      watchPosition: jest.fn(async () => () => undefined),
+    },
+    map: deviceMap,
+    push: createTestPush(),
+    sharing: { shareFile: jest.fn(async () => undefined) },
+    speech: { speakText: jest.fn(), stopSpeaking: jest.fn() },
+    TimePicker: () => null,
+    tokenStorage: {
+      getToken: async (key) => tokens.get(key) ?? null,
+      setToken: async (key, token) => void tokens.set(key, token),
+      deleteToken: async (key) => void tokens.delete(key),
+    },
+    ...overrides,
+  };
+}
