@@ -1,5 +1,63 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { COVERAGE_REGIONS } from '../../src/geography/coverage.js';
 import type { StandIn, StandInContext } from '../stand-in.js';
+import { FakeFeed } from './fake-feed.js';
+import { FEED_CONTROL_SECTION } from './feed-control-section.js';
+import { shipRequestSchema } from './injected-ship.js';
+import { loadReplay } from './replay.js';
 
-export function createFeedStandIn(_context: StandInContext): StandIn {
-  return {};
+const silenceSchema = z.object({
+  regionId: z.enum(['', ...COVERAGE_REGIONS.map(({ id }) => id)]).optional(),
+});
+const replaySchema = z.object({ path: z.string().min(1), skipMinutes: z.coerce.number().min(0).default(0) });
+
+export function createFeedStandIn({ clock, controlUrl, runCycle }: StandInContext): StandIn {
+  const feed = new FakeFeed(clock);
+  const { getTrafficRecords } = feed;
+  const router = Router();
+
+  router.get('/feed/vessels', (_request, response) => {
+    response.json(feed.takeRecords());
+  });
+  router.post('/feed/ships', async (request, response) => {
+    const { mmsi, passTimeMs, arrivalTimeMs } = feed.injectShip(shipRequestSchema.parse(request.body));
+    await runCycle();
+    response.json({
+      mmsi,
+      passTime: new Date(passTimeMs).toISOString(),
+      arrivalTime: new Date(arrivalTimeMs).toISOString(),
+    });
+  });
+  router.post('/feed/silence', async (request, response) => {
+    const { regionId } = silenceSchema.parse(request.body ?? {});
+    // A last poll makes the silence start now, not at the previous poll.
+    await runCycle();
+    feed.startSilence(regionId);
+    response.end();
+  });
+  router.post('/feed/resume', async (_request, response) => {
+    feed.endSilence();
+    await runCycle();
+    response.end();
+  });
+  router.post('/feed/replay', async (request, response) => {
+    const { path, skipMinutes } = replaySchema.parse(request.body);
+    const { getRecords, ...counts } = await loadReplay(path, skipMinutes, clock.getTimeMs());
+    feed.getTrafficRecords = getRecords;
+    await runCycle();
+    response.json(counts);
+  });
+  router.post('/feed/reset', async (_request, response) => {
+    feed.removeInjectedShips();
+    feed.getTrafficRecords = getTrafficRecords;
+    await runCycle();
+    response.end();
+  });
+
+  return {
+    router,
+    environment: { VESSEL_FEED_URL: `${controlUrl}/feed/vessels` },
+    controlSection: FEED_CONTROL_SECTION,
+  };
 }

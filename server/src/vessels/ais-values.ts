@@ -1,0 +1,72 @@
+import type { VesselPosition, VesselType } from './vessel.js';
+
+// AIS marks "not available" with a value just outside each range: speed 102.3, course 360, heading 511,
+// latitude 91, longitude 181, and 0 for a dimension. JSON feeds and CSV archives pass these through.
+const UNAVAILABLE_SPEED_KN = 102.3;
+const MAX_MMSI = 999_999_999;
+const MAX_LENGTH_M = 500;
+const MAX_BEAM_M = 100;
+const MAX_NAME_LENGTH = 60;
+
+type OptionalNumber = number | null | undefined;
+
+export interface RawPosition {
+  timeMs: number;
+  lat?: OptionalNumber;
+  lon?: OptionalNumber;
+  sog?: OptionalNumber;
+  cog?: OptionalNumber;
+  heading?: OptionalNumber;
+}
+
+export function isMmsi(value: number): boolean {
+  return Number.isInteger(value) && value > 0 && value <= MAX_MMSI;
+}
+
+/** Replaces "not available" codes with null. Returns undefined when the coordinate itself is not available. */
+export function normalizePosition(raw: RawPosition): VesselPosition | undefined {
+  const { timeMs, lat, lon } = raw;
+  if (typeof lat !== 'number' || typeof lon !== 'number') return undefined;
+  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return undefined;
+  return {
+    timeMs,
+    lat,
+    lon,
+    sog: getValueBelow(raw.sog, UNAVAILABLE_SPEED_KN),
+    cog: getValueBelow(raw.cog, 360),
+    heading: getValueBelow(raw.heading, 360),
+  };
+}
+
+export function normalizeLengthM(lengthM: OptionalNumber): number | null {
+  return getValueBelow(lengthM, MAX_LENGTH_M) || null;
+}
+
+export function normalizeBeamM(beamM: OptionalNumber): number | null {
+  return getValueBelow(beamM, MAX_BEAM_M) || null;
+}
+
+/** Removes the "@" padding of AIS, control characters and lone surrogates, which PostgreSQL cannot store. */
+export function normalizeName(name: string | null | undefined): string | null {
+  const words = name?.slice(0, MAX_NAME_LENGTH).replaceAll(/[\s@\p{Cc}\p{Cs}]+/gu, ' ');
+  return words?.trim() || null;
+}
+
+/** Maps an AIS ship type code. High-speed craft (40–49) count as passenger vessels, as fast ferries use it. */
+export function getVesselType(aisTypeCode: number): VesselType {
+  switch (Math.floor(aisTypeCode / 10)) {
+    case 4:
+    case 6:
+      return 'passenger';
+    case 7:
+      return 'cargo';
+    case 8:
+      return 'tanker';
+    default:
+      return 'other';
+  }
+}
+
+function getValueBelow(value: OptionalNumber, limit: number): number | null {
+  return typeof value === 'number' && value >= 0 && value < limit ? value : null;
+}

@@ -1,0 +1,15 @@
+import type { VesselReport } from '../vessel.js';
+
+export interface ReportSink {
+  addReport(report: VesselReport): void;
+  countInvalidRecord(): void;
+}
+
+/** One form of the vessel feed. It hands what it reads to a `ReportSink`. */
+export interface FeedSource {
+  readonly updateIntervalMs: number;
+  /** Polls the feed, or checks and restores the connection to it. */
+  update(signal: AbortSignal): Promise<void> | void;
+  /** Stops reading until the next `update`. */
+  close(): void;
+}

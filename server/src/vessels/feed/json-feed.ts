@@ -1,0 +1,44 @@
+import { setImmediate } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
+import { downloadBody } from '../../common/download.js';
+import { SECOND_MS } from '../../common/units.js';
+import type { FeedSource, ReportSink } from './feed-source.js';
+import { parseJsonRecord } from './json-record.js';
+
+/** About 50,000 records. */
+export const MAX_FEED_BODY_BYTES = 10_000_000;
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
+const POLL_TIMEOUT_MS = 20 * SECOND_MS;
+/** Requests are answered between batches. */
+const BATCH_RECORD_COUNT = 1000;
+
+/** Polls an address that returns a JSON array of vessels. */
+export class JsonFeed implements FeedSource {
+  readonly updateIntervalMs = POLL_INTERVAL_MS;
+
+  constructor(
+    private readonly url: string,
+    private readonly sink: ReportSink,
+  ) {}
+
+  async update(signal: AbortSignal): Promise<void> {
+    const body = await downloadBody(this.url, {
+      maxBytes: MAX_FEED_BODY_BYTES,
+      timeoutMs: POLL_TIMEOUT_MS,
+      signal,
+    });
+    const records: unknown = JSON.parse(new TextDecoder().decode(body));
+    if (!Array.isArray(records)) throw new Error('Response body is not a JSON array');
+    for (const batch of chunk(records, BATCH_RECORD_COUNT)) {
+      for (const record of batch) {
+        const report = parseJsonRecord(record);
+        if (report) this.sink.addReport(report);
+        else this.sink.countInvalidRecord();
+      }
+      await setImmediate();
+    }
+  }
+
+  /** A poll holds no connection between updates. */
+  close(): void {}
+}

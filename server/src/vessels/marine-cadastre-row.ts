@@ -1,0 +1,108 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import {
+  getVesselType,
+  isMmsi,
+  normalizeBeamM,
+  normalizeLengthM,
+  normalizeName,
+  normalizePosition,
+} from './ais-values.js';
+import type { Vessel } from './vessel.js';
+
+/** The archive renamed its columns in 2025. Case, spaces and underscores are ignored. */
+export const COLUMN_NAMES = {
+  mmsi: ['MMSI'],
+  time: ['BaseDateTime'],
+  lat: ['LAT', 'Latitude'],
+  lon: ['LON', 'Longitude'],
+  sog: ['SOG'],
+  cog: ['COG'],
+  heading: ['Heading'],
+  name: ['VesselName'],
+  type: ['VesselType'],
+  length: ['Length'],
+  width: ['Width'],
+};
+type Column = keyof typeof COLUMN_NAMES;
+
+/** -1 for a column that the file lacks. */
+export type ColumnIndexes = Record<Column, number>;
+
+export interface CadastreRow {
+  cells: string[];
+  columnIndexes: ColumnIndexes;
+  lineNumber: number;
+}
+
+const EMPTY_VALUE_PATTERN = /^(|-|#?n\/?a|nan|null|none)$/i;
+const YEAR_FIRST_TIME_PATTERN =
+  /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d?)(:\d\d)(:\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d:\d\d)?$/;
+/** Files before 2021 store a course above 204.7° as a signed 12-bit count of tenths. */
+const SIGNED_COURSE_OFFSET_DEG = 409.6;
+
+const isoTimeSchema = z.iso.datetime({ offset: true });
+
+/** Returns null when `cells` is not a header row. */
+export function findColumnIndexes(cells: string[]): ColumnIndexes | null {
+  const names = cells.map((cell) => cell.replaceAll(/[\s_]/g, '').toLowerCase());
+  const indexes = mapValues(COLUMN_NAMES, (aliases) =>
+    names.findIndex((name) => aliases.some((alias) => alias.toLowerCase() === name)),
+  );
+  return Math.min(indexes.mmsi, indexes.time, indexes.lat, indexes.lon) >= 0 ? indexes : null;
+}
+
+/** Returns null for a row that has no valid MMSI or no position, and for a repeated header. */
+export function parseCadastreRow(row: CadastreRow): Vessel | null {
+  if (getText(row, 'mmsi')?.toUpperCase() === 'MMSI') return null;
+  const mmsi = getNumber(row, 'mmsi');
+  const cog = getNumber(row, 'cog');
+  const position = normalizePosition({
+    timeMs: getTimeMs(row),
+    lat: getNumber(row, 'lat'),
+    lon: getNumber(row, 'lon'),
+    sog: getNumber(row, 'sog'),
+    cog: cog !== null && cog < 0 ? cog + SIGNED_COURSE_OFFSET_DEG : cog,
+    heading: getNumber(row, 'heading'),
+  });
+  if (mmsi === null || !isMmsi(mmsi) || !position) return null;
+  return {
+    mmsi,
+    name: normalizeName(getText(row, 'name')),
+    type: getVesselType(getNumber(row, 'type') ?? 0),
+    lengthM: normalizeLengthM(getNumber(row, 'length')),
+    beamM: normalizeBeamM(getNumber(row, 'width')),
+    antennaToBowM: null,
+    antennaToPortM: null,
+    ...position,
+  };
+}
+
+function getText({ cells, columnIndexes }: CadastreRow, column: Column): string | null {
+  const text = cells[columnIndexes[column]]?.trim() ?? '';
+  return EMPTY_VALUE_PATTERN.test(text) ? null : text;
+}
+
+/** No column but MMSI reaches 1,000, so a comma elsewhere can only be a decimal comma. */
+function getNumber(row: CadastreRow, column: Column): number | null {
+  const text = getText(row, column);
+  if (text === null) return null;
+  const digits = column === 'mmsi' ? text.replaceAll(/[\s,.'](?=\d{3})/g, '') : text;
+  const value = Number(digits.replace(',', '.').replace('−', '-'));
+  if (!Number.isFinite(value)) throw createCellError(row, column, 'is not a number');
+  return value;
+}
+
+/** Reads a time with no offset as UTC. Day-first and month-first dates cannot be told apart, so both are refused. */
+function getTimeMs(row: CadastreRow): number {
+  const match = YEAR_FIRST_TIME_PATTERN.exec(getText(row, 'time') ?? '') ?? [];
+  const [, year, month, day, hour = '', minute, second = ':00', offset = 'Z'] = match;
+  const isoTime = `${year}-${month}-${day}T${hour.padStart(2, '0')}${minute}${second}${offset}`;
+  if (isoTimeSchema.safeParse(isoTime).success) return Date.parse(isoTime);
+  throw createCellError(row, 'time', 'is not a valid time; format the column as YYYY-MM-DD HH:MM:SS');
+}
+
+function createCellError(row: CadastreRow, column: Column, problem: string): Error {
+  const value = row.cells[row.columnIndexes[column]] ?? '';
+  return new Error(`line ${row.lineNumber}: ${COLUMN_NAMES[column][0]} "${value}" ${problem}`);
+}

@@ -1,0 +1,83 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import type { BoundingBox } from '../common/geometry.js';
+import { DAY_MS, MINUTE_MS } from '../common/units.js';
+import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import type { VesselDetails, VesselPosition } from './vessel.js';
+import { DETAILS_COLUMNS, POSITION_COLUMNS } from './vessel-sql.js';
+import type { HistoryFix } from './vessel-tracker.js';
+
+/** A session that is uploaded within this time can still be verified. */
+export const FIX_RETENTION_MS = 14 * DAY_MS;
+/** Longer than the fixes, so that a ship on a regular service has its name and size when it returns. */
+const VESSEL_RETENTION_MS = 60 * DAY_MS;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
+
+export interface VesselTrack extends VesselDetails {
+  mmsi: number;
+  /** In time order. Consecutive fixes can lie far apart in time or space: check before interpolating. */
+  fixes: VesselPosition[];
+}
+
+/** Reads recorded fixes: one every 30 s under way, every 10 s in a turn, and every 5 min at rest. */
+@Injectable()
+export class VesselHistory implements OnModuleInit {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly scheduler: TaskScheduler,
+  ) {}
+
+  onModuleInit(): void {
+    this.scheduler.registerTask({
+      name: 'delete-old-vessel-history',
+      stage: 'cleanup',
+      intervalMs: CLEANUP_INTERVAL_MS,
+      isLeaderOnly: true,
+      run: () => this.deleteOldRows(),
+    });
+  }
+
+  /** Returns the fixes from `fromMs` to `toMs` inclusive that lie in `box`, grouped by vessel. */
+  findTracksInBox(fromMs: number, toMs: number, box: BoundingBox): Promise<VesselTrack[]> {
+    return this.findTracks(fromMs, toMs, 'lon >= $3 AND lat >= $4 AND lon <= $5 AND lat <= $6', box);
+  }
+
+  async findTrack(mmsi: number, fromMs: number, toMs: number): Promise<VesselTrack | null> {
+    const [track] = await this.findTracks(fromMs, toMs, 'mmsi = $3', [mmsi]);
+    return track ?? null;
+  }
+
+  private async findTracks(
+    fromMs: number,
+    toMs: number,
+    condition: string,
+    conditionValues: number[],
+  ): Promise<VesselTrack[]> {
+    const fixes = await this.dataSource.query<HistoryFix[]>(
+      `SELECT mmsi, ${POSITION_COLUMNS} FROM vessel_fixes
+       WHERE time BETWEEN $1 AND $2 AND ${condition} ORDER BY time`,
+      [new Date(fromMs), new Date(toMs), ...conditionValues],
+    );
+    const vessels = await this.dataSource.query<Omit<VesselTrack, 'fixes'>[]>(
+      `SELECT mmsi, ${DETAILS_COLUMNS} FROM vessels WHERE mmsi = ANY($1) ORDER BY mmsi`,
+      [[...new Set(fixes.map(({ mmsi }) => mmsi))]],
+    );
+    const tracks = new Map<number, VesselTrack>(
+      vessels.map((vessel) => [vessel.mmsi, { ...vessel, fixes: [] }]),
+    );
+    for (const { mmsi, ...fix } of fixes) tracks.get(mmsi)?.fixes.push(fix);
+    return [...tracks.values()];
+  }
+
+  private async deleteOldRows(): Promise<void> {
+    const nowMs = this.clock.getTimeMs();
+    await this.dataSource.query('DELETE FROM vessel_fixes WHERE time < $1', [
+      new Date(nowMs - FIX_RETENTION_MS),
+    ]);
+    await this.dataSource.query('DELETE FROM vessels WHERE time < $1', [
+      new Date(nowMs - VESSEL_RETENTION_MS),
+    ]);
+  }
+}

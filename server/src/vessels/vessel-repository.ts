@@ -1,0 +1,79 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import type { Vessel } from './vessel.js';
+import { DETAILS_COLUMNS, POSITION_COLUMNS, toColumnArrays } from './vessel-sql.js';
+import type { HistoryFix, VesselChanges } from './vessel-tracker.js';
+
+const POSITION_FIELDS = ['mmsi', 'timeMs', 'lat', 'lon', 'sog', 'cog', 'heading'] as const;
+const DETAILS_FIELDS = ['name', 'type', 'lengthM', 'beamM', 'antennaToBowM', 'antennaToPortM'] as const;
+
+const INSERT_FIXES_SQL = `
+  INSERT INTO vessel_fixes (mmsi, time, lat, lon, sog, cog, heading)
+  SELECT mmsi, to_timestamp(time_ms / 1000), lat, lon, sog, cog, heading
+  FROM unnest($1::integer[], $2::float8[], $3::float8[], $4::float8[], $5::float8[], $6::float8[], $7::float8[])
+    AS fix (mmsi, time_ms, lat, lon, sog, cog, heading)
+  ON CONFLICT DO NOTHING`;
+
+const UPSERT_VESSELS_SQL = `
+  INSERT INTO vessels (
+    mmsi, time, lat, lon, sog, cog, heading, name, type, length_m, beam_m, antenna_to_bow_m, antenna_to_port_m
+  )
+  SELECT mmsi, to_timestamp(time_ms / 1000), lat, lon, sog, cog, heading,
+    name, type, length_m, beam_m, bow_m, port_m
+  FROM unnest(
+    $1::integer[], $2::float8[], $3::float8[], $4::float8[], $5::float8[], $6::float8[], $7::float8[],
+    $8::text[], $9::text[], $10::float8[], $11::float8[], $12::float8[], $13::float8[]
+  ) AS vessel (mmsi, time_ms, lat, lon, sog, cog, heading, name, type, length_m, beam_m, bow_m, port_m)
+  ON CONFLICT (mmsi) DO UPDATE SET
+    time = excluded.time, lat = excluded.lat, lon = excluded.lon, sog = excluded.sog, cog = excluded.cog,
+    heading = excluded.heading, name = excluded.name, type = excluded.type, length_m = excluded.length_m,
+    beam_m = excluded.beam_m, antenna_to_bow_m = excluded.antenna_to_bow_m,
+    antenna_to_port_m = excluded.antenna_to_port_m, revision = excluded.revision`;
+
+/** Carries the latest state of each vessel from the ingesting server to all servers. */
+@Injectable()
+export class VesselRepository {
+  constructor(private readonly dataSource: DataSource) {}
+
+  /** Writes the fixes first, so that a server that reads a changed vessel also finds its new fixes. */
+  async saveChanges({ vessels, fixes }: VesselChanges): Promise<void> {
+    if (fixes.length > 0) {
+      await this.dataSource.query(INSERT_FIXES_SQL, toColumnArrays(fixes, [...POSITION_FIELDS]));
+    }
+    if (vessels.length > 0) {
+      const columns = toColumnArrays(vessels, [...POSITION_FIELDS, ...DETAILS_FIELDS]);
+      await this.dataSource.query(UPSERT_VESSELS_SQL, columns);
+    }
+  }
+
+  /** Returns the vessels written after `afterRevision`, and the revision to pass next time. */
+  async findChangedVessels(afterRevision: number): Promise<{ vessels: Vessel[]; revision: number }> {
+    const rows = await this.dataSource.query<(Vessel & { revision: number })[]>(
+      `SELECT mmsi, ${DETAILS_COLUMNS}, ${POSITION_COLUMNS}, revision::float8
+       FROM vessels WHERE revision > $1 ORDER BY revision`,
+      [afterRevision],
+    );
+    return {
+      vessels: rows.map(({ revision: _revision, ...vessel }) => vessel),
+      revision: rows.at(-1)?.revision ?? afterRevision,
+    };
+  }
+
+  /** Returns each listed vessel's fixes later than its `afterMs`, in time order. */
+  findNewFixes(cursors: { mmsi: number; afterMs: number }[]): Promise<HistoryFix[]> {
+    return this.dataSource.query(
+      `SELECT mmsi, fix.*
+       FROM unnest($1::integer[], $2::float8[]) AS track_end (mmsi, after_ms),
+       LATERAL (
+         SELECT ${POSITION_COLUMNS} FROM vessel_fixes
+         WHERE mmsi = track_end.mmsi AND time > to_timestamp(after_ms / 1000) ORDER BY time
+       ) AS fix`,
+      [cursors.map(({ mmsi }) => mmsi), cursors.map(({ afterMs }) => afterMs)],
+    );
+  }
+
+  /** The servers read the new type with each vessel's next report. */
+  async markFerries(mmsis: number[]): Promise<void> {
+    await this.dataSource.query('UPDATE vessels SET serves_ferry_route = true WHERE mmsi = ANY($1)', [mmsis]);
+  }
+}

@@ -1,0 +1,39 @@
+import { round } from 'es-toolkit';
+import { SECOND_MS } from '../common/units.js';
+import { findCoverageRegion } from '../geography/coverage.js';
+import { getWakeHeightM, getWakePeriodS, MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
+import { isFixStale, type Vessel } from './vessel.js';
+import type { VesselResponse } from './vessels.schemas.js';
+
+const WAKE_REFERENCE_DISTANCE_M = 1000;
+/** About one meter. */
+const COORDINATE_DECIMAL_COUNT = 5;
+
+/** Rounds each value to the precision that it has in AIS, since further digits do not compress. */
+export function toVesselResponse(vessel: Vessel, nowMs: number): VesselResponse {
+  const { mmsi, name, type, lengthM, beamM, sog, cog, heading } = vessel;
+  return {
+    mmsi,
+    name,
+    type,
+    lengthM,
+    beamM,
+    sog: sog === null ? null : round(sog, 1),
+    cog: cog === null ? null : round(cog, 1) % 360,
+    heading: heading === null ? null : round(heading) % 360,
+    lat: round(vessel.lat, COORDINATE_DECIMAL_COUNT),
+    lon: round(vessel.lon, COORDINATE_DECIMAL_COUNT),
+    updatedAt: new Date(Math.floor(vessel.timeMs / SECOND_MS) * SECOND_MS).toISOString(),
+    isStale: isFixStale(vessel, nowMs),
+    wakeHeightM: getReferenceWakeHeightM(vessel),
+    wakePeriodS: sog === null || sog < MIN_WAKE_SPEED_KN ? null : round(getWakePeriodS(sog), 1),
+  };
+}
+
+function getReferenceWakeHeightM(vessel: Vessel): number | null {
+  const { lengthM, sog } = vessel;
+  if (sog !== null && sog < MIN_WAKE_SPEED_KN) return 0;
+  if (sog === null || lengthM === null) return null;
+  const isShallowChannel = findCoverageRegion(vessel)?.isShallowChannel ?? false;
+  return round(getWakeHeightM({ lengthM, speedKn: sog, isShallowChannel }, WAKE_REFERENCE_DISTANCE_M), 2);
+}

@@ -1,0 +1,149 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { chunk, minBy } from 'es-toolkit';
+import { Clock } from '../common/clock.js';
+import type { BoundingBox, Coordinate } from '../common/geometry.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { findCoverageRegion, findCoverageRegionsInBox } from '../geography/coverage.js';
+import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { isFixExpired, type Vessel, type VesselFix } from './vessel.js';
+import { VesselRepository } from './vessel-repository.js';
+import { isImpossibleJump } from './vessel-tracker.js';
+
+export const FEED_STATUSES = ['live', 'delayed', 'uncovered'] as const;
+export type FeedStatus = (typeof FEED_STATUSES)[number];
+
+export interface FeedState {
+  feedStatus: FeedStatus;
+  /** Time of the region's newest fix. Null outside coverage, and before the region's first fix. */
+  asOfMs: number | null;
+}
+
+export const RECENT_TRACK_DURATION_MS = HOUR_MS;
+const MAX_LIVE_FEED_AGE_MS = 5 * MINUTE_MS;
+const LOAD_INTERVAL_MS = SECOND_MS;
+/** Bounds the rows of one query at start, when each vessel brings an hour of fixes. */
+const LOAD_BATCH_VESSEL_COUNT = 200;
+
+interface StoredVessel {
+  vessel: Vessel;
+  historyFixes: VesselFix[];
+}
+
+/** The current vessels, in memory on every server and refreshed from the database each second. */
+@Injectable()
+export class VesselStore implements OnModuleInit {
+  private readonly storedVessels = new Map<number, StoredVessel>();
+  private readonly newestFixTimeMsByRegionId = new Map<string, number>();
+  private revision = 0;
+  private changeCount = 0;
+
+  constructor(
+    private readonly repository: VesselRepository,
+    private readonly clock: Clock,
+    private readonly scheduler: TaskScheduler,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    this.scheduler.registerTask({
+      name: 'load-vessels',
+      stage: 'load',
+      intervalMs: LOAD_INTERVAL_MS,
+      isLeaderOnly: false,
+      run: () => this.loadChanges(),
+    });
+    await this.loadChanges();
+  }
+
+  /** Returns the vessels whose fix has not expired. A vessel object is replaced on change, never mutated. */
+  getVessels(): Vessel[] {
+    const nowMs = this.clock.getTimeMs();
+    return Array.from(this.storedVessels.values(), ({ vessel }) => vessel).filter(
+      (vessel) => !isFixExpired(vessel, nowMs),
+    );
+  }
+
+  getVessel(mmsi: number): Vessel | null {
+    const vessel = this.storedVessels.get(mmsi)?.vessel;
+    return vessel && !isFixExpired(vessel, this.clock.getTimeMs()) ? vessel : null;
+  }
+
+  /** Returns the last hour's fixes in time order, ending with the latest. It holds no impossible jump. */
+  getRecentTrack(mmsi: number): VesselFix[] {
+    const stored = this.storedVessels.get(mmsi);
+    if (!stored) return [];
+    const { timeMs, lat, lon, sog, cog } = stored.vessel;
+    const earlierFixes = stored.historyFixes.filter((fix) => fix.timeMs < timeMs);
+    return appendFix(earlierFixes, { timeMs, lat, lon, sog, cog });
+  }
+
+  /** Increases whenever a vessel is added or updated. */
+  getChangeCount(): number {
+    return this.changeCount;
+  }
+
+  getFeedStatus(coordinate: Coordinate): FeedState {
+    const region = findCoverageRegion(coordinate);
+    return region ? this.getRegionFeedStatus(region.id) : { feedStatus: 'uncovered', asOfMs: null };
+  }
+
+  /** Reports the region at the centre of `box`, or else the most delayed region that `box` touches. */
+  getBoxFeedStatus(box: BoundingBox): FeedState {
+    const [west, south, east, north] = box;
+    const centerState = this.getFeedStatus({ lat: (south + north) / 2, lon: (west + east) / 2 });
+    if (centerState.feedStatus !== 'uncovered') return centerState;
+    const states = findCoverageRegionsInBox(box).map(({ id }) => this.getRegionFeedStatus(id));
+    return minBy(states, ({ asOfMs }) => asOfMs ?? 0) ?? centerState;
+  }
+
+  private getRegionFeedStatus(regionId: string): FeedState {
+    const asOfMs = this.newestFixTimeMsByRegionId.get(regionId) ?? null;
+    const isLive = asOfMs !== null && this.clock.getTimeMs() - asOfMs <= MAX_LIVE_FEED_AGE_MS;
+    return { feedStatus: isLive ? 'live' : 'delayed', asOfMs };
+  }
+
+  private async loadChanges(): Promise<void> {
+    const { vessels, revision } = await this.repository.findChangedVessels(this.revision);
+    const trackStartMs = this.clock.getTimeMs() - RECENT_TRACK_DURATION_MS;
+    const recentVessels = vessels.filter(({ timeMs }) => timeMs >= trackStartMs);
+    for (const batch of chunk(recentVessels, LOAD_BATCH_VESSEL_COUNT))
+      await this.loadTracks(batch, trackStartMs);
+    for (const vessel of vessels) this.recordRegionActivity(vessel);
+    for (const [mmsi, { vessel }] of this.storedVessels) {
+      if (vessel.timeMs < trackStartMs) this.storedVessels.delete(mmsi);
+    }
+    this.revision = revision;
+  }
+
+  private async loadTracks(vessels: Vessel[], trackStartMs: number): Promise<void> {
+    const getHistoryFixes = (mmsi: number): VesselFix[] => this.storedVessels.get(mmsi)?.historyFixes ?? [];
+    const newFixes = await this.repository.findNewFixes(
+      vessels.map(({ mmsi }) => ({
+        mmsi,
+        afterMs: Math.max(trackStartMs, getHistoryFixes(mmsi).at(-1)?.timeMs ?? 0),
+      })),
+    );
+    for (const vessel of vessels) {
+      const historyFixes = getHistoryFixes(vessel.mmsi).filter(({ timeMs }) => timeMs >= trackStartMs);
+      this.storedVessels.set(vessel.mmsi, { vessel, historyFixes });
+    }
+    for (const { mmsi, timeMs, lat, lon, sog, cog } of newFixes) {
+      appendFix(getHistoryFixes(mmsi), { timeMs, lat, lon, sog, cog });
+    }
+    this.changeCount += 1;
+  }
+
+  private recordRegionActivity(vessel: Vessel): void {
+    const region = findCoverageRegion(vessel);
+    if (!region) return;
+    const newestTimeMs = this.newestFixTimeMsByRegionId.get(region.id) ?? 0;
+    this.newestFixTimeMsByRegionId.set(region.id, Math.max(newestTimeMs, vessel.timeMs));
+  }
+}
+
+/** Appends in place. A jump that the tracker accepted proves the earlier fixes wrong, so they are dropped. */
+function appendFix(track: VesselFix[], fix: VesselFix): VesselFix[] {
+  const last = track.at(-1);
+  if (last && isImpossibleJump(last, fix)) track.length = 0;
+  track.push(fix);
+  return track;
+}

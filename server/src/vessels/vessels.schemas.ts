@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { boundingBoxQuerySchema, latitudeSchema, longitudeSchema, timeSchema } from '../common/schemas.js';
+import { VESSEL_TYPES } from './vessel.js';
+import { FEED_STATUSES } from './vessel-store.js';
+
+export const feedStatusSchema = z.enum(FEED_STATUSES).meta({ id: 'FeedStatus' });
+export const vesselTypeSchema = z.enum(VESSEL_TYPES).meta({ id: 'VesselType' });
+
+export const boxQuerySchema = z.object({ bbox: boundingBoxQuerySchema });
+export type BoxQuery = z.infer<typeof boxQuerySchema>;
+
+export const vesselSchema = z
+  .object({
+    mmsi: z.int(),
+    name: z.string().nullable(),
+    type: vesselTypeSchema,
+    lengthM: z.number().nullable(),
+    beamM: z.number().nullable(),
+    sog: z.number().nullable().describe('Speed over ground in knots'),
+    cog: z.number().nullable().describe('Course over ground in degrees true'),
+    heading: z.number().nullable(),
+    lat: latitudeSchema,
+    lon: longitudeSchema,
+    updatedAt: timeSchema.describe('Time of the fix that lat and lon give'),
+    isStale: z.boolean().describe('Whether the fix is old enough to draw the vessel greyed'),
+    wakeHeightM: z.number().nullable().describe('At 1 km from the track. 0 below 8 kn'),
+    wakePeriodS: z.number().nullable().describe('Null below 8 kn'),
+  })
+  .meta({ id: 'Vessel' });
+export type VesselResponse = z.infer<typeof vesselSchema>;
+
+export const vesselListSchema = z
+  .object({
+    feedStatus: feedStatusSchema,
+    asOf: timeSchema.nullable().describe("Time of the region's newest fix"),
+    vessels: z.array(vesselSchema),
+  })
+  .meta({ id: 'VesselList' });
+export type VesselList = z.infer<typeof vesselListSchema>;

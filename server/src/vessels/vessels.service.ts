@@ -1,0 +1,75 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { Clock } from '../common/clock.js';
+import type { BoundingBox } from '../common/geometry.js';
+import { SECOND_MS } from '../common/units.js';
+import { isInBox } from '../geography/boxes.js';
+import type { Vessel } from './vessel.js';
+import { toVesselResponse } from './vessel-response.js';
+import { VesselStore } from './vessel-store.js';
+import type { VesselList } from './vessels.schemas.js';
+
+/** Past this count a box returns its longest vessels. */
+export const MAX_LISTED_VESSEL_COUNT = 2000;
+const MAX_CACHED_BODY_COUNT = 200;
+/** Vessels turn stale and expire with time alone, so a snapshot ends even when the store is unchanged. */
+const SNAPSHOT_DURATION_MS = SECOND_MS;
+
+const compressWithGzip = promisify(gzip);
+
+export interface EncodedBody {
+  json: string;
+  gzip: Promise<Buffer>;
+}
+
+interface Snapshot {
+  changeCount: number;
+  timeMs: number;
+  /** Longest vessel first. `json` is filled in on first use. */
+  entries: { vessel: Vessel; json?: string }[];
+}
+
+/** Answers `GET /vessels`. Boxes that hold the same vessels share one serialised and compressed body. */
+@Injectable()
+export class VesselsService {
+  private readonly bodies = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });
+  private snapshot: Snapshot | null = null;
+
+  constructor(
+    private readonly store: VesselStore,
+    private readonly clock: Clock,
+  ) {}
+
+  getVesselListBody(box: BoundingBox): EncodedBody {
+    const snapshot = this.getSnapshot();
+    const { feedStatus, asOfMs } = this.store.getBoxFeedStatus(box);
+    const entries = snapshot.entries
+      .filter(({ vessel }) => isInBox(vessel, box))
+      .slice(0, MAX_LISTED_VESSEL_COUNT);
+    const key = `${feedStatus} ${asOfMs} ${entries.map(({ vessel }) => vessel.mmsi).join()}`;
+    const cachedBody = this.bodies.get(key);
+    if (cachedBody) return cachedBody;
+
+    const asOf: VesselList['asOf'] = asOfMs === null ? null : new Date(asOfMs).toISOString();
+    const vessels = entries.map(
+      (entry) => (entry.json ??= JSON.stringify(toVesselResponse(entry.vessel, snapshot.timeMs))),
+    );
+    const json = `{"feedStatus":"${feedStatus}","asOf":${JSON.stringify(asOf)},"vessels":[${vessels.join()}]}`;
+    const body = { json, gzip: compressWithGzip(json) };
+    this.bodies.set(key, body);
+    return body;
+  }
+
+  private getSnapshot(): Snapshot {
+    const changeCount = this.store.getChangeCount();
+    const timeMs = this.clock.getTimeMs();
+    if (this.snapshot?.changeCount !== changeCount || timeMs - this.snapshot.timeMs >= SNAPSHOT_DURATION_MS) {
+      const vessels = this.store.getVessels().sort((a, b) => (b.lengthM ?? 0) - (a.lengthM ?? 0));
+      this.snapshot = { changeCount, timeMs, entries: vessels.map((vessel) => ({ vessel })) };
+      this.bodies.clear();
+    }
+    return this.snapshot;
+  }
+}

@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { onTestFinished } from 'vitest';
+import { FakeFeed } from '../../dev/feed/fake-feed.js';
+import type { ShipRequest } from '../../dev/feed/injected-ship.js';
+import { TaskScheduler } from '../../src/scheduler/task-scheduler.js';
+import { ManualClock } from './manual-clock.js';
+import { startTestServer, type TestServerOptions } from './test-server.js';
+
+/** Serves `listener` on loopback until the current test ends, and returns its address. */
+export async function startHttpServer(listener: RequestListener) {
+  const server = createServer(listener).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close().closeAllConnections());
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** Starts the application on a fake feed that is live in every region and has no ship under way. */
+export async function startTestServerWithFeed(options: TestServerOptions = {}) {
+  const clock = options.clock ?? new ManualClock();
+  const feed = new FakeFeed(clock);
+  const feedUrl = await startHttpServer((_request, response) =>
+    response.end(JSON.stringify(feed.takeRecords())),
+  );
+  const server = await startTestServer({
+    ...options,
+    clock,
+    environment: { VESSEL_FEED_URL: feedUrl, ...options.environment },
+  });
+
+  /** Polls the feed and runs the forecast and alerts, without moving the clock. */
+  async function runCycle() {
+    server.app.get(TaskScheduler).markStagesDue(['ingest', 'load', 'forecast', 'notify']);
+    await server.advanceClock(0);
+  }
+
+  /** Adds a ship, by default of 300 m at 18 kn, and returns its `mmsi`, `passTimeMs` and `arrivalTimeMs`. */
+  async function injectShip(request: ShipRequest) {
+    const ship = feed.injectShip(request);
+    await runCycle();
+    return ship;
+  }
+
+  await runCycle();
+  return { ...server, feed, feedUrl, injectShip, runCycle };
+}
+
+export type TestServerWithFeed = Awaited<ReturnType<typeof startTestServerWithFeed>>;
