@@ -4,6 +4,8 @@ import { COVERAGE_REGIONS } from '../../src/geography/coverage.js';
 import type { StandIn, StandInContext } from '../stand-in.js';
 import { FakeFeed } from './fake-feed.js';
 import { FEED_CONTROL_SECTION } from './feed-control-section.js';
+import { createFerryTimetableZip } from './ferry-timetable.js';
+import { getFleetRecords } from './fleet.js';
 import { shipRequestSchema } from './injected-ship.js';
 import { loadReplay } from './replay.js';
 
@@ -12,13 +14,16 @@ const silenceSchema = z.object({
 });
 const replaySchema = z.object({ path: z.string().min(1), skipMinutes: z.coerce.number().min(0).default(0) });
 
-export function createFeedStandIn({ clock, controlUrl, runCycle }: StandInContext): StandIn {
-  const feed = new FakeFeed(clock);
+export function createFeedStandIn({ clock, controlUrl, hasSampleData, runCycle }: StandInContext): StandIn {
+  const feed = new FakeFeed(clock, hasSampleData ? getFleetRecords : undefined);
   const { getTrafficRecords } = feed;
   const router = Router();
 
   router.get('/feed/vessels', (_request, response) => {
     response.json(feed.takeRecords());
+  });
+  router.get('/feed/ferries.zip', (_request, response) => {
+    response.type('zip').send(createFerryTimetableZip());
   });
   router.post('/feed/ships', async (request, response) => {
     const { mmsi, passTimeMs, arrivalTimeMs } = feed.injectShip(shipRequestSchema.parse(request.body));
@@ -57,7 +62,10 @@ export function createFeedStandIn({ clock, controlUrl, runCycle }: StandInContex
 
   return {
     router,
-    environment: { VESSEL_FEED_URL: `${controlUrl}/feed/vessels` },
+    environment: {
+      VESSEL_FEED_URL: `${controlUrl}/feed/vessels`,
+      FERRY_SCHEDULE_URLS: hasSampleData ? `${controlUrl}/feed/ferries.zip` : undefined,
+    },
     controlSection: FEED_CONTROL_SECTION,
   };
 }

@@ -53,9 +53,7 @@ export class NmeaFeed implements FeedSource {
     this.lastActivityTimeMs = this.clock.getTimeMs();
     socket.on('error', (error) => this.scheduleReconnect(socket, getErrorMessage(error)));
     socket.on('close', () => this.scheduleReconnect(socket, 'closed by the peer'));
-    socket
-      .pipe(split(SPLIT_OPTIONS))
-      .on('data', (line: string) => this.readLine(line));
+    socket.pipe(split(SPLIT_OPTIONS)).on('data', (line: string) => this.readLine(line));
     // Node reads up to 2 MB from a busy socket in one turn. Pausing lets requests in between chunks.
     socket.on('data', () => {
       socket.pause();
