@@ -1,3 +1,1 @@
-import type { TokenStorage } from '@/services/token-storage';
-
-export async function restoreAccount(_tokenStorage: TokenStorage): Promise<void> {}
+export { loadSession as restoreAccount } from '@/api/session';

@@ -1,11 +1,6 @@
-import { create } from 'axios';
-import { SECOND_MS } from '@/time/durations';
 import { toApiError } from './api-error';
+import { sendRequest, type TokenKind } from './http-client';
 import type { components, paths } from './schema';
-
-const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-
-export const httpClient = create({ baseURL: process.env.EXPO_PUBLIC_API_URL, timeout: REQUEST_TIMEOUT_MS });
 
 export type Schemas = components['schemas'];
 
@@ -19,12 +14,16 @@ type JsonContent<Message> = Message extends { content: { 'application/json': inf
   ? Body
   : undefined;
 
+interface CommonOptions {
+  signal?: AbortSignal;
+  tokenKind?: TokenKind;
+}
+
 type RequestOptions<Operation> = (Operation extends { parameters: infer Parameters }
   ? Pick<Parameters, keyof Parameters & ('path' | 'query')>
   : never) & {
   body?: Operation extends { requestBody: infer Request } ? JsonContent<Request> : never;
-  signal?: AbortSignal;
-};
+} & CommonOptions;
 
 type SuccessBody<Operation> = Operation extends { responses: infer Responses }
   ? JsonContent<Responses[keyof Responses & (200 | 201 | 204)]>
@@ -43,12 +42,11 @@ export async function requestApi<M extends Method, Path extends PathWith<M>>(
     query,
     body,
     signal,
-  }: { path?: unknown; query?: unknown; body?: unknown; signal?: AbortSignal } = options ?? {};
+    tokenKind = 'current',
+  }: { path?: unknown; query?: unknown; body?: unknown } & CommonOptions = options ?? {};
   try {
     const url = fillPathParameters(route, path ?? {});
-    return (
-      await httpClient.request<ApiResponse<M, Path>>({ method, url, params: query, data: body, signal })
-    ).data;
+    return await sendRequest({ method, url, params: query, data: body, signal }, tokenKind);
   } catch (error) {
     throw toApiError(error);
   }

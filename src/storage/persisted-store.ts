@@ -5,6 +5,7 @@ import { mixed, number, object } from 'yup';
 import { markEntryUnreadable, writeEntry } from './storage-writer';
 
 const KEY_PREFIX = 'store/';
+const BACKUP_KEY_SUFFIX = '.backup';
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 const entrySchema = object({ version: number().required(), state: mixed().required() });
@@ -15,6 +16,8 @@ export interface PersistedStoreOptions<State> {
   version: number;
   schema: { validateSync: (value: unknown) => State };
   initialState: State;
+  /** Keeps a second copy, for state that cannot be fetched again. It is read if the first is unreadable. */
+  hasBackup?: boolean;
 }
 
 const storedTextByKey = new Map<string, string>();
@@ -39,15 +42,23 @@ export async function loadStores(): Promise<void> {
 /** Returns a valtio proxy that is validated when read from the device and written back on every change. */
 export function createPersistedStore<State extends object>(options: PersistedStoreOptions<State>): State {
   const storageKey = KEY_PREFIX + options.key;
+  const storageKeys = options.hasBackup ? [storageKey, storageKey + BACKUP_KEY_SUFFIX] : [storageKey];
   const state = proxy(cloneDeep(options.initialState));
   let unsubscribe: (() => void) | undefined;
 
+  function writeState(): void {
+    const text = JSON.stringify({ version: options.version, state: snapshot(state) });
+    for (const key of storageKeys) writeEntry(key, text);
+  }
+
   function hydrateStore(): void {
     unsubscribe?.();
-    Object.assign(state, cloneDeep(options.initialState), readStoredState(storageKey, options));
-    unsubscribe = subscribe(state, () =>
-      writeEntry(storageKey, JSON.stringify({ version: options.version, state: snapshot(state) })),
-    );
+    const copies = storageKeys.map((key) => readStoredState(key, options));
+    const storedState = copies.find((copy) => copy !== null);
+    Object.assign(state, cloneDeep(options.initialState), storedState);
+    if (storedState && copies.includes(null)) writeState();
+    if (!storedState && storageKeys.some((key) => storedTextByKey.get(key))) markEntryUnreadable();
+    unsubscribe = subscribe(state, writeState);
   }
 
   hydrators.push(hydrateStore);
@@ -69,7 +80,6 @@ function readStoredState<State>(
     // The text moves aside, so that the next write does not destroy what may still be recoverable.
     writeEntry(UNREADABLE_KEY_PREFIX + storageKey, text);
     writeEntry(storageKey, '');
-    markEntryUnreadable();
     return null;
   }
 }

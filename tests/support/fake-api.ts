@@ -1,5 +1,5 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
-import { httpClient } from '@/api/client';
+import { httpClient } from '@/api/http-client';
 
 type Handler = (request: InternalAxiosRequestConfig) => unknown;
 

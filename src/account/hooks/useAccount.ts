@@ -1,0 +1,45 @@
+import { useSnapshot } from 'valtio';
+import { requestApi, type Schemas } from '@/api/client';
+import { type Account, clearSession, getUserId, saveSession, sessionState } from '@/api/session';
+import { enqueueUpload, registerUploadKind } from '@/api/uploads/upload-queue';
+import { removeUploads } from '@/api/uploads/upload-store';
+
+export type Credentials = Schemas['Credentials'];
+
+/** Queued, so that signing out works offline and the server still learns of it. */
+const signOutUpload = registerUploadKind({
+  name: 'sign-out',
+  send: (_payload, { signal }) => requestApi('post', '/auth/signout', { tokenKind: 'installation', signal }),
+});
+
+/** Returns the signed-in account, or null. */
+export function useAccount(): Account | null {
+  return useSnapshot(sessionState).session?.user ?? null;
+}
+
+export function signUp(credentials: Credentials): Promise<void> {
+  return startSession('/auth/signup', credentials);
+}
+
+export function signIn(credentials: Credentials): Promise<void> {
+  return startSession('/auth/signin', credentials);
+}
+
+export async function signOut(): Promise<void> {
+  await clearSession({ isRevoked: false });
+  enqueueUpload(signOutUpload, {});
+}
+
+export async function deleteAccount(): Promise<void> {
+  const userId = getUserId();
+  await requestApi('delete', '/account');
+  removeUploads((upload) => upload.ownerId === userId);
+  await clearSession({ isRevoked: false });
+}
+
+async function startSession(route: '/auth/signup' | '/auth/signin', body: Credentials): Promise<void> {
+  const session = await requestApi('post', route, { body, tokenKind: 'installation' });
+  // The new session has replaced the old one on the server, so an unsent sign-out would end the new one.
+  removeUploads((upload) => upload.kind === signOutUpload.name);
+  await saveSession(session);
+}

@@ -1,0 +1,62 @@
+import { proxy } from 'valtio';
+import { object, string } from 'yup';
+import type { TokenStorage } from '@/services/token-storage';
+import type { components } from './schema';
+
+const INSTALLATION_TOKEN_KEY = 'installation';
+const SESSION_KEY = 'session';
+
+export type Account = components['schemas']['Account'];
+export type AuthSession = components['schemas']['AuthSession'];
+
+const sessionSchema = object({
+  token: string().required(),
+  user: object({ id: string().required(), handle: string().required() }).required(),
+});
+
+interface SessionState {
+  session: AuthSession | null;
+  installationToken: string | null;
+  /** Whether the server ended the last session, rather than the user. */
+  isRevoked: boolean;
+}
+
+/** Mirrors the secure store, which holds the user together with the token so that the two cannot disagree. */
+export const sessionState = proxy<SessionState>({ session: null, installationToken: null, isRevoked: false });
+
+let tokenStorage: TokenStorage | undefined;
+
+export async function loadSession(storage: TokenStorage): Promise<void> {
+  tokenStorage = storage;
+  Object.assign(sessionState, { session: null, installationToken: null, isRevoked: false });
+  sessionState.installationToken = await storage.getToken(INSTALLATION_TOKEN_KEY);
+  sessionState.session = parseSession(await storage.getToken(SESSION_KEY));
+}
+
+export function getUserId(): string | null {
+  return sessionState.session?.user.id ?? null;
+}
+
+export async function saveInstallationToken(token: string): Promise<void> {
+  await tokenStorage?.setToken(INSTALLATION_TOKEN_KEY, token);
+  sessionState.installationToken = token;
+}
+
+export async function saveSession(session: AuthSession): Promise<void> {
+  await tokenStorage?.setToken(SESSION_KEY, JSON.stringify(session));
+  Object.assign(sessionState, { session, isRevoked: false });
+}
+
+export async function clearSession({ isRevoked }: { isRevoked: boolean }): Promise<void> {
+  Object.assign(sessionState, { session: null, isRevoked });
+  await tokenStorage?.deleteToken(SESSION_KEY);
+}
+
+/** An unreadable session counts as signed out. Signing in restores everything that it stood for. */
+function parseSession(text: string | null): AuthSession | null {
+  try {
+    return text ? sessionSchema.validateSync(JSON.parse(text)) : null;
+  } catch {
+    return null;
+  }
+}
