@@ -8,10 +8,10 @@ import { FONTS } from '@/ui/typography';
 
 export const TAB_BAR_HEIGHT = 56;
 
-const TABS: { name: string; title: string; icon: IconName }[] = [
+const TABS: { name: string; title: string; icon: IconName; widthShare?: number }[] = [
   { name: '(chart)', title: 'Chart', icon: 'chart' },
   { name: '(spots)', title: 'Spots', icon: 'pin' },
-  { name: 'conditions', title: 'Tide & Wind', icon: 'tide' },
+  { name: 'conditions', title: 'Tide & Wind', icon: 'tide', widthShare: 1.2 },
   { name: 'log', title: 'Log', icon: 'log' },
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
@@ -31,13 +31,14 @@ export function TabsLayout(): ReactElement {
         tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: 10, lineHeight: 12, flexShrink: 0 },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {TABS.map(({ name, title, icon, widthShare = 1 }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
             title,
             tabBarAccessibilityLabel: title,
+            tabBarItemStyle: { flex: widthShare },
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} color={focused ? 'accent' : 'labelTertiary'} />
             ),

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeQuality, getQualityLevel } from '@/forecast/quality';
+import { RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
+import { applyOpacity, useTheme } from '@/ui/theme';
+
+interface QualityBadgeProps {
+  quality: number;
+  size?: number;
+  isDimmed?: boolean;
+}
+
+export function QualityBadge({ quality, size = 44, isDimmed }: QualityBadgeProps): ReactElement {
+  const theme = useTheme();
+  const color = isDimmed ? 'labelSecondary' : getQualityLevel(quality).color;
+  const backgroundColor = applyOpacity(theme[color], isDimmed ? 0.06 : 0.15);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeQuality(quality)}
+      style={[styles.badge, { width: size, height: size, backgroundColor }]}
+    >
+      <Text variant="heading" color={color} allowFontScaling={false}>
+        {quality}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: RADII.tile, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,71 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { isOfflineError } from '@/api/api-error';
+import { requestApi } from '@/api/client';
+import { queryPersister } from '@/api/query-client';
+import type { paths } from '@/api/schema';
+import { type Forecast, getOutlook, type Outlook } from '@/forecast/outlook';
+import type { ForecastTarget, Prediction } from '@/forecast/prediction';
+import { SECOND_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
+
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
+const NO_PREDICTIONS: Prediction[] = [];
+
+type PredictionsQuery = paths['/predictions']['get']['parameters']['query'];
+
+/** A spot's settings travel as parameters, because the server does not store a signed-out user's spots. */
+export function toPredictionsQuery(target: ForecastTarget): PredictionsQuery {
+  const { lat, lon } = target;
+  if (!('id' in target)) return { lat, lon };
+  const { correction, filters, tideStationId } = target;
+  return {
+    lat,
+    lon,
+    correction,
+    ...filters,
+    minTideFt: filters.minTideFt ?? undefined,
+    maxTideFt: filters.maxTideFt ?? undefined,
+    tideStationId: tideStationId ?? undefined,
+  };
+}
+
+interface PredictionsResult extends Forecast {
+  error: unknown;
+  refetch: () => void;
+}
+
+/** Polls a target's forecast. It holds no clock, so it re-renders only when a request settles. */
+export function usePredictions(
+  target: ForecastTarget | undefined,
+  { isPolling = true } = {},
+): PredictionsResult {
+  const query = target && toPredictionsQuery(target);
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    queryKey: ['predictions', query],
+    queryFn: query ? ({ signal }) => requestApi('get', '/predictions', { query, signal }) : skipToken,
+    persister: target && 'id' in target ? queryPersister.persisterFn : undefined,
+    refetchInterval: POLL_INTERVAL_MS,
+    subscribed: isPolling,
+  });
+  const errorState = isOfflineError(error) ? 'offline' : 'error';
+  return {
+    state: error && data?.feedStatus !== 'uncovered' ? errorState : (data?.feedStatus ?? 'loading'),
+    predictions: data?.predictions ?? NO_PREDICTIONS,
+    receivedTimeMs: dataUpdatedAt,
+    error,
+    refetch: () => void refetch(),
+  };
+}
+
+export type OutlookResult = Outlook & Pick<PredictionsResult, 'error' | 'refetch'> & { nowMs: number };
+
+/** Follows the clock, so call it in the component that shows the countdown. */
+export function useOutlook(
+  target: ForecastTarget | undefined,
+  options?: { isPolling: boolean },
+): OutlookResult {
+  const forecast = usePredictions(target, options);
+  const nowMs = useNow(COUNTDOWN_INTERVAL_MS);
+  return { ...getOutlook(forecast, nowMs), nowMs, error: forecast.error, refetch: forecast.refetch };
+}
