@@ -34,7 +34,7 @@ export function createBillingStandIn({ clock, getApp }: StandInContext): StandIn
   });
   return {
     router,
-    apiRouter: createStoreRouter(store),
+    appRouter: createStoreRouter(store),
     adapters: { receiptVerifier: store },
     controlSection: CONTROL_SECTION,
   };

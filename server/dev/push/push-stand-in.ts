@@ -35,13 +35,13 @@ export function createPushStandIn(_context: StandInContext): StandIn {
   });
 
   // What the app's fake `PushService` calls in place of the operating system.
-  const apiRouter = Router();
-  apiRouter.get('/push/permission', (_request, response) => {
+  const appRouter = Router();
+  appRouter.get('/push/permission', (_request, response) => {
     response.json({ isPermitted });
   });
-  apiRouter.get('/push/inbox', (request, response) => {
+  appRouter.get('/push/inbox', (request, response) => {
     response.json(sender.messages.filter(({ token }) => token === request.query.token));
   });
 
-  return { router, apiRouter, adapters: { pushSender: sender }, controlSection: CONTROL_SECTION };
+  return { router, appRouter, adapters: { pushSender: sender }, controlSection: CONTROL_SECTION };
 }

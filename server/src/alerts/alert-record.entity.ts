@@ -8,44 +8,44 @@ import type { AlertOutcome } from './alert-decision.js';
 @Index(['spotId', 'localDate'], { where: `outcome = 'sent'` })
 export class AlertRecord {
   @PrimaryGeneratedColumn('uuid')
-  id: string;
+  id!: string;
 
   @ForeignKey(() => Spot, { onDelete: 'CASCADE' })
   @Column({ name: 'spot_id', type: 'uuid' })
-  spotId: string;
+  spotId!: string;
 
   @Column({ type: 'integer' })
-  mmsi: number;
+  mmsi!: number;
 
   @Column({ name: 'passage_id', type: 'uuid' })
-  passageId: string;
+  passageId!: string;
 
   @Column({ name: 'lead_min', type: 'smallint' })
-  leadMin: number;
+  leadMin!: number;
 
   @Column({ type: 'text' })
-  outcome: AlertOutcome;
+  outcome!: AlertOutcome;
 
   @Index()
   @Column({ name: 'decided_at', type: 'timestamptz' })
-  decidedAt: Date;
+  decidedAt!: Date;
 
   /** The date of `decidedAt` in the rule's zone, by which the daily limit counts. */
   @Column({ name: 'local_date', type: 'date' })
-  localDate: string;
+  localDate!: string;
 
   @Column({ name: 'prediction_id', type: 'uuid' })
-  predictionId: string;
+  predictionId!: string;
 
   @Column({ name: 'vessel_name', type: 'text', nullable: true })
-  vesselName: string | null;
+  vesselName!: string | null;
 
   @Column({ name: 'arrival_time', type: 'timestamptz' })
-  arrivalTime: Date;
+  arrivalTime!: Date;
 
   @Column({ type: 'smallint' })
-  quality: number;
+  quality!: number;
 
   @Column({ name: 'height_m', type: 'double precision' })
-  heightM: number;
+  heightM!: number;
 }

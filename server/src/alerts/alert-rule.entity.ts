@@ -6,28 +6,28 @@ import { Spot } from '../spots/spot.entity.js';
 export class AlertRule {
   @ForeignKey(() => Spot, { onDelete: 'CASCADE' })
   @PrimaryColumn({ name: 'spot_id', type: 'uuid' })
-  spotId: string;
+  spotId!: string;
 
   @Column({ name: 'min_quality', type: 'smallint' })
-  minQuality: number;
+  minQuality!: number;
 
   @Column({ name: 'lead_mins', type: 'smallint', array: true })
-  leadMins: number[];
+  leadMins!: number[];
 
   @Column({ name: 'snooze_until', type: 'timestamptz', nullable: true })
-  snoozeUntil: Date | null;
+  snoozeUntil!: Date | null;
 
   /** HH:mm in `timeZone`. */
   @Column({ name: 'quiet_start', type: 'text', nullable: true })
-  quietStart: string | null;
+  quietStart!: string | null;
 
   @Column({ name: 'quiet_end', type: 'text', nullable: true })
-  quietEnd: string | null;
+  quietEnd!: string | null;
 
   @Column({ name: 'daily_limit', type: 'smallint' })
-  dailyLimit: number;
+  dailyLimit!: number;
 
   /** The device's IANA zone. */
   @Column({ name: 'time_zone', type: 'text' })
-  timeZone: string;
+  timeZone!: string;
 }

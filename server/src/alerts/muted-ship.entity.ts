@@ -9,20 +9,20 @@ import { User } from '../accounts/user.entity.js';
 @Check('muted_ships_one_owner', '(user_id IS NULL) <> (installation_id IS NULL)')
 export class MutedShip {
   @PrimaryGeneratedColumn('uuid')
-  id: string;
+  id!: string;
 
   @ForeignKey(() => User, { onDelete: 'CASCADE' })
   @Column({ name: 'user_id', type: 'uuid', nullable: true })
-  userId: string | null;
+  userId!: string | null;
 
   @ForeignKey(() => Installation, { onDelete: 'CASCADE' })
   @Column({ name: 'installation_id', type: 'uuid', nullable: true })
-  installationId: string | null;
+  installationId!: string | null;
 
   @Column({ type: 'integer' })
-  mmsi: number;
+  mmsi!: number;
 
   /** Kept for the muted list, because the ship leaves the feed. */
   @Column({ type: 'text', nullable: true })
-  name: string | null;
+  name!: string | null;
 }

@@ -5,12 +5,12 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 export class PendingReceipt {
   /** The gateway's receipt id. */
   @PrimaryColumn({ type: 'text' })
-  id: string;
+  id!: string;
 
   @Column({ type: 'text' })
-  token: string;
+  token!: string;
 
   @Index()
   @Column({ name: 'sent_at', type: 'timestamptz' })
-  sentAt: Date;
+  sentAt!: Date;
 }

@@ -6,14 +6,14 @@ import type { HeightUnit } from './alert-message.js';
 export class PushDevice {
   @ForeignKey(() => Installation, { onDelete: 'CASCADE' })
   @PrimaryColumn({ name: 'installation_id', type: 'uuid' })
-  installationId: string;
+  installationId!: string;
 
   @Column({ type: 'text', unique: true })
-  token: string;
+  token!: string;
 
   @Column({ name: 'height_unit', type: 'text' })
-  heightUnit: HeightUnit;
+  heightUnit!: HeightUnit;
 
   @Column({ name: 'registered_at', type: 'timestamptz' })
-  registeredAt: Date;
+  registeredAt!: Date;
 }

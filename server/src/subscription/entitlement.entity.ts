@@ -8,28 +8,28 @@ import type { Plan } from './plans.js';
 @Check('entitlements_one_owner', '(user_id IS NULL) <> (installation_id IS NULL)')
 export class Entitlement {
   @PrimaryGeneratedColumn('uuid')
-  id: string;
+  id!: string;
 
   @ForeignKey(() => User, { onDelete: 'CASCADE' })
   @Column({ name: 'user_id', type: 'uuid', nullable: true, unique: true })
-  userId: string | null;
+  userId!: string | null;
 
   @ForeignKey(() => Installation, { onDelete: 'CASCADE' })
   @Column({ name: 'installation_id', type: 'uuid', nullable: true, unique: true })
-  installationId: string | null;
+  installationId!: string | null;
 
   @Column({ type: 'text' })
-  plan: Plan;
+  plan!: Plan;
 
   @Column({ name: 'expires_at', type: 'timestamptz' })
-  expiresAt: Date;
+  expiresAt!: Date;
 
   /** Null for a grant. */
   @Column({ type: 'text', nullable: true })
-  receipt: string | null;
+  receipt!: string | null;
 
   /** When to ask the store about the receipt again. */
   @Index()
   @Column({ name: 'verify_at', type: 'timestamptz', nullable: true })
-  verifyAt: Date | null;
+  verifyAt!: Date | null;
 }
