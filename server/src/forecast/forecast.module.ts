@@ -1,5 +1,26 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AccountsModule } from '../accounts/accounts.module.js';
+import { SpotsModule } from '../spots/spots.module.js';
+import { TidesModule } from '../tides/tides.module.js';
+import { VesselsModule } from '../vessels/vessels.module.js';
 import { ForecastController } from './forecast.controller.js';
+import { ForecastService } from './forecast.service.js';
+import { StoredPassageLog } from './passage-log.entity.js';
+import { PassageStore } from './passage-store.js';
+import { RecentWakesService } from './recent-wakes.service.js';
+import { VesselForecaster } from './vessel-forecaster.js';
 
-@Module({ controllers: [ForecastController] })
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([StoredPassageLog]),
+    AccountsModule,
+    SpotsModule,
+    TidesModule,
+    VesselsModule,
+  ],
+  controllers: [ForecastController],
+  providers: [ForecastService, PassageStore, RecentWakesService, VesselForecaster],
+  exports: [ForecastService, RecentWakesService],
+})
 export class ForecastModule {}

@@ -5,6 +5,10 @@ import {
   createQueryNumberSchema,
   timeSchema,
 } from '../common/schemas.js';
+import { DEFAULT_SPOT_FILTERS, directionFilterSchema, tideFilterFtSchema } from '../spots/spot-filters.js';
+import { correctionSchema } from '../spots/spots.schemas.js';
+import { VESSEL_TYPES } from '../vessels/vessel.js';
+import { FEED_STATUSES } from '../vessels/vessel-store.js';
 
 const filterReasonSchema = z.enum(['direction', 'ferry', 'tide', 'daylight']);
 export type FilterReason = z.infer<typeof filterReasonSchema>;
@@ -18,7 +22,7 @@ const predictionSchema = z
     passageId: z.uuid().describe('Stays the same when a live vessel takes over a scheduled sailing'),
     mmsi: z.int().nullable().describe('Null for a sailing that has not departed'),
     vesselName: z.string().nullable(),
-    vesselType: z.enum(['cargo', 'tanker', 'ferry', 'passenger', 'other']),
+    vesselType: z.enum(VESSEL_TYPES),
     lengthM: z.number().nullable(),
     passTime: timeSchema,
     arrivalTime: timeSchema,
@@ -39,7 +43,7 @@ export type PredictionResponse = z.infer<typeof predictionSchema>;
 
 export const predictionsResponseSchema = z
   .object({
-    feedStatus: z.enum(['live', 'delayed', 'uncovered']),
+    feedStatus: z.enum(FEED_STATUSES),
     asOf: timeSchema.nullable().describe('Time of the newest vessel update in the region of the pin'),
     predictions: z.array(predictionSchema),
   })
@@ -56,17 +60,22 @@ const queryBooleanSchema = z.preprocess(
   z.boolean(),
 );
 
-export const predictionsQuerySchema = z.object({
-  spotId: z.uuid().optional().describe('A stored spot of the caller, in place of every other parameter'),
-  ...coordinateQuerySchema.partial().shape,
-  correction: createQueryNumberSchema(z.number().min(0.3).max(3)).optional(),
-  direction: z.enum(['any', 'north', 'east', 'south', 'west']).optional(),
-  includeFerries: queryBooleanSchema.optional(),
-  minTideFt: createQueryNumberSchema(z.number()).optional(),
-  maxTideFt: createQueryNumberSchema(z.number()).optional(),
-  daylightOnly: queryBooleanSchema.optional(),
-  tideStationId: z.string().max(100).optional(),
-});
+export const predictionsQuerySchema = z
+  .object({
+    spotId: z.uuid().optional().describe('A stored spot of the caller, in place of every other parameter'),
+    ...coordinateQuerySchema.partial().shape,
+    correction: createQueryNumberSchema(correctionSchema).default(1),
+    direction: directionFilterSchema.default(DEFAULT_SPOT_FILTERS.direction),
+    includeFerries: queryBooleanSchema.default(DEFAULT_SPOT_FILTERS.includeFerries),
+    minTideFt: createQueryNumberSchema(tideFilterFtSchema).optional(),
+    maxTideFt: createQueryNumberSchema(tideFilterFtSchema).optional(),
+    daylightOnly: queryBooleanSchema.default(DEFAULT_SPOT_FILTERS.daylightOnly),
+    tideStationId: z.string().max(100).optional(),
+  })
+  .refine(({ minTideFt = -Infinity, maxTideFt = Infinity }) => minTideFt <= maxTideFt, {
+    path: ['maxTideFt'],
+    message: 'must not be below minTideFt',
+  });
 export type PredictionsQuery = z.infer<typeof predictionsQuerySchema>;
 
 export const predictedRouteParamsSchema = z.object({ mmsi: createQueryNumberSchema(z.int().positive()) });

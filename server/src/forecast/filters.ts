@@ -1,0 +1,47 @@
+import { type Coordinate, getBearingDifferenceDeg } from '../common/geometry.js';
+import type { SpotFilters } from '../spots/spot-filters.js';
+import { isDaylight } from '../tides/daylight.js';
+import type { VesselType } from '../vessels/vessel.js';
+import type { Pass } from '../wakes/passes.js';
+import type { FilterReason } from './forecast.schemas.js';
+
+const DIRECTION_BEARINGS_DEG = { north: 0, east: 90, south: 180, west: 270 };
+/** Wider than a quadrant, so that a ship heading north-west counts as both northbound and westbound. */
+const DIRECTION_TOLERANCE_DEG = 67.5;
+
+export interface FilterTarget extends Coordinate {
+  filters: SpotFilters;
+  tideStationId: string | null;
+}
+
+export interface ConditionReader {
+  getTideHeightFt(coordinate: Coordinate, stationId: string | null, timeMs: number): number | null;
+}
+
+/** Returns the first filter of `target` that excludes the wake of `pass`, or null. */
+export function getFilterReason(
+  target: FilterTarget,
+  vesselType: VesselType,
+  { courseDeg, arrivalTimeMs }: Pick<Pass, 'courseDeg' | 'arrivalTimeMs'>,
+  conditions: ConditionReader,
+): FilterReason | null {
+  const { direction, includeFerries, daylightOnly } = target.filters;
+  if (
+    direction !== 'any' &&
+    getBearingDifferenceDeg(courseDeg, DIRECTION_BEARINGS_DEG[direction]) > DIRECTION_TOLERANCE_DEG
+  ) {
+    return 'direction';
+  }
+  if (!includeFerries && vesselType === 'ferry') return 'ferry';
+  if (isOutsideTideRange(target, arrivalTimeMs, conditions)) return 'tide';
+  if (daylightOnly && !isDaylight(target, arrivalTimeMs)) return 'daylight';
+  return null;
+}
+
+/** An unknown tide excludes nothing. */
+function isOutsideTideRange(target: FilterTarget, timeMs: number, conditions: ConditionReader): boolean {
+  const { minTideFt, maxTideFt } = target.filters;
+  if (minTideFt === null && maxTideFt === null) return false;
+  const heightFt = conditions.getTideHeightFt(target, target.tideStationId, timeMs);
+  return heightFt !== null && (heightFt < (minTideFt ?? -Infinity) || heightFt > (maxTideFt ?? Infinity));
+}

@@ -1,0 +1,42 @@
+import type { PredictedPoint, RoutePrediction } from '../routes/route-prediction.js';
+import type { VesselDetails } from '../vessels/vessel.js';
+import type { TrackPoint } from '../wakes/track.js';
+import { MIN_RELEVANT_LENGTH_M } from '../wakes/wake-model.js';
+import type { PredictionSource } from './forecast.schemas.js';
+
+/** Everything about one vessel or sailing that does not depend on the spot. */
+export interface ForecastTrack {
+  mmsi: number | null;
+  details: Pick<VesselDetails, 'name' | 'type' | 'lengthM'>;
+  /** The observed track, for wakes that are still travelling, followed by the predicted one. */
+  points: PredictedPoint[];
+  observedUntilMs: number;
+  /** The source of the points after `observedUntilMs`. */
+  source: PredictionSource;
+  /** In time order. */
+  passages: { id: string; startMs: number }[];
+}
+
+export function isRelevantVessel({ type, lengthM }: Pick<VesselDetails, 'type' | 'lengthM'>): boolean {
+  return type === 'ferry' || (lengthM !== null && lengthM >= MIN_RELEVANT_LENGTH_M);
+}
+
+export function joinTrack(
+  observedTrack: readonly TrackPoint[],
+  route: RoutePrediction | null,
+): Pick<ForecastTrack, 'points' | 'observedUntilMs' | 'source'> {
+  const observedUntilMs = observedTrack.at(-1)?.timeMs ?? -Infinity;
+  const observedPoints = observedTrack.map(({ timeMs, lat, lon, speedKn }) => ({
+    timeMs,
+    lat,
+    lon,
+    speedKn,
+    uncertaintyMs: 0,
+  }));
+  const predictedPoints = route?.points.filter(({ timeMs }) => timeMs > observedUntilMs) ?? [];
+  return {
+    points: [...observedPoints, ...predictedPoints],
+    observedUntilMs,
+    source: route?.source ?? 'observed',
+  };
+}

@@ -1,0 +1,116 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { chunk, isEqual } from 'es-toolkit';
+import { LessThan, MoreThanOrEqual, Repository } from 'typeorm';
+import { Clock } from '../common/clock.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { LeaderElection } from '../scheduler/leader-election.js';
+import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { StoredPassageLog } from './passage-log.entity.js';
+import type { Passage, PassageLog } from './passages.js';
+
+/** Covers the day in which a wave can be rated, and the time that its wake travelled. */
+const RETENTION_MS = 26 * HOUR_MS;
+const SYNC_INTERVAL_MS = SECOND_MS;
+/** The time of the last fix is saved this rarely; it only has to tell an hour's absence. */
+const FIX_TIME_SAVE_INTERVAL_MS = 10 * MINUTE_MS;
+/** Each load reads this far back again, for a slow commit or a leader whose clock is behind. */
+const LOAD_OVERLAP_MS = 15 * SECOND_MS;
+const SAVE_BATCH_ROW_COUNT = 200;
+
+/** Every server derives passages from the same tracks. The leader saves them, and its version prevails. */
+@Injectable()
+export class PassageStore implements OnModuleInit {
+  private readonly logs = new Map<number, PassageLog>();
+  private readonly savedLogs = new Map<number, PassageLog>();
+  private readonly changedMmsis = new Set<number>();
+  private loadedAtMs = LOAD_OVERLAP_MS;
+
+  constructor(
+    @InjectRepository(StoredPassageLog) private readonly repository: Repository<StoredPassageLog>,
+    private readonly clock: Clock,
+    private readonly leaderElection: LeaderElection,
+    private readonly scheduler: TaskScheduler,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    this.scheduler.registerTask({
+      name: 'sync-passages',
+      stage: 'notify',
+      intervalMs: SYNC_INTERVAL_MS,
+      isLeaderOnly: false,
+      run: () => (this.leaderElection.isLeader() ? this.saveChanges() : this.loadChanges()),
+    });
+    this.scheduler.registerTask({
+      name: 'delete-old-passages',
+      stage: 'cleanup',
+      intervalMs: HOUR_MS,
+      isLeaderOnly: false,
+      run: () => this.deleteOldLogs(),
+    });
+    await this.loadChanges();
+  }
+
+  getLog(mmsi: number): PassageLog | undefined {
+    return this.logs.get(mmsi);
+  }
+
+  setLog(mmsi: number, passages: Passage[], lastFixTimeMs: number): void {
+    const firstKeptIndex = passages.findLastIndex(({ startMs }) => startMs < lastFixTimeMs - RETENTION_MS);
+    const log = { passages: passages.slice(Math.max(firstKeptIndex, 0)), lastFixTimeMs };
+    this.logs.set(mmsi, log);
+
+    const saved = this.savedLogs.get(mmsi);
+    const isSaved =
+      saved &&
+      isEqual(saved.passages, log.passages) &&
+      lastFixTimeMs - saved.lastFixTimeMs < FIX_TIME_SAVE_INTERVAL_MS;
+    if (!isSaved) this.changedMmsis.add(mmsi);
+  }
+
+  private async saveChanges(): Promise<void> {
+    const changes = [...this.logs].filter(([mmsi]) => this.changedMmsis.has(mmsi));
+    for (const batch of chunk(changes, SAVE_BATCH_ROW_COUNT)) {
+      const savedAt = new Date(this.clock.getTimeMs());
+      await this.repository.upsert(
+        batch.map(([mmsi, log]) => ({
+          mmsi,
+          passages: log.passages,
+          lastFixTime: new Date(log.lastFixTimeMs),
+          savedAt,
+        })),
+        ['mmsi'],
+      );
+      for (const [mmsi, log] of batch) {
+        this.savedLogs.set(mmsi, log);
+        if (this.logs.get(mmsi) === log) this.changedMmsis.delete(mmsi);
+      }
+    }
+  }
+
+  private async loadChanges(): Promise<void> {
+    const nowMs = this.clock.getTimeMs();
+    const rows = await this.repository.findBy({
+      savedAt: MoreThanOrEqual(new Date(this.loadedAtMs - LOAD_OVERLAP_MS)),
+    });
+    for (const { mmsi, passages, lastFixTime } of rows) {
+      const log = { passages, lastFixTimeMs: lastFixTime.getTime() };
+      this.logs.set(mmsi, log);
+      this.savedLogs.set(mmsi, log);
+      this.changedMmsis.delete(mmsi);
+    }
+    this.loadedAtMs = nowMs;
+  }
+
+  private async deleteOldLogs(): Promise<void> {
+    const oldestKeptMs = this.clock.getTimeMs() - RETENTION_MS;
+    for (const [mmsi, { lastFixTimeMs }] of this.logs) {
+      if (lastFixTimeMs >= oldestKeptMs) continue;
+      this.logs.delete(mmsi);
+      this.savedLogs.delete(mmsi);
+      this.changedMmsis.delete(mmsi);
+    }
+    if (this.leaderElection.isLeader())
+      await this.repository.delete({ savedAt: LessThan(new Date(oldestKeptMs)) });
+  }
+}

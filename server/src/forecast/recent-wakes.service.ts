@@ -1,0 +1,58 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { createRuler, toLonLat } from '../common/geometry.js';
+import { DAY_MS, HOUR_MS } from '../common/units.js';
+import { findCoverageRegion } from '../geography/coverage.js';
+import { toTrack } from '../routes/route-prediction.js';
+import { TidesService } from '../tides/tides.service.js';
+import { VesselHistory, type VesselTrack } from '../vessels/vessel-history.js';
+import { findPasses } from '../wakes/passes.js';
+import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
+import { type ForecastTrack, isRelevantVessel, joinTrack } from './forecast-track.js';
+import { PassageStore } from './passage-store.js';
+import { createPassageId } from './passages.js';
+import { createPredictions, type ForecastTarget, type Prediction } from './predictions.js';
+
+const RECENT_DURATION_MS = DAY_MS;
+/** The slowest wake needs 49 min to cover the largest pass distance. */
+const MAX_WAKE_DELAY_MS = HOUR_MS;
+/** Includes the fixes on both sides of a pass at the largest distance. */
+const SEARCH_RADIUS_M = MAX_PASS_DISTANCE_M + 2500;
+
+/** Reconstructs the wakes that have reached a spot from recorded tracks, with the ids that the forecast gave them. */
+@Injectable()
+export class RecentWakesService {
+  constructor(
+    private readonly history: VesselHistory,
+    private readonly passageStore: PassageStore,
+    private readonly tides: TidesService,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns the wakes that arrived in the last 24 h, newest first. */
+  async getRecentWakes(target: ForecastTarget): Promise<Prediction[]> {
+    if (!findCoverageRegion(target)) return [];
+    const nowMs = this.clock.getTimeMs();
+    const fromMs = nowMs - RECENT_DURATION_MS;
+    const box = createRuler(target.lat).bufferPoint(toLonLat(target), SEARCH_RADIUS_M);
+    const vesselTracks = await this.history.findTracksInBox(fromMs - MAX_WAKE_DELAY_MS, nowMs, box);
+    const trackPasses = vesselTracks
+      .filter(isRelevantVessel)
+      .flatMap((vesselTrack) => this.createTrack(vesselTrack) ?? [])
+      .map((track) => ({ track, passes: findPasses(track.points, target) }));
+    return createPredictions(trackPasses, target, {
+      conditions: this.tides,
+      isPassIncluded: ({ arrivalTimeMs }) => arrivalTimeMs > fromMs && arrivalTimeMs <= nowMs,
+    }).reverse();
+  }
+
+  private createTrack({ mmsi, fixes, ...details }: VesselTrack): ForecastTrack | null {
+    const log = this.passageStore.getLog(mmsi);
+    if (!log) return null;
+    const passages = log.passages.map((passage) => ({
+      id: createPassageId(mmsi, passage),
+      startMs: passage.startMs,
+    }));
+    return { ...joinTrack(toTrack(fixes), null), mmsi, details, passages };
+  }
+}

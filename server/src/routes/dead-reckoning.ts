@@ -1,0 +1,41 @@
+import { type Coordinate, getDestination, getDistanceM } from '../common/geometry.js';
+import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import {
+  type MovingFix,
+  type PredictedPoint,
+  ROUTE_DURATION_MS,
+  type RoutePrediction,
+} from './route-prediction.js';
+
+const STEP_MS = 3 * MINUTE_MS;
+/** Uncertainty as a share of the time since the fix. */
+const UNCERTAINTY_RATIO = 0.2;
+
+/** Returns where land stops a ship between two positions, or null. */
+export type LandfallFinder = (from: Coordinate, to: Coordinate) => Coordinate | null;
+
+/** Continues at the speed and course of `fix` until land stops the ship. */
+export function predictByDeadReckoning(fix: MovingFix, findLandfall: LandfallFinder): RoutePrediction {
+  const stepM = (fix.speedKn * METERS_PER_SECOND_PER_KNOT * STEP_MS) / SECOND_MS;
+  const createPoint = ({ lat, lon }: Coordinate, elapsedMs: number): PredictedPoint => ({
+    timeMs: fix.timeMs + elapsedMs,
+    lat,
+    lon,
+    speedKn: fix.speedKn,
+    uncertaintyMs: UNCERTAINTY_RATIO * elapsedMs,
+  });
+
+  const points = [createPoint(fix, 0)];
+  let position: Coordinate = fix;
+  for (let elapsedMs = 0; elapsedMs < ROUTE_DURATION_MS; elapsedMs += STEP_MS) {
+    const next = getDestination(position, stepM, fix.courseDeg);
+    const landfall = findLandfall(position, next);
+    if (landfall) {
+      points.push(createPoint(landfall, elapsedMs + (STEP_MS * getDistanceM(position, landfall)) / stepM));
+      break;
+    }
+    points.push(createPoint(next, elapsedMs + STEP_MS));
+    position = next;
+  }
+  return { source: 'dead-reckoning', points };
+}
