@@ -1,21 +1,20 @@
 import { near, qualityFilter, type Station, stationsById } from '@neaps/tide-database';
 import { sortBy } from 'es-toolkit';
-import type { Coordinate } from '../common/geometry.js';
-import { findNearestWater, isWakeBlocked } from '../geography/land.js';
+import { type Coordinate, getDistanceM } from '../common/geometry.js';
+import { getWaterDistanceM } from './water-distance.js';
 
 const MAX_TIDE_STATION_DISTANCE_KM = 80;
 /** Currents change from one headland to the next, so a station speaks only for its own channel. */
 const MAX_CURRENT_STATION_DISTANCE_KM = 8;
 const MAX_CANDIDATE_COUNT = 12;
 /** A station across land ranks as if it were this many times as far away. */
-const LAND_DISTANCE_FACTOR = 4;
-/** Gauges stand on piers and riverbanks, which the coarse shoreline maps as land. */
-const MAX_SHORE_DISTANCE_M = 1000;
+const LAND_DISTANCE_FACTOR = 5;
 
 export interface NearbyStation {
   station: Station;
-  distanceM: number;
   isAcrossLand: boolean;
+  /** The distance by water, or the penalised direct distance for a station across land. */
+  rankDistanceM: number;
 }
 
 export function getStationCoordinate({ latitude, longitude }: Station): Coordinate {
@@ -63,35 +62,45 @@ export function findTideStationById(stationId: string): Station | null {
 
 /** Lists the tide stations that can serve `coordinate`, the best first. */
 export function findTideStations(coordinate: Coordinate): NearbyStation[] {
-  return sortBy(findNearbyStations(coordinate, MAX_TIDE_STATION_DISTANCE_KM, isUsableTideStation), [
-    ({ distanceM, isAcrossLand }) => distanceM * (isAcrossLand ? LAND_DISTANCE_FACTOR : 1),
-  ]);
-}
-
-export function findCurrentStation(coordinate: Coordinate): Station | null {
-  const candidates = findNearbyStations(coordinate, MAX_CURRENT_STATION_DISTANCE_KM, isUsableCurrentStation);
-  return candidates.find(({ isAcrossLand }) => !isAcrossLand)?.station ?? null;
-}
-
-function findNearbyStations(
-  coordinate: Coordinate,
-  maxDistanceKm: number,
-  filter: (station: Station) => boolean,
-): NearbyStation[] {
-  const { lat, lon } = coordinate;
-  return near({ lat, lon, maxDistance: maxDistanceKm, maxResults: MAX_CANDIDATE_COUNT, filter }).map(
-    ([station, distanceKm]) => ({
-      station,
-      distanceM: distanceKm * 1000,
-      isAcrossLand: hasLandBetween(station, coordinate),
-    }),
+  const candidates = findCandidates(coordinate, MAX_TIDE_STATION_DISTANCE_KM, isUsableTideStation);
+  return sortBy(
+    candidates.map((candidate) => rankStation(candidate, coordinate)),
+    ['rankDistanceM'],
   );
 }
 
-function hasLandBetween(station: Station, coordinate: Coordinate): boolean {
-  const stationWater = findNearestWater(getStationCoordinate(station), MAX_SHORE_DISTANCE_M);
-  // A station in a slough that the shoreline lacks shares its water only with a spot that is off the map too.
-  return stationWater
-    ? isWakeBlocked(stationWater, coordinate)
-    : findNearestWater(coordinate, MAX_SHORE_DISTANCE_M) !== null;
+/** Returns the first of `findTideStations`, without the land tests for stations that are too far to win. */
+export function findDefaultTideStation(coordinate: Coordinate): Station | null {
+  let best: NearbyStation | null = null;
+  for (const candidate of findCandidates(coordinate, MAX_TIDE_STATION_DISTANCE_KM, isUsableTideStation)) {
+    if (best && getDistanceM(coordinate, getStationCoordinate(candidate)) > best.rankDistanceM) break;
+    const ranked = rankStation(candidate, coordinate);
+    if (!best || ranked.rankDistanceM < best.rankDistanceM) best = ranked;
+  }
+  return best?.station ?? null;
+}
+
+export function findCurrentStation(coordinate: Coordinate): Station | null {
+  const candidates = findCandidates(coordinate, MAX_CURRENT_STATION_DISTANCE_KM, isUsableCurrentStation);
+  return candidates.find((candidate) => !rankStation(candidate, coordinate).isAcrossLand) ?? null;
+}
+
+/** Sorted by direct distance. */
+function findCandidates(
+  { lat, lon }: Coordinate,
+  maxDistanceKm: number,
+  filter: (station: Station) => boolean,
+): Station[] {
+  const matches = near({ lat, lon, maxDistance: maxDistanceKm, maxResults: MAX_CANDIDATE_COUNT, filter });
+  return matches.map(([station]) => station);
+}
+
+function rankStation(station: Station, coordinate: Coordinate): NearbyStation {
+  const stationCoordinate = getStationCoordinate(station);
+  const waterDistanceM = getWaterDistanceM(coordinate, stationCoordinate);
+  return {
+    station,
+    isAcrossLand: waterDistanceM === null,
+    rankDistanceM: waterDistanceM ?? getDistanceM(coordinate, stationCoordinate) * LAND_DISTANCE_FACTOR,
+  };
 }

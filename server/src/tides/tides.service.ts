@@ -12,6 +12,7 @@ import { predictCurrent } from './current-prediction.js';
 import { addDays, getAlmanacDay } from './daylight.js';
 import {
   findCurrentStation,
+  findDefaultTideStation,
   findTideStationById,
   findTideStations,
   getStationCoordinate,
@@ -85,7 +86,7 @@ export class TidesService {
     if (chosenStation) return chosenStation;
     const key = `${coordinate.lat},${coordinate.lon}`;
     const entry = this.defaultStations.get(key) ?? {
-      station: findTideStations(coordinate)[0]?.station ?? null,
+      station: findDefaultTideStation(coordinate),
     };
     this.defaultStations.set(key, entry);
     return entry.station;

@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest';
+import { METERS_PER_FOOT, MINUTE_MS } from '../src/common/units.js';
+import type { TidesResponse } from '../src/tides/tides.schemas.js';
+import { TidesService } from '../src/tides/tides.service.js';
+import { startTestServer } from './support/test-server.js';
+
+const WEST_POINT = { lat: 47.662, lon: -122.44 };
+const VANCOUVER = { lat: 49.28, lon: -123.2 };
+const OPEN_OCEAN = { lat: 40, lon: -140 };
+
+async function getTides(query: object): Promise<TidesResponse> {
+  const { http } = await startTestServer();
+  return (await http.get('/tides').query(query).expect(200)).body;
+}
+
+describe('GET /tides', () => {
+  it("is within 3 min and 3 cm of NOAA's prediction for Port Townsend", async () => {
+    const { extremes } = await getTides({ stationId: 'noaa/9444900', start: '2026-11-28' });
+    const high = extremes.find(({ type }) => type === 'H')!;
+    expect(Math.abs(Date.parse(high.time) - Date.parse('2026-11-28T16:23Z'))).toBeLessThan(3 * MINUTE_MS);
+    expect(Math.abs(high.heightFt * METERS_PER_FOOT - 2.953)).toBeLessThan(0.03);
+  });
+
+  it('covers today and the next 30 days', async () => {
+    const { days } = await getTides(WEST_POINT);
+    expect([days[0]!.date, days.at(-1)!.date]).toEqual(['2027-01-10', '2027-02-09']);
+  });
+
+  it("starts at midnight in British Columbia's permanent UTC−7", async () => {
+    expect((await getTides(VANCOUVER)).curve?.start).toBe('2027-01-10T07:00:00.000Z');
+  });
+
+  it('names the datum and credits the source', async () => {
+    expect((await getTides(VANCOUVER)).station).toMatchObject({
+      datum: 'LLWLT',
+      attribution: expect.stringContaining('TICON-4'),
+    });
+  });
+
+  it('gives slack water where a current station is near', async () => {
+    expect((await getTides(WEST_POINT)).current?.events).toContainEqual(
+      expect.objectContaining({ type: 'slack' }),
+    );
+  });
+
+  it('infers no slack water without a current station', async () => {
+    expect((await getTides(VANCOUVER)).current).toBeNull();
+  });
+
+  it('uses the chosen station', async () => {
+    expect((await getTides({ ...WEST_POINT, stationId: 'noaa/9447130' })).station?.name).toBe('Seattle');
+  });
+
+  it('uses the default station when a saved one no longer exists', async () => {
+    expect((await getTides({ ...WEST_POINT, stationId: 'noaa/0' })).station).not.toBeNull();
+  });
+
+  it('has no tide in the open ocean', async () => {
+    expect(await getTides(OPEN_OCEAN)).toMatchObject({ station: null, curve: null, extremes: [] });
+  });
+
+  it.each([
+    ['', 400, 'lat'],
+    ['lat=47', 400, 'lon'],
+    ['stationId=noaa/PUG1741', 404, 'stationId'],
+    ['lat=47&lon=-122&start=tomorrow', 400, 'start'],
+    ['lat=47&lon=-122&start=9999-12-31', 400, 'start'],
+  ])('answers ?%s with %d and names %s', async (query, status, field) => {
+    const { http } = await startTestServer();
+    expect((await http.get(`/tides?${query}`).expect(status)).body.fieldErrors).toHaveProperty(field);
+  });
+});
+
+describe('GET /tides/stations', () => {
+  it('lists the default station first', async () => {
+    const { http } = await startTestServer();
+    const { stations } = (await http.get('/tides/stations').query(WEST_POINT)).body;
+    expect(stations[0].id).toBe((await http.get('/tides').query(WEST_POINT)).body.station.id);
+  });
+});
+
+describe('TidesService.getTideHeightFt', () => {
+  it('agrees with the route', async () => {
+    const service = (await startTestServer()).app.get(TidesService);
+    const { time, heightFt } = service.getTides(WEST_POINT).extremes[5]!;
+    expect(service.getTideHeightFt(WEST_POINT, null, Date.parse(time))).toBeCloseTo(heightFt, 1);
+  });
+
+  it('is null with no station in range', async () => {
+    const { app, clock } = await startTestServer();
+    expect(app.get(TidesService).getTideHeightFt(OPEN_OCEAN, null, clock.timeMs)).toBeNull();
+  });
+});

@@ -1,0 +1,136 @@
+import { describe, expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/common/units.js';
+import { Buoy } from '../src/wind/buoy.entity.js';
+import { WindPoint } from '../src/wind/wind-point.entity.js';
+import { MAX_POINT_COUNT } from '../src/wind/wind-points.service.js';
+import type { WindResponse } from '../src/wind/wind.schemas.js';
+import { startTestServer, type TestServer } from './support/test-server.js';
+import { startServerWithWeather } from './support/weather.js';
+
+const WEST_POINT = { lat: 47.662, lon: -122.44 };
+const LA_JOLLA_WAVE_BUOY = { lat: 32.868, lon: -117.267 };
+const FAR_FROM_BUOYS = { lat: 43.4, lon: -124.3 };
+
+async function getWind({ http }: TestServer, coordinate = WEST_POINT): Promise<WindResponse> {
+  return (await http.get('/wind').query(coordinate).expect(200)).body;
+}
+
+describe('GET /wind', () => {
+  it("serves every model on a new pin's first request", async () => {
+    const { forecast } = await getWind(await startServerWithWeather());
+    expect(forecast?.models.map(({ name }) => name)).toEqual(['HRRR', 'GFS', 'ECMWF']);
+  });
+
+  it("pulls each model toward the buoy's reading", async () => {
+    const { forecast, buoy } = await getWind(await startServerWithWeather());
+    const errorsKn = forecast!.models.map((model) => Math.abs(model.correctedSpeedsKn[0]! - buoy!.speedKn));
+    expect(Math.max(...errorsKn)).toBeLessThan(0.5);
+  });
+
+  it('takes the newer reading of realtime2 over that of latest_obs', async () => {
+    expect((await getWind(await startServerWithWeather())).buoy?.time).toBe('2027-01-10T21:50:00.000Z');
+  });
+
+  it('skips a nearer buoy that has no anemometer', async () => {
+    expect((await getWind(await startServerWithWeather(), LA_JOLLA_WAVE_BUOY)).buoy?.id).toBe('LJAC1');
+  });
+
+  it('is uncorrected with no buoy in range', async () => {
+    const wind = await getWind(await startServerWithWeather(), FAR_FROM_BUOYS);
+    expect(wind).toMatchObject({ buoy: null, forecast: { correctedHourCount: 0 } });
+  });
+
+  it('has no forecast when no source is set', async () => {
+    expect(await getWind(await startTestServer())).toEqual({ forecast: null, buoy: null });
+  });
+
+  it('downloads once for concurrent requests from nearby pins', async () => {
+    const server = await startServerWithWeather();
+    await Promise.all([43.4, 43.401, 43.402].map((lat) => getWind(server, { ...FAR_FROM_BUOYS, lat })));
+    expect(server.weather.forecastRequestCount).toBe(1);
+  });
+
+  it('rejects a missing coordinate', async () => {
+    const { http } = await startTestServer();
+    expect((await http.get('/wind?lat=47').expect(400)).body.fieldErrors).toHaveProperty('lon');
+  });
+});
+
+describe('a failing weather source', () => {
+  async function startOutage(durationMs: number) {
+    const server = await startServerWithWeather();
+    await getWind(server);
+    server.weather.mode = 'outage';
+    await server.advanceClock(durationMs);
+    return server;
+  }
+
+  it('leaves the stored forecast in use, with its age', async () => {
+    const { forecast } = await getWind(await startOutage(5 * HOUR_MS));
+    expect(forecast).toMatchObject({
+      start: '2027-01-11T03:00:00.000Z',
+      fetchedAt: '2027-01-10T22:02:00.000Z',
+    });
+  });
+
+  it('stops the correction once the reading is 3 h old', async () => {
+    expect((await getWind(await startOutage(3 * HOUR_MS))).forecast?.correctedHourCount).toBe(0);
+  });
+
+  it('never serves a forecast that has run out', async () => {
+    expect((await getWind(await startOutage(6.9 * DAY_MS))).forecast).toBeNull();
+  });
+
+  it('is read again once it recovers', async () => {
+    const server = await startOutage(2 * HOUR_MS);
+    server.weather.mode = 'normal';
+    await server.advanceClock(HOUR_MS);
+    expect((await getWind(server)).forecast?.fetchedAt).toBe('2027-01-11T01:02:00.000Z');
+  });
+
+  it('makes only the first request wait when it hangs', async () => {
+    const server = await startServerWithWeather();
+    server.weather.mode = 'hanging';
+    await getWind(server, FAR_FROM_BUOYS);
+    await getWind(server);
+    expect(server.weather.forecastRequestCount).toBe(1);
+  });
+
+  it('serves a new pin again after a hang has ended', async () => {
+    const server = await startServerWithWeather();
+    server.weather.mode = 'hanging';
+    await getWind(server);
+    server.weather.mode = 'normal';
+    await server.advanceClock(MINUTE_MS);
+    expect((await getWind(server)).forecast).not.toBeNull();
+  });
+});
+
+describe('stored wind data', () => {
+  it('is refreshed hourly without a request', async () => {
+    const server = await startServerWithWeather();
+    await getWind(server, FAR_FROM_BUOYS);
+    await server.advanceClock(HOUR_MS);
+    expect(server.weather.forecastRequestCount).toBe(2);
+  });
+
+  it('drops the least recently requested point past the limit', async () => {
+    const server = await startServerWithWeather();
+    await server.dataSource.query(
+      `INSERT INTO wind_points (id, lat, lon, requested_at, attempted_at, fetched_at, models)
+       SELECT n, 0, 0, to_timestamp(n), to_timestamp(n), to_timestamp(n), '[]' FROM generate_series(1, $1) n`,
+      [MAX_POINT_COUNT],
+    );
+    await getWind(server, FAR_FROM_BUOYS);
+    const points = await server.dataSource.manager.find(WindPoint, { order: { requestedAt: 'ASC' } });
+    expect([points.length, points[0]!.id]).toEqual([MAX_POINT_COUNT, '2']);
+  });
+
+  it.each([WindPoint, Buoy])('deletes a %o row after a week without use', async (entity) => {
+    const server = await startServerWithWeather();
+    await getWind(server);
+    server.weather.mode = 'outage';
+    await server.advanceClock(8 * DAY_MS);
+    expect(await server.dataSource.getRepository(entity).count()).toBe(0);
+  });
+});
