@@ -1,16 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 import { HEADLESS_EXPO_ENVIRONMENT } from './dev/expo-environment';
+import { findChromium } from './dev/find-chromium';
 import { API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  which.sync('chromium', { nothrow: true }) ??
-  which.sync('chromium-browser', { nothrow: true });
-if (!chromiumPath) {
-  console.error('Chromium was not found on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  process.exit(1);
-}
 
 export default defineConfig({
   // The preview is bundled with one API address, so tests take turns on it.
@@ -27,7 +18,10 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath, args: ['--disable-quic', '--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
