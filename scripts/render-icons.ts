@@ -24,8 +24,9 @@ function drawIcon({ markScale, color, hasBackground }: IconFile): string {
     <rect x="-50" y="-50" width="100" height="100" fill="url(#glow)"/>`;
   return `<svg viewBox="-50 -50 100 100" style="position:fixed;inset:0">${hasBackground ? background : ''}
     <g transform="scale(${markScale})" fill="none" stroke="${color}" stroke-linecap="round" stroke-linejoin="round">
-      <path d="M-36 32Q-14 2 0-36Q14 2 36 32" stroke-width="9"/>
-      <path d="M-17 34Q-6 18 0 2Q6 18 17 34" stroke-width="6.5" opacity="0.6"/>
+      <path d="M-36-30Q-14 0 0 36Q14 0 36-30" stroke-width="9"/>
+      <path d="M-7-6Q0-1 7-6" stroke-width="5" opacity="0.75"/>
+      <path d="M-17-25Q0-14 17-25" stroke-width="5" opacity="0.5"/>
     </g></svg>`;
 }
 

@@ -1,6 +1,6 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { isOfflineError } from '@/api/api-error';
-import { requestApi } from '@/api/client';
+import { requestApi, type Schemas } from '@/api/client';
 import { queryPersister } from '@/api/query-client';
 import type { paths } from '@/api/schema';
 import { type Forecast, getOutlook, type Outlook } from '@/forecast/outlook';
@@ -30,6 +30,18 @@ export function toPredictionsQuery(target: ForecastTarget): PredictionsQuery {
   };
 }
 
+export function getPredictionsQueryOptions(
+  target: ForecastTarget | undefined,
+): UseQueryOptions<Schemas['Forecast']> {
+  const query = target && toPredictionsQuery(target);
+  return {
+    queryKey: ['predictions', query],
+    queryFn: query ? ({ signal }) => requestApi('get', '/predictions', { query, signal }) : skipToken,
+    persister: target && 'id' in target ? queryPersister.persisterFn : undefined,
+    refetchInterval: POLL_INTERVAL_MS,
+  };
+}
+
 interface PredictionsResult extends Forecast {
   error: unknown;
   refetch: () => void;
@@ -40,12 +52,8 @@ export function usePredictions(
   target: ForecastTarget | undefined,
   { isPolling = true } = {},
 ): PredictionsResult {
-  const query = target && toPredictionsQuery(target);
   const { data, error, dataUpdatedAt, refetch } = useQuery({
-    queryKey: ['predictions', query],
-    queryFn: query ? ({ signal }) => requestApi('get', '/predictions', { query, signal }) : skipToken,
-    persister: target && 'id' in target ? queryPersister.persisterFn : undefined,
-    refetchInterval: POLL_INTERVAL_MS,
+    ...getPredictionsQueryOptions(target),
     subscribed: isPolling,
   });
   const errorState = isOfflineError(error) ? 'offline' : 'error';
