@@ -17,6 +17,11 @@ export function useAccount(): Account | null {
   return useSnapshot(sessionState).session?.user ?? null;
 }
 
+/** Returns whether the server signed this device out since the app started. */
+export function useIsSessionRevoked(): boolean {
+  return useSnapshot(sessionState).isRevoked;
+}
+
 export function signUp(credentials: Credentials): Promise<void> {
   return startSession('/auth/signup', credentials);
 }

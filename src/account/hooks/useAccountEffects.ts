@@ -1,17 +1,22 @@
 import { focusManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { subscribeKey } from 'valtio/utils';
 import { queryClient } from '@/api/query-client';
 import { sessionState } from '@/api/session';
 import { startUploadRetries } from '@/api/uploads/upload-sender';
+import { useOverflowSpots } from '@/spots/hooks/useSpots';
 import { requestSpotSync } from '@/spots/sync/spot-sync';
 import { MINUTE_MS } from '@/time/durations';
-import { useAccount } from './useAccount';
+import { showToast } from '@/ui/Toast';
+import { useAccount, useIsSessionRevoked } from './useAccount';
 
 const SPOT_SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 
 export function useAccountEffects(): void {
   const userId = useAccount()?.id;
+  const isRevoked = useIsSessionRevoked();
+  const hasOverflow = useOverflowSpots().length > 0;
 
   useEffect(startUploadRetries, []);
   useEffect(() => subscribeKey(sessionState, 'session', () => void queryClient.invalidateQueries()), []);
@@ -26,4 +31,20 @@ export function useAccountEffects(): void {
       unsubscribe();
     };
   }, [userId]);
+
+  useEffect(() => {
+    if (!isRevoked) return;
+    showToast('You were signed out. Your spots are still here.', {
+      label: 'Sign in',
+      onPress: () => router.push('/sign-in'),
+    });
+  }, [isRevoked]);
+
+  useEffect(() => {
+    if (!hasOverflow) return;
+    showToast('Some spots don’t fit in your account.', {
+      label: 'Choose',
+      onPress: () => router.push('/settings/choose-spots'),
+    });
+  }, [hasOverflow]);
 }

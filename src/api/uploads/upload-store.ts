@@ -39,6 +39,13 @@ export function useUploads(): Upload[] {
   return useSnapshot(uploadsState).uploads.filter((upload) => isAvailableTo(userId, upload));
 }
 
+export type ListedUpload = Upload & { label: string };
+
+/** Returns the uploads that Settings shows. Housekeeping such as a periodic sync has no label. */
+export function useListedUploads(): ListedUpload[] {
+  return useUploads().filter((upload): upload is ListedUpload => upload.label !== null);
+}
+
 export function removeUploads(predicate: (upload: Upload) => boolean): void {
   uploadsState.uploads = uploadsState.uploads.filter((upload) => !predicate(upload));
 }

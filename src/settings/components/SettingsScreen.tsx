@@ -1,6 +1,79 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountCard } from '@/account/components/AccountCard';
+import { type Upload, useListedUploads } from '@/api/uploads/upload-store';
+import { useOverflowSpots } from '@/spots/hooks/useSpots';
+import { Banner } from '@/ui/Banner';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { SwitchRow } from '@/ui/SwitchRow';
 import { TabScreen } from '@/ui/TabScreen';
+import { Text } from '@/ui/Text';
+import { useUnits } from '@/units/useUnits';
+import { setUsageEnabled, useIsUsageEnabled } from '@/usage/hooks/useUsage';
+
+function describeUploads(uploads: Upload[]): string {
+  const refusedCount = uploads.filter((upload) => upload.refusal).length;
+  if (refusedCount > 0) return `${refusedCount} refused`;
+  return uploads.length > 0 ? `${uploads.length} waiting` : 'Up to date';
+}
 
 export function SettingsScreen(): ReactElement {
-  return <TabScreen title="Settings">{null}</TabScreen>;
+  const { height, speed, distance } = useUnits();
+  const uploads = useListedUploads();
+  const hasOverflow = useOverflowSpots().length > 0;
+  const isUsageEnabled = useIsUsageEnabled();
+
+  return (
+    <TabScreen title="Settings">
+      <AccountCard />
+      {hasOverflow && (
+        <Banner
+          icon="pin"
+          message="Some spots don’t fit in your account."
+          action={{ label: 'Choose', onPress: () => router.push('/settings/choose-spots') }}
+        />
+      )}
+      <ListGroup>
+        <ListRow icon="bell" title="Subscription" onPress={() => router.push('/settings/subscription')} />
+        <ListRow
+          icon="upload"
+          title="Uploads"
+          value={describeUploads(uploads)}
+          onPress={() => router.push('/settings/uploads')}
+        />
+      </ListGroup>
+      <Section title="Preferences">
+        <ListGroup>
+          <ListRow
+            icon="ruler"
+            title="Units"
+            value={`${height}, ${speed}, ${distance}`}
+            onPress={() => router.push('/settings/units')}
+          />
+          <ListRow icon="display" title="Display mode" onPress={() => router.push('/display')} />
+          <SwitchRow
+            icon="usage"
+            title="Share usage counts"
+            subtitle="Anonymous daily totals"
+            value={isUsageEnabled}
+            onValueChange={setUsageEnabled}
+          />
+        </ListGroup>
+      </Section>
+      <Section title="About">
+        <ListGroup>
+          <ListRow icon="feedback" title="Send feedback" onPress={() => router.push('/feedback')} />
+          <ListRow icon="safety" title="Safety" onPress={() => router.push('/settings/safety')} />
+          <ListRow icon="privacy" title="Privacy" onPress={() => router.push('/settings/privacy')} />
+          <ListRow icon="credits" title="Data credits" onPress={() => router.push('/settings/credits')} />
+        </ListGroup>
+      </Section>
+      <Text variant="footnote" color="labelTertiary" align="center">
+        Wakefront {Constants.expoConfig?.version} · Not for navigation
+      </Text>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,1 @@
+export { ChooseSpotsScreen as default } from '@/account/components/ChooseSpotsScreen';

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+
+const CREDITS_BY_TOPIC = {
+  Ships: [
+    ['Positions', 'AIS reports broadcast by the ships themselves.'],
+    ['Past routes', 'U.S. Coast Guard AIS, published by NOAA and BOEM as Marine Cadastre. Public domain.'],
+    ['Ferry sailings', 'The timetables that each ferry operator publishes.'],
+  ],
+  'Tide and wind': [
+    [
+      'Tides and currents',
+      'NOAA CO-OPS (public domain) and TICON-4 (CC BY 4.0), through the Neaps tide database.',
+    ],
+    ['Wind models', 'National weather services, through Open-Meteo. CC BY 4.0.'],
+    ['Buoys', 'NOAA National Data Buoy Center. Public domain.'],
+  ],
+  Chart: [
+    ['Shoreline', 'GSHHG 2.3.7 by Paul Wessel and Walter H. F. Smith. LGPL 3.0 or later.'],
+    ['Place names', 'USGS Geographic Names Information System (public domain) and GeoNames (CC BY 4.0).'],
+    ['Typeface', 'Inter by Rasmus Andersson. SIL Open Font License.'],
+  ],
+} as const;
+
+export function CreditsScreen(): ReactElement {
+  return (
+    <Screen title="Data credits">
+      {Object.entries(CREDITS_BY_TOPIC).map(([topic, credits]) => (
+        <Section key={topic} title={topic}>
+          <ListGroup>
+            {credits.map(([title, source]) => (
+              <ListRow key={title} title={title} subtitle={source} />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { SafetyRules } from '@/safety/SafetyRules';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+
+export function SafetyScreen(): ReactElement {
+  return (
+    <Screen title="Safety">
+      <SafetyRules />
+      <Section title="Also keep in mind">
+        <ListGroup>
+          <ListRow
+            title="Some ships need more room"
+            subtitle="Ferries, cruise ships and tankers can have a legal security zone, commonly 500 yards. Local rules always come first."
+          />
+          <ListRow
+            title="Not every boat is on the chart"
+            subtitle="Positions arrive late, and many boats send none. Keep your own lookout."
+          />
+          <ListRow
+            title="A wake can be twice the forecast"
+            subtitle="It can also pull the water out first, then surge up the beach. Keep children and gear well above the waterline."
+          />
+          <ListRow
+            title="Alerts can be late or missed"
+            subtitle="No alert does not mean no ship. They work only where ships are tracked."
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}
