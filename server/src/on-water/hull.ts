@@ -1,5 +1,6 @@
 import { pointRotate } from 'geometric';
-import { type Coordinate, getBearingDifferenceDeg } from '../common/geometry.js';
+import { type Coordinate, getBearingDifferenceDeg, getDestination } from '../common/geometry.js';
+import type { Vessel, VesselType } from '../vessels/vessel.js';
 import { getOffset, type Offset, rotateToHeading } from './offsets.js';
 
 /** Below this speed a GPS course is noise. */
@@ -8,17 +9,15 @@ export const MIN_UNDER_WAY_SPEED_KN = 1;
 const MAX_DRIFT_ANGLE_DEG = 45;
 const ASSUMED_LENGTH_TO_BEAM_RATIO = 5;
 /** Large for each type, so that an unreported length makes a zone too large and not too small. */
-const ASSUMED_LENGTHS_M = { cargo: 370, tanker: 290, passenger: 330, ferry: 170, other: 60 };
+const ASSUMED_LENGTHS_M: Record<VesselType, number> = {
+  cargo: 370,
+  tanker: 290,
+  passenger: 330,
+  ferry: 170,
+  other: 60,
+};
 
-/** What a vessel has reported. Null means not reported. */
-export interface HullReport extends Coordinate {
-  type: keyof typeof ASSUMED_LENGTHS_M;
-  lengthM: number | null;
-  beamM: number | null;
-  sog: number | null;
-  cog: number | null;
-  heading: number | null;
-}
+export type HullReport = Omit<Vessel, 'mmsi' | 'name' | 'timeMs'>;
 
 export interface Hull {
   center: Coordinate;
@@ -38,13 +37,27 @@ function getBowBearingDeg({ sog, cog, heading }: HullReport): number | null {
 /** Fills each gap in `report` with the cautious value. */
 export function createHull(report: HullReport): Hull {
   const lengthM = report.lengthM ?? ASSUMED_LENGTHS_M[report.type];
-  return {
-    center: { lat: report.lat, lon: report.lon },
-    lengthM,
-    beamM: report.beamM ?? lengthM / ASSUMED_LENGTH_TO_BEAM_RATIO,
-    speedKn: report.sog ?? 0,
-    bowBearingDeg: getBowBearingDeg(report),
-  };
+  const beamM = report.beamM ?? lengthM / ASSUMED_LENGTH_TO_BEAM_RATIO;
+  const speedKn = report.sog ?? 0;
+  const bowBearingDeg = getBowBearingDeg(report);
+  // A vessel reports the position of its antenna, which on a tanker is near the stern.
+  const antenna = { lat: report.lat, lon: report.lon };
+  const forwardM = report.antennaToBowM === null ? 0 : report.antennaToBowM - lengthM / 2;
+  const starboardM = report.antennaToPortM === null ? 0 : beamM / 2 - report.antennaToPortM;
+
+  if (bowBearingDeg === null) {
+    // The hull can swing around its antenna, so it is centered there and reaches as far each way.
+    return {
+      center: antenna,
+      lengthM: lengthM + 2 * Math.abs(forwardM),
+      beamM: beamM + 2 * Math.abs(starboardM),
+      speedKn,
+      bowBearingDeg,
+    };
+  }
+  const headingDeg = report.heading ?? bowBearingDeg;
+  const center = getDestination(getDestination(antenna, forwardM, headingDeg), starboardM, headingDeg + 90);
+  return { center, lengthM, beamM, speedKn, bowBearingDeg };
 }
 
 /** Returns the radius of the circle that holds the hull at any heading. */

@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { type Point, pointRotate } from 'geometric';
 import { type Coordinate, createRuler } from '../common/geometry.js';
 
@@ -18,4 +19,9 @@ export function rotateToHeading(shape: Offset[], headingDeg: number): Offset[] {
 export function getOffset(origin: Coordinate, position: Coordinate): Offset {
   const ruler = createRuler((origin.lat + position.lat) / 2);
   return [(position.lon - origin.lon) * ruler.kx, (position.lat - origin.lat) * ruler.ky];
+}
+
+/** Rounds to 0.1 m, which keeps a response small. */
+export function roundShape(shape: Offset[]): Offset[] {
+  return shape.map(([eastM, northM]) => [round(eastM, 1), round(northM, 1)]);
 }

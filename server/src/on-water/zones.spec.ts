@@ -15,6 +15,8 @@ function createTestHull(overrides: Partial<HullReport> = {}) {
     type: 'cargo',
     lengthM: 300,
     beamM: 40,
+    antennaToBowM: null,
+    antennaToPortM: null,
     sog: 18,
     cog: 0,
     heading: 0,
@@ -44,6 +46,25 @@ describe('getDistanceFromHullM', () => {
     ['on deck', 5, 100, 0],
   ])('measures from %s', (_name, eastM, northM, expectedM) => {
     expect(getDistanceFromHullM(createTestHull(), getPosition(eastM, northM))).toBeCloseTo(expectedM, 1);
+  });
+
+  it('places the hull around its antenna', () => {
+    expect(getDistanceFromHullM(createTestHull({ antennaToBowM: 260 }), getPosition(0, 360))).toBeCloseTo(
+      100,
+      1,
+    );
+  });
+
+  it('places the hull beside an antenna on its port rail', () => {
+    expect(getDistanceFromHullM(createTestHull({ antennaToPortM: 1 }), getPosition(139, 0))).toBeCloseTo(
+      100,
+      1,
+    );
+  });
+
+  it('lets a hull with no direction swing around its antenna', () => {
+    const hull = createTestHull({ antennaToBowM: 260, sog: 0, heading: null });
+    expect(getDistanceFromHullM(hull, getPosition(-260, 0))).toBe(0);
   });
 
   it('turns with the heading', () => {

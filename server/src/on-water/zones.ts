@@ -2,13 +2,8 @@ import { range } from 'es-toolkit';
 import { pointInPolygon } from 'geometric';
 import type { Coordinate } from '../common/geometry.js';
 import { METERS_PER_FOOT, METERS_PER_SECOND_PER_KNOT, RADIANS_PER_DEGREE } from '../common/units.js';
-import {
-  getDistanceFromHullM,
-  getHullRadiusM,
-  type Hull,
-  type HullReport,
-  MIN_UNDER_WAY_SPEED_KN,
-} from './hull.js';
+import type { VesselType } from '../vessels/vessel.js';
+import { getDistanceFromHullM, getHullRadiusM, type Hull, MIN_UNDER_WAY_SPEED_KN } from './hull.js';
 import { getOffset, getOffsetAtBearing, type Offset, rotateToHeading } from './offsets.js';
 
 export const STAND_OFF_DISTANCE_M = 300 * METERS_PER_FOOT;
@@ -17,7 +12,7 @@ const BOW_ZONE_TRAVEL_S = 60;
 const BOW_ZONE_HALF_ANGLE_DEG = 12;
 const BOW_ZONE_ARC_STEP_DEG = 4;
 const SECURITY_DISTANCE_M = 1500 * METERS_PER_FOOT;
-const SECURITY_ZONE_TYPES: HullReport['type'][] = ['ferry', 'passenger', 'tanker'];
+const SECURITY_ZONE_TYPES: VesselType[] = ['ferry', 'passenger', 'tanker'];
 const ARC_STEP_DEG = 15;
 
 export type ZoneKind = 'stand-off' | 'bow';
@@ -88,6 +83,6 @@ export function findZoneAt(hull: Hull, position: Coordinate): ZoneKind | null {
 }
 
 /** Returns the radius that keeps 500 yd from every part of the hull, for types that can have a legal zone. */
-export function getSecurityRadiusM(hull: Hull, type: HullReport['type']): number | null {
+export function getSecurityRadiusM(hull: Hull, type: VesselType): number | null {
   return SECURITY_ZONE_TYPES.includes(type) ? getHullRadiusM(hull) + SECURITY_DISTANCE_M : null;
 }

@@ -1,0 +1,69 @@
+import { Injectable } from '@nestjs/common';
+import { partition, sortBy } from 'es-toolkit';
+import { Clock } from '../common/clock.js';
+import { type Coordinate, getBearingDeg, getDestination, getDistanceM } from '../common/geometry.js';
+import { RADIANS_PER_DEGREE } from '../common/units.js';
+import { findCoverageRegion } from '../geography/coverage.js';
+import { isWakeBlocked } from '../geography/land.js';
+import { advanceFix, isMoving, type Vessel } from '../vessels/vessel.js';
+import { VesselStore } from '../vessels/vessel-store.js';
+import { MIN_RELEVANT_LENGTH_M, MIN_WAKE_SPEED_KN, type WakeSource } from '../wakes/wake-model.js';
+import type { OnWaterTraffic } from './on-water.schemas.js';
+import { getVesselShapes } from './vessel-shapes.js';
+
+/** Covers ten minutes of a fast ship's approach, so that warnings outlast a gap in the network. */
+const MOVING_VESSEL_RANGE_M = 12_000;
+const STATIONARY_VESSEL_RANGE_M = 5_000;
+/** Bounds the response beside a large marina. The farthest are left out, and never a moving vessel. */
+export const MAX_STATIONARY_VESSEL_COUNT = 60;
+
+/** Returns the point of the ship's track that is abeam of `position`. The wake that reaches it starts there. */
+function getAbeamPoint(ship: Coordinate, courseDeg: number, position: Coordinate): Coordinate {
+  const relativeBearingRad = (getBearingDeg(ship, position) - courseDeg) * RADIANS_PER_DEGREE;
+  return getDestination(ship, getDistanceM(ship, position) * Math.cos(relativeBearingRad), courseDeg);
+}
+
+/** Returns null unless `vessel` makes a wake that can reach `position`. */
+function findWakeSource(vessel: Vessel, position: Coordinate): WakeSource | null {
+  const { type, lengthM, sog, cog } = vessel;
+  if (lengthM === null || sog === null || cog === null || sog < MIN_WAKE_SPEED_KN) return null;
+  if (lengthM < MIN_RELEVANT_LENGTH_M && type !== 'ferry') return null;
+  if (isWakeBlocked(getAbeamPoint(vessel, cog, position), position)) return null;
+  return { lengthM, speedKn: sog, isShallowChannel: findCoverageRegion(vessel)?.isShallowChannel ?? false };
+}
+
+@Injectable()
+export class OnWaterService {
+  constructor(
+    private readonly vesselStore: VesselStore,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns every hull near `position`, whatever its size or speed, with the shapes around it. */
+  getTraffic(position: Coordinate): OnWaterTraffic {
+    const nowMs = this.clock.getTimeMs();
+    return {
+      feedStatus: this.vesselStore.getFeedStatus(position).feedStatus,
+      serverTime: new Date(nowMs).toISOString(),
+      vessels: this.findNearbyVessels(position, nowMs).map((vessel) =>
+        getVesselShapes(
+          vessel,
+          findWakeSource(vessel, position),
+          this.vesselStore.getRecentTrack(vessel.mmsi),
+        ),
+      ),
+    };
+  }
+
+  private findNearbyVessels(position: Coordinate, nowMs: number): Vessel[] {
+    const nearby = this.vesselStore
+      .getVessels()
+      .map((vessel) => ({ vessel, distanceM: getDistanceM(position, advanceFix(vessel, nowMs)) }))
+      .filter(
+        ({ vessel, distanceM }) =>
+          distanceM <= (isMoving(vessel) ? MOVING_VESSEL_RANGE_M : STATIONARY_VESSEL_RANGE_M),
+      );
+    const [moving, stationary] = partition(sortBy(nearby, ['distanceM']), ({ vessel }) => isMoving(vessel));
+    return [...moving, ...stationary.slice(0, MAX_STATIONARY_VESSEL_COUNT)].map(({ vessel }) => vessel);
+  }
+}

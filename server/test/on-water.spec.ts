@@ -1,0 +1,112 @@
+import { describe, expect, it } from 'vitest';
+import { getDestination } from '../src/common/geometry.js';
+import { HOUR_MS, MINUTE_MS } from '../src/common/units.js';
+import type { OnWaterTraffic } from '../src/on-water/on-water.schemas.js';
+import { MAX_STATIONARY_VESSEL_COUNT } from '../src/on-water/on-water.service.js';
+import { createInstallation } from './support/accounts.js';
+import { startTestServerWithFeed } from './support/feed.js';
+import { addPlan, lapsePlan } from './support/subscription.js';
+
+/** Open water off West Point, Seattle. */
+const BOAT = { lat: 47.68, lon: -122.455 };
+
+async function startSubscriberServer() {
+  const server = await startTestServerWithFeed();
+  const subscriber = await addPlan(server, await createInstallation(server));
+  const requestTraffic = (position: object = BOAT) =>
+    server.http.get('/on-water/traffic').query(position).set(subscriber.headers);
+  const getTraffic = async (position = BOAT): Promise<OnWaterTraffic> =>
+    (await requestTraffic(position).expect(200)).body;
+  const findVessel = async (mmsi: number, position = BOAT) =>
+    (await getTraffic(position)).vessels.find((vessel) => vessel.mmsi === mmsi);
+  return { ...server, subscriber, requestTraffic, getTraffic, findVessel };
+}
+
+describe('access to GET /on-water/traffic', () => {
+  it('needs a token', async () => {
+    const { http } = await startTestServerWithFeed();
+    await http.get('/on-water/traffic').query(BOAT).expect(401);
+  });
+
+  it('needs a subscription', async () => {
+    const server = await startTestServerWithFeed();
+    const { headers } = await createInstallation(server);
+    await server.http.get('/on-water/traffic').query(BOAT).set(headers).expect(402);
+  });
+
+  it.each([
+    [11, 200],
+    [13, 402],
+  ])('answers %d hours after a lapse with %d', async (hourCount, expectedStatus) => {
+    const server = await startSubscriberServer();
+    await lapsePlan(server, server.subscriber);
+    server.clock.timeMs += hourCount * HOUR_MS;
+    await server.requestTraffic().expect(expectedStatus);
+  });
+
+  it('names a missing coordinate', async () => {
+    const { requestTraffic } = await startSubscriberServer();
+    expect((await requestTraffic({ lat: 47.68 }).expect(400)).body.fieldErrors).toHaveProperty('lon');
+  });
+});
+
+describe('GET /on-water/traffic', () => {
+  it('gives a passing ship its zones and wake', async () => {
+    const { injectShip, findVessel } = await startSubscriberServer();
+    const { mmsi } = await injectShip({ ...BOAT, distanceM: 500, passInMinutes: 2 });
+    expect(await findVessel(mmsi)).toMatchObject({
+      velocityMPerS: [0, 9.26],
+      standOffZone: expect.any(Array),
+      bowZone: expect.any(Array),
+      securityRadiusM: null,
+      wake: { formedSince: null, waitBands: [expect.any(Array), expect.any(Array)] },
+    });
+  });
+
+  it.each([
+    ['short', { type: 'other', lengthM: 15, beamM: 5 } as const],
+    ['slow', { sog: 3 }],
+    ['of unknown size', { lengthM: null, beamM: null }],
+  ])('gives zones but no wake to a hull that is %s', async (_name, ship) => {
+    const { injectShip, findVessel } = await startSubscriberServer();
+    const { mmsi } = await injectShip({ ...BOAT, distanceM: 500, ...ship });
+    expect(await findVessel(mmsi)).toMatchObject({ bowZone: expect.any(Array), wake: null });
+  });
+
+  it('gives zones but no wake to a ship behind an island', async () => {
+    const { injectShip, findVessel } = await startSubscriberServer();
+    const { mmsi } = await injectShip({ lat: 47.66, lon: -122.47 });
+    const westOfBainbridgeIsland = { lat: 47.66, lon: -122.595 };
+    expect(await findVessel(mmsi, westOfBainbridgeIsland)).toMatchObject({ wake: null });
+  });
+
+  it('leaves out a ship 13 km away', async () => {
+    const { injectShip, findVessel } = await startSubscriberServer();
+    const { mmsi } = await injectShip(getDestination(BOAT, 13_000, 0));
+    expect(await findVessel(mmsi)).toBeUndefined();
+  });
+
+  it('keeps a distant moving ship beside a full marina', async () => {
+    const { feed, injectShip, findVessel } = await startSubscriberServer();
+    for (let index = 0; index <= MAX_STATIONARY_VESSEL_COUNT; index++) {
+      feed.injectShip({ ...BOAT, distanceM: 100 + index, sog: 0, type: 'other', lengthM: 12, beamM: 4 });
+    }
+    const { mmsi } = await injectShip({ ...BOAT, passInMinutes: 10 });
+    expect(await findVessel(mmsi)).toBeDefined();
+  });
+
+  it('reports a silent feed as delayed', async () => {
+    const { feed, advanceClock, getTraffic } = await startSubscriberServer();
+    feed.startSilence();
+    await advanceClock(6 * MINUTE_MS);
+    expect((await getTraffic()).feedStatus).toBe('delayed');
+  });
+
+  it('reports a position outside coverage', async () => {
+    const { getTraffic } = await startSubscriberServer();
+    expect(await getTraffic({ lat: 25.76, lon: -80.1 })).toMatchObject({
+      feedStatus: 'uncovered',
+      vessels: [],
+    });
+  });
+});
