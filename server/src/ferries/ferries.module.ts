@@ -1,4 +1,18 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { VesselsModule } from '../vessels/vessels.module.js';
+import { FerriesController } from './ferries.controller.js';
+import { FerriesService } from './ferries.service.js';
+import { SailingAssignmentEntity, TimetableEntity } from './ferry.entity.js';
+import { FerrySchedule } from './ferry-schedule.js';
+import { SailingTracker } from './sailing-tracker.js';
+import { TimetableStore } from './timetable-store.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([TimetableEntity, SailingAssignmentEntity]), VesselsModule],
+  controllers: [FerriesController],
+  // Nest initialises providers in this order, so timetables load before they are matched.
+  providers: [TimetableStore, SailingTracker, FerrySchedule, FerriesService],
+  exports: [FerrySchedule],
+})
 export class FerriesModule {}

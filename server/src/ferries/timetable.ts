@@ -8,13 +8,15 @@ export interface Terminal extends Coordinate {
 
 /** The way from one terminal to the next, in one direction. */
 export interface Crossing {
-  /** Derived from the terminals, so that it outlasts a new edition of the feed. */
-  id: string;
+  agencyName: string;
   routeName: string;
   origin: Terminal;
   destination: Terminal;
   waypoints: LonLat[];
 }
+
+/** A departure that ends later after the start of its service day is taken for a typing error. */
+export const MAX_SERVICE_DAY_COUNT = 3;
 
 /** Times count seconds from the start of the service day, and can exceed 24 h. */
 export type Departure = [crossingIndex: number, departureS: number, arrivalS: number];
@@ -34,4 +36,15 @@ export interface Timetable {
   timeZone: string;
   crossings: Crossing[];
   services: Service[];
+}
+
+/** Identifies the route between two terminals, in either direction and in every edition of the feed. */
+export function getRouteId({ agencyName, origin, destination }: Crossing): string {
+  return [agencyName, ...[origin.id, destination.id].sort()].join('/');
+}
+
+/** Returns the last date with a ferry service, or null when no date has one. */
+export function getLastServiceDate({ services }: Timetable): string | null {
+  const dates = services.flatMap(({ calendar, addedDates }) => [calendar?.endDate ?? [], addedDates].flat());
+  return dates.sort().at(-1) ?? null;
 }

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { timeSchema } from '../common/schemas.js';
+import { isMmsi } from '../vessels/ais-values.js';
+
+const sailingSchema = z
+  .object({
+    origin: z.string(),
+    destination: z.string(),
+    departureTime: timeSchema,
+    arrivalTime: timeSchema,
+  })
+  .meta({ id: 'Sailing' });
+export type SailingResponse = z.infer<typeof sailingSchema>;
+
+export const ferryMapSchema = z
+  .object({
+    routes: z.array(
+      z.object({
+        id: z.string(),
+        name: z.string(),
+        polyline: z.string().describe('Encoded polyline, precision 5'),
+        sailings: z.array(sailingSchema).describe('The next departures within 24 h, in both directions'),
+      }),
+    ),
+    ferries: z.array(z.object({ mmsi: z.int(), nextSailing: sailingSchema })),
+  })
+  .meta({ id: 'FerryMap' });
+export type FerryMap = z.infer<typeof ferryMapSchema>;
+
+export const mmsiParamsSchema = z.object({ mmsi: z.coerce.number().refine(isMmsi, 'must be an MMSI') });
+export type MmsiParams = z.infer<typeof mmsiParamsSchema>;
+
+export const ferrySailingsSchema = z
+  .object({
+    agencyName: z.string().nullable().describe('Null when the vessel fits no imported timetable'),
+    currentSailing: sailingSchema.nullable(),
+    sailings: z.array(sailingSchema).describe("The vessel's next sailing, then the later ones on that route"),
+  })
+  .meta({ id: 'FerrySailings' });
+export type FerrySailings = z.infer<typeof ferrySailingsSchema>;
