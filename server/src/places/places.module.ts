@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { ImportedPlace } from './imported-place.entity.js';
+import { PlacesController } from './places.controller.js';
+import { PlacesService } from './places.service.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([ImportedPlace])],
+  controllers: [PlacesController],
+  providers: [PlacesService],
+  exports: [PlacesService],
+})
 export class PlacesModule {}

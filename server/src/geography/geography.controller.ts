@@ -1,0 +1,36 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import { Public } from '../http/public.decorator.js';
+import { ResponseSchema } from '../http/response-schema.decorator.js';
+import {
+  type BoxQuery,
+  boxQuerySchema,
+  type LaneLines,
+  laneLinesSchema,
+  type Shoreline,
+  shorelineSchema,
+} from './geography.schemas.js';
+import { findLaneLinesInBox } from './lane-lines.js';
+import { encodePolyline } from './polyline.js';
+import { getShoreline } from './shoreline.js';
+
+@Controller()
+@Public()
+export class GeographyController {
+  @Get('shoreline')
+  @ResponseSchema(shorelineSchema)
+  getShoreline(@Query({ schema: boxQuerySchema }) { bbox }: BoxQuery): Shoreline {
+    return { polygons: getShoreline(bbox).map((rings) => rings.map(encodePolyline)) };
+  }
+
+  @Get('lanes')
+  @ResponseSchema(laneLinesSchema)
+  getLanes(@Query({ schema: boxQuerySchema }) { bbox }: BoxQuery): LaneLines {
+    return {
+      lanes: findLaneLinesInBox(bbox).map(({ id, name, points }) => ({
+        id,
+        name,
+        polyline: encodePolyline(points),
+      })),
+    };
+  }
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { boundingBoxQuerySchema } from '../common/schemas.js';
+
+export const boxQuerySchema = z.object({ bbox: boundingBoxQuerySchema });
+export type BoxQuery = z.infer<typeof boxQuerySchema>;
+
+const polylineSchema = z.string().describe('Encoded polyline, precision 5');
+
+export const shorelineSchema = z
+  .object({
+    polygons: z.array(z.array(polylineSchema)).describe('Land. Each polygon is an outline, then its holes.'),
+  })
+  .meta({ id: 'Shoreline' });
+export type Shoreline = z.infer<typeof shorelineSchema>;
+
+const laneLineSchema = z
+  .object({ id: z.string(), name: z.string(), polyline: polylineSchema })
+  .meta({ id: 'LaneLine' });
+
+export const laneLinesSchema = z.object({ lanes: z.array(laneLineSchema) });
+export type LaneLines = z.infer<typeof laneLinesSchema>;

@@ -1,0 +1,43 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import type { Coordinate } from '../common/geometry.js';
+import { coordinateQuerySchema } from '../common/schemas.js';
+import { type BoxQuery, boxQuerySchema } from '../geography/geography.schemas.js';
+import { Public } from '../http/public.decorator.js';
+import { ResponseSchema } from '../http/response-schema.decorator.js';
+import {
+  type PinDescription,
+  pinDescriptionSchema,
+  type PlaceList,
+  placeListSchema,
+  type PlaceSearchQuery,
+  placeSearchQuerySchema,
+  type TownList,
+  townListSchema,
+} from './places.schemas.js';
+import { PlacesService } from './places.service.js';
+import { findTownLabels } from './towns.js';
+
+@Controller('places')
+@Public()
+export class PlacesController {
+  constructor(private readonly places: PlacesService) {}
+
+  @Get()
+  @ResponseSchema(placeListSchema)
+  searchPlaces(@Query({ schema: placeSearchQuerySchema }) { query, lat, lon }: PlaceSearchQuery): PlaceList {
+    const origin = lat === undefined || lon === undefined ? null : { lat, lon };
+    return { places: this.places.searchPlaces(query, origin) };
+  }
+
+  @Get('nearest')
+  @ResponseSchema(pinDescriptionSchema)
+  describePin(@Query({ schema: coordinateQuerySchema }) coordinate: Coordinate): PinDescription {
+    return this.places.describePin(coordinate);
+  }
+
+  @Get('towns')
+  @ResponseSchema(townListSchema)
+  getTowns(@Query({ schema: boxQuerySchema }) { bbox }: BoxQuery): TownList {
+    return { towns: findTownLabels(bbox) };
+  }
+}
