@@ -1,24 +1,21 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { isEqual, once } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { MoreThan, Repository } from 'typeorm';
-import { z } from 'zod';
 import type { Coordinate } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
-import { readDataFile } from '../geography/bundled-data.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { isFarInland } from '../geography/land.js';
 import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { getBundledPlaces } from './bundled-places.js';
 import { ImportedPlace } from './imported-place.entity.js';
 import { PlaceIndex } from './place-index.js';
-import { type PinDescription, type Place, placeSchema } from './places.schemas.js';
+import type { PinDescription, Place } from './places.schemas.js';
 import { formatCoordinates, parseCoordinates } from './typed-coordinates.js';
 
 const NEAREST_PLACE_DISTANCE_M = 5000;
 /** Indexing a page takes a few milliseconds, and requests are served between pages. */
 const LOAD_PAGE_SIZE = 1000;
-
-const getBundledPlaces = once(() => readDataFile('places.json', z.array(placeSchema)));
 
 @Injectable()
 export class PlacesService implements OnModuleInit {

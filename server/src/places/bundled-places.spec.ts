@@ -1,0 +1,31 @@
+import { describe, expect, it } from 'vitest';
+import { COVERAGE_REGIONS, findCoverageRegion } from '../geography/coverage.js';
+import { isOnLand } from '../geography/land.js';
+import { getBundledPlaces } from './bundled-places.js';
+import { PlaceIndex } from './place-index.js';
+
+const places = getBundledPlaces();
+const index = new PlaceIndex().addPlaces(places);
+
+describe('bundled places', () => {
+  it('has every pin on the water', () => {
+    expect(places.filter(isOnLand)).toEqual([]);
+  });
+
+  it('has a place in every coverage region and none outside', () => {
+    expect(new Set(places.map(findCoverageRegion))).toEqual(new Set(COVERAGE_REGIONS));
+  });
+
+  it.each([
+    ['Golden Gardens', 'Seattle, WA'],
+    ['West Point', 'Seattle, WA'],
+    ['Alki Beach', 'Seattle, WA'],
+    ['Point No Point', 'Hansville, WA'],
+    ['Fay Bainbridge', 'Bainbridge Island, WA'],
+  ])('ranks %s first for its name', (query, locality) => {
+    expect(index.searchPlaces(query, null)[0]).toMatchObject({
+      name: expect.stringContaining(query),
+      locality,
+    });
+  });
+});
