@@ -1,0 +1,18 @@
+import type { Coordinate } from '@/geometry/coordinates';
+import type { Rect } from '@/services/map';
+
+export interface ChartPin extends Coordinate {
+  id: string;
+  name: string;
+  /** One or two characters, such as a quality. A pin with a badge is drawn large, and one without as a dot. */
+  badge?: string;
+}
+
+/** The head of the large pin, whose tip is at the origin. */
+const LARGE_PIN_FRAME: Rect = { x: -14, y: -40, width: 28, height: 30 };
+const DOT_FRAME: Rect = { x: -6, y: -6, width: 12, height: 12 };
+
+/** Returns the part of the pin that its label sits beside. */
+export function getPinFrame({ badge }: ChartPin): Rect {
+  return badge === undefined ? DOT_FRAME : LARGE_PIN_FRAME;
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { getMetersPerPoint, type Viewport } from '@/map/projection';
+import type { BoundingBox, Rect } from '@/services/map';
+import { useUnitFormat } from '@/units/useUnits';
+import { VesselMarker } from '@/vessels/components/VesselMarker';
+import { layOutChart } from '../chart-layout';
+import type { ChartPin } from '../chart-pin';
+import type { Chart } from '../hooks/useChart';
+import { createVesselLabel } from '../vessel-labels';
+import { PinMarker } from './PinMarker';
+
+export interface SymbolsProps {
+  chart: Chart;
+  pins?: readonly ChartPin[];
+  /** The ship whose wake is the headline. It is named, and shows its predicted route. */
+  headlineMmsi?: number | null;
+  /** The ship whose card is open. */
+  selectedMmsi?: number | null;
+  /** Controls over the chart, beyond its insets, which labels stay clear of. */
+  obstacles?: readonly Rect[];
+  onPinPress?: (id: string) => void;
+  onVesselPress?: (mmsi: number) => void;
+}
+
+interface SymbolsLayerProps extends SymbolsProps {
+  viewport: Viewport;
+  dataBounds: BoundingBox;
+}
+
+function getInsetRects({ insets }: Chart, { width, height }: Viewport): Rect[] {
+  return [
+    { x: 0, y: 0, width, height: insets.top },
+    { x: 0, y: height - insets.bottom, width, height: insets.bottom },
+    { x: 0, y: 0, width: insets.left, height },
+    { x: width - insets.right, y: 0, width: insets.right, height },
+  ];
+}
+
+/** Ships and pins, which share one layout so that their labels avoid each other. */
+export function SymbolsLayer({
+  chart,
+  viewport,
+  pins = [],
+  headlineMmsi = null,
+  selectedMmsi = null,
+  obstacles = [],
+  onPinPress,
+  onVesselPress,
+}: SymbolsLayerProps): ReactElement {
+  const unitFormat = useUnitFormat();
+  const isMotionReduced = useReducedMotion();
+  const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
+  const featuredMmsis = [selectedMmsi, headlineMmsi].filter((mmsi) => mmsi !== null);
+  // Rounding keeps a pan, which changes the scale a little, from rendering every marker.
+  const metersPerPoint = Number(getMetersPerPoint(viewport).toPrecision(2));
+  const canGlide = isCurrent && chart.isActive && !isMotionReduced;
+
+  const layout = layOutChart({
+    viewport,
+    timeMs,
+    vessels,
+    pins,
+    featuredMmsis,
+    obstacles: [...getInsetRects(chart, viewport), ...obstacles],
+    getVesselLabel(vessel) {
+      const isGreyed = !isCurrent || vessel.isStale;
+      if (isGreyed && vessel.mmsi !== selectedMmsi) return null;
+      return createVesselLabel(vessel, {
+        zoom: viewport.zoom,
+        isFeatured: featuredMmsis.includes(vessel.mmsi),
+        nextSailingMs: undefined,
+        unitFormat,
+      });
+    },
+  });
+
+  return (
+    <>
+      {layout.vessels.map(({ vessel, label }) => (
+        <VesselMarker
+          key={vessel.mmsi}
+          motion={{ vessel, timeMs, metersPerPoint, isGliding: canGlide && !vessel.isStale }}
+          isGreyed={!isCurrent || vessel.isStale}
+          isHeadline={vessel.mmsi === headlineMmsi}
+          isSelected={vessel.mmsi === selectedMmsi}
+          label={label}
+          onPress={onVesselPress}
+        />
+      ))}
+      {layout.pins.map(({ pin, label }) => (
+        <PinMarker key={pin.id} pin={pin} label={label} onPress={onPinPress} />
+      ))}
+    </>
+  );
+}

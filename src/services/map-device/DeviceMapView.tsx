@@ -1,0 +1,57 @@
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView from 'react-native-maps';
+import { useTheme } from '@/ui/theme';
+import type { MapViewProps } from '../map';
+import { toBounds, toRegion } from './conversions';
+import { createGoogleMapStyle } from './google-map-style';
+
+const CAMERA_ANIMATION_MS = 450;
+
+export function DeviceMapView({
+  ref,
+  initialBounds,
+  isInteractive,
+  onBoundsChange,
+  onLongPress,
+  children,
+}: MapViewProps): ReactElement {
+  const theme = useTheme();
+  const mapRef = useRef<MapView>(null);
+
+  useImperativeHandle(ref, () => ({
+    fitBounds(bounds, { isAnimated }) {
+      mapRef.current?.animateToRegion(toRegion(bounds), isAnimated ? CAMERA_ANIMATION_MS : 0);
+    },
+  }), []);
+
+  return (
+    <MapView
+      ref={mapRef}
+      testID="map"
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(initialBounds)}
+      mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+      userInterfaceStyle="dark"
+      customMapStyle={createGoogleMapStyle(theme)}
+      loadingBackgroundColor={theme.water}
+      // Markers draw their own heading, which is true only on a flat, north-up map.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      moveOnMarkerPress={false}
+      toolbarEnabled={false}
+      showsCompass={false}
+      showsBuildings={false}
+      showsIndoors={false}
+      showsPointsOfInterests={false}
+      onRegionChangeComplete={(region) => onBoundsChange(toBounds(region))}
+      onLongPress={({ nativeEvent: { coordinate } }) =>
+        onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+      }
+    >
+      {children}
+    </MapView>
+  );
+}

@@ -1,0 +1,80 @@
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { MapLabel } from '@/map/components/MapLabel';
+import { getLabelFrame, type LabelSide } from '@/map/label-placement';
+import { getLabelSize, type LabelText } from '@/map/label-text';
+import { MARKER_Z_INDEXES } from '@/map/marker-layers';
+import { createCenteredRect } from '@/map/rects';
+import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { applyOpacity, useTheme } from '@/ui/theme';
+import { useUnitFormat } from '@/units/useUnits';
+import { getHeadingDeg, isUnderWay, VESSEL_COLORS } from '../vessel';
+import { getHullFrame, getHullSize, getWakeLengthPt } from '../vessel-symbol';
+import { describeVessel, formatVesselName } from '../vessel-text';
+import { GlidingMarker, type VesselMotion } from './GlidingMarker';
+import { HullSymbol } from './HullSymbol';
+import { WakeMarker } from './WakeMarker';
+
+const STOPPED_OPACITY = 0.55;
+const HULL_MARGIN_PT = 4;
+
+interface VesselMarkerProps {
+  motion: VesselMotion;
+  isGreyed: boolean;
+  /** The ship whose wake is the headline. */
+  isHeadline: boolean;
+  isSelected: boolean;
+  label: { text: LabelText; side: LabelSide } | null;
+  onPress?: (mmsi: number) => void;
+}
+
+function VesselMarkerContent({ motion, isGreyed, isHeadline, isSelected, label, onPress }: VesselMarkerProps): ReactElement {
+  const theme = useTheme();
+  const unitFormat = useUnitFormat();
+  const { vessel, metersPerPoint } = motion;
+
+  const typeColor = theme[VESSEL_COLORS[vessel.type]];
+  const liveColor = isUnderWay(vessel) ? typeColor : applyOpacity(typeColor, STOPPED_OPACITY);
+  const hullSize = getHullSize(vessel, metersPerPoint);
+  const touchSize = Math.max(MIN_TOUCH_SIZE, Math.ceil(hullSize.height) + HULL_MARGIN_PT);
+  const touchFrame = createCenteredRect(touchSize, touchSize);
+  const wakeLengthPt = isGreyed ? 0 : getWakeLengthPt(vessel, metersPerPoint);
+  const description = `${formatVesselName(vessel.name, vessel.type)}. ${describeVessel(vessel, unitFormat)}`;
+  const handlePress = onPress && (() => onPress(vessel.mmsi));
+
+  return (
+    <>
+      {wakeLengthPt > 0 && (
+        <WakeMarker motion={motion} lengthPt={wakeLengthPt} color={isHeadline ? theme.accent : typeColor} />
+      )}
+      <GlidingMarker
+        motion={motion}
+        frame={touchFrame}
+        zIndex={isGreyed || !isUnderWay(vessel) ? MARKER_Z_INDEXES.inactiveVessel : MARKER_Z_INDEXES.vessel}
+        accessibilityLabel={isGreyed ? `${description}. Last known position` : description}
+        onPress={handlePress}
+      >
+        <HullSymbol
+          frame={touchFrame}
+          hullSize={hullSize}
+          headingDeg={getHeadingDeg(vessel)}
+          color={isGreyed ? theme.inactiveVessel : liveColor}
+          isSelected={isSelected}
+        />
+      </GlidingMarker>
+      {label && (
+        <GlidingMarker
+          motion={motion}
+          frame={getLabelFrame(getHullFrame(vessel, metersPerPoint), getLabelSize(label.text), label.side)}
+          zIndex={MARKER_Z_INDEXES.label}
+          onPress={handlePress}
+        >
+          <MapLabel text={label.text} side={label.side} />
+        </GlidingMarker>
+      )}
+    </>
+  );
+}
+
+/** A ship's wake, hull and label. Each layout creates new props, so they are compared by value. */
+export const VesselMarker = memo(VesselMarkerContent, isEqual);

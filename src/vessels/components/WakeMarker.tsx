@@ -1,0 +1,55 @@
+import { clamp } from 'es-toolkit';
+import { type ReactElement, useId } from 'react';
+import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { MARKER_Z_INDEXES } from '@/map/marker-layers';
+import { getEnclosingRect, padRect, rotatePoint, toViewBox } from '@/map/rects';
+import { createWakeShape } from '../wake-shape';
+import { GlidingMarker, type VesselMotion } from './GlidingMarker';
+
+const CREST_SPACING_PT = 9;
+const MAX_CREST_COUNT = 11;
+const ARM_WIDTH_PT = 1.6;
+
+interface WakeMarkerProps {
+  motion: VesselMotion;
+  lengthPt: number;
+  color: string;
+}
+
+/** The V that a ship trails, from its position and along its course. */
+export function WakeMarker({ motion, lengthPt, color }: WakeMarkerProps): ReactElement {
+  const gradientId = useId();
+  const paint = `url(#${gradientId})`;
+  const courseDeg = motion.vessel.cog ?? 0;
+  const crestCount = clamp(Math.round(lengthPt / CREST_SPACING_PT), 1, MAX_CREST_COUNT);
+  const { portTip, starboardTip, crests } = createWakeShape(lengthPt, crestCount);
+  const corners = [{ x: 0, y: 0 }, portTip, starboardTip].map((corner) => rotatePoint(corner, courseDeg));
+  const frame = padRect(getEnclosingRect(corners), 2);
+
+  return (
+    <GlidingMarker motion={motion} frame={frame} zIndex={MARKER_Z_INDEXES.wake}>
+      <Svg width={frame.width} height={frame.height} viewBox={toViewBox(frame)}>
+        <Defs>
+          <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={lengthPt}>
+            <Stop offset={0} stopColor={color} stopOpacity={1} />
+            <Stop offset={0.6} stopColor={color} stopOpacity={0.5} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <G transform={`rotate(${courseDeg})`} stroke={paint} strokeLinecap="round">
+          <Path
+            d={`M${portTip.x} ${portTip.y}L0 0L${starboardTip.x} ${starboardTip.y}`}
+            fill={paint}
+            fillOpacity={0.2}
+            strokeWidth={ARM_WIDTH_PT}
+          />
+          <Path
+            d={crests.map(({ from, to }) => `M${from.x} ${from.y}L${to.x} ${to.y}`).join('')}
+            fill="none"
+            strokeOpacity={0.8}
+          />
+        </G>
+      </Svg>
+    </GlidingMarker>
+  );
+}

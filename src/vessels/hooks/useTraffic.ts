@@ -1,0 +1,80 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { isOfflineError } from '@/api/api-error';
+import { requestApi, type Schemas } from '@/api/client';
+import { queryClient } from '@/api/query-client';
+import { readMapCache, writeMapCache } from '@/map/map-cache';
+import type { BoundingBox } from '@/services/map';
+import { SECOND_MS } from '@/time/durations';
+import type { Vessel } from '../vessel';
+
+export const TRAFFIC_POLL_INTERVAL_MS = 10 * SECOND_MS;
+/** An answer older than this, as after time in the background, is drawn greyed until the next one. */
+const CURRENT_AGE_MS = 90 * SECOND_MS;
+const SNAPSHOT_CACHE_KEY = 'vessels';
+const SNAPSHOT_QUERY_KEY = ['last-vessels'];
+const NO_VESSELS: readonly Vessel[] = [];
+
+interface Snapshot extends Readonly<Schemas['VesselList']> {
+  receivedAtMs: number;
+}
+
+type PollResult = { snapshot: Snapshot; failure: null } | { snapshot: null; failure: 'offline' | 'failed' };
+
+export interface Traffic {
+  status: Snapshot['feedStatus'] | 'loading' | 'offline' | 'failed';
+  vessels: readonly Vessel[];
+  /** False when `vessels` are the last ones seen, which the chart greys and holds still. */
+  isCurrent: boolean;
+  receivedAtMs: number;
+  /** Time of the newest fix. */
+  asOfMs: number | null;
+  retry: () => void;
+}
+
+/** Resolves with the failure in place of rejecting, since a query forgets its error during each retry and the banner would blink. */
+async function pollVessels(bbox: string): Promise<PollResult> {
+  try {
+    const snapshot = { ...(await requestApi('get', '/vessels', { query: { bbox } })), receivedAtMs: Date.now() };
+    if (snapshot.feedStatus !== 'uncovered') {
+      queryClient.setQueryData(SNAPSHOT_QUERY_KEY, snapshot);
+      void writeMapCache(SNAPSHOT_CACHE_KEY, snapshot);
+    }
+    return { snapshot, failure: null };
+  } catch (error) {
+    return { snapshot: null, failure: isOfflineError(error) ? 'offline' : 'failed' };
+  }
+}
+
+/** Polls the ships in `bounds` while `isActive` and the app is in the foreground. Without an answer it gives the last ships seen. */
+export function useTraffic(bounds: BoundingBox | null, isActive: boolean): Traffic {
+  const bbox = bounds?.join(',') ?? '';
+  const poll = useQuery({
+    queryKey: ['vessels', bbox],
+    queryFn: () => pollVessels(bbox),
+    enabled: bounds !== null,
+    subscribed: isActive,
+    placeholderData: keepPreviousData,
+    staleTime: CURRENT_AGE_MS,
+    gcTime: TRAFFIC_POLL_INTERVAL_MS,
+    refetchInterval: TRAFFIC_POLL_INTERVAL_MS,
+    refetchOnMount: 'always',
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
+  });
+  const lastSeen = useQuery({
+    queryKey: SNAPSHOT_QUERY_KEY,
+    queryFn: () => readMapCache<Snapshot>(SNAPSHOT_CACHE_KEY),
+    staleTime: Infinity,
+  });
+
+  const current = poll.isStale && !poll.isPlaceholderData ? null : poll.data?.snapshot;
+  const snapshot = current ?? lastSeen.data;
+  return {
+    status: current?.feedStatus ?? poll.data?.failure ?? 'loading',
+    vessels: snapshot?.vessels ?? NO_VESSELS,
+    isCurrent: Boolean(current),
+    receivedAtMs: snapshot?.receivedAtMs ?? 0,
+    asOfMs: snapshot?.asOf ? Date.parse(snapshot.asOf) : null,
+    retry: () => void poll.refetch(),
+  };
+}
