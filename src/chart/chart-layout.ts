@@ -34,7 +34,7 @@ export interface ChartLayoutInput {
   vessels: readonly Vessel[];
   pins: readonly ChartPin[];
   /** These ships are drawn and labelled before any other. */
-  featuredMmsis: readonly number[];
+  featuredMmsis: readonly (number | null)[];
   /** The cards and buttons over the chart. */
   obstacles: readonly Rect[];
   getVesselLabel: (vessel: Vessel) => LabelText | null;
@@ -50,12 +50,21 @@ function getScreenRect({ width, height }: Viewport): Rect {
 
 /** Returns the ships within `marginPt` of the screen, those that matter most to a rider first. */
 export function findVesselsInView(
-  { viewport, timeMs, vessels, featuredMmsis }: Pick<ChartLayoutInput, 'viewport' | 'timeMs' | 'vessels' | 'featuredMmsis'>,
+  {
+    viewport,
+    timeMs,
+    vessels,
+    featuredMmsis,
+  }: Pick<ChartLayoutInput, 'viewport' | 'timeMs' | 'vessels' | 'featuredMmsis'>,
   marginPt = 0,
 ): Vessel[] {
   const area = padRect(getScreenRect(viewport), marginPt);
   const vesselsInView = vessels.filter((vessel) =>
-    containsRect(area, { ...projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs)), width: 0, height: 0 }),
+    containsRect(area, {
+      ...projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs)),
+      width: 0,
+      height: 0,
+    }),
   );
   return orderBy(
     vesselsInView,
@@ -73,12 +82,21 @@ function selectDrawnVessels(input: ChartLayoutInput): Vessel[] {
   }).slice(0, MAX_DRAWN_VESSEL_COUNT);
 }
 
-function createSymbol(id: string, point: Point, laterPoint: Point, frame: Rect, text: LabelText | null): LabelledSymbol {
+function createSymbol(
+  id: string,
+  point: Point,
+  laterPoint: Point,
+  frame: Rect,
+  text: LabelText | null,
+): LabelledSymbol {
   const drift = { x: laterPoint.x - point.x, y: laterPoint.y - point.y };
   return { id, point, drift, frame, text, labelSize: text && getLabelSize(text) };
 }
 
-function createVesselSymbol(vessel: Vessel, { viewport, timeMs, getVesselLabel }: ChartLayoutInput): LabelledSymbol {
+function createVesselSymbol(
+  vessel: Vessel,
+  { viewport, timeMs, getVesselLabel }: ChartLayoutInput,
+): LabelledSymbol {
   return createSymbol(
     `vessel/${vessel.mmsi}`,
     projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs)),
@@ -96,7 +114,10 @@ function createPinSymbol(pin: ChartPin, viewport: Viewport): LabelledSymbol {
 
 /** Chooses the ships to draw and places every label that has room. Pins keep their names before ships do. */
 export function layOutChart(input: ChartLayoutInput): ChartLayout {
-  const vessels = selectDrawnVessels(input).map((vessel) => ({ vessel, symbol: createVesselSymbol(vessel, input) }));
+  const vessels = selectDrawnVessels(input).map((vessel) => ({
+    vessel,
+    symbol: createVesselSymbol(vessel, input),
+  }));
   const pins = orderBy(input.pins, [({ badge }) => badge !== undefined], ['desc']).map((pin) => ({
     pin,
     symbol: createPinSymbol(pin, input.viewport),

@@ -1,5 +1,6 @@
 import type { Coordinate } from '@/geometry/coordinates';
 import type { Rect } from '@/services/map';
+import type { Spot } from '@/spots/spot';
 
 export interface ChartPin extends Coordinate {
   id: string;
@@ -15,4 +16,19 @@ const DOT_FRAME: Rect = { x: -6, y: -6, width: 12, height: 12 };
 /** Returns the part of the pin that its label sits beside. */
 export function getPinFrame({ badge }: ChartPin): Rect {
   return badge === undefined ? DOT_FRAME : LARGE_PIN_FRAME;
+}
+
+/** Returns a pin for each spot. The selected one is large and shows its next wake's quality. */
+export function createSpotPins(
+  spots: readonly Spot[],
+  selectedSpot: Spot | undefined,
+  quality: number | undefined,
+): ChartPin[] {
+  return spots.map(({ id, name, lat, lon }) => ({
+    id,
+    name,
+    lat,
+    lon,
+    badge: id === selectedSpot?.id ? String(quality ?? '–') : undefined,
+  }));
 }

@@ -6,7 +6,10 @@ const GRID_CELLS_PER_SPAN = 4;
 const MAX_LATITUDE_DEG = 90;
 const MAX_LONGITUDE_DEG = 180;
 
-export function containsCoordinate([west, south, east, north]: BoundingBox, { lat, lon }: Coordinate): boolean {
+export function containsCoordinate(
+  [west, south, east, north]: BoundingBox,
+  { lat, lon }: Coordinate,
+): boolean {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 

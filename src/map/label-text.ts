@@ -27,7 +27,8 @@ const UNKNOWN_CHARACTER_WIDTH_EM = 1.25;
 function estimateTextWidthPt(text: string): number {
   const widthEm = sumBy(
     [...text],
-    (character) => CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? UNKNOWN_CHARACTER_WIDTH_EM,
+    (character) =>
+      CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? UNKNOWN_CHARACTER_WIDTH_EM,
   );
   return widthEm * LABEL_FONT_SIZE_PT;
 }

@@ -10,7 +10,8 @@ const RETRY_INTERVAL_MS = MINUTE_MS / 2;
 /** For data that changes only with a server release: fetched once a run, and again only after a failure. */
 export const MAP_DATA_QUERY_OPTIONS = {
   staleTime: Infinity,
-  refetchInterval: (query: { state: { data: unknown } }) => query.state.data === undefined && RETRY_INTERVAL_MS,
+  refetchInterval: (query: { state: { data: unknown } }) =>
+    query.state.data === undefined && RETRY_INTERVAL_MS,
 };
 
 /** Oldest first. */
@@ -51,12 +52,17 @@ export function readMapCache<Value>(key: string): Promise<Value | null> {
 /** Stores `value`, evicting the oldest entries past the size limit. What does not fit is fetched again, so a failure needs no report. */
 export function writeMapCache(key: string, value: unknown): Promise<void> {
   // Writes take turns, because each one rewrites the index.
-  lastWrite = lastWrite.then(() => writeEntry(KEY_PREFIX + key, JSON.stringify(value))).catch(() => undefined);
+  lastWrite = lastWrite
+    .then(() => writeEntry(KEY_PREFIX + key, JSON.stringify(value)))
+    .catch(() => undefined);
   return lastWrite;
 }
 
 /** Fetches a value and keeps it on the device. When the fetch fails, returns the kept value if there is one. */
-export async function loadThroughMapCache<Value>(key: string, fetchValue: () => Promise<Value>): Promise<Value> {
+export async function loadThroughMapCache<Value>(
+  key: string,
+  fetchValue: () => Promise<Value>,
+): Promise<Value> {
   try {
     const value = await fetchValue();
     void writeMapCache(key, value);

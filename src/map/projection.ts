@@ -89,6 +89,9 @@ export function fitViewport(
     Math.max(1, size.width - 2 * paddingPt) / (southEast.x - northWest.x),
     Math.max(1, size.height - 2 * paddingPt) / (southEast.y - northWest.y),
   );
-  const center = fromWorldPoint({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }, 0);
+  const center = fromWorldPoint(
+    { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 },
+    0,
+  );
   return { center, zoom: Math.min(maxZoom, Math.log2(scale)), width: size.width, height: size.height };
 }

@@ -23,5 +23,9 @@ export function createShorelinePath(polygons: readonly (readonly string[])[]): S
     const { x, y } = toWorldPoint(coordinate, PATH_ZOOM);
     return `${(x - originPoint.x).toFixed(1)} ${(y - originPoint.y).toFixed(1)}`;
   };
-  return { pathData: rings.map((ring) => `M${ring.map(formatVertex).join('L')}Z`).join(''), origin, zoom: PATH_ZOOM };
+  return {
+    pathData: rings.map((ring) => `M${ring.map(formatVertex).join('L')}Z`).join(''),
+    origin,
+    zoom: PATH_ZOOM,
+  };
 }

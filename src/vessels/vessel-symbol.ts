@@ -42,7 +42,9 @@ export function getHullFrame(vessel: Vessel, metersPerPoint: number): Rect {
   const { width, height } = getHullSize(vessel, metersPerPoint);
   const headingDeg = getHeadingDeg(vessel);
   if (headingDeg === null) return createCenteredRect(width, width);
-  const corners = [-1, 1].flatMap((side) => [-1, 1].map((end) => ({ x: (side * width) / 2, y: (end * height) / 2 })));
+  const corners = [-1, 1].flatMap((side) =>
+    [-1, 1].map((end) => ({ x: (side * width) / 2, y: (end * height) / 2 })),
+  );
   return getEnclosingRect(corners.map((corner) => rotatePoint(corner, headingDeg)));
 }
 

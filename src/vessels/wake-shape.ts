@@ -37,7 +37,10 @@ export function createWakeShape(length: number, crestCount: number): WakeShape {
     const width = starboardTip.x * CREST_LENGTH_RATIO * Math.sqrt(progress);
     return { from, to: { x: from.x - width, y: from.y - width * crestSlope } };
   });
-  const portCrests = starboardCrests.map(({ from, to }) => ({ from: mirrorPoint(from), to: mirrorPoint(to) }));
+  const portCrests = starboardCrests.map(({ from, to }) => ({
+    from: mirrorPoint(from),
+    to: mirrorPoint(to),
+  }));
 
   return { portTip: mirrorPoint(starboardTip), starboardTip, crests: [...starboardCrests, ...portCrests] };
 }

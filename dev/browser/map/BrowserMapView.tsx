@@ -1,4 +1,11 @@
-import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import Svg from 'react-native-svg';
 import { Shoreline } from '@/map/components/Shoreline';
 import { getViewportBounds, unprojectPoint, type Viewport } from '@/map/projection';
@@ -20,7 +27,9 @@ export function BrowserMapView({
   const elementRef = useRef<HTMLDivElement>(null);
   const controllerRef = useRef<CameraController>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const longPressHandlers = useLongPress((point) => viewport && onLongPress?.(unprojectPoint(viewport, point)));
+  const longPressHandlers = useLongPress(
+    (point) => viewport && onLongPress?.(unprojectPoint(viewport, point)),
+  );
 
   const reportBounds = useEffectEvent((resting: Viewport) => onBoundsChange(getViewportBounds(resting)));
   const getInitialBounds = useEffectEvent(() => initialBounds);
@@ -37,9 +46,13 @@ export function BrowserMapView({
     return controller.dispose;
   }, [isInteractive]);
 
-  useImperativeHandle(ref, () => ({
-    fitBounds: (bounds, options) => controllerRef.current?.fitBounds(bounds, options),
-  }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitBounds: (bounds, options) => controllerRef.current?.fitBounds(bounds, options),
+    }),
+    [],
+  );
 
   return (
     <div

@@ -16,7 +16,9 @@ export function BrowserMarker({
   const viewport = useLiveViewport();
   // As on a phone, the handle's coordinate holds until the prop changes.
   const [move, setMove] = useState<{ from: Coordinate; to: Coordinate } | null>(null);
-  useImperativeHandle(ref, () => ({ setCoordinate: (to) => setMove({ from: coordinate, to }) }), [coordinate]);
+  useImperativeHandle(ref, () => ({ setCoordinate: (to) => setMove({ from: coordinate, to }) }), [
+    coordinate,
+  ]);
 
   const { x, y } = projectCoordinate(viewport, move?.from === coordinate ? move.to : coordinate);
   const isButton = accessibilityLabel !== undefined && onPress !== undefined;

@@ -19,7 +19,10 @@ export function useLongPress(onLongPress: (point: Point) => void): DOMAttributes
       cancelPress();
       if (!isPrimary) return;
       const { left, top } = currentTarget.getBoundingClientRect();
-      const timeoutId = window.setTimeout(() => onLongPress({ x: clientX - left, y: clientY - top }), LONG_PRESS_MS);
+      const timeoutId = window.setTimeout(
+        () => onLongPress({ x: clientX - left, y: clientY - top }),
+        LONG_PRESS_MS,
+      );
       pressRef.current = { start: { x: clientX, y: clientY }, timeoutId };
     },
     onPointerMove({ clientX, clientY }) {

@@ -25,7 +25,11 @@ export function ChartMap(props: ChartMapProps): ReactElement {
   }
 
   return (
-    <View testID="chart" style={[StyleSheet.absoluteFill, { backgroundColor: theme.water }]} onLayout={handleLayout}>
+    <View
+      testID="chart"
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.water }]}
+      onLayout={handleLayout}
+    >
       {viewport && dataBounds && <SizedChartMap {...props} viewport={viewport} dataBounds={dataBounds} />}
     </View>
   );

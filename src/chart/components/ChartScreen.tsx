@@ -1,6 +1,84 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '@/ui/TabScreen';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Coordinate } from '@/geometry/coordinates';
+import type { Rect } from '@/services/map';
+import { useServices } from '@/services/services';
+import { ShipCard } from '@/ship-card/components/ShipCard';
+import { useSelectedSpot, useSpots } from '@/spots/hooks/useSpots';
+import { findVesselsInView } from '../chart-layout';
+import { createSpotPins } from '../chart-pin';
+import { useChart } from '../hooks/useChart';
+import { useHeadlineWake } from '../hooks/useHeadlineWake';
+import { useShipSelection } from '../hooks/useShipSelection';
+import { ChartCards, useCardInsets } from './ChartCards';
+import { ChartControls, getControlRects } from './ChartControls';
+import { ChartMap } from './ChartMap';
+import { ShipListSheet } from './ShipListSheet';
 
 export function ChartScreen(): ReactElement {
-  return <TabScreen title="Chart">{null}</TabScreen>;
+  const { haptics } = useServices();
+  const isActive = useIsFocused();
+  const spots = useSpots();
+  const spot = useSelectedSpot();
+  const wake = useHeadlineWake(spot, isActive);
+  const chart = useChart({ center: spot, insets: useCardInsets(), isActive });
+  const { selectedShip, selectShip, clearSelection } = useShipSelection(chart);
+  const [cardsRect, setCardsRect] = useState<Rect | null>(null);
+  const [isShipListOpen, setIsShipListOpen] = useState(false);
+
+  const { viewport, traffic } = chart;
+  const headlineMmsi = wake?.mmsi ?? null;
+  const vesselsInView = viewport
+    ? findVesselsInView({
+        viewport,
+        timeMs: traffic.receivedAtMs,
+        vessels: traffic.vessels,
+        featuredMmsis: [headlineMmsi],
+      })
+    : [];
+
+  function dropPin({ lat, lon }: Coordinate): void {
+    haptics.playEffect('impact');
+    router.push({ pathname: '/new-spot', params: { lat: lat.toFixed(5), lon: lon.toFixed(5) } });
+  }
+
+  function openShipCard(mmsi: number): void {
+    haptics.playEffect('selection');
+    setIsShipListOpen(false);
+    selectShip(mmsi);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ChartMap
+        chart={chart}
+        pins={createSpotPins(spots, spot, wake?.quality)}
+        headlineMmsi={headlineMmsi}
+        selectedMmsi={selectedShip?.vessel.mmsi}
+        obstacles={viewport && cardsRect && !selectedShip ? [cardsRect, ...getControlRects(viewport)] : []}
+        onPinPress={(id) => router.push(`/spots/${id}`)}
+        onVesselPress={openShipCard}
+        onLongPress={dropPin}
+      />
+      {!selectedShip && <ChartCards spot={spot} chart={chart} onRectChange={setCardsRect} />}
+      <ChartControls
+        shipCount={vesselsInView.length}
+        onShipListPress={() => setIsShipListOpen(true)}
+        onRecenterPress={chart.recenter}
+      />
+      {isShipListOpen && (
+        <ShipListSheet
+          vessels={vesselsInView}
+          onSelect={openShipCard}
+          onClose={() => setIsShipListOpen(false)}
+        />
+      )}
+      {selectedShip && <ShipCard {...selectedShip} onClose={clearSelection} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -18,7 +18,9 @@ function LanesLayerContent({ bbox, metersPerPoint }: { bbox: string; metersPerPo
     ...MAP_DATA_QUERY_OPTIONS,
     queryKey: ['lanes', bbox],
     async queryFn() {
-      const response = await loadThroughMapCache(`lanes/${bbox}`, () => requestApi('get', '/lanes', { query: { bbox } }));
+      const response = await loadThroughMapCache(`lanes/${bbox}`, () =>
+        requestApi('get', '/lanes', { query: { bbox } }),
+      );
       return response.lanes.map(({ id, polyline }) => ({ id, coordinates: decodePolyline(polyline) }));
     },
     placeholderData: keepPreviousData,
@@ -30,7 +32,12 @@ function LanesLayerContent({ bbox, metersPerPoint }: { bbox: string; metersPerPo
       {lanes.map(({ id, coordinates }) => (
         <Fragment key={id}>
           <Polyline coordinates={coordinates} color={applyOpacity(theme.lane, 0.09)} width={bandWidthPt} />
-          <Polyline coordinates={coordinates} color={applyOpacity(theme.lane, 0.5)} width={1} dashPattern={LANE_DASH_PATTERN} />
+          <Polyline
+            coordinates={coordinates}
+            color={applyOpacity(theme.lane, 0.5)}
+            width={1}
+            dashPattern={LANE_DASH_PATTERN}
+          />
         </Fragment>
       ))}
     </>

@@ -44,8 +44,20 @@ function PinMarkerContent({ pin, label, onPress }: PinMarkerProps): ReactElement
           {isLarge ? (
             <>
               <Circle r={22} fill={theme.accent} fillOpacity={0.18} />
-              <Path d={LARGE_PIN_PATH} fill={theme.accent} stroke={theme.background} strokeWidth={1.5} strokeLinejoin="round" />
-              <SvgText y={-19.5} textAnchor="middle" fontFamily={FONTS.extraBold} fontSize={15} fill={theme.onAccent}>
+              <Path
+                d={LARGE_PIN_PATH}
+                fill={theme.accent}
+                stroke={theme.background}
+                strokeWidth={1.5}
+                strokeLinejoin="round"
+              />
+              <SvgText
+                y={-19.5}
+                textAnchor="middle"
+                fontFamily={FONTS.extraBold}
+                fontSize={15}
+                fill={theme.onAccent}
+              >
                 {pin.badge}
               </SvgText>
             </>

@@ -9,7 +9,13 @@ const ROUTE_POLL_INTERVAL_MS = 20 * SECOND_MS;
 const ROUTE_DASH_PATTERN = [3, 5] as const;
 
 /** Where the forecast expects a ship to go. */
-export function PredictedRouteLayer({ mmsi, isActive }: { mmsi: number; isActive: boolean }): ReactElement | null {
+export function PredictedRouteLayer({
+  mmsi,
+  isActive,
+}: {
+  mmsi: number;
+  isActive: boolean;
+}): ReactElement | null {
   const theme = useTheme();
   const { Polyline } = useServices().map;
   const { data } = useQuery({
@@ -19,5 +25,7 @@ export function PredictedRouteLayer({ mmsi, isActive }: { mmsi: number; isActive
     subscribed: isActive,
   });
   if (!data || data.points.length < 2) return null;
-  return <Polyline coordinates={data.points} color={theme.accent} width={2} dashPattern={ROUTE_DASH_PATTERN} />;
+  return (
+    <Polyline coordinates={data.points} color={theme.accent} width={2} dashPattern={ROUTE_DASH_PATTERN} />
+  );
 }

@@ -7,7 +7,7 @@ import { VesselMarker } from '@/vessels/components/VesselMarker';
 import { layOutChart } from '../chart-layout';
 import type { ChartPin } from '../chart-pin';
 import type { Chart } from '../hooks/useChart';
-import { createVesselLabel } from '../vessel-labels';
+import { createVesselLabel } from '../ship-label-text';
 import { PinMarker } from './PinMarker';
 
 export interface SymbolsProps {
@@ -17,7 +17,7 @@ export interface SymbolsProps {
   headlineMmsi?: number | null;
   /** The ship whose card is open. */
   selectedMmsi?: number | null;
-  /** Controls over the chart, beyond its insets, which labels stay clear of. */
+  /** The cards and controls over the chart, which labels stay clear of. */
   obstacles?: readonly Rect[];
   onPinPress?: (id: string) => void;
   onVesselPress?: (mmsi: number) => void;
@@ -26,15 +26,6 @@ export interface SymbolsProps {
 interface SymbolsLayerProps extends SymbolsProps {
   viewport: Viewport;
   dataBounds: BoundingBox;
-}
-
-function getInsetRects({ insets }: Chart, { width, height }: Viewport): Rect[] {
-  return [
-    { x: 0, y: 0, width, height: insets.top },
-    { x: 0, y: height - insets.bottom, width, height: insets.bottom },
-    { x: 0, y: 0, width: insets.left, height },
-    { x: width - insets.right, y: 0, width: insets.right, height },
-  ];
 }
 
 /** Ships and pins, which share one layout so that their labels avoid each other. */
@@ -51,7 +42,7 @@ export function SymbolsLayer({
   const unitFormat = useUnitFormat();
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
-  const featuredMmsis = [selectedMmsi, headlineMmsi].filter((mmsi) => mmsi !== null);
+  const featuredMmsis = [selectedMmsi, headlineMmsi];
   // Rounding keeps a pan, which changes the scale a little, from rendering every marker.
   const metersPerPoint = Number(getMetersPerPoint(viewport).toPrecision(2));
   const canGlide = isCurrent && chart.isActive && !isMotionReduced;
@@ -62,7 +53,7 @@ export function SymbolsLayer({
     vessels,
     pins,
     featuredMmsis,
-    obstacles: [...getInsetRects(chart, viewport), ...obstacles],
+    obstacles,
     getVesselLabel(vessel) {
       const isGreyed = !isCurrent || vessel.isStale;
       if (isGreyed && vessel.mmsi !== selectedMmsi) return null;

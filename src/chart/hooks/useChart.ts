@@ -2,7 +2,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Coordinate } from '@/geometry/coordinates';
 import { snapBounds } from '@/map/bounds';
-import { createViewport, fitViewport, getViewportBounds, type Insets, NO_INSETS, type Viewport } from '@/map/projection';
+import {
+  createViewport,
+  fitViewport,
+  getViewportBounds,
+  type Insets,
+  NO_INSETS,
+  type Viewport,
+} from '@/map/projection';
 import type { BoundingBox, MapHandle, Size } from '@/services/map';
 import { type Traffic, useTraffic } from '@/vessels/hooks/useTraffic';
 
@@ -26,7 +33,6 @@ export interface Chart {
   viewport: Viewport | null;
   /** The area to load data for, which is larger than the viewport and changes less often. */
   dataBounds: BoundingBox | null;
-  insets: Insets;
   traffic: Traffic;
   isActive: boolean;
   recenter: () => void;
@@ -38,7 +44,12 @@ export interface Chart {
 }
 
 /** The camera and the ships of one `ChartMap`. */
-export function useChart({ center = DEFAULT_CENTER, zoom = DEFAULT_ZOOM, insets: partialInsets, isActive = true }: ChartOptions): Chart {
+export function useChart({
+  center = DEFAULT_CENTER,
+  zoom = DEFAULT_ZOOM,
+  insets: partialInsets,
+  isActive = true,
+}: ChartOptions): Chart {
   const isMotionReduced = useReducedMotion();
   const [map, setMap] = useState<MapHandle | null>(null);
   const [size, setSize] = useState<Size | null>(null);
@@ -60,9 +71,20 @@ export function useChart({ center = DEFAULT_CENTER, zoom = DEFAULT_ZOOM, insets:
 
   // A map that is off screen may ignore a camera move, so the move waits until the chart is active.
   const [followedCenter, setFollowedCenter] = useState(center);
-  if (isActive && (center.lat !== followedCenter.lat || center.lon !== followedCenter.lon)) setFollowedCenter(center);
+  if (isActive && (center.lat !== followedCenter.lat || center.lon !== followedCenter.lon))
+    setFollowedCenter(center);
   const followCenter = useEffectEvent(recenter);
   useEffect(() => followCenter(), [followedCenter, size?.width]);
 
-  return { viewport, dataBounds, insets, traffic, isActive, recenter, showViewport, setSize, setVisibleBounds, setMap };
+  return {
+    viewport,
+    dataBounds,
+    traffic,
+    isActive,
+    recenter,
+    showViewport,
+    setSize,
+    setVisibleBounds,
+    setMap,
+  };
 }

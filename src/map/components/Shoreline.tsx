@@ -26,7 +26,13 @@ export function Shoreline({ viewport, shoreBandPt = 10 }: ShorelineProps): React
     <G transform={`translate(${origin.x} ${origin.y}) scale(${scale})`} fill="none" strokeLinejoin="round">
       <Path d={pathData} stroke={theme.shoreBand} strokeOpacity={0.45} strokeWidth={bandStrokeWidth} />
       <Path d={pathData} stroke={theme.shoreBand} strokeWidth={bandStrokeWidth * 0.45} />
-      <Path d={pathData} fill={theme.land} fillRule="evenodd" stroke={theme.coastline} strokeWidth={0.8 / scale} />
+      <Path
+        d={pathData}
+        fill={theme.land}
+        fillRule="evenodd"
+        stroke={theme.coastline}
+        strokeWidth={0.8 / scale}
+      />
     </G>
   );
 }

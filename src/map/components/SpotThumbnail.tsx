@@ -17,7 +17,14 @@ export function SpotThumbnail({ coordinate, size }: { coordinate: Coordinate; si
     <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor: theme.water }]}>
       <Svg width={size} height={size}>
         <Shoreline viewport={{ center: coordinate, zoom, width: size, height: size }} shoreBandPt={6} />
-        <Circle cx={size / 2} cy={size / 2} r={5.5} fill={theme.label} stroke={theme.background} strokeWidth={2} />
+        <Circle
+          cx={size / 2}
+          cy={size / 2}
+          r={5.5}
+          fill={theme.label}
+          stroke={theme.background}
+          strokeWidth={2}
+        />
       </Svg>
     </View>
   );

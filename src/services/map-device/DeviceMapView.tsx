@@ -19,11 +19,15 @@ export function DeviceMapView({
   const theme = useTheme();
   const mapRef = useRef<MapView>(null);
 
-  useImperativeHandle(ref, () => ({
-    fitBounds(bounds, { isAnimated }) {
-      mapRef.current?.animateToRegion(toRegion(bounds), isAnimated ? CAMERA_ANIMATION_MS : 0);
-    },
-  }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitBounds(bounds, { isAnimated }) {
+        mapRef.current?.animateToRegion(toRegion(bounds), isAnimated ? CAMERA_ANIMATION_MS : 0);
+      },
+    }),
+    [],
+  );
 
   return (
     <MapView

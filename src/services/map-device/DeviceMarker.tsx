@@ -19,9 +19,13 @@ export function DeviceMarker({
   const markerRef = useRef<MapMarker>(null);
   const { x, y, width, height } = frame;
 
-  useImperativeHandle(ref, () => ({
-    setCoordinate: (nextCoordinate) => markerRef.current?.setCoordinates(toLatLng(nextCoordinate)),
-  }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      setCoordinate: (nextCoordinate) => markerRef.current?.setCoordinates(toLatLng(nextCoordinate)),
+    }),
+    [],
+  );
 
   // Android shows a bitmap of the children. `tracksViewChanges` would redraw it on every move.
   useEffect(() => {

@@ -56,7 +56,9 @@ function mirrorToPort([x, y, z]: Vector3): Vector3 {
 function joinRows(lowerRow: readonly Vector3[], upperRow: readonly Vector3[]): number[] {
   return lowerRow.flatMap((lower, index) => {
     const [upper, nextLower, nextUpper] = [upperRow[index], lowerRow[index + 1], upperRow[index + 1]];
-    return upper && nextLower && nextUpper ? [lower, nextLower, nextUpper, lower, nextUpper, upper].flat() : [];
+    return upper && nextLower && nextUpper
+      ? [lower, nextLower, nextUpper, lower, nextUpper, upper].flat()
+      : [];
   });
 }
 

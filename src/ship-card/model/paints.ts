@@ -12,4 +12,11 @@ export const PAINTS = {
   blue: '#6C9BD2',
 } as const;
 
-export const CONTAINER_PAINTS = [PAINTS.blue, PAINTS.oxide, PAINTS.steel, PAINTS.green, PAINTS.ochre, PAINTS.slate];
+export const CONTAINER_PAINTS = [
+  PAINTS.blue,
+  PAINTS.oxide,
+  PAINTS.steel,
+  PAINTS.green,
+  PAINTS.ochre,
+  PAINTS.slate,
+];

@@ -83,7 +83,8 @@ export type ShipShape = Pick<Vessel, 'type' | 'lengthM' | 'beamM'>;
 /** Builds a ship of the given type in meters, with its reported length and beam. */
 export function createShipModel(shape: ShipShape): ShipModel {
   const design = DESIGNS[shape.type];
-  const lengthM = shape.lengthM ?? (shape.beamM ? shape.beamM * design.typicalLengthToBeam : design.typicalLengthM);
+  const lengthM =
+    shape.lengthM ?? (shape.beamM ? shape.beamM * design.typicalLengthToBeam : design.typicalLengthM);
   const beamM = shape.beamM ?? lengthM / design.typicalLengthToBeam;
   const form: HullForm = {
     lengthM,

@@ -16,7 +16,11 @@ interface BlockLayout {
   offset?: number;
 }
 
-function createBlock(form: HullForm, { stations, heights, width, offset = 0 }: BlockLayout, color: string): Block {
+function createBlock(
+  form: HullForm,
+  { stations, heights, width, offset = 0 }: BlockLayout,
+  color: string,
+): Block {
   const { lengthM, beamM, freeboardM } = form;
   return {
     center: [
@@ -43,7 +47,10 @@ function createDeckhouse(form: HullForm, layout: BlockLayout): Block[] {
 
 function createFunnel(form: HullForm, layout: BlockLayout, color: string): Block[] {
   const top = layout.heights[1];
-  return [createBlock(form, layout, color), createBlock(form, { ...layout, heights: [top, top + 0.05] }, PAINTS.glass)];
+  return [
+    createBlock(form, layout, color),
+    createBlock(form, { ...layout, heights: [top, top + 0.05] }, PAINTS.glass),
+  ];
 }
 
 function createMast(form: HullForm, station: number, heights: BlockLayout['heights']): Block {
@@ -72,7 +79,8 @@ function createContainerBay(form: HullForm, bayIndex: number): Block[] {
   return range(STACKS_PER_BAY).flatMap((stackIndex) => {
     const tierCount = maxTierCount - ((bayIndex * 2 + stackIndex) % 5 === 0 ? 1 : 0);
     return range(tierCount).map((tierIndex) => {
-      const paintIndex = (bayIndex * bayIndex + bayIndex * 4 + stackIndex * 2 + tierIndex * 5) % CONTAINER_PAINTS.length;
+      const paintIndex =
+        (bayIndex * bayIndex + bayIndex * 4 + stackIndex * 2 + tierIndex * 5) % CONTAINER_PAINTS.length;
       const layout: BlockLayout = {
         stations,
         heights: [tierIndex * TIER_HEIGHT, (tierIndex + 0.95) * TIER_HEIGHT],
@@ -99,7 +107,11 @@ export function createCargoBlocks(form: HullForm): Block[] {
 export function createTankerBlocks(form: HullForm): Block[] {
   const crossPipes = range(9).map((index) => {
     const from = 0.26 + index * 0.07;
-    return createBlock(form, { stations: [from, from + 0.005], heights: [0, 0.03], width: 0.78 }, PAINTS.steel);
+    return createBlock(
+      form,
+      { stations: [from, from + 0.005], heights: [0, 0.03], width: 0.78 },
+      PAINTS.steel,
+    );
   });
   return [
     ...crossPipes,
@@ -143,7 +155,11 @@ export function createPassengerBlocks(form: HullForm): Block[] {
   });
   const lifeboats = range(7).map((index) => {
     const from = 0.22 + index * 0.065;
-    return createBlock(form, { stations: [from, from + 0.04], heights: [0.04, 0.11], width: 1 }, PAINTS.ochre);
+    return createBlock(
+      form,
+      { stations: [from, from + 0.04], heights: [0.04, 0.11], width: 1 },
+      PAINTS.ochre,
+    );
   });
   return [
     ...cabinDecks,

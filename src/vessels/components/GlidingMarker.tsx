@@ -28,12 +28,15 @@ export function GlidingMarker({ motion, ...markerProps }: GlidingMarkerProps): R
   useEffect(() => {
     const speedMPerS = getSpeedMPerS(motion.vessel);
     if (!motion.isGliding || speedMPerS === 0) return;
-    const moveMarker = (): void => markerRef.current?.setCoordinate(getVesselCoordinate(motion.vessel, Date.now()));
+    const moveMarker = (): void =>
+      markerRef.current?.setCoordinate(getVesselCoordinate(motion.vessel, Date.now()));
     const stepMs = (GLIDE_STEP_PT * motion.metersPerPoint * SECOND_MS) / speedMPerS;
     moveMarker();
     const intervalId = setInterval(moveMarker, Math.max(MIN_GLIDE_INTERVAL_MS, stepMs));
     return () => clearInterval(intervalId);
   }, [motion]);
 
-  return <Marker ref={markerRef} coordinate={getVesselCoordinate(motion.vessel, motion.timeMs)} {...markerProps} />;
+  return (
+    <Marker ref={markerRef} coordinate={getVesselCoordinate(motion.vessel, motion.timeMs)} {...markerProps} />
+  );
 }

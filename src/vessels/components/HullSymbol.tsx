@@ -32,7 +32,13 @@ function createHullPath({ width, height }: Size): string {
 }
 
 /** The turn is drawn inside the picture, because Apple Maps ignores a marker's rotation. */
-export function HullSymbol({ frame, hullSize, headingDeg, color, isSelected }: HullSymbolProps): ReactElement {
+export function HullSymbol({
+  frame,
+  hullSize,
+  headingDeg,
+  color,
+  isSelected,
+}: HullSymbolProps): ReactElement {
   const theme = useTheme();
   const paint = {
     fill: color,
@@ -44,7 +50,12 @@ export function HullSymbol({ frame, hullSize, headingDeg, color, isSelected }: H
       {headingDeg === null ? (
         <Circle r={hullSize.width / 2} {...paint} />
       ) : (
-        <Path d={createHullPath(hullSize)} transform={`rotate(${headingDeg})`} strokeLinejoin="round" {...paint} />
+        <Path
+          d={createHullPath(hullSize)}
+          transform={`rotate(${headingDeg})`}
+          strokeLinejoin="round"
+          {...paint}
+        />
       )}
     </Svg>
   );

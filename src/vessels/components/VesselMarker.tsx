@@ -10,7 +10,7 @@ import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
 import { getHeadingDeg, isUnderWay, VESSEL_COLORS } from '../vessel';
 import { getHullFrame, getHullSize, getWakeLengthPt } from '../vessel-symbol';
-import { describeVessel, formatVesselName } from '../vessel-text';
+import { describeVessel, formatVesselName } from '../vessel-labels';
 import { GlidingMarker, type VesselMotion } from './GlidingMarker';
 import { HullSymbol } from './HullSymbol';
 import { WakeMarker } from './WakeMarker';
@@ -28,7 +28,14 @@ interface VesselMarkerProps {
   onPress?: (mmsi: number) => void;
 }
 
-function VesselMarkerContent({ motion, isGreyed, isHeadline, isSelected, label, onPress }: VesselMarkerProps): ReactElement {
+function VesselMarkerContent({
+  motion,
+  isGreyed,
+  isHeadline,
+  isSelected,
+  label,
+  onPress,
+}: VesselMarkerProps): ReactElement {
   const theme = useTheme();
   const unitFormat = useUnitFormat();
   const { vessel, metersPerPoint } = motion;

@@ -34,7 +34,10 @@ export interface Traffic {
 /** Resolves with the failure in place of rejecting, since a query forgets its error during each retry and the banner would blink. */
 async function pollVessels(bbox: string): Promise<PollResult> {
   try {
-    const snapshot = { ...(await requestApi('get', '/vessels', { query: { bbox } })), receivedAtMs: Date.now() };
+    const snapshot = {
+      ...(await requestApi('get', '/vessels', { query: { bbox } })),
+      receivedAtMs: Date.now(),
+    };
     if (snapshot.feedStatus !== 'uncovered') {
       queryClient.setQueryData(SNAPSHOT_QUERY_KEY, snapshot);
       void writeMapCache(SNAPSHOT_CACHE_KEY, snapshot);

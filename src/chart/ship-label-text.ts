@@ -2,7 +2,7 @@ import type { LabelText } from '@/map/label-text';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import type { UnitFormat } from '@/units/measurements';
 import { hasWake, isUnderWay, type Vessel } from '@/vessels/vessel';
-import { formatVesselName } from '@/vessels/vessel-text';
+import { formatVesselName } from '@/vessels/vessel-labels';
 
 // The zoom from which each kind of ship is named.
 const WAKE_MAKER_LABEL_ZOOM = 9.5;
@@ -28,13 +28,15 @@ export function createVesselLabel(
   { zoom, isFeatured, nextSailingMs, unitFormat }: VesselLabelContext,
 ): LabelText | null {
   const title = formatVesselName(vessel.name, vessel.type).toUpperCase();
-  const nextSailing = nextSailingMs === undefined ? null : `next ${formatClockTime(nextSailingMs, getTimeZone(vessel))}`;
+  const nextSailing =
+    nextSailingMs === undefined ? null : `next ${formatClockTime(nextSailingMs, getTimeZone(vessel))}`;
 
   if (isFeatured) {
     const speed = vessel.sog === null ? null : unitFormat.formatSpeed(vessel.sog).text;
     const subtitle = [speed, nextSailing].filter((part) => part !== null).join(' · ');
     return { title, subtitle: subtitle || undefined, color: 'label' };
   }
-  if (nextSailing && zoom >= WAKE_MAKER_LABEL_ZOOM) return { title: `Ferry · ${nextSailing}`, color: 'ferry' };
+  if (nextSailing && zoom >= WAKE_MAKER_LABEL_ZOOM)
+    return { title: `Ferry · ${nextSailing}`, color: 'ferry' };
   return vessel.name && zoom >= getMinLabelZoom(vessel) ? { title, color: 'labelSecondary' } : null;
 }

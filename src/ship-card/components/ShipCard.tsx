@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
+import { recordUsageEvent } from '@/usage/hooks/useUsage';
+import { hasWake, type Vessel } from '@/vessels/vessel';
+import { HullView } from './HullView';
+import { ShipArrivalList } from './ShipArrivalList';
+import { ShipHeader } from './ShipHeader';
+import { ShipStats } from './ShipStats';
+
+/** The distance from the track at which the server states a ship's `wakeHeightM`. */
+const WAKE_REFERENCE_DISTANCE_M = 1000;
+/** Leaves the ship visible on the chart above the card. */
+const BACKDROP_OPACITY = 0.1;
+
+interface ShipCardProps {
+  vessel: Vessel;
+  /** Whether `vessel` is a last known position. */
+  isGreyed: boolean;
+  onClose: () => void;
+}
+
+export function ShipCard({ vessel, isGreyed, onClose }: ShipCardProps): ReactElement {
+  const { formatDistance } = useUnitFormat();
+  useEffect(() => recordUsageEvent('ship_card_opened'), []);
+
+  function openSpot(spotId: string): void {
+    onClose();
+    router.push(`/spots/${spotId}`);
+  }
+
+  return (
+    <Sheet backdropOpacity={BACKDROP_OPACITY} onClose={onClose}>
+      <ShipHeader vessel={vessel} isGreyed={isGreyed} onClose={onClose} />
+      <HullView vessel={vessel} />
+      <ShipStats vessel={vessel} />
+      <ShipArrivalList mmsi={vessel.mmsi} onSpotPress={openSpot} />
+      {hasWake(vessel) && (
+        <Text variant="footnote" color="labelSecondary" align="center">
+          Wake is an estimate for {formatDistance(WAKE_REFERENCE_DISTANCE_M).text} off the ship’s track.
+        </Text>
+      )}
+    </Sheet>
+  );
+}
