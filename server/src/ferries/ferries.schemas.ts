@@ -8,6 +8,7 @@ const sailingSchema = z
     destination: z.string(),
     departureTime: timeSchema,
     arrivalTime: timeSchema,
+    timeZone: z.string().describe('IANA zone of the origin'),
   })
   .meta({ id: 'Sailing' });
 export type SailingResponse = z.infer<typeof sailingSchema>;

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { groupBy, partition, uniqBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox } from '../common/geometry.js';
+import { getTimeZone } from '../common/time-zones.js';
 import { DAY_MS, SECOND_MS } from '../common/units.js';
 import { hasBoxOverlap, isInBox } from '../geography/boxes.js';
 import { encodePolyline } from '../geography/polyline.js';
@@ -128,5 +129,6 @@ function toSailingResponse({ crossing, departureMs, arrivalMs }: ScheduledSailin
     destination: crossing.destination.name,
     departureTime: new Date(departureMs).toISOString(),
     arrivalTime: new Date(arrivalMs).toISOString(),
+    timeZone: getTimeZone(crossing.origin),
   };
 }

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { isOfflineError } from '@/api/api-error';
+import type { Schemas } from '@/api/client';
+import { MINUTE_MS, SECOND_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
+import { Card } from '@/ui/Card';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { RADII } from '@/ui/metrics';
+import { Section } from '@/ui/Section';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { useFerrySailings } from '../hooks/useFerrySailings';
+import { SailingRow } from './SailingRow';
+
+const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
+const SKELETON_HEIGHT = 132;
+/** An answer kept while offline goes out of date: a sailing this far past its time is no longer listed. */
+const MAX_OVERDUE_MS = 15 * MINUTE_MS;
+
+/** The crossing that a ferry is making, and the coming sailings on its route. */
+export function FerrySailings({ mmsi }: { mmsi: number }): ReactElement {
+  const { data, error, refetch } = useFerrySailings(mmsi);
+  const footer = data?.agencyName
+    ? `From the ${data.agencyName} timetable. Boats can run late or swap.`
+    : undefined;
+  return (
+    <Section title="Sailings" footer={footer}>
+      {data && <SailingList {...data} />}
+      {!data && !error && <Skeleton height={SKELETON_HEIGHT} radius={RADII.card} />}
+      {!data && error && (
+        <ListGroup>
+          <ListRow
+            icon="refresh"
+            title="Retry"
+            subtitle={isOfflineError(error) ? 'Sailings need a connection.' : 'Sailings could not be loaded.'}
+            trailing={null}
+            onPress={() => void refetch()}
+          />
+        </ListGroup>
+      )}
+    </Section>
+  );
+}
+
+function SailingList({ currentSailing, sailings }: Schemas['FerrySailings']): ReactElement {
+  const nowMs = useNow(COUNTDOWN_INTERVAL_MS);
+  const comingSailings = sailings.filter(
+    ({ departureTime }) => nowMs - Date.parse(departureTime) < MAX_OVERDUE_MS,
+  );
+  if (!currentSailing && comingSailings.length === 0) {
+    return (
+      <Card>
+        <Text color="labelSecondary">
+          No coming sailings are listed for this ferry. Check with its operator.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <ListGroup>
+      {currentSailing && <SailingRow sailing={currentSailing} nowMs={nowMs} isUnderWay />}
+      {comingSailings.map((sailing) => (
+        <SailingRow key={`${sailing.origin} ${sailing.departureTime}`} sailing={sailing} nowMs={nowMs} />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,13 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { requestApi, type Schemas } from '@/api/client';
+import { SECOND_MS } from '@/time/durations';
+
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export function useFerrySailings(mmsi: number): UseQueryResult<Schemas['FerrySailings']> {
+  return useQuery({
+    queryKey: ['ferry-sailings', mmsi],
+    queryFn: ({ signal }) => requestApi('get', '/ferries/{mmsi}/sailings', { path: { mmsi }, signal }),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,31 @@
+import { renderHook, waitFor } from '@testing-library/react-native';
+import { useFerryRoutes, useNextSailings } from '@/ferries/hooks/useFerryMap';
+import type { BoundingBox } from '@/services/map';
+import { installFakeApi } from '../support/fake-api';
+import { createWrapper } from '../support/render';
+
+const BOUNDS: BoundingBox = [-123, 47, -122, 48];
+const DEPARTURE_TIME = '2027-01-16T09:30:00Z';
+
+describe('ferry map', () => {
+  beforeEach(() => {
+    installFakeApi({
+      'GET /ferries': {
+        routes: [{ id: 'route', name: 'Route', polyline: '_p~iF~ps|U', sailings: [] }],
+        ferries: [{ mmsi: 366000001, nextSailing: { departureTime: DEPARTURE_TIME } }],
+      },
+    });
+  });
+
+  it('gives the next departure by MMSI', async () => {
+    const { result } = renderHook(() => useNextSailings(BOUNDS), { wrapper: createWrapper() });
+    await waitFor(() => expect(result.current).toEqual({ 366000001: Date.parse(DEPARTURE_TIME) }));
+  });
+
+  it('decodes the routes', async () => {
+    const { result } = renderHook(() => useFerryRoutes(BOUNDS), { wrapper: createWrapper() });
+    await waitFor(() =>
+      expect(result.current).toEqual([{ id: 'route', coordinates: [{ lat: 38.5, lon: -120.2 }] }]),
+    );
+  });
+});
