@@ -19,6 +19,8 @@ function createProject(platform) {
     moduleNameMapper: {
       '^@/assets/(.*)$': '<rootDir>/assets/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
+      // The encounter test runs the server's own zone shapes, whose ESM imports end in .js.
+      '^(\\.{1,2}/.*)\\.js$': '$1',
       '^@react-three/fiber$': '@react-three/fiber/native',
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

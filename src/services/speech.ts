@@ -6,7 +6,10 @@ export interface SpeechService {
   stopSpeaking: () => void;
 }
 
+// With the system's own audio session, iOS lowers music on the boat's speakers while it speaks.
+const SPEECH_OPTIONS: Speech.SpeechOptions = { language: 'en-US', useApplicationAudioSession: false };
+
 export const deviceSpeech: SpeechService = {
-  speakText: (text) => void Speech.stop().then(() => Speech.speak(text, { language: 'en-US' })),
+  speakText: (text) => void Speech.stop().then(() => Speech.speak(text, SPEECH_OPTIONS)),
   stopSpeaking: () => void Speech.stop(),
 };

@@ -1,0 +1,81 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { requestApi } from '@/api/client';
+import { useOutlook } from '@/forecast/hooks/usePredictions';
+import { formatCoordinate } from '@/geometry/coordinates';
+import type { DraftPin } from '@/new-spot/draft-pin';
+import { getTimeZone } from '@/time/time-zones';
+import { Banner } from '@/ui/Banner';
+import { CardColorContext } from '@/ui/Card';
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { PreviewWakes } from './PreviewWakes';
+import { SaveSpotButton } from './SaveSpotButton';
+
+/** The panel under a pin that is not saved yet: what it is, and the ships of the next three hours. */
+export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: number }): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const outlook = useOutlook(pin);
+  const query = { lat: pin.lat, lon: pin.lon };
+  const { data: surroundings, isPending } = useQuery({
+    queryKey: ['nearest-place', query],
+    queryFn: ({ signal }) => requestApi('get', '/places/nearest', { query, signal }),
+    staleTime: Infinity,
+  });
+
+  const nearestName = surroundings?.place?.name;
+  const isFarInland = surroundings?.isFarInland ?? false;
+  const shipCount = outlook.nextWake ? outlook.dueWakes.length : 0;
+  const details = [pin.description ?? formatCoordinate(pin)];
+  if (shipCount > 0) details.push(`${shipCount} ${shipCount === 1 ? 'ship' : 'ships'} in the next 3\u00A0h`);
+
+  return (
+    <Animated.View
+      entering={FadeInDown}
+      style={[
+        styles.panel,
+        { maxHeight, backgroundColor: theme.surface, paddingBottom: insets.bottom + PAGE_MARGIN },
+      ]}
+    >
+      <View>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {pin.name ?? (nearestName ? `Near ${nearestName}` : 'Dropped pin')}
+        </Text>
+        <Text color="labelSecondary">{details.join(' · ')}</Text>
+      </View>
+      <CardColorContext value="surfaceRaised">
+        {isFarInland ? (
+          <Banner icon="warning" message="Move the pin to the water" />
+        ) : (
+          <ScrollView style={styles.wakes}>
+            <PreviewWakes outlook={outlook} timeZone={getTimeZone(pin)} />
+          </ScrollView>
+        )}
+      </CardColorContext>
+      <SaveSpotButton
+        pin={pin}
+        suggestedName={pin.name ?? nearestName ?? ''}
+        disabled={isFarInland || (isPending && !pin.description)}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: 12,
+    padding: PAGE_MARGIN,
+    paddingTop: 20,
+    borderTopLeftRadius: RADII.floatingCard,
+    borderTopRightRadius: RADII.floatingCard,
+  },
+  wakes: { flexGrow: 0, flexShrink: 1, borderRadius: RADII.card },
+});

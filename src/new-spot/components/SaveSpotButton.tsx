@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import type { DraftPin } from '@/new-spot/draft-pin';
+import { useServices } from '@/services/services';
+import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
+import { addSpot, useSpots } from '@/spots/hooks/useSpots';
+import { MAX_SPOT_COUNT, MAX_SPOT_NAME_LENGTH, SPOT_LIMIT_MESSAGE } from '@/spots/spot';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+
+interface SaveSpotButtonProps {
+  pin: DraftPin;
+  suggestedName: string;
+  disabled: boolean;
+}
+
+export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonProps): ReactElement {
+  const { haptics } = useServices();
+  const isAtLimit = useSpots().length >= MAX_SPOT_COUNT;
+  const [step, setStep] = useState<'previewing' | 'naming' | 'blocked'>('previewing');
+
+  function saveSpot(name: string): string | void {
+    // A sync can fill the last slot while the name is being typed.
+    if (!addSpot({ name, lat: pin.lat, lon: pin.lon, source: pin.source })) return SPOT_LIMIT_MESSAGE;
+    setStep('previewing');
+    haptics.playEffect('success');
+    router.dismissTo('/');
+  }
+
+  if (step === 'blocked' && isAtLimit) {
+    return (
+      <Banner
+        icon="warning"
+        message={SPOT_LIMIT_MESSAGE}
+        action={{ label: 'Spots', onPress: () => router.dismissTo('/spots') }}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Save spot"
+        disabled={disabled}
+        onPress={() => setStep(isAtLimit ? 'blocked' : 'naming')}
+      />
+      {step === 'naming' && (
+        <SpotNameSheet
+          title="Name this spot"
+          initialName={suggestedName.slice(0, MAX_SPOT_NAME_LENGTH)}
+          onSubmit={saveSpot}
+          onClose={() => setStep('previewing')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { RADII } from '@/ui/metrics';
+import { RoundButton } from '@/ui/RoundButton';
+import { inputTextStyle } from '@/ui/TextField';
+import { useTheme } from '@/ui/theme';
+
+const MAX_QUERY_LENGTH = 200;
+const BAR_HEIGHT = 52;
+
+interface SearchBarProps extends TextInputProps {
+  value: string;
+  isBusy: boolean;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchBar({ isBusy, ...inputProps }: SearchBarProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <FloatingSurface style={styles.bar}>
+      <RoundButton variant="plain" icon="chevronLeft" label="Back" onPress={() => router.back()} />
+      <TextInput
+        role="searchbox"
+        aria-label="Search for a beach, address or landmark"
+        placeholder="Beach, address or landmark"
+        placeholderTextColor={theme.labelTertiary}
+        selectionColor={theme.accent}
+        keyboardAppearance="dark"
+        returnKeyType="search"
+        autoCorrect={false}
+        maxLength={MAX_QUERY_LENGTH}
+        style={[inputTextStyle, styles.input, { color: theme.label }]}
+        {...inputProps}
+      />
+      {isBusy && <ActivityIndicator color={theme.labelSecondary} />}
+      {inputProps.value.length > 0 && (
+        <RoundButton
+          variant="plain"
+          icon="clear"
+          iconColor="labelTertiary"
+          label="Clear search"
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </FloatingSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, borderRadius: RADII.pill },
+  input: { minHeight: BAR_HEIGHT },
+});

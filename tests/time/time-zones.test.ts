@@ -1,0 +1,25 @@
+import { HOUR_MS } from '@/time/durations';
+import { formatClockTime, formatDayAndTime, getStartOfDayMs, getTimeZone } from '@/time/time-zones';
+
+const SEATTLE = 'America/Los_Angeles';
+
+describe('time zones', () => {
+  it.each([
+    ['Seattle', 47.662, -122.4375, '12:00 PM'],
+    ['Vancouver', 49.28, -123.22, '1:00 PM'],
+    ['Galveston', 29.34, -94.75, '2:00 PM'],
+  ])('gives the January clock time off %s', (_name, lat, lon, expected) => {
+    expect(formatClockTime(Date.parse('2027-01-10T20:00Z'), getTimeZone({ lat, lon }))).toBe(expected);
+  });
+
+  it('adds the date to a time on another local day', () => {
+    expect(formatDayAndTime(Date.parse('2027-01-10T07:00Z'), SEATTLE, Date.parse('2027-01-10T09:00Z'))).toBe(
+      'Jan 9, 11:00 PM',
+    );
+  });
+
+  it('gives the day of a clock change 23 hours', () => {
+    const noonMs = Date.parse('2027-03-14T19:00Z');
+    expect(getStartOfDayMs(noonMs, SEATTLE, 1) - getStartOfDayMs(noonMs, SEATTLE)).toBe(23 * HOUR_MS);
+  });
+});
