@@ -13,8 +13,8 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
+import { useTheme } from '@/ui/theme';
 import { AccountSummary } from './AccountSummary';
 
 const DELETION_MESSAGE =

@@ -1,1 +1,5 @@
-export function useRatingEffects(): void {}
+import { usePromptTracking } from './usePromptTracking';
+
+export function useRatingEffects(): void {
+  usePromptTracking([]);
+}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountCard } from '@/account/components/AccountCard';
 import { type Upload, useListedUploads } from '@/api/uploads/upload-store';
+import { ReminderSwitch } from '@/ratings/components/ReminderSwitch';
 import { useOverflowSpots } from '@/spots/hooks/useSpots';
 import { Banner } from '@/ui/Banner';
 import { ListGroup } from '@/ui/ListGroup';
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.push('/settings/units')}
           />
           <ListRow icon="display" title="Display mode" onPress={() => router.push('/display')} />
+          <ReminderSwitch />
           <SwitchRow
             icon="usage"
             title="Share usage counts"

@@ -1,0 +1,1 @@
+export { RateWaveScreen as default } from '@/ratings/components/RateWaveScreen';

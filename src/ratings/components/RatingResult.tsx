@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { leaveScreen } from '@/account/leave-screen';
+import { QualityBadge } from '@/forecast/components/QualityBadge';
+import type { Rating } from '@/ratings/hooks/useRatings';
+import { describeCorrectionChange, SCORE_SCALES } from '@/ratings/rating-text';
+import type { Spot } from '@/spots/spot';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListGroup } from '@/ui/ListGroup';
+import { Text } from '@/ui/Text';
+import { ReminderSwitch } from './ReminderSwitch';
+
+export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): ReactElement {
+  return (
+    <>
+      {'correction' in rating ? (
+        <EmptyState
+          icon="checkCircle"
+          title="Thanks for rating"
+          message={describeCorrectionChange(spot.name, rating)}
+        />
+      ) : (
+        <EmptyState
+          icon="upload"
+          title="Saved to send later"
+          message={`It tunes the forecast for ${spot.name} as soon as Wakefront can be reached.`}
+        />
+      )}
+      <Card style={styles.scores}>
+        {SCORE_SCALES.map(({ key, label }) => (
+          <View key={key} accessible aria-label={`${label} ${rating[key]}`} style={styles.score}>
+            <QualityBadge quality={rating[key]} />
+            <Text color="labelSecondary" align="center">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Card>
+      <ListGroup>
+        <ReminderSwitch />
+      </ListGroup>
+      <Button label="Done" onPress={() => leaveScreen('/')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scores: { flexDirection: 'row' },
+  score: { flex: 1, alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,64 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
+import { useServices } from '@/services/services';
+import { Text } from '@/ui/Text';
+import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { useTheme } from '@/ui/theme';
+
+interface ScoreSliderProps {
+  label: string;
+  minLabel: string;
+  maxLabel: string;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+export function ScoreSlider({ label, minLabel, maxLabel, value, onChange }: ScoreSliderProps): ReactElement {
+  const theme = useTheme();
+  const { haptics } = useServices();
+  const { color } = getQualityLevel(value);
+  return (
+    <View style={styles.container}>
+      <View aria-hidden style={styles.line}>
+        <Text variant="row">{label}</Text>
+        <Text variant="heading" color={color} isTabular>
+          {value}
+        </Text>
+      </View>
+      <Slider
+        aria-label={label}
+        accessibilityValue={{ min: 0, max: MAX_QUALITY, now: value, text: `${value} of ${MAX_QUALITY}` }}
+        tapToSeek
+        minimumValue={0}
+        maximumValue={MAX_QUALITY}
+        step={1}
+        value={value}
+        minimumTrackTintColor={theme[color]}
+        maximumTrackTintColor={theme.coastline}
+        thumbTintColor={theme.label}
+        style={styles.slider}
+        onValueChange={(nextValue) => {
+          if (nextValue === value) return;
+          haptics.playEffect('selection');
+          onChange(nextValue);
+        }}
+      />
+      <View style={styles.line}>
+        <Text variant="footnote" color="labelSecondary">
+          {minLabel}
+        </Text>
+        <Text variant="footnote" color="labelSecondary">
+          {maxLabel}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: 16, paddingVertical: 14 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  slider: { height: MIN_TOUCH_SIZE },
+});

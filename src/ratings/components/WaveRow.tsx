@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QualityBadge } from '@/forecast/components/QualityBadge';
+import type { Wave } from '@/ratings/wave';
+import type { Spot } from '@/spots/spot';
+import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
+import { Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
+
+interface WaveRowProps {
+  wave: Omit<Wave, 'isFerry'>;
+  spot: Spot;
+  nowMs: number;
+  trailing?: ReactNode;
+}
+
+/** A past wave as it was forecast. */
+export function WaveRow({ wave, spot, nowMs, trailing }: WaveRowProps): ReactElement {
+  const { formatHeight } = useUnitFormat();
+  return (
+    <View style={styles.row}>
+      <QualityBadge quality={wave.predictedQuality} />
+      <View style={styles.text}>
+        <Text variant="row" numberOfLines={1}>
+          {wave.vesselName}
+        </Text>
+        <Text color="labelSecondary">
+          {formatDayAndTime(wave.arrivalTimeMs, getTimeZone(spot), nowMs)} · {formatHeight(wave.heightM).text}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { object, string } from 'yup';
+import { PROMPT_DELAY_MS, type Wave } from '@/ratings/wave';
+import type { LocalNotification } from '@/services/push';
+import { useServices } from '@/services/services';
+import { useSpots } from '@/spots/hooks/useSpots';
+import type { Spot } from '@/spots/spot';
+import { SECOND_MS } from '@/time/durations';
+import { usePrompts } from './usePrompts';
+import { useReminderSetting } from './useReminderSetting';
+
+/** Every poll moves an arrival by a few seconds, which is not worth a native call. */
+const RESCHEDULE_THRESHOLD_MS = 30 * SECOND_MS;
+
+const reminderDataSchema = object({ ratedPredictionId: string().required() }).required();
+
+function createReminder(wave: Wave, spot: Spot): LocalNotification {
+  return {
+    id: `rating-${wave.predictionId}`,
+    title: `How was the wave at ${spot.name}?`,
+    body: `Rate the wake of ${wave.vesselName} to tune your forecast.`,
+    data: { ratedPredictionId: wave.predictionId },
+    timeMs: wave.arrivalTimeMs + PROMPT_DELAY_MS,
+  };
+}
+
+/** Keeps one local notification per followed wave, and opens the rating when it is tapped. */
+export function useReminders(): void {
+  const { push } = useServices();
+  const { isOn } = useReminderSetting();
+  const prompts = usePrompts();
+  const spots = useSpots();
+  const scheduledTimesMs = useRef(new Map<string, number>());
+
+  useEffect(() => {
+    const timesMs = scheduledTimesMs.current;
+    const reminders = prompts
+      .flatMap((prompt) => {
+        const spot = spots.find(({ id }) => id === prompt.spotId);
+        return isOn && spot && !prompt.isDismissed ? createReminder(prompt, spot) : [];
+      })
+      .filter(({ timeMs }) => timeMs > Date.now());
+    for (const [id, timeMs] of timesMs) {
+      if (reminders.some((reminder) => reminder.id === id)) continue;
+      timesMs.delete(id);
+      if (timeMs > Date.now()) void push.cancelNotification(id);
+    }
+    for (const reminder of reminders) {
+      if (Math.abs(reminder.timeMs - (timesMs.get(reminder.id) ?? 0)) < RESCHEDULE_THRESHOLD_MS) continue;
+      timesMs.set(reminder.id, reminder.timeMs);
+      void push.scheduleNotification(reminder);
+    }
+  }, [push, isOn, prompts, spots]);
+
+  useEffect(() => {
+    // The service can report one tap more than once.
+    const openedIds = new Set<string>();
+    return push.onAction(({ notificationId, data }) => {
+      if (!reminderDataSchema.isValidSync(data) || openedIds.has(notificationId)) return;
+      openedIds.add(notificationId);
+      router.push({ pathname: '/rate/[id]', params: { id: data.ratedPredictionId } });
+    });
+  }, [push]);
+}
