@@ -1,3 +1,18 @@
+import moment from 'moment-timezone';
 import type { ComponentType } from 'react';
 
-export type TimePickerComponent = ComponentType<object>;
+export interface TimePickerProps {
+  /** Read by screen readers. */
+  label: string;
+  /** A wall-clock time as HH:mm. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** A compact control that shows a time of day and opens the platform's picker. */
+export type TimePickerComponent = ComponentType<TimePickerProps>;
+
+/** Converts HH:mm to "9:00 PM". */
+export function formatTimeOfDay(value: string): string {
+  return moment.utc(value, 'HH:mm').format('h:mm A');
+}

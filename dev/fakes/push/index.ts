@@ -1,5 +1,2 @@
-import type { PushService } from '@/services/push';
-export const fakePush = {} as PushService;
-export function PushPreview(): null {
-  return null;
-}
+export { fakePush } from './fake-push';
+export { PushPreview } from './PushPreview';

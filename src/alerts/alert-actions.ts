@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { type InferType, number, object, string } from 'yup';
+import { subscribeToActions } from '@/services/notification-actions';
+import type { PushService } from '@/services/push';
+import { selectSpot } from '@/spots/hooks/useSpots';
+import { HOUR_MS } from '@/time/durations';
+import { showToast } from '@/ui/Toast';
+import { formatVesselName } from '@/vessels/vessel-labels';
+import { getSnoozeEndMs } from './alert-rule';
+import { formatSnoozeEnd } from './alert-text';
+import { findSpot } from './alert-uploads';
+import { findRule } from './alerts-state';
+import { setShipMuted, snoozeSpot } from './hooks/useAlerts';
+
+const SNOOZE_DURATION_MS = 3 * HOUR_MS;
+
+const alertDataSchema = object({
+  kind: string().oneOf(['wake-alert']).required(),
+  spotId: string().required(),
+  mmsi: number().required(),
+  vesselName: string().nullable().default(null),
+}).required();
+
+type AlertData = InferType<typeof alertDataSchema>;
+
+const HANDLERS = { open: openSpot, snooze: snoozeAlertedSpot, mute: muteAlertedShip };
+
+/** Snooze and mute take effect on the device at once and wait in the upload queue, so both work offline. */
+export function subscribeToAlertActions(push: PushService): () => void {
+  return subscribeToActions(push, alertDataSchema, (type, data) => HANDLERS[type](data));
+}
+
+function openSpot({ spotId }: AlertData): void {
+  if (findSpot(spotId)) selectSpot(spotId);
+  router.navigate(`/spots/${spotId}`);
+}
+
+function snoozeAlertedSpot({ spotId }: AlertData): void {
+  const nowMs = Date.now();
+  const rule = findRule(spotId);
+  const previousEndMs = rule ? getSnoozeEndMs(rule, nowMs) : null;
+  // The button on an old notification must not shorten a longer snooze.
+  const endMs = Math.max(nowMs + SNOOZE_DURATION_MS, previousEndMs ?? 0);
+  snoozeSpot(spotId, endMs);
+  showToast(`${findSpot(spotId)?.name ?? 'Spot'} snoozed until ${formatSnoozeEnd(endMs, nowMs)}`, {
+    label: 'Undo',
+    onPress: () => snoozeSpot(spotId, previousEndMs),
+  });
+}
+
+function muteAlertedShip({ mmsi, vesselName: name }: AlertData): void {
+  setShipMuted({ mmsi, name }, true);
+  showToast(`${formatVesselName(name)} muted`, {
+    label: 'Undo',
+    onPress: () => setShipMuted({ mmsi, name }, false),
+  });
+}

@@ -1,0 +1,37 @@
+import { capitalize } from 'es-toolkit';
+import { formatTimeOfDay } from '@/services/time-picker';
+import type { SpotFilters } from '@/spots/spot';
+import { formatDayAndTime, getDeviceTimeZone } from '@/time/time-zones';
+import { METERS_PER_FOOT } from '@/units/conversions';
+import type { UnitFormat } from '@/units/measurements';
+import type { AlertRule } from './alert-rule';
+
+export function formatQuietHours({ quietStart, quietEnd }: AlertRule): string {
+  if (quietStart === null || quietEnd === null || quietStart === quietEnd) return 'Off';
+  return `${formatTimeOfDay(quietStart)} to ${formatTimeOfDay(quietEnd)}`;
+}
+
+export function formatSnoozeEnd(endMs: number, nowMs: number): string {
+  return formatDayAndTime(endMs, getDeviceTimeZone(), nowMs);
+}
+
+/** Returns "Southbound · No ferries · Tide below 3.0 ft", or "Every wake" when no filter is set. */
+export function describeFilters(filters: SpotFilters, units: UnitFormat): string {
+  const { direction, includeFerries, daylightOnly } = filters;
+  const parts = [
+    direction !== 'any' && `${capitalize(direction)}bound`,
+    !includeFerries && 'No ferries',
+    describeTideRange(filters, units),
+    daylightOnly && 'Daylight',
+  ];
+  return parts.filter(Boolean).join(' · ') || 'Every wake';
+}
+
+function describeTideRange({ minTideFt, maxTideFt }: SpotFilters, units: UnitFormat): string | null {
+  const [min, max] = [minTideFt, maxTideFt].map((heightFt) =>
+    heightFt === null ? null : units.formatHeight(heightFt * METERS_PER_FOOT),
+  );
+  if (min && max) return `Tide ${min.value} to ${max.text}`;
+  if (min) return `Tide above ${min.text}`;
+  return max ? `Tide below ${max.text}` : null;
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { describeFilters } from '@/alerts/alert-text';
+import { useAlertNotice } from '@/alerts/hooks/useAlertNotice';
+import { updateRule, useAlertRule } from '@/alerts/hooks/useAlerts';
+import { requestPushPermission } from '@/alerts/hooks/usePushRegistration';
+import { usePredictions } from '@/forecast/hooks/usePredictions';
+import { useServices } from '@/services/services';
+import type { Spot } from '@/spots/spot';
+import { useSubscription } from '@/subscription/hooks/useSubscription';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { useUnitFormat } from '@/units/useUnits';
+import { recordUsageEvent } from '@/usage/hooks/useUsage';
+import { AlertLimits } from './AlertLimits';
+import { LeadPicker } from './LeadPicker';
+import { MutedShipList } from './MutedShipList';
+import { NoticeCard } from './NoticeCard';
+import { QualityPicker } from './QualityPicker';
+
+export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
+  const { push } = useServices();
+  const units = useUnitFormat();
+  const { isSubscribed } = useSubscription();
+  const rule = useAlertRule(spot.id);
+  const forecastState = usePredictions(spot).state;
+  const notice = useAlertNotice(rule, forecastState);
+
+  function setEnabled(isEnabled: boolean): void {
+    if (isEnabled && !isSubscribed) {
+      router.push('/paywall');
+      return;
+    }
+    updateRule(spot.id, { isEnabled });
+    if (!isEnabled) return;
+    recordUsageEvent('alerts_enabled');
+    void requestPushPermission(push);
+  }
+
+  if (forecastState === 'uncovered') {
+    const params = { lat: spot.lat, lon: spot.lon };
+    return (
+      <>
+        <ListGroup>
+          <SwitchRow title="Alerts" value={false} disabled onValueChange={setEnabled} />
+        </ListGroup>
+        <EmptyState
+          icon="bellOff"
+          color="warning"
+          title="No ships are tracked here"
+          message="Alerts need a ship feed. Wakefront covers the West Coast from southern California to northern British Columbia, the Columbia River and the Texas coast."
+          action={{
+            label: 'Ask for coverage',
+            onPress: () => router.push({ pathname: '/feedback', params }),
+          }}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow title="Alerts" value={rule.isEnabled} onValueChange={setEnabled} />
+      </ListGroup>
+      {notice && <NoticeCard {...notice} />}
+      <Section title="Minimum quality">
+        <QualityPicker
+          value={rule.minQuality}
+          onChange={(minQuality) => updateRule(spot.id, { minQuality })}
+        />
+      </Section>
+      <Section title="Tell me before it arrives">
+        <LeadPicker leadMins={rule.leadMins} onChange={(leadMins) => updateRule(spot.id, { leadMins })} />
+      </Section>
+      <AlertLimits rule={rule} />
+      <ListGroup>
+        <ListRow
+          title="Spot filters"
+          subtitle={describeFilters(spot.filters, units)}
+          onPress={() => router.push(`/filters/${spot.id}`)}
+        />
+      </ListGroup>
+      <Section
+        title="Muted ships"
+        footer="Alerts are a heads-up, never a guarantee or a navigation or safety aid."
+      >
+        <MutedShipList />
+      </Section>
+    </>
+  );
+}

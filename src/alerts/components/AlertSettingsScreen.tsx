@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSpot } from '@/spots/hooks/useSpots';
+import { Screen } from '@/ui/Screen';
+import { AlertSettings } from './AlertSettings';
+import { MissingSpotState } from './MissingSpotState';
+
+export function AlertSettingsScreen(): ReactElement {
+  const spot = useSpot(useLocalSearchParams<{ spotId: string }>().spotId);
+  return (
+    <Screen title={spot ? `Alerts for ${spot.name}` : 'Alerts'}>
+      {spot ? <AlertSettings spot={spot} /> : <MissingSpotState />}
+    </Screen>
+  );
+}

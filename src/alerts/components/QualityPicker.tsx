@@ -1,0 +1,84 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeQuality, getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
+import { useServices } from '@/services/services';
+import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { useUnitFormat } from '@/units/useUnits';
+
+/** The height that the server scores as `MAX_QUALITY`. Quality is linear below it. */
+const MAX_QUALITY_HEIGHT_M = 0.6;
+const MIN_BAR_HEIGHT = 14;
+const BAR_HEIGHT_STEP = 3.4;
+
+interface QualityPickerProps {
+  value: number;
+  onChange: (value: number) => void;
+}
+
+export function QualityPicker({ value, onChange }: QualityPickerProps): ReactElement {
+  const theme = useTheme();
+  const units = useUnitFormat();
+  const { haptics } = useServices();
+  const level = getQualityLevel(value);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Text variant="heading" isTabular>
+          {value}{' '}
+          <Text variant="heading" color={level.color}>
+            {level.label}
+          </Text>
+          {value < MAX_QUALITY ? ' or better' : ' only'}
+        </Text>
+        <Text color="labelSecondary">
+          about {units.formatHeight((value / MAX_QUALITY) * MAX_QUALITY_HEIGHT_M).text}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label="Minimum quality" style={styles.bars}>
+        {range(1, MAX_QUALITY + 1).map((quality) => (
+          <Touchable
+            key={quality}
+            role="radio"
+            aria-checked={quality === value}
+            aria-label={describeQuality(quality)}
+            style={styles.column}
+            onPress={() => {
+              haptics.playEffect('selection');
+              onChange(quality);
+            }}
+          >
+            <View
+              style={[
+                styles.bar,
+                {
+                  height: MIN_BAR_HEIGHT + (quality - 1) * BAR_HEIGHT_STEP,
+                  backgroundColor: quality < value ? theme.separator : theme[getQualityLevel(quality).color],
+                },
+              ]}
+            />
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingBottom: 0 },
+  summary: {
+    paddingHorizontal: 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  bars: { flexDirection: 'row' },
+  // Each target runs to the card's edge and touches its neighbors, since ten must share the width.
+  column: { flex: 1, height: 72, paddingHorizontal: 2, paddingBottom: 16, justifyContent: 'flex-end' },
+  bar: { borderRadius: 6 },
+});

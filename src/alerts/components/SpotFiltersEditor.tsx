@@ -1,0 +1,74 @@
+import { isEqual } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { updateSpot } from '@/spots/hooks/useSpots';
+import { DEFAULT_FILTERS, type Spot, type SpotFilters } from '@/spots/spot';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { ListGroup } from '@/ui/ListGroup';
+import { Section } from '@/ui/Section';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { TideRangeEditor } from './TideRangeEditor';
+
+const DIRECTIONS = [
+  { value: 'any', label: 'Any' },
+  { value: 'north', label: 'North' },
+  { value: 'east', label: 'East' },
+  { value: 'south', label: 'South' },
+  { value: 'west', label: 'West' },
+] as const;
+
+export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
+  const { filters } = spot;
+  const updateFilters = (changes: Partial<SpotFilters>): void =>
+    updateSpot(spot.id, { filters: { ...filters, ...changes } });
+  return (
+    <>
+      <Text color="labelSecondary" style={styles.introduction}>
+        Many breaks work only for one direction or at low tide. A wake that doesn’t match stays in the list,
+        dimmed, but is never the headline or an alert.
+      </Text>
+      <Section title="Ships heading">
+        <Card style={styles.direction}>
+          <SegmentedControl
+            label="Ships heading"
+            options={DIRECTIONS}
+            value={filters.direction}
+            onChange={(direction) => updateFilters({ direction })}
+          />
+        </Card>
+      </Section>
+      <ListGroup>
+        <SwitchRow
+          icon="ship"
+          title="Include ferries"
+          value={filters.includeFerries}
+          onValueChange={(includeFerries) => updateFilters({ includeFerries })}
+        />
+        <SwitchRow
+          icon="sun"
+          title="Daylight only"
+          value={filters.daylightOnly}
+          onValueChange={(daylightOnly) => updateFilters({ daylightOnly })}
+        />
+      </ListGroup>
+      <Section title="Tide when the wake arrives" footer="Heights are those of this spot’s tide curve.">
+        <TideRangeEditor
+          minTideFt={filters.minTideFt}
+          maxTideFt={filters.maxTideFt}
+          onChange={updateFilters}
+        />
+      </Section>
+      {!isEqual({ ...filters }, DEFAULT_FILTERS) && (
+        <Button variant="plain" label="Clear filters" onPress={() => updateFilters(DEFAULT_FILTERS)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { marginHorizontal: 4 },
+  direction: { padding: 8 },
+});

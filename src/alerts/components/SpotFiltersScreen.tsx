@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSpot } from '@/spots/hooks/useSpots';
+import { Screen } from '@/ui/Screen';
+import { MissingSpotState } from './MissingSpotState';
+import { SpotFiltersEditor } from './SpotFiltersEditor';
+
+export function SpotFiltersScreen(): ReactElement {
+  const spot = useSpot(useLocalSearchParams<{ spotId: string }>().spotId);
+  return (
+    <Screen title={spot ? `Filters for ${spot.name}` : 'Filters'}>
+      {spot ? <SpotFiltersEditor spot={spot} /> : <MissingSpotState />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSnapshot } from 'valtio';
+import { requestApi } from '@/api/client';
+import { queryClient } from '@/api/query-client';
+import { sessionState } from '@/api/session';
+import type { PushRegistration, PushService } from '@/services/push';
+import { useServices } from '@/services/services';
+import { MINUTE_MS } from '@/time/durations';
+import { useUnits } from '@/units/useUnits';
+import { useHasAnyRule } from './useAlerts';
+
+const QUERY_KEY = ['push-registration'];
+const RETRY_INTERVAL_MS = MINUTE_MS;
+
+/**
+ * Gives the server this device's push token while any alerts are on, and again on each return to the app,
+ * since the rider may have changed the permission. Returns undefined until the status is known.
+ */
+export function usePushRegistration(): PushRegistration['status'] | undefined {
+  const { push } = useServices();
+  const { height: heightUnit } = useUnits();
+  const { installationToken } = useSnapshot(sessionState);
+  const { data, isError } = useQuery({
+    queryKey: [...QUERY_KEY, installationToken, heightUnit],
+    async queryFn({ signal }) {
+      const registration = await push.registerDevice({ shouldPrompt: false });
+      if (registration.status === 'registered') {
+        await requestApi('put', '/alerts/device', {
+          body: { token: registration.token, heightUnit },
+          signal,
+        });
+      }
+      return registration.status;
+    },
+    enabled: useHasAnyRule(),
+    refetchInterval: ({ state }) => (state.error || state.data === 'unavailable' ? RETRY_INTERVAL_MS : false),
+  });
+  return isError ? 'unavailable' : data;
+}
+
+/** Shows the system's prompt if it can still be shown, then registers with the answer. */
+export async function requestPushPermission(push: PushService): Promise<void> {
+  await push.registerDevice({ shouldPrompt: true });
+  await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+}

@@ -1,0 +1,1 @@
+export { SpotFiltersScreen as default } from '@/alerts/components/SpotFiltersScreen';

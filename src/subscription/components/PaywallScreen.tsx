@@ -1,0 +1,99 @@
+import { useQuery } from '@tanstack/react-query';
+import { clamp } from 'es-toolkit';
+import { router } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PlanId } from '@/services/billing';
+import { useServices } from '@/services/services';
+import { usePurchase } from '@/subscription/hooks/usePurchase';
+import { useSubscription } from '@/subscription/hooks/useSubscription';
+import { Button } from '@/ui/Button';
+import { PAGE_MARGIN } from '@/ui/metrics';
+import { RoundButton } from '@/ui/RoundButton';
+import { Text } from '@/ui/Text';
+import { usePageStyle } from '@/ui/usePageStyle';
+import { WakeIllustration } from '@/ui/WakeIllustration';
+import { recordUsageEvent } from '@/usage/hooks/useUsage';
+import { PlanBenefits } from './PlanBenefits';
+import { PlanPicker } from './PlanPicker';
+import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
+
+/** The picture takes the height that the offer leaves, within these limits. */
+const ILLUSTRATION_HEIGHTS = { min: 72, max: 260 };
+const OFFER_HEIGHT = 610;
+
+const RENEWAL_TERMS =
+  'Charged to your store account, and renews each month unless you cancel in the store at least 24 hours before it renews. Alerts work only where ships are tracked.';
+
+function closePaywall(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function PaywallScreen(): ReactElement {
+  const { billing } = useServices();
+  const insets = useSafeAreaInsets();
+  const pageStyle = usePageStyle();
+  const spareHeight = useWindowDimensions().height - insets.top - insets.bottom - OFFER_HEIGHT;
+  const { plan: currentPlan, isSubscribed } = useSubscription();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>(
+    currentPlan === 'none' ? 'basic' : currentPlan,
+  );
+  const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
+  const { submitRequest, pendingRequest, notice } = usePurchase(closePaywall);
+  useEffect(() => recordUsageEvent('paywall_opened'), []);
+
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={[pageStyle, styles.page]}>
+        <View style={styles.illustration}>
+          <WakeIllustration height={clamp(spareHeight, ILLUSTRATION_HEIGHTS.min, ILLUSTRATION_HEIGHTS.max)} />
+        </View>
+        <Text role="heading" variant="title">
+          Know when to go
+        </Text>
+        <PlanBenefits />
+        <View style={styles.plans}>
+          <PlanPicker plansQuery={plansQuery} selectedPlanId={selectedPlanId} onSelect={setSelectedPlanId} />
+        </View>
+        <Text color="labelSecondary" align="center">
+          Every plan has the same features. No free trial.
+        </Text>
+        {notice && <PurchaseNoticeBanner {...notice} />}
+        <View>
+          {(plansQuery.isPending || plansQuery.data) && (
+            <Button
+              label={isSubscribed ? 'Change plan' : 'Subscribe'}
+              isLoading={pendingRequest !== null && pendingRequest !== 'restore'}
+              disabled={!plansQuery.data || pendingRequest !== null || selectedPlanId === currentPlan}
+              onPress={() => submitRequest(selectedPlanId)}
+            />
+          )}
+          <Button
+            variant="plain"
+            label="Restore"
+            isLoading={pendingRequest === 'restore'}
+            disabled={pendingRequest !== null}
+            onPress={() => submitRequest('restore')}
+          />
+        </View>
+        <Text variant="footnote" color="labelSecondary" align="center" style={styles.terms}>
+          {RENEWAL_TERMS}
+        </Text>
+      </ScrollView>
+      <View style={[styles.close, { top: insets.top + 8, left: insets.left + PAGE_MARGIN }]}>
+        <RoundButton variant="floating" icon="close" label="Close" onPress={closePaywall} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { paddingTop: 0 },
+  illustration: { marginHorizontal: -PAGE_MARGIN, marginBottom: -8 },
+  plans: { marginTop: 4 },
+  terms: { marginTop: -8 },
+  close: { position: 'absolute' },
+});

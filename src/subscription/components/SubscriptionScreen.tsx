@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { usePurchase } from '@/subscription/hooks/usePurchase';
+import { type Subscription, useSubscription } from '@/subscription/hooks/useSubscription';
+import { formatExpiryDate, getPlanLabel } from '@/subscription/subscription-text';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import type { ColorRole } from '@/ui/theme';
+import { PlanBenefits } from './PlanBenefits';
+import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
+
+const STORE_SUBSCRIPTIONS_URL =
+  Platform.OS === 'android'
+    ? 'https://play.google.com/store/account/subscriptions'
+    : 'https://apps.apple.com/account/subscriptions';
+
+interface Status {
+  caption: string;
+  color: ColorRole;
+  title: string;
+  message: string;
+  actionLabel: string;
+}
+
+function getStatus(subscription: Subscription): Status {
+  const { isSubscribed, expiresAt } = subscription;
+  if (expiresAt === null) {
+    return {
+      caption: 'Your plan',
+      color: 'labelSecondary',
+      title: 'Free',
+      message: 'The chart, spots, tides, wind and ratings are always free. A subscription adds:',
+      actionLabel: 'See plans',
+    };
+  }
+  if (!isSubscribed) {
+    return {
+      caption: `Ended ${formatExpiryDate(expiresAt)}`,
+      color: 'warning',
+      title: 'Your plan has ended',
+      message: 'Your alert rules are kept but paused, and on-water mode is locked. Renew to get back:',
+      actionLabel: 'Renew',
+    };
+  }
+  return {
+    caption: 'Active',
+    color: 'accent',
+    title: `${getPlanLabel(subscription)} plan`,
+    message: `Runs through ${formatExpiryDate(expiresAt)}. Thank you for keeping the ship feed going.`,
+    actionLabel: 'Change plan',
+  };
+}
+
+export function SubscriptionScreen(): ReactElement {
+  const subscription = useSubscription();
+  const { submitRequest, pendingRequest, notice } = usePurchase();
+  const { caption, color, title, message, actionLabel } = getStatus(subscription);
+  const openPaywall = (): void => router.push('/paywall');
+  return (
+    <Screen title="Subscription">
+      <Card style={styles.status}>
+        <View style={styles.summary}>
+          <Text variant="caption" color={color}>
+            {caption}
+          </Text>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="labelSecondary">{message}</Text>
+        </View>
+        <PlanBenefits />
+        <Button
+          variant={subscription.isSubscribed ? 'secondary' : 'primary'}
+          label={actionLabel}
+          onPress={openPaywall}
+        />
+      </Card>
+      <Section footer="You don’t need an account to subscribe. Sign in to use your plan on your other devices.">
+        <ListGroup>
+          <ListRow
+            icon="refresh"
+            title={pendingRequest ? 'Restoring…' : 'Restore purchases'}
+            trailing={null}
+            disabled={pendingRequest !== null}
+            onPress={() => submitRequest('restore')}
+          />
+          {subscription.expiresAt !== null && (
+            <ListRow
+              icon="settings"
+              title="Manage or cancel in the store"
+              onPress={() => void Linking.openURL(STORE_SUBSCRIPTIONS_URL)}
+            />
+          )}
+        </ListGroup>
+      </Section>
+      {notice && <PurchaseNoticeBanner {...notice} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: 16 },
+  summary: { gap: 4 },
+});
