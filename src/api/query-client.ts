@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, hashKey, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { DAY_MS } from '@/time/durations';
 
+const CACHE_KEY_PREFIX = 'cache';
 const CACHE_MAX_AGE_MS = 30 * DAY_MS;
 /** Raise it when a cached response changes shape: entries of another version are dropped. */
 const CACHE_VERSION = '1';
@@ -19,7 +20,7 @@ export const queryClient = new QueryClient({
 
 /** Pass `queryPersister.persisterFn` as a query's `persister` to keep its response on the device. */
 export const queryPersister = experimental_createQueryPersister({
-  prefix: 'cache',
+  prefix: CACHE_KEY_PREFIX,
   buster: CACHE_VERSION,
   maxAge: CACHE_MAX_AGE_MS,
   storage: {
@@ -28,11 +29,21 @@ export const queryPersister = experimental_createQueryPersister({
     setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
     removeItem: (key) => AsyncStorage.removeItem(key),
     async entries() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache'));
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_KEY_PREFIX));
       return (await AsyncStorage.multiGet(keys)).map(([key, value]): [string, string] => [key, value ?? '']);
     },
   },
 });
+
+/** Deletes the stored responses whose query key starts with `queryName`, except those of `keptKeys`. */
+export async function deleteCachedResponses(queryName: string, keptKeys: QueryKey[]): Promise<void> {
+  // The persister stores a query under `prefix-queryHash`, and a hash is the key as JSON.
+  const namePrefix = `${CACHE_KEY_PREFIX}-[${JSON.stringify(queryName)},`;
+  const keptStorageKeys = new Set(keptKeys.map((key) => `${CACHE_KEY_PREFIX}-${hashKey(key)}`));
+  const storageKeys = await AsyncStorage.getAllKeys();
+  const unusedKeys = storageKeys.filter((key) => key.startsWith(namePrefix) && !keptStorageKeys.has(key));
+  if (unusedKeys.length > 0) await AsyncStorage.multiRemove(unusedKeys);
+}
 
 /** Stops polling in the background, and refetches on return and on reconnection. Returns the cleanup. */
 export function connectQueriesToDevice(): () => void {

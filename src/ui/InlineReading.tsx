@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton } from './Skeleton';
+import { Text } from './Text';
+
+interface InlineReadingProps {
+  icon: ReactNode;
+  /** `null` while loading. */
+  text: string | null;
+  /** Read by screen readers in place of `text`, where the icon carries meaning. */
+  label?: string;
+}
+
+/** A short value beside its icon. */
+export function InlineReading({ icon, text, label }: InlineReadingProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon}
+      {text === null ? (
+        <Skeleton width={76} height={14} />
+      ) : (
+        <Text aria-label={label} color="labelSecondary" style={styles.text}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 20, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});
