@@ -1,6 +1,100 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '@/ui/TabScreen';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeFilters } from '@/alerts/alert-text';
+import { useHasAlerts } from '@/alerts/hooks/useAlerts';
+import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
+import { RecentWaves } from '@/ratings/components/RecentWaves';
+import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
+import { deleteSpotWithUndo } from '@/spots/delete-with-undo';
+import { selectSpot, updateSpot, useSpot } from '@/spots/hooks/useSpots';
+import type { Spot } from '@/spots/spot';
+import { TideTile } from '@/tides/components/TideTile';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { RoundButton } from '@/ui/RoundButton';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { useUnitFormat } from '@/units/useUnits';
+import { WindTile } from '@/wind/components/WindTile';
+import { SpotForecast } from './SpotForecast';
 
 export function SpotDetailScreen(): ReactElement {
-  return <TabScreen title="Spot">{null}</TabScreen>;
+  const spot = useSpot(useLocalSearchParams<{ id: string }>().id);
+  if (spot) return <SpotDetail spot={spot} />;
+  return (
+    <Screen title="Spot">
+      <EmptyState
+        icon="pin"
+        title="This spot is gone"
+        message="It was deleted on this device or another one."
+        action={{ label: 'See your spots', onPress: () => router.replace('/spots') }}
+      />
+    </Screen>
+  );
 }
+
+function SpotDetail({ spot }: { spot: Spot }): ReactElement {
+  const hasAlerts = useHasAlerts(spot.id);
+  const units = useUnitFormat();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const openAlerts = (): void => router.push(`/alerts/${spot.id}`);
+
+  function showOnChart(): void {
+    selectSpot(spot.id);
+    router.dismissAll();
+    router.navigate('/');
+  }
+
+  function renameSpot(name: string): void {
+    updateSpot(spot.id, { name });
+    setIsRenaming(false);
+  }
+
+  function deleteSpot(): void {
+    router.back();
+    deleteSpotWithUndo(spot);
+  }
+
+  return (
+    <Screen
+      title={spot.name}
+      headerRight={<RoundButton variant="plain" icon="bell" label="Alert settings" onPress={openAlerts} />}
+    >
+      <RatingPromptCard spotId={spot.id} />
+      <SpotForecast spot={spot} />
+      <View style={styles.tiles}>
+        <TideTile spot={spot} />
+        <WindTile spot={spot} />
+      </View>
+      <RecentWaves spot={spot} />
+      <Section title="This spot">
+        <ListGroup>
+          <ListRow icon="bell" title="Alerts" value={hasAlerts ? 'On' : 'Off'} onPress={openAlerts} />
+          <ListRow
+            icon="filter"
+            title="Filters"
+            value={describeFilters(spot.filters, units)}
+            onPress={() => router.push(`/filters/${spot.id}`)}
+          />
+          <ListRow icon="chart" title="Show on the chart" onPress={showOnChart} />
+          <ListRow icon="edit" title="Rename" onPress={() => setIsRenaming(true)} />
+          <ListRow isDestructive icon="delete" title="Delete spot" onPress={deleteSpot} />
+        </ListGroup>
+      </Section>
+      {isRenaming && (
+        <SpotNameSheet
+          title="Rename spot"
+          initialName={spot.name}
+          onSubmit={renameSpot}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: 12 },
+});

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { WakeRow } from '@/forecast/components/WakeRow';
+import { useOutlook } from '@/forecast/hooks/usePredictions';
+import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
+import { formatArrivalWindow } from '@/forecast/wake-text';
+import type { Spot } from '@/spots/spot';
+import { useTideHeightAt } from '@/tides/hooks/useTides';
+import { getTimeZone } from '@/time/time-zones';
+import { Banner } from '@/ui/Banner';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { useUnitFormat } from '@/units/useUnits';
+import { VESSEL_TYPE_LABELS } from '@/vessels/vessel-labels';
+import { NextWakeCard } from './NextWakeCard';
+
+/** Keeps the tide and wind within reach at a spot beside a ferry route. */
+const COLLAPSED_WAKE_COUNT = 4;
+
+export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
+  const outlook = useOutlook(spot);
+  const getTideHeightM = useTideHeightAt(spot);
+  const units = useUnitFormat();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const timeZone = getTimeZone(spot);
+  const { dueWakes, reason, nowMs } = outlook;
+  const shownWakes = isExpanded ? dueWakes : dueWakes.slice(0, COLLAPSED_WAKE_COUNT);
+  const isCurrent = reason === undefined || reason === 'allFiltered';
+
+  function describeDetails(prediction: Prediction): string {
+    const tideHeightM = getTideHeightM(getArrivalTimeMs(prediction));
+    const tide = tideHeightM === null ? [] : [`tide ${units.formatHeight(tideHeightM).text}`];
+    return [
+      VESSEL_TYPE_LABELS[prediction.vesselType],
+      ...tide,
+      formatArrivalWindow(prediction, timeZone),
+    ].join(' · ');
+  }
+
+  return (
+    <>
+      {reason === 'delayed' && <Banner icon="warning" message="Ship feed delayed" />}
+      {reason === 'offline' && <Banner icon="offline" message="Offline" />}
+      {reason === 'uncovered' && (
+        <Banner
+          icon="info"
+          message="Outside ship coverage"
+          action={{
+            label: 'Ask for it',
+            onPress: () => router.push({ pathname: '/feedback', params: { lat: spot.lat, lon: spot.lon } }),
+          }}
+        />
+      )}
+      <NextWakeCard outlook={outlook} timeZone={timeZone} />
+      {dueWakes.length > 0 && (
+        <Section title={isCurrent ? 'Coming up' : 'Last forecast'}>
+          <ListGroup>
+            {shownWakes.map((prediction) => (
+              <WakeRow
+                key={prediction.id}
+                prediction={prediction}
+                nowMs={nowMs}
+                timeZone={timeZone}
+                note={describeDetails(prediction)}
+              />
+            ))}
+            {shownWakes.length < dueWakes.length && (
+              <ListRow title={`Show all ${dueWakes.length} wakes`} onPress={() => setIsExpanded(true)} />
+            )}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}
