@@ -22,7 +22,6 @@ describe('readGnisRecords', () => {
     ['a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
     ['an uppercase header', `${HEADER.toUpperCase()}\n${ROW}`],
     ['a title and blank rows', `Domestic Names\n\n${HEADER}\n||||||\n${ROW}\n\n`],
-    ['tabs', `${HEADER}\n${ROW}`.replaceAll('|', '\t')],
     ['quoted fields', `${HEADER}\n"${ROW.replaceAll('|', '"|"')}"`],
   ])('reads a file with %s', async (_, text) => {
     expect(await readRecords(text)).toEqual([EXPECTED_RECORD]);
@@ -38,6 +37,12 @@ describe('readGnisRecords', () => {
   it('names the line, column and value of an invalid row', async () => {
     expect(await readRecords(`${HEADER}\n${ROW.replace('47.662', '147')}`)).toEqual([
       { status: 'invalid', reason: 'line 2: invalid prim_lat_dec "147"' },
+    ]);
+  });
+
+  it('reports a row whose columns are shifted', async () => {
+    expect(await readRecords(`${HEADER}\n${ROW.replace('King', 'King|33')}`)).toEqual([
+      { status: 'invalid', reason: 'line 2: 8 fields, expected 7' },
     ]);
   });
 

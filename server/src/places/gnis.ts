@@ -55,7 +55,7 @@ export type GnisRecord =
 export async function* readGnisRecords(input: Readable): AsyncGenerator<GnisRecord> {
   const parser = parse({
     bom: true,
-    delimiter: ['|', '\t'],
+    delimiter: '|',
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_quotes: true,
     relax_column_count: true,
@@ -85,6 +85,12 @@ function validateHeader(names: string[]): string[] {
 }
 
 function parseRow(header: string[], fields: string[], lineNumber: number): GnisRecord {
+  if (fields.length !== header.length) {
+    return {
+      status: 'invalid',
+      reason: `line ${lineNumber}: ${fields.length} fields, expected ${header.length}`,
+    };
+  }
   const values = Object.fromEntries(header.map((name, index) => [name, fields[index]]));
   const result = rowSchema.safeParse(values);
   if (!result.success) {

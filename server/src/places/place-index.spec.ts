@@ -22,6 +22,7 @@ describe('PlaceIndex.searchPlaces', () => {
     ['capitals', 'GOLDEN GARDENS', 'Golden Gardens'],
     ['an unfinished word', 'golden gar', 'Golden Gardens'],
     ['a missing letter', 'goldn gardens', 'Golden Gardens'],
+    ['a missing space', 'goldengardens', 'Golden Gardens'],
     ['swapped letters', 'akli', 'Alki Beach'],
     ['a typo in an unfinished word', 'lamdi', "Ebey's Landing"],
     ['an omitted accent', 'canada cove', 'Cañada Cove'],

@@ -57,7 +57,8 @@ export class PlaceIndex {
       this.placesByName.set(nameKey, [...namesakes, place]);
       this.places.push(place);
       const entry = { place, nameWordCount: nameWords.length };
-      this.addPosting(nameWords, { entry, isInName: true });
+      // The joined form matches a name that is typed without its spaces.
+      this.addPosting([...nameWords, nameWords.join('')], { entry, isInName: true });
       this.addPosting(splitWords(place.locality ?? ''), { entry, isInName: false });
     }
     return this;
