@@ -7,6 +7,7 @@ import {
   toCoordinate,
   toLonLat,
 } from '../common/geometry.js';
+import { interpolate } from '../wakes/track.js';
 import { isInBox } from './boxes.js';
 import { findCoverageRegion } from './coverage.js';
 import { EdgeIndex } from './edge-index.js';
@@ -62,11 +63,11 @@ export function findLandfall(from: Coordinate, to: Coordinate): Coordinate | nul
   if (lengthM === 0) return null;
 
   // Looking past `to` tells a sliver from the first meters of a coast.
-  const lookaheadEnd = interpolate(from, to, (lengthM + 2 * SLIVER_WIDTH_M) / lengthM);
+  const lookaheadEnd = interpolateCoordinate(from, to, (lengthM + 2 * SLIVER_WIDTH_M) / lengthM);
   const obstacle = findLandIntervals(from, lookaheadEnd).find(
     ({ startM, endM }) => startM <= lengthM && endM - startM >= SLIVER_WIDTH_M,
   );
-  return obstacle ? interpolate(from, to, obstacle.startM / lengthM) : null;
+  return obstacle ? interpolateCoordinate(from, to, obstacle.startM / lengthM) : null;
 }
 
 /** Returns `coordinate` if it is on the water, else a point just off the nearest shore within `maxDistanceM`, else null. */
@@ -118,8 +119,8 @@ function findLandIntervals(from: Coordinate, to: Coordinate): LandInterval[] {
   }));
 }
 
-function interpolate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
-  return { lat: from.lat + (to.lat - from.lat) * fraction, lon: from.lon + (to.lon - from.lon) * fraction };
+function interpolateCoordinate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
+  return { lat: interpolate(from.lat, to.lat, fraction), lon: interpolate(from.lon, to.lon, fraction) };
 }
 
 function getMeanCoordinate(coordinates: Coordinate[]): Coordinate {

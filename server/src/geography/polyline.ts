@@ -1,3 +1,5 @@
+// Node loads the UMD build of this package, which has only a default export. The linter reads its ES module build.
+// oxlint-disable-next-line import/default
 import polylineCodec from '@googlemaps/polyline-codec';
 import type { LonLat } from '../common/geometry.js';
 
