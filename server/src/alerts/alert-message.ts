@@ -1,6 +1,10 @@
+import { capitalize } from 'es-toolkit';
 import { formatClockTime, getTimeZone } from '../common/time-zones.js';
 import { METERS_PER_FOOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import type { PushMessage } from './push-sender.js';
+
+/** Words without a vowel (MSC, WSF), carriers' initials and Roman numerals, as in the app. */
+const ABBREVIATION_PATTERN = /^(?:[^AEIOUY]+|APL|CMA|MOL|NYK|OOCL|USNS|USCGC|USS|YM|[IVX]+)$/;
 
 export const HEIGHT_UNITS = ['ft', 'm'] as const;
 
@@ -46,13 +50,13 @@ export function createAlertMessage(delivery: AlertDelivery, nowMs: number): Push
   };
 }
 
+/** Uses the app's precision, so that the push and the spot's screen agree. */
 function formatHeight({ heightM, heightUnit }: AlertDelivery): string {
-  return `${(heightUnit === 'ft' ? heightM / METERS_PER_FOOT : heightM).toFixed(1)} ${heightUnit}`;
+  return heightUnit === 'ft' ? `${(heightM / METERS_PER_FOOT).toFixed(1)} ft` : `${heightM.toFixed(2)} m`;
 }
 
-/** AIS carries names in capitals. Words with no vowel (MSC, CGM) and Roman numerals stay as they are. */
+/** AIS carries names in capitals. A name that already has lowercase letters is kept as it is. */
 function formatVesselName(name: string): string {
-  return name.replace(/[A-Z']+/g, (word) =>
-    /^([^AEIOUY]+|[IVX]+)$/.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
-  );
+  if (name !== name.toUpperCase()) return name;
+  return name.replace(/[A-Z][A-Z']*/g, (word) => (ABBREVIATION_PATTERN.test(word) ? word : capitalize(word)));
 }

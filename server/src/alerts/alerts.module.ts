@@ -1,10 +1,14 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { ForecastModule } from '../forecast/forecast.module.js';
 import { SpotsModule } from '../spots/spots.module.js';
 import { SubscriptionModule } from '../subscription/subscription.module.js';
+import { VesselsModule } from '../vessels/vessels.module.js';
 import { AlertRecord } from './alert-record.entity.js';
+import { AlertRecorder } from './alert-recorder.js';
 import { AlertRule } from './alert-rule.entity.js';
 import { AlertRulesService } from './alert-rules.service.js';
+import { AlertScheduler } from './alert-scheduler.js';
 import { AlertsCleanup } from './alerts-cleanup.js';
 import { AlertsController } from './alerts.controller.js';
 import { MutedShip } from './muted-ship.entity.js';
@@ -18,8 +22,10 @@ import { PushQueue } from './push-queue.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([AlertRule, AlertRecord, MutedShip, PushDevice, PendingReceipt]),
+    ForecastModule,
     SpotsModule,
     SubscriptionModule,
+    VesselsModule,
   ],
   controllers: [AlertsController],
   providers: [
@@ -27,6 +33,8 @@ import { PushQueue } from './push-queue.js';
     MutedShipsService,
     PushDevicesService,
     PushQueue,
+    AlertRecorder,
+    AlertScheduler,
     PushDelivery,
     AlertsCleanup,
   ],

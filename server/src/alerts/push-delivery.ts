@@ -1,19 +1,17 @@
-import { Inject, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { MINUTE_MS } from '../common/units.js';
 import { type AlertDelivery, createAlertMessage } from './alert-message.js';
 import { IS_SPOT_DEVICE_SQL, MUTED_MMSIS_SQL } from './alert-sql.js';
 import { logPushFailures } from './log-push-failures.js';
 import { PendingReceipt } from './pending-receipt.entity.js';
 import { PushDevicesService } from './push-devices.service.js';
 import { type PushJob, PushQueue } from './push-queue.js';
-import { PushSender } from './push-sender.js';
+import type { PushSender } from './push-sender.js';
 
-export const DELIVERY_INTERVAL_MS = SECOND_MS;
 /** pg-boss doubles its delay without a limit, which would outlast a short lead. */
-export const MAX_BACKOFF_MS = MINUTE_MS;
+const MAX_BACKOFF_MS = MINUTE_MS;
 /** Five concurrent gateway requests. */
 const BATCH_SIZE = 500;
 /** Frees the batch of a server whose host vanished without closing its connection. */
@@ -26,33 +24,18 @@ type JobDelivery = AlertDelivery & { jobId: string };
  * that is killed returns to the queue at once and is sent again.
  */
 @Injectable()
-export class PushDelivery implements OnModuleInit {
+export class PushDelivery {
   private readonly logger = new Logger(PushDelivery.name);
   private nextFullRetryTimeMs = -Infinity;
 
   constructor(
-    @Inject(PushSender) private readonly sender: PushSender | null,
     private readonly queue: PushQueue,
     private readonly devices: PushDevicesService,
     private readonly dataSource: DataSource,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
 
-  async onModuleInit(): Promise<void> {
-    const { sender } = this;
-    if (!sender) return;
-    await this.queue.startQueue();
-    this.scheduler.registerTask({
-      name: 'deliver-pushes',
-      stage: 'notify',
-      intervalMs: DELIVERY_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.deliverPushes(sender, signal),
-    });
-  }
-
-  private async deliverPushes(sender: PushSender, signal: AbortSignal): Promise<void> {
+  async deliverPushes(sender: PushSender, signal: AbortSignal): Promise<void> {
     const nowMs = this.clock.getTimeMs();
     const shouldIgnoreBackoff = nowMs >= this.nextFullRetryTimeMs;
     if (shouldIgnoreBackoff) this.nextFullRetryTimeMs = nowMs + MAX_BACKOFF_MS;

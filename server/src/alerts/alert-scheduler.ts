@@ -1,0 +1,109 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { chunk } from 'es-toolkit';
+import { DataSource } from 'typeorm';
+import { NIL as NIL_UUID } from 'uuid';
+import { Clock } from '../common/clock.js';
+import { MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { ForecastService } from '../forecast/forecast.service.js';
+import type { ForecastTarget } from '../forecast/predictions.js';
+import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { createOwnedBySql } from '../subscription/ownership-sql.js';
+import { VesselStore } from '../vessels/vessel-store.js';
+import { findDueLeadMin } from './alert-decision.js';
+import { AlertRecorder, type DueSpot, type TrackedWake } from './alert-recorder.js';
+import type { AlertRule } from './alert-rule.entity.js';
+import { IS_SPOT_DEVICE_SQL, MUTED_MMSIS_SQL, RULE_COLUMNS_SQL, SPOT_OWNER_SQL } from './alert-sql.js';
+import { PushDelivery } from './push-delivery.js';
+import { PushQueue } from './push-queue.js';
+import { PushSender } from './push-sender.js';
+
+const ALERT_CYCLE_INTERVAL_MS = 15 * SECOND_MS;
+const DELIVERY_INTERVAL_MS = SECOND_MS;
+const PAGE_SIZE = 500;
+/** Spots forecast between two turns of the event loop. */
+const FORECAST_BATCH_SIZE = 50;
+
+type ActiveRule = AlertRule & ForecastTarget & Pick<DueSpot, 'mutedMmsis' | 'installationIds'>;
+
+/** Compares every subscriber's rules with the forecast, whether or not the app is open. */
+@Injectable()
+export class AlertScheduler implements OnModuleInit {
+  constructor(
+    @Inject(PushSender) private readonly sender: PushSender | null,
+    private readonly forecast: ForecastService,
+    private readonly vessels: VesselStore,
+    private readonly recorder: AlertRecorder,
+    private readonly queue: PushQueue,
+    private readonly delivery: PushDelivery,
+    private readonly dataSource: DataSource,
+    private readonly scheduler: TaskScheduler,
+    private readonly clock: Clock,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    const { sender } = this;
+    if (!sender) return;
+    await this.queue.startQueue();
+    // Tasks of one stage run in the order in which they register.
+    this.scheduler.registerTask({
+      name: 'decide-alerts',
+      stage: 'notify',
+      intervalMs: ALERT_CYCLE_INTERVAL_MS,
+      isLeaderOnly: true,
+      run: (signal) => this.runCycle(signal),
+    });
+    this.scheduler.registerTask({
+      name: 'deliver-pushes',
+      stage: 'notify',
+      intervalMs: DELIVERY_INTERVAL_MS,
+      isLeaderOnly: true,
+      run: (signal) => this.delivery.deliverPushes(sender, signal),
+    });
+  }
+
+  async runCycle(signal: AbortSignal): Promise<void> {
+    let lastSpotId: string | undefined = NIL_UUID;
+    while (lastSpotId && !signal.aborted) {
+      const rules = await this.findActiveRules(lastSpotId);
+      const nowMs = this.clock.getTimeMs();
+      const dueSpots: DueSpot[] = [];
+      for (const batch of chunk(rules, FORECAST_BATCH_SIZE)) {
+        dueSpots.push(...batch.flatMap((rule) => this.findDueSpot(rule, nowMs) ?? []));
+        await yieldToEventLoop();
+      }
+      if (dueSpots.length > 0) await this.recorder.recordAlerts(dueSpots, nowMs);
+      lastSpotId = rules[PAGE_SIZE - 1]?.spotId;
+    }
+  }
+
+  /** Leaves out the rules that a lapse has paused, and those with no device to receive a push. */
+  private findActiveRules(afterSpotId: string): Promise<ActiveRule[]> {
+    return this.dataSource.query(
+      `SELECT spot_id AS "spotId", ${RULE_COLUMNS_SQL}, lat, lon, correction, filters,
+         tide_station_id AS "tideStationId", ${MUTED_MMSIS_SQL} AS "mutedMmsis",
+         devices.ids AS "installationIds"
+       FROM alert_rules
+       JOIN spots ON spots.id = spot_id,
+       LATERAL (SELECT array_agg(installation_id) AS ids FROM push_devices WHERE ${IS_SPOT_DEVICE_SQL}) AS devices
+       WHERE spot_id > $1 AND spots.id > $1 AND devices.ids IS NOT NULL AND EXISTS (
+         SELECT FROM entitlements WHERE expires_at > $2 AND ${createOwnedBySql('entitlements', SPOT_OWNER_SQL)})
+       ORDER BY spot_id LIMIT ${PAGE_SIZE}`,
+      [afterSpotId, new Date(this.clock.getTimeMs())],
+    );
+  }
+
+  /** Returns null for a spot with no wake inside a lead, which saves reading its history. */
+  private findDueSpot(activeRule: ActiveRule, nowMs: number): DueSpot | null {
+    const { spotId, mutedMmsis, installationIds, snoozeUntil, leadMins } = activeRule;
+    const rule = { ...activeRule, snoozeUntilMs: snoozeUntil?.getTime() ?? null };
+    const wakes = this.forecast
+      .getPredictions(activeRule, { untilMs: nowMs + Math.max(...leadMins) * MINUTE_MS })
+      // A sailing known only from the timetable may be cancelled and cannot be muted, so it waits for its vessel.
+      .filter((wake): wake is TrackedWake => wake.mmsi !== null)
+      .filter((wake) => wake.filterReason === null && findDueLeadMin(rule, wake, nowMs) !== null);
+    if (wakes.length === 0) return null;
+    const isFeedLive = this.vessels.getFeedStatus(activeRule).feedStatus === 'live';
+    return { spotId, installationIds, rule, wakes, mutedMmsis, isFeedLive };
+  }
+}

@@ -1,0 +1,154 @@
+import { describe, expect, it } from 'vitest';
+import { MutedShip } from '../src/alerts/muted-ship.entity.js';
+import { MAX_MUTED_SHIP_COUNT } from '../src/alerts/muted-ships.service.js';
+import { PushDevice } from '../src/alerts/push-device.entity.js';
+import { HOUR_MS } from '../src/common/units.js';
+import { Spot } from '../src/spots/spot.entity.js';
+import { createInstallation, createSpotInput, signIn, signUp } from './support/accounts.js';
+import { addDevice, addRule, getAlerts, muteShip, putRule, snoozeSpot } from './support/alerts.js';
+import { addPlan, lapsePlan } from './support/subscription.js';
+import { startTestServer } from './support/test-server.js';
+
+async function startServerWithSubscriber() {
+  const server = await startTestServer();
+  return { server, caller: await addPlan(server, await createInstallation(server)) };
+}
+
+describe('alert rules', () => {
+  it('stores a rule for a subscriber with no account', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const rule = { minQuality: 7, leadMins: [10, 30], quietStart: '21:00', quietEnd: '06:30', dailyLimit: 3 };
+    const spot = await addRule(server, caller, rule);
+    expect((await getAlerts(server, caller)).rules).toMatchObject([{ ...rule, spotId: spot.id }]);
+  });
+
+  it('refuses a rule from a rider who never subscribed', async () => {
+    const server = await startTestServer();
+    await putRule(server, await createInstallation(server), createSpotInput(), { plan: 'patron' }).expect(
+      402,
+    );
+  });
+
+  it('keeps the rules through a lapse', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    await addRule(server, caller);
+    await lapsePlan(server, caller);
+    expect((await getAlerts(server, caller)).rules).toHaveLength(1);
+  });
+
+  it('refuses a spot outside coverage', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    await putRule(server, caller, createSpotInput({ lat: 25.77, lon: -80.13 })).expect(400, {
+      message: 'Ships are not tracked at this spot',
+    });
+  });
+
+  it.each([
+    ['minQuality', { minQuality: 0 }],
+    ['minQuality', { minQuality: 11 }],
+    ['leadMins', { leadMins: [] }],
+    ['leadMins.0', { leadMins: [15] }],
+    ['dailyLimit', { dailyLimit: 21 }],
+    ['quietStart', { quietStart: '24:00', quietEnd: '06:00' }],
+    ['quietEnd', { quietStart: '21:00' }],
+    ['timeZone', { timeZone: 'Pacific' }],
+  ])('names the field %s in its refusal of %j', async (field, overrides) => {
+    const { server, caller } = await startServerWithSubscriber();
+    const { body } = await putRule(server, caller, createSpotInput(), overrides).expect(400);
+    expect(Object.keys(body.fieldErrors)).toEqual([field]);
+  });
+
+  it('keeps a snooze when the rule changes', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const spot = await addRule(server, caller);
+    await snoozeSpot(server, caller, spot.id, HOUR_MS).expect(204);
+    await putRule(server, caller, spot, { minQuality: 9 }).expect(204);
+    expect((await getAlerts(server, caller)).rules).toMatchObject([
+      { minQuality: 9, snoozeUntil: new Date(server.clock.timeMs + HOUR_MS).toISOString() },
+    ]);
+  });
+
+  it("does not snooze another rider's spot", async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const spot = await addRule(server, caller);
+    await snoozeSpot(server, await signUp(server), spot.id, HOUR_MS).expect(404);
+  });
+
+  it("does not turn off another rider's alerts", async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const spot = await addRule(server, caller);
+    await server.http.delete(`/alerts/rules/${spot.id}`).set((await signUp(server)).headers);
+    expect((await getAlerts(server, caller)).rules).toHaveLength(1);
+  });
+
+  it.each([
+    ['deletes the spot of a rider with no account', createInstallation, 0],
+    ['keeps the spot of a signed-in rider', signUp, 1],
+  ])('%s when its alerts go off', async (_name, createCaller, spotCount) => {
+    const server = await startTestServer();
+    const caller = await addPlan(server, await createCaller(server));
+    const spot = await addRule(server, caller);
+    await server.http.delete(`/alerts/rules/${spot.id}`).set(caller.headers).expect(204);
+    expect((await getAlerts(server, caller)).rules).toEqual([]);
+    expect(await server.dataSource.manager.count(Spot)).toBe(spotCount);
+  });
+
+  it('reports a server with no push gateway', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    expect((await getAlerts(server, caller)).canSendPush).toBe(false);
+  });
+});
+
+describe('muted ships', () => {
+  it('lists a ship once after a repeated mute', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    await muteShip(server, caller, 1).expect(204);
+    await muteShip(server, caller, 1).expect(204);
+    expect((await getAlerts(server, caller)).mutedShips).toEqual([{ mmsi: 1, name: 'Gulf Spirit' }]);
+  });
+
+  it('unmutes on one device a ship that another muted before sign-in', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    await muteShip(server, caller, 1).expect(204);
+    const phone = await signUp(server, { installation: caller });
+    const tablet = await signIn(server, { handle: phone.handle });
+    await server.http.delete('/alerts/muted-ships/1').set(tablet.headers).expect(204);
+    expect((await getAlerts(server, phone)).mutedShips).toEqual([]);
+  });
+
+  it('refuses a mute from a rider who never subscribed', async () => {
+    const server = await startTestServer();
+    await muteShip(server, await createInstallation(server), 1).expect(402);
+  });
+
+  it('refuses a mute past the limit', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const { installationId } = caller;
+    const ships = Array.from({ length: MAX_MUTED_SHIP_COUNT }, (_, index) => ({
+      installationId,
+      mmsi: index + 2,
+    }));
+    await server.dataSource.manager.insert(MutedShip, ships);
+    await muteShip(server, caller, 1).expect(409);
+  });
+});
+
+describe('push devices', () => {
+  it('moves a token to the installation that registered it last', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const reinstalled = await createInstallation(server);
+    await addDevice(server, reinstalled, await addDevice(server, caller));
+    expect(await server.dataSource.manager.find(PushDevice)).toMatchObject([
+      { installationId: reinstalled.installationId },
+    ]);
+  });
+
+  it('refuses a token that is not from Expo', async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    await server.http
+      .put('/alerts/device')
+      .set(caller.headers)
+      .send({ token: 'a', heightUnit: 'ft' })
+      .expect(400);
+  });
+});

@@ -1,0 +1,230 @@
+import { describe, expect, it } from 'vitest';
+import { HOUR_MS, MINUTE_MS } from '../src/common/units.js';
+import { DEFAULT_SPOT_FILTERS } from '../src/spots/spot-filters.js';
+import { signIn, signUp, syncSpots } from './support/accounts.js';
+import { addDevice, addRule, getAlerts, muteShip, snoozeSpot, startAlertScenario } from './support/alerts.js';
+import { addPlan, lapsePlan } from './support/subscription.js';
+
+const MMSI = 366_000_001;
+
+describe('lead times', () => {
+  it('sends one push when the lead is reached', async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario();
+    await injectShip(22.9);
+    await advanceMinutes(25);
+    expect(sender.messages).toMatchObject([
+      {
+        title: '2:24 PM, in 20 min · Race Rocks',
+        body: 'Quality 7 wake, about 1.4 ft, from Pacific Trial',
+      },
+    ]);
+  });
+
+  it('identifies the spot by the id that the app knows', async () => {
+    const { sender, spot, injectShip } = await startAlertScenario();
+    await injectShip(15, { mmsi: MMSI });
+    expect(sender.messages).toMatchObject([{ data: { spotId: spot.id, mmsi: MMSI } }]);
+  });
+
+  it('sends one push for each chosen lead', async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario({ rule: { leadMins: [5, 10] } });
+    await injectShip(11.9);
+    await advanceMinutes(12);
+    expect(sender.messages.map(({ title }) => /in \d+ min/.exec(title)?.[0])).toEqual([
+      'in 10 min',
+      'in 5 min',
+    ]);
+  });
+
+  it('sends one push, with the true time, for a ship first seen 12 min out with leads of 20, 30 and 45', async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario({
+      rule: { leadMins: [20, 30, 45] },
+    });
+    await injectShip(12);
+    await advanceMinutes(13);
+    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 12 min') }]);
+  });
+
+  it('does not repeat a push when the arrival drifts back across the lead', async () => {
+    const { server, sender, spot, injectShip, advanceMinutes } = await startAlertScenario();
+    const { passTimeMs } = await injectShip(19.5, { mmsi: MMSI });
+    // The ship keeps its position and slows from 18 to 16 kn.
+    const passInMinutes = (((passTimeMs - server.clock.timeMs) / MINUTE_MS) * 18) / 16;
+    await injectShip(0, { mmsi: MMSI, sog: 16, passInMinutes, arrivalInMinutes: undefined });
+    await advanceMinutes(1);
+    const { body } = await server.http.get('/predictions').query({ lat: spot.lat, lon: spot.lon });
+    expect(Date.parse(body.predictions[0].arrivalTime) - server.clock.timeMs).toBeGreaterThan(20 * MINUTE_MS);
+    expect(body.predictions[0].quality).toBeGreaterThanOrEqual(5);
+
+    await advanceMinutes(5);
+    expect(sender.messages).toHaveLength(1);
+  });
+
+  it("sends a push for a ferry's second crossing", async () => {
+    const { server, sender, injectShip, advanceMinutes } = await startAlertScenario();
+    const ferry = { mmsi: MMSI, type: 'ferry', lengthM: 140, distanceM: 500 } as const;
+    const { passTimeMs } = await injectShip(10, ferry);
+    await advanceMinutes(20);
+    // The ferry turns round where it is, and passes the spot on the other side of its hull.
+    const passInMinutes = (server.clock.timeMs - passTimeMs) / MINUTE_MS;
+    await injectShip(0, { ...ferry, cog: 270, distanceM: -500, passInMinutes, arrivalInMinutes: undefined });
+    await advanceMinutes(15);
+    expect(sender.messages).toMatchObject([{ data: { mmsi: MMSI } }, { data: { mmsi: MMSI } }]);
+  });
+});
+
+describe('quiet hours', () => {
+  it.each([
+    ['before midnight', '2027-01-10T23:30-08:00', 'America/Los_Angeles', 0],
+    ['after midnight', '2027-01-11T00:30-08:00', 'America/Los_Angeles', 0],
+    ['after their end', '2027-01-11T06:31-08:00', 'America/Los_Angeles', 1],
+    ['at 6:45 on the morning that clocks go forward', '2027-03-14T13:45Z', 'America/Los_Angeles', 1],
+    ['at 5:45 on the morning that clocks go back', '2026-11-01T13:45Z', 'America/Los_Angeles', 0],
+    ['at 9:30 PM in Vancouver in January', '2027-01-11T04:30Z', 'America/Vancouver', 0],
+    ['at 6:45 AM in Vancouver in January', '2027-01-11T13:45Z', 'America/Vancouver', 1],
+  ])(
+    'from 21:00 to 06:30, %s (%s, %s), let %i pushes through',
+    async (_name, startTime, timeZone, pushCount) => {
+      const rule = { quietStart: '21:00', quietEnd: '06:30', timeZone };
+      const { sender, injectShip } = await startAlertScenario({ rule, startTime });
+      await injectShip(15);
+      expect(sender.messages).toHaveLength(pushCount);
+    },
+  );
+
+  it('replays nothing when they end', async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario({
+      rule: { quietStart: '21:00', quietEnd: '06:30', leadMins: [5, 20] },
+      startTime: '2027-01-11T06:28-08:00',
+    });
+    await injectShip(9.9);
+    await advanceMinutes(10);
+    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 5 min') }]);
+  });
+});
+
+describe('daily limit', () => {
+  it('sends no push for a second ship', async () => {
+    const { sender, injectShip } = await startAlertScenario({ rule: { dailyLimit: 1 } });
+    await injectShip(15);
+    await injectShip(18);
+    expect(sender.messages).toHaveLength(1);
+  });
+
+  it("starts again at midnight in the rule's zone", async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario({
+      rule: { dailyLimit: 1, timeZone: 'America/Vancouver' },
+      startTime: '2027-01-10T23:59-07:00',
+    });
+    await injectShip(15);
+    await advanceMinutes(1);
+    await injectShip(18);
+    expect(sender.messages).toHaveLength(2);
+  });
+
+  it('counts each spot separately', async () => {
+    const { server, sender, caller, injectShip } = await startAlertScenario({ rule: { dailyLimit: 1 } });
+    await addRule(server, caller, { dailyLimit: 1 });
+    await injectShip(15);
+    expect(sender.messages).toHaveLength(2);
+  });
+});
+
+describe('suppression', () => {
+  it('sends nothing for a wake below the minimum quality', async () => {
+    const { sender, injectShip } = await startAlertScenario({ rule: { minQuality: 8 } });
+    await injectShip(15);
+    expect(sender.messages).toEqual([]);
+  });
+
+  it("applies the spot's filters", async () => {
+    const filters = { ...DEFAULT_SPOT_FILTERS, direction: 'west' } as const;
+    const { sender, injectShip } = await startAlertScenario({ spot: { filters } });
+    await injectShip(15);
+    await injectShip(15, { mmsi: MMSI, cog: 270 });
+    expect(sender.messages).toMatchObject([{ data: { mmsi: MMSI } }]);
+  });
+
+  it('replays nothing when a snooze ends', async () => {
+    const { server, sender, caller, spot, injectShip, advanceMinutes } = await startAlertScenario();
+    await snoozeSpot(server, caller, spot.id, 2 * MINUTE_MS).expect(204);
+    await injectShip(15);
+    await injectShip(23, { mmsi: MMSI });
+    await advanceMinutes(5);
+    expect(sender.messages).toMatchObject([{ data: { mmsi: MMSI } }]);
+  });
+
+  it('mutes a ship at every spot of the rider', async () => {
+    const { server, sender, caller, injectShip } = await startAlertScenario();
+    await addRule(server, caller);
+    await muteShip(server, caller, MMSI).expect(204);
+    await injectShip(15, { mmsi: MMSI });
+    expect(sender.messages).toEqual([]);
+  });
+
+  it("sends nothing while the region's feed is delayed, and the true time when it resumes", async () => {
+    const { server, sender, injectShip, advanceMinutes } = await startAlertScenario();
+    await injectShip(28);
+    server.feed.startSilence();
+    await advanceMinutes(10);
+    server.feed.endSilence();
+    await advanceMinutes(1);
+    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 17 min') }]);
+  });
+
+  it('pauses the rules during a lapse and resumes them with a new plan', async () => {
+    const { server, sender, caller, injectShip, advanceMinutes } = await startAlertScenario();
+    await lapsePlan(server, caller);
+    await injectShip(15);
+    await advanceMinutes(2);
+    await addPlan(server, caller, HOUR_MS);
+    await advanceMinutes(1);
+    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 12 min') }]);
+  });
+});
+
+describe('accounts', () => {
+  async function startSignedInScenario() {
+    const scenario = await startAlertScenario();
+    const user = await signUp(scenario.server, { installation: scenario.caller });
+    await syncSpots(scenario.server, user, { spots: [scenario.spot] });
+    return { ...scenario, user };
+  }
+
+  it('sends to every device on which the rider is signed in', async () => {
+    const { server, sender, token, user, injectShip } = await startSignedInScenario();
+    const tabletToken = await addDevice(server, await signIn(server, { handle: user.handle }));
+    await injectShip(15);
+    expect(sender.messages.map((message) => message.token).toSorted()).toEqual(
+      [token, tabletToken].toSorted(),
+    );
+  });
+
+  it('keeps a ship muted after sign-in', async () => {
+    const { server, sender, caller, injectShip } = await startSignedInScenario();
+    await muteShip(server, caller, MMSI).expect(204);
+    await injectShip(15, { mmsi: MMSI });
+    expect(sender.messages).toEqual([]);
+  });
+
+  it.each([
+    ['sign-out', 'post', '/auth/signout'],
+    ['deletion of the account', 'delete', '/account'],
+  ] as const)('sends nothing after %s', async (_name, method, path) => {
+    const { server, sender, user, injectShip } = await startSignedInScenario();
+    await server.http[method](path).set(user.headers).expect(204);
+    await injectShip(15);
+    expect(sender.messages).toEqual([]);
+  });
+
+  it('lists the wakes that an alert announced', async () => {
+    const { server, sender, caller, spot, injectShip } = await startAlertScenario({
+      rule: { dailyLimit: 1 },
+    });
+    await injectShip(15);
+    await injectShip(18);
+    expect((await getAlerts(server, caller)).alertedWakes).toEqual([
+      { spotId: spot.id, predictionId: sender.messages[0]?.data.predictionId },
+    ]);
+  });
+});
