@@ -25,6 +25,9 @@ export interface MapViewProps {
   ref?: Ref<MapHandle>;
   initialBounds: BoundingBox;
   isInteractive: boolean;
+  size: Size;
+  /** Width of the left edge that is drawn over. The provider's logo moves clear of it. */
+  coveredLeftWidth: number;
   /** Called with the visible bounds when the map comes to rest. */
   onBoundsChange(bounds: BoundingBox): void;
   onLongPress?(coordinate: Coordinate): void;

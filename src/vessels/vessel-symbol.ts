@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { createCenteredRect, getEnclosingRect, rotatePoint } from '@/map/rects';
 import type { Rect, Size } from '@/services/map';
 import { getHeadingDeg, hasWake, type Vessel } from './vessel';
+import { WAKE_SPREAD } from './wake-shape';
 
 const MIN_HULL_LENGTH_PT = 11;
 const MAX_SYMBOLIC_HULL_LENGTH_PT = 34;
@@ -18,7 +19,9 @@ const MIN_SYMBOL_SCALE = 0.5;
 const MIN_WAKE_LENGTH_M = 1200;
 const WAKE_LENGTH_PER_HEIGHT = 7500;
 const MIN_WAKE_LENGTH_PT = 12;
-const MAX_WAKE_LENGTH_PT = 170;
+const MAX_WAKE_LENGTH_PT = 240;
+/** The rest has nearly faded out. */
+const VISIBLE_WAKE_SHARE = 0.75;
 
 /** Returns the hull's size on screen: a symbol that grows with the ship, or its true size once that is larger. */
 export function getHullSize({ lengthM, beamM }: Vessel, metersPerPoint: number): Size {
@@ -48,9 +51,16 @@ export function getHullFrame(vessel: Vessel, metersPerPoint: number): Rect {
   return getEnclosingRect(corners.map((corner) => rotatePoint(corner, headingDeg)));
 }
 
-/** Returns how far the drawn wake trails before it fades: farther for a higher wake, and 0 when too small to see. */
-export function getWakeLengthPt(vessel: Vessel, metersPerPoint: number): number {
+/**
+ * Returns how far the drawn wake trails before it fades: farther for a higher wake, far enough to be seen at
+ * `minReachM` from the track, and 0 when too small to see.
+ */
+export function getWakeLengthPt(vessel: Vessel, metersPerPoint: number, minReachM = 0): number {
   if (!hasWake(vessel)) return 0;
-  const lengthPt = (MIN_WAKE_LENGTH_M + WAKE_LENGTH_PER_HEIGHT * (vessel.wakeHeightM ?? 0)) / metersPerPoint;
+  const lengthM = Math.max(
+    MIN_WAKE_LENGTH_M + WAKE_LENGTH_PER_HEIGHT * (vessel.wakeHeightM ?? 0),
+    minReachM / WAKE_SPREAD / VISIBLE_WAKE_SHARE,
+  );
+  const lengthPt = lengthM / metersPerPoint;
   return lengthPt < MIN_WAKE_LENGTH_PT ? 0 : Math.round(Math.min(MAX_WAKE_LENGTH_PT, lengthPt));
 }

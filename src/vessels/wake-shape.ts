@@ -5,7 +5,9 @@ import { RADIANS_PER_DEGREE } from '@/units/conversions';
  * Angle between a ship's track and each arm of its wake, as the server's model has it at every speed: atan(cos 35° / 2).
  * The chart needs only this one figure of the model.
  */
-export const WAKE_HALF_ANGLE_DEG = 22.27;
+const WAKE_HALF_ANGLE_DEG = 22.27;
+/** Distance from the track that the wake has reached, for each unit of distance astern. */
+export const WAKE_SPREAD = Math.tan(WAKE_HALF_ANGLE_DEG * RADIANS_PER_DEGREE);
 /** A crest lies across the direction in which the wave travels, which is 35° off the course. */
 const CREST_ANGLE_DEG = 90 - 35;
 const CREST_LENGTH_RATIO = 0.42;
@@ -28,7 +30,7 @@ function mirrorPoint({ x, y }: Point): Point {
 
 /** `length` is measured along the track, in any unit. */
 export function createWakeShape(length: number, crestCount: number): WakeShape {
-  const starboardTip = { x: length * Math.tan(WAKE_HALF_ANGLE_DEG * RADIANS_PER_DEGREE), y: length };
+  const starboardTip = { x: length * WAKE_SPREAD, y: length };
   const crestSlope = 1 / Math.tan(CREST_ANGLE_DEG * RADIANS_PER_DEGREE);
 
   const starboardCrests = Array.from({ length: crestCount }, (_, index): Segment => {

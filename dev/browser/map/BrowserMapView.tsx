@@ -12,6 +12,7 @@ import { getViewportBounds, unprojectPoint, type Viewport } from '@/map/projecti
 import type { MapViewProps } from '@/services/map';
 import { useTheme } from '@/ui/theme';
 import { createCameraController, type CameraController } from './camera-controller';
+import { TownLabels } from './TownLabels';
 import { useLongPress } from './useLongPress';
 import { LiveViewportContext } from './viewport-context';
 
@@ -75,6 +76,7 @@ export function BrowserMapView({
           <Svg width={viewport.width} height={viewport.height} style={{ position: 'absolute' }}>
             <Shoreline viewport={viewport} />
           </Svg>
+          <TownLabels />
           {children}
         </LiveViewportContext>
       )}

@@ -29,7 +29,7 @@ export function BrowserMarker({
       tabIndex={isButton ? 0 : undefined}
       aria-label={accessibilityLabel}
       aria-hidden={accessibilityLabel === undefined}
-      data-map-marker={zIndex}
+      data-map-marker
       onClick={onPress}
       onKeyDown={({ key }) => key === 'Enter' && onPress?.()}
       style={{

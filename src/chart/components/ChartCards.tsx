@@ -3,8 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import type { Insets } from '@/map/projection';
+import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import type { Rect } from '@/services/map';
 import type { Spot } from '@/spots/spot';
+import { useTideDescription } from '@/tides/hooks/useTides';
 import type { Chart } from '../hooks/useChart';
 import { CHART_MARGIN } from './ChartControls';
 import { FirstRunCard } from './FirstRunCard';
@@ -20,6 +22,10 @@ export function useCardInsets(): Partial<Insets> {
   return width > height
     ? { left: safeArea.left + MAX_CARD_WIDTH }
     : { top: safeArea.top + USUAL_HEADLINE_HEIGHT };
+}
+
+function SpotHeadline({ spot }: { spot: Spot }): ReactElement {
+  return <HeadlineCard spot={spot} detail={useTideDescription(spot)} />;
 }
 
 interface ChartCardsProps {
@@ -42,10 +48,9 @@ export function ChartCards({
         onRectChange({ x: layout.x, y: layout.y, width: layout.width, height: layout.height })
       }
     >
-      {spot ? <HeadlineCard spot={spot} /> : <FirstRunCard />}
-      <View style={styles.banner}>
-        {viewport && <TrafficBanner traffic={traffic} coordinate={viewport.center} />}
-      </View>
+      {spot ? <SpotHeadline spot={spot} /> : <FirstRunCard />}
+      {viewport && <TrafficBanner traffic={traffic} coordinate={viewport.center} />}
+      <RatingPromptCard />
     </View>
   );
 }
@@ -60,5 +65,4 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  banner: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { FerryRoutesLayer } from '@/ferries/components/FerryRoutesLayer';
 import type { Coordinate } from '@/geometry/coordinates';
 import { getMetersPerPoint, getViewportBounds, type Viewport } from '@/map/projection';
 import type { BoundingBox } from '@/services/map';
@@ -11,6 +12,7 @@ import { SymbolsLayer, type SymbolsProps } from './SymbolsLayer';
 
 interface ChartMapProps extends SymbolsProps {
   isInteractive?: boolean;
+  coveredLeftWidth?: number;
   onLongPress?: (coordinate: Coordinate) => void;
 }
 
@@ -37,6 +39,7 @@ export function ChartMap(props: ChartMapProps): ReactElement {
 
 function SizedChartMap({
   isInteractive = true,
+  coveredLeftWidth = 0,
   onLongPress,
   ...symbolsProps
 }: ChartMapProps & { viewport: Viewport; dataBounds: BoundingBox }): ReactElement {
@@ -51,10 +54,13 @@ function SizedChartMap({
       ref={setMap}
       initialBounds={initialBounds}
       isInteractive={isInteractive}
+      size={viewport}
+      coveredLeftWidth={coveredLeftWidth}
       onBoundsChange={setVisibleBounds}
       onLongPress={onLongPress}
     >
       <LanesLayer bbox={dataBounds.join(',')} metersPerPoint={getMetersPerPoint(viewport)} />
+      <FerryRoutesLayer bounds={dataBounds} />
       {typeof routeMmsi === 'number' && <PredictedRouteLayer mmsi={routeMmsi} isActive={isActive} />}
       <SymbolsLayer {...symbolsProps} />
     </MapView>

@@ -55,6 +55,7 @@ export function ChartScreen(): ReactElement {
         chart={chart}
         pins={createSpotPins(spots, spot, wake?.quality)}
         headlineMmsi={headlineMmsi}
+        headlinePassDistanceM={wake?.distanceM}
         selectedMmsi={selectedShip?.vessel.mmsi}
         obstacles={viewport && cardsRect && !selectedShip ? [cardsRect, ...getControlRects(viewport)] : []}
         onPinPress={(id) => router.push(`/spots/${id}`)}

@@ -7,7 +7,7 @@ import { decodePolyline } from '@/map/polyline';
 import { useServices } from '@/services/services';
 import { applyOpacity, useTheme } from '@/ui/theme';
 
-const LANE_WIDTH_M = 700;
+const LANE_WIDTH_M = 600;
 const MAX_LANE_WIDTH_PT = 16;
 const LANE_DASH_PATTERN = [7, 6] as const;
 
@@ -31,7 +31,7 @@ function LanesLayerContent({ bbox, metersPerPoint }: { bbox: string; metersPerPo
     <>
       {lanes.map(({ id, coordinates }) => (
         <Fragment key={id}>
-          <Polyline coordinates={coordinates} color={applyOpacity(theme.lane, 0.09)} width={bandWidthPt} />
+          <Polyline coordinates={coordinates} color={applyOpacity(theme.lane, 0.07)} width={bandWidthPt} />
           <Polyline
             coordinates={coordinates}
             color={applyOpacity(theme.lane, 0.5)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useNextSailings } from '@/ferries/hooks/useFerryMap';
 import { getMetersPerPoint, type Viewport } from '@/map/projection';
 import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
@@ -15,6 +16,8 @@ export interface SymbolsProps {
   pins?: readonly ChartPin[];
   /** The ship whose wake is the headline. It is named, and shows its predicted route. */
   headlineMmsi?: number | null;
+  /** How far from the spot that ship passes. Its wake is drawn at least that wide, so that it is seen to arrive. */
+  headlinePassDistanceM?: number;
   /** The ship whose card is open. */
   selectedMmsi?: number | null;
   /** The cards and controls over the chart, which labels stay clear of. */
@@ -32,14 +35,17 @@ interface SymbolsLayerProps extends SymbolsProps {
 export function SymbolsLayer({
   chart,
   viewport,
+  dataBounds,
   pins = [],
   headlineMmsi = null,
+  headlinePassDistanceM = 0,
   selectedMmsi = null,
   obstacles = [],
   onPinPress,
   onVesselPress,
 }: SymbolsLayerProps): ReactElement {
   const unitFormat = useUnitFormat();
+  const nextSailings = useNextSailings(dataBounds);
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
   const featuredMmsis = [selectedMmsi, headlineMmsi];
@@ -60,7 +66,7 @@ export function SymbolsLayer({
       return createVesselLabel(vessel, {
         zoom: viewport.zoom,
         isFeatured: featuredMmsis.includes(vessel.mmsi),
-        nextSailingMs: undefined,
+        nextSailingMs: nextSailings[vessel.mmsi],
         unitFormat,
       });
     },
@@ -73,7 +79,7 @@ export function SymbolsLayer({
           key={vessel.mmsi}
           motion={{ vessel, timeMs, metersPerPoint, isGliding: canGlide && !vessel.isStale }}
           isGreyed={!isCurrent || vessel.isStale}
-          isHeadline={vessel.mmsi === headlineMmsi}
+          headlinePassDistanceM={vessel.mmsi === headlineMmsi ? headlinePassDistanceM : null}
           isSelected={vessel.mmsi === selectedMmsi}
           label={label}
           onPress={onVesselPress}

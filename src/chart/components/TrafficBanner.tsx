@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Coordinate } from '@/geometry/coordinates';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
@@ -13,39 +14,52 @@ interface TrafficBannerProps {
   coordinate: Coordinate;
 }
 
-/** Says why the ships on the chart are not live. It is absent when they are. */
-export function TrafficBanner({ traffic, coordinate }: TrafficBannerProps): ReactElement | null {
-  const nowMs = useNow(MINUTE_MS);
-  const { status, asOfMs, retry } = traffic;
+function requestCoverage({ lat, lon }: Coordinate): void {
+  router.push({ pathname: '/feedback', params: { lat: lat.toFixed(4), lon: lon.toFixed(4) } });
+}
+
+function getBannerProps(
+  { status, asOfMs, retry }: Traffic,
+  coordinate: Coordinate,
+  nowMs: number,
+): ComponentProps<typeof Banner> | null {
   const asOf =
     asOfMs === null ? '' : ` · ships as of ${formatDayAndTime(asOfMs, getTimeZone(coordinate), nowMs)}`;
-
   switch (status) {
     case 'live':
     case 'loading':
       return null;
     case 'delayed':
-      return <Banner icon="clock" message="Ship feed delayed" />;
+      return { icon: 'clock', message: 'Ship feed delayed' };
     case 'offline':
-      return <Banner icon="offline" message={`Offline${asOf}`} />;
+      return { icon: 'offline', message: `Offline${asOf}` };
     case 'failed':
-      return (
-        <Banner
-          icon="warning"
-          message={`Ships didn’t load${asOf}`}
-          action={{ label: 'Retry', onPress: retry }}
-        />
-      );
-    case 'uncovered': {
-      const params = { lat: coordinate.lat.toFixed(4), lon: coordinate.lon.toFixed(4) };
-      return (
-        <Banner
-          icon="globe"
-          color="label"
-          message="Outside ship coverage"
-          action={{ label: 'Ask for it', onPress: () => router.push({ pathname: '/feedback', params }) }}
-        />
-      );
-    }
+      return {
+        icon: 'warning',
+        message: `Server trouble${asOf}`,
+        action: { label: 'Retry', onPress: retry },
+      };
+    case 'uncovered':
+      return {
+        icon: 'globe',
+        color: 'label',
+        message: 'Outside ship coverage',
+        action: { label: 'Request it', onPress: () => requestCoverage(coordinate) },
+      };
   }
 }
+
+/** Says why the ships on the chart are not live. It is absent when they are. */
+export function TrafficBanner({ traffic, coordinate }: TrafficBannerProps): ReactElement | null {
+  const bannerProps = getBannerProps(traffic, coordinate, useNow(MINUTE_MS));
+  if (!bannerProps) return null;
+  return (
+    <View style={styles.container}>
+      <Banner {...bannerProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

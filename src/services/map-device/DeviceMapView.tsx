@@ -12,21 +12,24 @@ export function DeviceMapView({
   ref,
   initialBounds,
   isInteractive,
+  size,
+  coveredLeftWidth,
   onBoundsChange,
   onLongPress,
   children,
 }: MapViewProps): ReactElement {
   const theme = useTheme();
   const mapRef = useRef<MapView>(null);
+  const paddedShare = coveredLeftWidth / size.width;
 
   useImperativeHandle(
     ref,
     () => ({
       fitBounds(bounds, { isAnimated }) {
-        mapRef.current?.animateToRegion(toRegion(bounds), isAnimated ? CAMERA_ANIMATION_MS : 0);
+        mapRef.current?.animateToRegion(toRegion(bounds, paddedShare), isAnimated ? CAMERA_ANIMATION_MS : 0);
       },
     }),
-    [],
+    [paddedShare],
   );
 
   return (
@@ -34,7 +37,8 @@ export function DeviceMapView({
       ref={mapRef}
       testID="map"
       style={StyleSheet.absoluteFill}
-      initialRegion={toRegion(initialBounds)}
+      initialRegion={toRegion(initialBounds, paddedShare)}
+      mapPadding={coveredLeftWidth > 0 ? { top: 0, right: 0, bottom: 0, left: coveredLeftWidth } : undefined}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       userInterfaceStyle="dark"
       customMapStyle={createGoogleMapStyle(theme)}
@@ -50,7 +54,7 @@ export function DeviceMapView({
       showsBuildings={false}
       showsIndoors={false}
       showsPointsOfInterests={false}
-      onRegionChangeComplete={(region) => onBoundsChange(toBounds(region))}
+      onRegionChangeComplete={(region) => onBoundsChange(toBounds(region, paddedShare))}
       onLongPress={({ nativeEvent: { coordinate } }) =>
         onLongPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
       }

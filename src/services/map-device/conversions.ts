@@ -6,22 +6,26 @@ export function toLatLng({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-export function toRegion([west, south, east, north]: BoundingBox): Region {
+/** A region leaves out the map's padding, which is `paddedShare` of its width, on the left. */
+export function toRegion([west, south, east, north]: BoundingBox, paddedShare: number): Region {
+  const longitudeDelta = (east - west) * (1 - paddedShare);
   return {
     latitude: (south + north) / 2,
-    longitude: (west + east) / 2,
+    longitude: east - longitudeDelta / 2,
     latitudeDelta: north - south,
-    longitudeDelta: east - west,
+    longitudeDelta,
   };
 }
 
-export function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): BoundingBox {
+export function toBounds(region: Region, paddedShare: number): BoundingBox {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
   // Google Maps reports east minus west, which is negative across the antimeridian.
   const longitudeSpan = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  const east = longitude + longitudeSpan / 2;
   return [
-    longitude - longitudeSpan / 2,
+    east - longitudeSpan / (1 - paddedShare),
     latitude - latitudeDelta / 2,
-    longitude + longitudeSpan / 2,
+    east,
     latitude + latitudeDelta / 2,
   ];
 }

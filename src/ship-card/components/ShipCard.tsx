@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
+import { MuteShipButton } from '@/alerts/components/MuteShipButton';
+import { FerrySailings } from '@/ferries/components/FerrySailings';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
@@ -37,6 +39,8 @@ export function ShipCard({ vessel, isGreyed, onClose }: ShipCardProps): ReactEle
       <HullView vessel={vessel} />
       <ShipStats vessel={vessel} />
       <ShipArrivalList mmsi={vessel.mmsi} onSpotPress={openSpot} />
+      {vessel.type === 'ferry' && <FerrySailings mmsi={vessel.mmsi} />}
+      <MuteShipButton mmsi={vessel.mmsi} name={vessel.name} />
       {hasWake(vessel) && (
         <Text variant="footnote" color="labelSecondary" align="center">
           Wake is an estimate for {formatDistance(WAKE_REFERENCE_DISTANCE_M).text} off the ship’s track.

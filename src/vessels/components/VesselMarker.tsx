@@ -21,8 +21,8 @@ const HULL_MARGIN_PT = 4;
 interface VesselMarkerProps {
   motion: VesselMotion;
   isGreyed: boolean;
-  /** The ship whose wake is the headline. */
-  isHeadline: boolean;
+  /** Null for every ship but the one whose wake is the headline. */
+  headlinePassDistanceM: number | null;
   isSelected: boolean;
   label: { text: LabelText; side: LabelSide } | null;
   onPress?: (mmsi: number) => void;
@@ -31,7 +31,7 @@ interface VesselMarkerProps {
 function VesselMarkerContent({
   motion,
   isGreyed,
-  isHeadline,
+  headlinePassDistanceM,
   isSelected,
   label,
   onPress,
@@ -45,14 +45,18 @@ function VesselMarkerContent({
   const hullSize = getHullSize(vessel, metersPerPoint);
   const touchSize = Math.max(MIN_TOUCH_SIZE, Math.ceil(hullSize.height) + HULL_MARGIN_PT);
   const touchFrame = createCenteredRect(touchSize, touchSize);
-  const wakeLengthPt = isGreyed ? 0 : getWakeLengthPt(vessel, metersPerPoint);
+  const wakeLengthPt = isGreyed ? 0 : getWakeLengthPt(vessel, metersPerPoint, headlinePassDistanceM ?? 0);
   const description = `${formatVesselName(vessel.name, vessel.type)}. ${describeVessel(vessel, unitFormat)}`;
   const handlePress = onPress && (() => onPress(vessel.mmsi));
 
   return (
     <>
       {wakeLengthPt > 0 && (
-        <WakeMarker motion={motion} lengthPt={wakeLengthPt} color={isHeadline ? theme.accent : typeColor} />
+        <WakeMarker
+          motion={motion}
+          lengthPt={wakeLengthPt}
+          color={headlinePassDistanceM === null ? typeColor : theme.accent}
+        />
       )}
       <GlidingMarker
         motion={motion}

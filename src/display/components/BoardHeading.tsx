@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorRole } from '@/ui/theme';
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { BoardText } from './BoardText';
+
+export function BoardTitle({ spotName, subject }: { spotName: string; subject: string }): ReactElement {
+  return (
+    <View accessible role="heading" style={styles.row}>
+      <BoardText size={30} weight="semibold" color="labelSecondary" numberOfLines={1} style={styles.name}>
+        {spotName}
+      </BoardText>
+      <BoardText size={30} weight="semibold" color="labelSecondary">
+        {` · ${subject}`}
+      </BoardText>
+    </View>
+  );
+}
+
+interface BoardFigureProps {
+  value: string;
+  unit: string;
+  qualifier?: string;
+  qualifierColor?: ColorRole;
+}
+
+/** The one figure that a board is read for from across the room. */
+export function BoardFigure({ value, unit, qualifier, qualifierColor }: BoardFigureProps): ReactElement {
+  const { scale } = useBoardLayout();
+  return (
+    <View accessible style={[styles.row, { gap: 12 * scale }]}>
+      <BoardText size={148} weight="extraBold">
+        {value}
+      </BoardText>
+      <BoardText size={58} weight="extraBold">
+        {unit}
+      </BoardText>
+      {qualifier && (
+        <BoardText size={52} weight="bold" color={qualifierColor} numberOfLines={1} style={styles.name}>
+          {qualifier}
+        </BoardText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline' },
+  name: { flexShrink: 1 },
+});

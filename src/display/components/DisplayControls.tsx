@@ -1,0 +1,78 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SpotPicker } from '@/spots/components/SpotPicker';
+import type { Spot } from '@/spots/spot';
+import { SECOND_MS } from '@/time/durations';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { PAGE_MARGIN } from '@/ui/metrics';
+import { RoundButton } from '@/ui/RoundButton';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Text } from '@/ui/Text';
+import { type Board, selectBoard } from '../hooks/useDisplay';
+
+const AUTO_HIDE_MS = 12 * SECOND_MS;
+const MAX_PANEL_WIDTH = 420;
+
+const BOARD_OPTIONS: { value: Board; label: string }[] = [
+  { value: 'combined', label: 'All' },
+  { value: 'boat', label: 'Next boat' },
+  { value: 'tide', label: 'Tide' },
+  { value: 'wind', label: 'Wind' },
+];
+
+interface DisplayControlsProps {
+  spot: Spot;
+  board: Board;
+  onExit: () => void;
+}
+
+/** The panel that a tap anywhere shows or hides. It hides itself, so that a wall display needs no tidying. */
+export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): ReactElement {
+  const safeArea = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(true);
+
+  // A new choice restarts the timeout.
+  useEffect(() => {
+    if (!isShown) return;
+    const timeoutId = setTimeout(() => setIsShown(false), AUTO_HIDE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isShown, board, spot.id]);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={isShown ? 'Hide display controls' : 'Show display controls'}
+        onPress={() => setIsShown(!isShown)}
+        style={StyleSheet.absoluteFill}
+      />
+      {/* Hidden and not unmounted, so that the timeout does not close an open spot list. */}
+      <View style={[styles.anchor, { bottom: safeArea.bottom + PAGE_MARGIN }, !isShown && styles.hidden]}>
+        <FloatingSurface style={styles.panel}>
+          <View style={styles.topLine}>
+            <SpotPicker spot={spot} variant="pill" />
+            <RoundButton icon="close" label="Exit display mode" onPress={onExit} />
+          </View>
+          <SegmentedControl label="Board" options={BOARD_OPTIONS} value={board} onChange={selectBoard} />
+          <Text variant="footnote" color="labelSecondary" align="center">
+            The screen stays on. Tap it to show these controls.
+          </Text>
+        </FloatingSurface>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_PANEL_WIDTH,
+    paddingHorizontal: 8,
+  },
+  hidden: { display: 'none' },
+  panel: { padding: 12, gap: 10 },
+  topLine: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+});

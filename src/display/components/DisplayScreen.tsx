@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useKeepAwake } from 'expo-keep-awake';
+import { router, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelectedSpot } from '@/spots/hooks/useSpots';
+import type { Spot } from '@/spots/spot';
+import { MINUTE_MS } from '@/time/durations';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+import { useTheme } from '@/ui/theme';
+import { recordUsageEvent } from '@/usage/hooks/useUsage';
+import { createWindQuery } from '@/wind/hooks/useWind';
+import { type Board, setDisplayRunning, useBoard } from '../hooks/useDisplay';
+import { DisplayControls } from './DisplayControls';
+import { TideBoard } from './TideBoard';
+import { CombinedBoard, NextBoatBoard } from './WakeBoard';
+import { WindBoard } from './WindBoard';
+
+const REFRESH_INTERVAL_MS = MINUTE_MS;
+
+const BOARD_COMPONENTS: Record<Board, ComponentType<{ spot: Spot }>> = {
+  combined: CombinedBoard,
+  boat: NextBoatBoard,
+  tide: TideBoard,
+  wind: WindBoard,
+};
+
+function exitDisplay(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+function RunningDisplay({ spot }: { spot: Spot }): ReactElement {
+  const theme = useTheme();
+  const board = useBoard();
+  const BoardComponent = BOARD_COMPONENTS[board];
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // Ships and wakes already poll faster than this, and the tide is read each minute from its stored curve.
+  useQuery({ ...createWindQuery(spot), refetchInterval: REFRESH_INTERVAL_MS, notifyOnChangeProps: [] });
+  useEffect(() => {
+    recordUsageEvent('display_mode_opened');
+    setDisplayRunning(true);
+    return () => setDisplayRunning(false);
+  }, []);
+
+  return (
+    <View style={[styles.screen, { backgroundColor: theme.background }]}>
+      <Stack.Screen
+        options={{ headerShown: false, autoHideHomeIndicator: true, navigationBarHidden: true }}
+      />
+      <StatusBar hidden />
+      <BoardComponent spot={spot} />
+      <DisplayControls spot={spot} board={board} onExit={exitDisplay} />
+    </View>
+  );
+}
+
+export function DisplayScreen(): ReactElement {
+  const spot = useSelectedSpot();
+  if (spot) return <RunningDisplay spot={spot} />;
+  return (
+    <Screen title="Display mode">
+      <EmptyState
+        icon="display"
+        title="Choose a spot to show"
+        message="Display mode turns a spare tablet into a wall board with one spot’s next boat, tide and wind."
+        action={{ label: 'Find a spot', onPress: () => router.push('/new-spot') }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOutlook } from '@/forecast/hooks/usePredictions';
+import { getArrivalTimeMs } from '@/forecast/prediction';
+import { describeQuality, getQualityLevel } from '@/forecast/quality';
+import { formatShipName } from '@/forecast/wake-text';
+import type { Spot } from '@/spots/spot';
+import { formatClockTime, getTimeZone } from '@/time/time-zones';
+import { Card } from '@/ui/Card';
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { BoardText } from './BoardText';
+
+const MAX_ROW_COUNT = 3;
+
+/** The wakes after the next one. */
+export function LaterWakes({ spot }: { spot: Spot }): ReactElement | null {
+  const { scale } = useBoardLayout();
+  const { nextWake, dueWakes } = useOutlook(spot);
+  if (!nextWake) return null;
+  const laterWakes = dueWakes
+    .filter((wake) => wake !== nextWake && wake.filterReason === null)
+    .slice(0, MAX_ROW_COUNT);
+
+  return (
+    <Card style={{ padding: 22 * scale, gap: 10 * scale }}>
+      <BoardText size={18} variant="caption" color="labelSecondary" style={styles.caption}>
+        After that
+      </BoardText>
+      {laterWakes.length === 0 && (
+        <BoardText size={28} color="labelSecondary">
+          Nothing else due in the next 3 h
+        </BoardText>
+      )}
+      {laterWakes.map((wake) => (
+        <View key={wake.id} accessible style={[styles.row, { gap: 16 * scale }]}>
+          <BoardText size={34} weight="bold" isTabular style={{ minWidth: 164 * scale }}>
+            {formatClockTime(getArrivalTimeMs(wake), getTimeZone(spot))}
+          </BoardText>
+          <BoardText size={28} color="labelSecondary" numberOfLines={1} style={styles.name}>
+            {formatShipName(wake)}
+          </BoardText>
+          <BoardText
+            size={34}
+            weight="extraBold"
+            color={getQualityLevel(wake.quality).color}
+            aria-label={describeQuality(wake.quality)}
+          >
+            {wake.quality}
+          </BoardText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { letterSpacing: 0.8 },
+  row: { flexDirection: 'row', alignItems: 'baseline' },
+  name: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QualityRing } from '@/forecast/components/QualityRing';
+import { WakeStrip } from '@/forecast/components/WakeStrip';
+import { getPredictionsQueryOptions, useOutlook } from '@/forecast/hooks/usePredictions';
+import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
+import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
+import { describeWake, formatCountdown } from '@/forecast/wake-text';
+import type { Spot } from '@/spots/spot';
+import { formatLocalTime, getTimeZone } from '@/time/time-zones';
+import { useUnitFormat } from '@/units/useUnits';
+import { describeStaleForecast } from '../forecast-age';
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { BoardFigure, BoardTitle } from './BoardHeading';
+import { BoardNotice } from './BoardNotice';
+import { BoardText } from './BoardText';
+import { DataAgeNote } from './DataAgeNote';
+
+const RING_SIZE = 116;
+const STRIP_SCALE = 1.6;
+
+function NextWake({
+  wake,
+  nowMs,
+  timeZone,
+}: {
+  wake: Prediction;
+  nowMs: number;
+  timeZone: string;
+}): ReactElement {
+  const { scale } = useBoardLayout();
+  const unitFormat = useUnitFormat();
+  const arrivalTimeMs = getArrivalTimeMs(wake);
+  return (
+    <>
+      <BoardFigure
+        value={formatLocalTime(arrivalTimeMs, timeZone, 'h:mm')}
+        unit={formatLocalTime(arrivalTimeMs, timeZone, 'A')}
+      />
+      <View style={[styles.row, { gap: 16 * scale }]}>
+        <View style={styles.text}>
+          <BoardText size={54} weight="bold" color="accent">
+            {formatCountdown(wake, nowMs)}
+          </BoardText>
+          <BoardText size={26} color="labelSecondary" numberOfLines={2}>
+            {describeWake(wake, unitFormat)}
+          </BoardText>
+        </View>
+        <QualityRing quality={wake.quality} size={RING_SIZE * scale} />
+      </View>
+    </>
+  );
+}
+
+/** When the next wake arrives. It counts down on the device between forecasts. */
+export function NextWakePanel({ spot }: { spot: Spot }): ReactElement {
+  const { scale } = useBoardLayout();
+  const { nextWake, reason, dueWakes, nowMs } = useOutlook(spot);
+  const asOf = useQuery(getPredictionsQueryOptions(spot)).data?.asOf ?? null;
+  const staleNote = reason && describeStaleForecast(reason, asOf, nowMs);
+  const timeZone = getTimeZone(spot);
+
+  return (
+    <View testID="next-wake">
+      <BoardTitle spotName={spot.name} subject="next boat" />
+      {nextWake ? (
+        <NextWake wake={nextWake} nowMs={nowMs} timeZone={timeZone} />
+      ) : (
+        <BoardNotice message={reason === 'loading' ? null : NO_WAKE_HEADLINES[reason]} />
+      )}
+      {staleNote && <DataAgeNote message={staleNote} />}
+      {nextWake && (
+        <View style={{ marginTop: 28 * scale }}>
+          <WakeStrip
+            predictions={dueWakes}
+            nowMs={nowMs}
+            timeZone={timeZone}
+            scale={Math.max(1, STRIP_SCALE * scale)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { useSnapshot } from 'valtio';
+import { boolean, object, string } from 'yup';
+import { createPersistedStore } from '@/storage/persisted-store';
+
+export const BOARDS = ['combined', 'boat', 'tide', 'wind'] as const;
+export type Board = (typeof BOARDS)[number];
+
+interface DisplayState {
+  board: Board;
+  /** Still true at launch when the app was killed or the tablet restarted with the display open. */
+  isRunning: boolean;
+}
+
+const displayState = createPersistedStore<DisplayState>({
+  key: 'display',
+  version: 1,
+  schema: object({ board: string().oneOf(BOARDS).required(), isRunning: boolean().required() }),
+  initialState: { board: 'combined', isRunning: false },
+});
+
+export function useBoard(): Board {
+  return useSnapshot(displayState).board;
+}
+
+export function selectBoard(board: Board): void {
+  displayState.board = board;
+}
+
+export function isDisplayRunning(): boolean {
+  return displayState.isRunning;
+}
+
+export function setDisplayRunning(isRunning: boolean): void {
+  displayState.isRunning = isRunning;
+}
