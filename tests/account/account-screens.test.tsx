@@ -1,0 +1,72 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { AccountCard } from '@/account/components/AccountCard';
+import { AccountScreen } from '@/account/components/AccountScreen';
+import { SignUpScreen } from '@/account/components/SignUpScreen';
+import { getUserId } from '@/api/session';
+import { KAI, signInTestUser } from '../support/account';
+import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import { renderScreens } from '../support/render';
+
+const ROUTES = { settings: AccountCard, 'sign-up': SignUpScreen, account: AccountScreen };
+
+function submitSignUp(response: object, { handle = 'kai', password = 'ride-the-wake' } = {}) {
+  installFakeApi({ 'POST /installations': { token: 'installation-token' }, 'POST /auth/signup': response });
+  renderScreens(ROUTES, '/sign-up');
+  fireEvent.changeText(screen.getByLabelText('Handle'), handle);
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+}
+
+describe('sign-up', () => {
+  it('leads to the new account', async () => {
+    submitSignUp({ token: 'kai-token', user: KAI });
+
+    expect(await screen.findByRole('button', { name: 'Account kai' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ handle: 'ab' }, 'Use 3 to 20 characters'],
+    [{ handle: 'two words' }, 'Use only letters, digits, dots, dashes and underscores'],
+    [{ password: 'short' }, 'Use at least 8 characters'],
+  ])('refuses %j', async (values, message) => {
+    submitSignUp({}, values);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['That handle is taken', new ErrorResponse(409, { fieldErrors: { handle: 'That handle is taken' } })],
+    ['Too many attempts', new ErrorResponse(429, { message: 'Too many attempts' })],
+  ])('shows "%s" from the server', async (message, response) => {
+    submitSignUp(response);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('says that there is no password reset', () => {
+    renderScreens(ROUTES, '/sign-up');
+
+    expect(screen.getByText(/no password reset/)).toBeOnTheScreen();
+  });
+});
+
+describe('the account screen', () => {
+  async function pressOffline(name: string) {
+    await signInTestUser();
+    installFakeApi();
+    renderScreens(ROUTES, '/account');
+    fireEvent.press(screen.getByRole('button', { name }));
+  }
+
+  it('signs out while offline', async () => {
+    await pressOffline('Sign out');
+
+    await waitFor(() => expect(getUserId()).toBeNull());
+  });
+
+  it('says that an offline deletion did not happen', async () => {
+    await pressOffline('Delete account');
+
+    expect(await screen.findByText(/^Not deleted/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,201 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { signIn, signOut } from '@/account/hooks/useAccount';
+import { requestApi } from '@/api/client';
+import {
+  enqueueUpload,
+  getUploads,
+  registerUploadKind,
+  retryUpload,
+  submitUpload,
+} from '@/api/uploads/upload-queue';
+import { sendUploads, startUploadRetries } from '@/api/uploads/upload-sender';
+import { loadStores } from '@/storage/persisted-store';
+import { flushWrites } from '@/storage/storage-writer';
+import { KAI, NOA, signInTestUser } from '../support/account';
+import { ErrorResponse, installFakeApi } from '../support/fake-api';
+
+const postText = (text: string, signal: AbortSignal) =>
+  requestApi('post', '/feedback', { body: { topic: 'general', text }, signal });
+
+const noteUpload = registerUploadKind<{ text: string }>({
+  name: 'note',
+  send: ({ text }, { signal }) => postText(text, signal),
+});
+
+/** Returns the texts that the server accepted. */
+function installServer(getFailure: (text: string) => ErrorResponse | false = () => false) {
+  const texts: string[] = [];
+  installFakeApi({
+    'POST /feedback': ({ data }) => getFailure(JSON.parse(data).text) || texts.push(JSON.parse(data).text),
+  });
+  return texts;
+}
+
+async function enqueueOffline(...texts: string[]) {
+  installFakeApi();
+  for (const text of texts) enqueueUpload(noteUpload, { text });
+  await sendUploads();
+  await flushWrites();
+}
+
+async function deliverUploads() {
+  const texts = installServer();
+  await sendUploads();
+  return texts;
+}
+
+/** Returns the function that makes room again. */
+function fillStorage() {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const implementation = setItem.getMockImplementation();
+  setItem.mockImplementation(() => Promise.reject(new Error('database or disk is full')));
+  return () => setItem.mockImplementation(implementation);
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('the upload queue', () => {
+  it('sends uploads in order after a restart', async () => {
+    await enqueueOffline('first', 'second');
+
+    await loadStores();
+
+    expect(await deliverUploads()).toEqual(['first', 'second']);
+  });
+
+  it('sends an upload once when several triggers coincide', async () => {
+    await enqueueOffline('note');
+    const texts = installServer();
+
+    await Promise.all([sendUploads(), sendUploads(), sendUploads()]);
+
+    expect(texts).toEqual(['note']);
+  });
+
+  it('doubles the delay between retries', async () => {
+    jest.useFakeTimers({ now: 0 });
+    const attemptTimesMs: number[] = [];
+    installServer(() => attemptTimesMs.push(Date.now()) > 0 && new ErrorResponse(503));
+    await sendUploads();
+    const stopRetries = startUploadRetries();
+
+    enqueueUpload(noteUpload, { text: 'note' });
+    await jest.advanceTimersByTimeAsync(15_000);
+    stopRetries();
+
+    expect(attemptTimesMs).toEqual([0, 2000, 6000, 14_000]);
+  });
+
+  it.each([429, 500])('holds later uploads behind one that got a %i', async (status) => {
+    await enqueueOffline('first', 'second');
+    const texts = installServer((text) => text === 'first' && new ErrorResponse(status));
+
+    await sendUploads();
+
+    expect([texts, getUploads(noteUpload).map(({ refusal }) => refusal)]).toEqual([[], [null, null]]);
+  });
+
+  it('keeps a refused upload with its reason and sends the next', async () => {
+    await enqueueOffline('first', 'second');
+    installServer((text) => text === 'first' && new ErrorResponse(422, { message: 'Too late' }));
+
+    await sendUploads();
+
+    expect(getUploads(noteUpload)).toMatchObject([{ payload: { text: 'first' }, refusal: 'Too late' }]);
+  });
+
+  it('sends a refused upload again on request', async () => {
+    installServer(() => new ErrorResponse(422, { message: 'Too late' }));
+    const id = enqueueUpload(noteUpload, { text: 'note' });
+    await sendUploads();
+    const texts = installServer();
+
+    await retryUpload(id);
+
+    expect(texts).toEqual(['note']);
+  });
+
+  it('replaces an upload that has the same key', async () => {
+    enqueueUpload(noteUpload, { text: 'old' }, { key: 'a' });
+    enqueueUpload(noteUpload, { text: 'new' }, { key: 'a' });
+
+    expect(await deliverUploads()).toEqual(['new']);
+  });
+});
+
+describe('upload owners', () => {
+  it("does not send one user's upload under another's token", async () => {
+    await signInTestUser(KAI);
+    await enqueueOffline('from kai');
+
+    await signInTestUser(NOA);
+
+    expect(await deliverUploads()).toEqual([]);
+  });
+
+  it('sends it when that user is back', async () => {
+    await signInTestUser(KAI);
+    await enqueueOffline('from kai');
+    await signInTestUser(NOA);
+
+    await signInTestUser(KAI);
+
+    expect(await deliverUploads()).toEqual(['from kai']);
+  });
+
+  it('stops an upload of several requests when the account changes between them', async () => {
+    const batchUpload = registerUploadKind({
+      name: 'batch',
+      async send(_payload, { signal }) {
+        await postText('first', signal);
+        await signInTestUser(NOA);
+        await postText('second', signal);
+      },
+    });
+    await signInTestUser(KAI);
+
+    enqueueUpload(batchUpload, {});
+
+    expect(await deliverUploads()).toEqual(['first']);
+  });
+
+  it('drops an unsent sign-out when the user signs in again', async () => {
+    await signInTestUser();
+    installFakeApi();
+    await signOut();
+    await sendUploads();
+    const requests = installFakeApi({ 'POST /auth/signin': { token: 'new', user: KAI } });
+
+    await signIn({ handle: 'kai', password: 'password' });
+    await sendUploads();
+
+    expect(requests.map(({ url }) => url)).toEqual(['/auth/signin']);
+  });
+});
+
+describe('storage faults', () => {
+  it.each(['store/uploads', 'store/uploads.backup'])('loses no upload when %s is corrupt', async (key) => {
+    await enqueueOffline('note');
+
+    await AsyncStorage.setItem(key, '{"version":1,"sta');
+    await loadStores();
+
+    expect(await deliverUploads()).toEqual(['note']);
+  });
+
+  it('does not acknowledge an offline submission while storage is full', async () => {
+    installFakeApi();
+    const makeRoom = fillStorage();
+
+    const submission = submitUpload(noteUpload, { text: 'note' }, {}).finally(makeRoom);
+
+    await expect(submission).rejects.toThrow('storage is full');
+  });
+
+  it('still sends a submission while storage is full', async () => {
+    installServer();
+    const makeRoom = fillStorage();
+
+    expect(await submitUpload(noteUpload, { text: 'note' }, {}).finally(makeRoom)).toBe('sent');
+  });
+});

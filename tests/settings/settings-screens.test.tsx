@@ -1,0 +1,49 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { enqueueUpload } from '@/api/uploads/upload-queue';
+import { sendUploads } from '@/api/uploads/upload-sender';
+import { feedbackUpload } from '@/feedback/hooks/useFeedback';
+import { SettingsScreen } from '@/settings/components/SettingsScreen';
+import { UnitsScreen } from '@/settings/components/UnitsScreen';
+import { UploadsScreen } from '@/settings/components/UploadsScreen';
+import { signInTestUser } from '../support/account';
+import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import { renderScreens } from '../support/render';
+
+const ROUTES = { settings: SettingsScreen, units: UnitsScreen, uploads: UploadsScreen };
+
+async function enqueueFeedback(response: ErrorResponse) {
+  await signInTestUser();
+  installFakeApi({ 'POST /feedback': response });
+  enqueueUpload(feedbackUpload, { topic: 'general', text: 'Hello' }, { label: 'Feedback' });
+  await sendUploads();
+}
+
+describe('Settings', () => {
+  it.each([
+    [503, '1 waiting'],
+    [422, '1 refused'],
+  ])('shows an upload that got a %i as "%s"', async (status, expected) => {
+    await enqueueFeedback(new ErrorResponse(status));
+
+    renderScreens(ROUTES, '/settings');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('discards a refused upload', async () => {
+    await enqueueFeedback(new ErrorResponse(422));
+    renderScreens(ROUTES, '/uploads');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+
+  it('changes a unit', async () => {
+    renderScreens(ROUTES, '/units');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Meters' }));
+
+    expect(await screen.findByRole('radio', { name: 'Meters', checked: true })).toBeOnTheScreen();
+  });
+});

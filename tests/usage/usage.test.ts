@@ -1,0 +1,39 @@
+import { recordUsageEvent, reportUsage, setUsageEnabled } from '@/usage/hooks/useUsage';
+import { signInTestUser } from '../support/account';
+import { installFakeApi } from '../support/fake-api';
+
+describe('usage counts', () => {
+  it('reports each event once, as a total', async () => {
+    const requests = installFakeApi({ 'POST /usage': {} });
+    recordUsageEvent('spot_saved');
+    recordUsageEvent('spot_saved');
+
+    await reportUsage();
+    await reportUsage();
+
+    expect(requests.map(({ data }) => JSON.parse(data))).toEqual([
+      { counts: [{ event: 'spot_saved', count: 2 }] },
+    ]);
+  });
+
+  it('carries no token', async () => {
+    const requests = installFakeApi({ 'POST /usage': {} });
+    await signInTestUser();
+    recordUsageEvent('app_opened');
+
+    await reportUsage();
+
+    expect(requests.map(({ headers }) => headers.Authorization)).toEqual([undefined]);
+  });
+
+  it('reports nothing once the switch is off', async () => {
+    const requests = installFakeApi({ 'POST /usage': {} });
+    recordUsageEvent('app_opened');
+
+    setUsageEnabled(false);
+    recordUsageEvent('spot_saved');
+    await reportUsage();
+
+    expect(requests).toEqual([]);
+  });
+});
