@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { API_URL } from './addresses';
+import { createSpot } from './spots';
 
 export const PASSWORD = 'ride-the-wake';
 
@@ -28,4 +29,18 @@ export async function submitSignIn(page: Page, handle: string, password = PASSWO
   await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Returns the headers of a second device that is signed in to the same account. */
+export async function signInOtherDevice(page: Page, handle = 'kai') {
+  const response = await page.request.post(`${API_URL}/auth/signin`, {
+    data: { handle, password: PASSWORD },
+  });
+  return { authorization: `Bearer ${(await response.json()).token}` };
+}
+
+export function createTwelveSpots() {
+  return Array.from({ length: 12 }, (_, index) =>
+    createSpot(`Beach ${index + 1}`, 47.5 + index / 50, -122.43),
+  );
 }

@@ -1,3 +1,4 @@
+import { fireEventAsync } from '@testing-library/react-native';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccountCard } from '@/account/components/AccountCard';
 import { AccountScreen } from '@/account/components/AccountScreen';
@@ -9,17 +10,17 @@ import { renderScreens } from '../support/render';
 
 const ROUTES = { settings: AccountCard, 'sign-up': SignUpScreen, account: AccountScreen };
 
-function submitSignUp(response: object, { handle = 'kai', password = 'ride-the-wake' } = {}) {
+async function submitSignUp(response: object, { handle = 'kai', password = 'ride-the-wake' } = {}) {
   installFakeApi({ 'POST /installations': { token: 'installation-token' }, 'POST /auth/signup': response });
   renderScreens(ROUTES, '/sign-up');
-  fireEvent.changeText(screen.getByLabelText('Handle'), handle);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await fireEventAsync.changeText(screen.getByLabelText('Handle'), handle);
+  await fireEventAsync.changeText(screen.getByLabelText('Password'), password);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Create account' }));
 }
 
 describe('sign-up', () => {
   it('leads to the new account', async () => {
-    submitSignUp({ token: 'kai-token', user: KAI });
+    await submitSignUp({ token: 'kai-token', user: KAI });
 
     expect(await screen.findByRole('button', { name: 'Account kai' })).toBeOnTheScreen();
   });
@@ -29,7 +30,7 @@ describe('sign-up', () => {
     [{ handle: 'two words' }, 'Use only letters, digits, dots, dashes and underscores'],
     [{ password: 'short' }, 'Use at least 8 characters'],
   ])('refuses %j', async (values, message) => {
-    submitSignUp({}, values);
+    await submitSignUp({}, values);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
@@ -38,7 +39,7 @@ describe('sign-up', () => {
     ['That handle is taken', new ErrorResponse(409, { fieldErrors: { handle: 'That handle is taken' } })],
     ['Too many attempts', new ErrorResponse(429, { message: 'Too many attempts' })],
   ])('shows "%s" from the server', async (message, response) => {
-    submitSignUp(response);
+    await submitSignUp(response);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { SignInScreen } from '@/account/components/SignInScreen';
 import { queryClient } from '@/api/query-client';
@@ -7,7 +8,6 @@ import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
 import { type AlertedWake, usePromptTracking } from '@/ratings/hooks/usePromptTracking';
 import { useReminders } from '@/ratings/hooks/useReminders';
-import type { NotificationAction } from '@/services/push';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { MINUTE_MS } from '@/time/durations';
 import { KAI, signInTestUser } from '../support/account';
@@ -15,8 +15,10 @@ import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
 import { renderScreens } from '../support/render';
 import { addTestSpot } from '../support/spots';
+import { createTestPush } from '../support/subscription-services';
 
-const POLL_INTERVAL_MS = 15_000;
+/** A little longer than the forecast's poll interval. */
+const POLL_DURATION_MS = 16_000;
 
 interface Options {
   recent?: Prediction[];
@@ -43,12 +45,8 @@ async function renderSpot({ recent = [], isAlerted, ratingResponse }: Options = 
     'POST /auth/signin': { token: 'kai-token', user: KAI },
     ...(ratingResponse !== null && { 'POST /ratings': ratingResponse ?? saveRating }),
   });
-  const push = {
-    registerDevice: async () => ({ status: 'registered' as const, token: 'push-token' }),
-    scheduleNotification: jest.fn(),
-    cancelNotification: jest.fn(),
-    onAction: jest.fn((_listener: (action: NotificationAction) => void) => () => undefined),
-  };
+  const scheduleNotification = jest.fn();
+  const push = { ...createTestPush({ scheduleNotification }), scheduleNotification };
   const alertedWakes: AlertedWake[] = isAlerted ? [{ spotId: spot.id, predictionId: recent[0]!.id }] : [];
 
   function SpotScreen() {
@@ -61,16 +59,20 @@ async function renderSpot({ recent = [], isAlerted, ratingResponse }: Options = 
       </>
     );
   }
-  renderScreens({ index: SpotScreen, 'rate/[id]': RateWaveScreen, 'sign-in': SignInScreen }, '/', { push });
+  renderScreens(
+    { _layout: () => <Stack />, index: SpotScreen, 'rate/[id]': RateWaveScreen, 'sign-in': SignInScreen },
+    '/',
+    { push },
+  );
   jest.setSystemTime(NOW_MS);
-  await advanceMinutes(0.25);
+  await advanceMinutes(0.5);
   return { server, push };
 }
 
 /** Jumps over all but the last poll interval, so that a long wait runs one poll. */
 async function advanceMinutes(minutes: number) {
-  jest.setSystemTime(Date.now() + minutes * MINUTE_MS - POLL_INTERVAL_MS);
-  await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
+  jest.setSystemTime(Date.now() + minutes * MINUTE_MS - POLL_DURATION_MS);
+  await act(() => jest.advanceTimersByTimeAsync(POLL_DURATION_MS));
 }
 
 const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -135,7 +137,7 @@ describe('the rating reminder', () => {
     const { push } = await renderSpot();
     const [{ id, data }] = push.scheduleNotification.mock.calls[0];
 
-    await act(async () => push.onAction.mock.calls[0]![0]({ notificationId: id, type: 'open', data }));
+    await act(async () => push.fireAction({ notificationId: id, type: 'open', data }));
 
     expect(screen).toHavePathname('/rate/prediction-18');
   });

@@ -28,8 +28,11 @@ export function ScoreSlider({ label, minLabel, maxLabel, value, onChange }: Scor
         </Text>
       </View>
       <Slider
-        aria-label={label}
-        accessibilityValue={{ min: 0, max: MAX_QUALITY, now: value, text: `${value} of ${MAX_QUALITY}` }}
+        accessibilityLabel={label}
+        aria-valuemin={0}
+        aria-valuemax={MAX_QUALITY}
+        aria-valuenow={value}
+        accessibilityValue={{ text: `${value} of ${MAX_QUALITY}` }}
         tapToSeek
         minimumValue={0}
         maximumValue={MAX_QUALITY}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { object, string } from 'yup';
 import { PROMPT_DELAY_MS, type Wave } from '@/ratings/wave';
+import { subscribeToActions } from '@/services/notification-actions';
 import type { LocalNotification } from '@/services/push';
 import { useServices } from '@/services/services';
 import { useSpots } from '@/spots/hooks/useSpots';
@@ -13,14 +14,18 @@ import { useReminderSetting } from './useReminderSetting';
 /** Every poll moves an arrival by a few seconds, which is not worth a native call. */
 const RESCHEDULE_THRESHOLD_MS = 30 * SECOND_MS;
 
-const reminderDataSchema = object({ ratedPredictionId: string().required() }).required();
+const REMINDER_KIND = 'rating-reminder';
+const reminderDataSchema = object({
+  kind: string().oneOf([REMINDER_KIND]).required(),
+  predictionId: string().required(),
+}).required();
 
 function createReminder(wave: Wave, spot: Spot): LocalNotification {
   return {
     id: `rating-${wave.predictionId}`,
     title: `How was the wave at ${spot.name}?`,
     body: `Rate the wake of ${wave.vesselName} to tune your forecast.`,
-    data: { ratedPredictionId: wave.predictionId },
+    data: { kind: REMINDER_KIND, predictionId: wave.predictionId },
     timeMs: wave.arrivalTimeMs + PROMPT_DELAY_MS,
   };
 }
@@ -53,13 +58,11 @@ export function useReminders(): void {
     }
   }, [push, isOn, prompts, spots]);
 
-  useEffect(() => {
-    // The service can report one tap more than once.
-    const openedIds = new Set<string>();
-    return push.onAction(({ notificationId, data }) => {
-      if (!reminderDataSchema.isValidSync(data) || openedIds.has(notificationId)) return;
-      openedIds.add(notificationId);
-      router.push({ pathname: '/rate/[id]', params: { id: data.ratedPredictionId } });
-    });
-  }, [push]);
+  useEffect(
+    () =>
+      subscribeToActions(push, reminderDataSchema, (_type, { predictionId }) =>
+        router.push({ pathname: '/rate/[id]', params: { id: predictionId } }),
+      ),
+    [push],
+  );
 }

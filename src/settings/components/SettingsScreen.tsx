@@ -5,6 +5,8 @@ import { AccountCard } from '@/account/components/AccountCard';
 import { type Upload, useListedUploads } from '@/api/uploads/upload-store';
 import { ReminderSwitch } from '@/ratings/components/ReminderSwitch';
 import { useOverflowSpots } from '@/spots/hooks/useSpots';
+import { useSubscription } from '@/subscription/hooks/useSubscription';
+import { getPlanLabel } from '@/subscription/subscription-text';
 import { Banner } from '@/ui/Banner';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -23,6 +25,7 @@ function describeUploads(uploads: Upload[]): string {
 
 export function SettingsScreen(): ReactElement {
   const { height, speed, distance } = useUnits();
+  const subscription = useSubscription();
   const uploads = useListedUploads();
   const hasOverflow = useOverflowSpots().length > 0;
   const isUsageEnabled = useIsUsageEnabled();
@@ -38,7 +41,12 @@ export function SettingsScreen(): ReactElement {
         />
       )}
       <ListGroup>
-        <ListRow icon="bell" title="Subscription" onPress={() => router.push('/settings/subscription')} />
+        <ListRow
+          icon="bell"
+          title="Subscription"
+          value={getPlanLabel(subscription)}
+          onPress={() => router.push('/settings/subscription')}
+        />
         <ListRow
           icon="upload"
           title="Uploads"

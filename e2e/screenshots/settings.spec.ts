@@ -1,0 +1,70 @@
+import { createSignedInAccount, createTwelveSpots, submitSignIn } from '../support/account';
+import { API_URL } from '../support/addresses';
+import { expect, test } from '../support/fixtures';
+import { ALKI_BEACH, WEST_POINT } from '../support/spots';
+
+test('settings, signed out', async ({ app, page }) => {
+  await app.open('/settings', { spots: [WEST_POINT] });
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await app.saveScreenshot('settings-signed-out', ['small', 'tablet']);
+
+  for (const name of ['Uploads', 'Units', 'Safety', 'Privacy', 'Data credits']) {
+    await page.getByRole('button', { name }).click();
+    await app.saveScreenshot(`settings-${name.toLowerCase().replace(' ', '-')}`);
+    await page.goBack();
+  }
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await submitSignIn(page, 'nobody');
+  await expect(page.getByText('Wrong handle or password')).toBeVisible();
+  await app.saveScreenshot('sign-in-refused', ['small']);
+  await page.getByRole('button', { name: 'Create an account' }).click();
+  await app.saveScreenshot('sign-up', ['small']);
+});
+
+test('settings, signed in', async ({ app, page }) => {
+  const { headers } = await createSignedInAccount(page, 'kai_of_the_salish');
+  await page.request.put(`${API_URL}/spots`, { headers, data: { spots: createTwelveSpots() } });
+  await app.open('/settings', { spots: [WEST_POINT, ALKI_BEACH] });
+  await expect(page.getByRole('button', { name: 'Choose' }).first()).toBeVisible();
+  await app.saveScreenshot('settings-signed-in');
+
+  await page.getByRole('button', { name: 'Choose' }).first().click();
+  await app.advanceClock(10_000);
+  await app.saveScreenshot('choose-spots');
+  await page.goBack();
+  await page.getByRole('button', { name: 'Account kai' }).click();
+  await app.saveScreenshot('account', ['small']);
+});
+
+test('feedback and uploads', async ({ app, page }) => {
+  await app.setOffline(true);
+  const refusedUpload = {
+    id: 'refused',
+    kind: 'rating',
+    ownerId: null,
+    key: null,
+    label: 'Rating for Alki Beach',
+    payload: {},
+    createdAtMs: 0,
+    refusal: 'This spot is no longer saved',
+  };
+  await app.open('/feedback?lat=21.274&lon=-157.828', {
+    spots: [WEST_POINT],
+    stores: { uploads: { uploads: [refusedUpload] } },
+  });
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await app.saveScreenshot('feedback-coverage');
+
+  await page.getByRole('button', { name: 'Remove location' }).click();
+  await page.getByRole('button', { name: 'Send' }).click();
+  await app.saveScreenshot('feedback-invalid', ['small']);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Cruise ships pass Waikiki every evening.');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText('Saved to send later')).toBeVisible();
+  await app.saveScreenshot('feedback-offline');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Uploads' }).click();
+  await app.saveScreenshot('uploads-waiting-and-refused');
+});
