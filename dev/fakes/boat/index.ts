@@ -1,7 +1,2 @@
-import type { LocationService } from '@/services/location';
-export function addSimulatedBoat(location: LocationService): LocationService {
-  return location;
-}
-export function BoatControls(): null {
-  return null;
-}
+export { BoatControls } from './BoatControls';
+export { addSimulatedBoat } from './simulated-location';

@@ -1,0 +1,1 @@
+export { OnWaterScreen as default } from '@/on-water/components/OnWaterScreen';

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RoundButton } from '@/ui/RoundButton';
+import { Text } from '@/ui/Text';
+import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { usePageStyle } from '@/ui/usePageStyle';
+import { closeOnWater } from '../close-on-water';
+import { toggleNightMode, usePlotterSettings } from '../hooks/usePlotterSettings';
+
+/** A page before the plotter. It draws its own header, because the platform's cannot be made all red. */
+export function GatePage({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isNight } = usePlotterSettings();
+  return (
+    <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={usePageStyle()}>
+      <View style={styles.header}>
+        <RoundButton icon="close" label="Close on-water mode" onPress={closeOnWater} />
+        <Text variant="row" weight="bold">
+          On the water
+        </Text>
+        <RoundButton
+          icon="moon"
+          label="Night mode"
+          role="switch"
+          aria-checked={isNight}
+          onPress={toggleNightMode}
+        />
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

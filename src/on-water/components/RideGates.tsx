@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useServices } from '@/services/services';
+import { useSubscription } from '@/subscription/hooks/useSubscription';
+import { EmptyState } from '@/ui/EmptyState';
+import { Skeleton } from '@/ui/Skeleton';
+import { useLocationPermission } from '../hooks/useLocationPermission';
+import { SafetyCard } from './SafetyCard';
+
+const LOCATION_REASON =
+  'On-water mode uses your precise location to show your boat, time each wake and warn you before you enter a ship’s keep-out zone.';
+
+/** Shows the first step that is still open: subscription, location, then the safety card. */
+export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement {
+  const { dialogs } = useServices();
+  const { isSubscribed, isLapsed } = useSubscription();
+  const { status, requestPermission } = useLocationPermission();
+
+  if (!isSubscribed) {
+    return (
+      <EmptyState
+        icon="lock"
+        title={isLapsed ? 'Your subscription has ended' : 'Meet the wake from your boat'}
+        message="Subscribers see where and when each wake reaches them, how big it is, and a warning before they enter a ship’s keep-out zone."
+        action={{ label: 'See plans', onPress: () => router.push('/paywall') }}
+      />
+    );
+  }
+  if (status === null) return <Skeleton height={280} />;
+  if (status === 'undetermined') {
+    return (
+      <EmptyState
+        icon="location"
+        title="Where’s your boat?"
+        message={LOCATION_REASON}
+        action={{ label: 'Continue', onPress: requestPermission }}
+      />
+    );
+  }
+  if (status === 'denied') {
+    return (
+      <EmptyState
+        icon="locationOff"
+        color="warning"
+        title="Location is off"
+        message={`${LOCATION_REASON} Allow it for Wakefront in Settings.`}
+        action={{ label: 'Open Settings', onPress: () => void dialogs.openAppSettings() }}
+      />
+    );
+  }
+  return <SafetyCard onAcknowledge={onPassed} />;
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatStopwatch, SECOND_MS } from '@/time/durations';
+import { Text } from '@/ui/Text';
+import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
+import { useUnitFormat } from '@/units/useUnits';
+import { getVectorLength } from '../geometry/vectors';
+import type { Situation } from '../situation';
+
+const MIN_HERO_WIDTH = 380;
+
+interface ReadoutProps {
+  label: string;
+  reading: { value: string; unit: string } | null;
+}
+
+function Readout({ label, reading }: ReadoutProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const spokenValue = reading ? `${reading.value} ${reading.unit}`.trim() : 'none';
+  return (
+    <View accessible role="group" aria-label={`${label}: ${spokenValue}`} style={styles.readout}>
+      <Text variant="caption" color="labelSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      <Text
+        variant={width < MIN_HERO_WIDTH ? 'heading' : 'hero'}
+        weight="extraBold"
+        color={reading ? 'label' : 'labelTertiary'}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {reading?.value ?? '–'}
+        {reading?.unit ? <Text color="labelSecondary" style={styles.unit}>{` ${reading.unit}`}</Text> : null}
+      </Text>
+    </View>
+  );
+}
+
+/** `situation` is null while the boat's position is unknown. */
+export function RideReadouts({ situation }: { situation: Situation | null }): ReactElement {
+  const { formatHeight, formatSpeed } = useUnitFormat();
+  const meeting = situation?.wakeMeeting ?? null;
+  return (
+    <View style={styles.row}>
+      <Readout
+        label="Wake in"
+        reading={meeting && { value: formatStopwatch(meeting.timeS * SECOND_MS), unit: '' }}
+      />
+      <Readout label="Size there" reading={meeting && formatHeight(meeting.heightM)} />
+      <Readout
+        label="Speed"
+        reading={
+          situation && formatSpeed(getVectorLength(situation.boat.velocity) / METERS_PER_SECOND_PER_KNOT)
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 4 },
+  readout: { flex: 1 },
+  unit: { letterSpacing: 0 },
+});

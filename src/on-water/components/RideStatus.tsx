@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration, SECOND_MS } from '@/time/durations';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { Text } from '@/ui/Text';
+import { METERS_PER_NAUTICAL_MILE } from '@/units/conversions';
+import type { UnitFormat } from '@/units/measurements';
+import { useUnitFormat } from '@/units/useUnits';
+import { formatVesselName } from '@/vessels/vessel-labels';
+import type { Contact } from '../geometry/contacts';
+import type { RideState } from '../ride/ride-monitor';
+import { DataWarningBanner, ZoneWarningBanner } from './WarningBanner';
+import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
+
+const MAX_AGE_IN_SECONDS_S = 100;
+
+interface Headline {
+  title: string;
+  detail: string;
+}
+
+function describeContact({ vessel, distanceM, fixAgeS }: Contact, format: UnitFormat): Headline {
+  // Tens of units are steady enough to read, and rounding down never overstates the room.
+  const range =
+    distanceM < METERS_PER_NAUTICAL_MILE
+      ? format.formatLength(distanceM).text.replace(/\d(?= )/, '0')
+      : format.formatDistance(distanceM).text;
+  const age =
+    fixAgeS < MAX_AGE_IN_SECONDS_S ? `${Math.floor(fixAgeS)} s` : formatDuration(fixAgeS * SECOND_MS);
+  const speed = vessel.sog === null ? [] : [format.formatSpeed(vessel.sog).text];
+  return {
+    title: formatVesselName(vessel.name, vessel.type),
+    detail: [`${range} off`, ...speed, `fix ${age} old`].join(' · '),
+  };
+}
+
+function getHeadline({ situation, hasTraffic, warnings }: RideState, format: UnitFormat): Headline | null {
+  if (situation?.featuredContact) return describeContact(situation.featuredContact, format);
+  // Without sound data, an empty plotter must not read as empty water.
+  if (warnings.dataWarnings.length > 0) return null;
+  if (!situation) return { title: 'Finding your position…', detail: 'No warnings until GPS has a fix' };
+  if (!hasTraffic) return { title: 'Looking for ships…', detail: 'No warnings until they load' };
+  return { title: 'No tracked ships nearby', detail: 'Keep a lookout: not every boat shows' };
+}
+
+/** The top of the screen: the zone warning or else the featured ship, then every data warning. */
+export function RideStatus({ ride }: { ride: RideState }): ReactElement {
+  const headline = getHeadline(ride, useUnitFormat());
+  const { zoneWarning, otherShipCount, dataWarnings } = ride.warnings;
+  return (
+    <View style={styles.stack}>
+      {zoneWarning && <ZoneWarningBanner warning={zoneWarning} otherShipCount={otherShipCount} />}
+      {!zoneWarning && headline && (
+        <FloatingSurface accessible style={styles.card}>
+          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
+            {headline.title}
+          </Text>
+          <Text color="labelSecondary" isTabular maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
+            {headline.detail}
+          </Text>
+        </FloatingSurface>
+      )}
+      {dataWarnings.map((warning) => (
+        <DataWarningBanner key={warning.kind} warning={warning} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 6, minHeight: HEADLINE_MIN_HEIGHT },
+  card: {
+    minHeight: HEADLINE_MIN_HEIGHT,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { Icon } from '@/ui/Icon';
+import { RoundButton } from '@/ui/RoundButton';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import {
+  changeZoomLevel,
+  MAX_ZOOM_LEVEL,
+  MIN_ZOOM_LEVEL,
+  toggleCourseUp,
+  usePlotterSettings,
+} from '../hooks/usePlotterSettings';
+import { RIDE_TOUCH_SIZE } from './ride-metrics';
+
+/** Orientation and zoom. They are buttons, because a pinch fails with one wet hand. */
+export function ViewControls(): ReactElement {
+  const { isCourseUp, zoomLevel } = usePlotterSettings();
+  return (
+    <View style={styles.controls}>
+      <FloatingSurface style={styles.round}>
+        <Touchable
+          role="switch"
+          aria-label="Course up"
+          aria-checked={isCourseUp}
+          onPress={toggleCourseUp}
+          style={styles.orientation}
+        >
+          <Icon name={isCourseUp ? 'direction' : 'compass'} size={20} />
+          <Text variant="caption" allowFontScaling={false}>
+            {isCourseUp ? 'C up' : 'N up'}
+          </Text>
+        </Touchable>
+      </FloatingSurface>
+      <RoundButton
+        icon="add"
+        label="Zoom in"
+        variant="floating"
+        size={RIDE_TOUCH_SIZE}
+        disabled={zoomLevel === MAX_ZOOM_LEVEL}
+        onPress={() => changeZoomLevel(1)}
+      />
+      <RoundButton
+        icon="remove"
+        label="Zoom out"
+        variant="floating"
+        size={RIDE_TOUCH_SIZE}
+        disabled={zoomLevel === MIN_ZOOM_LEVEL}
+        onPress={() => changeZoomLevel(-1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The column wraps, so that on a short screen it stays below the warnings.
+  controls: {
+    flex: 1,
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  round: { width: RIDE_TOUCH_SIZE, height: RIDE_TOUCH_SIZE, borderRadius: RIDE_TOUCH_SIZE / 2 },
+  orientation: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

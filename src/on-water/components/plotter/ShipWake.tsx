@@ -1,0 +1,53 @@
+import { range } from 'es-toolkit';
+import { lineInterpolate } from 'geometric';
+import type { ReactElement } from 'react';
+import { G, Path, Polygon, Polyline } from 'react-native-svg';
+import { useTheme } from '@/ui/theme';
+import type { Contact } from '../../geometry/contacts';
+import { getVectorLength, scaleVector, type Vector, ZERO_VECTOR } from '../../geometry/vectors';
+import { type PlotterView, toSvgPoints } from '../../plotter-view';
+
+const CREST_SPACING_PT = 52;
+const CREST_LENGTH_PT = 18;
+const MAX_CREST_COUNT = 30;
+
+/** Returns short marks along the line to `lineEnd`, each pointing at the other line. */
+function getCrests(lineEnd: Vector, otherEnd: Vector, metersPerPoint: number): Vector[][] {
+  const step = (CREST_SPACING_PT * metersPerPoint) / getVectorLength(lineEnd);
+  return range(2, Math.min(MAX_CREST_COUNT, Math.max(2, Math.floor(1 / step)))).map((index) => {
+    const start = scaleVector(lineEnd, index * step);
+    const end = lineInterpolate([start, scaleVector(otherEnd, index * step)])(
+      CREST_LENGTH_PT / (CREST_SPACING_PT * index),
+    );
+    return [start, end];
+  });
+}
+
+interface ShipWakeProps {
+  view: PlotterView;
+  contact: Contact;
+  isFeatured: boolean;
+}
+
+export function ShipWake({ view, contact, isFeatured }: ShipWakeProps): ReactElement | null {
+  const theme = useTheme();
+  const { vessel, position, wakeFormedFraction } = contact;
+  const [portEnd, starboardEnd] =
+    vessel.wake?.lineEnds.map((end) => scaleVector(end, wakeFormedFraction)) ?? [];
+  if (!portEnd || !starboardEnd || wakeFormedFraction === 0) return null;
+
+  const points = toSvgPoints(view, [portEnd, ZERO_VECTOR, starboardEnd], position);
+  const crestPath = [
+    ...getCrests(portEnd, starboardEnd, view.metersPerPoint),
+    ...getCrests(starboardEnd, portEnd, view.metersPerPoint),
+  ]
+    .map((crest) => `M${toSvgPoints(view, crest, position)}`)
+    .join('');
+  return (
+    <G opacity={isFeatured ? 1 : 0.5}>
+      <Polygon points={points} fill={theme.accent} fillOpacity={0.11} />
+      <Polyline points={points} fill="none" stroke={theme.accent} strokeOpacity={0.85} strokeWidth={1.75} />
+      <Path d={crestPath} stroke={theme.accent} strokeOpacity={0.5} strokeWidth={1.25} />
+    </G>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Circle, Line, Pattern, Polygon } from 'react-native-svg';
+import { useTheme } from '@/ui/theme';
+import type { Contact } from '../../geometry/contacts';
+import { type PlotterView, toScreenPoint, toSvgPoints } from '../../plotter-view';
+
+const HATCH_PATTERN_ID = 'zoneHatch';
+
+/** Put it in the `Defs` of an `Svg` whose zones are hatched. */
+export function ZoneHatchPattern(): ReactElement {
+  const theme = useTheme();
+  return (
+    <Pattern id={HATCH_PATTERN_ID} patternUnits="userSpaceOnUse" width={10} height={10}>
+      <Line x1={0} y1={10} x2={10} y2={0} stroke={theme.danger} strokeOpacity={0.7} strokeWidth={1.25} />
+    </Pattern>
+  );
+}
+
+interface ShipZonesProps {
+  view: PlotterView;
+  contact: Contact;
+  /** For when red alone does not set a zone apart. */
+  isHatched: boolean;
+}
+
+export function ShipZones({ view, contact, isHatched }: ShipZonesProps): ReactElement {
+  const theme = useTheme();
+  const { vessel, position, marginM } = contact;
+  const points = toSvgPoints(view, vessel.zoneOutline, position);
+  const center = toScreenPoint(view, position);
+  return (
+    <>
+      {vessel.securityRadiusM !== null && (
+        <Circle
+          cx={center.x}
+          cy={center.y}
+          r={vessel.securityRadiusM / view.metersPerPoint}
+          fill="none"
+          stroke={theme.warning}
+          strokeOpacity={0.8}
+          strokeDasharray="8 7"
+          strokeWidth={1.5}
+        />
+      )}
+      {/* A round-joined stroke is exactly the margin that the warnings add for the age of the fix. */}
+      <Polygon
+        points={points}
+        fill={theme.danger}
+        stroke={theme.danger}
+        strokeLinejoin="round"
+        strokeWidth={(2 * marginM) / view.metersPerPoint}
+        opacity={0.2}
+      />
+      <Polygon
+        points={points}
+        fill={isHatched ? `url(#${HATCH_PATTERN_ID})` : 'none'}
+        stroke={theme.danger}
+        strokeLinejoin="round"
+        strokeWidth={2}
+      />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Coordinate } from '@/geometry/coordinates';
+import { SECOND_MS } from '@/time/durations';
+import type { OnWaterVessel } from '../types';
+import { advancePosition, getVectorLength, subtractVectors, type Vector, ZERO_VECTOR } from './vectors';
+import { findWakeCrossings, getFormedFraction, WAKE_HORIZON_S, type WakeCrossing } from './wake-crossings';
+import { findEntryTimeS, getDistanceToPolygonM, type RelativeTrack } from './zone-entry';
+
+/** Half as long again as the 60 s of warning that a rider is owed. */
+export const WARNING_HORIZON_S = 90;
+const MIN_UNDER_WAY_SPEED_KN = 1;
+const MARGIN_GROWTH_M_PER_S = 0.5;
+const MAX_MARGIN_M = 150;
+
+export type ZoneKind = 'stand-off' | 'bow';
+
+export interface ZoneEntry {
+  zone: ZoneKind;
+  /** 0 when the boat is in the zone or its margin. */
+  timeS: number;
+}
+
+/** One ship, advanced to the present and related to the boat. */
+export interface Contact {
+  vessel: OnWaterVessel;
+  /** Center of the hull, from the boat. */
+  position: Vector;
+  fixAgeS: number;
+  marginM: number;
+  /** From the boat to the hull. */
+  distanceM: number;
+  zoneEntries: ZoneEntry[];
+  wakeFormedFraction: number;
+  wakeCrossing: WakeCrossing | null;
+}
+
+export interface Observer {
+  /** Maps a coordinate to its offset from the boat's present position. */
+  project: (coordinate: Coordinate) => Vector;
+  velocity: Vector;
+  serverTimeMs: number;
+}
+
+export function getZones({ standOffZone, bowZone }: OnWaterVessel): [ZoneKind, Vector[]][] {
+  const zones: [ZoneKind, Vector[]][] = [['stand-off', standOffZone]];
+  return bowZone ? [...zones, ['bow', bowZone]] : zones;
+}
+
+/** An unreported speed counts as under way. */
+export function isUnderWay({ sog }: OnWaterVessel): boolean {
+  return sog === null || sog >= MIN_UNDER_WAY_SPEED_KN;
+}
+
+/** Whether the fix of a moving ship is so old that the margin has stopped growing with it. */
+export function hasUncertainPosition({ vessel, marginM }: Contact): boolean {
+  return isUnderWay(vessel) && marginM === MAX_MARGIN_M;
+}
+
+/** Returns the radius around the center of the hull that holds its zones, their margin and its ring. */
+export function getReachM({ vessel, marginM }: Contact): number {
+  return Math.max(vessel.securityRadiusM ?? 0, ...vessel.zoneOutline.map(getVectorLength)) + marginM;
+}
+
+function getAgeS(time: string, nowMs: number): number {
+  return Math.max(0, nowMs - Date.parse(time)) / SECOND_MS;
+}
+
+export function createContact(vessel: OnWaterVessel, { project, velocity, serverTimeMs }: Observer): Contact {
+  const fixAgeS = getAgeS(vessel.updatedAt, serverTimeMs);
+  const marginM = Math.min(MAX_MARGIN_M, fixAgeS * MARGIN_GROWTH_M_PER_S);
+  const position = advancePosition(project(vessel), vessel.velocityMPerS, fixAgeS);
+  const track: RelativeTrack = {
+    position: subtractVectors(ZERO_VECTOR, position),
+    velocity: subtractVectors(velocity, vessel.velocityMPerS),
+  };
+  const zoneEntries = getZones(vessel).flatMap(([zone, polygon]) => {
+    const timeS = findEntryTimeS(polygon, track, marginM, WAKE_HORIZON_S);
+    return timeS === null ? [] : [{ zone, timeS }];
+  });
+
+  const { wake } = vessel;
+  const steadyS = wake?.formedSince ? getAgeS(wake.formedSince, serverTimeMs) : Infinity;
+  // A crossing that lies in or beyond a zone is never offered as a wave to ride.
+  const wakeCrossing = (wake ? findWakeCrossings(wake, track, steadyS) : []).find((crossing) =>
+    zoneEntries.every((entry) => entry.timeS > crossing.timeS),
+  );
+
+  return {
+    vessel,
+    position,
+    fixAgeS,
+    marginM,
+    distanceM: getDistanceToPolygonM(vessel.hullOutline, track.position),
+    zoneEntries: zoneEntries.filter(({ timeS }) => timeS <= WARNING_HORIZON_S),
+    wakeFormedFraction: wake ? getFormedFraction(wake, steadyS) : 0,
+    wakeCrossing: wakeCrossing ?? null,
+  };
+}

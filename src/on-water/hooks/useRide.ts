@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '@/services/services';
+import { RideMonitor, type RideState } from '../ride/ride-monitor';
+
+const INITIAL_STATE: RideState = {
+  situation: null,
+  hasTraffic: false,
+  warnings: { zoneWarning: null, otherShipCount: 0, dataWarnings: [] },
+};
+
+/** Monitors the ride while the caller is mounted, and re-renders it once a second. */
+export function useRide(): RideState {
+  const services = useServices();
+  const [state, setState] = useState(INITIAL_STATE);
+
+  useEffect(() => {
+    const monitor = new RideMonitor(services, { onUpdate: setState, onFix: () => undefined });
+    return () => monitor.stopMonitoring();
+  }, [services]);
+
+  return state;
+}

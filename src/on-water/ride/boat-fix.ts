@@ -1,0 +1,44 @@
+import type { PositionFix } from '@/services/location';
+import { SECOND_MS } from '@/time/durations';
+import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
+import { createProjection, getVectorBearingDeg, getVectorLength } from '../geometry/vectors';
+import type { BoatFix } from '../types';
+
+/** A coarser fix comes from cell towers or an "approximate location" permission, and counts as no fix. */
+const MAX_FIX_ERROR_M = 50;
+/** Below this speed a GPS course is noise. */
+const MIN_COURSE_SPEED_M_PER_S = 0.5;
+const MAX_DERIVATION_INTERVAL_S = 10;
+
+type Motion = Pick<BoatFix, 'speedMPerS' | 'courseDeg'>;
+
+function getReportedMotion({ speedKn, courseDeg }: PositionFix): Motion | null {
+  // Android reports an unknown speed and course as two zeros.
+  if (speedKn === null || courseDeg === null || (speedKn === 0 && courseDeg === 0)) return null;
+  return { speedMPerS: speedKn * METERS_PER_SECOND_PER_KNOT, courseDeg };
+}
+
+function deriveMotion(previous: BoatFix | null, fix: PositionFix): Motion | null {
+  if (!previous) return null;
+  const intervalS = (fix.timeMs - previous.timeMs) / SECOND_MS;
+  if (intervalS <= 0 || intervalS > MAX_DERIVATION_INTERVAL_S) return null;
+  const displacement = createProjection(previous)(fix);
+  const speedMPerS = fix.speedKn
+    ? fix.speedKn * METERS_PER_SECOND_PER_KNOT
+    : getVectorLength(displacement) / intervalS;
+  return { speedMPerS, courseDeg: getVectorBearingDeg(displacement) };
+}
+
+/** Returns the boat's fix after `fix`: `previous` if `fix` is unusable, and with a velocity even if it has none. */
+export function mergeBoatFix(previous: BoatFix | null, fix: PositionFix): BoatFix | null {
+  if (fix.accuracyM !== null && fix.accuracyM > MAX_FIX_ERROR_M) return previous;
+  if (fix.timeMs === previous?.timeMs) return previous;
+  const motion = getReportedMotion(fix) ?? deriveMotion(previous, fix);
+  const isMoving = motion !== null && motion.speedMPerS >= MIN_COURSE_SPEED_M_PER_S;
+  return {
+    lat: fix.lat,
+    lon: fix.lon,
+    timeMs: fix.timeMs,
+    ...(isMoving ? motion : { speedMPerS: 0, courseDeg: previous?.courseDeg ?? null }),
+  };
+}

@@ -1,0 +1,18 @@
+import { clamp, round } from 'es-toolkit';
+import { requestApi } from '@/api/client';
+import type { Coordinate } from '@/geometry/coordinates';
+import type { OnWaterVessel, Traffic } from '../types';
+
+/** About 100 m, which is enough to choose the ships. The exact position stays on the device. */
+const POSITION_DECIMAL_COUNT = 3;
+
+export async function fetchTraffic({ lat, lon }: Coordinate, signal: AbortSignal): Promise<Traffic> {
+  const query = { lat: round(lat, POSITION_DECIMAL_COUNT), lon: round(lon, POSITION_DECIMAL_COUNT) };
+  const sentAtMs = Date.now();
+  const { feedStatus, serverTime, vessels } = await requestApi('get', '/on-water/traffic', { query, signal });
+  const receivedAtMs = Date.now();
+  // The server read its clock during the request, so only a reading outside that interval proves an offset.
+  const serverTimeMs = Date.parse(serverTime);
+  const serverClockOffsetMs = serverTimeMs - clamp(serverTimeMs, sentAtMs, receivedAtMs);
+  return { feedStatus, vessels: vessels as OnWaterVessel[], receivedAtMs, serverClockOffsetMs };
+}

@@ -1,0 +1,65 @@
+import type { Warning, ZoneWarning } from '@/on-water/warnings/find-warnings';
+import { type HeldWarning, holdWarnings, selectVisibleWarnings } from '@/on-water/warnings/hold-warnings';
+import { createShip } from './support/factories';
+
+function createWarning(mmsi: number, entryTimeS: number, zone: ZoneWarning['zone'] = 'bow'): ZoneWarning {
+  return { kind: 'zone', vessel: createShip({ mmsi }), zone, entryTimeS };
+}
+
+/** Feeds one list of warnings a second, and returns what is visible after each. */
+function playWarnings(updates: Warning[][]) {
+  let held: HeldWarning[] = [];
+  return updates.map((warnings, index) => {
+    held = holdWarnings(held, warnings, index * 1000);
+    return selectVisibleWarnings(held);
+  });
+}
+
+function getShownMmsis(updates: Warning[][]) {
+  return playWarnings(updates).map(({ zoneWarning }) => zoneWarning?.vessel.mmsi ?? null);
+}
+
+it('holds a warning while the course wobbles across the edge of a zone', () => {
+  expect(getShownMmsis([[createWarning(1, 80)], [], [], [createWarning(1, 77)], []])).toEqual([
+    1, 1, 1, 1, 1,
+  ]);
+});
+
+it('clears a warning 5 s after its cause', () => {
+  expect(getShownMmsis([[createWarning(1, 80)], [], [], [], [], []]).slice(-2)).toEqual([1, null]);
+});
+
+it('does not alternate between two ships that are about as near', () => {
+  const updates = [
+    [createWarning(1, 60), createWarning(2, 61)],
+    [createWarning(1, 60), createWarning(2, 59)],
+  ];
+  expect(getShownMmsis(updates)).toEqual([1, 1]);
+});
+
+it('switches at once to a ship that is clearly sooner', () => {
+  expect(getShownMmsis([[createWarning(1, 60)], [createWarning(1, 59), createWarning(2, 30)]])).toEqual([
+    1, 2,
+  ]);
+});
+
+it('ranks being inside a zone above any countdown', () => {
+  expect(getShownMmsis([[createWarning(1, 1)], [createWarning(1, 0.5), createWarning(2, 0)]])).toEqual([
+    1, 2,
+  ]);
+});
+
+it('counts a further ship once, whatever its zones', () => {
+  const [visible] = playWarnings([
+    [createWarning(1, 10), createWarning(2, 20), createWarning(2, 70, 'stand-off')],
+  ]);
+  expect(visible?.otherShipCount).toBe(1);
+});
+
+it('shows data warnings beside a zone warning, GPS first', () => {
+  const [visible] = playWarnings([[{ kind: 'offline' }, { kind: 'gps-lost' }, createWarning(1, 10)]]);
+  expect(visible).toMatchObject({
+    zoneWarning: {},
+    dataWarnings: [{ kind: 'gps-lost' }, { kind: 'offline' }],
+  });
+});
