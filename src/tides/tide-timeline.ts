@@ -108,3 +108,7 @@ export function getDayIndex({ days }: TideTimeline, timeMs: number): number {
   const dayIndex = days.findIndex(({ endMs }) => timeMs < endMs);
   return dayIndex === -1 ? days.length - 1 : dayIndex;
 }
+
+export function getDayExtremes({ extremes }: TideTimeline, { startMs, endMs }: TideDay): TideExtreme[] {
+  return extremes.filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs);
+}

@@ -7,19 +7,17 @@ interface InlineReadingProps {
   icon: ReactNode;
   /** `null` while loading. */
   text: string | null;
-  /** Read by screen readers in place of `text`, where the icon carries meaning. */
-  label?: string;
 }
 
 /** A short value beside its icon. */
-export function InlineReading({ icon, text, label }: InlineReadingProps): ReactElement {
+export function InlineReading({ icon, text }: InlineReadingProps): ReactElement {
   return (
     <View style={styles.row}>
       {icon}
       {text === null ? (
         <Skeleton width={76} height={14} />
       ) : (
-        <Text aria-label={label} color="labelSecondary" style={styles.text}>
+        <Text color="labelSecondary" style={styles.text}>
           {text}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { type ReactElement, type ReactNode, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { createCurvePaths, type CurveScale } from '@/tides/curve-geometry';
 import type { Curve } from '@/tides/tide-timeline';
@@ -9,10 +9,18 @@ interface CurveShapeProps {
   scale: CurveScale;
   baselineY: number;
   strokeWidth: number;
+  /** Drawn over the area and under the line. */
+  children?: ReactNode;
 }
 
 /** The tide's line over its fading area, inside an `Svg`. */
-export function CurveShape({ curve, scale, baselineY, strokeWidth }: CurveShapeProps): ReactElement {
+export function CurveShape({
+  curve,
+  scale,
+  baselineY,
+  strokeWidth,
+  children,
+}: CurveShapeProps): ReactElement {
   const theme = useTheme();
   const gradientId = useId();
   const { line, area } = createCurvePaths(curve, scale, baselineY);
@@ -32,6 +40,7 @@ export function CurveShape({ curve, scale, baselineY, strokeWidth }: CurveShapeP
         </LinearGradient>
       </Defs>
       <Path d={area} fill={`url(#${gradientId})`} />
+      {children}
       <Path d={line} fill="none" stroke={theme.tide} strokeWidth={strokeWidth} strokeLinejoin="round" />
     </>
   );

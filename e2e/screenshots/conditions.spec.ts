@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { createSpot, WEST_POINT } from '../support/spots';
+
+const HOUR_MS = 3_600_000;
+const GALVESTON = createSpot('Bolivar Roads at the end of North Jetty!', 29.37, -94.8);
+const VANCOUVER = createSpot('Spanish Banks', 49.283, -123.22);
+const OPEN_OCEAN = createSpot('Mid Pacific', 40, -140);
+
+async function scrollToText(page: Page, text: string | RegExp) {
+  await page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+}
+
+test('tide and wind', async ({ app, page }) => {
+  for (const arrivalInMinutes of [50, 110]) {
+    await app.postControl('/feed/ships', { lat: WEST_POINT.lat, lon: WEST_POINT.lon, arrivalInMinutes });
+  }
+  await app.open('/conditions', { spots: [WEST_POINT] });
+  await expect(page.getByText(/Clean faces/)).toBeVisible();
+  await expect(page.getByText(/^Now · /)).toBeVisible();
+  await app.saveScreenshot('conditions', ['small', 'tablet']);
+
+  await page.getByRole('radio', { name: 'Expert' }).click();
+  await page.getByRole('slider', { name: 'Tide curve' }).click({ position: { x: 340, y: 80 } });
+  await app.saveScreenshot('conditions-scrubbed', ['small']);
+  await scrollToText(page, /^Wind: Open-Meteo/);
+  await app.saveScreenshot('conditions-expert', ['small']);
+  await page.getByRole('button', { name: 'Show model details' }).click();
+  await scrollToText(page, /^Wind: Open-Meteo/);
+  await app.saveScreenshot('conditions-model-details');
+  await scrollToText(page, /^Heights are above/);
+  await app.saveScreenshot('conditions-stations');
+  await page.getByRole('button', { name: /Tide station/ }).click();
+  await expect(page.getByText(/Best match/)).toBeVisible();
+  await app.saveScreenshot('conditions-station-picker');
+
+  await page.goto('/tide-table');
+  await expect(page.getByText('Today')).toBeVisible();
+  await app.saveScreenshot('tide-table', ['small']);
+
+  await app.setOffline(true);
+  await app.advanceClock(5 * HOUR_MS);
+  await page.goto('/conditions');
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await app.saveScreenshot('conditions-offline');
+});
+
+test('other coasts', async ({ app, page }) => {
+  await app.open('/conditions', { spots: [GALVESTON, VANCOUVER, OPEN_OCEAN] });
+  await expect(page.getByText(/^Now · /)).toBeVisible();
+  await app.saveScreenshot('conditions-galveston', ['small']);
+  await page.getByRole('button', { name: /change spot/ }).click();
+  await page.getByRole('radio', { name: VANCOUVER.name }).click();
+  await expect(page.getByText('No current station nearby')).toBeVisible();
+  await app.saveScreenshot('conditions-vancouver');
+  await page.getByRole('button', { name: /change spot/ }).click();
+  await page.getByRole('radio', { name: OPEN_OCEAN.name }).click();
+  await expect(page.getByText('No tide station nearby')).toBeVisible();
+  await app.saveScreenshot('conditions-no-station');
+});
+
+test('loading, error and unavailable', async ({ app, page }) => {
+  await app.postControl('/weather/mode', { mode: 'outage' });
+  await app.stallRequests('/tides');
+  await app.stallRequests('/wind');
+  await app.open('/conditions', { spots: [WEST_POINT] });
+  await expect(page.getByLabel('Loading wind')).toBeVisible();
+  await app.saveScreenshot('conditions-loading');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.failRequests('/tides');
+  await page.reload();
+  await expect(page.getByText('No tide data')).toBeVisible();
+  await expect(page.getByText('Wind unavailable')).toBeVisible();
+  await app.saveScreenshot('conditions-error');
+});
+
+test('no spots', async ({ app, page }) => {
+  await app.open('/conditions');
+  await expect(page.getByText('Save a spot to see its tide')).toBeVisible();
+  await app.saveScreenshot('conditions-empty');
+});

@@ -1,0 +1,1 @@
+export { TideTableScreen as default } from '@/tides/components/TideTableScreen';

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { formatCompassPoint } from '@/geometry/compass';
+import type { Spot } from '@/spots/spot';
+import { useTides } from '@/tides/hooks/useTides';
+import { describeDatum } from '@/tides/station-text';
+import type { CurrentTimeline } from '@/tides/tide-timeline';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { useUnitFormat } from '@/units/useUnits';
+import { StationPicker } from './StationPicker';
+
+/** Names the stations behind a spot's tide and current, and opens the choice of tide station. */
+export function StationSection({ spot }: { spot: Spot }): ReactElement | null {
+  const { timeline } = useTides(spot);
+  const { formatDistance } = useUnitFormat();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (!timeline) return null;
+
+  const { station, current } = timeline;
+  const footer = [
+    `Heights are above ${describeDatum(station.datum)}, and times are local to the spot.`,
+    'Weather and river flow can shift them. Not for navigation.',
+    `Data: ${station.source}, through the ${station.attribution}`,
+  ].join(' ');
+  return (
+    <Section title="Stations" footer={footer}>
+      <ListGroup>
+        <ListRow
+          icon="tide"
+          title={station.name}
+          subtitle={`Tide station · ${formatDistance(station.distanceM).text} away`}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        {current && (
+          <ListRow
+            icon="wave"
+            title={current.station.name}
+            subtitle={`Current station · ${formatDistance(current.station.distanceM).text} away${describeFlow(current)}`}
+          />
+        )}
+      </ListGroup>
+      {isPickerOpen && (
+        <StationPicker spot={spot} stationId={station.id} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Section>
+  );
+}
+
+function describeFlow({ floodDirectionDeg, ebbDirectionDeg }: CurrentTimeline): string {
+  if (floodDirectionDeg === null || ebbDirectionDeg === null) return '';
+  return `\nFloods ${formatCompassPoint(floodDirectionDeg)}, ebbs ${formatCompassPoint(ebbDirectionDeg)}`;
+}

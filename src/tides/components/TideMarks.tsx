@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePredictions } from '@/forecast/hooks/usePredictions';
+import { getArrivalTimeMs, getDueWakes } from '@/forecast/prediction';
+import { getQualityLevel } from '@/forecast/quality';
+import type { Spot } from '@/spots/spot';
+import { PLOT_HEIGHT } from '@/tides/chart-layout';
+import { type CurveScale, getX, getY } from '@/tides/curve-geometry';
+import { getCurveValue, type TideTimeline } from '@/tides/tide-timeline';
+import { MINUTE_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
+import { applyOpacity, useTheme } from '@/ui/theme';
+
+const DOT_SIZE = 10;
+
+interface TideMarksProps {
+  spot: Spot;
+  timeline: TideTimeline;
+  scale: CurveScale;
+}
+
+/** Marks the present, and each wake that is due at the spot, on the curve. */
+export function TideMarks({ spot, timeline, scale }: TideMarksProps): ReactElement {
+  const theme = useTheme();
+  const nowMs = useNow(MINUTE_MS);
+  const { predictions } = usePredictions(spot);
+  return (
+    <>
+      <View
+        style={[
+          styles.nowLine,
+          { left: getX(scale, nowMs), backgroundColor: applyOpacity(theme.accent, 0.5) },
+        ]}
+      />
+      {getDueWakes(predictions, nowMs).map((wake) => {
+        const timeMs = getArrivalTimeMs(wake);
+        const heightM = getCurveValue(timeline.heightsM, timeMs);
+        if (heightM === null) return null;
+        const color = wake.filterReason ? 'inactiveVessel' : getQualityLevel(wake.quality).color;
+        const position = {
+          left: getX(scale, timeMs) - DOT_SIZE / 2,
+          top: getY(scale, heightM) - DOT_SIZE / 2,
+        };
+        return (
+          <View
+            key={wake.id}
+            style={[styles.dot, position, { backgroundColor: theme[color], borderColor: theme.background }]}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  nowLine: { position: 'absolute', top: 0, width: 1, height: PLOT_HEIGHT, marginLeft: -0.5 },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 1.5,
+  },
+});

@@ -1,0 +1,43 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelectedSpot } from '@/spots/hooks/useSpots';
+import { describeDatum } from '@/tides/station-text';
+import { getDayIndex } from '@/tides/tide-timeline';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { TideGate } from './TideGate';
+import { TideTableDay } from './TideTableDay';
+
+const DAY_COUNT = 30;
+
+export function TideTableScreen(): ReactElement {
+  const spot = useSelectedSpot();
+  if (!spot) return <Redirect href="/conditions" />;
+  return (
+    <Screen title="Highs and lows">
+      <TideGate spot={spot}>
+        {(timeline, nowMs) => {
+          const todayIndex = getDayIndex(timeline, nowMs);
+          return (
+            <>
+              <View style={styles.header}>
+                <Text variant="heading">{spot.name}</Text>
+                <Text color="labelSecondary">
+                  {timeline.station.name} station · heights above {describeDatum(timeline.station.datum)}
+                </Text>
+              </View>
+              {timeline.days.slice(todayIndex, todayIndex + DAY_COUNT).map((day, index) => (
+                <TideTableDay key={day.startMs} timeline={timeline} day={day} isToday={index === 0} />
+              ))}
+            </>
+          );
+        }}
+      </TideGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 2, paddingHorizontal: 4 },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCompassPoint } from '@/geometry/compass';
+import { formatLocalTime } from '@/time/time-zones';
+import { Text } from '@/ui/Text';
+import { applyOpacity, useTheme } from '@/ui/theme';
+import { useUnitFormat } from '@/units/useUnits';
+import type { WindHour } from '@/wind/wind-hours';
+import { getWindLevel, getWindVerdict, VERDICT_HOUR_COUNT } from '@/wind/wind-verdict';
+import { WindArrow } from './WindArrow';
+
+const MAX_BAR_HEIGHT = 40;
+/** The least speed that fills a bar, so that a calm day looks calm. */
+const MIN_FULL_SCALE_KN = 18;
+const HOURS_PER_LABEL = 3;
+
+interface BeginnerWindProps {
+  present: WindHour;
+  hours: WindHour[];
+  timeZone: string;
+}
+
+/** The wind now, what it means for the wave, and the next hours as bars. */
+export function BeginnerWind({ present, hours, timeZone }: BeginnerWindProps): ReactElement {
+  const theme = useTheme();
+  const { formatSpeed } = useUnitFormat();
+  const { color } = getWindLevel(present.speedKn);
+  const nextHours = hours.slice(0, VERDICT_HOUR_COUNT);
+  const fullScaleKn = Math.max(MIN_FULL_SCALE_KN, ...nextHours.map(({ speedKn }) => speedKn));
+  return (
+    <>
+      <View accessible style={styles.headline}>
+        <View style={styles.text}>
+          <Text variant="hero" isTabular>
+            {formatSpeed(present.speedKn, 0).text}
+            {present.directionDeg !== null && (
+              <Text variant="row" color={color}>{` from ${formatCompassPoint(present.directionDeg)}`}</Text>
+            )}
+          </Text>
+          <Text variant="row" weight="regular">
+            {getWindVerdict(hours, timeZone)}
+          </Text>
+        </View>
+        {present.directionDeg !== null && (
+          <View style={[styles.halo, { backgroundColor: applyOpacity(theme[color], 0.15) }]}>
+            <WindArrow directionDeg={present.directionDeg} size={24} color={color} />
+          </View>
+        )}
+      </View>
+      <View aria-hidden style={styles.bars}>
+        {nextHours.map(({ timeMs, speedKn }, index) => (
+          <View key={timeMs} style={styles.hour}>
+            <Text color="labelSecondary" allowFontScaling={false} style={styles.figure}>
+              {formatSpeed(speedKn, 0).value}
+            </Text>
+            <View
+              style={[
+                styles.bar,
+                {
+                  height: (MAX_BAR_HEIGHT * speedKn) / fullScaleKn,
+                  backgroundColor: theme[getWindLevel(speedKn).color],
+                },
+              ]}
+            />
+            <Text color="labelTertiary" allowFontScaling={false} style={[styles.figure, styles.time]}>
+              {index % HOURS_PER_LABEL === 0 &&
+                (index === 0 ? 'Now' : formatLocalTime(timeMs, timeZone, 'h A'))}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {!present.isCorrected && (
+        <Text variant="footnote" color="labelTertiary">
+          Uncorrected: no recent buoy reading nearby.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  text: { flex: 1 },
+  halo: { width: 48, height: 48, borderRadius: 24, alignItems: 'center', justifyContent: 'center' },
+  bars: { flexDirection: 'row', alignItems: 'flex-end' },
+  hour: { flex: 1, alignItems: 'center', gap: 2 },
+  bar: { width: '70%', minHeight: 4, borderRadius: 4 },
+  figure: { height: 16, fontSize: 12, lineHeight: 16, textAlign: 'center' },
+  time: { width: 44, marginTop: 2 },
+});

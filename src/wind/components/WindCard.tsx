@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Coordinate } from '@/geometry/coordinates';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { ErrorState } from '@/ui/ErrorState';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { useWind } from '@/wind/hooks/useWind';
+import { setWindView, useWindView } from '@/wind/hooks/useWindView';
+import { BeginnerWind } from './BeginnerWind';
+import { ExpertWind } from './ExpertWind';
+
+const VIEW_OPTIONS = [
+  { value: 'beginner', label: 'Beginner' },
+  { value: 'expert', label: 'Expert' },
+] as const;
+
+export function WindCard({ spot }: { spot: Coordinate }): ReactElement {
+  const { wind, hours, ageNote, problem, timeZone, nowMs, error, refetch } = useWind(spot);
+  const view = useWindView();
+  const [present] = hours;
+
+  if (wind?.forecast && present) {
+    return (
+      <Card style={styles.card}>
+        <SegmentedControl label="Wind view" options={VIEW_OPTIONS} value={view} onChange={setWindView} />
+        {ageNote && (
+          <Text weight="semibold" color="warning">
+            {ageNote}
+          </Text>
+        )}
+        {view === 'beginner' ? (
+          <BeginnerWind present={present} hours={hours} timeZone={timeZone} />
+        ) : (
+          <ExpertWind
+            forecast={wind.forecast}
+            buoy={wind.buoy}
+            hours={hours}
+            timeZone={timeZone}
+            nowMs={nowMs}
+          />
+        )}
+      </Card>
+    );
+  }
+  if (!problem) {
+    return (
+      <Card accessible role="progressbar" aria-label="Loading wind" style={styles.card}>
+        <Skeleton height={44} radius={12} />
+        <Skeleton width={136} height={36} />
+        <Skeleton width="80%" height={18} />
+        <Skeleton height={64} radius={12} />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      {error ? (
+        <ErrorState
+          title={wind?.forecast ? 'Saved wind has run out' : 'No wind data'}
+          error={error}
+          onRetry={refetch}
+        />
+      ) : (
+        <EmptyState
+          icon="wind"
+          color="warning"
+          title="Wind unavailable"
+          message="The weather models aren’t reaching Wakefront right now."
+          action={{ label: 'Retry', onPress: refetch }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+});
