@@ -1,5 +1,6 @@
 import type { Clock } from '../../src/common/clock.js';
 import type { Coordinate } from '../../src/common/geometry.js';
+import { SECOND_MS } from '../../src/common/units.js';
 import { findCoverageRegion } from '../../src/geography/coverage.js';
 import type { JsonFeedRecord } from '../../src/vessels/feed/json-record.js';
 import { getAnchoredBoatRecords } from './anchored-boats.js';
@@ -7,11 +8,12 @@ import { createInjectedShip, type InjectedShip, type ShipRequest } from './injec
 import type { RecordSource } from './record-source.js';
 
 const FIRST_INJECTED_MMSI = 999_000_001;
+const INJECTED_MMSI_COUNT = 90_000;
 
 /** The state of the fake JSON vessel feed. */
 export class FakeFeed {
   private readonly injectedShips = new Map<number, InjectedShip>();
-  private nextMmsi = FIRST_INJECTED_MMSI;
+  private nextMmsi: number;
   private lastPollTimeMs = 0;
   private isSilenced: (position: Coordinate) => boolean = () => false;
 
@@ -19,7 +21,10 @@ export class FakeFeed {
   constructor(
     private readonly clock: Clock,
     public getTrafficRecords: RecordSource = () => [],
-  ) {}
+  ) {
+    // An MMSI that the dev database remembers from before a restart would be rejected as a jump.
+    this.nextMmsi = FIRST_INJECTED_MMSI + (Math.floor(clock.getTimeMs() / SECOND_MS) % INJECTED_MMSI_COUNT);
+  }
 
   /** A second request with the same `mmsi` replaces the ship. */
   injectShip(request: ShipRequest): InjectedShip {

@@ -20,13 +20,13 @@ export interface FerryService {
 export const FERRY_SERVICES: FerryService[] = [
   {
     terminalNames: ['Seattle', 'Bainbridge Island'],
-    waypoints: [[-122.3405, 47.6026], [-122.41, 47.606], [-122.485, 47.607], [-122.495, 47.611], [-122.4985, 47.619], [-122.508, 47.622]],
+    waypoints: [[-122.343, 47.6026], [-122.41, 47.606], [-122.485, 47.607], [-122.495, 47.611], [-122.4985, 47.619], [-122.508, 47.622]],
     crossingMinutes: 30, headwayMinutes: 60, departureMinute: 10, lengthM: 140, beamM: 27,
     vesselNames: ['MADRONA', 'SALAL'],
   },
   {
     terminalNames: ['Seattle Pier 50', 'Kingston Marina'],
-    waypoints: [[-122.339, 47.6003], [-122.4, 47.615], [-122.445, 47.645], [-122.459, 47.67], [-122.455, 47.75], [-122.47, 47.783], [-122.494, 47.7925]],
+    waypoints: [[-122.343, 47.5995], [-122.4, 47.615], [-122.445, 47.645], [-122.459, 47.67], [-122.455, 47.75], [-122.47, 47.783], [-122.494, 47.7925]],
     crossingMinutes: 40, headwayMinutes: 60, departureMinute: 35, lengthM: 43, beamM: 12,
     vesselNames: ['SWIFT AUK', 'SWIFT LOON'],
   },
@@ -44,13 +44,13 @@ export const FERRY_SERVICES: FerryService[] = [
   },
   {
     terminalNames: ['Horseshoe Bay', 'Departure Bay'],
-    waypoints: [[-123.271, 49.378], [-123.272, 49.385], [-123.29, 49.386], [-123.31, 49.365], [-123.33, 49.32], [-123.43, 49.295], [-123.91, 49.208], [-123.945, 49.203], [-123.953, 49.196]],
+    waypoints: [[-123.271, 49.378], [-123.272, 49.385], [-123.29, 49.386], [-123.31, 49.365], [-123.33, 49.32], [-123.43, 49.295], [-123.91, 49.21], [-123.948, 49.2055], [-123.956, 49.198]],
     crossingMinutes: 95, headwayMinutes: 60, departureMinute: 25, lengthM: 160, beamM: 28,
     vesselNames: ['ARBUTUS COAST', 'CEDAR COAST', 'GARRY OAK COAST', 'SITKA COAST'],
   },
   {
     terminalNames: ['San Francisco', 'Larkspur'],
-    waypoints: [[-122.39, 37.797], [-122.388, 37.808], [-122.406, 37.86], [-122.415, 37.882], [-122.45, 37.922], [-122.478, 37.932], [-122.5, 37.94]],
+    waypoints: [[-122.39, 37.797], [-122.388, 37.808], [-122.406, 37.86], [-122.415, 37.882], [-122.45, 37.922], [-122.478, 37.929], [-122.496, 37.936]],
     crossingMinutes: 30, headwayMinutes: 60, departureMinute: 5, lengthM: 44, beamM: 11,
     vesselNames: ['MANZANITA', 'TOYON'],
   },
@@ -62,7 +62,7 @@ export const FERRY_SERVICES: FerryService[] = [
   },
   {
     terminalNames: ['Galveston', 'Port Bolivar'],
-    waypoints: [[-94.7735, 29.3295], [-94.777, 29.338], [-94.784, 29.352], [-94.781, 29.361]],
+    waypoints: [[-94.772, 29.3335], [-94.773, 29.34], [-94.783, 29.353], [-94.781, 29.361]],
     crossingMinutes: 15, headwayMinutes: 30, departureMinute: 0, lengthM: 80, beamM: 20,
     vesselNames: ['SPOONBILL', 'SANDERLING'],
   },

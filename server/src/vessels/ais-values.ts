@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import type { VesselPosition, VesselType } from './vessel.js';
 
 // AIS marks "not available" with a value just outside each range: speed 102.3, course 360, heading 511,
@@ -7,6 +8,7 @@ const MAX_MMSI = 999_999_999;
 const MAX_LENGTH_M = 500;
 const MAX_BEAM_M = 100;
 const MAX_NAME_LENGTH = 60;
+const DECIMAL_COUNT = 3;
 
 type OptionalNumber = number | null | undefined;
 
@@ -67,6 +69,8 @@ export function getVesselType(aisTypeCode: number): VesselType {
   }
 }
 
+/** Rounds as well, because a `real` column refuses a value such as 1e-300 and with it the whole batch. */
 function getValueBelow(value: OptionalNumber, limit: number): number | null {
-  return typeof value === 'number' && value >= 0 && value < limit ? value : null;
+  const rounded = round(value ?? NaN, DECIMAL_COUNT);
+  return rounded >= 0 && rounded < limit ? rounded : null;
 }

@@ -1,5 +1,4 @@
 import { mapValues } from 'es-toolkit';
-import { z } from 'zod';
 import {
   getVesselType,
   isMmsi,
@@ -8,6 +7,7 @@ import {
   normalizeName,
   normalizePosition,
 } from './ais-values.js';
+import { type DateOrder, needsDateOrder, parseSpreadsheetTime } from './spreadsheet-time.js';
 import type { Vessel } from './vessel.js';
 
 /** The archive renamed its columns in 2025. Case, spaces and underscores are ignored. */
@@ -33,15 +33,12 @@ export interface CadastreRow {
   cells: string[];
   columnIndexes: ColumnIndexes;
   lineNumber: number;
+  dateOrder: DateOrder | null;
 }
 
 const EMPTY_VALUE_PATTERN = /^(|-|#?n\/?a|nan|null|none)$/i;
-const YEAR_FIRST_TIME_PATTERN =
-  /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d?)(:\d\d)(:\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d:\d\d)?$/;
 /** Files before 2021 store a course above 204.7° as a signed 12-bit count of tenths. */
 const SIGNED_COURSE_OFFSET_DEG = 409.6;
-
-const isoTimeSchema = z.iso.datetime({ offset: true });
 
 /** Returns null when `cells` is not a header row. */
 export function findColumnIndexes(cells: string[]): ColumnIndexes | null {
@@ -93,13 +90,13 @@ function getNumber(row: CadastreRow, column: Column): number | null {
   return value;
 }
 
-/** Reads a time with no offset as UTC. Day-first and month-first dates cannot be told apart, so both are refused. */
 function getTimeMs(row: CadastreRow): number {
-  const match = YEAR_FIRST_TIME_PATTERN.exec(getText(row, 'time') ?? '') ?? [];
-  const [, year, month, day, hour = '', minute, second = ':00', offset = 'Z'] = match;
-  const isoTime = `${year}-${month}-${day}T${hour.padStart(2, '0')}${minute}${second}${offset}`;
-  if (isoTimeSchema.safeParse(isoTime).success) return Date.parse(isoTime);
-  throw createCellError(row, 'time', 'is not a valid time; format the column as YYYY-MM-DD HH:MM:SS');
+  const text = getText(row, 'time') ?? '';
+  const timeMs = parseSpreadsheetTime(text, row.dateOrder);
+  if (timeMs !== null) return timeMs;
+  const problem =
+    needsDateOrder(text) && !row.dateOrder ? 'can be day-first or month-first' : 'is not a valid time';
+  throw createCellError(row, 'time', `${problem}; format the column as YYYY-MM-DD HH:MM:SS`);
 }
 
 function createCellError(row: CadastreRow, column: Column, problem: string): Error {

@@ -10,6 +10,7 @@ import {
   findColumnIndexes,
   parseCadastreRow,
 } from './marine-cadastre-row.js';
+import { type DateOrder, detectDateOrder, needsDateOrder } from './spreadsheet-time.js';
 import type { Vessel } from './vessel.js';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -29,10 +30,12 @@ interface Header {
  */
 export async function* readMarineCadastre(path: string): AsyncGenerator<Vessel> {
   try {
-    const { delimiter, lineNumber, columnIndexes } = await findHeader(path);
+    const header = await findHeader(path);
+    const { delimiter, lineNumber, columnIndexes } = header;
+    const dateOrder = await findDateOrder(path, header);
     for await (const { record, info } of readRows(path, { delimiter })) {
       if (info.lines <= lineNumber) continue;
-      const row: CadastreRow = { cells: record, columnIndexes, lineNumber: info.lines };
+      const row: CadastreRow = { cells: record, columnIndexes, lineNumber: info.lines, dateOrder };
       const vessel = parseCadastreRow(row);
       if (vessel) yield vessel;
     }
@@ -50,6 +53,20 @@ async function findHeader(path: string): Promise<Header> {
   }
   const { mmsi, time, lat, lon } = COLUMN_NAMES;
   throw new Error(`no header with the columns ${[mmsi[0], time[0], lat[0], lon[0]].join(', ')}`);
+}
+
+/** Reads ahead to the first date that settles the order. For any other form that is the first row. */
+async function findDateOrder(
+  path: string,
+  { delimiter, lineNumber, columnIndexes }: Header,
+): Promise<DateOrder | null> {
+  for await (const { record, info } of readRows(path, { delimiter })) {
+    if (info.lines <= lineNumber) continue;
+    const text = record[columnIndexes.time]?.trim() ?? '';
+    const dateOrder = detectDateOrder(text);
+    if (dateOrder || !needsDateOrder(text)) return dateOrder;
+  }
+  return null;
 }
 
 function readRows(path: string, options: Options): AsyncIterable<{ record: string[]; info: Info }> {

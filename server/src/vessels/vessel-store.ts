@@ -119,7 +119,7 @@ export class VesselStore implements OnModuleInit {
     const newFixes = await this.repository.findNewFixes(
       vessels.map(({ mmsi }) => ({
         mmsi,
-        afterMs: Math.max(trackStartMs, getHistoryFixes(mmsi).at(-1)?.timeMs ?? 0),
+        afterMs: Math.max(trackStartMs - 1, getHistoryFixes(mmsi).at(-1)?.timeMs ?? 0),
       })),
     );
     for (const vessel of vessels) {

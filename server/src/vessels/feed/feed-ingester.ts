@@ -37,7 +37,8 @@ export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
     private readonly leaderElection: LeaderElection,
   ) {
     const url = new URL(config.get('VESSEL_FEED_URL', { infer: true }));
-    this.source = url.protocol === 'tcp:' ? new NmeaFeed(url, this, clock) : new JsonFeed(url.href, this);
+    this.source =
+      url.protocol === 'tcp:' ? new NmeaFeed(url, this, clock) : new JsonFeed(url.href, this, clock);
   }
 
   onModuleInit(): void {

@@ -3,27 +3,25 @@ import { Logger } from '@nestjs/common';
 import split from 'split2';
 import type { Clock } from '../../common/clock.js';
 import { getErrorMessage } from '../../common/errors.js';
-import { MINUTE_MS, SECOND_MS } from '../../common/units.js';
+import { SECOND_MS } from '../../common/units.js';
 import type { FeedSource, ReportSink } from './feed-source.js';
 import { NmeaDecoder } from './nmea-decoder.js';
+import { RetryBackoff } from './retry-backoff.js';
 
 /** A sentence has at most 82 characters, and its tag block about as many. */
 const MAX_LINE_LENGTH = 1024;
 /** Discards an endless line as it arrives, in place of buffering it. */
 const SPLIT_OPTIONS = { maxLength: MAX_LINE_LENGTH, skipOverflow: true };
 export const SILENCE_TIMEOUT_MS = 90 * SECOND_MS;
-const MIN_RECONNECT_DELAY_MS = SECOND_MS;
-const MAX_RECONNECT_DELAY_MS = MINUTE_MS;
 
 /** Reads AIS sentences from a TCP server, and reconnects when the connection fails or yields no report. */
 export class NmeaFeed implements FeedSource {
   readonly updateIntervalMs = SECOND_MS;
   private readonly logger = new Logger(NmeaFeed.name);
   private readonly decoder = new NmeaDecoder();
+  private readonly backoff = new RetryBackoff();
   private socket: Socket | null = null;
   private lastActivityTimeMs = 0;
-  private reconnectTimeMs = 0;
-  private reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
 
   constructor(
     private readonly url: URL,
@@ -35,7 +33,7 @@ export class NmeaFeed implements FeedSource {
 
   update(): void {
     const nowMs = this.clock.getTimeMs();
-    if (!this.socket && nowMs >= this.reconnectTimeMs) this.openSocket();
+    if (!this.socket && this.backoff.isRetryDue(nowMs)) this.openSocket();
     if (this.socket && nowMs - this.lastActivityTimeMs > SILENCE_TIMEOUT_MS) {
       this.scheduleReconnect(this.socket, `no report for ${SILENCE_TIMEOUT_MS} ms`);
     }
@@ -68,7 +66,7 @@ export class NmeaFeed implements FeedSource {
       this.sink.countInvalidRecord();
     } else if (result !== 'ignored') {
       this.lastActivityTimeMs = nowMs;
-      this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+      this.backoff.recordSuccess();
       this.sink.addReport(result);
     }
   }
@@ -76,8 +74,7 @@ export class NmeaFeed implements FeedSource {
   private scheduleReconnect(socket: Socket, reason: string): void {
     if (socket !== this.socket) return;
     this.close();
-    this.logger.warn(`Vessel feed connection lost: ${reason}. Reconnecting in ${this.reconnectDelayMs} ms`);
-    this.reconnectTimeMs = this.clock.getTimeMs() + this.reconnectDelayMs;
-    this.reconnectDelayMs = Math.min(2 * this.reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
+    this.logger.warn(`Vessel feed connection lost: ${reason}`);
+    this.backoff.recordFailure(this.clock.getTimeMs());
   }
 }

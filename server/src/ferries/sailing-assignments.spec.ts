@@ -1,0 +1,106 @@
+import { describe, expect, it } from 'vitest';
+import { createVessel } from '../../test/support/vessels.js';
+import { toLonLat } from '../common/geometry.js';
+import { MINUTE_MS } from '../common/units.js';
+import type { Vessel } from '../vessels/vessel.js';
+import { type SailingAssignment, updateAssignments } from './sailing-assignments.js';
+import type { ScheduledSailing } from './scheduled-sailings.js';
+import type { Terminal } from './timetable.js';
+
+const CITY: Terminal = { id: 'city', name: 'City', lat: 47.6, lon: -122.35 };
+const WEST: Terminal = { id: 'west', name: 'West', lat: 47.6, lon: -122.55 };
+const SOUTHWEST: Terminal = { id: 'southwest', name: 'Southwest', lat: 47.53, lon: -122.55 };
+
+function createSailing(departureMinute: number, origin = CITY, destination = WEST): ScheduledSailing {
+  const waypoints = [origin, destination].map(toLonLat);
+  return {
+    id: `${destination.id} ${departureMinute}`,
+    crossing: { agencyName: 'Sound Ferries', routeName: 'Route', origin, destination, waypoints },
+    departureMs: departureMinute * MINUTE_MS,
+    arrivalMs: (departureMinute + 30) * MINUTE_MS,
+  };
+}
+
+/** By default the ferry has just left City, westbound. */
+function createFerry(minute: number, overrides: Partial<Vessel> = {}) {
+  const vessel = createVessel({
+    type: 'ferry',
+    lat: 47.6,
+    lon: -122.355,
+    cog: 270,
+    timeMs: minute * MINUTE_MS,
+    ...overrides,
+  });
+  return { vessel, track: [vessel] };
+}
+
+function update(
+  ferries: ReturnType<typeof createFerry>[],
+  sailings: ScheduledSailing[],
+  assignments: SailingAssignment[] = [],
+) {
+  return updateAssignments(assignments, ferries, sailings, ferries[0]!.vessel.timeMs);
+}
+
+describe('updateAssignments', () => {
+  it('assigns a ferry that has left the dock', () => {
+    expect(update([createFerry(1)], [createSailing(0)]).saved).toMatchObject([
+      { sailingId: 'west 0', mmsi: 366000001, isUnderWay: true },
+    ]);
+  });
+
+  it.each<[string, Partial<Vessel>]>([
+    ['is still docked', { sog: 0 }],
+    ['is arriving', { cog: 90 }],
+    ['is far off the route', { lat: 47.65 }],
+  ])('does not assign a ferry that %s', (_description, overrides) => {
+    expect(update([createFerry(1, overrides)], [createSailing(0)]).saved).toEqual([]);
+  });
+
+  it('takes a ferry between two departures as late, not early', () => {
+    expect(update([createFerry(13)], [createSailing(0), createSailing(20)]).saved).toMatchObject([
+      { sailingId: 'west 0' },
+    ]);
+  });
+
+  it('gives a sailing to only one of two ferries', () => {
+    expect(
+      update([createFerry(1), createFerry(1, { mmsi: 2, lat: 47.605 })], [createSailing(0)]).saved,
+    ).toMatchObject([{ mmsi: 366000001 }]);
+  });
+
+  it('does not assign a vessel that was seen to come from elsewhere', () => {
+    const { vessel } = createFerry(15, { lon: -122.45 });
+    const track = [{ ...vessel, lat: 47.8, timeMs: -30 * MINUTE_MS }, vessel];
+    expect(update([{ vessel, track }], [createSailing(0)]).saved).toEqual([]);
+  });
+
+  describe('with a ferry under way', () => {
+    const sailings = [createSailing(0)];
+    const assignments = update([createFerry(1)], sailings).saved;
+
+    it('ends the assignment at the destination', () => {
+      const docked = createFerry(31, { lon: WEST.lon, sog: 0 });
+      expect(update([docked], sailings, assignments).saved).toMatchObject([{ isUnderWay: false }]);
+    });
+
+    it('keeps the assignment of a ferry that is late', () => {
+      expect(update([createFerry(45, { lon: -122.5 })], sailings, assignments).saved).toEqual([]);
+    });
+
+    it('keeps the assignment of a ferry that leaves its line', () => {
+      expect(update([createFerry(10, { lat: 47.65 })], sailings, assignments)).toMatchObject({
+        saved: [],
+        releasedSailingIds: [],
+      });
+    });
+
+    it('moves the assignment when the ferry follows another route', () => {
+      const ferry = createFerry(15, { lat: 47.565, lon: -122.45, cog: 243 });
+      expect(update([ferry], [...sailings, createSailing(0, CITY, SOUTHWEST)], assignments)).toMatchObject({
+        saved: [{ sailingId: 'southwest 0' }],
+        releasedSailingIds: ['west 0'],
+      });
+    });
+  });
+});

@@ -1,0 +1,80 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import fc from 'fast-check';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createVessel } from '../../test/support/vessels.js';
+import { readMarineCadastre } from './marine-cadastre.js';
+
+const HEADER = 'MMSI,BaseDateTime,LAT,LON,SOG,COG,Heading,VesselName,VesselType,Length,Width';
+const ROW = '366000001,2027-01-10T22:02:00,47.66,-122.46,18.0,0.0,0,PACIFIC TRIAL,70,300,42';
+const CSV = `${HEADER}\n${ROW}\n`;
+
+async function readFileContent(content: string | Uint8Array, fileName = 'tracks.csv') {
+  const directory = await mkdtemp(join(tmpdir(), 'wakefront-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await writeFile(join(directory, fileName), content);
+  const vessels = [];
+  for await (const vessel of readMarineCadastre(join(directory, fileName))) vessels.push(vessel);
+  return vessels;
+}
+
+describe('readMarineCadastre', () => {
+  it.each([
+    ['the archive form', CSV],
+    ['a BOM and CRLF', `\uFEFF${CSV.replaceAll('\n', '\r\n')}`],
+    ['semicolons and decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],
+    ['tabs', CSV.replaceAll(',', '\t')],
+    ['a title and empty rows', `Puget Sound\n\n${CSV},,,\n`],
+    ['the column names of 2025', CSV.replace('BaseDateTime,LAT,LON', 'base_date_time,latitude,longitude')],
+  ])('reads %s', async (_description, content) => {
+    expect(await readFileContent(content)).toEqual([createVessel()]);
+  });
+
+  it('reads gzip', async () => {
+    expect(await readFileContent(gzipSync(CSV), 'tracks.csv.gz')).toEqual([createVessel()]);
+  });
+
+  it('takes the order of day and month from a later row', async () => {
+    const rows = ['10/01/2027 22:02', '13/01/2027 22:02'].map((time) =>
+      ROW.replace('2027-01-10T22:02:00', time),
+    );
+    expect((await readFileContent([HEADER, ...rows].join('\n')))[0]).toEqual(createVessel());
+  });
+
+  it('unwraps the negative course of older files', async () => {
+    const [vessel] = await readFileContent(CSV.replace('18.0,0.0', '18.0,-139.6'));
+    expect(vessel?.cog).toBeCloseTo(270);
+  });
+
+  it('skips a row whose position is not available', async () => {
+    expect(await readFileContent(CSV.replace('47.66', '91'))).toEqual([]);
+  });
+
+  it.each([
+    [CSV.replace('47.66', 'north'), 'line 2: LAT "north" is not a number'],
+    [CSV.replace('2027-01-10T22:02:00', '1/10/2027 22:02'), 'can be day-first or month-first'],
+    ['name,lat,lon\n', 'no header with the columns MMSI'],
+  ])('names the fault in %j', async (content, message) => {
+    await expect(readFileContent(content)).rejects.toThrow(message);
+  });
+
+  it('reports a truncated gzip file', async () => {
+    await expect(readFileContent(gzipSync(CSV).subarray(0, 40), 'tracks.csv.gz')).rejects.toThrow(
+      'unexpected end of file',
+    );
+  });
+
+  it('reads a corrupted row or names the file', async () => {
+    const property = fc.asyncProperty(fc.nat(ROW.length), fc.string(), async (index, text) => {
+      const content = `${HEADER}\n${ROW.slice(0, index)}${text}${ROW.slice(index)}`;
+      const outcome = await readFileContent(content).then(
+        () => 'read',
+        (error: Error) => error.message,
+      );
+      expect(outcome).toMatch(/^read$|^Cannot read .*tracks\.csv: /);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 60 });
+  });
+});

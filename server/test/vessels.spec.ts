@@ -1,0 +1,173 @@
+import { range } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/common/units.js';
+import { FIX_RETENTION_MS, VesselHistory } from '../src/vessels/vessel-history.js';
+import { VesselStore } from '../src/vessels/vessel-store.js';
+import { MAX_LISTED_VESSEL_COUNT } from '../src/vessels/vessels.service.js';
+import { startTestServerWithFeed } from './support/feed.js';
+import { START_TIME_MS } from './support/manual-clock.js';
+import { startTestServer } from './support/test-server.js';
+import { listVessels, OFF_WEST_POINT } from './support/vessels.js';
+
+const GALVESTON_BOX = '-94.9,29.25,-94.6,29.45';
+
+describe('GET /vessels', () => {
+  it('returns a ship with its wake', async () => {
+    const server = await startTestServerWithFeed();
+    const { mmsi } = await server.injectShip(OFF_WEST_POINT);
+    expect(await listVessels(server)).toEqual({
+      feedStatus: 'live',
+      asOf: '2027-01-10T22:02:00.000Z',
+      vessels: [
+        {
+          mmsi,
+          name: 'PACIFIC TRIAL',
+          type: 'cargo',
+          lengthM: 300,
+          beamM: 42,
+          sog: 18,
+          cog: 0,
+          heading: 0,
+          ...OFF_WEST_POINT,
+          updatedAt: '2027-01-10T22:02:00.000Z',
+          isStale: false,
+          wakeHeightM: 0.42,
+          wakePeriodS: 4.9,
+        },
+      ],
+    });
+  });
+
+  it('gives no wake height for an unknown length', async () => {
+    const server = await startTestServerWithFeed();
+    await server.injectShip({ ...OFF_WEST_POINT, lengthM: null });
+    expect((await listVessels(server)).vessels).toMatchObject([{ lengthM: null, wakeHeightM: null }]);
+  });
+
+  it('shows no ship outside coverage', async () => {
+    const server = await startTestServerWithFeed();
+    await server.injectShip({ lat: 25.7, lon: -80 });
+    expect(await listVessels(server, '-81,25,-79,26')).toEqual({
+      feedStatus: 'uncovered',
+      asOf: null,
+      vessels: [],
+    });
+  });
+
+  it('shows a ship that is added after a request for the same box', async () => {
+    const server = await startTestServerWithFeed();
+    await listVessels(server);
+    await server.injectShip(OFF_WEST_POINT);
+    expect((await listVessels(server)).vessels).toHaveLength(1);
+  });
+
+  it.each(['gzip', 'identity'])('answers in the encoding %s', async (encoding) => {
+    const server = await startTestServerWithFeed();
+    const response = await server.http
+      .get('/vessels')
+      .query({ bbox: GALVESTON_BOX })
+      .set('Accept-Encoding', encoding);
+    expect([response.headers['content-encoding'] ?? 'identity', response.body.feedStatus]).toEqual([
+      encoding,
+      'live',
+    ]);
+  });
+
+  it('leaves out the shortest vessel when the box holds too many', async () => {
+    const server = await startTestServerWithFeed();
+    const { mmsi } = server.feed.injectShip({ ...OFF_WEST_POINT, lengthM: 10 });
+    range(MAX_LISTED_VESSEL_COUNT).forEach(() => server.feed.injectShip(OFF_WEST_POINT));
+    await server.runCycle();
+    const mmsis = (await listVessels(server)).vessels.map((vessel) => vessel.mmsi);
+    expect([mmsis.length, mmsis.includes(mmsi)]).toEqual([MAX_LISTED_VESSEL_COUNT, false]);
+  });
+
+  it('refuses a malformed box', async () => {
+    const server = await startTestServer();
+    const response = await server.http.get('/vessels?bbox=1,2,3').expect(400);
+    expect(response.body.message).toContain('bbox');
+  });
+});
+
+describe('a silent feed', () => {
+  async function startSilentServer(silenceMs: number, regionId?: string) {
+    const server = await startTestServerWithFeed();
+    await server.injectShip(OFF_WEST_POINT);
+    server.feed.startSilence(regionId);
+    await server.advanceClock(silenceMs);
+    return server;
+  }
+
+  it.each([
+    [300, 'live'],
+    [301, 'delayed'],
+  ])('after %i s is %s', async (silenceS, feedStatus) => {
+    expect(await listVessels(await startSilentServer(silenceS * SECOND_MS))).toMatchObject({ feedStatus });
+  });
+
+  it('in Texas is not hidden by a live one in Seattle', async () => {
+    const server = await startSilentServer(6 * MINUTE_MS, 'galveston');
+    const lists = [await listVessels(server), await listVessels(server, GALVESTON_BOX)];
+    expect(lists).toMatchObject([{ feedStatus: 'live' }, { feedStatus: 'delayed' }]);
+  });
+
+  it('greys a moving ship after 6 min', async () => {
+    expect((await listVessels(await startSilentServer(6 * MINUTE_MS))).vessels).toMatchObject([
+      { isStale: true },
+    ]);
+  });
+
+  it('drops a moving ship after 20 min', async () => {
+    expect((await listVessels(await startSilentServer(20 * MINUTE_MS))).vessels).toEqual([]);
+  });
+});
+
+describe('vessel history', () => {
+  async function startServerWithTrack() {
+    const server = await startTestServerWithFeed();
+    const { mmsi } = await server.injectShip({ ...OFF_WEST_POINT, historyMinutes: 10 });
+    return { server, mmsi, history: server.app.get(VesselHistory) };
+  }
+
+  it('restores the recent track after a restart', async () => {
+    const { server, mmsi } = await startServerWithTrack();
+    await server.stop();
+    const restarted = await startTestServer({ databaseUrl: server.databaseUrl });
+    expect(restarted.app.get(VesselStore).getRecentTrack(mmsi)).toHaveLength(10);
+  });
+
+  it('keeps one hour of track in memory', async () => {
+    const { server, mmsi } = await startServerWithTrack();
+    await server.advanceClock(65 * MINUTE_MS);
+    expect(server.app.get(VesselStore).getRecentTrack(mmsi)[0]?.timeMs).toBe(START_TIME_MS + 5 * MINUTE_MS);
+  });
+
+  it('finds the fixes of a time range', async () => {
+    const { history, mmsi } = await startServerWithTrack();
+    expect(await history.findTrack(mmsi, START_TIME_MS - MINUTE_MS, START_TIME_MS)).toMatchObject({
+      name: 'PACIFIC TRIAL',
+      fixes: [{ timeMs: START_TIME_MS - MINUTE_MS }, { timeMs: START_TIME_MS }],
+    });
+  });
+
+  it('finds only the fixes inside a box', async () => {
+    const { history, mmsi } = await startServerWithTrack();
+    expect(await history.findTracksInBox(0, START_TIME_MS, [-122.47, 47.659, -122.45, 47.661])).toMatchObject(
+      [{ mmsi, fixes: [{ timeMs: START_TIME_MS }] }],
+    );
+  });
+
+  it('deletes fixes after their retention', async () => {
+    const { server, history, mmsi } = await startServerWithTrack();
+    server.feed.removeInjectedShips();
+    await server.advanceClock(FIX_RETENTION_MS + MINUTE_MS);
+    expect(await history.findTrack(mmsi, 0, server.clock.timeMs)).toBeNull();
+  });
+
+  it('deletes a vessel that has not been seen for 60 days', async () => {
+    const { server, mmsi } = await startServerWithTrack();
+    server.feed.removeInjectedShips();
+    await server.advanceClock(61 * DAY_MS);
+    expect(await server.dataSource.query('SELECT FROM vessels WHERE mmsi = $1', [mmsi])).toEqual([]);
+  });
+});
