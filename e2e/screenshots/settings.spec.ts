@@ -65,6 +65,7 @@ test('feedback and uploads', async ({ app, page }) => {
   await app.saveScreenshot('feedback-offline');
 
   await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Uploads' }).click();
   await app.saveScreenshot('uploads-waiting-and-refused');
 });
