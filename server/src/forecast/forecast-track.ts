@@ -1,8 +1,12 @@
-import type { PredictedPoint, RoutePrediction } from '../routes/route-prediction.js';
+import { SECOND_MS } from '../common/units.js';
+import { type PredictedPoint, type RoutePrediction, toObservedPoint } from '../routes/route-prediction.js';
 import type { VesselDetails } from '../vessels/vessel.js';
 import type { TrackPoint } from '../wakes/track.js';
 import { MIN_RELEVANT_LENGTH_M } from '../wakes/wake-model.js';
 import type { PredictionSource } from './forecast.schemas.js';
+
+/** A route that is older than the latest fix lies slightly beside it. A longer joining segment keeps the course true. */
+const MIN_JOIN_MS = 20 * SECOND_MS;
 
 /** Everything about one vessel or sailing that does not depend on the spot. */
 export interface ForecastTrack {
@@ -26,16 +30,9 @@ export function joinTrack(
   route: RoutePrediction | null,
 ): Pick<ForecastTrack, 'points' | 'observedUntilMs' | 'source'> {
   const observedUntilMs = observedTrack.at(-1)?.timeMs ?? -Infinity;
-  const observedPoints = observedTrack.map(({ timeMs, lat, lon, speedKn }) => ({
-    timeMs,
-    lat,
-    lon,
-    speedKn,
-    uncertaintyMs: 0,
-  }));
-  const predictedPoints = route?.points.filter(({ timeMs }) => timeMs > observedUntilMs) ?? [];
+  const predictedPoints = route?.points.filter(({ timeMs }) => timeMs > observedUntilMs + MIN_JOIN_MS) ?? [];
   return {
-    points: [...observedPoints, ...predictedPoints],
+    points: [...observedTrack.map(toObservedPoint), ...predictedPoints],
     observedUntilMs,
     source: route?.source ?? 'observed',
   };

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '../accounts/accounts.module.js';
+import { FerriesModule } from '../ferries/ferries.module.js';
+import { RoutesModule } from '../routes/routes.module.js';
 import { SpotsModule } from '../spots/spots.module.js';
 import { TidesModule } from '../tides/tides.module.js';
 import { VesselsModule } from '../vessels/vessels.module.js';
@@ -9,18 +11,21 @@ import { ForecastService } from './forecast.service.js';
 import { StoredPassageLog } from './passage-log.entity.js';
 import { PassageStore } from './passage-store.js';
 import { RecentWakesService } from './recent-wakes.service.js';
+import { SailingForecaster } from './sailing-forecaster.js';
 import { VesselForecaster } from './vessel-forecaster.js';
 
 @Module({
   imports: [
     TypeOrmModule.forFeature([StoredPassageLog]),
     AccountsModule,
+    FerriesModule,
+    RoutesModule,
     SpotsModule,
     TidesModule,
     VesselsModule,
   ],
   controllers: [ForecastController],
-  providers: [ForecastService, PassageStore, RecentWakesService, VesselForecaster],
+  providers: [ForecastService, PassageStore, RecentWakesService, SailingForecaster, VesselForecaster],
   exports: [ForecastService, RecentWakesService],
 })
 export class ForecastModule {}

@@ -1,21 +1,21 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Injectable, type OnApplicationBootstrap, type OnModuleInit } from '@nestjs/common';
-import { chunk } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
+import { forEachInSlices } from '../common/event-loop.js';
 import type { Coordinate } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
-import { FORECAST_HORIZON_MS } from '../routes/route-prediction.js';
+import { FORECAST_HORIZON_MS } from '../routes/route-parameters.js';
 import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import { TidesService } from '../tides/tides.service.js';
+import { isFixExpired, type Vessel } from '../vessels/vessel.js';
 import { RECENT_TRACK_DURATION_MS, VesselStore } from '../vessels/vessel-store.js';
-import { isRelevantVessel } from './forecast-track.js';
+import { isRelevantVessel, joinTrack } from './forecast-track.js';
 import { createPredictions, type ForecastTarget, type Prediction } from './predictions.js';
+import { SailingForecaster } from './sailing-forecaster.js';
 import { TrackIndex } from './track-index.js';
 import { type VesselForecast, VesselForecaster } from './vessel-forecaster.js';
 
 const REFRESH_INTERVAL_MS = SECOND_MS;
-const REFRESH_BATCH_VESSEL_COUNT = 8;
 /** A wake stays listed this long after its arrival, while the headline reads "Arriving now". */
 const ARRIVING_DURATION_MS = 2 * MINUTE_MS;
 
@@ -27,7 +27,8 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
 
   constructor(
     private readonly vessels: VesselStore,
-    private readonly forecaster: VesselForecaster,
+    private readonly vesselForecaster: VesselForecaster,
+    private readonly sailingForecaster: SailingForecaster,
     private readonly tides: TidesService,
     private readonly clock: Clock,
     private readonly scheduler: TaskScheduler,
@@ -61,39 +62,55 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
     });
   }
 
-  /** Returns the path that the vessel is expected to take from its latest fix. */
+  /** Returns the path that the vessel is expected to take from its latest fix to the end of its passage. */
   getPredictedRoute(mmsi: number): Coordinate[] {
-    const { route, track } = this.forecasts.get(mmsi) ?? {};
-    if (!route || !track) return [];
-    const untilMs = this.clock.getTimeMs() + FORECAST_HORIZON_MS;
-    return track.points.filter(({ timeMs }) => timeMs >= track.observedUntilMs && timeMs <= untilMs);
+    const track = this.forecasts.get(mmsi)?.track;
+    if (!track) return [];
+    const { points, passages, observedUntilMs } = track;
+    const untilMs = Math.min(
+      this.clock.getTimeMs() + FORECAST_HORIZON_MS,
+      passages.find(({ startMs }) => startMs > observedUntilMs)?.startMs ?? Infinity,
+    );
+    const route = points.filter(({ timeMs }) => timeMs >= observedUntilMs && timeMs <= untilMs);
+    return route.length > 1 ? route : [];
   }
 
   private async refresh(): Promise<void> {
-    const changedVessels = this.vessels
-      .getVessels()
-      .filter((vessel) => isRelevantVessel(vessel) && this.forecasts.get(vessel.mmsi)?.vessel !== vessel);
-    for (const batch of chunk(changedVessels, REFRESH_BATCH_VESSEL_COUNT)) {
-      for (const vessel of batch) this.forecasts.set(vessel.mmsi, this.forecaster.createForecast(vessel));
-      await yieldToEventLoop();
+    const sailings = this.sailingForecaster.createForecast(this.clock.getTimeMs());
+    const changedVessels: Vessel[] = [];
+    for (const vessel of this.vessels.getVessels()) {
+      const previous = this.forecasts.get(vessel.mmsi);
+      const sailingId = sailings.sailingsByMmsi.get(vessel.mmsi)?.id ?? null;
+      if (sailingId === null && !isRelevantVessel(vessel)) this.forecasts.delete(vessel.mmsi);
+      else if (previous?.vessel !== vessel || previous.sailingId !== sailingId) changedVessels.push(vessel);
     }
+    await forEachInSlices(changedVessels, (vessel) => {
+      const forecast = this.vesselForecaster.createForecast(
+        vessel,
+        this.forecasts.get(vessel.mmsi),
+        sailings,
+      );
+      this.forecasts.set(vessel.mmsi, forecast);
+    });
     this.dropLostVessels();
-    this.index = new TrackIndex([...this.forecasts.values()].flatMap(({ track }) => track ?? []));
+    const vesselTracks = [...this.forecasts.values()].flatMap(({ track }) => track ?? []);
+    this.index = new TrackIndex([...vesselTracks, ...sailings.tracks]);
   }
 
   /** A vessel that has gone silent loses its route, but the wakes that it was seen to make still arrive. */
   private dropLostVessels(): void {
     const nowMs = this.clock.getTimeMs();
-    for (const [mmsi, { vessel, route, track }] of this.forecasts) {
-      const currentVessel = this.vessels.getVessel(mmsi);
-      if (
-        nowMs - vessel.timeMs > RECENT_TRACK_DURATION_MS ||
-        (currentVessel && !isRelevantVessel(currentVessel))
-      ) {
+    for (const [mmsi, forecast] of this.forecasts) {
+      const { vessel, track } = forecast;
+      if (nowMs - vessel.timeMs > RECENT_TRACK_DURATION_MS) {
         this.forecasts.delete(mmsi);
-      } else if (!currentVessel && route && track) {
-        const points = track.points.filter(({ timeMs }) => timeMs <= track.observedUntilMs);
-        this.forecasts.set(mmsi, { vessel, route: null, track: { ...track, points } });
+      } else if (track && track.source !== 'observed' && isFixExpired(vessel, nowMs)) {
+        const observedTrack = track.points.filter(({ timeMs }) => timeMs <= track.observedUntilMs);
+        this.forecasts.set(mmsi, {
+          ...forecast,
+          route: null,
+          track: { ...track, ...joinTrack(observedTrack, null) },
+        });
       }
     }
   }

@@ -33,16 +33,28 @@ export interface PassageLog {
   lastFixTimeMs: number;
 }
 
-/** Returns `log` with the passages that `track` adds to it. The result depends on nothing else, so servers agree. */
-export function extendPassages(log: PassageLog | undefined, track: readonly TrackPoint[]): Passage[] {
-  const passages = [...(log?.passages ?? [])];
+/**
+ * Returns the passages of `log` with those that the observed `track` adds, the current one serving `sailingId`.
+ * The result depends on nothing else, so servers agree.
+ */
+export function extendPassages(
+  log: PassageLog | undefined,
+  track: readonly TrackPoint[],
+  sailingId: string | null,
+): Passage[] {
+  const knownPassages = [...(log?.passages ?? [])];
   const firstNewFix = track.find(({ timeMs }) => timeMs > (log?.lastFixTimeMs ?? -Infinity));
   if (firstNewFix && (!log || firstNewFix.timeMs - log.lastFixTimeMs > MAX_ABSENCE_MS)) {
     // A passage lasts longer than a minute, so a number taken from the clock repeats no earlier one.
     const number = Math.floor(firstNewFix.timeMs / MINUTE_MS);
-    passages.push({ number, startMs: firstNewFix.timeMs, sailingId: null });
+    knownPassages.push({ number, startMs: firstNewFix.timeMs, sailingId: null });
   }
+  const passages = appendPassages(knownPassages, track);
+  return passages.map((passage) => (passage === passages.at(-1) ? { ...passage, sailingId } : passage));
+}
 
+/** Returns `passages` followed by those that begin along `track` after the start of the last one. */
+export function appendPassages(passages: Passage[], track: readonly TrackPoint[]): Passage[] {
   const current = passages.at(-1);
   if (!current) return passages;
   const laterPassages = findPassageEnds(track.filter(({ timeMs }) => timeMs > current.startMs)).map(
@@ -79,10 +91,17 @@ export function findPassageEnds(track: readonly TrackPoint[]): number[] {
   return endTimesMs;
 }
 
-export function createPassageId(mmsi: number, { number, sailingId }: Passage): string {
-  return sailingId === null
-    ? createUuidV5(`vessel ${mmsi} ${number}`, UUID_NAMESPACE)
-    : createSailingPassageId(sailingId);
+export function identifyPassages(
+  mmsi: number,
+  passages: readonly Passage[],
+): { id: string; startMs: number }[] {
+  return passages.map(({ number, startMs, sailingId }) => ({
+    id:
+      sailingId === null
+        ? createUuidV5(`vessel ${mmsi} ${number}`, UUID_NAMESPACE)
+        : createSailingPassageId(sailingId),
+    startMs,
+  }));
 }
 
 export function createSailingPassageId(sailingId: string): string {

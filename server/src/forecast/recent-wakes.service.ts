@@ -8,9 +8,9 @@ import { TidesService } from '../tides/tides.service.js';
 import { VesselHistory, type VesselTrack } from '../vessels/vessel-history.js';
 import { findPasses } from '../wakes/passes.js';
 import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
-import { type ForecastTrack, isRelevantVessel, joinTrack } from './forecast-track.js';
+import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { PassageStore } from './passage-store.js';
-import { createPassageId } from './passages.js';
+import { identifyPassages } from './passages.js';
 import { createPredictions, type ForecastTarget, type Prediction } from './predictions.js';
 
 const RECENT_DURATION_MS = DAY_MS;
@@ -37,7 +37,6 @@ export class RecentWakesService {
     const box = createRuler(target.lat).bufferPoint(toLonLat(target), SEARCH_RADIUS_M);
     const vesselTracks = await this.history.findTracksInBox(fromMs - MAX_WAKE_DELAY_MS, nowMs, box);
     const trackPasses = vesselTracks
-      .filter(isRelevantVessel)
       .flatMap((vesselTrack) => this.createTrack(vesselTrack) ?? [])
       .map((track) => ({ track, passes: findPasses(track.points, target) }));
     return createPredictions(trackPasses, target, {
@@ -46,13 +45,11 @@ export class RecentWakesService {
     }).reverse();
   }
 
+  /** Only a relevant vessel has passages. */
   private createTrack({ mmsi, fixes, ...details }: VesselTrack): ForecastTrack | null {
     const log = this.passageStore.getLog(mmsi);
     if (!log) return null;
-    const passages = log.passages.map((passage) => ({
-      id: createPassageId(mmsi, passage),
-      startMs: passage.startMs,
-    }));
+    const passages = identifyPassages(mmsi, log.passages);
     return { ...joinTrack(toTrack(fixes), null), mmsi, details, passages };
   }
 }

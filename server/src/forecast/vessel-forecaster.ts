@@ -1,20 +1,22 @@
 import { Injectable } from '@nestjs/common';
 import { findLandfall, loadLandIndex } from '../geography/land.js';
-import { predictByDeadReckoning } from '../routes/dead-reckoning.js';
-import {
-  MIN_UNDER_WAY_SPEED_KN,
-  type RoutePrediction,
-  toMovingFix,
-  toTrack,
-} from '../routes/route-prediction.js';
+import { RouteLibraryService } from '../routes/route-library.service.js';
+import { MIN_UNDER_WAY_SPEED_KN, type RoutePrediction, toTrack } from '../routes/route-prediction.js';
+import { RoutePredictor } from '../routes/route-predictor.js';
+import { isShuttle } from '../routes/transit.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { VesselStore } from '../vessels/vessel-store.js';
+import type { TrackPoint } from '../wakes/track.js';
+import { endRouteAtTerminal, getSailingRoute } from './ferry-routes.js';
 import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { PassageStore } from './passage-store.js';
-import { createPassageId, extendPassages } from './passages.js';
+import { appendPassages, extendPassages, identifyPassages } from './passages.js';
+import type { SailingForecast } from './sailing-forecaster.js';
 
 export interface VesselForecast {
   vessel: Vessel;
+  sailingId: string | null;
+  /** As the predictor gave it, before the timetable was applied. */
   route: RoutePrediction | null;
   /** Null for a vessel that has not moved in the last hour. */
   track: ForecastTrack | null;
@@ -23,29 +25,51 @@ export interface VesselForecast {
 /** Computes the part of a forecast that every spot shares: one vessel's track and passages. */
 @Injectable()
 export class VesselForecaster {
+  private readonly predictor: RoutePredictor;
+
   constructor(
     private readonly vessels: VesselStore,
     private readonly passageStore: PassageStore,
+    routeLibraryService: RouteLibraryService,
   ) {
     loadLandIndex();
+    this.predictor = new RoutePredictor(routeLibraryService.library, findLandfall);
   }
 
-  createForecast(vessel: Vessel): VesselForecast {
+  createForecast(
+    vessel: Vessel,
+    previous: VesselForecast | undefined,
+    sailings: SailingForecast,
+  ): VesselForecast {
     const { mmsi } = vessel;
+    const sailingId = sailings.sailingsByMmsi.get(mmsi)?.id ?? null;
     const observedTrack = toTrack(this.vessels.getRecentTrack(mmsi));
-    if (observedTrack.every(({ speedKn }) => speedKn < MIN_UNDER_WAY_SPEED_KN)) {
-      return { vessel, route: null, track: null };
+    const position = observedTrack.at(-1);
+    if (!position || observedTrack.every(({ speedKn }) => speedKn < MIN_UNDER_WAY_SPEED_KN)) {
+      return { vessel, sailingId, route: null, track: null };
     }
-    const fix = toMovingFix(vessel);
-    const route = fix && predictByDeadReckoning(fix, findLandfall);
-    const joinedTrack = joinTrack(observedTrack, route);
 
-    const observedPassages = extendPassages(this.passageStore.getLog(mmsi), observedTrack);
-    this.passageStore.setLog(mmsi, observedPassages, joinedTrack.observedUntilMs);
-    const passages = extendPassages(
-      { passages: observedPassages, lastFixTimeMs: Infinity },
-      joinedTrack.points,
-    ).map((passage) => ({ id: createPassageId(mmsi, passage), startMs: passage.startMs }));
-    return { vessel, route, track: { ...joinedTrack, mmsi, details: vessel, passages } };
+    const route = this.predictor.predictRoute(vessel, observedTrack, previous?.route ?? null);
+    const joinedTrack = joinTrack(observedTrack, applyTimetable(vessel, position, route, sailings));
+    const observedPassages = extendPassages(this.passageStore.getLog(mmsi), observedTrack, sailingId);
+    this.passageStore.setLog(mmsi, observedPassages, position.timeMs);
+    const track: ForecastTrack = {
+      ...joinedTrack,
+      mmsi,
+      details: sailingId === null ? vessel : { ...vessel, type: 'ferry' },
+      passages: identifyPassages(mmsi, appendPassages(observedPassages, joinedTrack.points)),
+    };
+    return { vessel, sailingId, route, track };
   }
+}
+
+function applyTimetable(
+  vessel: Vessel,
+  position: TrackPoint,
+  route: RoutePrediction | null,
+  { sailingsByMmsi, terminals }: SailingForecast,
+): RoutePrediction | null {
+  const sailing = sailingsByMmsi.get(vessel.mmsi);
+  if (sailing) return getSailingRoute(position, route, sailing);
+  return route && isShuttle(vessel) ? endRouteAtTerminal(route, terminals) : route;
 }

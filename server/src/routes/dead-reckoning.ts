@@ -1,11 +1,7 @@
 import { type Coordinate, getDestination, getDistanceM } from '../common/geometry.js';
 import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import {
-  type MovingFix,
-  type PredictedPoint,
-  ROUTE_DURATION_MS,
-  type RoutePrediction,
-} from './route-prediction.js';
+import { ROUTE_PARAMETERS } from './route-parameters.js';
+import type { MovingFix, PredictedPoint, RoutePrediction } from './route-prediction.js';
 
 const STEP_MS = 3 * MINUTE_MS;
 /** Uncertainty as a share of the time since the fix. */
@@ -27,7 +23,7 @@ export function predictByDeadReckoning(fix: MovingFix, findLandfall: LandfallFin
 
   const points = [createPoint(fix, 0)];
   let position: Coordinate = fix;
-  for (let elapsedMs = 0; elapsedMs < ROUTE_DURATION_MS; elapsedMs += STEP_MS) {
+  for (let elapsedMs = 0; elapsedMs < ROUTE_PARAMETERS.durationMs; elapsedMs += STEP_MS) {
     const next = getDestination(position, stepM, fix.courseDeg);
     const landfall = findLandfall(position, next);
     if (landfall) {

@@ -1,10 +1,7 @@
-import { HOUR_MS, MINUTE_MS } from '../common/units.js';
+import { METERS_PER_SECOND_PER_KNOT, SECOND_MS } from '../common/units.js';
 import type { VesselFix } from '../vessels/vessel.js';
 import type { TrackPoint } from '../wakes/track.js';
 
-export const FORECAST_HORIZON_MS = 3 * HOUR_MS;
-/** Longer than the horizon, because a prediction is used until its fix is 20 min old. */
-export const ROUTE_DURATION_MS = FORECAST_HORIZON_MS + 20 * MINUTE_MS;
 /** A slower vessel is moored, anchored or drifting. */
 export const MIN_UNDER_WAY_SPEED_KN = 2;
 
@@ -34,4 +31,12 @@ export function toTrack(fixes: readonly VesselFix[]): TrackPoint[] {
 export function toMovingFix({ timeMs, lat, lon, sog, cog }: VesselFix): MovingFix | null {
   if (sog === null || cog === null || sog < MIN_UNDER_WAY_SPEED_KN) return null;
   return { timeMs, lat, lon, speedKn: sog, courseDeg: cog };
+}
+
+export function toObservedPoint({ timeMs, lat, lon, speedKn }: TrackPoint): PredictedPoint {
+  return { timeMs, lat, lon, speedKn, uncertaintyMs: 0 };
+}
+
+export function getTravelTimeMs(distanceM: number, speedKn: number): number {
+  return (distanceM / (speedKn * METERS_PER_SECOND_PER_KNOT)) * SECOND_MS;
 }

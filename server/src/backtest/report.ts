@@ -1,0 +1,66 @@
+import { countBy, median } from 'es-toolkit';
+import { SECOND_MS } from '../common/units.js';
+import { isWakeBlocked } from '../geography/land.js';
+import { type BacktestResult, LEADS_MIN, type MethodResult } from './backtest.js';
+import type { ReportForecast } from './replay.js';
+import type { LeadScore, TruePass } from './scoring.js';
+
+const LABEL_WIDTH = 34;
+const VALUE_WIDTH = 26;
+const SHARE_LABELS: [keyof LeadScore, string][] = [
+  ['accurateShare', 'Within 2 min'],
+  ['recall', 'Recall'],
+  ['precision', 'Precision'],
+  ['windowShare', 'Inside the window'],
+];
+
+export function formatReport({ truePasses, deadReckoning, routePrediction }: BacktestResult): string {
+  const formatRow = (label: string, formatMethod: (method: MethodResult) => string): string =>
+    label.padEnd(LABEL_WIDTH) +
+    formatMethod(deadReckoning).padEnd(VALUE_WIDTH) +
+    formatMethod(routePrediction);
+  return [
+    formatRow(`At ${LEADS_MIN.join(' / ')} min lead`, (method) =>
+      method === deadReckoning ? 'Dead reckoning' : 'Route prediction',
+    ),
+    formatRow('Passes scored', ({ scores }) => scores.map(({ passCount }) => passCount).join(' / ')),
+    ...SHARE_LABELS.map(([key, label]) =>
+      formatRow(
+        label,
+        ({ scores }) => `${scores.map((score) => formatNumber(100 * score[key])).join(' / ')}%`,
+      ),
+    ),
+    formatRow(
+      'Median change between reports',
+      ({ arrivalChangesMs }) => `${formatNumber(median(arrivalChangesMs) / SECOND_MS)} s`,
+    ),
+    '',
+    ...formatLandTest(truePasses),
+  ].join('\n');
+}
+
+function formatLandTest(truePasses: readonly TruePass[]): string[] {
+  const blockedPasses = truePasses.filter(({ pass, spot }) => isWakeBlocked(pass.point, spot));
+  const passCounts = countBy(truePasses, ({ spot }) => spot.name);
+  return [
+    `The land test, which is off above, would remove ${blockedPasses.length} of ${truePasses.length} true passes.`,
+    ...Object.entries(countBy(blockedPasses, ({ spot }) => spot.name)).map(
+      ([name, blockedCount]) => `  ${name}: ${blockedCount} of ${passCounts[name]}`,
+    ),
+  ];
+}
+
+function formatNumber(value: number): string {
+  return Number.isNaN(value) ? '-' : value.toFixed(1);
+}
+
+/** Yields CSV text with a row for each prediction that stands after each report. */
+export function* formatPredictionRows(forecasts: readonly ReportForecast[]): Generator<string> {
+  yield 'mmsi,report_time,spot,arrival_time\n';
+  for (const { report, predictions } of forecasts) {
+    for (const { spot, arrivalTimeMs } of predictions) {
+      const name = /[",\r\n]/.test(spot.name) ? `"${spot.name.replaceAll('"', '""')}"` : spot.name;
+      yield `${report.mmsi},${new Date(report.timeMs).toISOString()},${name},${new Date(arrivalTimeMs).toISOString()}\n`;
+    }
+  }
+}

@@ -1,0 +1,134 @@
+import { groupBy, minBy } from 'es-toolkit';
+import { MINUTE_MS } from '../common/units.js';
+import { MIN_UNDER_WAY_SPEED_KN, toTrack } from '../routes/route-prediction.js';
+import type { Vessel } from '../vessels/vessel.js';
+import { findPasses, type Pass } from '../wakes/passes.js';
+import type { BacktestSpot, ReportForecast, StandingPrediction } from './replay.js';
+
+const MAX_REPORT_AGE_MS = 20 * MINUTE_MS;
+const ACCURATE_ERROR_MS = 2 * MINUTE_MS;
+const RECALLED_ERROR_MS = 30 * MINUTE_MS;
+const CAME_TRUE_ERROR_MS = 10 * MINUTE_MS;
+const JITTER_LEAD_MS = 45 * MINUTE_MS;
+const SAMPLE_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface TruePass {
+  mmsi: number;
+  spot: BacktestSpot;
+  pass: Pass;
+}
+
+/** Each share is NaN when nothing was counted. */
+export interface LeadScore {
+  passCount: number;
+  accurateShare: number;
+  recall: number;
+  precision: number;
+  /** Of the recalled passes that still lay ahead, the share that arrived inside the window. */
+  windowShare: number;
+}
+
+export function findTruePasses(reports: readonly Vessel[], spots: readonly BacktestSpot[]): TruePass[] {
+  return Object.entries(groupBy(reports, ({ mmsi }) => mmsi)).flatMap(([mmsi, vesselReports]) => {
+    const track = toTrack(vesselReports);
+    return spots.flatMap((spot) =>
+      findPasses(track, spot).map((pass) => ({ mmsi: Number(mmsi), spot, pass })),
+    );
+  });
+}
+
+export function scoreLead(
+  forecasts: readonly ReportForecast[],
+  truePasses: readonly TruePass[],
+  leadMs: number,
+): LeadScore {
+  const forecastsByMmsi = groupBy(forecasts, ({ report }) => report.mmsi);
+  const outcomes = truePasses.flatMap(({ mmsi, spot, pass }) => {
+    const timeMs = pass.arrivalTimeMs - leadMs;
+    const forecast = forecastsByMmsi[mmsi]?.findLast(({ report }) => report.timeMs <= timeMs);
+    if (!forecast || !isScored(forecast.report, timeMs)) return [];
+    return findNearestPrediction(forecast.predictions, spot, pass.arrivalTimeMs);
+  });
+
+  const truePassesByMmsi = groupBy(truePasses, ({ mmsi }) => mmsi);
+  const samples = Object.values(forecastsByMmsi).flatMap((vesselForecasts) =>
+    samplePredictions(vesselForecasts, leadMs),
+  );
+  return {
+    passCount: outcomes.length,
+    accurateShare: getShare(outcomes, ({ errorMs }) => errorMs <= ACCURATE_ERROR_MS),
+    recall: getShare(outcomes, ({ errorMs }) => errorMs <= RECALLED_ERROR_MS),
+    precision: getShare(samples, ({ mmsi, prediction }) =>
+      (truePassesByMmsi[mmsi] ?? []).some(
+        ({ spot, pass }) =>
+          spot === prediction.spot &&
+          Math.abs(pass.arrivalTimeMs - prediction.arrivalTimeMs) <= CAME_TRUE_ERROR_MS,
+      ),
+    ),
+    windowShare: getShare(
+      outcomes.filter(({ errorMs, uncertaintyMs }) => errorMs <= RECALLED_ERROR_MS && uncertaintyMs > 0),
+      ({ errorMs, uncertaintyMs }) => errorMs <= uncertaintyMs,
+    ),
+  };
+}
+
+/** Returns how far each predicted arrival of the next 45 min moved at the vessel's next report, as a measure of jitter. */
+export function getArrivalChangesMs(forecasts: readonly ReportForecast[]): number[] {
+  return Object.values(groupBy(forecasts, ({ report }) => report.mmsi)).flatMap((vesselForecasts) =>
+    vesselForecasts.flatMap(({ report, predictions }, index) =>
+      predictions
+        .filter(
+          ({ arrivalTimeMs, uncertaintyMs }) =>
+            uncertaintyMs > 0 && arrivalTimeMs - report.timeMs <= JITTER_LEAD_MS,
+        )
+        .flatMap(({ spot, arrivalTimeMs }) => {
+          const { errorMs } = findNearestPrediction(
+            vesselForecasts[index + 1]?.predictions ?? [],
+            spot,
+            arrivalTimeMs,
+          );
+          return errorMs <= RECALLED_ERROR_MS ? errorMs : [];
+        }),
+    ),
+  );
+}
+
+function findNearestPrediction(
+  predictions: readonly StandingPrediction[],
+  spot: BacktestSpot,
+  timeMs: number,
+): { errorMs: number; uncertaintyMs: number } {
+  const outcomes = predictions
+    .filter((prediction) => prediction.spot === spot)
+    .map(({ arrivalTimeMs, uncertaintyMs }) => ({
+      errorMs: Math.abs(arrivalTimeMs - timeMs),
+      uncertaintyMs,
+    }));
+  return minBy(outcomes, ({ errorMs }) => errorMs) ?? { errorMs: Infinity, uncertaintyMs: 0 };
+}
+
+/** Every 5 min, takes one vessel's standing predictions whose lead is nearer to `leadMs` than at any other sample. */
+function samplePredictions(
+  forecasts: readonly ReportForecast[],
+  leadMs: number,
+): { mmsi: number; prediction: StandingPrediction }[] {
+  return forecasts.flatMap(({ report, predictions }, index) =>
+    predictions
+      .filter(({ arrivalTimeMs }) => {
+        const sampleTimeMs = Math.round((arrivalTimeMs - leadMs) / SAMPLE_INTERVAL_MS) * SAMPLE_INTERVAL_MS;
+        const nextReportTimeMs = forecasts[index + 1]?.report.timeMs ?? Infinity;
+        return (
+          sampleTimeMs >= report.timeMs && sampleTimeMs < nextReportTimeMs && isScored(report, sampleTimeMs)
+        );
+      })
+      .map((prediction) => ({ mmsi: report.mmsi, prediction })),
+  );
+}
+
+function isScored(report: Vessel, timeMs: number): boolean {
+  return timeMs - report.timeMs < MAX_REPORT_AGE_MS && (report.sog ?? 0) >= MIN_UNDER_WAY_SPEED_KN;
+}
+
+function getShare<Item>(items: readonly Item[], isCounted: (item: Item) => boolean): number {
+  return items.filter(isCounted).length / items.length;
+}

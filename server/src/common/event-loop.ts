@@ -1,0 +1,17 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
+const SLICE_DURATION_MS = 5;
+
+/** Runs `handleItem` for each item, and lets waiting requests be served every few milliseconds. */
+export async function forEachInSlices<Item>(
+  items: Iterable<Item>,
+  handleItem: (item: Item) => void,
+): Promise<void> {
+  let sliceStartMs = performance.now();
+  for (const item of items) {
+    handleItem(item);
+    if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
+    await yieldToEventLoop();
+    sliceStartMs = performance.now();
+  }
+}

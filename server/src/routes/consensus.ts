@@ -1,0 +1,117 @@
+import type CheapRuler from 'cheap-ruler';
+import type { Coordinate } from '../common/geometry.js';
+import { measureDistanceM, type TrackPoint } from '../wakes/track.js';
+import { MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
+import type { Continuation } from './continuation.js';
+import { ROUTE_PARAMETERS } from './route-parameters.js';
+import { toObservedPoint, getTravelTimeMs, type PredictedPoint } from './route-prediction.js';
+import { getQuantileMean, getTotalWeight, getWeightedMean } from './weighted-statistics.js';
+
+const { consensus: parameters } = ROUTE_PARAMETERS;
+
+/** One continuation's say in one step of the route. */
+interface Vote {
+  continuation: Continuation;
+  point: TrackPoint;
+  /** The weight of the continuation, less the farther it runs from the route. */
+  weight: number;
+}
+
+export interface Consensus {
+  points: PredictedPoint[];
+  /** Whether the route ends only because its recordings do, with the vessel still under way. */
+  isOpenEnded: boolean;
+}
+
+/**
+ * Merges continuations into one route, step by step. Each point is the weighted mean of the continuations near it,
+ * so at a fork the route is drawn to the heavier branch and the other drops out.
+ */
+export function findConsensus(fix: TrackPoint, continuations: Continuation[], ruler: CheapRuler): Consensus {
+  let previous = toObservedPoint(fix);
+  const points = [previous];
+  let votes: Vote[] = continuations.map((continuation) => ({
+    continuation,
+    point: fix,
+    weight: continuation.weight,
+  }));
+  let support = 1;
+
+  for (let step = 0; previous.timeMs - fix.timeMs < ROUTE_PARAMETERS.durationMs; step++) {
+    const { movingVotes, voterWeight } = advanceVotes(votes, step);
+    if (voterWeight === 0)
+      return { points, isOpenEnded: votes.some(({ continuation }) => continuation.isTimed) };
+
+    const center = {
+      lat: getWeightedMean(movingVotes, ({ point }) => point.lat),
+      lon: getWeightedMean(movingVotes, ({ point }) => point.lon),
+    };
+    const radiusM = parameters.radiusM + parameters.radiusGrowthRatio * step * ROUTE_PARAMETERS.stepM;
+    votes = reweighVotes(movingVotes, center, radiusM, ruler);
+    support *= getTotalWeight(votes.map(({ continuation }) => continuation)) / voterWeight;
+    if (support < parameters.minSupport) break;
+
+    previous = createPoint(center, votes, previous, fix.timeMs);
+    points.push(previous);
+  }
+  return { points, isOpenEnded: false };
+}
+
+/** A continuation whose voyage has ended votes against going on. One whose record has ended abstains. */
+function advanceVotes(votes: readonly Vote[], step: number): { movingVotes: Vote[]; voterWeight: number } {
+  const movingVotes: Vote[] = [];
+  let voterWeight = 0;
+  for (const { continuation, weight } of votes) {
+    const point = continuation.points[step];
+    if (point) movingVotes.push({ continuation, point, weight });
+    if (point || continuation.endsVoyage) voterWeight += continuation.weight;
+  }
+  return { movingVotes, voterWeight };
+}
+
+function reweighVotes(
+  votes: readonly Vote[],
+  center: Coordinate,
+  radiusM: number,
+  ruler: CheapRuler,
+): Vote[] {
+  const nearVotes: Vote[] = [];
+  for (const { continuation, point } of votes) {
+    const nearness = 1 - (measureDistanceM(ruler, center, point) / radiusM) ** 2;
+    if (nearness > 0) nearVotes.push({ continuation, point, weight: continuation.weight * nearness ** 2 });
+  }
+  return nearVotes;
+}
+
+function createPoint(
+  { lat, lon }: Coordinate,
+  votes: readonly Vote[],
+  previous: PredictedPoint,
+  startMs: number,
+): PredictedPoint {
+  const untimedShare =
+    parameters.untimedTimingShare * Math.exp(-(previous.timeMs - startMs) / parameters.untimedTimingDecayMs);
+  const allTimings = votes.map(({ continuation, point, weight }) => ({
+    value: point.timeMs - startMs,
+    speedKn: point.speedKn,
+    weight: continuation.isTimed ? weight : weight * untimedShare,
+  }));
+  // A prediction matters only if the vessel makes a wake here, and those that are slowing for a berth would make it late.
+  const wakeTimings = allTimings.filter(({ speedKn }) => speedKn >= MIN_WAKE_SPEED_KN);
+  const isMakingWake = getTotalWeight(wakeTimings) >= parameters.minWakeShare * getTotalWeight(allTimings);
+  const timings = (isMakingWake ? wakeTimings : allTimings).sort((a, b) => a.value - b.value);
+
+  const speedKn = getWeightedMean(timings, (timing) => timing.speedKn);
+  // The vote can move back in time when a slow continuation drops out.
+  const earliestTimeMs =
+    previous.timeMs + getTravelTimeMs(ROUTE_PARAMETERS.stepM, 2 * Math.max(speedKn, MIN_WAKE_SPEED_KN));
+  const timeMs = Math.max(
+    startMs + getQuantileMean(timings, parameters.trimQuantile, 1 - parameters.trimQuantile),
+    earliestTimeMs,
+  );
+  // About half the interquartile range.
+  const spreadMs = (getQuantileMean(timings, 0.6, 0.9) - getQuantileMean(timings, 0.1, 0.4)) / 2;
+  const uncertaintyMs =
+    parameters.uncertaintyPerSpread * spreadMs + parameters.uncertaintyPerElapsed * (timeMs - startMs);
+  return { timeMs, lat, lon, speedKn, uncertaintyMs };
+}

@@ -1,0 +1,71 @@
+import { HOUR_MS, MINUTE_MS } from '../common/units.js';
+
+export const FORECAST_HORIZON_MS = 3 * HOUR_MS;
+
+/** The one set of parameters for every waterway. Run the `backtest` command after changing any of them. */
+export const ROUTE_PARAMETERS = {
+  /** Longer than the horizon, because a route is used until its fix is 20 min old. */
+  durationMs: FORECAST_HORIZON_MS + 20 * MINUTE_MS,
+  /** Distance between the points of a predicted route. */
+  stepM: 500,
+
+  matching: {
+    /** A vessel must have been seen for this long before it counts as following a route. */
+    minPastMs: 3 * MINUTE_MS,
+    /** How far back its track is compared with a transit. */
+    pastMs: 8 * MINUTE_MS,
+    visitsPerBucket: 100,
+    timedCount: 20,
+    untimedCount: 8,
+    maxOffsetM: 1200,
+    maxPastOffsetM: 2000,
+    maxCourseDifferenceDeg: 45,
+    maxLogSpeedRatio: 0.8,
+
+    // A difference of one scale adds 1 to the cost of a match.
+    offsetScaleM: 400,
+    pastOffsetScaleM: 600,
+    courseScaleDeg: 15,
+    logSpeedScale: 0.2,
+    logLengthScale: 0.4,
+
+    unknownLengthCost: 2,
+    otherVesselCost: 4,
+    otherTypeCost: 1,
+    untimedCost: 2,
+    /** Sparse fixes cut corners and blur the speed. */
+    costPerFixIntervalMin: 0.3,
+    /** The weight of a match is (1 + cost / costScale) to the power of minus `weightExponent`. */
+    costScale: 4,
+    weightExponent: 4.5,
+  },
+
+  continuation: {
+    maxSpeedRatio: 1.6,
+    speedDecayMs: 30 * MINUTE_MS,
+    /** The share of the speed difference that never decays, because a fast ship stays somewhat fast. */
+    lastingSpeedShare: 0.35,
+    offsetDecayMs: 10 * MINUTE_MS,
+    lastingOffsetShare: 0.1,
+  },
+
+  consensus: {
+    /** A continuation farther than this from the route has branched off. The radius grows along the route. */
+    radiusM: 1500,
+    radiusGrowthRatio: 0.03,
+    /** The route ends where less than this share of the weight still follows it. */
+    minSupport: 0.4,
+    /** With this share of the weight at wake speed, only that share sets time and speed. */
+    minWakeShare: 0.35,
+    /** Untimed routes vote for the present speed, which soon says less than timed transits do. */
+    untimedTimingShare: 0.5,
+    untimedTimingDecayMs: 30 * MINUTE_MS,
+    /** The time is the mean of the votes between this quantile and its mirror. */
+    trimQuantile: 0.35,
+    uncertaintyPerSpread: 0.8,
+    uncertaintyPerElapsed: 0.03,
+  },
+
+  /** A route stands while the vessel keeps within these limits of it, so that noise does not move the times. */
+  hold: { maxAgeMs: 3 * MINUTE_MS, maxDistanceM: 40, maxSpeedDifferenceKn: 0.5 },
+};

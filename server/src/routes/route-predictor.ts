@@ -1,0 +1,144 @@
+import { createRuler, getBearingDeg, getDistanceM } from '../common/geometry.js';
+import { MINUTE_MS } from '../common/units.js';
+import type { Vessel } from '../vessels/vessel.js';
+import { getPointAtTime, type TrackPoint } from '../wakes/track.js';
+import { findConsensus } from './consensus.js';
+import { continueAlongTransit } from './continuation.js';
+import { type LandfallFinder, predictByDeadReckoning } from './dead-reckoning.js';
+import type { RouteLibrary } from './route-library.js';
+import { ROUTE_PARAMETERS } from './route-parameters.js';
+import {
+  toObservedPoint,
+  MIN_UNDER_WAY_SPEED_KN,
+  type MovingFix,
+  type PredictedPoint,
+  type RoutePrediction,
+  toMovingFix,
+} from './route-prediction.js';
+import { isShuttle } from './transit.js';
+import { findMatches, type RouteSubject } from './transit-matches.js';
+
+const { hold, matching } = ROUTE_PARAMETERS;
+/** Within this distance of its route, a ferry that is docking or docked is still on it. */
+const TERMINAL_RADIUS_M = 700;
+/** A ferry needs at least this long to leave that radius. */
+const MIN_DEPARTURE_MS = 2 * MINUTE_MS;
+const MIN_STOP_STEP_MS = 5 * MINUTE_MS;
+/** A ferry that has been stopped for longer has tied up. */
+const MAX_TURNAROUND_MS = 45 * MINUTE_MS;
+/** A ferry that is slower, and matches no transit, is manoeuvring at a terminal. */
+const MAX_MANOEUVRING_SPEED_KN = 8;
+
+export class RoutePredictor {
+  constructor(
+    private readonly library: RouteLibrary,
+    private readonly findLandfall: LandfallFinder,
+  ) {}
+
+  /** `track` is the vessel's last hour, and `previous` the result for its previous fix. Returns null for a vessel at rest. */
+  predictRoute(
+    vessel: Vessel,
+    track: readonly TrackPoint[],
+    previous: RoutePrediction | null,
+  ): RoutePrediction | null {
+    const fix = toMovingFix(vessel);
+    if (fix && previous && isStillValid(previous, fix)) return previous;
+    return (
+      (fix && this.predictFromLibrary(vessel, fix, track)) ??
+      (previous && isTurningAround(vessel, track) ? resumeAfterTurnaround(previous, track) : null) ??
+      (fix && predictByDeadReckoning(fix, this.findLandfall))
+    );
+  }
+
+  private predictFromLibrary(
+    vessel: Vessel,
+    fix: MovingFix,
+    track: readonly TrackPoint[],
+  ): RoutePrediction | null {
+    const past = findPast(track, fix);
+    if (!past) return null;
+    const { mmsi, type, lengthM } = vessel;
+    const ruler = createRuler(fix.lat);
+    const continuations = findMatches({ mmsi, type, lengthM, fix, past }, this.library).map((match) =>
+      continueAlongTransit(fix, match, ruler),
+    );
+    const consensus = findConsensus(fix, continuations, ruler);
+    const points = isShuttle(vessel) ? markStops(consensus.points) : consensus.points;
+    const [secondLast, last] = points.slice(-2);
+    if (!secondLast || !last) return null;
+    return {
+      source: 'route',
+      points: consensus.isOpenEnded ? [...points, ...this.extendRoute(secondLast, last)] : points,
+    };
+  }
+
+  private extendRoute(secondLast: PredictedPoint, last: PredictedPoint): PredictedPoint[] {
+    if (last.speedKn < MIN_UNDER_WAY_SPEED_KN) return [];
+    return predictByDeadReckoning({ ...last, courseDeg: getBearingDeg(secondLast, last) }, this.findLandfall)
+      .points.slice(1)
+      .map((point) => ({ ...point, uncertaintyMs: point.uncertaintyMs + last.uncertaintyMs }));
+  }
+}
+
+/** A stop at a terminal falls between two points, and shows only as a step that takes long. */
+function markStops(points: PredictedPoint[]): PredictedPoint[] {
+  return points.map((point, index) => {
+    const stepMs = point.timeMs - (points[index - 1] ?? point).timeMs;
+    return stepMs >= MIN_STOP_STEP_MS ? { ...point, speedKn: 0 } : point;
+  });
+}
+
+function isStillValid({ points }: RoutePrediction, fix: MovingFix): boolean {
+  const [start] = points;
+  const expected = getPointAtTime(points, fix.timeMs);
+  return (
+    start !== undefined &&
+    expected !== null &&
+    fix.timeMs - start.timeMs < hold.maxAgeMs &&
+    getDistanceM(expected, fix) < hold.maxDistanceM &&
+    Math.abs(expected.speedKn - fix.speedKn) < hold.maxSpeedDifferenceKn
+  );
+}
+
+/** Returns null for a vessel that has not been seen for long enough. */
+function findPast(track: readonly TrackPoint[], fix: MovingFix): RouteSubject['past'] | null {
+  let point: TrackPoint = fix;
+  let distanceM = 0;
+  for (const earlier of track.toReversed()) {
+    distanceM += getDistanceM(point, earlier);
+    point = earlier;
+    if (fix.timeMs - point.timeMs >= matching.pastMs) break;
+  }
+  return fix.timeMs - point.timeMs >= matching.minPastMs ? { point, distanceM } : null;
+}
+
+function isTurningAround(vessel: Vessel, track: readonly TrackPoint[]): boolean {
+  const lastFastPoint = track.findLast(({ speedKn }) => speedKn >= MAX_MANOEUVRING_SPEED_KN);
+  return (
+    isShuttle(vessel) &&
+    vessel.sog !== null &&
+    vessel.sog < MAX_MANOEUVRING_SPEED_KN &&
+    lastFastPoint !== undefined &&
+    vessel.timeMs - lastFastPoint.timeMs <= MAX_TURNAROUND_MS
+  );
+}
+
+/** Keeps the next crossing of a ferry at a terminal, and delays it for as long as the ferry stays. */
+function resumeAfterTurnaround(
+  { source, points }: RoutePrediction,
+  track: readonly TrackPoint[],
+): RoutePrediction | null {
+  const position = track.at(-1);
+  if (source !== 'route' || !position) return null;
+  const isAtTerminal = (point: PredictedPoint): boolean => getDistanceM(point, position) <= TERMINAL_RADIUS_M;
+  const arrivalIndex = points.findIndex(isAtTerminal);
+  const departureIndex = points.findIndex((point, index) => index > arrivalIndex && !isAtTerminal(point));
+  const departure = points[departureIndex];
+  if (arrivalIndex < 0 || !departure) return null;
+
+  const delayMs = Math.max(0, position.timeMs + MIN_DEPARTURE_MS - departure.timeMs);
+  const crossing = points
+    .slice(departureIndex)
+    .map((point) => ({ ...point, timeMs: point.timeMs + delayMs }));
+  return { source, points: [toObservedPoint(position), ...crossing] };
+}

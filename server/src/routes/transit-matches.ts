@@ -1,0 +1,156 @@
+import type CheapRuler from 'cheap-ruler';
+import { clamp, partition } from 'es-toolkit';
+import { createRuler, getBearingDifferenceDeg, toLonLat } from '../common/geometry.js';
+import { MINUTE_MS } from '../common/units.js';
+import {
+  getProjectionFraction,
+  interpolatePoint,
+  measureDistanceM,
+  type TrackPoint,
+} from '../wakes/track.js';
+import type { PackedTrack } from './packed-track.js';
+import type { RouteLibrary, TransitVisit } from './route-library.js';
+import { ROUTE_PARAMETERS } from './route-parameters.js';
+import { MIN_UNDER_WAY_SPEED_KN, type MovingFix } from './route-prediction.js';
+import { isTimed, type Transit, type VesselKind } from './transit.js';
+
+const { matching } = ROUTE_PARAMETERS;
+/** A vessel's own transit this close to now is the one that it is still making. */
+const OWN_TRANSIT_MIN_AGE_MS = 10 * MINUTE_MS;
+/** Keeps a route that only much smaller or larger vessels took from counting for nothing. */
+const MAX_LENGTH_COST = 9;
+
+/** The vessel whose route is predicted. */
+export interface RouteSubject extends VesselKind {
+  mmsi: number;
+  fix: MovingFix;
+  /** Where it was a few minutes before `fix`, and how far it has run since. */
+  past: { point: TrackPoint; distanceM: number };
+}
+
+export interface TransitMatch extends TransitVisit {
+  /** The point of the transit that lies abeam of the subject. */
+  point: TrackPoint;
+  weight: number;
+}
+
+/** Returns the timed transits and the untimed routes that the subject follows most closely. */
+export function findMatches(subject: RouteSubject, library: RouteLibrary): TransitMatch[] {
+  const ruler = createRuler(subject.fix.lat);
+  // A transit is listed in several cells, and a ferry's transit once for each of its crossings.
+  const seenIndexesByTransit = new Map<Transit, number[]>();
+  const matches: TransitMatch[] = [];
+  for (const visit of library.findVisits(subject.fix, subject.fix.courseDeg, subject)) {
+    const { transit } = visit;
+    const seenIndexes = seenIndexesByTransit.get(transit) ?? [];
+    if (seenIndexes.some((index) => Math.abs(index - visit.segmentIndex) <= 1)) continue;
+    const segmentIndex = findAbeamSegment(visit, subject.fix, ruler);
+    if (seenIndexes.includes(segmentIndex)) continue;
+    seenIndexesByTransit.set(transit, [...seenIndexes, segmentIndex]);
+
+    const match = createMatch(subject, { transit, segmentIndex }, ruler);
+    if (match) matches.push(match);
+  }
+  const [timed, untimed] = partition(
+    matches.sort((a, b) => b.weight - a.weight),
+    ({ transit }) => isTimed(transit),
+  );
+  return [...timed.slice(0, matching.timedCount), ...untimed.slice(0, matching.untimedCount)];
+}
+
+function findAbeamSegment(
+  { transit: { track }, segmentIndex }: TransitVisit,
+  fix: MovingFix,
+  ruler: CheapRuler,
+): number {
+  const getFraction = (index: number): number =>
+    getProjectionFraction(ruler, track.getPoint(index), track.getPoint(index + 1), fix);
+  let index = segmentIndex;
+  while (index > 0 && getFraction(index) < 0) index--;
+  while (index < track.length - 2 && getFraction(index) > 1) index++;
+  return index;
+}
+
+/** Returns null when the subject is not following the transit. */
+function createMatch(
+  subject: RouteSubject,
+  { transit, segmentIndex }: TransitVisit,
+  ruler: CheapRuler,
+): TransitMatch | null {
+  const { fix, past } = subject;
+  const from = transit.track.getPoint(segmentIndex);
+  const to = transit.track.getPoint(segmentIndex + 1);
+  const fraction = getProjectionFraction(ruler, from, to, fix);
+  if (Number.isNaN(fraction)) return null;
+  const point = interpolatePoint(from, to, clamp(fraction, 0, 1));
+  if (transit.mmsi === subject.mmsi && Math.abs(fix.timeMs - point.timeMs) < OWN_TRANSIT_MIN_AGE_MS)
+    return null;
+
+  const offsetM = measureDistanceM(ruler, point, fix);
+  const courseDifferenceDeg = getBearingDifferenceDeg(
+    ruler.bearing(toLonLat(from), toLonLat(to)),
+    fix.courseDeg,
+  );
+  // The added speed keeps the ratio of two slow vessels from exaggerating their difference.
+  const logSpeedRatio = isTimed(transit)
+    ? Math.log((fix.speedKn + MIN_UNDER_WAY_SPEED_KN) / (point.speedKn + MIN_UNDER_WAY_SPEED_KN))
+    : 0;
+  if (
+    offsetM > matching.maxOffsetM ||
+    courseDifferenceDeg > matching.maxCourseDifferenceDeg ||
+    Math.abs(logSpeedRatio) > matching.maxLogSpeedRatio
+  ) {
+    return null;
+  }
+  const pastPoint = findEarlierPoint(transit.track, segmentIndex, point, past.distanceM, ruler);
+  const pastOffsetM = pastPoint ? measureDistanceM(ruler, pastPoint, past.point) : matching.pastOffsetScaleM;
+  if (pastOffsetM > matching.maxPastOffsetM) return null;
+
+  const cost =
+    (offsetM / matching.offsetScaleM) ** 2 +
+    (pastOffsetM / matching.pastOffsetScaleM) ** 2 +
+    (courseDifferenceDeg / matching.courseScaleDeg) ** 2 +
+    (logSpeedRatio / matching.logSpeedScale) ** 2 +
+    (isTimed(transit)
+      ? (matching.costPerFixIntervalMin * (to.timeMs - from.timeMs)) / MINUTE_MS
+      : matching.untimedCost) +
+    getVesselCost(subject, transit);
+  return {
+    transit,
+    segmentIndex,
+    point,
+    weight: (1 + cost / matching.costScale) ** -matching.weightExponent,
+  };
+}
+
+function getVesselCost(subject: RouteSubject, transit: Transit): number {
+  if (transit.mmsi === subject.mmsi) return 0;
+  const lengthCost =
+    subject.lengthM === null || transit.lengthM === null
+      ? matching.unknownLengthCost
+      : Math.min(
+          MAX_LENGTH_COST,
+          (Math.log(subject.lengthM / transit.lengthM) / matching.logLengthScale) ** 2,
+        );
+  return matching.otherVesselCost + lengthCost + (transit.type === subject.type ? 0 : matching.otherTypeCost);
+}
+
+/** Walks `distanceM` back along `track` from `start`. Returns null when the track begins sooner. */
+function findEarlierPoint(
+  track: PackedTrack,
+  segmentIndex: number,
+  start: TrackPoint,
+  distanceM: number,
+  ruler: CheapRuler,
+): TrackPoint | null {
+  let point = start;
+  let remainingM = distanceM;
+  for (let index = segmentIndex; index >= 0; index--) {
+    const earlier = track.getPoint(index);
+    const lengthM = measureDistanceM(ruler, point, earlier);
+    if (lengthM > remainingM) return interpolatePoint(point, earlier, remainingM / lengthM);
+    remainingM -= lengthM;
+    point = earlier;
+  }
+  return null;
+}
