@@ -12,8 +12,15 @@ async function scrollToText(page: Page, text: string | RegExp) {
 }
 
 test('tide and wind', async ({ app, page }) => {
-  for (const arrivalInMinutes of [50, 110]) {
-    await app.postControl('/feed/ships', { lat: WEST_POINT.lat, lon: WEST_POINT.lon, arrivalInMinutes });
+  for (const arrivalInMinutes of [35, 70]) {
+    await app.postControl('/feed/ships', {
+      lat: WEST_POINT.lat,
+      lon: WEST_POINT.lon,
+      distanceM: -1500,
+      cog: 180,
+      sog: 16,
+      arrivalInMinutes,
+    });
   }
   await app.open('/conditions', { spots: [WEST_POINT] });
   await expect(page.getByText(/Clean faces/)).toBeVisible();

@@ -19,7 +19,7 @@ export function TabScreen({ title, accessory, hasOwnList, children }: TabScreenP
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[pageStyle, styles.header]}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
         {accessory}
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  title: { flexShrink: 0 },
 });

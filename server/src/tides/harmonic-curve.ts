@@ -40,6 +40,7 @@ export function predictHarmonicCurve(station: Station, offset: number, timeRange
   const predictor = createTidePredictor(station.harmonic_constituents, {
     offset,
     prominenceThreshold: 0,
+    // NOAA's method. The default, IHO's, is about a minute and half a centimeter farther from NOAA's tables.
     nodeCorrections: 'schureman',
   });
   const startMs = Math.floor((timeRange.startMs - PADDING_MS) / CURVE_STEP_MS) * CURVE_STEP_MS;
@@ -47,10 +48,23 @@ export function predictHarmonicCurve(station: Station, offset: number, timeRange
   const timeline = predictor.getTimelinePrediction({ ...span, timeFidelity: CURVE_STEP_MS / SECOND_MS });
   return {
     series: { startMs, stepMs: CURVE_STEP_MS, values: timeline.map(({ level }) => level) },
-    extremes: predictor
-      .getExtremesPrediction(span)
-      .map(({ time, level, high }) => ({ timeMs: time.getTime(), value: level, isMaximum: high })),
+    extremes: mergeRepeatedExtremes(
+      predictor
+        .getExtremesPrediction(span)
+        .map(({ time, level, high }) => ({ timeMs: time.getTime(), value: level, isMaximum: high })),
+    ),
   };
+}
+
+/** Keeps the greater of two maxima or minima in a row. The library can skip a root where its node corrections step. */
+function mergeRepeatedExtremes(extremes: CurveExtreme[]): CurveExtreme[] {
+  const merged: CurveExtreme[] = [];
+  for (const extreme of extremes) {
+    const previous = merged.at(-1);
+    if (previous?.isMaximum !== extreme.isMaximum) merged.push(extreme);
+    else if (extreme.value > previous.value === extreme.isMaximum) merged.splice(-1, 1, extreme);
+  }
+  return merged;
 }
 
 /** Samples `getValue` over `timeRange`, both ends included. */

@@ -55,6 +55,7 @@ describe('findTideStationById', () => {
     ['9447130', 'Seattle'],
     ['noaa/PUG1741', undefined],
     ['chs-point-atkinson', undefined],
+    ['ticon/cobourg_ontario-13590-can-meds', undefined],
     ['constructor', undefined],
   ])('maps %s to %s', (stationId, expectedName) => {
     expect(findTideStationById(stationId)?.name).toBe(expectedName);

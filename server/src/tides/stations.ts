@@ -1,5 +1,5 @@
 import { near, qualityFilter, type Station, stationsById } from '@neaps/tide-database';
-import { sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import { type Coordinate, getDistanceM } from '../common/geometry.js';
 import { getWaterDistanceM } from './water-distance.js';
 
@@ -7,6 +7,8 @@ const MAX_TIDE_STATION_DISTANCE_KM = 80;
 /** Currents change from one headland to the next, so a station speaks only for its own channel. */
 const MAX_CURRENT_STATION_DISTANCE_KM = 8;
 const MAX_CANDIDATE_COUNT = 12;
+const DAILY_CONSTITUENT_NAMES = new Set(['M2', 'S2', 'K1', 'O1']);
+const MIN_DAILY_AMPLITUDE_M = 0.01;
 /** A station across land ranks as if it were this many times as far away. */
 const LAND_DISTANCE_FACTOR = 5;
 
@@ -41,9 +43,15 @@ export function isUsableTideStation(station: Station): boolean {
     qualityFilter(station) &&
     station.license.commercial_use &&
     (station.country_code !== 'US' || isNoaaStation(station)) &&
-    station.harmonic_constituents.length > 0 &&
+    hasDailyTide(station) &&
     getDatumOffsetM(station) !== null
   );
+}
+
+/** False for a station without constituents, and for a lake gauge whose only cycle is the seasons. */
+function hasDailyTide(station: Station): boolean {
+  const constituents = station.harmonic_constituents.filter(({ name }) => DAILY_CONSTITUENT_NAMES.has(name));
+  return sumBy(constituents, ({ amplitude }) => amplitude) >= MIN_DAILY_AMPLITUDE_M;
 }
 
 export function isUsableCurrentStation(station: Station): boolean {

@@ -9,7 +9,7 @@ import { isUsableTideStation } from './stations.js';
 import { predictTide, removeMinorPairs } from './tide-prediction.js';
 
 const START_MS = Date.parse('2027-01-10T00:00Z');
-const MONTH = { startMs: START_MS, endMs: START_MS + 30 * DAY_MS };
+const MONTH = { startMs: START_MS, endMs: START_MS + 31 * DAY_MS };
 
 function isOrdered(extremes: CurveExtreme[]) {
   return windowed(extremes, 2).every(
@@ -32,6 +32,10 @@ describe('predictTide', () => {
   ])('gives a finite curve and ordered extremes at every station of %s', (_name, box) => {
     const stations = bbox(box, { filter: isUsableTideStation });
     expect(stations.filter((station) => !hasSoundPrediction(station)).map(({ id }) => id)).toEqual([]);
+  });
+
+  it('alternates highs and lows where the library skips a root', () => {
+    expect(hasSoundPrediction(stationsById.get('ticon/miyakeshima-ma71-jpn-jodc_jma')!)).toBe(true);
   });
 
   it('gives Galveston days with a single extreme and days with four', () => {

@@ -76,8 +76,9 @@ function toCurveTiming({ startMs, stepMs }: TimeSeries): { start: string; stepMi
   return { start: toIsoMinute(startMs), stepMin: stepMs / MINUTE_MS };
 }
 
+/** With two decimals, the small tide of the Gulf draws as a wavering line. */
 function toRoundedFeet(heightM: number): number {
-  return round(heightM / METERS_PER_FOOT, 2);
+  return round(heightM / METERS_PER_FOOT, 3);
 }
 
 /** Rounds to the minute, as tide tables do. A clock display would truncate instead. */

@@ -3,6 +3,8 @@ import type { Coordinate } from '../common/geometry.js';
 import { coordinateSchema, timeSchema } from '../common/schemas.js';
 import { getKnotsPerUnit, toDirectionDeg, toSpeedKn } from './wind-units.js';
 
+/** `latest_obs` has about 900 lines. `realtime2` has up to 11,000, the newest first, of which only the first matter. */
+const MAX_LINE_COUNT = 2000;
 const STATION_ID_PATTERN = /^[A-Z0-9]{4,8}$/;
 
 export interface NdbcObservation {
@@ -22,7 +24,7 @@ export interface NdbcObservation {
  */
 export function parseNdbcObservations(text: string, fileStationId: string): NdbcObservation[] {
   const [names = [], unitLabels = [], ...rows] = text
-    .split('\n')
+    .split('\n', MAX_LINE_COUNT)
     .map((line) => line.trim())
     .filter(Boolean)
     .map((line) => line.replace(/^#/, '').split(/\s+/));

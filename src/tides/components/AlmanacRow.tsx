@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeMoon } from '@/tides/moon';
 import type { TideDay } from '@/tides/tide-timeline';
 import { formatClockTime } from '@/time/time-zones';
@@ -7,16 +7,24 @@ import { Icon } from '@/ui/Icon';
 import { InlineReading } from '@/ui/InlineReading';
 import { MoonIcon } from './MoonIcon';
 
+const MIN_FULL_TEXT_WIDTH = 375;
+
 /** A day's sunrise, sunset and moon. */
 export function AlmanacRow({ day, timeZone }: { day: TideDay; timeZone: string }): ReactElement {
   const sunrise = day.sunriseMs === null ? 'None' : formatClockTime(day.sunriseMs, timeZone);
   const sunset = day.sunsetMs === null ? 'None' : formatClockTime(day.sunsetMs, timeZone);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_TEXT_WIDTH;
   const moon = describeMoon(day);
   return (
-    <View accessible aria-label={`Sunrise ${sunrise}, sunset ${sunset}, moon: ${moon}`} style={styles.row}>
+    <View
+      accessible
+      aria-label={`Sunrise ${sunrise}, sunset ${sunset}, moon: ${moon.text}`}
+      style={styles.row}
+    >
       <InlineReading icon={<Icon name="sunrise" size={18} color="warning" />} text={sunrise} />
       <InlineReading icon={<Icon name="sunset" size={18} color="warning" />} text={sunset} />
-      <InlineReading icon={<MoonIcon day={day} />} text={moon} />
+      <InlineReading icon={<MoonIcon day={day} />} text={isNarrow ? moon.shortText : moon.text} />
     </View>
   );
 }

@@ -19,10 +19,9 @@ export function StationSection({ spot }: { spot: Spot }): ReactElement | null {
 
   const { station, current } = timeline;
   const footer = [
-    `Heights are above ${describeDatum(station.datum)}, and times are local to the spot.`,
-    'Weather and river flow can shift them. Not for navigation.',
-    `Data: ${station.source}, through the ${station.attribution}`,
-  ].join(' ');
+    `Heights are above ${describeDatum(station.datum)}. Times are local to the spot. Weather and river flow can shift both. Not for navigation.`,
+    `Tide data: ${station.source}. ${station.attribution}`,
+  ].join('\n\n');
   return (
     <Section title="Stations" footer={footer}>
       <ListGroup>

@@ -9,7 +9,7 @@ import { getX, getY } from '@/tides/curve-geometry';
 import type { TideCursor } from '@/tides/hooks/useTideCursor';
 import { getCurveValue, type TideTimeline } from '@/tides/tide-timeline';
 import { MINUTE_MS } from '@/time/durations';
-import { useTheme } from '@/ui/theme';
+import { applyOpacity, useTheme } from '@/ui/theme';
 import { TideCursorControl } from './TideCursorControl';
 import { TideDays } from './TideDays';
 import { TideMarks } from './TideMarks';
@@ -78,11 +78,11 @@ export function TideChart({ spot, timeline, cursor }: TideChartProps): ReactElem
       >
         {width > 0 && (
           <View aria-hidden style={styles.plot}>
+            <View style={[styles.cursorLine, { backgroundColor: applyOpacity(theme.label, 0.5) }]} />
             <Animated.View style={[styles.strip, { width: getX(scale, timeline.endMs) }, stripStyle]}>
               <TideDays timeline={timeline} scale={scale} cursor={cursor} />
               <TideMarks spot={spot} timeline={timeline} scale={scale} />
             </Animated.View>
-            <View style={[styles.cursorLine, { backgroundColor: theme.labelSecondary }]} />
             <Animated.View
               style={[
                 styles.knob,

@@ -12,7 +12,7 @@ import type { TideDayProps } from './TideDayPlot';
 
 const LABEL_WIDTH = 72;
 const EXTREME_LABEL_HEIGHT = 28;
-const LABEL_GAP = 7;
+const LABEL_GAP = 9;
 const AXIS_LABELS: Record<string, string> = { '6': '6 AM', '12': 'Noon', '18': '6 PM' };
 
 /** The text of one day. It is apart from the plot so that a label can cross midnight. */
@@ -23,7 +23,7 @@ export function TideDayLabels({ timeline, day, scale }: TideDayProps): ReactElem
   return (
     <>
       {getDayExtremes(timeline, day).map(({ timeMs, heightM, isHigh }) => {
-        const top = getY(scale, heightM) + (isHigh ? -LABEL_GAP - EXTREME_LABEL_HEIGHT : LABEL_GAP - 2);
+        const top = getY(scale, heightM) + (isHigh ? -LABEL_GAP - EXTREME_LABEL_HEIGHT : LABEL_GAP);
         return (
           <View key={timeMs} style={[styles.label, { left: getLeft(timeMs), top }]}>
             <Text weight="bold" allowFontScaling={false} style={styles.text}>

@@ -4,14 +4,14 @@ import { usePredictions } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, getDueWakes } from '@/forecast/prediction';
 import { getQualityLevel } from '@/forecast/quality';
 import type { Spot } from '@/spots/spot';
-import { PLOT_HEIGHT } from '@/tides/chart-layout';
 import { type CurveScale, getX, getY } from '@/tides/curve-geometry';
 import { getCurveValue, type TideTimeline } from '@/tides/tide-timeline';
 import { MINUTE_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
-import { applyOpacity, useTheme } from '@/ui/theme';
+import { useTheme } from '@/ui/theme';
 
 const DOT_SIZE = 10;
+const POINTER_SIZE = 5;
 
 interface TideMarksProps {
   spot: Spot;
@@ -27,10 +27,7 @@ export function TideMarks({ spot, timeline, scale }: TideMarksProps): ReactEleme
   return (
     <>
       <View
-        style={[
-          styles.nowLine,
-          { left: getX(scale, nowMs), backgroundColor: applyOpacity(theme.accent, 0.5) },
-        ]}
+        style={[styles.nowPointer, { left: getX(scale, nowMs) - POINTER_SIZE, borderTopColor: theme.accent }]}
       />
       {getDueWakes(predictions, nowMs).map((wake) => {
         const timeMs = getArrivalTimeMs(wake);
@@ -53,7 +50,7 @@ export function TideMarks({ spot, timeline, scale }: TideMarksProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  nowLine: { position: 'absolute', top: 0, width: 1, height: PLOT_HEIGHT, marginLeft: -0.5 },
+  nowPointer: { position: 'absolute', top: 0, borderWidth: POINTER_SIZE, borderColor: 'transparent' },
   dot: {
     position: 'absolute',
     width: DOT_SIZE,

@@ -5,6 +5,7 @@ import { formatLocalTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
+import { UNCORRECTED_NOTE } from '@/wind/buoy-text';
 import type { WindHour } from '@/wind/wind-hours';
 import { getWindLevel, getWindVerdict, VERDICT_HOUR_COUNT } from '@/wind/wind-verdict';
 import { WindArrow } from './WindArrow';
@@ -71,7 +72,7 @@ export function BeginnerWind({ present, hours, timeZone }: BeginnerWindProps): R
       </View>
       {!present.isCorrected && (
         <Text variant="footnote" color="labelTertiary">
-          Uncorrected: no recent buoy reading nearby.
+          {UNCORRECTED_NOTE}
         </Text>
       )}
     </>

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
-import { formatCompassPoint } from '@/geometry/compass';
-import { formatDayAndTime, formatLocalTime } from '@/time/time-zones';
+import { formatDayAndTime } from '@/time/time-zones';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import type { UnitFormat } from '@/units/measurements';
 import { useUnitFormat } from '@/units/useUnits';
+import { describeBuoyReading, describeCorrection } from '@/wind/buoy-text';
 import type { WindForecast, WindHour } from '@/wind/wind-hours';
 import { WindTable } from './WindTable';
 
@@ -22,7 +21,6 @@ export function ExpertWind({ forecast, buoy, hours, timeZone, nowMs }: ExpertWin
   const format = useUnitFormat();
   const [hasDetails, setHasDetails] = useState(false);
   const formatTime = (time: string): string => formatDayAndTime(Date.parse(time), timeZone, nowMs);
-  const lastCorrectedHour = hours.findLast(({ isCorrected }) => isCorrected);
   const issueTimes = forecast.models.map(({ name, issuedAt }) =>
     `${name} ${formatTime(issuedAt)}`.replaceAll(' ', '\u00A0'),
   );
@@ -30,11 +28,11 @@ export function ExpertWind({ forecast, buoy, hours, timeZone, nowMs }: ExpertWin
     <>
       <WindTable forecast={forecast} hours={hours} hasDetails={hasDetails} timeZone={timeZone} />
       <View style={styles.notes}>
-        {buoy && <Text color="labelSecondary">{describeReading(buoy, formatTime(buoy.time), format)}</Text>}
+        {buoy && (
+          <Text color="labelSecondary">{describeBuoyReading(buoy, formatTime(buoy.time), format)}</Text>
+        )}
         <Text variant="footnote" color="labelTertiary">
-          {lastCorrectedHour && buoy
-            ? `It is ${format.formatDistance(buoy.distanceM).text} away and corrects the models through ${formatLocalTime(lastCorrectedHour.timeMs, timeZone, 'h\u00A0A')}. Outlined hours are uncorrected.`
-            : 'Uncorrected: no recent buoy reading nearby.'}
+          {describeCorrection(buoy, hours, timeZone, format)}
         </Text>
         {hasDetails && (
           <Text variant="footnote" color="labelTertiary">
@@ -51,17 +49,6 @@ export function ExpertWind({ forecast, buoy, hours, timeZone, nowMs }: ExpertWin
       />
     </>
   );
-}
-
-/** Returns "Buoy WPOW1 read 6 kn SW, gusts 8, at 1:50 PM". */
-function describeReading(
-  buoy: Schemas['BuoyReading'],
-  timeText: string,
-  { formatSpeed }: UnitFormat,
-): string {
-  const direction = buoy.directionDeg === null ? '' : ` ${formatCompassPoint(buoy.directionDeg)}`;
-  const gusts = buoy.gustKn === null ? '' : `, gusts ${formatSpeed(buoy.gustKn, 0).value},`;
-  return `Buoy ${buoy.id} read ${formatSpeed(buoy.speedKn, 0).text}${direction}${gusts} at ${timeText.replaceAll(' ', '\u00A0')}`;
 }
 
 const styles = StyleSheet.create({
