@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Request } from '@playwright/test';
 import type { Spot } from '../../src/spots/spot';
 import { API_URL, CONTROL_URL } from './addresses';
 
@@ -11,6 +11,7 @@ export const VIEWPORTS = {
 /** Chromium's own reports of failed requests and of its software renderer. */
 const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
 const ANIMATION_DURATION_MS = 900;
+const MAX_SETTLE_WAIT_COUNT = 8;
 
 interface OpenOptions {
   spots?: Spot[];
@@ -22,8 +23,13 @@ interface OpenOptions {
 /** Drives the preview together with its server. */
 export class AppDriver {
   readonly consoleProblems: string[] = [];
+  private readonly pendingRequests = new Set<Request>();
 
   constructor(readonly page: Page) {
+    page.on('request', (request) => this.pendingRequests.add(request));
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+    page.on('domcontentloaded', () => this.pendingRequests.clear());
     page.on('pageerror', (error) => this.consoleProblems.push(error.message));
     page.on('console', (message) => {
       const isProblem =
@@ -74,7 +80,10 @@ export class AppDriver {
 
   /** Leaves requests under `pathPrefix` unanswered, for loading states. */
   async stallRequests(pathPrefix: string) {
-    await this.page.route(`${API_URL}${pathPrefix}**`, () => undefined);
+    await this.page.route(
+      `${API_URL}${pathPrefix}**`,
+      (route) => void this.pendingRequests.delete(route.request()),
+    );
   }
 
   /** Answers requests under `pathPrefix` with 500, for error states. */
@@ -100,7 +109,12 @@ export class AppDriver {
   }
 
   private async captureViewport(name: string) {
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    // A request that a test holds open by its own route must not hold up the picture.
+    for (let waitCount = 0; waitCount < MAX_SETTLE_WAIT_COUNT; waitCount += 1) {
+      const isIdle = this.pendingRequests.size === 0;
+      await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+      if (isIdle && this.pendingRequests.size === 0) break;
+    }
     await this.page.screenshot({ path: `screenshots/${name}.png` });
   }
 }

@@ -18,7 +18,7 @@ export function FloatingSurface({ style, ...props }: ViewProps): ReactElement {
       />
     );
   }
-  const colors = { backgroundColor: applyOpacity(theme.surface, 0.97), borderColor: theme.separator };
+  const colors = { backgroundColor: theme.surface, borderColor: theme.separator };
   return <View style={[styles.shape, styles.opaque, colors, style]} {...props} />;
 }
 

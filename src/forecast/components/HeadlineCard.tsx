@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs } from '@/forecast/prediction';
 import { ARRIVING_NOW_TEXT, describeWake, formatArrivalWindow, formatCountdown } from '@/forecast/wake-text';
@@ -15,6 +15,10 @@ import { NoWakeNotice } from './NoWakeNotice';
 import { QualityRing } from './QualityRing';
 import { WakeStrip } from './WakeStrip';
 
+const RING_SIZE = 62;
+/** Below this window width the time and its countdown need smaller type to share a line. */
+const MIN_REGULAR_WIDTH = 375;
+
 interface HeadlineCardProps {
   spot: Spot;
   /** Shown when there is no wake to show, such as the tide. */
@@ -25,6 +29,7 @@ interface HeadlineCardProps {
 export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement {
   const outlook = useOutlook(spot);
   const units = useUnitFormat();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const timeZone = getTimeZone(spot);
 
   if (!outlook.nextWake) {
@@ -54,10 +59,15 @@ export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement 
         style={styles.body}
       >
         <View style={styles.besideRing}>
-          <Text variant="hero" color={isArriving ? 'accent' : 'label'}>
+          <Text variant="hero" color={isArriving ? 'accent' : 'label'} style={isNarrow && styles.narrowTime}>
             {isArriving ? countdown : clockTime}
             {!isArriving && (
-              <Text variant="row" weight="bold" color="accent" style={styles.countdown}>
+              <Text
+                variant="row"
+                weight="bold"
+                color="accent"
+                style={isNarrow ? styles.narrowCountdown : styles.countdown}
+              >
                 , {countdown.replaceAll(' ', '\u00A0')}
               </Text>
             )}
@@ -75,13 +85,13 @@ export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement 
   );
 }
 
-const RING_SIZE = 62;
-
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, paddingTop: 14, paddingBottom: 12 },
   topLine: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: RING_SIZE + 4, zIndex: 1 },
   body: { gap: 6 },
   besideRing: { marginRight: RING_SIZE + 4 },
-  countdown: { fontSize: 19 },
+  countdown: { fontSize: 19, lineHeight: 40 },
+  narrowTime: { fontSize: 27, lineHeight: 32 },
+  narrowCountdown: { fontSize: 15, lineHeight: 32 },
   ring: { position: 'absolute', top: -10, right: 0 },
 });

@@ -32,7 +32,8 @@ export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: numbe
   const isFarInland = surroundings?.isFarInland ?? false;
   const shipCount = outlook.nextWake ? outlook.dueWakes.length : 0;
   const details = [pin.description ?? formatCoordinate(pin)];
-  if (shipCount > 0) details.push(`${shipCount} ${shipCount === 1 ? 'ship' : 'ships'} in the next 3\u00A0h`);
+  if (shipCount > 0)
+    details.push(`${shipCount}\u00A0${shipCount === 1 ? 'ship' : 'ships'} in the next\u00A03\u00A0h`);
 
   return (
     <Animated.View

@@ -7,7 +7,7 @@ import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 
 const DETAILS: Partial<Record<NoWakeReason, string>> = {
-  noShips: 'Wakes reach spots within 5 km of a passing ship. Save it and we’ll keep watch.',
+  noShips: 'Save it to check back later, or try a spot closer to the shipping lanes.',
   delayed: 'Ship feed delayed. You can save the spot now.',
   offline: 'You’re offline. You can save the spot now.',
   uncovered: 'Wakefront covers the West Coast, the Columbia River and the Texas coast.',

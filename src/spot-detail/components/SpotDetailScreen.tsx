@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeFilters } from '@/alerts/alert-text';
 import { useHasAlerts } from '@/alerts/hooks/useAlerts';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
@@ -16,6 +16,7 @@ import { ListRow } from '@/ui/ListRow';
 import { RoundButton } from '@/ui/RoundButton';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
+import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 import { WindTile } from '@/wind/components/WindTile';
 import { SpotForecast } from './SpotForecast';
@@ -47,6 +48,11 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
     router.navigate('/');
   }
 
+  function openConditions(): void {
+    selectSpot(spot.id);
+    router.navigate('/conditions');
+  }
+
   function renameSpot(name: string): void {
     updateSpot(spot.id, { name });
     setIsRenaming(false);
@@ -64,10 +70,10 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
     >
       <RatingPromptCard spotId={spot.id} />
       <SpotForecast spot={spot} />
-      <View style={styles.tiles}>
+      <Touchable accessibilityHint="Opens Tide & Wind" onPress={openConditions} style={styles.tiles}>
         <TideTile spot={spot} />
         <WindTile spot={spot} />
-      </View>
+      </Touchable>
       <RecentWaves spot={spot} />
       <Section title="This spot">
         <ListGroup>

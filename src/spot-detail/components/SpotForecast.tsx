@@ -8,8 +8,8 @@ import type { Spot } from '@/spots/spot';
 import { useTideHeightAt } from '@/tides/hooks/useTides';
 import { getTimeZone } from '@/time/time-zones';
 import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
-import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useUnitFormat } from '@/units/useUnits';
 import { VESSEL_TYPE_LABELS } from '@/vessels/vessel-labels';
@@ -66,7 +66,11 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
               />
             ))}
             {shownWakes.length < dueWakes.length && (
-              <ListRow title={`Show all ${dueWakes.length} wakes`} onPress={() => setIsExpanded(true)} />
+              <Button
+                variant="plain"
+                label={`Show all ${dueWakes.length}`}
+                onPress={() => setIsExpanded(true)}
+              />
             )}
           </ListGroup>
         </Section>
