@@ -108,8 +108,8 @@ test('ship cards', async ({ app, page }) => {
       lat,
       lon,
       cog: 180,
-      distanceM: 1500,
-      passInMinutes: 10 - index * 5,
+      distanceM: -1700 - (index % 2) * 1200,
+      passInMinutes: 9 - index * 5,
     });
   }
   await app.open('/', { spots: SPOTS });

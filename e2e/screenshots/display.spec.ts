@@ -50,7 +50,7 @@ test('display boards', async ({ app, page }) => {
   ]);
 
   for (const [label, name] of [
-    ['Next boat', 'boat'],
+    ['Boat', 'boat'],
     ['Tide', 'tide'],
     ['Wind', 'wind'],
   ]) {

@@ -16,7 +16,7 @@ const MAX_PANEL_WIDTH = 420;
 
 const BOARD_OPTIONS: { value: Board; label: string }[] = [
   { value: 'combined', label: 'All' },
-  { value: 'boat', label: 'Next boat' },
+  { value: 'boat', label: 'Boat' },
   { value: 'tide', label: 'Tide' },
   { value: 'wind', label: 'Wind' },
 ];
@@ -56,7 +56,7 @@ export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): 
           </View>
           <SegmentedControl label="Board" options={BOARD_OPTIONS} value={board} onChange={selectBoard} />
           <Text variant="footnote" color="labelSecondary" align="center">
-            The screen stays on. Tap it to show these controls.
+            Tap the screen to bring these back.
           </Text>
         </FloatingSurface>
       </View>

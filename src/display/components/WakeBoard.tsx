@@ -27,9 +27,9 @@ function WakeBoard({ spot, footer }: { spot: Spot; footer: ReactNode }): ReactEl
         <View style={[StyleSheet.absoluteFill, { left: chartLeft }]}>
           <DisplayChart spot={spot} fadeWidth={CHART_FADE_WIDTH * scale} />
         </View>
-        <View style={[styles.column, { width: COLUMN_WIDTH * scale }]}>
+        <View style={[styles.column, { width: COLUMN_WIDTH * scale, gap: 32 * scale }]}>
           <NextWakePanel spot={spot} />
-          {footer}
+          <View style={styles.landscapeFooter}>{footer}</View>
         </View>
       </View>
     );
@@ -41,7 +41,7 @@ function WakeBoard({ spot, footer }: { spot: Spot; footer: ReactNode }): ReactEl
       <View style={styles.chartCard}>
         <DisplayChart spot={spot} />
       </View>
-      {footer}
+      <View>{footer}</View>
     </View>
   );
 }
@@ -64,6 +64,7 @@ export function CombinedBoard({ spot }: { spot: Spot }): ReactElement {
 const styles = StyleSheet.create({
   board: { flex: 1 },
   column: { flex: 1, justifyContent: 'space-between' },
+  landscapeFooter: { minHeight: '35%' },
   chartCard: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
-  tiles: { flexDirection: 'row' },
+  tiles: { flexGrow: 1, flexDirection: 'row' },
 });

@@ -2,11 +2,11 @@ import { Canvas } from '@react-three/fiber';
 import { memo, type ReactElement } from 'react';
 import { useTheme } from '@/ui/theme';
 import { createShipModel, type ShipShape } from '../model/ship-model';
-import { createWakeMesh } from '../model/wake-mesh';
+import { createWaterMesh } from '../model/water-mesh';
 
 // Nothing is imported from `three` itself: the bundle would then hold it twice.
 const DOUBLE_SIDE = 2;
-const CAMERA = { position: [0, 0.82, 2.2], fov: 15, near: 0.1, far: 10 } as const;
+const CAMERA = { position: [0, 0.82, 2.2], fov: 14, near: 0.1, far: 10 } as const;
 /** The widest ship, in lengths, that fits at full size. Height follows beam, so a stubbier one is drawn smaller. */
 const MAX_BEAM_RATIO = 0.19;
 
@@ -17,7 +17,7 @@ interface ShipProps extends ShipShape {
 const Ship = memo(function Ship({ hasWake, ...shape }: ShipProps): ReactElement {
   const theme = useTheme();
   const { lengthM, beamM, surfaces, blocks } = createShipModel(shape);
-  const wake = createWakeMesh(beamM / lengthM);
+  const water = createWaterMesh(beamM / lengthM, hasWake);
   return (
     <group scale={Math.min(1, (MAX_BEAM_RATIO * lengthM) / beamM) ** 0.7}>
       <group scale={1 / lengthM}>
@@ -36,15 +36,13 @@ const Ship = memo(function Ship({ hasWake, ...shape }: ShipProps): ReactElement 
           </mesh>
         ))}
       </group>
-      {hasWake && (
-        <mesh>
-          <bufferGeometry>
-            <bufferAttribute attach="attributes-position" args={[wake.vertices, 3]} />
-            <bufferAttribute attach="attributes-color" args={[wake.colors, 4]} />
-          </bufferGeometry>
-          <meshBasicMaterial color={theme.accent} vertexColors transparent side={DOUBLE_SIDE} />
-        </mesh>
-      )}
+      <mesh>
+        <bufferGeometry>
+          <bufferAttribute attach="attributes-position" args={[water.vertices, 3]} />
+          <bufferAttribute attach="attributes-color" args={[water.colors, 4]} />
+        </bufferGeometry>
+        <meshBasicMaterial color={theme.accent} vertexColors transparent side={DOUBLE_SIDE} />
+      </mesh>
     </group>
   );
 });
@@ -57,9 +55,9 @@ export interface HullSceneProps extends ShipProps {
 export default function HullScene({ yawRad, ...shipProps }: HullSceneProps): ReactElement {
   return (
     <Canvas flat frameloop="demand" camera={CAMERA}>
-      <hemisphereLight args={['white', 'slategray', 1.7]} />
-      <directionalLight position={[1.5, 2.5, 1.2]} intensity={1.7} />
-      <group position={[0, -0.045, 0]} rotation={[0, yawRad, 0]}>
+      <hemisphereLight args={['white', 'lightsteelblue', 1.9]} />
+      <directionalLight position={[1.6, 1.8, 2]} intensity={1.6} />
+      <group position={[0, -0.06, 0]} rotation={[0, yawRad, 0]}>
         <Ship {...shipProps} />
       </group>
     </Canvas>

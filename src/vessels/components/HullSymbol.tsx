@@ -19,7 +19,7 @@ interface HullSymbolProps {
 function createHullPath({ width, height }: Size): string {
   const side = width / 2;
   const end = height / 2;
-  const bowLength = Math.min(height * 0.45, width * 1.3);
+  const bowLength = Math.min(height * 0.55, width * 1.35);
   const shoulder = bowLength - end;
   const bowControl = bowLength * 0.35 - end;
   const sternRadius = side * 0.45;

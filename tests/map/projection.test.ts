@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { getDestination } from '@/geometry/coordinates';
+import { containsCoordinate, snapBounds } from '@/map/bounds';
+import {
+  createViewport,
+  fitViewport,
+  getMetersPerPoint,
+  getViewportBounds,
+  NO_INSETS,
+  projectCoordinate,
+  toWorldPoint,
+  unprojectPoint,
+} from '@/map/projection';
+
+const SEED = { seed: 1 };
+const SIZE = { width: 390, height: 790 };
+const WEST_POINT = { lat: 47.662, lon: -122.4375 };
+const createNumbers = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+const viewports = fc.record({
+  center: fc.record({ lat: createNumbers(-60, 60), lon: createNumbers(-160, 160) }),
+  zoom: createNumbers(6, 17),
+  width: fc.integer({ min: 60, max: 1400 }),
+  height: fc.integer({ min: 60, max: 1400 }),
+});
+
+describe('projection', () => {
+  it('puts Seattle in its standard map tile', () => {
+    const { x, y } = toWorldPoint({ lat: 47.6062, lon: -122.3321 }, 10);
+    expect([Math.floor(x / 256), Math.floor(y / 256)]).toEqual([164, 357]);
+  });
+
+  it('returns a projected point to where it was', () => {
+    fc.assert(
+      fc.property(viewports, createNumbers(0, 400), createNumbers(0, 400), (viewport, x, y) => {
+        const point = projectCoordinate(viewport, unprojectPoint(viewport, { x, y }));
+        expect(Math.hypot(point.x - x, point.y - y)).toBeLessThan(0.001);
+      }),
+      SEED,
+    );
+  });
+
+  it('has the stated scale in every direction', () => {
+    const viewport = { center: WEST_POINT, zoom: 12, ...SIZE };
+    fc.assert(
+      fc.property(createNumbers(0, 360), (bearingDeg) => {
+        const { x, y } = projectCoordinate(viewport, getDestination(WEST_POINT, 1000, bearingDeg));
+        const distanceM = Math.hypot(x - SIZE.width / 2, y - SIZE.height / 2) * getMetersPerPoint(viewport);
+        expect(Math.abs(distanceM - 1000)).toBeLessThan(5);
+      }),
+      SEED,
+    );
+  });
+
+  it('recovers the zoom of a viewport from its bounds', () => {
+    fc.assert(
+      fc.property(viewports, (viewport) => {
+        expect(fitViewport(getViewportBounds(viewport), viewport).zoom).toBeCloseTo(viewport.zoom, 4);
+      }),
+      SEED,
+    );
+  });
+
+  it('fits a single point at the maximum zoom', () => {
+    expect(fitViewport([-122.4, 47.6, -122.4, 47.6], SIZE, { maxZoom: 15 }).zoom).toBe(15);
+  });
+
+  it('centers a coordinate in the area that the insets leave', () => {
+    const viewport = createViewport({ center: WEST_POINT, zoom: 11 }, SIZE, { ...NO_INSETS, top: 190 });
+    expect(projectCoordinate(viewport, WEST_POINT).y).toBeCloseTo(490);
+  });
+});
+
+describe('snapBounds', () => {
+  it('contains the bounds', () => {
+    fc.assert(
+      fc.property(viewports, (viewport) => {
+        const [west, south, east, north] = getViewportBounds(viewport);
+        const snapped = snapBounds([west, south, east, north]);
+        expect(containsCoordinate(snapped, { lat: south, lon: west })).toBe(true);
+        expect(containsCoordinate(snapped, { lat: north, lon: east })).toBe(true);
+      }),
+      SEED,
+    );
+  });
+
+  it('stays the same over a small pan', () => {
+    expect(snapBounds([-122.551, 47.521, -122.301, 47.801])).toEqual(
+      snapBounds([-122.55, 47.52, -122.3, 47.8]),
+    );
+  });
+
+  it('stays within the world across the antimeridian', () => {
+    expect(snapBounds([150, 60, 250, 89])).toEqual([128, 32, 180, 90]);
+  });
+});

@@ -1,0 +1,118 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ShipCard } from '@/ship-card/components/ShipCard';
+import { SECOND_MS } from '@/time/durations';
+import type { Vessel } from '@/vessels/vessel';
+import { advanceTime, createVessel } from '../support/chart';
+import { installFakeApi } from '../support/fake-api';
+import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
+import { renderScreens } from '../support/render';
+import { addTestSpot } from '../support/spots';
+
+async function openShipCard(overrides: Partial<Vessel> = {}, isGreyed = false) {
+  const vessel = createVessel({ updatedAt: new Date(NOW_MS - 8 * SECOND_MS).toISOString(), ...overrides });
+  const Card = () => <ShipCard vessel={vessel} isGreyed={isGreyed} onClose={jest.fn()} />;
+  jest.useFakeTimers({ now: NOW_MS });
+  renderScreens({ index: Card, 'spots/[id]': () => null });
+  await advanceTime();
+}
+
+function getYawRad(): number {
+  return screen.UNSAFE_root.find(({ props }) => 'yawRad' in props).props.yawRad;
+}
+
+beforeEach(() => {
+  installFakeApi({ 'GET /predictions': createForecastResponse() });
+});
+
+it('names the ship with its type and the age of its position', async () => {
+  await openShipCard();
+  expect(screen.getByRole('heading', { name: 'Pacific Meridian' })).toBeOnTheScreen();
+  expect(screen.getByText('Cargo · updated 8 s ago')).toBeOnTheScreen();
+});
+
+it('says when a greyed ship was last seen', async () => {
+  await openShipCard({}, true);
+  expect(screen.getByText('Cargo · last seen 8 s ago')).toBeOnTheScreen();
+});
+
+it('shows size, heading, speed and wake', async () => {
+  await openShipCard();
+  const missingValues = ['984 ft', '138 ft', '180°', '18.0 kn', '1.4 ft', '4.9 s'].filter(
+    (text) => !screen.queryByText(text),
+  );
+  expect(missingValues).toEqual([]);
+});
+
+it('shows a dash for each value that the ship has not reported', async () => {
+  await openShipCard({
+    lengthM: null,
+    beamM: null,
+    sog: null,
+    cog: null,
+    heading: null,
+    wakeHeightM: null,
+    wakePeriodS: null,
+  });
+  expect(screen.getAllByText('–')).toHaveLength(6);
+});
+
+describe('arrivals', () => {
+  it('lists the saved spots by arrival time', async () => {
+    addTestSpot({ name: 'Alki Beach', lat: 47.5775 });
+    addTestSpot({ name: 'West Point' });
+    installFakeApi({
+      'GET /predictions': ({ params }) =>
+        createForecastResponse([createPrediction(params.lat < 47.6 ? 34 : 18)]),
+    });
+    await openShipCard();
+    const texts = screen.getAllByText(/West Point|Alki Beach|PM/).map(({ props }) => props.children);
+    expect(texts).toEqual(['West Point', '2:20 PM', 'Alki Beach', '2:36 PM']);
+  });
+
+  it('opens a spot from its row', async () => {
+    const spot = addTestSpot();
+    await openShipCard();
+    fireEvent.press(screen.getByText('West Point'));
+    expect(screen).toHavePathname(`/spots/${spot.id}`);
+  });
+
+  it('leaves out the wakes of other ships', async () => {
+    addTestSpot();
+    await openShipCard({ mmsi: 366000002 });
+    expect(screen.getByText(/No wake from this ship is due/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['offline', {}],
+    ['on a delayed feed', { 'GET /predictions': createForecastResponse([], 'delayed') }],
+  ])('does not claim that none is due when %s', async (_name, routes) => {
+    addTestSpot();
+    installFakeApi(routes);
+    await openShipCard();
+    expect(screen.getByText(/Arrival times will be back/)).toBeOnTheScreen();
+  });
+
+  it('suggests saving a spot when there is none', async () => {
+    await openShipCard();
+    expect(screen.getByText(/Save a spot/)).toBeOnTheScreen();
+  });
+});
+
+describe('3D view', () => {
+  it('turns with a drag', async () => {
+    await openShipCard();
+    const initialYawRad = getYawRad();
+    act(() => fireGestureHandler(getByGestureTestId('hull-drag'), [{}, {}, { translationX: 100 }, {}]));
+    expect(getYawRad()).toBeGreaterThan(initialYawRad);
+  });
+
+  it('turns with a screen reader', async () => {
+    await openShipCard();
+    const initialYawRad = getYawRad();
+    fireEvent(screen.getByLabelText('3D view of the ship'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+    expect(getYawRad()).toBeLessThan(initialYawRad);
+  });
+});

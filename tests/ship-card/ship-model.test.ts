@@ -1,0 +1,67 @@
+import { chunk } from 'es-toolkit';
+import fc from 'fast-check';
+import { createShipModel, type ShipModel } from '@/ship-card/model/ship-model';
+import { createWaterMesh } from '@/ship-card/model/water-mesh';
+
+const SEED = { seed: 1, numRuns: 40 };
+const TYPES = ['cargo', 'tanker', 'ferry', 'passenger', 'other'] as const;
+// AIS carries lengths up to 1,022 m and beams up to 126 m, in any combination.
+const shapes = fc.record({
+  type: fc.constantFrom(...TYPES),
+  lengthM: fc.integer({ min: 1, max: 1022 }),
+  beamM: fc.integer({ min: 1, max: 126 }),
+});
+
+function getHullExtentM({ surfaces }: ShipModel, axisIndex: number) {
+  const values = surfaces
+    .flatMap(({ vertices }) => chunk([...vertices], 3))
+    .map((vertex) => vertex[axisIndex]!);
+  return Math.max(...values) - Math.min(...values);
+}
+
+it('builds a hull of the reported length and beam', () => {
+  fc.assert(
+    fc.property(shapes, (shape) => {
+      const model = createShipModel(shape);
+      expect(getHullExtentM(model, 0)).toBeCloseTo(shape.lengthM, 2);
+      expect(getHullExtentM(model, 2)).toBeCloseTo(shape.beamM, 2);
+    }),
+    SEED,
+  );
+});
+
+it('gives every part of the superstructure a positive size', () => {
+  fc.assert(
+    fc.property(shapes, (shape) => {
+      expect(Math.min(...createShipModel(shape).blocks.flatMap(({ size }) => size))).toBeGreaterThan(0);
+    }),
+    SEED,
+  );
+});
+
+it('builds a different superstructure for each type', () => {
+  const superstructures = TYPES.map((type) =>
+    JSON.stringify(createShipModel({ type, lengthM: 200, beamM: 30 }).blocks),
+  );
+  expect(new Set(superstructures).size).toBe(TYPES.length);
+});
+
+it.each([
+  [
+    { lengthM: 210, beamM: null },
+    { lengthM: 210, beamM: 30 },
+  ],
+  [
+    { lengthM: null, beamM: 30 },
+    { lengthM: 210, beamM: 30 },
+  ],
+  [{ lengthM: null, beamM: null }, { lengthM: 250 }],
+])('fills in %j with the usual proportions', (size, expectedSize) => {
+  expect(createShipModel({ type: 'cargo', ...size })).toMatchObject(expectedSize);
+});
+
+it('adds the wake to the water only for a ship that makes one', () => {
+  expect(createWaterMesh(0.14, true).vertices.length).toBeGreaterThan(
+    createWaterMesh(0.14, false).vertices.length,
+  );
+});

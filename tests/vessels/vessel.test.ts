@@ -1,0 +1,90 @@
+import { getDistanceM } from '@/geometry/coordinates';
+import { MINUTE_MS } from '@/time/durations';
+import { createUnitFormat } from '@/units/measurements';
+import { getHeadingDeg, getVesselCoordinate } from '@/vessels/vessel';
+import { describeVessel, formatVesselName } from '@/vessels/vessel-labels';
+import { getHullSize, getWakeLengthPt } from '@/vessels/vessel-symbol';
+import { createWakeShape, WAKE_SPREAD } from '@/vessels/wake-shape';
+import { createVessel } from '../support/chart';
+import { NOW_MS } from '../support/predictions';
+
+describe('getVesselCoordinate', () => {
+  it.each([
+    ['advances 18 kn by 556 m in a minute', {}, MINUTE_MS, 556],
+    ['stops advancing a fix after 6 min', {}, 30 * MINUTE_MS, 3334],
+    ['holds a fix from the future of a slow device clock', {}, -MINUTE_MS, 0],
+    ['holds a ship with no course', { cog: null }, MINUTE_MS, 0],
+    ['holds a moored ship despite its GPS noise', { sog: 0.3 }, MINUTE_MS, 0],
+  ])('%s', (_name, overrides, ageMs, expectedDistanceM) => {
+    const vessel = createVessel(overrides);
+    expect(getDistanceM(vessel, getVesselCoordinate(vessel, NOW_MS + ageMs))).toBeCloseTo(
+      expectedDistanceM,
+      0,
+    );
+  });
+});
+
+it.each([
+  ['its heading', { heading: 175, cog: 180 }, 175],
+  ['its course when it reports no heading', { heading: null, cog: 180 }, 180],
+  ['nowhere when stopped with no heading', { heading: null, sog: 0 }, null],
+])('points a ship along %s', (_name, overrides, expectedDeg) => {
+  expect(getHeadingDeg(createVessel(overrides))).toBe(expectedDeg);
+});
+
+describe('hull symbol', () => {
+  it('is longer for a longer ship', () => {
+    expect(getHullSize(createVessel(), 50).height).toBeGreaterThan(
+      getHullSize(createVessel({ lengthM: 140 }), 50).height,
+    );
+  });
+
+  it('is true to scale close up', () => {
+    expect(getHullSize(createVessel(), 2)).toEqual({ width: 21, height: 150 });
+  });
+
+  it('has a visible size when the length is unknown', () => {
+    expect(getHullSize(createVessel({ lengthM: null, beamM: null }), 50)).toEqual({ width: 6, height: 11 });
+  });
+});
+
+describe('wake', () => {
+  it('is 1 km wide of the track 264 s behind an 18 kn ship, as the model has it', () => {
+    const distanceAsternM = 264 * 9.26;
+    expect(Math.abs(createWakeShape(distanceAsternM, 0).starboardTip.x - 1000)).toBeLessThan(3);
+  });
+
+  it('keeps every crest inside the V', () => {
+    const crestEnds = createWakeShape(100, 11).crests.map(({ to }) => to);
+    expect(crestEnds.filter(({ x, y }) => Math.abs(x) > y * WAKE_SPREAD)).toEqual([]);
+  });
+
+  it('is not drawn for a ship too slow to make one', () => {
+    expect(getWakeLengthPt(createVessel({ sog: 6, wakeHeightM: 0 }), 50)).toBe(0);
+  });
+
+  it('is drawn long enough to reach a distant spot', () => {
+    expect(getWakeLengthPt(createVessel(), 50, 3000) * 50 * WAKE_SPREAD).toBeGreaterThan(3000);
+  });
+});
+
+it.each([
+  ['PACIFIC MERIDIAN', 'Pacific Meridian'],
+  ['MSC ANNA II', 'MSC Anna II'],
+  ['QUEEN OF THE NORTH', 'Queen of the North'],
+  ["ST. MARY'S", "St. Mary's"],
+  ['McAllister Boys', 'McAllister Boys'],
+  [null, 'Unnamed ship'],
+])('writes the name %s as %s', (name, expectedName) => {
+  expect(formatVesselName(name)).toBe(expectedName);
+});
+
+it.each([
+  [{}, 'Cargo, 18.0 kn, heading south'],
+  [{ heading: 350 }, 'Cargo, 18.0 kn, heading north'],
+  [{ sog: 0.1 }, 'Cargo, stopped'],
+  [{ sog: null }, 'Cargo'],
+])('describes a ship with %j as "%s"', (overrides, expectedText) => {
+  const unitFormat = createUnitFormat({ height: 'ft', speed: 'kn', distance: 'nm' });
+  expect(describeVessel(createVessel(overrides), unitFormat)).toBe(expectedText);
+});
