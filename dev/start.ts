@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { HEADLESS_EXPO_ENVIRONMENT, OFFLINE_EXPO_ENVIRONMENT } from './expo-environment';
-import { spawnDevServer } from './server-process';
+import { buildDevServer, spawnDevServer } from './server-process';
 
 const API_PORT = Number(process.env.PORT ?? 3000);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8081);
@@ -48,6 +48,7 @@ async function startDevEnvironment(): Promise<void> {
   const previewUrl = `http://localhost:${PREVIEW_PORT}`;
 
   console.log('Starting the server…');
+  buildDevServer();
   const server = spawnDevServer({
     PORT: String(API_PORT),
     DEV_API_HOST: isPhone ? '0.0.0.0' : '127.0.0.1',

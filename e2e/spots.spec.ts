@@ -64,11 +64,11 @@ test('acceptance 4: a 300 m ship at 18 kn and 1 km gives the time of the formula
     lengthM: 300,
     sog: 18,
   };
-  const { passTimeMs } = await app.postControl('/feed/ships', ship);
+  const { passTime } = await app.postControl('/feed/ships', ship);
   await app.open('/', { spots: [WEST_POINT] });
 
   const periodS = (2 * Math.PI * 18 * 0.514444 * Math.cos((35 * Math.PI) / 180)) / 9.81;
-  const expectedArrivalMs = passTimeMs + (1000 / ((9.81 * periodS) / (4 * Math.PI))) * 1000;
+  const expectedArrivalMs = Date.parse(passTime) + (1000 / ((9.81 * periodS) / (4 * Math.PI))) * 1000;
   const headlinePattern = /(\d:\d\d)\sPM, in\s(\d+)\smin/;
   await expect(page.getByTestId('headline')).toContainText(headlinePattern);
   const [, clockTime, minutes] = headlinePattern.exec(await page.getByTestId('headline').innerText())!;

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import pg from 'pg';
 import { getErrorMessage } from '../src/common/errors.js';
 import { createDataSource } from '../src/database/data-source.js';
 
-const ENV_FILE = join(import.meta.dirname, '../.env');
+/** Relative to the server's directory, in which every command runs. */
+const ENV_FILE = '.env';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/wakefront_dev';
 
 const FIXES_BY_ERROR_CODE: Record<string, string> = {

@@ -10,6 +10,7 @@ import { useTheme } from './theme';
 interface SheetProps {
   /** Adds a header with a close button. */
   title?: string;
+  subtitle?: ReactNode;
   backdropOpacity?: number;
   /** Called once the user has dismissed the sheet. */
   onClose: () => void;
@@ -17,7 +18,13 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open while it is mounted. Its content scrolls and avoids the keyboard. */
-export function Sheet({ title, backdropOpacity = 0.55, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  backdropOpacity = 0.55,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const theme = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
   useEffect(() => sheetRef.current?.show(), []);
@@ -32,9 +39,12 @@ export function Sheet({ title, backdropOpacity = 0.55, onClose, children }: Shee
     >
       {title && (
         <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {subtitle}
+          </View>
           <RoundButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
         </View>
       )}
