@@ -14,7 +14,13 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests'],
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transform: {
+      // Jest's VM cannot run `import()`, which loads three.js for the ship card.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['dynamic-import-node'] },
+      ],
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     moduleNameMapper: {
       '^@/assets/(.*)$': '<rootDir>/assets/$1',
