@@ -1,6 +1,5 @@
 import { clamp, minBy } from 'es-toolkit';
 import { type Coordinate, createRuler, getDistanceM } from '../common/geometry.js';
-import type { Sailing } from '../ferries/ferry-schedule.js';
 import { type PredictedPoint, type RoutePrediction, toObservedPoint } from '../routes/route-prediction.js';
 import { getProjectionFraction, interpolatePoint, type TrackPoint } from '../wakes/track.js';
 import { MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
@@ -26,17 +25,19 @@ export function endRouteAtTerminal(
   return endIndex < 0 ? route : { ...route, points: route.points.slice(0, endIndex + 1) };
 }
 
-/** Returns the route of a ferry to the end of its sailing: along past transits if they lead there, else along the timetable's path. */
+/** Returns the route of a ferry to the end of its sailing: along past transits if they lead there, else along `path`. */
 export function getSailingRoute(
   position: TrackPoint,
   route: RoutePrediction | null,
-  { crossing, path }: Pick<Sailing, 'crossing' | 'path'>,
+  path: readonly TrackPoint[],
 ): RoutePrediction | null {
-  const crossingRoute = route && endRouteAtTerminal(route, [crossing.destination]);
-  const end = crossingRoute?.source === 'route' ? crossingRoute.points.at(-1) : undefined;
-  const isDirect = end && findPassageEnds(crossingRoute?.points.slice(0, -1) ?? []).length === 0;
-  if (isDirect && getDistanceM(end, crossing.destination) <= TERMINAL_RADIUS_M) return crossingRoute;
-  return predictAlongPath(position, path) ?? crossingRoute;
+  const [endMs = Infinity] = findPassageEnds(route?.points ?? []);
+  const crossing = route && { ...route, points: route.points.filter(({ timeMs }) => timeMs <= endMs) };
+  const [end, destination] = [crossing?.points.at(-1), path.at(-1)];
+  const leadsToDestination = end && destination && getDistanceM(end, destination) <= TERMINAL_RADIUS_M;
+  return crossing?.source === 'route' && leadsToDestination
+    ? crossing
+    : (predictAlongPath(position, path) ?? crossing);
 }
 
 /** Shifts the rest of `path` by the ferry's lateness, and by an offset that shrinks to nothing at the destination. */

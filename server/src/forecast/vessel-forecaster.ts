@@ -70,6 +70,6 @@ function applyTimetable(
   { sailingsByMmsi, terminals }: SailingForecast,
 ): RoutePrediction | null {
   const sailing = sailingsByMmsi.get(vessel.mmsi);
-  if (sailing) return getSailingRoute(position, route, sailing);
+  if (sailing) return getSailingRoute(position, route, sailing.path);
   return route && isShuttle(vessel) ? endRouteAtTerminal(route, terminals) : route;
 }

@@ -19,12 +19,12 @@ export const ROUTE_PARAMETERS = {
     untimedCount: 8,
     maxOffsetM: 1200,
     maxPastOffsetM: 2000,
-    maxCourseDifferenceDeg: 45,
-    maxLogSpeedRatio: 0.8,
+    maxCourseDifferenceDeg: 55,
+    maxLogSpeedRatio: 1.2,
 
     // A difference of one scale adds 1 to the cost of a match.
     offsetScaleM: 400,
-    pastOffsetScaleM: 600,
+    pastOffsetScaleM: 1000,
     courseScaleDeg: 15,
     logSpeedScale: 0.2,
     logLengthScale: 0.4,
@@ -41,11 +41,11 @@ export const ROUTE_PARAMETERS = {
   },
 
   continuation: {
-    maxSpeedRatio: 1.6,
+    maxSpeedRatio: 2,
     speedDecayMs: 30 * MINUTE_MS,
     /** The share of the speed difference that never decays, because a fast ship stays somewhat fast. */
     lastingSpeedShare: 0.35,
-    offsetDecayMs: 10 * MINUTE_MS,
+    offsetDecayMs: 6 * MINUTE_MS,
     lastingOffsetShare: 0.1,
   },
 

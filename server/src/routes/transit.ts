@@ -28,7 +28,11 @@ export function isShuttle({ type, lengthM }: VesselKind): boolean {
   return type === 'ferry' || (type === 'passenger' && (lengthM ?? 0) <= MAX_FERRY_LENGTH_M);
 }
 
-export function createUntimedTransit(id: string, waypoints: readonly LonLat[], kind: VesselKind): Transit {
+export function createUntimedTransit(
+  id: string,
+  waypoints: readonly LonLat[],
+  { type, lengthM }: VesselKind,
+): Transit {
   const points = waypoints.map(([lon, lat]) => ({ timeMs: 0, lat, lon, speedKn: 0 }));
-  return { id, mmsi: null, ...kind, track: PackedTrack.fromPoints(points) };
+  return { id, mmsi: null, type, lengthM, track: PackedTrack.fromPoints(points) };
 }

@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createReports, type Leg, OFFSHORE_START } from '../../test/support/routes.js';
+import { getDestination } from '../common/geometry.js';
+import { toTrack } from '../routes/route-prediction.js';
+import { findPasses } from '../wakes/passes.js';
+import { type ForecastTrack, joinTrack } from './forecast-track.js';
+import { TrackIndex } from './track-index.js';
+
+function createTrack(legs: Leg[]): ForecastTrack {
+  const reports = createReports(legs);
+  return { ...joinTrack(toTrack(reports), null), mmsi: 1, details: reports[0]!, passages: [] };
+}
+
+describe('TrackIndex', () => {
+  it('finds nothing when there are no tracks', () => {
+    expect(new TrackIndex([]).findPasses(OFFSHORE_START)).toEqual([]);
+  });
+
+  it('finds the same passes as a search of every whole track', () => {
+    const bearing = fc.integer({ min: 0, max: 359 });
+    const leg = fc.record({
+      cog: bearing,
+      sog: fc.integer({ min: 0, max: 30 }),
+      minutes: fc.integer({ min: 1, max: 40 }),
+    });
+    const voyages = fc.array(fc.array(leg, { minLength: 1, maxLength: 6 }), { minLength: 1, maxLength: 5 });
+    let passCount = 0;
+    fc.assert(
+      fc.property(
+        voyages,
+        bearing,
+        fc.integer({ min: 0, max: 12_000 }),
+        (legLists, bearingDeg, distanceM) => {
+          const tracks = legLists.map(createTrack);
+          const spot = getDestination(OFFSHORE_START, distanceM, bearingDeg);
+          const found = new TrackIndex(tracks).findPasses(spot);
+          for (const track of tracks) {
+            const expected = findPasses(track.points, spot);
+            expect(found.find((entry) => entry.track === track)?.passes ?? []).toEqual(expected);
+            passCount += expected.length;
+          }
+        },
+      ),
+      { seed: 1, numRuns: 300 },
+    );
+    expect(passCount).toBeGreaterThan(100);
+  });
+});

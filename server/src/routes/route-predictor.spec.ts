@@ -1,0 +1,211 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  createReports,
+  DOGLEG,
+  type Leg,
+  OFFSHORE_START,
+  type VoyageOptions,
+} from '../../test/support/routes.js';
+import { type Coordinate, getDestination, toLonLat } from '../common/geometry.js';
+import { DAY_MS, MINUTE_MS } from '../common/units.js';
+import type { Vessel } from '../vessels/vessel.js';
+import { findPasses } from '../wakes/passes.js';
+import { RouteLibrary } from './route-library.js';
+import { type RoutePrediction, toTrack } from './route-prediction.js';
+import { RoutePredictor } from './route-predictor.js';
+import { recordTransits } from './track-files.js';
+import { createUntimedTransit, type Transit } from './transit.js';
+
+const VOYAGE = createReports(DOGLEG);
+/** Beside the second leg, and out of reach of a ship that holds its first course. */
+const SPOT_AFTER_TURN = getDestination(VOYAGE[40]!, 1000, 0);
+const WESTWARD_DOGLEG = [DOGLEG[0]!, { ...DOGLEG[1]!, cog: 270 }];
+const FERRY = { type: 'ferry', lengthM: 120 } as const;
+const ROUND_TRIP: Leg[] = [
+  { cog: 0, sog: 15, minutes: 20 },
+  { cog: 0, sog: 0, minutes: 15 },
+  { cog: 180, sog: 15, minutes: 20 },
+  { cog: 0, sog: 0, minutes: 2 },
+];
+
+/** Records each voyage as made by another vessel on an earlier day. */
+function recordVoyages(voyages: Leg[][], options: VoyageOptions = {}) {
+  return voyages.flatMap((legs, index) =>
+    recordTransits(createReports(legs, { mmsi: 1000 + index, startMs: -(index + 1) * DAY_MS, ...options })),
+  );
+}
+
+/** Feeds the reports to a predictor one by one, and returns the route after each. */
+function predictRoutes(transits: Transit[], reports: Vessel[]) {
+  const library = new RouteLibrary();
+  for (const transit of transits) library.addTransit(transit);
+  const predictor = new RoutePredictor(library, () => null);
+  let route: RoutePrediction | null = null;
+  return reports.map(
+    (report, index) => (route = predictor.predictRoute(report, toTrack(reports.slice(0, index + 1)), route)),
+  );
+}
+
+function predictRoute(transits: Transit[], reports = VOYAGE.slice(0, 6)) {
+  return predictRoutes(transits, reports).at(-1)!;
+}
+
+function getPassMinutes(route: RoutePrediction, spot: Coordinate = SPOT_AFTER_TURN) {
+  return findPasses(route.points, spot).map(({ point }) => Math.round(point.timeMs / MINUTE_MS));
+}
+
+describe('RoutePredictor', () => {
+  it('follows a past transit around its turn', () => {
+    expect(getPassMinutes(predictRoute(recordVoyages([DOGLEG])))).toEqual([40]);
+  });
+
+  it('follows an untimed route at the present speed', () => {
+    const lane = createUntimedTransit(
+      'lane',
+      [0, 20, 50].map((index) => toLonLat(VOYAGE[index]!)),
+      VOYAGE[0]!,
+    );
+
+    expect(getPassMinutes(predictRoute([lane]))).toEqual([40]);
+  });
+
+  it('slows where past transits slowed', () => {
+    const slowingDogleg = [DOGLEG[0]!, { cog: 90, sog: 10, minutes: 45 }];
+
+    expect(getPassMinutes(predictRoute(recordVoyages([slowingDogleg])))).toEqual([50]);
+  });
+
+  it('expects a faster ship earlier than the transit, and later than its own speed says', () => {
+    const [passMinute] = getPassMinutes(
+      predictRoute(recordVoyages([DOGLEG]), createReports([{ cog: 0, sog: 20, minutes: 5 }])),
+    );
+
+    expect(passMinute).toBeGreaterThan(30);
+    expect(passMinute).toBeLessThan(35);
+  });
+
+  it('takes the branch that most transits took', () => {
+    const route = predictRoute(recordVoyages([WESTWARD_DOGLEG, DOGLEG, DOGLEG]));
+
+    expect(getPassMinutes(route)).toEqual([40]);
+  });
+
+  it('prefers the branch that the vessel itself took', () => {
+    const ownTransit = recordVoyages([DOGLEG], { mmsi: VOYAGE[0]!.mmsi });
+
+    const route = predictRoute([...recordVoyages([WESTWARD_DOGLEG, WESTWARD_DOGLEG]), ...ownTransit]);
+
+    expect(getPassMinutes(route)).toEqual([40]);
+  });
+
+  it('ends where most transits berthed', () => {
+    const berthing = [DOGLEG[0]!, { cog: 0, sog: 0, minutes: 2 }];
+
+    expect(getPassMinutes(predictRoute(recordVoyages([berthing, berthing, berthing, DOGLEG])))).toEqual([]);
+  });
+
+  it('continues straight on where the recordings end under way', () => {
+    const route = predictRoute(recordVoyages([[DOGLEG[0]!, { ...DOGLEG[1]!, minutes: 5 }]]));
+
+    expect(getPassMinutes(route)).toEqual([40]);
+  });
+
+  it('is less certain where past transits differed', () => {
+    const getUncertaintyMs = (speedsKn: number[]) =>
+      predictRoute(recordVoyages(speedsKn.map((sog) => [DOGLEG[0]!, { cog: 90, sog, minutes: 60 }])))
+        .points[35]!.uncertaintyMs;
+
+    expect(getUncertaintyMs([10, 15, 20])).toBeGreaterThan(1.5 * getUncertaintyMs([15, 15, 15]));
+  });
+
+  it.each([
+    { name: 'with an empty library', transits: [] },
+    { name: 'in the first 3 min', reports: VOYAGE.slice(0, 3) },
+    {
+      name: 'far beside the route',
+      transits: recordVoyages([DOGLEG], { start: getDestination(OFFSHORE_START, 1500, 90) }),
+    },
+    {
+      name: 'against the direction of the route',
+      reports: createReports([{ cog: 180, sog: 15, minutes: 5 }], { start: VOYAGE[15] }),
+    },
+    { name: 'for a ship on a ferry route', transits: recordVoyages([DOGLEG], FERRY) },
+  ])('uses dead reckoning $name', ({ transits = recordVoyages([DOGLEG]), reports }) => {
+    expect(predictRoute(transits, reports).source).toBe('dead-reckoning');
+  });
+
+  it('gives no route for a ship at rest', () => {
+    expect(predictRoute([], createReports([{ cog: 0, sog: 0.3, minutes: 5 }]))).toBeNull();
+  });
+
+  it('keeps a route through noise in the reported speed and course', () => {
+    const reports = [...VOYAGE.slice(0, 4), { ...VOYAGE[4]!, sog: 15.2, cog: 1 }];
+
+    const routes = predictRoutes(recordVoyages([DOGLEG]), reports);
+
+    expect(routes[4]).toBe(routes[3]);
+  });
+
+  it('replaces a route at once when the ship slows', () => {
+    const reports = [...VOYAGE.slice(0, 4), { ...VOYAGE[4]!, sog: 12 }];
+
+    const [before, after] = predictRoutes(recordVoyages([DOGLEG]), reports).slice(-2);
+
+    expect(getPassMinutes(after!)[0]).toBeGreaterThan(getPassMinutes(before!)[0]!);
+  });
+
+  it('gives finite points in time order for any voyages', () => {
+    const legs = fc.array(
+      fc.record({
+        cog: fc.integer({ min: 0, max: 359 }),
+        sog: fc.integer({ min: 0, max: 35 }),
+        minutes: fc.integer({ min: 1, max: 25 }),
+      }),
+      { minLength: 1, maxLength: 4 },
+    );
+    fc.assert(
+      fc.property(
+        fc.array(legs, { minLength: 1, maxLength: 4 }),
+        fc.constantFrom({}, FERRY),
+        (endings, kind) => {
+          const voyages = endings.map((ending) => [{ cog: 0, sog: 15, minutes: 8 }, ...ending]);
+          const routes = predictRoutes(recordVoyages(voyages, kind), createReports(voyages[0]!, kind));
+          const isValid = ({ points }: RoutePrediction) =>
+            points.every(
+              (point, index) =>
+                Object.values(point).every(Number.isFinite) &&
+                point.timeMs > (points[index - 1]?.timeMs ?? -1),
+            );
+          expect(routes.every((route) => !route || isValid(route))).toBe(true);
+        },
+      ),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+});
+
+describe('RoutePredictor for a ferry', () => {
+  const transits = recordVoyages([ROUND_TRIP], FERRY);
+  const midwaySpot = getDestination(VOYAGE[10]!, 1000, 90);
+  const predictAfterStop = (minutes: number) =>
+    predictRoute(transits, createReports([ROUND_TRIP[0]!, { cog: 0, sog: 0, minutes }], FERRY));
+
+  it('predicts the return crossing after the usual stop', () => {
+    const route = predictRoute(transits, createReports(ROUND_TRIP, FERRY).slice(0, 6));
+
+    expect(getPassMinutes(route, midwaySpot)).toEqual([10, 45]);
+  });
+
+  it('keeps the return crossing while the ferry is docked', () => {
+    expect(getPassMinutes(predictAfterStop(5), midwaySpot)).toEqual([45]);
+  });
+
+  it('delays the return crossing while the ferry stays longer than usual', () => {
+    expect(getPassMinutes(predictAfterStop(30), midwaySpot)[0]).toBeGreaterThanOrEqual(60);
+  });
+
+  it('gives up on a ferry that has tied up', () => {
+    expect(predictAfterStop(50)).toBeNull();
+  });
+});

@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createReports, DOGLEG, OFFSHORE_START } from '../../test/support/routes.js';
+import { getDestination } from '../common/geometry.js';
+import { MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { toTrack } from '../routes/route-prediction.js';
+import { findPasses } from './passes.js';
+
+const NORTHBOUND = toTrack(createReports([{ cog: 0, sog: 18, minutes: 30 }]));
+const ABEAM_SPOT = getDestination(NORTHBOUND[10]!, 1000, 90);
+
+describe('findPasses', () => {
+  it('finds the closest approach and the arrival of its wake', () => {
+    const [pass] = findPasses(NORTHBOUND, ABEAM_SPOT);
+
+    expect(pass).toMatchObject({ distanceM: expect.closeTo(1000, 0), courseDeg: 0 });
+    expect((pass!.arrivalTimeMs - 10 * MINUTE_MS) / SECOND_MS).toBeCloseTo(264, 0);
+  });
+
+  it('finds one pass of a straight track on any course, at the distance of the spot', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 359 }), fc.integer({ min: -4900, max: 4900 }), (cog, offsetM) => {
+        const track = toTrack(createReports([{ cog, sog: 15, minutes: 20 }]));
+        const passes = findPasses(track, getDestination(track[10]!, offsetM, cog + 90));
+        expect(passes).toHaveLength(1);
+        expect(Math.abs(passes[0]!.distanceM - Math.abs(offsetM))).toBeLessThan(10);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('finds a pass at the corner of a turn', () => {
+    const track = toTrack(createReports(DOGLEG));
+
+    expect(findPasses(track, getDestination(track[20]!, 800, 315))).toMatchObject([{ point: track[20] }]);
+  });
+
+  it('keeps the closer of two minima within 10 min', () => {
+    const track = toTrack(createReports(DOGLEG));
+    const insideCorner = getDestination(getDestination(track[20]!, 1500, 90), 900, 180);
+
+    expect(findPasses(track, insideCorner)).toMatchObject([{ distanceM: expect.closeTo(900, 0) }]);
+  });
+
+  it('finds both passes of a round trip', () => {
+    const track = toTrack(
+      createReports([
+        { cog: 0, sog: 18, minutes: 20 },
+        { cog: 180, sog: 18, minutes: 20 },
+      ]),
+    );
+
+    expect(findPasses(track, ABEAM_SPOT)).toMatchObject([{ courseDeg: 0 }, { courseDeg: 180 }]);
+  });
+
+  it.each([
+    { end: 'start', spot: getDestination(OFFSHORE_START, 500, 180) },
+    { end: 'end', spot: getDestination(NORTHBOUND.at(-1)!, 500, 0) },
+  ])('does not count the $end of the track', ({ spot }) => {
+    expect(findPasses(NORTHBOUND, spot)).toEqual([]);
+  });
+
+  it('does not interpolate across a gap of more than 20 min', () => {
+    expect(findPasses([NORTHBOUND[0]!, NORTHBOUND[21]!], ABEAM_SPOT)).toEqual([]);
+  });
+
+  it('judges the speed at the pass, not the latest speed', () => {
+    const track = toTrack(
+      createReports([
+        { cog: 0, sog: 7, minutes: 30 },
+        { cog: 0, sog: 18, minutes: 10 },
+      ]),
+    );
+
+    expect(findPasses(track, ABEAM_SPOT)).toEqual([]);
+  });
+});

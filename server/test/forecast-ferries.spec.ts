@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../src/common/units.js';
+import { startHttpServer, startTestServerWithFeed, type TestServerWithFeed } from './support/feed.js';
+import { getPredictions, getRecentPredictions } from './support/forecast.js';
+import { createGtfsZip } from './support/gtfs.js';
+
+/** 1 km south of the middle of the crossing. */
+const MID_SOUND_PIN = { lat: 47.596, lon: -122.42 };
+const DOCKED_FERRY = {
+  mmsi: 366_000_001,
+  lat: 47.605,
+  lon: -122.345,
+  type: 'ferry',
+  lengthM: 140,
+  sog: 0,
+  cog: 270,
+} as const;
+const DEPARTURE_MS = Date.parse('2027-01-10T22:10:00Z');
+
+/** The clock starts at 14:02. A sailing leaves Seattle at 14:10, and another returns at 15:00. */
+async function startFerryServer() {
+  const scheduleUrl = await startHttpServer((_request, response) => response.end(createGtfsZip()));
+  return startTestServerWithFeed({ environment: { FERRY_SCHEDULE_URLS: scheduleUrl } });
+}
+
+async function departFerry(server: TestServerWithFeed, overrides: object = {}) {
+  await server.advanceClock(8 * MINUTE_MS);
+  await server.injectShip({ ...DOCKED_FERRY, sog: 15, ...overrides });
+}
+
+describe('scheduled predictions', () => {
+  it('come from the sailings that have not departed', async () => {
+    const server = await startFerryServer();
+
+    expect(await getPredictions(server, MID_SOUND_PIN)).toMatchObject([
+      {
+        source: 'schedule',
+        mmsi: null,
+        vesselName: 'Seattle to Bainbridge',
+        vesselType: 'ferry',
+        courseDeg: 270,
+      },
+      { source: 'schedule', mmsi: null, vesselName: 'Bainbridge to Seattle', courseDeg: 90 },
+    ]);
+  });
+
+  it('are filtered with the ferries', async () => {
+    const server = await startFerryServer();
+
+    const [first] = await getPredictions(server, { ...MID_SOUND_PIN, includeFerries: false });
+
+    expect(first).toMatchObject({ filterReason: 'ferry' });
+  });
+
+  it('move later while the ferry stays at the dock', async () => {
+    const server = await startFerryServer();
+    await server.injectShip(DOCKED_FERRY);
+    const [punctual] = await getPredictions(server, MID_SOUND_PIN);
+
+    await server.advanceClock(DEPARTURE_MS + 12 * MINUTE_MS - server.clock.timeMs);
+
+    const [late] = await getPredictions(server, MID_SOUND_PIN);
+    expect(late!.id).toBe(punctual!.id);
+    expect(Date.parse(late!.arrivalTime) - Date.parse(punctual!.arrivalTime)).toBe(12 * MINUTE_MS);
+  });
+
+  it('end for a sailing that no ferry makes', async () => {
+    const server = await startFerryServer();
+
+    await server.advanceClock(DEPARTURE_MS + 11 * MINUTE_MS - server.clock.timeMs);
+
+    expect(await getPredictions(server, MID_SOUND_PIN)).toMatchObject([
+      { vesselName: 'Bainbridge to Seattle' },
+    ]);
+  });
+});
+
+describe('a live ferry', () => {
+  it.each([
+    { name: 'at full speed', sog: 15 },
+    { name: 'while still too slow for a wake', sog: 4 },
+    { name: 'as a small passenger vessel', type: 'passenger', lengthM: 60 },
+  ])('takes over its sailing $name, under the same id and with no duplicate', async (overrides) => {
+    const server = await startFerryServer();
+    const [outbound, inbound] = await getPredictions(server, MID_SOUND_PIN);
+
+    await departFerry(server, overrides);
+
+    expect(await getPredictions(server, MID_SOUND_PIN)).toMatchObject([
+      { id: outbound!.id, mmsi: DOCKED_FERRY.mmsi, vesselType: 'ferry', source: 'route' },
+      { id: inbound!.id, mmsi: null, source: 'schedule' },
+    ]);
+  });
+
+  it('leaves the id of its sailing on the wave that passed', async () => {
+    const server = await startFerryServer();
+    const [outbound] = await getPredictions(server, MID_SOUND_PIN);
+    await departFerry(server);
+
+    await server.advanceClock(20 * MINUTE_MS);
+
+    expect(await getRecentPredictions(server, MID_SOUND_PIN)).toMatchObject([{ id: outbound!.id }]);
+  });
+});
