@@ -1,8 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { chunk } from 'es-toolkit';
 import { DataSource } from 'typeorm';
 import type { Vessel } from './vessel.js';
 import { DETAILS_COLUMNS, POSITION_COLUMNS, toColumnArrays } from './vessel-sql.js';
 import type { HistoryFix, VesselChanges } from './vessel-tracker.js';
+
+/** The driver serialises a query's parameters in one turn of the event loop. */
+const WRITE_BATCH_ROW_COUNT = 2000;
 
 const POSITION_FIELDS = ['mmsi', 'timeMs', 'lat', 'lon', 'sog', 'cog', 'heading'] as const;
 const DETAILS_FIELDS = ['name', 'type', 'lengthM', 'beamM', 'antennaToBowM', 'antennaToPortM'] as const;
@@ -37,11 +41,11 @@ export class VesselRepository {
 
   /** Writes the fixes first, so that a server that reads a changed vessel also finds its new fixes. */
   async saveChanges({ vessels, fixes }: VesselChanges): Promise<void> {
-    if (fixes.length > 0) {
-      await this.dataSource.query(INSERT_FIXES_SQL, toColumnArrays(fixes, [...POSITION_FIELDS]));
+    for (const batch of chunk(fixes, WRITE_BATCH_ROW_COUNT)) {
+      await this.dataSource.query(INSERT_FIXES_SQL, toColumnArrays(batch, [...POSITION_FIELDS]));
     }
-    if (vessels.length > 0) {
-      const columns = toColumnArrays(vessels, [...POSITION_FIELDS, ...DETAILS_FIELDS]);
+    for (const batch of chunk(vessels, WRITE_BATCH_ROW_COUNT)) {
+      const columns = toColumnArrays(batch, [...POSITION_FIELDS, ...DETAILS_FIELDS]);
       await this.dataSource.query(UPSERT_VESSELS_SQL, columns);
     }
   }

@@ -3,7 +3,7 @@ import { gzip } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
-import type { BoundingBox } from '../common/geometry.js';
+import type { BoundingBox, Coordinate } from '../common/geometry.js';
 import { SECOND_MS } from '../common/units.js';
 import { isInBox } from '../geography/boxes.js';
 import type { Vessel } from './vessel.js';
@@ -24,17 +24,25 @@ export interface EncodedBody {
   gzip: Promise<Buffer>;
 }
 
+interface SnapshotEntry extends Coordinate {
+  vessel: Vessel;
+  mmsiText: string;
+  /** Filled in on first use. */
+  json: string | null;
+}
+
 interface Snapshot {
   changeCount: number;
   timeMs: number;
-  /** Longest vessel first. `json` is filled in on first use. */
-  entries: { vessel: Vessel; json?: string }[];
+  /** Longest vessel first. */
+  entries: SnapshotEntry[];
 }
 
 /** Answers `GET /vessels`. Boxes that hold the same vessels share one serialised and compressed body. */
 @Injectable()
 export class VesselsService {
-  private readonly bodies = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });
+  private readonly bodiesByBox = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });
+  private readonly bodiesByContent = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });
   private snapshot: Snapshot | null = null;
 
   constructor(
@@ -44,12 +52,17 @@ export class VesselsService {
 
   getVesselListBody(box: BoundingBox): EncodedBody {
     const snapshot = this.getSnapshot();
+    const boxKey = box.join();
+    const body = this.bodiesByBox.get(boxKey) ?? this.findOrEncodeBody(snapshot, box);
+    this.bodiesByBox.set(boxKey, body);
+    return body;
+  }
+
+  private findOrEncodeBody(snapshot: Snapshot, box: BoundingBox): EncodedBody {
     const { feedStatus, asOfMs } = this.store.getBoxFeedStatus(box);
-    const entries = snapshot.entries
-      .filter(({ vessel }) => isInBox(vessel, box))
-      .slice(0, MAX_LISTED_VESSEL_COUNT);
-    const key = `${feedStatus} ${asOfMs} ${entries.map(({ vessel }) => vessel.mmsi).join()}`;
-    const cachedBody = this.bodies.get(key);
+    const entries = snapshot.entries.filter((entry) => isInBox(entry, box)).slice(0, MAX_LISTED_VESSEL_COUNT);
+    const key = `${feedStatus} ${asOfMs} ${entries.map(({ mmsiText }) => mmsiText).join()}`;
+    const cachedBody = this.bodiesByContent.get(key);
     if (cachedBody) return cachedBody;
 
     const asOf: VesselList['asOf'] = asOfMs === null ? null : new Date(asOfMs).toISOString();
@@ -58,7 +71,7 @@ export class VesselsService {
     );
     const json = `{"feedStatus":"${feedStatus}","asOf":${JSON.stringify(asOf)},"vessels":[${vessels.join()}]}`;
     const body = { json, gzip: compressWithGzip(json) };
-    this.bodies.set(key, body);
+    this.bodiesByContent.set(key, body);
     return body;
   }
 
@@ -67,8 +80,16 @@ export class VesselsService {
     const timeMs = this.clock.getTimeMs();
     if (this.snapshot?.changeCount !== changeCount || timeMs - this.snapshot.timeMs >= SNAPSHOT_DURATION_MS) {
       const vessels = this.store.getVessels().sort((a, b) => (b.lengthM ?? 0) - (a.lengthM ?? 0));
-      this.snapshot = { changeCount, timeMs, entries: vessels.map((vessel) => ({ vessel })) };
-      this.bodies.clear();
+      const entries = vessels.map((vessel) => ({
+        vessel,
+        lat: vessel.lat,
+        lon: vessel.lon,
+        mmsiText: String(vessel.mmsi),
+        json: null,
+      }));
+      this.snapshot = { changeCount, timeMs, entries };
+      this.bodiesByBox.clear();
+      this.bodiesByContent.clear();
     }
     return this.snapshot;
   }
