@@ -1,6 +1,6 @@
 import { type Coordinate, getDestination } from '@/geometry/coordinates';
 import { SECOND_MS } from '@/time/durations';
-import { type Contact, createContact, isUnderWay } from './geometry/contacts';
+import { type Contact, createContact, mayBeMoving } from './geometry/contacts';
 import { createProjection, createVector, type Vector, ZERO_VECTOR } from './geometry/vectors';
 import { findOpenWaitBands } from './geometry/wait-bands';
 import type { BoatFix, Traffic } from './types';
@@ -57,7 +57,7 @@ export function computeSituation(fix: BoatFix, traffic: Traffic | null, nowMs: n
   };
   const contacts = (traffic?.vessels ?? [])
     .map((vessel) => createContact(vessel, observer))
-    .filter(({ vessel, fixAgeS }) => fixAgeS < MAX_SHIP_FIX_AGE_S || !isUnderWay(vessel))
+    .filter(({ vessel, fixAgeS }) => fixAgeS < MAX_SHIP_FIX_AGE_S || !mayBeMoving(vessel))
     .sort((first, second) => first.distanceM - second.distanceM);
   const wakeMeeting = findNextWakeMeeting(contacts);
   const featuredContact =

@@ -17,7 +17,7 @@ function createFix(overrides: Partial<PositionFix>): PositionFix {
 }
 
 it('takes the reported speed and course', () => {
-  expect(mergeBoatFix(PREVIOUS, createFix({}))).toMatchObject({
+  expect(mergeBoatFix(PREVIOUS, createFix({}), NOW_MS + 1000)).toMatchObject({
     speedMPerS: expect.closeTo(9.26),
     courseDeg: 80,
   });
@@ -27,16 +27,23 @@ it.each([
   ['iOS', { speedKn: null, courseDeg: null }],
   ['Android', { speedKn: 0, courseDeg: 0 }],
 ])('derives the motion from the last fix when %s reports none', (_platform, motion) => {
-  expect(mergeBoatFix(PREVIOUS, createFix(motion))).toMatchObject({
+  expect(mergeBoatFix(PREVIOUS, createFix(motion), NOW_MS + 1000)).toMatchObject({
     speedMPerS: expect.closeTo(8),
     courseDeg: expect.closeTo(90),
   });
 });
 
 it('keeps the last course of a boat that has stopped', () => {
-  expect(mergeBoatFix(PREVIOUS, createFix({ speedKn: 0.3 }))).toMatchObject({ speedMPerS: 0, courseDeg: 45 });
+  expect(mergeBoatFix(PREVIOUS, createFix({ speedKn: 0.3 }), NOW_MS + 1000)).toMatchObject({
+    speedMPerS: 0,
+    courseDeg: 45,
+  });
 });
 
 it('ignores an approximate location', () => {
-  expect(mergeBoatFix(PREVIOUS, createFix({ accuracyM: 2000 }))).toBe(PREVIOUS);
+  expect(mergeBoatFix(PREVIOUS, createFix({ accuracyM: 2000 }), NOW_MS + 1000)).toBe(PREVIOUS);
+});
+
+it('ignores a cached position', () => {
+  expect(mergeBoatFix(null, createFix({ timeMs: NOW_MS - 60_000 }), NOW_MS)).toBeNull();
 });

@@ -128,6 +128,10 @@ describe('wait bands', () => {
     expect(getSituation(fix).waitBands).toHaveLength(2);
   });
 
+  it('are not offered behind a ship whose fix is 5 minutes old', () => {
+    expect(getSituation(fix, [createShip({ timeMs: NOW_MS - 300_000 })]).waitBands).toEqual([]);
+  });
+
   it.each([
     ['zone', createShip({ mmsi: 2, ...getCoordinate(-230, -600), lengthM: 20, beamM: 5, sog: 0, cog: null })],
     [

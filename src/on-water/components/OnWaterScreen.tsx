@@ -1,6 +1,7 @@
 import { Stack, useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { interruptRecording } from '@/sessions/hooks/useRecording';
 import { darkTheme, ThemeContext } from '@/ui/theme';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { usePlotterSettings } from '../hooks/usePlotterSettings';
@@ -16,6 +17,9 @@ export function OnWaterScreen(): ReactElement {
   // The gates are not consulted again once the ride has started, so a lapse cannot lock the mode in the middle.
   const [isRiding, setIsRiding] = useState(false);
   const theme = isNight ? nightTheme : darkTheme;
+
+  // A track is recorded only while this screen is open. Leaving it another way than End keeps what there is.
+  useEffect(() => interruptRecording, []);
 
   function startRide(): void {
     recordUsageEvent('on_water_started');

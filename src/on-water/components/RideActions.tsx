@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRecording } from '@/sessions/hooks/useRecording';
 import { closeOnWater } from '../close-on-water';
 import { toggleNightMode, usePlotterSettings } from '../hooks/usePlotterSettings';
+import { RecordButton } from './RecordButton';
 import { RideButton } from './RideButton';
 
 export function RideActions(): ReactElement {
   const { isNight } = usePlotterSettings();
+  const { status } = useRecording();
   return (
     <View style={styles.row}>
-      <RideButton icon="close" label="Close on-water mode" text="Close" onPress={closeOnWater} />
+      {/* While recording, End is the way out. */}
+      {status !== 'recording' && (
+        <RideButton icon="close" label="Close on-water mode" onPress={closeOnWater} />
+      )}
+      <RecordButton />
       <RideButton
         icon="moon"
         label="Night mode"

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useServices } from '@/services/services';
+import { useRecording } from '@/sessions/hooks/useRecording';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
@@ -14,9 +15,11 @@ const LOCATION_REASON =
 export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement {
   const { dialogs } = useServices();
   const { isSubscribed, isLapsed } = useSubscription();
+  const recording = useRecording();
   const { status, requestPermission } = useLocationPermission();
 
-  if (!isSubscribed) {
+  // A ride that is resumed after the app was closed is still the same ride.
+  if (!isSubscribed && recording.status !== 'recording') {
     return (
       <EmptyState
         icon="lock"

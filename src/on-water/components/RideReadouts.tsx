@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { Text } from '@/ui/Text';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
 import { getVectorLength } from '../geometry/vectors';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { Situation } from '../situation';
-
-const MIN_HERO_WIDTH = 380;
 
 interface ReadoutProps {
   label: string;
@@ -15,7 +14,7 @@ interface ReadoutProps {
 }
 
 function Readout({ label, reading }: ReadoutProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const spokenValue = reading ? `${reading.value} ${reading.unit}`.trim() : 'none';
   return (
     <View accessible role="group" aria-label={`${label}: ${spokenValue}`} style={styles.readout}>
@@ -23,7 +22,7 @@ function Readout({ label, reading }: ReadoutProps): ReactElement {
         {label}
       </Text>
       <Text
-        variant={width < MIN_HERO_WIDTH ? 'heading' : 'hero'}
+        variant={isNarrow ? 'heading' : 'hero'}
         weight="extraBold"
         color={reading ? 'label' : 'labelTertiary'}
         isTabular

@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { useTheme } from '@/ui/theme';
 import { useRide } from '../hooks/useRide';
+import { isPositionLost } from '../warnings/hold-warnings';
 import { RideActions } from './RideActions';
 import { RideReadouts } from './RideReadouts';
 import { RideStatus } from './RideStatus';
 import { ViewControls } from './ViewControls';
 import { Plotter } from './plotter/Plotter';
-import { RIDE_MARGIN } from './ride-metrics';
+import { RIDE_MARGIN, RIDE_TOUCH_SIZE } from './ride-metrics';
 
 const SIDE_COLUMN_WIDTH = 366;
 
@@ -24,7 +25,6 @@ export function RideScreen(): ReactElement {
   const [gap, setGap] = useState<LayoutRectangle | null>(null);
 
   const { situation, warnings } = ride;
-  const isPositionLost = warnings.dataWarnings.some(({ kind }) => kind === 'gps-lost');
   const isLandscape = width > height;
   const padding = {
     paddingTop: insets.top + RIDE_MARGIN,
@@ -35,7 +35,7 @@ export function RideScreen(): ReactElement {
   const status = <RideStatus ride={ride} />;
   const panel = (
     <FloatingSurface style={styles.panel}>
-      <RideReadouts situation={isPositionLost ? null : situation} />
+      <RideReadouts situation={isPositionLost(warnings) ? null : situation} />
       <RideActions />
     </FloatingSurface>
   );
@@ -51,10 +51,15 @@ export function RideScreen(): ReactElement {
         >
           <Plotter
             size={{ width, height }}
-            clearArea={{ left: gap.x, top: gap.y, right: gap.x + gap.width, bottom: gap.y + gap.height }}
+            clearArea={{
+              left: gap.x,
+              top: gap.y,
+              right: gap.x + gap.width - RIDE_TOUCH_SIZE,
+              bottom: gap.y + gap.height,
+            }}
             situation={situation}
             zoneWarning={warnings.zoneWarning}
-            isPositionLost={isPositionLost}
+            isPositionLost={isPositionLost(warnings)}
           />
         </View>
       )}

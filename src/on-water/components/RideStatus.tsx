@@ -9,6 +9,7 @@ import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import type { Contact } from '../geometry/contacts';
 import type { RideState } from '../ride/ride-monitor';
+import { isPositionLost } from '../warnings/hold-warnings';
 import { DataWarningBanner, ZoneWarningBanner } from './WarningBanner';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
@@ -35,10 +36,12 @@ function describeContact({ vessel, distanceM, fixAgeS }: Contact, format: UnitFo
 }
 
 function getHeadline({ situation, hasTraffic, warnings }: RideState, format: UnitFormat): Headline | null {
+  if (isPositionLost(warnings)) return null;
   if (situation?.featuredContact) return describeContact(situation.featuredContact, format);
   // Without sound data, an empty plotter must not read as empty water.
   if (warnings.dataWarnings.length > 0) return null;
-  if (!situation) return { title: 'Finding your position…', detail: 'No warnings until GPS has a fix' };
+  if (!situation)
+    return { title: 'Finding your position…', detail: 'No warnings yet. Needs Precise Location.' };
   if (!hasTraffic) return { title: 'Looking for ships…', detail: 'No warnings until they load' };
   return { title: 'No tracked ships nearby', detail: 'Keep a lookout: not every boat shows' };
 }

@@ -18,7 +18,7 @@ export function SafetyCard({ onAcknowledge }: { onAcknowledge: () => void }): Re
         <ListRow
           icon="shield"
           title="Keep outside dashed rings"
-          subtitle="Ferries, cruise ships and tankers can have a legal security zone, commonly 500 yd."
+          subtitle="Ferries, cruise ships and tankers can have a legal security zone, commonly 500&nbsp;yd."
         />
         <ListRow
           icon="eye"

@@ -5,6 +5,7 @@ import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/icons';
 import { RADII } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { DataWarning, ZoneWarning } from '../warnings/find-warnings';
 import { DATA_WARNING_TEXTS, getZoneWarningDetail, getZoneWarningTitle } from '../warnings/warning-text';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
@@ -24,6 +25,7 @@ interface ZoneWarningBannerProps {
 
 export function ZoneWarningBanner({ warning, otherShipCount }: ZoneWarningBannerProps): ReactElement {
   const theme = useTheme();
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessible
@@ -35,7 +37,12 @@ export function ZoneWarningBanner({ warning, otherShipCount }: ZoneWarningBanner
         <Text variant="heading" color="onDanger" isTabular maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
           {getZoneWarningTitle(warning)}
         </Text>
-        <Text variant="row" weight="regular" color="onDanger" maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
+        <Text
+          variant={isNarrow ? 'body' : 'row'}
+          weight="regular"
+          color="onDanger"
+          maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}
+        >
           {getZoneWarningDetail(warning, otherShipCount)}
         </Text>
       </View>

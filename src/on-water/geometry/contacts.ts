@@ -7,7 +7,7 @@ import { findEntryTimeS, getDistanceToPolygonM, type RelativeTrack } from './zon
 
 /** Half as long again as the 60 s of warning that a rider is owed. */
 export const WARNING_HORIZON_S = 90;
-const MIN_UNDER_WAY_SPEED_KN = 1;
+const MIN_MOVING_SPEED_KN = 0.5;
 const MARGIN_GROWTH_M_PER_S = 0.5;
 const MAX_MARGIN_M = 150;
 
@@ -45,14 +45,14 @@ export function getZones({ standOffZone, bowZone }: OnWaterVessel): [ZoneKind, V
   return bowZone ? [...zones, ['bow', bowZone]] : zones;
 }
 
-/** An unreported speed counts as under way. */
-export function isUnderWay({ sog }: OnWaterVessel): boolean {
-  return sog === null || sog >= MIN_UNDER_WAY_SPEED_KN;
+/** An unreported speed counts as moving. */
+export function mayBeMoving({ sog }: OnWaterVessel): boolean {
+  return sog === null || sog >= MIN_MOVING_SPEED_KN;
 }
 
 /** Whether the fix of a moving ship is so old that the margin has stopped growing with it. */
 export function hasUncertainPosition({ vessel, marginM }: Contact): boolean {
-  return isUnderWay(vessel) && marginM === MAX_MARGIN_M;
+  return mayBeMoving(vessel) && marginM === MAX_MARGIN_M;
 }
 
 /** Returns the radius around the center of the hull that holds its zones, their margin and its ring. */

@@ -1,4 +1,4 @@
-import { type Contact, getReachM, getZones } from './contacts';
+import { type Contact, getReachM, getZones, hasUncertainPosition } from './contacts';
 import { addVectors, getVectorLength, subtractVectors, type Vector, ZERO_VECTOR } from './vectors';
 import { findEntryTimeS, getDistanceToPolygonM } from './zone-entry';
 
@@ -19,7 +19,7 @@ function isBandClearOf(band: Vector[], contact: Contact): boolean {
 /** Returns, as offsets from the boat, the bands of `source` that lie on its wake and clear of every ship. */
 export function findOpenWaitBands(source: Contact, contacts: Contact[]): Vector[][] {
   const { wake } = source.vessel;
-  if (!wake) return [];
+  if (!wake || hasUncertainPosition(source)) return [];
   const formedLengthM = Math.min(...wake.lineEnds.map(getVectorLength)) * source.wakeFormedFraction;
   return wake.waitBands
     .filter((band) => band.every((corner) => getVectorLength(corner) <= formedLengthM))

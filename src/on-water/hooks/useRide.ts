@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/services/services';
+import { recordFix } from '@/sessions/hooks/useRecording';
 import { RideMonitor, type RideState } from '../ride/ride-monitor';
 
 const INITIAL_STATE: RideState = {
@@ -14,7 +15,7 @@ export function useRide(): RideState {
   const [state, setState] = useState(INITIAL_STATE);
 
   useEffect(() => {
-    const monitor = new RideMonitor(services, { onUpdate: setState, onFix: () => undefined });
+    const monitor = new RideMonitor(services, { onUpdate: setState, onFix: recordFix });
     return () => monitor.stopMonitoring();
   }, [services]);
 

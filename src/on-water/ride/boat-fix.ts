@@ -4,6 +4,8 @@ import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
 import { createProjection, getVectorBearingDeg, getVectorLength } from '../geometry/vectors';
 import type { BoatFix } from '../types';
 
+/** A phone reports a fix each second. */
+export const GPS_TIMEOUT_MS = 8 * SECOND_MS;
 /** A coarser fix comes from cell towers or an "approximate location" permission, and counts as no fix. */
 const MAX_FIX_ERROR_M = 50;
 /** Below this speed a GPS course is noise. */
@@ -30,7 +32,9 @@ function deriveMotion(previous: BoatFix | null, fix: PositionFix): Motion | null
 }
 
 /** Returns the boat's fix after `fix`: `previous` if `fix` is unusable, and with a velocity even if it has none. */
-export function mergeBoatFix(previous: BoatFix | null, fix: PositionFix): BoatFix | null {
+export function mergeBoatFix(previous: BoatFix | null, fix: PositionFix, nowMs: number): BoatFix | null {
+  // A new subscription often starts with a cached position.
+  if (nowMs - fix.timeMs > GPS_TIMEOUT_MS) return previous;
   if (fix.accuracyM !== null && fix.accuracyM > MAX_FIX_ERROR_M) return previous;
   if (fix.timeMs === previous?.timeMs) return previous;
   const motion = getReportedMotion(fix) ?? deriveMotion(previous, fix);

@@ -65,7 +65,7 @@ export class RideMonitor {
 
   private receiveFix(fix: PositionFix): void {
     const hadFix = this.fix !== null;
-    this.fix = mergeBoatFix(this.fix, fix);
+    this.fix = mergeBoatFix(this.fix, fix, Date.now());
     if (!hadFix) void this.refreshTraffic();
     this.listeners.onFix(fix);
   }

@@ -1,8 +1,7 @@
 import { type Contact, hasUncertainPosition, type ZoneKind } from '../geometry/contacts';
+import { GPS_TIMEOUT_MS } from '../ride/boat-fix';
 import type { BoatFix, OnWaterVessel, Traffic } from '../types';
 
-/** A phone reports a fix each second. */
-const GPS_TIMEOUT_MS = 8_000;
 /** Time for a first fix from a cold receiver. */
 const FIRST_FIX_TIMEOUT_MS = 20_000;
 /** Three missed requests in a row. */

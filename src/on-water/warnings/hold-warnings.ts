@@ -56,3 +56,7 @@ export function selectVisibleWarnings(held: HeldWarning[]): VisibleWarnings {
     dataWarnings: warnings.filter((warning) => warning.kind !== 'zone'),
   };
 }
+
+export function isPositionLost({ dataWarnings }: VisibleWarnings): boolean {
+  return dataWarnings.some(({ kind }) => kind === 'gps-lost');
+}

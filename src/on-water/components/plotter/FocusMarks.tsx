@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { Path, Polygon } from 'react-native-svg';
 import { useTheme } from '@/ui/theme';
 import type { Contact } from '../../geometry/contacts';
-import { addVectors, getVectorBearingDeg, getVectorMean } from '../../geometry/vectors';
-import { findEdgePoint, type PlotterView, toScreenPoint } from '../../plotter-view';
+import { addVectors, advancePosition, getVectorBearingDeg, getVectorMean } from '../../geometry/vectors';
+import { findEdgePoint, type PlotterView, toScreenPoint, toSvgPoints } from '../../plotter-view';
 import { PlotterLabel } from './PlotterLabel';
 
 /** Zoomed out further, the label is wider than the bow zone. */
@@ -13,17 +13,32 @@ const POINTER_PADDING_PT = 16;
 interface FocusMarksProps {
   view: PlotterView;
   contact: Contact;
-  isThreat: boolean;
+  /** Null unless the ship is the subject of the warning. */
+  entryTimeS: number | null;
 }
 
-/** Labels the bow zone of the ship that matters most, and points at that ship when it is off screen. */
-export function FocusMarks({ view, contact, isThreat }: FocusMarksProps): ReactElement {
+/** Marks the ship that matters most: where its zones will be at entry, a label, and a pointer when it is off screen. */
+export function FocusMarks({ view, contact, entryTimeS }: FocusMarksProps): ReactElement {
   const theme = useTheme();
   const { vessel, position } = contact;
   const edgePoint = findEdgePoint(view, toScreenPoint(view, position), POINTER_PADDING_PT);
   const pointerAngleDeg = getVectorBearingDeg(position) - view.upBearingDeg;
   return (
     <>
+      {entryTimeS !== null && entryTimeS > 0 && (
+        <Polygon
+          points={toSvgPoints(
+            view,
+            vessel.zoneOutline,
+            advancePosition(position, vessel.velocityMPerS, entryTimeS),
+          )}
+          fill="none"
+          stroke={theme.danger}
+          strokeOpacity={0.5}
+          strokeDasharray="2 4"
+          strokeWidth={1.25}
+        />
+      )}
       {vessel.bowZone && view.metersPerPoint <= MAX_LABELLED_METERS_PER_POINT && (
         <PlotterLabel
           point={toScreenPoint(view, addVectors(position, getVectorMean(vessel.bowZone)))}
@@ -38,7 +53,7 @@ export function FocusMarks({ view, contact, isThreat }: FocusMarksProps): ReactE
           d="M-10 6L0-6L10 6"
           transform={`translate(${edgePoint.x} ${edgePoint.y}) rotate(${pointerAngleDeg})`}
           fill="none"
-          stroke={isThreat ? theme.danger : theme.labelSecondary}
+          stroke={entryTimeS === null ? theme.labelSecondary : theme.danger}
           strokeLinecap="round"
           strokeLinejoin="round"
           strokeWidth={4}

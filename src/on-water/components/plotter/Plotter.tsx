@@ -10,6 +10,7 @@ import type { ZoneWarning } from '../../warnings/find-warnings';
 import { FocusMarks } from './FocusMarks';
 import { OwnBoat } from './OwnBoat';
 import { PlotterShoreline } from './PlotterShoreline';
+import { ScaleBar } from './ScaleBar';
 import { ShipHull } from './ShipHull';
 import { ShipWake } from './ShipWake';
 import { ShipZones, ZoneHatchPattern } from './ShipZones';
@@ -70,7 +71,14 @@ export function Plotter({
       {visibleContacts.map((contact) => (
         <ShipHull key={contact.vessel.mmsi} view={view} contact={contact} />
       ))}
-      {focus && <FocusMarks view={view} contact={focus} isThreat={focus === threat} />}
+      {focus && (
+        <FocusMarks
+          view={view}
+          contact={focus}
+          entryTimeS={threat && zoneWarning ? zoneWarning.entryTimeS : null}
+        />
+      )}
+      <ScaleBar view={view} />
       <OwnBoat view={view} situation={situation} zoneWarning={zoneWarning} isPositionLost={isPositionLost} />
     </Svg>
   );

@@ -27,9 +27,9 @@ export function PlotterLabel({ point, color, fontSize = 14, children }: PlotterL
         {...layout}
         fill={theme.water}
         stroke={theme.water}
-        strokeWidth={4}
+        strokeWidth={5}
         strokeLinejoin="round"
-        opacity={0.85}
+        opacity={0.9}
       >
         {children}
       </SvgText>
