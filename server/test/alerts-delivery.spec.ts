@@ -6,7 +6,7 @@ import { RECEIPT_DELAY_MS, RECEIPT_RETENTION_MS, RECORD_RETENTION_MS } from '../
 import { PendingReceipt } from '../src/alerts/pending-receipt.entity.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { HOUR_MS, MINUTE_MS } from '../src/common/units.js';
-import { addDevice, muteShip, OPEN_WATER, startAlertScenario } from './support/alerts.js';
+import { addDevice, insertSubscribers, muteShip, OPEN_WATER, startAlertScenario } from './support/alerts.js';
 import { addPlan, lapsePlan } from './support/subscription.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -47,6 +47,17 @@ describe('gateway failures', () => {
     await muteShip(server, caller, mmsi).expect(204);
     await advanceMinutes(2);
     expect(sender).toMatchObject({ requestCount: 1, messages: [] });
+  });
+});
+
+describe('many alerts at once', () => {
+  it('sends each once across several pages and batches', async () => {
+    const { server, sender, injectShip } = await startAlertScenario();
+    await insertSubscribers(server, Array(1200).fill(OPEN_WATER));
+    await injectShip(15);
+    await server.runCycle();
+    const tokens = sender.messages.map(({ token }) => token);
+    expect([tokens.length, new Set(tokens).size]).toEqual([1201, 1201]);
   });
 });
 

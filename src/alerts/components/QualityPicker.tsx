@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
   },
   bars: { flexDirection: 'row' },
   // Each target runs to the card's edge and touches its neighbors, since ten must share the width.
-  column: { flex: 1, height: 72, paddingHorizontal: 2, paddingBottom: 16, justifyContent: 'flex-end' },
+  column: { flex: 1, height: 68, paddingHorizontal: 2, paddingBottom: 16, justifyContent: 'flex-end' },
   bar: { borderRadius: 6 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { updateSpot } from '@/spots/hooks/useSpots';
 import { DEFAULT_FILTERS, type Spot, type SpotFilters } from '@/spots/spot';
+import { useTideDescription } from '@/tides/hooks/useTides';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
@@ -22,6 +23,7 @@ const DIRECTIONS = [
 
 export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
   const { filters } = spot;
+  const tideDescription = useTideDescription(spot);
   const updateFilters = (changes: Partial<SpotFilters>): void =>
     updateSpot(spot.id, { filters: { ...filters, ...changes } });
   return (
@@ -54,7 +56,7 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
           onValueChange={(daylightOnly) => updateFilters({ daylightOnly })}
         />
       </ListGroup>
-      <Section title="Tide when the wake arrives" footer="Heights are those of this spot’s tide curve.">
+      <Section title="Tide when the wake arrives" footer={tideDescription ?? undefined}>
         <TideRangeEditor
           minTideFt={filters.minTideFt}
           maxTideFt={filters.maxTideFt}
