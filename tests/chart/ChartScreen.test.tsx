@@ -46,7 +46,6 @@ async function openChart(
     '/',
     services,
   );
-  jest.setSystemTime(nowMs);
   layOutMap();
   await advanceTime();
   return { getPollCount: () => requests.filter(({ url }) => url === '/vessels').length };

@@ -103,7 +103,9 @@ describe('3D view', () => {
   it('turns with a drag', async () => {
     await openShipCard();
     const initialYawRad = getYawRad();
-    act(() => fireGestureHandler(getByGestureTestId('hull-drag'), [{}, {}, { translationX: 100 }, {}]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('hull-drag'), [{ translationX: 0 }, { translationX: 100 }]),
+    );
     expect(getYawRad()).toBeGreaterThan(initialYawRad);
   });
 

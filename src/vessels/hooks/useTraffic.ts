@@ -4,10 +4,10 @@ import { requestApi, type Schemas } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { readMapCache, writeMapCache } from '@/map/map-cache';
 import type { BoundingBox } from '@/services/map';
-import { SECOND_MS } from '@/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import type { Vessel } from '../vessel';
 
-export const TRAFFIC_POLL_INTERVAL_MS = 10 * SECOND_MS;
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
 /** An answer older than this, as after time in the background, is drawn greyed until the next one. */
 const CURRENT_AGE_MS = 90 * SECOND_MS;
 const SNAPSHOT_CACHE_KEY = 'vessels';
@@ -15,6 +15,7 @@ const SNAPSHOT_QUERY_KEY = ['last-vessels'];
 const NO_VESSELS: readonly Vessel[] = [];
 
 interface Snapshot extends Readonly<Schemas['VesselList']> {
+  bbox: string;
   receivedAtMs: number;
 }
 
@@ -31,17 +32,27 @@ export interface Traffic {
   retry: () => void;
 }
 
+function getSaveKey({ bbox, receivedAtMs }: Snapshot): string {
+  return `${bbox}/${Math.floor(receivedAtMs / MINUTE_MS)}`;
+}
+
+/** Writes to the device once a minute for one area, which spares the storage of a wall display. */
+function saveSnapshot(snapshot: Snapshot): void {
+  const previous = queryClient.getQueryData<Snapshot | null>(SNAPSHOT_QUERY_KEY);
+  queryClient.setQueryData(SNAPSHOT_QUERY_KEY, snapshot);
+  if (!previous || getSaveKey(previous) !== getSaveKey(snapshot))
+    void writeMapCache(SNAPSHOT_CACHE_KEY, snapshot);
+}
+
 /** Resolves with the failure in place of rejecting, since a query forgets its error during each retry and the banner would blink. */
 async function pollVessels(bbox: string): Promise<PollResult> {
   try {
     const snapshot = {
       ...(await requestApi('get', '/vessels', { query: { bbox } })),
+      bbox,
       receivedAtMs: Date.now(),
     };
-    if (snapshot.feedStatus !== 'uncovered') {
-      queryClient.setQueryData(SNAPSHOT_QUERY_KEY, snapshot);
-      void writeMapCache(SNAPSHOT_CACHE_KEY, snapshot);
-    }
+    if (snapshot.feedStatus !== 'uncovered') saveSnapshot(snapshot);
     return { snapshot, failure: null };
   } catch (error) {
     return { snapshot: null, failure: isOfflineError(error) ? 'offline' : 'failed' };
@@ -58,8 +69,8 @@ export function useTraffic(bounds: BoundingBox | null, isActive: boolean): Traff
     subscribed: isActive,
     placeholderData: keepPreviousData,
     staleTime: CURRENT_AGE_MS,
-    gcTime: TRAFFIC_POLL_INTERVAL_MS,
-    refetchInterval: TRAFFIC_POLL_INTERVAL_MS,
+    gcTime: POLL_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
     refetchOnMount: 'always',
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',

@@ -1,0 +1,119 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Stack } from 'expo-router';
+import { DisplayScreen } from '@/display/components/DisplayScreen';
+import { type Board, isDisplayRunning, selectBoard, setDisplayRunning } from '@/display/hooks/useDisplay';
+import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
+import { MINUTE_MS, SECOND_MS } from '@/time/durations';
+import { advanceTime } from '../support/chart';
+import { createTides, createWind } from '../support/conditions';
+import { installFakeApi } from '../support/fake-api';
+import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
+import { renderScreens } from '../support/render';
+import { addTestSpot } from '../support/spots';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+const LIVE_ROUTES = {
+  'GET /predictions': createForecastResponse([
+    createPrediction(18),
+    createPrediction(41, { vesselName: 'GULF SPIRIT' }),
+  ]),
+  'GET /tides': createTides(),
+  'GET /wind': createWind(),
+};
+
+function RootLayout() {
+  useDisplayEffects();
+  return <Stack />;
+}
+
+async function launchApp(url: string, routes: object = LIVE_ROUTES) {
+  const requests = installFakeApi({ ...routes });
+  jest.useFakeTimers({ now: NOW_MS });
+  renderScreens({ _layout: RootLayout, index: () => null, display: DisplayScreen }, url);
+  await advanceTime();
+  return requests;
+}
+
+it('asks for a spot when there is none', async () => {
+  await launchApp('/display');
+  expect(screen.getByRole('button', { name: 'Find a spot' })).toBeOnTheScreen();
+});
+
+describe('with a spot', () => {
+  beforeEach(() => {
+    addTestSpot();
+  });
+
+  it('shows the next boat, tide and wind together', async () => {
+    await launchApp('/display');
+    expect(
+      ['2:20', 'in 18 min', /ft (rising|falling)/, /^6 kn/].filter((text) => !screen.queryByText(text)),
+    ).toEqual([]);
+  });
+
+  it.each<[Board, string | RegExp]>([
+    ['boat', 'Gulf Spirit'],
+    ['tide', /^(Flood|Ebb|Slack)/],
+    ['wind', 'Gusts to 9 kn'],
+  ])('shows the %s board', async (board, expectedText) => {
+    selectBoard(board);
+    await launchApp('/display');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake', async () => {
+    jest.mocked(useKeepAwake).mockClear();
+    await launchApp('/display');
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  it('refreshes the wind every 60 s', async () => {
+    const requests = await launchApp('/display');
+    await advanceTime(2 * MINUTE_MS + SECOND_MS);
+    expect(requests.filter(({ url }) => url === '/wind')).toHaveLength(3);
+  });
+
+  it('counts down while no answer comes', async () => {
+    await launchApp('/display');
+    installFakeApi({ ...LIVE_ROUTES, 'GET /predictions': () => new Promise(() => undefined) });
+    await advanceTime(2 * MINUTE_MS);
+    expect(screen.getByText('in 16 min')).toBeOnTheScreen();
+  });
+
+  it('shows the age of the forecast when offline', async () => {
+    await launchApp('/display');
+    installFakeApi();
+    await advanceTime(3 * MINUTE_MS);
+    expect(screen.getByText('Offline · updated 3 min ago')).toBeOnTheScreen();
+  });
+
+  it('recovers by itself when the server is back', async () => {
+    await launchApp('/display', {});
+    installFakeApi(LIVE_ROUTES);
+    await advanceTime(MINUTE_MS);
+    expect(screen.getByText('in 17 min')).toBeOnTheScreen();
+  });
+
+  it('hides its controls until the next tap', async () => {
+    await launchApp('/display');
+    await advanceTime(12 * SECOND_MS);
+    expect(screen.queryByRole('radio', { name: 'Tide' })).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show display controls' }));
+    expect(screen.getByRole('radio', { name: 'Tide' })).toBeOnTheScreen();
+  });
+
+  it('resumes at launch when it was left running', async () => {
+    setDisplayRunning(true);
+    await launchApp('/');
+    expect(screen).toHavePathname('/display');
+  });
+
+  it('does not resume after an exit', async () => {
+    await launchApp('/display');
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Exit display mode' })));
+    expect(isDisplayRunning()).toBe(false);
+  });
+});
