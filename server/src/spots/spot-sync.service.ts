@@ -40,7 +40,7 @@ export class SpotSyncService {
       // Deletions come first, so that one request can replace a spot in a full account.
       await deleteSpots(manager, principal, deletedIds);
       const overflowIds: string[] = [];
-      for (const spot of spots) {
+      for (const spot of await filterUnsyncedSpots(manager, principal, spots)) {
         if ((await addSpot(manager, principal, spot)) === 'overflow') overflowIds.push(spot.id);
       }
       for (const { id: clientId, ...fields } of updates) {
@@ -78,6 +78,19 @@ async function deleteSpots(
     { userId, clientId: In(clientIds) },
     { installationId, clientId: In(clientIds) },
   ]);
+}
+
+/** A device offers all of its spots in every request, and usually the account has each of them already. */
+async function filterUnsyncedSpots(
+  manager: EntityManager,
+  { userId, installationId }: SignedInPrincipal,
+  spots: SpotInput[],
+): Promise<SpotInput[]> {
+  const rows = await manager.findBy(Spot, [{ userId }, { installationId }]);
+  return spots.filter(({ id }) => {
+    const copies = rows.filter(({ clientId }) => clientId === id);
+    return copies.length === 0 || copies.some((copy) => copy.installationId !== null);
+  });
 }
 
 async function addSpot(

@@ -1,5 +1,6 @@
 import { useSnapshot } from 'valtio';
 import { requestApi, type Schemas } from '@/api/client';
+import { queryClient, queryPersister } from '@/api/query-client';
 import { type Account, clearSession, getUserId, saveSession, sessionState } from '@/api/session';
 import { enqueueUpload, registerUploadKind } from '@/api/uploads/upload-queue';
 import { removeUploads } from '@/api/uploads/upload-store';
@@ -31,15 +32,19 @@ export function signIn(credentials: Credentials): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  await clearSession({ isRevoked: false });
-  enqueueUpload(signOutUpload, {});
+  // The server must revoke the token all the more if the secure store fails to delete it.
+  await clearSession({ isRevoked: false }).finally(() => enqueueUpload(signOutUpload, {}));
 }
 
 export async function deleteAccount(): Promise<void> {
   const userId = getUserId();
   await requestApi('delete', '/account');
+  const userQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ queryKey }) => queryKey.includes(userId) });
   removeUploads((upload) => upload.ownerId === userId);
   await clearSession({ isRevoked: false });
+  await Promise.allSettled(userQueries.map(({ queryKey }) => queryPersister.removeQueries({ queryKey })));
 }
 
 async function startSession(route: '/auth/signup' | '/auth/signin', body: Credentials): Promise<void> {

@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { toApiError } from '@/api/api-error';
 import {
   feedbackFormSchema,
@@ -58,7 +59,7 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
 
   return (
     <>
-      <Card style={{ padding: 8 }}>
+      <Card style={styles.topic}>
         <SegmentedControl
           label="Topic"
           options={TOPICS}
@@ -79,7 +80,12 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
         }}
       />
       <LocationField value={location} onChange={(value) => form.setFieldValue('location', value)} />
-      <Button label="Send" isLoading={form.isSubmitting} style={{ marginTop: 8 }} onPress={form.submitForm} />
+      <Button label="Send" isLoading={form.isSubmitting} style={styles.submit} onPress={form.submitForm} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  topic: { padding: 8 },
+  submit: { marginTop: 8 },
+});

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
@@ -6,6 +7,9 @@ import { useServices } from '@/services/services';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
+
+/** Without these, a screen reader speaks the position as a percentage. */
+const SPOKEN_SCORES = range(MAX_QUALITY + 1).map(String);
 
 interface ScoreSliderProps {
   label: string;
@@ -32,7 +36,8 @@ export function ScoreSlider({ label, minLabel, maxLabel, value, onChange }: Scor
         aria-valuemin={0}
         aria-valuemax={MAX_QUALITY}
         aria-valuenow={value}
-        accessibilityValue={{ text: `${value} of ${MAX_QUALITY}` }}
+        accessibilityUnits="points"
+        accessibilityIncrements={SPOKEN_SCORES}
         tapToSeek
         minimumValue={0}
         maximumValue={MAX_QUALITY}

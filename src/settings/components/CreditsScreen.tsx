@@ -13,13 +13,16 @@ const CREDITS_BY_TOPIC = {
   'Tide and wind': [
     [
       'Tides and currents',
-      'NOAA CO-OPS (public domain) and TICON-4 (CC BY 4.0), through the Neaps tide database.',
+      'NOAA CO-OPS, TICON-4 and the Canadian Hydrographic Service, through the Neaps tide database. Public domain, CC BY 4.0 and MIT.',
     ],
     ['Wind models', 'National weather services, through Open-Meteo. CC BY 4.0.'],
     ['Buoys', 'NOAA National Data Buoy Center. Public domain.'],
   ],
   Chart: [
-    ['Shoreline', 'GSHHG 2.3.7 by Paul Wessel and Walter H. F. Smith. LGPL 3.0 or later.'],
+    [
+      'Shoreline',
+      'GSHHG 2.3.7 by Paul Wessel and Walter H. F. Smith. Modified, under LGPL 3.0 or later. Other land is from Natural Earth.',
+    ],
     ['Place names', 'USGS Geographic Names Information System (public domain) and GeoNames (CC BY 4.0).'],
     ['Typeface', 'Inter by Rasmus Andersson. SIL Open Font License.'],
   ],
