@@ -11,7 +11,7 @@ test('acceptance 8: a rating is asked for 15 min after the arrival and changes t
   const { headers } = await createSignedInAccount(page);
   await injectShipAtWestPoint(app, 6);
   await app.open('/', { spots: [WEST_POINT] });
-  await expect(page.getByText(/in [456] min/).first()).toBeVisible();
+  await expect(page.getByText(/^Pacific Meridian · /)).toBeVisible();
 
   await advanceMinutes(app, 19);
   await expect(page.getByText('How was the wave?')).toBeHidden();
@@ -28,7 +28,7 @@ test('acceptance 8: a rating is asked for 15 min after the arrival and changes t
 test('a reminder opens the rating', async ({ app, page }) => {
   await injectShipAtWestPoint(app, 6);
   await app.open('/', { spots: [WEST_POINT] });
-  await expect(page.getByText(/in [456] min/).first()).toBeVisible();
+  await expect(page.getByText(/^Pacific Meridian · /)).toBeVisible();
   await page.getByRole('tab', { name: 'Settings' }).click();
   const reminders = page.getByRole('switch', { name: 'Rating reminders' });
   await reminders.click();
