@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,

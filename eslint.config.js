@@ -1,9 +1,24 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+/** Each directory of src/ may import only those before it, which rules out cycles between features. */
+const IMPORT_ORDER = [
+  'geometry time storage units api ui services',
+  'usage safety map spots vessels forecast',
+  'tides wind ferries account subscription alerts ratings feedback sessions on-water',
+  'ship-card chart new-spot spot-list spot-detail conditions display settings welcome',
+  'shell app',
+].flatMap((layer) => layer.split(' '));
+
+const importZones = IMPORT_ORDER.slice(0, -1).map((directory, index) => ({
+  target: `src/${directory}`,
+  from: IMPORT_ORDER.slice(index + 1).map((laterDirectory) => `src/${laterDirectory}`),
+}));
+
 module.exports = defineConfig([
   { ignores: ['server', '**/dist', '**/.expo', 'src/api/schema.d.ts', '**/expo-env.d.ts', 'test-results'] },
   expoConfig,
+  { settings: { 'import/resolver': { typescript: true } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -24,7 +39,10 @@ module.exports = defineConfig([
   },
   {
     files: ['index.tsx', 'src/**/*.{ts,tsx}'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
   },
   {
     // React Three Fiber's elements take three.js properties, which this rule checks against the DOM.

@@ -1,6 +1,6 @@
 import { proxy } from 'valtio';
 import { object, string } from 'yup';
-import type { TokenStorage } from '@/services/token-storage';
+import type { TokenStorage } from '@/storage/token-storage';
 import type { components } from './schema';
 
 const INSTALLATION_TOKEN_KEY = 'installation';

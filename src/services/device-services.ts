@@ -9,7 +9,7 @@ import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceSpeech } from './speech';
 import { DeviceTimePicker } from './time-picker-device';
-import { deviceTokenStorage } from './token-storage';
+import { deviceTokenStorage } from '@/storage/token-storage';
 
 export const deviceServices: Services = {
   billing: deviceBilling,

@@ -9,7 +9,7 @@ import type { PushService } from './push';
 import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { TimePickerComponent } from './time-picker';
-import type { TokenStorage } from './token-storage';
+import type { TokenStorage } from '@/storage/token-storage';
 
 /** Everything that needs a phone or a store. The entry point hands these in. */
 export interface Services {

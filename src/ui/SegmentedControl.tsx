@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '@/services/services';
 import { MIN_TOUCH_SIZE, RADII } from './metrics';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -21,7 +22,6 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme();
-  const { haptics } = useServices();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: theme.background }]}>
       {options.map((option) => {
@@ -33,10 +33,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             style={[styles.segment, isSelected && { backgroundColor: theme.separator }]}
-            onPress={() => {
-              haptics.playEffect('selection');
-              onChange(option.value);
-            }}
+            onPress={() => onChange(option.value)}
           >
             <Text
               weight="semibold"
@@ -52,8 +49,6 @@ export function SegmentedControl<Value>({
     </View>
   );
 }
-
-const TRACK_PADDING = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADII.tile },
