@@ -120,7 +120,8 @@ test('ship cards', async ({ app, page }) => {
 
   for (const size of ['small', 'tablet', 'phone'] as const) {
     await page.setViewportSize(VIEWPORTS[size]);
-    await getMapMarker(page, 'Chinook').click();
+    await page.getByRole('button', { name: /in view/ }).click();
+    await page.getByRole('dialog').getByRole('button', { name: /Chinook/ }).click();
     await page.getByLabel('3D view of the ship').dragTo(page.getByLabel('3D view of the ship'), {
       sourcePosition: { x: 40, y: 60 },
       targetPosition: { x: 200, y: 60 },
@@ -130,6 +131,7 @@ test('ship cards', async ({ app, page }) => {
     await page.getByRole('button', { name: 'Close' }).click();
   }
 
+  await page.getByRole('button', { name: 'Recenter the chart' }).click();
   await app.saveScreenshot('chart-ship-types');
   await getMapMarker(page, 'Chinook').hover();
   await page.mouse.wheel(0, -2000);

@@ -29,7 +29,7 @@ function toViewport(transform: ZoomTransform, { width, height }: Size): Viewport
   return { center: fromWorldPoint({ x, y }, 0), zoom: Math.log2(transform.k), width, height };
 }
 
-/** Adds drag, wheel, pinch and double-click to `element`, and keeps its centre when it is resized. */
+/** Adds drag, wheel, pinch and double-click to `element`, and keeps its center when it is resized. */
 export function createCameraController(
   element: HTMLDivElement,
   { isInteractive, onMove, onRest }: CameraControllerOptions,

@@ -15,7 +15,14 @@ import type { PlacedLabel } from '../chart-layout';
 import { type ChartPin, getPinFrame } from '../chart-pin';
 
 const DOT_TOUCH_FRAME = createCenteredRect(MIN_TOUCH_SIZE, MIN_TOUCH_SIZE);
-const LARGE_PIN_TOUCH_FRAME: Rect = { x: -23, y: -42, width: 46, height: 65 };
+const LARGE_PIN_TOUCH_FRAME: Rect = {
+  x: -MIN_TOUCH_SIZE / 2,
+  y: -42,
+  width: MIN_TOUCH_SIZE,
+  height: MIN_TOUCH_SIZE,
+};
+const HALO_RADIUS_PT = 22;
+const HALO_FRAME = createCenteredRect(2 * HALO_RADIUS_PT, 2 * HALO_RADIUS_PT);
 const LARGE_PIN_PATH = 'M0 0C-4 -7 -14 -15 -14 -25A14 14 0 0 1 14 -25C14 -15 4 -7 0 0Z';
 
 interface PinMarkerProps {
@@ -33,6 +40,14 @@ function PinMarkerContent({ pin, label, onPress }: PinMarkerProps): ReactElement
 
   return (
     <>
+      {/* The halo is a marker of its own, below the ships, so that a ship passing close can still be tapped. */}
+      {isLarge && (
+        <Marker coordinate={pin} frame={HALO_FRAME} zIndex={MARKER_Z_INDEXES.wake}>
+          <Svg width={HALO_FRAME.width} height={HALO_FRAME.height} viewBox={toViewBox(HALO_FRAME)}>
+            <Circle r={HALO_RADIUS_PT} fill={theme.accent} fillOpacity={0.18} />
+          </Svg>
+        </Marker>
+      )}
       <Marker
         coordinate={pin}
         frame={frame}
@@ -43,7 +58,6 @@ function PinMarkerContent({ pin, label, onPress }: PinMarkerProps): ReactElement
         <Svg width={frame.width} height={frame.height} viewBox={toViewBox(frame)}>
           {isLarge ? (
             <>
-              <Circle r={22} fill={theme.accent} fillOpacity={0.18} />
               <Path
                 d={LARGE_PIN_PATH}
                 fill={theme.accent}

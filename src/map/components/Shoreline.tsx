@@ -19,7 +19,7 @@ export function Shoreline({ viewport, shoreBandPt = 10 }: ShorelineProps): React
   const { pathData } = shoreline;
   const origin = projectCoordinate(viewport, shoreline.origin);
   const scale = 2 ** (viewport.zoom - shoreline.zoom);
-  // A stroke is centred on the coast and the land covers its inner half.
+  // A stroke is centered on the coast and the land covers its inner half.
   const bandStrokeWidth = (2 * shoreBandPt) / scale;
 
   return (

@@ -1,7 +1,7 @@
 import type { MapStyleElement } from 'react-native-maps';
 import type { Theme } from '@/ui/theme';
 
-/** Colours Google Maps like the chart. Apple Maps cannot be styled and uses its dark appearance. */
+/** Colors Google Maps like the chart. Apple Maps cannot be styled and uses its dark appearance. */
 export function createGoogleMapStyle(theme: Theme): MapStyleElement[] {
   return [
     { elementType: 'geometry', stylers: [{ color: theme.land }] },

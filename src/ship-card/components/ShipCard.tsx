@@ -7,10 +7,11 @@ import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { hasWake, type Vessel } from '@/vessels/vessel';
+import { formatVesselName } from '@/vessels/vessel-labels';
 import { HullView } from './HullView';
 import { ShipArrivalList } from './ShipArrivalList';
-import { ShipHeader } from './ShipHeader';
 import { ShipStats } from './ShipStats';
+import { ShipStatusLine } from './ShipStatusLine';
 
 /** The distance from the track at which the server states a ship's `wakeHeightM`. */
 const WAKE_REFERENCE_DISTANCE_M = 1000;
@@ -34,8 +35,12 @@ export function ShipCard({ vessel, isGreyed, onClose }: ShipCardProps): ReactEle
   }
 
   return (
-    <Sheet backdropOpacity={BACKDROP_OPACITY} onClose={onClose}>
-      <ShipHeader vessel={vessel} isGreyed={isGreyed} onClose={onClose} />
+    <Sheet
+      title={formatVesselName(vessel.name, vessel.type)}
+      subtitle={<ShipStatusLine vessel={vessel} isGreyed={isGreyed} />}
+      backdropOpacity={BACKDROP_OPACITY}
+      onClose={onClose}
+    >
       <HullView vessel={vessel} />
       <ShipStats vessel={vessel} />
       <ShipArrivalList mmsi={vessel.mmsi} onSpotPress={openSpot} />

@@ -1,4 +1,4 @@
-/** The model's own colours. They depict paint and cargo, so they are not theme roles. */
+/** The model's own colors. They depict paint and cargo, so they are not theme roles. */
 export const PAINTS = {
   white: '#EEF2F5',
   glass: '#16283A',
