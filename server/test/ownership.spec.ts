@@ -12,6 +12,7 @@ import {
   PRIVATE_TEXT,
   type UserOwner,
 } from './support/owned-data.js';
+import { createBatches, createBoatTrack } from './support/sessions.js';
 import { addPlan } from './support/subscription.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
@@ -56,6 +57,7 @@ const OPEN_ROUTES = [
   'GET /tides',
   'GET /tides/stations',
   'GET /wind',
+  'GET /vessels/{mmsi}/riders',
 ];
 
 const ROUTE_CASES: Record<string, RouteCase> = {
@@ -133,6 +135,49 @@ const ROUTE_CASES: Record<string, RouteCase> = {
     send: (scenario) =>
       request(scenario, 'put', '/alerts/device', { token: 'ExpoPushToken[other]', heightUnit: 'm' }),
     statuses: [204, 204],
+  },
+  'POST /sessions': {
+    send: (scenario) =>
+      request(scenario, 'post', '/sessions', {
+        ...createBatches(scenario.owner.session.id, createBoatTrack())[0],
+        batchIndex: 1,
+      }),
+    statuses: [404, 401],
+  },
+  'POST /sessions/{id}/end': {
+    send: (scenario) =>
+      request(scenario, 'post', `/sessions/${scenario.owner.session.id}/end`, { batchCount: 1 }),
+    statuses: [404, 401],
+  },
+  'GET /sessions': { send: (scenario) => request(scenario, 'get', '/sessions'), statuses: [200, 401] },
+  'GET /sessions/{id}': {
+    send: (scenario) => request(scenario, 'get', `/sessions/${scenario.owner.session.id}`),
+    statuses: [404, 401],
+  },
+  'GET /sessions/{id}/batches/{batchIndex}': {
+    send: (scenario) => request(scenario, 'get', `/sessions/${scenario.owner.session.id}/batches/0`),
+    statuses: [404, 401],
+  },
+  'PATCH /sessions/{id}': {
+    send: (scenario) =>
+      request(scenario, 'patch', `/sessions/${scenario.owner.session.id}`, { isPublic: true }),
+    statuses: [404, 401],
+  },
+  'DELETE /sessions/{id}': {
+    send: (scenario) => request(scenario, 'delete', `/sessions/${scenario.owner.session.id}`),
+    statuses: [404, 401],
+  },
+  'POST /wakes/{id}/tick': {
+    send: (scenario) => request(scenario, 'post', `/wakes/${scenario.owner.wake.id}/tick`, { rodeIt: true }),
+    statuses: [404, 401],
+  },
+  'GET /public-sessions': {
+    send: (scenario) => request(scenario, 'get', '/public-sessions'),
+    statuses: [200, 200],
+  },
+  'GET /public-sessions/{id}': {
+    send: (scenario) => request(scenario, 'get', `/public-sessions/${scenario.owner.session.id}`),
+    statuses: [404, 404],
   },
   'GET /on-water/traffic': {
     send: (scenario) => request(scenario, 'get', '/on-water/traffic?lat=48.25&lon=-123.6'),

@@ -1,4 +1,22 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { PlacesModule } from '../places/places.module.js';
+import { VesselsModule } from '../vessels/vessels.module.js';
+import { PublicSessionsController } from './public-sessions.controller.js';
+import { Session, SessionSummary, TrackBatch, WakeMet } from './session.entity.js';
+import { SessionLogService } from './session-log.service.js';
+import { SessionUploadService } from './session-upload.service.js';
+import { SessionsController } from './sessions.controller.js';
+import { SessionsService } from './sessions.service.js';
+import { WaveArchive } from './wave-archive.js';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([Session, SessionSummary, TrackBatch, WakeMet]),
+    PlacesModule,
+    VesselsModule,
+  ],
+  controllers: [SessionsController, PublicSessionsController],
+  providers: [SessionLogService, SessionUploadService, SessionsService, WaveArchive],
+})
 export class SessionsModule {}

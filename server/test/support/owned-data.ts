@@ -3,6 +3,7 @@ import { SpotsService } from '../../src/spots/spots.service.js';
 import { type Caller, createInstallation, signUp } from './accounts.js';
 import { addDevice, addRule, muteShip } from './alerts.js';
 import { createRatingInput } from './ratings.js';
+import { addSessionWithWake } from './sessions.js';
 import { addPlan } from './subscription.js';
 import type { TestServer } from './test-server.js';
 
@@ -38,7 +39,8 @@ export async function createUserOwner(server: TestServer) {
     .set(user.headers)
     .send({ deletedIds: [randomUUID()] })
     .expect(200);
-  return { ...owner, rating, feedback, rowKeys: [user.userId, owner.spotRowId] };
+  const { session, wake } = await addSessionWithWake(server, user);
+  return { ...owner, rating, feedback, session, wake, rowKeys: [user.userId, owner.spotRowId, session.id] };
 }
 
 export type UserOwner = Awaited<ReturnType<typeof createUserOwner>>;

@@ -1,0 +1,107 @@
+// The app has these rules too, for its offline summary. tests/sessions/track-statistics.test.ts keeps them equal.
+import { maxBy, median, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { type Coordinate, getDistanceM } from '../common/geometry.js';
+import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import type { TrackPoint } from '../wakes/track.js';
+
+/** Faster than a tow boat, so a step that needs this speed holds a bad fix. */
+const MAX_BOAT_SPEED_KN = 70;
+/** A speed is the median of this many fixes, which outvotes both steps to and from one displaced fix. */
+const SPEED_WINDOW_SIZE = 5;
+/** Across a longer gap between fixes, nothing says that the boat was on the water. */
+export const MAX_TRACK_GAP_MS = 5 * MINUTE_MS;
+
+export interface BoatFix extends Coordinate {
+  timeMs: number;
+  speedKn: number | null;
+}
+
+export interface TrackStatistics {
+  durationS: number;
+  distanceM: number;
+  averageKn: number;
+  topKn: number;
+}
+
+/** Splits `track` between each two neighbours for which `isBreak` holds. */
+export function splitTrack<Point>(track: Point[], isBreak: (from: Point, to: Point) => boolean): Point[][] {
+  const segments: Point[][] = [];
+  for (const point of track) {
+    const segment = segments.at(-1);
+    const previous = segment?.at(-1);
+    if (segment && previous && !isBreak(previous, point)) segment.push(point);
+    else segments.push([point]);
+  }
+  return segments;
+}
+
+export function splitAtGaps(track: TrackPoint[]): TrackPoint[][] {
+  return splitTrack(track, (from, to) => to.timeMs - from.timeMs > MAX_TRACK_GAP_MS);
+}
+
+function getStepSpeedKn(from: BoatFix, to: BoatFix): number {
+  const durationS = Math.abs(to.timeMs - from.timeMs) / SECOND_MS;
+  return getDistanceM(from, to) / durationS / METERS_PER_SECOND_PER_KNOT;
+}
+
+function isJump(from: BoatFix, to: BoatFix): boolean {
+  return getStepSpeedKn(from, to) > MAX_BOAT_SPEED_KN;
+}
+
+/** Beside a long gap a bad fix is reachable from one side, so it is judged by both of its neighbours. */
+function isSpike(fix: BoatFix, index: number, fixes: BoatFix[]): boolean {
+  const [previous, next] = [fixes[index - 1], fixes[index + 1]];
+  if (!previous || !next) return false;
+  return (isJump(previous, fix) || isJump(fix, next)) && !isJump(previous, next);
+}
+
+function keepReachableFixes(fixes: BoatFix[]): BoatFix[] {
+  const reachable: BoatFix[] = [];
+  for (const fix of fixes) {
+    const previous = reachable.at(-1);
+    if (!previous || !isJump(previous, fix)) reachable.push(fix);
+  }
+  return reachable;
+}
+
+/** Orders the fixes and drops those that a boat could not have reached from its longest run of consistent ones. */
+export function removeBadFixes(fixes: BoatFix[]): BoatFix[] {
+  const sorted = sortBy(
+    uniqBy(fixes, ({ timeMs }) => timeMs),
+    ['timeMs'],
+  ).filter((fix, index, all) => !isSpike(fix, index, all));
+  const [anchor] = maxBy(splitTrack(sorted, isJump), (run) => run.length) ?? [];
+  if (!anchor) return [];
+  const anchorIndex = sorted.indexOf(anchor);
+  const earlier = keepReachableFixes(sorted.slice(0, anchorIndex + 1).reverse()).reverse();
+  return earlier.slice(0, -1).concat(keepReachableFixes(sorted.slice(anchorIndex)));
+}
+
+/** Gives each fix a median speed. Where the receiver reported none, it comes from the step to a neighbour. */
+export function smoothSpeeds(fixes: BoatFix[]): TrackPoint[] {
+  const speedsKn = fixes.map((fix, index) => {
+    const neighbour = fixes[index - 1] ?? fixes[index + 1];
+    return fix.speedKn ?? (neighbour ? getStepSpeedKn(neighbour, fix) : 0);
+  });
+  return fixes.map(({ timeMs, lat, lon }, index) => {
+    const centeredStart = index - Math.floor(SPEED_WINDOW_SIZE / 2);
+    const start = Math.max(0, Math.min(centeredStart, fixes.length - SPEED_WINDOW_SIZE));
+    return { timeMs, lat, lon, speedKn: median(speedsKn.slice(start, start + SPEED_WINDOW_SIZE)) };
+  });
+}
+
+/** Adds up the segments, and nothing between them. */
+export function measureTrack(segments: TrackPoint[][]): TrackStatistics {
+  const sumSteps = (measureStep: (from: TrackPoint, to: TrackPoint) => number): number =>
+    sumBy(segments, (points) =>
+      sumBy(points, (point, index) => measureStep(points[index - 1] ?? point, point)),
+    );
+  const durationS = sumSteps((from, to) => to.timeMs - from.timeMs) / SECOND_MS;
+  const distanceM = sumSteps(getDistanceM);
+  return {
+    durationS,
+    distanceM,
+    averageKn: durationS > 0 ? distanceM / durationS / METERS_PER_SECOND_PER_KNOT : 0,
+    topKn: maxBy(segments.flat(), ({ speedKn }) => speedKn)?.speedKn ?? 0,
+  };
+}
