@@ -121,7 +121,10 @@ test('ship cards', async ({ app, page }) => {
   for (const size of ['small', 'tablet', 'phone'] as const) {
     await page.setViewportSize(VIEWPORTS[size]);
     await page.getByRole('button', { name: /in view/ }).click();
-    await page.getByRole('dialog').getByRole('button', { name: /Chinook/ }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /Chinook/ })
+      .click();
     await page.getByLabel('3D view of the ship').dragTo(page.getByLabel('3D view of the ship'), {
       sourcePosition: { x: 40, y: 60 },
       targetPosition: { x: 200, y: 60 },

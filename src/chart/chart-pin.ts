@@ -9,11 +9,11 @@ export interface ChartPin extends Coordinate {
   badge?: string;
 }
 
-/** The head of the large pin, whose tip is at the origin. */
-const LARGE_PIN_FRAME: Rect = { x: -14, y: -40, width: 28, height: 30 };
+/** The tip is at the origin. The room above the head puts a label level with the head. */
+const LARGE_PIN_FRAME: Rect = { x: -14, y: -47, width: 28, height: 47 };
 const DOT_FRAME: Rect = { x: -6, y: -6, width: 12, height: 12 };
 
-/** Returns the part of the pin that its label sits beside. */
+/** Returns the area that the pin covers, which its label sits beside. */
 export function getPinFrame({ badge }: ChartPin): Rect {
   return badge === undefined ? DOT_FRAME : LARGE_PIN_FRAME;
 }

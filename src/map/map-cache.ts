@@ -1,18 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { SECOND_MS } from '@/time/durations';
 
 const KEY_PREFIX = 'map/';
 const INDEX_KEY = 'map-index';
 /** Android gives AsyncStorage 6 MB in all, and every pan can add an entry. */
 const MAX_CACHE_LENGTH = 1_000_000;
-const RETRY_INTERVAL_MS = 30 * SECOND_MS;
-
-/** For data that changes only with a server release: fetched once a run, and again only after a failure. */
-export const MAP_DATA_QUERY_OPTIONS = {
-  staleTime: Infinity,
-  refetchInterval: (query: { state: { data: unknown } }) =>
-    query.state.data === undefined && RETRY_INTERVAL_MS,
-};
 
 /** Oldest first. */
 type CacheIndex = [key: string, length: number][];

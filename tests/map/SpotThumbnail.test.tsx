@@ -1,6 +1,7 @@
 import { encode } from '@mapbox/polyline';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Circle, Path } from 'react-native-svg';
+import { queryClient } from '@/api/query-client';
 import { SpotThumbnail } from '@/map/components/SpotThumbnail';
 import { darkTheme } from '@/ui/theme';
 import { installFakeApi } from '../support/fake-api';
@@ -23,6 +24,18 @@ it('draws the land around the spot', async () => {
       d: 'M0.0 0.0L116.5 0.0L116.5 -173.0Z',
     }),
   );
+});
+
+it('keeps the last land when a new area fails to load', async () => {
+  installFakeApi({ 'GET /shoreline': { polygons: [[ISLAND]] } });
+  renderWithServices(<SpotThumbnail coordinate={WEST_POINT} size={76} />);
+  await waitFor(() => screen.UNSAFE_getAllByType(Path));
+
+  installFakeApi();
+  screen.rerender(<SpotThumbnail coordinate={{ ...WEST_POINT, lat: 47.7 }} size={76} />);
+  await waitFor(() => expect(queryClient.getQueryCache().getAll().at(-1)?.state.status).toBe('error'));
+
+  expect(screen.UNSAFE_getAllByType(Path).at(-1)?.props.fill).toBe(darkTheme.land);
 });
 
 it('still marks the spot without a shoreline', async () => {

@@ -1,8 +1,7 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 import { Fragment, memo, type ReactElement } from 'react';
 import { requestApi } from '@/api/client';
-import { loadThroughMapCache, MAP_DATA_QUERY_OPTIONS } from '@/map/map-cache';
+import { useMapData } from '@/map/hooks/useMapData';
 import { decodePolyline } from '@/map/polyline';
 import { useServices } from '@/services/services';
 import { applyOpacity, useTheme } from '@/ui/theme';
@@ -14,22 +13,16 @@ const LANE_DASH_PATTERN = [7, 6] as const;
 function LanesLayerContent({ bbox, metersPerPoint }: { bbox: string; metersPerPoint: number }): ReactElement {
   const theme = useTheme();
   const { Polyline } = useServices().map;
-  const { data: lanes = [] } = useQuery({
-    ...MAP_DATA_QUERY_OPTIONS,
-    queryKey: ['lanes', bbox],
-    async queryFn() {
-      const response = await loadThroughMapCache(`lanes/${bbox}`, () =>
-        requestApi('get', '/lanes', { query: { bbox } }),
-      );
-      return response.lanes.map(({ id, polyline }) => ({ id, coordinates: decodePolyline(polyline) }));
-    },
-    placeholderData: keepPreviousData,
-  });
+  const lanes = useMapData(
+    `lanes/${bbox}`,
+    () => requestApi('get', '/lanes', { query: { bbox } }),
+    (response) => response.lanes.map(({ id, polyline }) => ({ id, coordinates: decodePolyline(polyline) })),
+  );
   const bandWidthPt = clamp(Math.round(LANE_WIDTH_M / metersPerPoint), 1, MAX_LANE_WIDTH_PT);
 
   return (
     <>
-      {lanes.map(({ id, coordinates }) => (
+      {lanes?.map(({ id, coordinates }) => (
         <Fragment key={id}>
           <Polyline coordinates={coordinates} color={applyOpacity(theme.lane, 0.07)} width={bandWidthPt} />
           <Polyline

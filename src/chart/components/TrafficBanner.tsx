@@ -23,8 +23,7 @@ function getBannerProps(
   coordinate: Coordinate,
   nowMs: number,
 ): ComponentProps<typeof Banner> | null {
-  const asOf =
-    asOfMs === null ? '' : ` · ships as of ${formatDayAndTime(asOfMs, getTimeZone(coordinate), nowMs)}`;
+  const asOf = asOfMs === null ? null : `as of ${formatDayAndTime(asOfMs, getTimeZone(coordinate), nowMs)}`;
   switch (status) {
     case 'live':
     case 'loading':
@@ -32,11 +31,11 @@ function getBannerProps(
     case 'delayed':
       return { icon: 'clock', message: 'Ship feed delayed' };
     case 'offline':
-      return { icon: 'offline', message: `Offline${asOf}` };
+      return { icon: 'offline', message: asOf ? `Offline · ships ${asOf}` : 'Offline' };
     case 'failed':
       return {
         icon: 'warning',
-        message: `Server trouble${asOf}`,
+        message: asOf ? `Server trouble · ${asOf}` : 'Server trouble',
         action: { label: 'Retry', onPress: retry },
       };
     case 'uncovered':
