@@ -1,3 +1,4 @@
+import { fireEventAsync } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { SignInScreen } from '@/account/components/SignInScreen';
@@ -75,7 +76,7 @@ async function advanceMinutes(minutes: number) {
   await act(() => jest.advanceTimersByTimeAsync(POLL_DURATION_MS));
 }
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function openRating(options: Options = {}) {
   const result = await renderSpot({ recent: [createPrediction(-40)], ...options });
@@ -148,8 +149,8 @@ describe('rating a wave', () => {
     const { server } = await openRating();
 
     await pressButton('Sign in to rate');
-    fireEvent.changeText(await screen.findByLabelText('Handle'), 'kai');
-    fireEvent.changeText(screen.getByLabelText('Password'), 'password');
+    await fireEventAsync.changeText(await screen.findByLabelText('Handle'), 'kai');
+    await fireEventAsync.changeText(screen.getByLabelText('Password'), 'password');
     await pressButton('Sign in');
     await pressButton('Submit rating');
 
