@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import { DAY_MS, MINUTE_MS } from '../src/time/durations';
+import type { AppDriver } from './support/app-driver';
+import { expect, test } from './support/fixtures';
+import { ALKI_BEACH, createSpot, WEST_POINT } from './support/spots';
+
+const MAX_CACHE_BYTES = 1_500_000;
+
+/** Returns the size in bytes of each saved tide and wind response. */
+function getCacheEntrySizes(page: Page) {
+  return page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => /^cache-\["(tides|wind)"/.test(key))
+      .map((entry) => new Blob(entry).size),
+  );
+}
+
+/** Opens the chart with one ship in view, and waits until the tide and wind are saved. */
+async function openChartOnline(app: AppDriver, spots = [WEST_POINT]) {
+  const { lat, lon } = WEST_POINT;
+  await app.postControl('/feed/ships', {
+    lat,
+    lon,
+    distanceM: -1500,
+    cog: 180,
+    passInMinutes: 2,
+    name: 'OCEAN TRIAL',
+  });
+  await app.open('/', { spots });
+  await expect(app.page.getByRole('button', { name: /^Ocean Trial\./ })).toBeVisible();
+  await expect.poll(() => getCacheEntrySizes(app.page)).toHaveLength(2 * spots.length);
+}
+
+async function expectOfflineChartAndTide(page: Page) {
+  await expect(page.getByText(/^Offline · ships as of 2:0\d PM$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Ocean Trial\..*Last known position$/ })).toBeVisible();
+  await page.getByRole('tab', { name: 'Tide & Wind' }).click();
+  await page.getByRole('button', { name: '30 days of highs and lows' }).click();
+  await expect(page.getByText(/^TodayJan 10.*High7:15 AM12\.1 ft.*Low1:02 PM6\.7 ft/)).toBeVisible();
+  await expect(page.getByText('Feb 8')).toBeAttached();
+}
+
+test('acceptance 11: in airplane mode the tide is cached and ships are greyed with their time', async ({
+  app,
+  page,
+}) => {
+  await openChartOnline(app);
+  await app.setOffline(true);
+  await app.advanceClock(10 * MINUTE_MS);
+  await expectOfflineChartAndTide(page);
+});
+
+test('acceptance 11: the same holds from a cold start', async ({ app, page }) => {
+  await openChartOnline(app);
+  await app.setOffline(true);
+  await app.advanceClock(10 * MINUTE_MS);
+  await page.reload();
+  await expectOfflineChartAndTide(page);
+});
+
+test('a spot that was never opened has its tide after 29 days offline', async ({ app, page }) => {
+  await openChartOnline(app, [WEST_POINT, ALKI_BEACH]);
+  await app.setOffline(true);
+  await page.clock.setSystemTime((await app.getServerTimeMs()) + 29 * DAY_MS);
+  await page.goto('/conditions');
+  await page.getByRole('button', { name: /change spot/ }).click();
+  await page.getByRole('radio', { name: ALKI_BEACH.name }).click();
+  await expect(page.getByText('Saved wind has run out')).toBeVisible();
+  await expect(page.getByText(/^-?\d+\.\d ft (rising|falling)$/)).toBeVisible();
+});
+
+test('the tide and wind of twelve spots take under 1.5 MB', async ({ app, page }) => {
+  // Each has a current station, which doubles a spot's share.
+  const spots = Array.from({ length: 12 }, (_, index) =>
+    createSpot(`Spot ${index}`, 47.662 + index / 1000, -122.44),
+  );
+  await app.open('/settings', { spots });
+  await expect.poll(() => getCacheEntrySizes(page)).toHaveLength(24);
+  const totalBytes = (await getCacheEntrySizes(page)).reduce((sum, size) => sum + size);
+  test.info().annotations.push({ type: 'cache bytes', description: String(totalBytes) });
+  expect(totalBytes).toBeLessThan(MAX_CACHE_BYTES);
+});
+
+test('dragging the curve crosses into the next day', async ({ app, page }) => {
+  await app.open('/conditions', { spots: [WEST_POINT] });
+  const curve = page.getByRole('slider', { name: 'Tide curve' });
+  await expect(curve).toHaveAttribute('aria-valuetext', /^Now\. Tide/);
+  const { x, y, width } = (await curve.boundingBox())!;
+  await page.mouse.move(x + width - 20, y + 100);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 100, { steps: 20 });
+  await expect(curve).toHaveAttribute('aria-valuetext', /^Mon, Jan 11/);
+});
+
+test('a chosen tide station outlasts a restart', async ({ app, page }) => {
+  await app.open('/conditions', { spots: [WEST_POINT] });
+  await page.getByRole('button', { name: /Meadow Point.*Tide station/ }).click();
+  await page.getByRole('radio', { name: /^Seattle/ }).click();
+  await expect(page.getByRole('button', { name: /Seattle.*Tide station/ })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Seattle.*Tide station/ })).toBeVisible();
+});
