@@ -66,7 +66,7 @@ async function compareStation(apiUrl: string, stationId: string, rows: Row[]): P
     ...extreme,
     value: extreme.heightFt * METERS_PER_FOOT * 100,
   }));
-  const group = `${station.region_code ?? station.country_code} ${station.type} (cm)`;
+  const group = `${station.region_code ?? station.country_code} (cm)`;
   return rows.map((row) => compareEvent(group, row, Number(row.height_m) * 100, events));
 }
 

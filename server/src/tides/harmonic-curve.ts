@@ -36,38 +36,48 @@ export interface HarmonicCurve {
 
 /** Sums the constituents of `station` plus `offset`, over `timeRange` and some days on each side. */
 export function predictHarmonicCurve(station: Station, offset: number, timeRange: TimeRange): HarmonicCurve {
-  // The library's prominence filter removes single extremes, which leaves two highs in a row.
+  // NOAA's node corrections. The default, IHO's, is about a minute and half a centimeter farther from NOAA's tables.
   const predictor = createTidePredictor(station.harmonic_constituents, {
     offset,
-    prominenceThreshold: 0,
-    // NOAA's method. The default, IHO's, is about a minute and half a centimeter farther from NOAA's tables.
     nodeCorrections: 'schureman',
   });
-  const startMs = Math.floor((timeRange.startMs - PADDING_MS) / CURVE_STEP_MS) * CURVE_STEP_MS;
-  const span = { start: new Date(startMs), end: new Date(timeRange.endMs + PADDING_MS) };
-  const timeline = predictor.getTimelinePrediction({ ...span, timeFidelity: CURVE_STEP_MS / SECOND_MS });
-  return {
-    series: { startMs, stepMs: CURVE_STEP_MS, values: timeline.map(({ level }) => level) },
-    extremes: mergeRepeatedExtremes(
-      predictor
-        .getExtremesPrediction(span)
-        .map(({ time, level, high }) => ({ timeMs: time.getTime(), value: level, isMaximum: high })),
-    ),
-  };
+  const startMs = Math.floor((timeRange.startMs - PADDING_MS) / DAY_MS) * DAY_MS;
+  // One call a day keeps the library's objects short-lived. A month of them at once moves into V8's old
+  // generation, which then grows by hundreds of megabytes between collections.
+  const values = range(startMs, timeRange.endMs + PADDING_MS, DAY_MS).flatMap((dayStartMs) =>
+    predictor
+      .getTimelinePrediction({
+        start: new Date(dayStartMs),
+        end: new Date(dayStartMs + DAY_MS - CURVE_STEP_MS),
+        timeFidelity: CURVE_STEP_MS / SECOND_MS,
+      })
+      .map(({ level }) => level),
+  );
+  const series = { startMs, stepMs: CURVE_STEP_MS, values };
+  return { series, extremes: findTurningPoints(series) };
 }
 
-/** Keeps the greater of two maxima or minima in a row. The library can skip a root where its node corrections step. */
-function mergeRepeatedExtremes(extremes: CurveExtreme[]): CurveExtreme[] {
-  const merged: CurveExtreme[] = [];
-  for (const extreme of extremes) {
-    const previous = merged.at(-1);
-    if (previous?.isMaximum !== extreme.isMaximum) merged.push(extreme);
-    else if (extreme.value > previous.value === extreme.isMaximum) merged.splice(-1, 1, extreme);
+/**
+ * Returns the vertex of the parabola through each turning sample and its neighbours. Maxima and minima alternate
+ * by construction, which they do not in the library's `getExtremesPrediction`.
+ */
+function findTurningPoints({ startMs, stepMs, values }: TimeSeries): CurveExtreme[] {
+  const extremes: CurveExtreme[] = [];
+  for (const [index, value] of values.entries()) {
+    const previous = values[index - 1];
+    const next = values[index + 1];
+    if (previous === undefined || next === undefined || value > previous === next > value) continue;
+    const shift = (previous - next) / (2 * (previous - 2 * value + next));
+    extremes.push({
+      timeMs: startMs + (index + shift) * stepMs,
+      value: value - ((previous - next) * shift) / 4,
+      isMaximum: value > previous,
+    });
   }
-  return merged;
+  return extremes;
 }
 
-/** Samples `getValue` over `timeRange`, both ends included. */
+/** Samples `getValue` in time order over `timeRange`, both ends included. */
 function sampleCurve({ startMs, endMs }: TimeRange, getValue: (timeMs: number) => number): TimeSeries {
   return { startMs, stepMs: CURVE_STEP_MS, values: range(startMs, endMs + 1, CURVE_STEP_MS).map(getValue) };
 }
@@ -87,9 +97,11 @@ export function sliceCurve(series: TimeSeries, timeRange: TimeRange): TimeSeries
  * has the shape of the reference curve, rescaled in time and value. Beyond the first and last it is constant.
  */
 export function rescaleCurve(reference: TimeSeries, keyframes: Keyframe[], timeRange: TimeRange): TimeSeries {
+  let nextIndex = 0;
   return sampleCurve(timeRange, (timeMs) => {
-    const previous = keyframes.findLast((keyframe) => keyframe.timeMs <= timeMs);
-    const next = keyframes.find((keyframe) => keyframe.timeMs > timeMs);
+    while ((keyframes[nextIndex]?.timeMs ?? Infinity) <= timeMs) nextIndex++;
+    const previous = keyframes[nextIndex - 1];
+    const next = keyframes[nextIndex];
     if (!previous || !next) return (previous ?? next)?.value ?? readSeries(reference, timeMs);
 
     const timeFraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);

@@ -34,7 +34,7 @@ describe('predictTide', () => {
     expect(stations.filter((station) => !hasSoundPrediction(station)).map(({ id }) => id)).toEqual([]);
   });
 
-  it('alternates highs and lows where the library skips a root', () => {
+  it('alternates highs and lows at a station where the library returns two of a kind in a row', () => {
     expect(hasSoundPrediction(stationsById.get('ticon/miyakeshima-ma71-jpn-jodc_jma')!)).toBe(true);
   });
 

@@ -10,6 +10,7 @@ import { DAY_MS, METERS_PER_FOOT } from '../common/units.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { predictCurrent } from './current-prediction.js';
 import { addDays, getAlmanacDay } from './daylight.js';
+import { PredictionCache } from './prediction-cache.js';
 import {
   findCurrentStation,
   findDefaultTideStation,
@@ -24,14 +25,18 @@ import type { TidesQuery, TidesResponse, TideStationsResponse } from './tides.sc
 /** The first day is partly over, so 30 whole days ahead take 31. */
 const DAY_COUNT = 31;
 const MAX_CACHED_COORDINATE_COUNT = 50_000;
-const MAX_CACHED_CURVE_COUNT = 4000;
+const MAX_CACHED_DAY_COUNT = 4000;
+/** A month takes about 60 KB. */
+const MAX_CACHED_MONTH_COUNT = 100;
 
 @Injectable()
 export class TidesService {
   private readonly defaultStations = new LRUCache<string, { station: Station | null }>({
     max: MAX_CACHED_COORDINATE_COUNT,
   });
-  private readonly dayCurves = new LRUCache<string, TimeSeries>({ max: MAX_CACHED_CURVE_COUNT });
+  private readonly dayPredictions = new PredictionCache(predictTide, MAX_CACHED_DAY_COUNT);
+  private readonly tidePredictions = new PredictionCache(predictTide, MAX_CACHED_MONTH_COUNT);
+  private readonly currentPredictions = new PredictionCache(predictCurrent, MAX_CACHED_MONTH_COUNT);
 
   constructor(private readonly clock: Clock) {}
 
@@ -55,11 +60,15 @@ export class TidesService {
     return {
       timeZone,
       ...(station
-        ? toTideResponse(station, coordinate, predictTide(station, timeRange))
+        ? toTideResponse(station, coordinate, this.tidePredictions.getPrediction(station, timeRange))
         : { station: null, curve: null, extremes: [] }),
       current:
         currentStation &&
-        toCurrentResponse(currentStation, coordinate, predictCurrent(currentStation, timeRange)),
+        toCurrentResponse(
+          currentStation,
+          coordinate,
+          this.currentPredictions.getPrediction(currentStation, timeRange),
+        ),
       days: range(DAY_COUNT).map((dayIndex) =>
         toDayResponse(getAlmanacDay(coordinate, addDays(firstDate, dayIndex), timeZone)),
       ),
@@ -94,10 +103,7 @@ export class TidesService {
 
   private getDayCurve(station: Station, timeMs: number): TimeSeries {
     const startMs = Math.floor(timeMs / DAY_MS) * DAY_MS;
-    const key = `${station.id}@${startMs}`;
-    const curve = this.dayCurves.get(key) ?? predictTide(station, { startMs, endMs: startMs + DAY_MS }).curve;
-    this.dayCurves.set(key, curve);
-    return curve;
+    return this.dayPredictions.getPrediction(station, { startMs, endMs: startMs + DAY_MS }).curve;
   }
 }
 
