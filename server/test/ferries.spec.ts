@@ -120,6 +120,13 @@ describe('a live ferry', () => {
     ]);
   });
 
+  it('lists each coming sailing from where the one before ends', async () => {
+    const { server } = await startFerryServer();
+    const { mmsi } = await server.injectShip({ ...AT_SEATTLE, type: 'ferry' });
+    const { sailings } = await getFerrySailings(server, mmsi);
+    expect(sailings.map(({ origin }) => origin)).toEqual(['Seattle', 'Bainbridge']);
+  });
+
   it("gives its length to the route's later sailings", async () => {
     const { server } = await startFerryServer();
     await departFerry(server);

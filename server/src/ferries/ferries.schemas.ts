@@ -35,7 +35,7 @@ export const ferrySailingsSchema = z
   .object({
     agencyName: z.string().nullable().describe('Null when the vessel fits no imported timetable'),
     currentSailing: sailingSchema.nullable(),
-    sailings: z.array(sailingSchema).describe("The vessel's next sailing, then the later ones on that route"),
+    sailings: z.array(sailingSchema).describe('The sailings that the vessel is likely to make next'),
   })
   .meta({ id: 'FerrySailings' });
 export type FerrySailings = z.infer<typeof ferrySailingsSchema>;

@@ -10,14 +10,14 @@ import type { Vessel } from '../vessels/vessel.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { getCrossingGeometry } from './crossing-geometry.js';
 import type { FerryMap, FerrySailings, SailingResponse } from './ferries.schemas.js';
-import { findNextSailing, MAX_OVERDUE_MS } from './next-sailing.js';
+import { findNextSailing, listOnwardChain, MAX_OVERDUE_MS } from './next-sailing.js';
 import { isFerryCandidate, MAX_LATENESS_MS } from './sailing-matcher.js';
 import { SailingTracker } from './sailing-tracker.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
 import { getRouteId } from './timetable.js';
 import { TimetableStore } from './timetable-store.js';
 
-const LISTED_SAILING_COUNT = 5;
+const LISTED_SAILING_COUNT = 4;
 const BOARD_DURATION_MS = 5 * SECOND_MS;
 
 interface Itinerary {
@@ -53,7 +53,7 @@ export class FerriesService {
       id: getRouteId(crossing),
       name: crossing.routeName,
       polyline: encodePolyline(crossing.waypoints),
-      sailings: this.listRouteSailings(getRouteId(crossing), this.clock.getTimeMs()),
+      sailings: this.listRouteSailings(getRouteId(crossing)),
     }));
     const ferries = this.vesselStore
       .getVessels()
@@ -68,17 +68,18 @@ export class FerriesService {
   getFerrySailings(mmsi: number): FerrySailings {
     const vessel = this.vesselStore.getVessel(mmsi);
     const { current, next } = vessel ? this.getItinerary(vessel) : { current: null, next: null };
-    const laterSailings = next ? this.listRouteSailings(getRouteId(next.crossing), next.departureMs + 1) : [];
     return {
       agencyName: (current ?? next)?.crossing.agencyName ?? null,
       currentSailing: current && toSailingResponse(current),
-      sailings: next ? [toSailingResponse(next), ...laterSailings].slice(0, LISTED_SAILING_COUNT) : [],
+      sailings: listOnwardChain(next, this.getBoard().freeSailings, LISTED_SAILING_COUNT).map(
+        toSailingResponse,
+      ),
     };
   }
 
-  private listRouteSailings(routeId: string, fromMs: number): SailingResponse[] {
+  private listRouteSailings(routeId: string): SailingResponse[] {
     return (this.getBoard().freeSailingsByRouteId[routeId] ?? [])
-      .filter(({ departureMs }) => departureMs >= fromMs)
+      .filter(({ departureMs }) => departureMs >= this.clock.getTimeMs())
       .slice(0, LISTED_SAILING_COUNT)
       .map(toSailingResponse);
   }

@@ -24,6 +24,24 @@ export function findNextSailing(
   const departures = currentSailing
     ? getOnwardSailings(currentSailing, freeSailings)
     : getSailingsFromBerth(vessel, freeSailings);
+  return selectDeparture(departures, lastRouteId);
+}
+
+/** Returns `first` and the sailings that its vessel is likely to make after it, at most `count` in all. */
+export function listOnwardChain(
+  first: ScheduledSailing | null,
+  freeSailings: ScheduledSailing[],
+  count: number,
+): ScheduledSailing[] {
+  if (!first || count === 0) return [];
+  const next = selectDeparture(getOnwardSailings(first, freeSailings), getRouteId(first.crossing));
+  return [first, ...listOnwardChain(next, freeSailings, count - 1)];
+}
+
+function selectDeparture(
+  departures: ScheduledSailing[],
+  lastRouteId: string | null,
+): ScheduledSailing | null {
   const [first] = departures;
   if (!first) return null;
   const isOnLastRoute = ({ crossing, departureMs }: ScheduledSailing): boolean =>

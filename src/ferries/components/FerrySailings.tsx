@@ -18,12 +18,10 @@ const SKELETON_HEIGHT = 132;
 /** An answer kept while offline goes out of date: a sailing this far past its time is no longer listed. */
 const MAX_OVERDUE_MS = 15 * MINUTE_MS;
 
-/** The crossing that a ferry is making, and the coming sailings on its route. */
+/** The crossing that a ferry is making, and its coming sailings. */
 export function FerrySailings({ mmsi }: { mmsi: number }): ReactElement {
   const { data, error, refetch } = useFerrySailings(mmsi);
-  const footer = data?.agencyName
-    ? `From the ${data.agencyName} timetable. Boats can run late or swap.`
-    : undefined;
+  const footer = data?.agencyName ? `${data.agencyName} timetable. Boats may run late.` : undefined;
   return (
     <Section title="Sailings" footer={footer}>
       {data && <SailingList {...data} />}
