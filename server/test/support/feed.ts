@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { onTestFinished } from 'vitest';
 import { FakeFeed } from '../../dev/feed/fake-feed.js';
 import type { ShipRequest } from '../../dev/feed/injected-ship.js';
+import type { RecordSource } from '../../dev/feed/record-source.js';
 import { TaskScheduler } from '../../src/scheduler/task-scheduler.js';
 import { ManualClock } from './manual-clock.js';
 import { startTestServer, type TestServerOptions } from './test-server.js';
@@ -16,10 +17,13 @@ export async function startHttpServer(listener: RequestListener) {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-/** Starts the application on a fake feed that is live in every region and has no ship under way. */
-export async function startTestServerWithFeed(options: TestServerOptions = {}) {
+/** Starts the application on a fake feed that is live in every region and by default has no ship under way. */
+export async function startTestServerWithFeed(
+  options: TestServerOptions = {},
+  getTrafficRecords?: RecordSource,
+) {
   const clock = options.clock ?? new ManualClock();
-  const feed = new FakeFeed(clock);
+  const feed = new FakeFeed(clock, getTrafficRecords);
   const feedUrl = await startHttpServer((_request, response) =>
     response.end(JSON.stringify(feed.takeRecords())),
   );
