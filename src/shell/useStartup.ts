@@ -1,8 +1,8 @@
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { restoreAccount } from '@/account/restore-account';
 import { connectQueriesToDevice, queryPersister } from '@/api/query-client';
+import { loadSession } from '@/api/session';
 import { useServices } from '@/services/services';
 import { loadStores } from '@/storage/persisted-store';
 import { FONT_FILES } from '@/ui/typography';
@@ -15,7 +15,7 @@ export function useStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    const loadStoredState = loadStores().then(() => restoreAccount(tokenStorage));
+    const loadStoredState = loadStores().then(() => loadSession(tokenStorage));
     void Promise.allSettled([loadAsync(FONT_FILES), loadStoredState]).then(() => {
       setIsReady(true);
       SplashScreen.hide();

@@ -1,1 +1,0 @@
-export { loadSession as restoreAccount } from '@/api/session';
