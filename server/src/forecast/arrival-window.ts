@@ -1,9 +1,7 @@
+import { ROUTE_PARAMETERS } from '../routes/route-parameters.js';
 import type { PredictedPoint } from '../routes/route-prediction.js';
 import type { Pass } from '../wakes/passes.js';
 import { interpolate } from '../wakes/track.js';
-
-/** An error in speed or distance at the pass changes the time that the wake travels by about this share. */
-const WAKE_DELAY_UNCERTAINTY_RATIO = 0.1;
 
 /** Returns half the width of the arrival window of a pass along `points`. It is 0 for an observed pass. */
 export function getArrivalUncertaintyMs(points: readonly PredictedPoint[], pass: Pass): number {
@@ -11,5 +9,7 @@ export function getArrivalUncertaintyMs(points: readonly PredictedPoint[], pass:
   if (!from || !to || to.uncertaintyMs === 0) return 0;
   const fraction = (pass.point.timeMs - from.timeMs) / (to.timeMs - from.timeMs);
   const passUncertaintyMs = interpolate(from.uncertaintyMs, to.uncertaintyMs, fraction);
-  return passUncertaintyMs + WAKE_DELAY_UNCERTAINTY_RATIO * (pass.arrivalTimeMs - pass.point.timeMs);
+  return (
+    passUncertaintyMs + ROUTE_PARAMETERS.uncertainty.wakeDelayShare * (pass.arrivalTimeMs - pass.point.timeMs)
+  );
 }

@@ -1,11 +1,18 @@
 import type CheapRuler from 'cheap-ruler';
 import type { Coordinate } from '../common/geometry.js';
+import { SECOND_MS } from '../common/units.js';
 import { measureDistanceM, type TrackPoint } from '../wakes/track.js';
-import { MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
+import { getWakeDelayS, MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
 import type { Continuation } from './continuation.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
 import { toObservedPoint, getTravelTimeMs, type PredictedPoint } from './route-prediction.js';
-import { getQuantileMean, getTotalWeight, getWeightedMean } from './weighted-statistics.js';
+import {
+  getEffectiveCount,
+  getQuantileMean,
+  getTotalWeight,
+  getWeightedMean,
+  type WeightedValue,
+} from './weighted-statistics.js';
 
 const { consensus: parameters } = ROUTE_PARAMETERS;
 
@@ -13,6 +20,8 @@ const { consensus: parameters } = ROUTE_PARAMETERS;
 interface Vote {
   continuation: Continuation;
   point: TrackPoint;
+  /** Distance from the route. */
+  offsetM: number;
   /** The weight of the continuation, less the farther it runs from the route. */
   weight: number;
 }
@@ -33,6 +42,7 @@ export function findConsensus(fix: TrackPoint, continuations: Continuation[], ru
   let votes: Vote[] = continuations.map((continuation) => ({
     continuation,
     point: fix,
+    offsetM: 0,
     weight: continuation.weight,
   }));
   let support = 1;
@@ -61,9 +71,9 @@ export function findConsensus(fix: TrackPoint, continuations: Continuation[], ru
 function advanceVotes(votes: readonly Vote[], step: number): { movingVotes: Vote[]; voterWeight: number } {
   const movingVotes: Vote[] = [];
   let voterWeight = 0;
-  for (const { continuation, weight } of votes) {
+  for (const { continuation, offsetM, weight } of votes) {
     const point = continuation.points[step];
-    if (point) movingVotes.push({ continuation, point, weight });
+    if (point) movingVotes.push({ continuation, point, offsetM, weight });
     if (point || continuation.endsVoyage) voterWeight += continuation.weight;
   }
   return { movingVotes, voterWeight };
@@ -77,8 +87,10 @@ function reweighVotes(
 ): Vote[] {
   const nearVotes: Vote[] = [];
   for (const { continuation, point } of votes) {
-    const nearness = 1 - (measureDistanceM(ruler, center, point) / radiusM) ** 2;
-    if (nearness > 0) nearVotes.push({ continuation, point, weight: continuation.weight * nearness ** 2 });
+    const offsetM = measureDistanceM(ruler, center, point);
+    const nearness = 1 - (offsetM / radiusM) ** 2;
+    if (nearness > 0)
+      nearVotes.push({ continuation, point, offsetM, weight: continuation.weight * nearness ** 2 });
   }
   return nearVotes;
 }
@@ -109,9 +121,29 @@ function createPoint(
     startMs + getQuantileMean(timings, parameters.trimQuantile, 1 - parameters.trimQuantile),
     earliestTimeMs,
   );
-  // About half the interquartile range.
-  const spreadMs = (getQuantileMean(timings, 0.6, 0.9) - getQuantileMean(timings, 0.1, 0.4)) / 2;
-  const uncertaintyMs =
-    parameters.uncertaintyPerSpread * spreadMs + parameters.uncertaintyPerElapsed * (timeMs - startMs);
-  return { timeMs, lat, lon, speedKn, uncertaintyMs };
+  const offsetM = Math.sqrt(getWeightedMean(votes, (vote) => vote.offsetM ** 2));
+  return {
+    timeMs,
+    lat,
+    lon,
+    speedKn,
+    uncertaintyMs: getUncertaintyMs(timings, offsetM, speedKn, timeMs - startMs),
+  };
+}
+
+/** Grows with the votes' disagreement in time and in position, and with the time ahead, the more so on few votes. */
+function getUncertaintyMs(
+  timings: readonly WeightedValue[],
+  offsetM: number,
+  speedKn: number,
+  elapsedMs: number,
+): number {
+  const { uncertainty } = ROUTE_PARAMETERS;
+  const halfQuartileRangeMs = (getQuantileMean(timings, 0.6, 0.9) - getQuantileMean(timings, 0.1, 0.4)) / 2;
+  const offsetDelayMs = getWakeDelayS(Math.max(speedKn, MIN_WAKE_SPEED_KN), offsetM) * SECOND_MS;
+  return (
+    uncertainty.timeSpreadFactor * halfQuartileRangeMs +
+    uncertainty.offsetSpreadFactor * offsetDelayMs +
+    (uncertainty.elapsedShare + uncertainty.singleVoteElapsedShare / getEffectiveCount(timings)) * elapsedMs
+  );
 }

@@ -10,8 +10,9 @@ import type { TransitMatch } from './transit-matches.js';
 const { continuation: parameters } = ROUTE_PARAMETERS;
 /** A recording that ends below this speed ended because the vessel was berthing or anchoring. */
 const BERTHING_SPEED_KN = 2 * MIN_UNDER_WAY_SPEED_KN;
-/** A ship that takes longer for one step has stopped. */
+// A vessel that takes longer for one step has reached a berth or terminal.
 const MAX_SHIP_STEP_MS = 20 * MINUTE_MS;
+const MAX_FERRY_STEP_MS = 3 * MINUTE_MS;
 /** A slow continuation has to reach as far as the consensus does. */
 const DURATION_MARGIN_RATIO = 1.3;
 
@@ -28,38 +29,61 @@ export interface Continuation {
 /** Follows the matched transit, starting with the vessel's own speed and offset and fading to those of the transit. */
 export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler: CheapRuler): Continuation {
   const { transit, point: start, weight } = match;
-  const hasTimes = isTimed(transit);
-  const startSpeedRatio = clamp(
+  const continuation: Continuation = { points: [], weight, isTimed: isTimed(transit), endsVoyage: false };
+  let startSpeedRatio = clamp(
     fix.speedKn / start.speedKn,
     1 / parameters.maxSpeedRatio,
     parameters.maxSpeedRatio,
   );
-  const points: TrackPoint[] = [];
   let elapsedMs = 0;
-  let previous = start;
+  let [beforePrevious, previous] = [start, start];
+
   for (const sample of sampleTransit(match, ruler)) {
-    // A ship's departure from a berth or anchorage follows no pattern.
-    if (!isShuttle(transit) && sample.timeMs - previous.timeMs > MAX_SHIP_STEP_MS) {
-      return { points, weight, isTimed: hasTimes, endsVoyage: true };
+    let speedKn = fix.speedKn;
+    if (continuation.isTimed) {
+      const stepMs = sample.timeMs - previous.timeMs;
+      // A ship's departure from a berth or anchorage follows no pattern.
+      if (stepMs > MAX_SHIP_STEP_MS && !isShuttle(transit)) return { ...continuation, endsVoyage: true };
+      // A ferry's speed on one crossing says little about its stop, or about the next crossing.
+      if (stepMs > MAX_FERRY_STEP_MS && isShuttle(transit)) startSpeedRatio = 1;
+      const speedRatio = getSpeedRatio(startSpeedRatio, elapsedMs, fix.speedKn / sample.speedKn);
+      elapsedMs += stepMs / speedRatio;
+      speedKn = sample.speedKn * speedRatio;
+    } else {
+      // An untimed route that doubles back has stopped there for an unknown time.
+      if (
+        beforePrevious !== start &&
+        measureDistanceM(ruler, beforePrevious, sample) < ROUTE_PARAMETERS.stepM
+      )
+        break;
+      elapsedMs += getTravelTimeMs(ROUTE_PARAMETERS.stepM, speedKn);
     }
-    const speedShare = getRemainingShare(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedShare);
-    const speedRatio = interpolate(1, startSpeedRatio, speedShare);
-    elapsedMs += hasTimes
-      ? (sample.timeMs - previous.timeMs) / speedRatio
-      : getTravelTimeMs(ROUTE_PARAMETERS.stepM, fix.speedKn);
+
     const offsetShare = getRemainingShare(elapsedMs, parameters.offsetDecayMs, parameters.lastingOffsetShare);
-    points.push({
+    continuation.points.push({
       timeMs: fix.timeMs + elapsedMs,
       lat: sample.lat + (fix.lat - start.lat) * offsetShare,
       lon: sample.lon + (fix.lon - start.lon) * offsetShare,
-      speedKn: hasTimes ? sample.speedKn * speedRatio : fix.speedKn,
+      speedKn,
     });
-    if (elapsedMs > DURATION_MARGIN_RATIO * ROUTE_PARAMETERS.durationMs) {
-      return { points, weight, isTimed: hasTimes, endsVoyage: false };
-    }
+    if (elapsedMs > DURATION_MARGIN_RATIO * ROUTE_PARAMETERS.durationMs) return continuation;
+    beforePrevious = previous;
     previous = sample;
   }
-  return { points, weight, isTimed: hasTimes, endsVoyage: endsVoyage(transit) };
+  return { ...continuation, endsVoyage: endsVoyage(transit) };
+}
+
+/**
+ * Returns the vessel's speed as a multiple of the transit's. It stays near the range between the transit's speed
+ * and the vessel's present one (`presentRatio`), or a transit that was still accelerating would be exaggerated.
+ */
+function getSpeedRatio(startRatio: number, elapsedMs: number, presentRatio: number): number {
+  const share = getRemainingShare(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedShare);
+  return clamp(
+    interpolate(1, startRatio, share),
+    Math.min(1, presentRatio) / parameters.maxSpeedOvershootRatio,
+    Math.max(1, presentRatio) * parameters.maxSpeedOvershootRatio,
+  );
 }
 
 /** Decays from 1 to `lastingShare`. */

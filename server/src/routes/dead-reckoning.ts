@@ -4,8 +4,6 @@ import { ROUTE_PARAMETERS } from './route-parameters.js';
 import type { MovingFix, PredictedPoint, RoutePrediction } from './route-prediction.js';
 
 const STEP_MS = 3 * MINUTE_MS;
-/** Uncertainty as a share of the time since the fix. */
-const UNCERTAINTY_RATIO = 0.2;
 
 /** Returns where land stops a ship between two positions, or null. */
 export type LandfallFinder = (from: Coordinate, to: Coordinate) => Coordinate | null;
@@ -18,7 +16,7 @@ export function predictByDeadReckoning(fix: MovingFix, findLandfall: LandfallFin
     lat,
     lon,
     speedKn: fix.speedKn,
-    uncertaintyMs: UNCERTAINTY_RATIO * elapsedMs,
+    uncertaintyMs: ROUTE_PARAMETERS.uncertainty.deadReckoningElapsedShare * elapsedMs,
   });
 
   const points = [createPoint(fix, 0)];

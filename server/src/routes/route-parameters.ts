@@ -41,6 +41,7 @@ export const ROUTE_PARAMETERS = {
   },
 
   continuation: {
+    maxSpeedOvershootRatio: 1.08,
     maxSpeedRatio: 2,
     speedDecayMs: 30 * MINUTE_MS,
     /** The share of the speed difference that never decays, because a fast ship stays somewhat fast. */
@@ -62,8 +63,17 @@ export const ROUTE_PARAMETERS = {
     untimedTimingDecayMs: 30 * MINUTE_MS,
     /** The time is the mean of the votes between this quantile and its mirror. */
     trimQuantile: 0.35,
-    uncertaintyPerSpread: 0.8,
-    uncertaintyPerElapsed: 0.03,
+  },
+
+  /** Terms of the arrival window's half width, fitted so that it holds about 80% of arrivals. */
+  uncertainty: {
+    timeSpreadFactor: 1.1,
+    offsetSpreadFactor: 0.7,
+    elapsedShare: 0.012,
+    singleVoteElapsedShare: 0.24,
+    /** An error in the speed at the pass changes the time that the wake travels. */
+    wakeDelayShare: 0.06,
+    deadReckoningElapsedShare: 0.25,
   },
 
   /** A route stands while the vessel keeps within these limits of it, so that noise does not move the times. */

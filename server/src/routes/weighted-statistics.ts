@@ -2,6 +2,10 @@ interface Weighted {
   weight: number;
 }
 
+export interface WeightedValue extends Weighted {
+  value: number;
+}
+
 export function getTotalWeight(items: readonly Weighted[]): number {
   let totalWeight = 0;
   for (const { weight } of items) totalWeight += weight;
@@ -17,12 +21,17 @@ export function getWeightedMean<Item extends Weighted>(
   return sum / getTotalWeight(items);
 }
 
+/** Returns the number of equally weighted items that would carry as much information (Kish's effective sample size). */
+export function getEffectiveCount(items: readonly Weighted[]): number {
+  return getTotalWeight(items) / getWeightedMean(items, ({ weight }) => weight);
+}
+
 /**
  * Returns the weighted mean of the values between two quantiles. `sortedItems` ascend by value. Like a median it
  * ignores outliers, but it changes smoothly with the weights.
  */
 export function getQuantileMean(
-  sortedItems: readonly (Weighted & { value: number })[],
+  sortedItems: readonly WeightedValue[],
   fromQuantile: number,
   toQuantile: number,
 ): number {
