@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getBearingDeg, getDestination } from '../src/common/geometry.js';
 import { HOUR_MS, METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../src/common/units.js';
+import { predictionsResponseSchema } from '../src/forecast/forecast.schemas.js';
 import { findCoverageRegion } from '../src/geography/coverage.js';
 import { addSpot, signUp } from './support/accounts.js';
 import { startTestServerWithFeed } from './support/feed.js';
@@ -36,6 +37,15 @@ describe('GET /predictions', () => {
     expect(Math.abs(Date.parse(prediction!.arrivalTime) - START_TIME_MS - 564 * SECOND_MS)).toBeLessThan(
       SECOND_MS,
     );
+  });
+
+  it.each(['gzip', 'identity'])('matches its schema with encoding %s', async (encoding) => {
+    const { server } = await startServerWithShip();
+
+    const { body } = await server.http.get('/predictions').query(PIN).set('Accept-Encoding', encoding);
+
+    expect(predictionsResponseSchema.parse(body)).toEqual(body);
+    expect(body.predictions).toHaveLength(1);
   });
 
   it('puts the arrival inside its window', async () => {

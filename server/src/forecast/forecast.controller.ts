@@ -1,5 +1,7 @@
-import { Controller, Get, Param, Query, Req } from '@nestjs/common';
-import type { Request } from 'express';
+import { constants, gzipSync } from 'node:zlib';
+import { Controller, Get, Param, Query, Req, Res } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import type { Request, Response } from 'express';
 import { TokenService } from '../accounts/token.service.js';
 import { Clock } from '../common/clock.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
@@ -35,22 +37,28 @@ export class ForecastController {
     private readonly clock: Clock,
   ) {}
 
+  /** Writes the body itself: for a few kilobytes, the serializer and a compression stream cost more than the forecast. */
   @Get('predictions')
-  @ResponseSchema(predictionsResponseSchema)
+  @ApiOkResponse({ standardSchema: predictionsResponseSchema })
   async getPredictions(
     @Query({ schema: predictionsQuerySchema }) query: PredictionsQuery,
     @Req() request: Request,
-  ): Promise<PredictionsResponse> {
+    @Res() response: Response,
+  ): Promise<void> {
     const target = await this.getTarget(query, request);
     const { feedStatus, asOfMs } = this.vessels.getFeedStatus(target);
     const nowMs = this.clock.getTimeMs();
-    return {
+    const body: PredictionsResponse = {
       feedStatus,
       asOf: asOfMs === null ? null : new Date(asOfMs).toISOString(),
       predictions: this.forecast
         .getPredictions(target)
         .map((prediction) => toPredictionResponse(prediction, nowMs)),
     };
+    const json = JSON.stringify(body);
+    response.type('json').vary('Accept-Encoding');
+    if (!request.acceptsEncodings('gzip')) response.send(json);
+    else response.set('Content-Encoding', 'gzip').send(gzipSync(json, { level: constants.Z_BEST_SPEED }));
   }
 
   @Get('predictions/recent')

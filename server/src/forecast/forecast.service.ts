@@ -53,7 +53,7 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
   getPredictions(target: ForecastTarget, { untilMs = Infinity }: { untilMs?: number } = {}): Prediction[] {
     if (!findCoverageRegion(target)) return [];
     const nowMs = this.clock.getTimeMs();
-    return createPredictions(this.index.findPasses(target), target, {
+    return createPredictions(this.index.findPasses(target, untilMs), target, {
       conditions: this.tides,
       isPassIncluded: ({ point, arrivalTimeMs }) =>
         point.timeMs <= nowMs + FORECAST_HORIZON_MS &&

@@ -17,6 +17,14 @@ describe('TrackIndex', () => {
     expect(new TrackIndex([]).findPasses(OFFSHORE_START)).toEqual([]);
   });
 
+  it('leaves out a track that comes near only after untilMs', () => {
+    const track = createTrack([{ cog: 0, sog: 15, minutes: 90 }]);
+    const index = new TrackIndex([track]);
+
+    expect(index.findPasses(track.points[80]!, track.points[30]!.timeMs)).toEqual([]);
+    expect(index.findPasses(track.points[80]!, track.points[80]!.timeMs)).toHaveLength(1);
+  });
+
   it('finds the same passes as a search of every whole track', () => {
     const bearing = fc.integer({ min: 0, max: 359 });
     const leg = fc.record({

@@ -5,12 +5,13 @@ import { findPasses, type Pass } from '../wakes/passes.js';
 import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
 import type { ForecastTrack } from './forecast-track.js';
 
-const SECTION_SEGMENT_COUNT = 16;
+const SECTION_SEGMENT_COUNT = 12;
 
 interface TrackSection {
   track: ForecastTrack;
   firstIndex: number;
   lastIndex: number;
+  startMs: number;
   box: BoundingBox;
 }
 
@@ -36,25 +37,30 @@ export class TrackIndex {
     this.boxIndex.finish();
   }
 
-  /** Gives the same passes as `findPasses` on every whole track. */
-  findPasses(spot: Coordinate): TrackPasses[] {
+  /**
+   * Gives the same passes as `findPasses` on every whole track, leaving out the tracks that come near `spot` only
+   * after `untilMs`.
+   */
+  findPasses(spot: Coordinate, untilMs = Infinity): TrackPasses[] {
     const ruler = createRuler(spot.lat);
-    const rangesByTrack = new Map<ForecastTrack, { firstIndex: number; lastIndex: number }>();
-    for (const sectionIndex of this.boxIndex?.search(
-      ...ruler.bufferPoint(toLonLat(spot), MAX_PASS_DISTANCE_M),
-    ) ?? []) {
+    const reachBox = ruler.bufferPoint(toLonLat(spot), MAX_PASS_DISTANCE_M);
+    const rangesByTrack = new Map<ForecastTrack, { first: TrackSection; last: TrackSection }>();
+    for (const sectionIndex of this.boxIndex?.search(...reachBox) ?? []) {
       const section = this.sections[sectionIndex];
       if (!section) continue;
-      const range = rangesByTrack.get(section.track) ?? section;
-      rangesByTrack.set(section.track, {
-        firstIndex: Math.min(range.firstIndex, section.firstIndex),
-        lastIndex: Math.max(range.lastIndex, section.lastIndex),
-      });
+      const range = rangesByTrack.get(section.track);
+      if (!range) rangesByTrack.set(section.track, { first: section, last: section });
+      else if (section.firstIndex < range.first.firstIndex) range.first = section;
+      else if (section.lastIndex > range.last.lastIndex) range.last = section;
     }
-    return Array.from(rangesByTrack, ([track, { firstIndex, lastIndex }]) => ({
-      track,
-      passes: findPasses(track.points, spot, { firstIndex, lastIndex, ruler }),
-    }));
+
+    const trackPasses: TrackPasses[] = [];
+    for (const [track, { first, last }] of rangesByTrack) {
+      if (first.startMs > untilMs) continue;
+      const options = { firstIndex: first.firstIndex, lastIndex: last.lastIndex, ruler };
+      trackPasses.push({ track, passes: findPasses(track.points, spot, options) });
+    }
+    return trackPasses;
   }
 }
 
@@ -66,7 +72,8 @@ function getSections(track: ForecastTrack): TrackSection[] {
   for (let firstIndex = 0; firstIndex < track.points.length - 1; firstIndex += SECTION_SEGMENT_COUNT) {
     const points = track.points.slice(firstIndex, firstIndex + SECTION_SEGMENT_COUNT + 1);
     const box = getBoundingBox(points.map(toLonLat));
-    sections.push({ track, firstIndex, lastIndex: firstIndex + points.length - 1, box });
+    const startMs = points[0]?.timeMs ?? Infinity;
+    sections.push({ track, firstIndex, lastIndex: firstIndex + points.length - 1, startMs, box });
   }
   sectionsByTrack.set(track, sections);
   return sections;
