@@ -3,15 +3,17 @@ import { proxy, useSnapshot } from 'valtio';
 import { useAccount } from '@/account/hooks/useAccount';
 import { getUserId } from '@/api/session';
 import type { PositionFix } from '@/services/location';
-import { MINUTE_MS } from '@/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { queueSession } from '../recording/queue-session';
 import { type Recording, recordingsState } from '../recording/recording-store';
 import { type TrackPoint, writeChunk } from '../recording/track-storage';
 
+export const MAX_RECORDING_DURATION_MS = 12 * HOUR_MS;
 const CHUNK_POINT_COUNT = 120;
 /** Just under a second, so that jitter in a 1 Hz receiver drops no fix. */
 const MIN_FIX_INTERVAL_MS = 900;
 const MAX_FIX_ERROR_M = 50;
-/** A fix further from the device's clock is a cached position or has a wrong date. */
+/** A fix further than this outside the time of the recording is a cached position, or has a wrong date. */
 const MAX_FIX_TIME_OFFSET_MS = 2 * MINUTE_MS;
 
 export type RecordingState =
@@ -19,75 +21,98 @@ export type RecordingState =
   /** `interrupted` is a recording that the app was closed on. It can be resumed or ended. */
   | { status: 'recording' | 'interrupted'; startedAtMs: number };
 
+interface ActivityState {
+  runningId: string | null;
+  /** Recordings on their way to the upload queue. */
+  endingIds: readonly string[];
+}
+
 /** Not persisted, which is what marks a stored recording as interrupted after a restart. */
-const activeState = proxy<{ recordingId: string | null }>({ recordingId: null });
+const activityState = proxy<ActivityState>({ runningId: null, endingIds: [] });
 let openChunk: TrackPoint[] = [];
+let lastFixTimeMs = -Infinity;
 
 export function useRecording(): RecordingState {
   const userId = useAccount()?.id ?? null;
-  const { recordingId } = useSnapshot(activeState);
-  const recording = findRecording(useSnapshot(recordingsState).recordings, recordingId, userId);
+  const activity = useSnapshot(activityState);
+  const recording = findRecording(useSnapshot(recordingsState).recordings, activity, userId);
   if (!recording) return { status: 'idle' };
-  return {
-    status: recording.id === recordingId ? 'recording' : 'interrupted',
-    startedAtMs: recording.startedAtMs,
-  };
+  const status = recording.id === activity.runningId ? 'recording' : 'interrupted';
+  return { status, startedAtMs: recording.startedAtMs };
 }
 
 /** Starts a recording, or resumes the interrupted one. Returns false when signed out. */
 export function startRecording(): boolean {
   const ownerId = getUserId();
   if (!ownerId) return false;
+  endExpiredRecording();
   let recording = getRecording();
   if (!recording) {
     recording = { id: randomUUID(), ownerId, startedAtMs: Date.now(), chunkCount: 0 };
     recordingsState.recordings.push(recording);
   }
   openChunk = [];
-  activeState.recordingId = recording.id;
+  lastFixTimeMs = -Infinity;
+  activityState.runningId = recording.id;
   return true;
 }
 
 /** Stores a fix. Does nothing unless a recording is running. */
 export function recordFix(fix: PositionFix): void {
+  endExpiredRecording();
   const recording = getRecording();
-  if (recording?.id !== activeState.recordingId || !isRecordable(fix)) return;
+  if (recording?.id !== activityState.runningId || !isRecordable(fix, recording)) return;
   if (openChunk.length === CHUNK_POINT_COUNT) openChunk = [];
   if (openChunk.length === 0) recording.chunkCount += 1;
-  openChunk.push(fix);
+  // Android reports an unknown speed and course as two zeros.
+  openChunk.push(fix.speedKn === 0 && fix.courseDeg === 0 ? { ...fix, speedKn: null } : fix);
+  lastFixTimeMs = fix.timeMs;
   writeChunk(recording.id, recording.chunkCount - 1, openChunk);
 }
 
 /** Stops taking fixes and leaves the recording to be resumed or ended. */
 export function interruptRecording(): void {
-  activeState.recordingId = null;
+  activityState.runningId = null;
 }
 
 /** Ends the recording. Resolves to the session's id, or to null if there is no session to show. */
 export async function endRecording(): Promise<string | null> {
   const recording = getRecording();
   interruptRecording();
-  return recording?.id ?? null;
+  if (!recording) return null;
+  activityState.endingIds = [...activityState.endingIds, recording.id];
+  try {
+    return (await queueSession(recording)) ? recording.id : null;
+  } finally {
+    activityState.endingIds = activityState.endingIds.filter((id) => id !== recording.id);
+  }
+}
+
+function endExpiredRecording(): void {
+  const recording = getRecording();
+  if (recording && Date.now() - recording.startedAtMs > MAX_RECORDING_DURATION_MS) void endRecording();
 }
 
 function getRecording(): Recording | undefined {
-  return findRecording(recordingsState.recordings, activeState.recordingId, getUserId());
+  return findRecording(recordingsState.recordings, activityState, getUserId());
 }
 
 /** A running recording continues if its user is signed out during the ride. */
 function findRecording(
   recordings: readonly Recording[],
-  activeId: string | null,
+  { runningId, endingIds }: ActivityState,
   userId: string | null,
 ): Recording | undefined {
-  return recordings.find(({ id, ownerId }) => (activeId ? id === activeId : ownerId === userId));
+  return recordings.find(({ id, ownerId }) =>
+    runningId ? id === runningId : ownerId === userId && !endingIds.includes(id),
+  );
 }
 
-function isRecordable({ timeMs, accuracyM }: PositionFix): boolean {
-  const previous = openChunk.at(-1);
+function isRecordable({ timeMs, accuracyM }: PositionFix, { startedAtMs }: Recording): boolean {
   return (
     (accuracyM === null || accuracyM <= MAX_FIX_ERROR_M) &&
-    Math.abs(timeMs - Date.now()) <= MAX_FIX_TIME_OFFSET_MS &&
-    (!previous || Math.abs(timeMs - previous.timeMs) >= MIN_FIX_INTERVAL_MS)
+    timeMs >= startedAtMs - MAX_FIX_TIME_OFFSET_MS &&
+    timeMs <= Date.now() + MAX_FIX_TIME_OFFSET_MS &&
+    Math.abs(timeMs - lastFixTimeMs) >= MIN_FIX_INTERVAL_MS
   );
 }

@@ -1,1 +1,26 @@
-export function useSessionEffects(): void {}
+import { useEffect } from 'react';
+import { useSnapshot } from 'valtio';
+import { uploadsState } from '@/api/uploads/upload-store';
+import { recordingsState } from '../recording/recording-store';
+import { deleteUnusedTracks } from '../recording/track-storage';
+import { sessionUpload } from '../session-uploads';
+
+/** Looks at every user's recordings and uploads, since a signed-out user's tracks must stay. */
+function isTrackInUse(sessionId: string): boolean {
+  return (
+    recordingsState.recordings.some(({ id }) => id === sessionId) ||
+    uploadsState.uploads.some(({ kind, key }) => kind === sessionUpload.name && key === sessionId)
+  );
+}
+
+/** Frees a track once it has uploaded or was discarded. */
+export function useSessionEffects(): void {
+  const recordingCount = useSnapshot(recordingsState).recordings.length;
+  const uploadCount = useSnapshot(uploadsState).uploads.filter(
+    ({ kind }) => kind === sessionUpload.name,
+  ).length;
+  useEffect(() => {
+    // What cannot be deleted now is found again at the next start.
+    deleteUnusedTracks(isTrackInUse).catch(() => undefined);
+  }, [recordingCount, uploadCount]);
+}

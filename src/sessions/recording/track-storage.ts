@@ -14,29 +14,34 @@ const TENTHS_PER_KNOT = 10;
 const UNKNOWN_SPEED = -1;
 const FIELD_COUNT = 4;
 
-/** What this process wrote, so that a track survives a full device for as long as the app runs. */
-const textByKey = new Map<string, string>();
+/** The chunks that are not yet on the device, so that a track survives full storage while the app runs. */
+const unwrittenTextByKey = new Map<string, string>();
 
 export function writeChunk(sessionId: string, chunkIndex: number, points: TrackPoint[]): void {
   const key = getChunkKey(sessionId, chunkIndex);
   const text = encodeChunk(points);
-  textByKey.set(key, text);
+  unwrittenTextByKey.set(key, text);
   writeEntry(key, text);
+  void flushWrites().then((isWritten) => {
+    if (isWritten && unwrittenTextByKey.get(key) === text) unwrittenTextByKey.delete(key);
+  });
 }
 
 /** A missing or damaged chunk costs only its own points. */
 export async function readTrack(sessionId: string, chunkCount: number): Promise<TrackPoint[]> {
   const keys = range(chunkCount).map((chunkIndex) => getChunkKey(sessionId, chunkIndex));
-  const storedTextByKey = new Map(await AsyncStorage.multiGet(keys));
-  return keys.flatMap((key) => decodeChunk(textByKey.get(key) ?? storedTextByKey.get(key)));
+  // Copied first, because a chunk can leave the map after the read below has missed it.
+  const unwrittenTexts = keys.map((key) => unwrittenTextByKey.get(key));
+  const storedTextByKey = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+  return keys.flatMap((key, index) => decodeChunk(unwrittenTexts[index] ?? storedTextByKey.get(key)));
 }
 
 /** Deletes the chunks of every session that `isInUse` rejects. */
 export async function deleteUnusedTracks(isInUse: (sessionId: string) => boolean): Promise<void> {
   await flushWrites();
-  const keys = [...(await AsyncStorage.getAllKeys()), ...textByKey.keys()];
+  const keys = [...(await AsyncStorage.getAllKeys()), ...unwrittenTextByKey.keys()];
   const unusedKeys = keys.filter((key) => key.startsWith(KEY_PREFIX) && !isInUse(key.split('/')[1] ?? ''));
-  for (const key of unusedKeys) textByKey.delete(key);
+  for (const key of unusedKeys) unwrittenTextByKey.delete(key);
   if (unusedKeys.length > 0) await AsyncStorage.multiRemove(unusedKeys);
 }
 
@@ -44,7 +49,7 @@ function getChunkKey(sessionId: string, chunkIndex: number): string {
   return `${KEY_PREFIX}${sessionId}/${chunkIndex}`;
 }
 
-/** Stores each field as an integer difference from the previous point, which takes a fifth of the space of JSON. */
+/** Stores each field as an integer difference from the previous point, since Android allows 6 MB in all. */
 function encodeChunk(points: TrackPoint[]): string {
   const values = points.flatMap(({ timeMs, lat, lon, speedKn }) =>
     [

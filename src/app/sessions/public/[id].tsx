@@ -1,0 +1,1 @@
+export { PublicSessionScreen as default } from '@/sessions/components/PublicSessionScreen';

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Schemas } from '@/api/client';
+import { useUploadsOfKind } from '@/api/uploads/upload-queue';
+import { EmptyState } from '@/ui/EmptyState';
+import { Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
+import { useLog } from '../hooks/useSessionLists';
+import { formatElapsedTime } from '../session-text';
+import { deletionUpload, sessionUpload } from '../session-uploads';
+import { InterruptedRecordingCard } from './InterruptedRecordingCard';
+import { SessionCard } from './SessionCard';
+import { SessionList } from './SessionList';
+import { StatGrid } from './StatGrid';
+import { WakeCounts } from './WakeCounts';
+
+function LogTotals({ totals }: { totals: Schemas['SessionTotals'] }): ReactElement {
+  const { formatDistance } = useUnitFormat();
+  return (
+    <StatGrid
+      stats={{
+        Sessions: { value: String(totals.sessionCount) },
+        Time: formatElapsedTime(totals.durationS),
+        Distance: formatDistance(totals.distanceM),
+        'On wave': formatElapsedTime(totals.onWaveS),
+        Wakes: { value: String(totals.wakeCount) },
+        Verified: { value: String(totals.verifiedCount) },
+      }}
+    />
+  );
+}
+
+export function OwnSessionList({ userId }: { userId: string }): ReactElement {
+  const query = useLog(userId);
+  const deletedIds = useUploadsOfKind(deletionUpload).map(({ payload }) => payload.sessionId);
+  const pages = query.data?.pages ?? [];
+  const sessions = pages.flatMap((page) => page.sessions).filter(({ id }) => !deletedIds.includes(id));
+  const uploads = useUploadsOfKind(sessionUpload)
+    .filter(({ payload }) => !sessions.some(({ id }) => id === payload.id))
+    .reverse();
+  const totals = pages[0]?.totals;
+
+  return (
+    <SessionList
+      query={query}
+      sessions={sessions}
+      header={
+        <>
+          <InterruptedRecordingCard />
+          {totals && sessions.length > 0 && <LogTotals totals={totals} />}
+          {uploads.map(({ payload, refusal }) => (
+            <SessionCard
+              key={payload.id}
+              session={payload}
+              href={`/sessions/${payload.id}`}
+              status={<Text color="warning">{refusal ? 'Not uploaded' : 'Waiting to upload'}</Text>}
+            />
+          ))}
+        </>
+      }
+      emptyState={
+        uploads.length > 0 ? null : (
+          <EmptyState
+            icon="wave"
+            title="No sessions yet"
+            message="Tap Record in on-water mode, and your track and the wakes you met land here."
+            action={{ label: 'Open on-water mode', onPress: () => router.push('/on-water') }}
+          />
+        )
+      }
+      renderSession={(session) => (
+        <SessionCard
+          session={session}
+          href={`/sessions/${session.id}`}
+          status={
+            <>
+              <WakeCounts session={session} />
+              {session.isPublic && ' · Public'}
+            </>
+          }
+        />
+      )}
+    />
+  );
+}

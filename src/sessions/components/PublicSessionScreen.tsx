@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { requestApi } from '@/api/client';
+import { ListGroup } from '@/ui/ListGroup';
+import { Section } from '@/ui/Section';
+import { isNotFoundError } from '../session-uploads';
+import { RideBadge } from './RideBadge';
+import { SummaryHeader } from './SummaryHeader';
+import { SummaryPage } from './SummaryPage';
+import { SummaryPlaceholder } from './SummaryPlaceholder';
+import { decodeTrackShapes } from './TrackMap';
+import { WakeMetRow } from './WakeMetRow';
+
+export function PublicSessionScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const {
+    data: session,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['public-session', id],
+    queryFn: ({ signal }) =>
+      requestApi('get', '/public-sessions/{id}', { path: { id }, signal, tokenKind: 'none' }),
+  });
+  if (!session || isNotFoundError(error))
+    return <SummaryPlaceholder error={error} onRetry={() => void refetch()} />;
+
+  return (
+    <SummaryPage track={decodeTrackShapes(session)}>
+      <SummaryHeader session={session} riderHandle={session.handle} />
+      <Section footer="The start and end of a public session are left out of its map and numbers.">
+        {session.wakes.length > 0 && (
+          <ListGroup>
+            {session.wakes.map((wake) => (
+              <WakeMetRow
+                key={wake.id}
+                wake={wake}
+                trailing={wake.verified && <RideBadge rodeIt verified />}
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Section>
+    </SummaryPage>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { toApiError } from '@/api/api-error';
+import { ListGroup } from '@/ui/ListGroup';
+import { Section } from '@/ui/Section';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { showToast } from '@/ui/Toast';
+import type { OwnSession } from '../session';
+import { setSessionPublic } from '../session-actions';
+
+function describeVisibility({ isHidden, hasPublicTrack }: OwnSession): string {
+  if (isHidden) return 'Wakefront has removed this session from the Public list.';
+  if (!hasPublicTrack)
+    return 'This session stayed too close to its start and end to share without giving them away.';
+  return 'Anyone can see a public session and your handle. The 500 m around its start and end stay hidden.';
+}
+
+export function PublicSwitch({ session }: { session: OwnSession }): ReactElement {
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (isPublic: boolean) => setSessionPublic(session.id, isPublic),
+    onError: (error, isPublic) =>
+      showToast(`Still ${isPublic ? 'private' : 'public'}. ${toApiError(error).message}`),
+  });
+  const canPublish = session.hasPublicTrack && !session.isHidden;
+  return (
+    <Section footer={describeVisibility(session)}>
+      <ListGroup>
+        <SwitchRow
+          title="Public"
+          value={isPending ? variables : session.isPublic}
+          disabled={isPending || (!canPublish && !session.isPublic)}
+          onValueChange={(isPublic) => mutate(isPublic)}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatTile } from '@/ui/StatTile';
+
+export function StatGrid({
+  stats,
+}: {
+  stats: Record<string, { value: string; unit?: string }>;
+}): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {Object.entries(stats).map(([label, { value, unit }]) => (
+        <StatTile key={label} label={label} value={value} unit={unit} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});

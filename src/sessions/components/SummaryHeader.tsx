@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { HOUR_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
+import { Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
+import type { SessionOverview } from '../session';
+import {
+  formatElapsedTime,
+  formatSessionDate,
+  formatSessionHours,
+  formatSessionTitle,
+} from '../session-text';
+import { StatGrid } from './StatGrid';
+
+const UNKNOWN = { value: '–' };
+
+interface SummaryHeaderProps {
+  /** The last two fields come from the server. */
+  session: SessionOverview & { onWaveS?: number; wakes?: unknown[] };
+  riderHandle?: string;
+}
+
+export function SummaryHeader({ session, riderHandle }: SummaryHeaderProps): ReactElement {
+  const { formatDistance, formatSpeed } = useUnitFormat();
+  const nowMs = useNow(HOUR_MS);
+  const { onWaveS, wakes } = session;
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="heading">
+          {formatSessionTitle(session)}
+        </Text>
+        <Text color="labelSecondary">
+          {riderHandle && `${riderHandle} · `}
+          {formatSessionDate(session, nowMs)} · {formatSessionHours(session)}
+        </Text>
+      </View>
+      <StatGrid
+        stats={{
+          Time: formatElapsedTime(session.durationS),
+          Distance: formatDistance(session.distanceM),
+          'On wave': onWaveS === undefined ? UNKNOWN : formatElapsedTime(onWaveS),
+          Average: formatSpeed(session.averageKn),
+          Top: formatSpeed(session.topKn),
+          Wakes: wakes ? { value: String(wakes.length) } : UNKNOWN,
+        }}
+      />
+    </>
+  );
+}

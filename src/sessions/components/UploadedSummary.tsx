@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import type { OwnSession } from '../session';
+import { downloadTrack } from '../session-actions';
+import { PublicSwitch } from './PublicSwitch';
+import { SessionActions } from './SessionActions';
+import { SummaryHeader } from './SummaryHeader';
+import { SummaryPage } from './SummaryPage';
+import { decodeTrackShapes } from './TrackMap';
+import { WakeTickRow } from './WakeTickRow';
+
+export function UploadedSummary({ session }: { session: OwnSession }): ReactElement {
+  const { wakes, isArchiveExpired } = session;
+  return (
+    <SummaryPage track={decodeTrackShapes(session)}>
+      <SummaryHeader session={session} />
+      <Section
+        footer={
+          wakes.length > 0
+            ? 'A ride is verified when you kept out of every keep-out zone as you met the wake.'
+            : undefined
+        }
+      >
+        <ListGroup>
+          {wakes.map((wake) => (
+            <WakeTickRow key={wake.id} sessionId={session.id} wake={wake} />
+          ))}
+          {isArchiveExpired && (
+            <ListRow
+              icon="clock"
+              title="Uploaded too late for wakes"
+              subtitle="Waves are archived for 14 days, and this session arrived after that."
+            />
+          )}
+          {wakes.length === 0 && !isArchiveExpired && (
+            <ListRow
+              icon="wave"
+              title="No wakes met"
+              subtitle="No tracked ship’s wake crossed your track this time."
+            />
+          )}
+        </ListGroup>
+      </Section>
+      <PublicSwitch session={session} />
+      <SessionActions session={session} loadTrack={() => downloadTrack(session)} />
+    </SummaryPage>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text } from '@/ui/Text';
+import type { ListedSession } from '../session';
+import { formatCount } from '../session-text';
+
+/** "3 wakes · 2 verified", to nest in a line of text. */
+export function WakeCounts({
+  session: { wakeCount, verifiedCount },
+}: {
+  session: ListedSession;
+}): ReactElement {
+  return (
+    <>
+      {wakeCount === 0 ? 'No wakes' : formatCount(wakeCount, 'wake')}
+      {verifiedCount > 0 && (
+        <>
+          {' · '}
+          <Text weight="semibold" color="accent">
+            {verifiedCount} verified
+          </Text>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '@/api/client';
+import { formatClockTime, getTimeZone } from '@/time/time-zones';
+import { Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
+import { formatVesselName } from '@/vessels/vessel-labels';
+
+/** Past this a range reads better in the unit for distances. */
+const MAX_SHORT_RANGE_M = 900;
+
+interface WakeMetRowProps {
+  wake: Schemas['PublicWake'] & { minDistanceM?: number | null };
+  trailing: ReactNode;
+  note?: ReactNode;
+}
+
+export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElement {
+  const { formatHeight, formatLength, formatDistance } = useUnitFormat();
+  const { minDistanceM = null } = wake;
+  const details = [
+    formatClockTime(Date.parse(wake.time), getTimeZone(wake)),
+    formatHeight(wake.heightM).text,
+  ];
+  if (minDistanceM !== null) {
+    details.push(
+      `${(minDistanceM > MAX_SHORT_RANGE_M ? formatDistance : formatLength)(minDistanceM).text} off`,
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text variant="row">{formatVesselName(wake.vesselName, wake.vesselType)}</Text>
+          <Text color="labelSecondary">
+            {details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ')}
+          </Text>
+        </View>
+        {trailing}
+      </View>
+      {note}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingLeft: 16, paddingRight: 12, paddingVertical: 10, gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUploadsOfKind } from '@/api/uploads/upload-queue';
+import { useIsSendingUploads } from '@/api/uploads/upload-sender';
+import { useServices } from '@/services/services';
+import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { formatVesselName } from '@/vessels/vessel-labels';
+import type { WakeMet } from '../session';
+import { tickWake } from '../session-actions';
+import { FAILURE_TEXTS } from '../session-text';
+import { tickUpload } from '../session-uploads';
+import { RideBadge } from './RideBadge';
+import { WakeMetRow } from './WakeMetRow';
+
+/** A tick shows at once. VERIFIED shows only when the server has said so. */
+export function WakeTickRow({ sessionId, wake }: { sessionId: string; wake: WakeMet }): ReactElement {
+  const { haptics } = useServices();
+  const isSending = useIsSendingUploads();
+  const waitingTick = useUploadsOfKind(tickUpload).find(
+    ({ payload, refusal }) => payload.wakeId === wake.id && !refusal,
+  );
+  const rodeIt = waitingTick?.payload.rodeIt ?? wake.rodeIt;
+  const verified = rodeIt && wake.verified;
+  const failureText = rodeIt && wake.failure && FAILURE_TEXTS[wake.failure];
+  const waitingText = waitingTick && !isSending && 'Saved. It uploads when you’re back online.';
+  const note = failureText || waitingText;
+
+  function toggleTick(): void {
+    haptics.playEffect('selection');
+    tickWake(sessionId, wake, !rodeIt);
+  }
+
+  return (
+    <WakeMetRow
+      wake={wake}
+      trailing={
+        <Touchable
+          role="checkbox"
+          aria-checked={rodeIt}
+          aria-label={`Rode it: ${formatVesselName(wake.vesselName, wake.vesselType)}${verified ? ', verified' : ''}`}
+          onPress={toggleTick}
+          style={styles.tick}
+        >
+          <RideBadge rodeIt={rodeIt} verified={verified} />
+        </Touchable>
+      }
+      note={
+        note && (
+          <Text aria-live="polite" color={failureText ? 'warning' : 'labelSecondary'}>
+            {note}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,52 @@
+import { enqueueUpload } from '@/api/uploads/upload-queue';
+import { getUserId } from '@/api/session';
+import { flushWrites } from '@/storage/storage-writer';
+import { showToast } from '@/ui/Toast';
+import { recordUsageEvent } from '@/usage/hooks/useUsage';
+import type { DeviceSession } from '../session';
+import { formatSessionTitle } from '../session-text';
+import { sessionUpload } from '../session-uploads';
+import { measureTrack, removeBadFixes } from '../track-statistics';
+import { type Recording, removeRecording } from './recording-store';
+import { readTrack, type TrackPoint } from './track-storage';
+
+/** Moves a recording to the upload queue. Resolves to whether that made a session. */
+export async function queueSession(recording: Recording): Promise<boolean> {
+  const session = createDeviceSession(
+    recording,
+    removeBadFixes(await readTrack(recording.id, recording.chunkCount)),
+  );
+  // The queue files an upload under the current account, so the recording waits for its own user.
+  if (recording.ownerId !== getUserId()) {
+    showToast('Sign in again to save your session.');
+    return false;
+  }
+  if (session) {
+    enqueueUpload(sessionUpload, session, {
+      key: session.id,
+      label: `Session: ${formatSessionTitle(session)}`,
+    });
+    recordUsageEvent('session_recorded');
+    // The upload reaches the device first, so that a kill in between leaves one of the two.
+    await flushWrites();
+  } else {
+    showToast('Nothing to save: the recording had no GPS track.');
+  }
+  removeRecording(recording.id);
+  return session !== null;
+}
+
+function createDeviceSession({ id, chunkCount }: Recording, track: TrackPoint[]): DeviceSession | null {
+  const [first, last] = [track[0], track.at(-1)];
+  if (!first || !last || first === last) return null;
+  return {
+    ...measureTrack(track),
+    id,
+    chunkCount,
+    startedAt: new Date(first.timeMs).toISOString(),
+    endedAt: new Date(last.timeMs).toISOString(),
+    placeName: null,
+    lat: first.lat,
+    lon: first.lon,
+  };
+}

@@ -1,0 +1,49 @@
+import { formatStopwatch, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
+import { formatClockTime, formatLocalTime, getTimeZone } from '@/time/time-zones';
+import type { SessionOverview, WakeMet } from './session';
+
+export const FAILURE_TEXTS: Record<NonNullable<WakeMet['failure']>, string> = {
+  'stand-off-zone': 'Not verified: you were within 300 ft of a hull around this wake.',
+  'bow-zone': 'Not verified: you were in the zone ahead of a bow around this wake.',
+  'track-gap': 'Not verified: your track doesn’t cover the 30 seconds before and after this wake.',
+  'no-archived-wave': 'Not verified: we weren’t tracking this ship when it made the wave.',
+};
+
+function formatStart(session: SessionOverview, pattern: string): string {
+  return formatLocalTime(Date.parse(session.startedAt), getTimeZone(session), pattern);
+}
+
+/** Returns "Sunday off West Point". */
+export function formatSessionTitle(session: SessionOverview): string {
+  return `${formatStart(session, 'dddd')} ${session.placeName ? `off ${session.placeName}` : 'on the water'}`;
+}
+
+/** Returns "Jan 10", with the year if it is not that of `nowMs`. */
+export function formatSessionDate(session: SessionOverview, nowMs: number): string {
+  const isThisYear = formatStart(session, 'YYYY') === formatLocalTime(nowMs, getTimeZone(session), 'YYYY');
+  return formatStart(session, isThisYear ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** Returns "11:04 AM to 12:46 PM". */
+export function formatSessionHours(session: SessionOverview): string {
+  const timeZone = getTimeZone(session);
+  return [session.startedAt, session.endedAt]
+    .map((time) => formatClockTime(Date.parse(time), timeZone))
+    .join(' to ');
+}
+
+export function formatGpxFileName(session: SessionOverview): string {
+  return `Wakefront-${formatStart(session, 'YYYY-MM-DD-HHmm')}.gpx`;
+}
+
+/** Returns "9:20" in minutes, or "1:42" in hours. */
+export function formatElapsedTime(durationS: number): { value: string; unit: string } {
+  const durationMs = Math.round(durationS) * SECOND_MS;
+  if (durationMs < HOUR_MS) return { value: formatStopwatch(durationMs), unit: 'min' };
+  const minutes = String(Math.floor((durationMs % HOUR_MS) / MINUTE_MS)).padStart(2, '0');
+  return { value: `${Math.floor(durationMs / HOUR_MS)}:${minutes}`, unit: 'h' };
+}
+
+export function formatCount(count: number, noun: 'wake' | 'rider'): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,16 @@
+import type { Schemas } from '@/api/client';
+
+export type OwnSession = Schemas['OwnSession'];
+export type ListedSession = Schemas['ListedSession'];
+export type WakeMet = Schemas['WakeMet'];
+
+export type TrackStatistics = Pick<OwnSession, 'durationS' | 'distanceM' | 'averageKn' | 'topKn'>;
+
+/** What the device knows of a session by itself. `lat` and `lon` lie on its track. */
+export type SessionOverview = TrackStatistics &
+  Pick<OwnSession, 'id' | 'startedAt' | 'endedAt' | 'placeName' | 'lat' | 'lon'>;
+
+/** An ended session whose track is still on the device. */
+export interface DeviceSession extends SessionOverview {
+  chunkCount: number;
+}
