@@ -1,8 +1,8 @@
 import type { Station } from '@neaps/tide-database';
-import { createTidePredictor } from '@neaps/tide-predictor';
 import { clamp, range } from 'es-toolkit';
 import { interpolateSeries, type TimeSeries } from '../common/time-series.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { createStationPredictor } from './station-predictor.js';
 
 export const CURVE_STEP_MS = 15 * MINUTE_MS;
 
@@ -36,16 +36,11 @@ export interface HarmonicCurve {
 
 /** Sums the constituents of `station` plus `offset`, over `timeRange` and some days on each side. */
 export function predictHarmonicCurve(station: Station, offset: number, timeRange: TimeRange): HarmonicCurve {
-  // NOAA's node corrections. The default, IHO's, is about a minute and half a centimeter farther from NOAA's tables.
-  const predictor = createTidePredictor(station.harmonic_constituents, {
-    offset,
-    nodeCorrections: 'schureman',
-  });
   const startMs = Math.floor((timeRange.startMs - PADDING_MS) / DAY_MS) * DAY_MS;
   // One call a day keeps the library's objects short-lived. A month of them at once moves into V8's old
   // generation, which then grows by hundreds of megabytes between collections.
   const values = range(startMs, timeRange.endMs + PADDING_MS, DAY_MS).flatMap((dayStartMs) =>
-    predictor
+    createStationPredictor(station, offset, dayStartMs + (DAY_MS - CURVE_STEP_MS) / 2)
       .getTimelinePrediction({
         start: new Date(dayStartMs),
         end: new Date(dayStartMs + DAY_MS - CURVE_STEP_MS),

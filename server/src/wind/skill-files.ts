@@ -62,6 +62,7 @@ async function readRows<Row>(path: string, schema: z.ZodType<Row>): Promise<Row[
       bom: true,
       columns: (names: string[]) => names.map((name) => name.toLowerCase()),
       delimiter: [',', ';', '\t'],
+      record_delimiter: ['\r\n', '\n', '\r'],
       trim: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
