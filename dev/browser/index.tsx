@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 import { registerRootComponent } from 'expo';
 import { DevApp } from '../DevApp';
 import { browserServices } from './browser-services';

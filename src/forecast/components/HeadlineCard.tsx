@@ -15,9 +15,10 @@ import { NoWakeNotice } from './NoWakeNotice';
 import { QualityRing } from './QualityRing';
 import { WakeStrip } from './WakeStrip';
 
-const RING_SIZE = 62;
-/** Below this window width the time and its countdown need smaller type to share a line. */
+const RING_SIZE = 60;
+// In a narrower window, or with a longer countdown, the time needs smaller type to stay on one line.
 const MIN_REGULAR_WIDTH = 375;
+const MAX_REGULAR_COUNTDOWN_LENGTH = 'in 59 min'.length;
 
 interface HeadlineCardProps {
   spot: Spot;
@@ -29,7 +30,7 @@ interface HeadlineCardProps {
 export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement {
   const outlook = useOutlook(spot);
   const units = useUnitFormat();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width: windowWidth } = useWindowDimensions();
   const timeZone = getTimeZone(spot);
 
   if (!outlook.nextWake) {
@@ -45,37 +46,32 @@ export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement 
   const countdown = formatCountdown(nextWake, nowMs);
   const isArriving = countdown === ARRIVING_NOW_TEXT;
   const clockTime = formatClockTime(getArrivalTimeMs(nextWake), timeZone);
+  const timing = isArriving ? clockTime : formatArrivalWindow(nextWake, timeZone);
+  const isCompact = windowWidth < MIN_REGULAR_WIDTH || countdown.length > MAX_REGULAR_COUNTDOWN_LENGTH;
   return (
     <FloatingSurface testID="headline" style={styles.card}>
-      <View style={styles.topLine}>
+      <View style={[styles.besideRing, styles.picker]}>
         <SpotPicker spot={spot} variant="inline" />
-        <Text color="labelTertiary">
-          {isUpdating ? 'Updating…' : isArriving ? clockTime : formatArrivalWindow(nextWake, timeZone)}
-        </Text>
       </View>
       <Touchable
         accessibilityHint="Opens this spot’s forecast"
         onPress={() => router.push(`/spots/${spot.id}`)}
-        style={styles.body}
       >
-        <View style={styles.besideRing}>
-          <Text variant="hero" color={isArriving ? 'accent' : 'label'} style={isNarrow && styles.narrowTime}>
-            {isArriving ? countdown : clockTime}
-            {!isArriving && (
-              <Text
-                variant="row"
-                weight="bold"
-                color="accent"
-                style={isNarrow ? styles.narrowCountdown : styles.countdown}
-              >
-                , {countdown.replaceAll(' ', '\u00A0')}
-              </Text>
-            )}
-          </Text>
-          <Text color="labelSecondary" numberOfLines={2}>
-            {describeWake(nextWake, units)}
-          </Text>
-        </View>
+        <Text
+          variant="hero"
+          color={isArriving ? 'accent' : 'label'}
+          style={[styles.besideRing, isCompact && styles.compactTime]}
+        >
+          {isArriving ? countdown : clockTime}
+          {!isArriving && (
+            <Text weight="bold" color="accent" style={isCompact ? styles.compactCountdown : styles.countdown}>
+              , {countdown.replaceAll(' ', '\u00A0')}
+            </Text>
+          )}
+        </Text>
+        <Text color="labelSecondary" numberOfLines={2} style={styles.description}>
+          {describeWake(nextWake, units)} · {isUpdating ? 'Updating…' : timing.replaceAll(' ', '\u00A0')}
+        </Text>
         <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
         <View style={styles.ring}>
           <QualityRing quality={nextWake.quality} size={RING_SIZE} />
@@ -87,11 +83,11 @@ export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, paddingTop: 14, paddingBottom: 12 },
-  topLine: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: RING_SIZE + 4, zIndex: 1 },
-  body: { gap: 6 },
+  picker: { zIndex: 1 },
   besideRing: { marginRight: RING_SIZE + 4 },
   countdown: { fontSize: 19, lineHeight: 40 },
-  narrowTime: { fontSize: 27, lineHeight: 32 },
-  narrowCountdown: { fontSize: 15, lineHeight: 32 },
-  ring: { position: 'absolute', top: -10, right: 0 },
+  compactTime: { fontSize: 28 },
+  compactCountdown: { fontSize: 16, lineHeight: 40 },
+  description: { marginBottom: 6 },
+  ring: { position: 'absolute', top: -21, right: 0 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { FORECAST_HORIZON_MS, getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
 import { getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
-import { HOUR_MS } from '@/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { formatLocalTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -12,8 +12,10 @@ const BAR_WIDTH = 7;
 const MIN_BAR_HEIGHT = 7;
 const MAX_BAR_HEIGHT = 30;
 const LABEL_WIDTH = 44;
-/** Hour labels keep this share of the strip clear of "Now" and of the right edge. */
-const LABEL_RANGE = { min: 0.17, max: 0.95 };
+/** An earlier hour label would touch "Now". */
+const FIRST_LABEL_LEAD_MS = 30 * MINUTE_MS;
+/** A later hour label would cross the right edge, so it is held back by up to this long. */
+const LAST_LABEL_MARGIN_MS = 9 * MINUTE_MS;
 
 interface WakeStripProps {
   predictions: readonly Prediction[];
@@ -28,11 +30,8 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
   const theme = useTheme();
   const getShare = (timeMs: number): number => clamp((timeMs - nowMs) / FORECAST_HORIZON_MS, 0, 1);
   const getOffset = (timeMs: number): DimensionValue => `${getShare(timeMs) * 100}%`;
-  const hourTimesMs = range(
-    Math.ceil(nowMs / HOUR_MS) * HOUR_MS,
-    nowMs + FORECAST_HORIZON_MS,
-    HOUR_MS,
-  ).filter((timeMs) => getShare(timeMs) >= LABEL_RANGE.min && getShare(timeMs) <= LABEL_RANGE.max);
+  const endMs = nowMs + FORECAST_HORIZON_MS;
+  const hourTimesMs = range(Math.ceil((nowMs + FIRST_LABEL_LEAD_MS) / HOUR_MS) * HOUR_MS, endMs, HOUR_MS);
   const labelProps = { color: 'labelTertiary', allowFontScaling: false } as const;
   const labelStyle = { fontSize: 12 * scale, lineHeight: 16 * scale };
   const label = `${predictions.length} ${predictions.length === 1 ? 'wake' : 'wakes'} in the next 3 hours`;
@@ -68,7 +67,11 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
             style={[
               labelStyle,
               styles.hour,
-              { left: getOffset(timeMs), width: LABEL_WIDTH * scale, marginLeft: (-LABEL_WIDTH * scale) / 2 },
+              {
+                left: getOffset(Math.min(timeMs, endMs - LAST_LABEL_MARGIN_MS)),
+                width: LABEL_WIDTH * scale,
+                marginLeft: (-LABEL_WIDTH * scale) / 2,
+              },
             ]}
           >
             {formatLocalTime(timeMs, timeZone, 'h A')}
