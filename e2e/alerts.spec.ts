@@ -1,9 +1,11 @@
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import { WEST_POINT } from './support/spots';
+import { createSpot, WEST_POINT } from './support/spots';
 import { getDeliveredPushes, injectWake, openWithAlertsOn, waitForUploads } from './support/subscription';
 
 const MINUTE_MS = 60_000;
+/** No lane passes here, so the forecast keeps an injected ship on its straight course and its arrival exact. */
+const LA_PUSH = createSpot('La Push', 47.9, -124.655);
 const GULF_SPIRIT = { name: 'GULF SPIRIT', mmsi: 366000001 };
 
 function getNotification({ page }: AppDriver) {
@@ -14,20 +16,19 @@ function changeRule(app: AppDriver, action: () => Promise<unknown>) {
   return waitForUploads(app, ['/alerts/rules'], action);
 }
 
-test.beforeEach(({ app }) => openWithAlertsOn(app, WEST_POINT));
-
 test('acceptance 5: a single push arrives 20 min before arrival, and none during quiet hours', async ({
   app,
   page,
 }) => {
+  await openWithAlertsOn(app, LA_PUSH);
   await expect(page.getByRole('radio', { name: 'Quality 5 of 10' })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: '20 minutes before' })).toBeChecked();
-  await injectWake(app, WEST_POINT, 23);
+  await injectWake(app, LA_PUSH, 23);
   await app.advanceClock(2 * MINUTE_MS);
   expect(await getDeliveredPushes(app)).toEqual([]);
 
   await app.advanceClock(MINUTE_MS + 1000);
-  await expect(getNotification(app)).toContainText(/2:2\d PM, in 20 min · West Point/);
+  await expect(getNotification(app)).toContainText(/2:2\d PM, in 20 min · La Push/);
   await expect(getNotification(app)).toContainText('Quality 7 wake, about 1.4 ft, from Pacific Trial');
   await page.getByRole('button', { name: 'Dismiss notification' }).click();
   for (let cycle = 0; cycle < 5; cycle++) await app.advanceClock(4 * MINUTE_MS);
@@ -35,12 +36,13 @@ test('acceptance 5: a single push arrives 20 min before arrival, and none during
 
   await page.getByRole('button', { name: 'Quiet hours' }).click();
   await changeRule(app, () => page.getByLabel('Quiet hours start').fill('14:00'));
-  await injectWake(app, WEST_POINT, 21, GULF_SPIRIT);
+  await injectWake(app, LA_PUSH, 21, GULF_SPIRIT);
   for (let cycle = 0; cycle < 5; cycle++) await app.advanceClock(4 * MINUTE_MS);
   expect(await getDeliveredPushes(app)).toHaveLength(1);
 });
 
 test('acceptance 6: with a daily limit of 1, a second ship sends no push', async ({ app, page }) => {
+  await openWithAlertsOn(app, WEST_POINT);
   const lowerButton = page.getByRole('button', { name: 'Lower the daily limit' });
   for (let limit = 6; limit > 1; limit--) await changeRule(app, () => lowerButton.click());
   await injectWake(app, WEST_POINT, 19);
@@ -55,6 +57,7 @@ test('acceptance 7: "Mute ship" stops the alerts for that ship and lists it as m
   app,
   page,
 }) => {
+  await openWithAlertsOn(app, WEST_POINT);
   await changeRule(app, () => page.getByRole('checkbox', { name: '10 minutes before' }).click());
   await injectWake(app, WEST_POINT, 19, GULF_SPIRIT);
   await waitForUploads(app, ['/alerts/muted-ships'], () =>
@@ -69,26 +72,32 @@ test('acceptance 7: "Mute ship" stops the alerts for that ship and lists it as m
 });
 
 test('a tap on an alert opens its spot', async ({ app, page }) => {
+  await openWithAlertsOn(app, WEST_POINT);
   await injectWake(app, WEST_POINT, 19);
   await getNotification(app).getByText('West Point').click();
   await expect(page).toHaveURL(new RegExp(`/spots/${WEST_POINT.id}`));
 });
 
 test('a snooze made offline survives a restart and reaches the server', async ({ app, page }) => {
+  await openWithAlertsOn(app, WEST_POINT);
   await injectWake(app, WEST_POINT, 19);
   await expect(getNotification(app)).toBeVisible();
   await app.setOffline(true);
   await page.getByRole('button', { name: 'Snooze pin 3h' }).click();
   await expect(page.getByText(/^Until 5:0\d PM/)).toBeVisible();
 
-  await page.goto('about:blank');
-  await app.setOffline(false);
-  await waitForUploads(app, [`/alerts/rules/${WEST_POINT.id}/snooze`], () => page.goto('/'));
+  await page.reload();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await waitForUploads(app, [`/alerts/rules/${WEST_POINT.id}/snooze`], async () => {
+    await app.setOffline(false);
+    await page.reload();
+  });
   await injectWake(app, WEST_POINT, 18, GULF_SPIRIT);
   expect(await getDeliveredPushes(app)).toHaveLength(1);
 });
 
 test('a filter set without an account applies to the alerts', async ({ app, page }) => {
+  await openWithAlertsOn(app, WEST_POINT);
   await page.getByRole('button', { name: 'Spot filters' }).click();
   await changeRule(app, () => page.getByRole('radio', { name: 'South' }).click());
   await injectWake(app, WEST_POINT, 19);
@@ -97,6 +106,7 @@ test('a filter set without an account applies to the alerts', async ({ app, page
 });
 
 test('a lapse pauses the rule, and renewing resumes it', async ({ app, page }) => {
+  await openWithAlertsOn(app, WEST_POINT);
   await app.postControl('/billing/lapse');
   await page.reload();
   await expect(page.getByText('Alerts are paused')).toBeVisible();

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
 import type { TimePickerProps } from '@/services/time-picker';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
 import { FONTS } from '@/ui/typography';
+import type { ReactElement } from 'react';
 
 export function BrowserTimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
   const theme = useTheme();

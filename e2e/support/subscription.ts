@@ -33,7 +33,7 @@ export async function openWithAlertsOn(app: AppDriver, spot: Spot) {
   );
 }
 
-/** Adds a northbound ship whose wake, of quality 7, reaches a spot on Puget Sound's eastern shore. */
+/** Adds a northbound ship whose wake, of quality 7, reaches a spot that has open water to its west. */
 export function injectWake(app: AppDriver, { lat, lon }: Spot, arrivalInMinutes: number, ship: object = {}) {
   return app.postControl('/feed/ships', { lat, lon, distanceM: 1000, arrivalInMinutes, ...ship });
 }

@@ -9,11 +9,11 @@ import { useServices } from '@/services/services';
 import { usePurchase } from '@/subscription/hooks/usePurchase';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { Button } from '@/ui/Button';
-import { PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
-import { usePageStyle } from '@/ui/usePageStyle';
 import { WakeIllustration } from '@/ui/WakeIllustration';
+import { PAGE_MARGIN } from '@/ui/metrics';
+import { usePageStyle } from '@/ui/usePageStyle';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanPicker } from './PlanPicker';
@@ -58,7 +58,7 @@ export function PaywallScreen(): ReactElement {
           <PlanPicker plansQuery={plansQuery} selectedPlanId={selectedPlanId} onSelect={setSelectedPlanId} />
         </View>
         <Text color="labelSecondary" align="center">
-          Every plan has the same features. No free trial.
+          Every plan has the same features. No&nbsp;free&nbsp;trial.
         </Text>
         {notice && <PurchaseNoticeBanner {...notice} />}
         <View>
