@@ -26,7 +26,10 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
-        { alphabetize: { order: 'asc' }, groups: ['builtin', 'external', 'internal', 'parent', 'sibling'] },
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        },
       ],
     },
   },
