@@ -10,7 +10,7 @@ export function BoardTitle({ spotName, subject }: { spotName: string; subject: s
       <BoardText size={30} weight="semibold" color="labelSecondary" numberOfLines={1} style={styles.name}>
         {spotName}
       </BoardText>
-      <BoardText size={30} weight="semibold" color="labelSecondary">
+      <BoardText size={30} weight="semibold" color="labelSecondary" style={styles.subject}>
         {` · ${subject}`}
       </BoardText>
     </View>
@@ -47,4 +47,5 @@ export function BoardFigure({ value, unit, qualifier, qualifierColor }: BoardFig
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline' },
   name: { flexShrink: 1 },
+  subject: { flexShrink: 0 },
 });

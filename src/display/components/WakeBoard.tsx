@@ -27,7 +27,7 @@ function WakeBoard({ spot, footer }: { spot: Spot; footer: ReactNode }): ReactEl
         <View style={[StyleSheet.absoluteFill, { left: chartLeft }]}>
           <DisplayChart spot={spot} fadeWidth={CHART_FADE_WIDTH * scale} />
         </View>
-        <View style={[styles.column, { width: COLUMN_WIDTH * scale, gap: 32 * scale }]}>
+        <View style={[styles.column, { width: COLUMN_WIDTH * scale, gap: 20 * scale }]}>
           <NextWakePanel spot={spot} />
           <View style={styles.landscapeFooter}>{footer}</View>
         </View>
