@@ -69,7 +69,6 @@ test('display offline', async ({ app, page }) => {
     spots: [createSpot('Discovery Park North Beach by the Lights', 47.662, -122.4375)],
   });
   await expect(page.getByTestId('next-wake')).toContainText(/[AP]M/);
-  await saveSizes(app, 'display-long-name', ['phone', 'tablet']);
   await app.setOffline(true);
   await app.advanceClock(12 * MINUTE_MS);
   await expect(page.getByText(/Offline · updated/)).toBeVisible();

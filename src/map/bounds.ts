@@ -6,13 +6,6 @@ const GRID_CELLS_PER_SPAN = 4;
 const MAX_LATITUDE_DEG = 90;
 const MAX_LONGITUDE_DEG = 180;
 
-export function containsCoordinate(
-  [west, south, east, north]: BoundingBox,
-  { lat, lon }: Coordinate,
-): boolean {
-  return lon >= west && lon <= east && lat >= south && lat <= north;
-}
-
 /** Returns the smallest box around `coordinates`, which must not be empty. */
 export function getBounds(coordinates: readonly Coordinate[]): BoundingBox {
   return coordinates.reduce<BoundingBox>(
@@ -24,6 +17,21 @@ export function getBounds(coordinates: readonly Coordinate[]): BoundingBox {
     ],
     [Infinity, Infinity, -Infinity, -Infinity],
   );
+}
+
+function getArea([west, south, east, north]: BoundingBox): number {
+  return Math.max(0, east - west) * Math.max(0, north - south);
+}
+
+/** Returns the intersection over the union: 1 for equal boxes and 0 for separate ones. */
+export function getOverlapRatio(first: BoundingBox, second: BoundingBox): number {
+  const sharedArea = getArea([
+    Math.max(first[0], second[0]),
+    Math.max(first[1], second[1]),
+    Math.min(first[2], second[2]),
+    Math.min(first[3], second[3]),
+  ]);
+  return sharedArea / (getArea(first) + getArea(second) - sharedArea);
 }
 
 function snapRange(min: number, max: number, cellDeg: number, limitDeg: number): [min: number, max: number] {

@@ -1,4 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { maxBy } from 'es-toolkit';
+import type { BoundingBox } from '@/services/map';
+import { getOverlapRatio } from './bounds';
 
 const KEY_PREFIX = 'map/';
 const INDEX_KEY = 'map-index';
@@ -49,18 +52,20 @@ export function writeMapCache(key: string, value: unknown): Promise<void> {
   return lastWrite;
 }
 
-/** Fetches a value and keeps it on the device. When the fetch fails, returns the kept value if there is one. */
-export async function loadThroughMapCache<Value>(
-  key: string,
-  fetchValue: () => Promise<Value>,
-): Promise<Value> {
-  try {
-    const value = await fetchValue();
-    void writeMapCache(key, value);
-    return value;
-  } catch (error) {
-    const storedValue = await readMapCache<Value>(key);
-    if (storedValue === null) throw error;
-    return storedValue;
-  }
+function getAreaKey(layer: string, bounds: BoundingBox): string {
+  return `${layer}/${JSON.stringify(bounds)}`;
+}
+
+export function writeMapArea(layer: string, bounds: BoundingBox, value: unknown): Promise<void> {
+  return writeMapCache(getAreaKey(layer, bounds), value);
+}
+
+/** Returns the stored area of `layer` that best matches `bounds`, or null when none overlaps them. */
+export async function readClosestMapArea<Value>(layer: string, bounds: BoundingBox): Promise<Value | null> {
+  const layerPrefix = `${KEY_PREFIX}${layer}/`;
+  const candidates = ((await readEntry<CacheIndex>(INDEX_KEY)) ?? [])
+    .filter(([key]) => key.startsWith(layerPrefix))
+    .map(([key]) => ({ key, overlap: getOverlapRatio(JSON.parse(key.slice(layerPrefix.length)), bounds) }));
+  const closest = maxBy(candidates, ({ overlap }) => overlap);
+  return closest && closest.overlap > 0 ? readEntry<Value>(closest.key) : null;
 }

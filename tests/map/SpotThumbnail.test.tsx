@@ -1,8 +1,8 @@
 import { encode } from '@mapbox/polyline';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Circle, Path } from 'react-native-svg';
-import { queryClient } from '@/api/query-client';
 import { SpotThumbnail } from '@/map/components/SpotThumbnail';
+import { writeMapArea } from '@/map/map-cache';
 import { darkTheme } from '@/ui/theme';
 import { installFakeApi } from '../support/fake-api';
 import { renderWithServices } from '../support/render';
@@ -26,16 +26,12 @@ it('draws the land around the spot', async () => {
   );
 });
 
-it('keeps the last land when a new area fails to load', async () => {
-  installFakeApi({ 'GET /shoreline': { polygons: [[ISLAND]] } });
-  renderWithServices(<SpotThumbnail coordinate={WEST_POINT} size={76} />);
-  await waitFor(() => screen.UNSAFE_getAllByType(Path));
-
+it('draws the stored land of a wider view when offline', async () => {
+  await writeMapArea('shoreline', [-123, 47, -122, 48], { polygons: [[ISLAND]] });
   installFakeApi();
-  screen.rerender(<SpotThumbnail coordinate={{ ...WEST_POINT, lat: 47.7 }} size={76} />);
-  await waitFor(() => expect(queryClient.getQueryCache().getAll().at(-1)?.state.status).toBe('error'));
+  renderWithServices(<SpotThumbnail coordinate={WEST_POINT} size={76} />);
 
-  expect(screen.UNSAFE_getAllByType(Path).at(-1)?.props.fill).toBe(darkTheme.land);
+  await waitFor(() => expect(screen.UNSAFE_getAllByType(Path).at(-1)?.props.fill).toBe(darkTheme.land));
 });
 
 it('still marks the spot without a shoreline', async () => {

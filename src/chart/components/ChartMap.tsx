@@ -59,7 +59,7 @@ function SizedChartMap({
       onBoundsChange={setVisibleBounds}
       onLongPress={onLongPress}
     >
-      <LanesLayer bbox={dataBounds.join(',')} metersPerPoint={getMetersPerPoint(viewport)} />
+      <LanesLayer bounds={dataBounds} metersPerPoint={getMetersPerPoint(viewport)} />
       <FerryRoutesLayer bounds={dataBounds} />
       {typeof routeMmsi === 'number' && <PredictedRouteLayer mmsi={routeMmsi} isActive={isActive} />}
       <SymbolsLayer {...symbolsProps} />

@@ -1,8 +1,9 @@
-import { clamp } from 'es-toolkit';
+import { clamp, isEqual } from 'es-toolkit';
 import { Fragment, memo, type ReactElement } from 'react';
 import { requestApi } from '@/api/client';
 import { useMapData } from '@/map/hooks/useMapData';
 import { decodePolyline } from '@/map/polyline';
+import type { BoundingBox } from '@/services/map';
 import { useServices } from '@/services/services';
 import { applyOpacity, useTheme } from '@/ui/theme';
 
@@ -10,12 +11,19 @@ const LANE_WIDTH_M = 600;
 const MAX_LANE_WIDTH_PT = 16;
 const LANE_DASH_PATTERN = [7, 6] as const;
 
-function LanesLayerContent({ bbox, metersPerPoint }: { bbox: string; metersPerPoint: number }): ReactElement {
+function LanesLayerContent({
+  bounds,
+  metersPerPoint,
+}: {
+  bounds: BoundingBox;
+  metersPerPoint: number;
+}): ReactElement {
   const theme = useTheme();
   const { Polyline } = useServices().map;
   const lanes = useMapData(
-    `lanes/${bbox}`,
-    () => requestApi('get', '/lanes', { query: { bbox } }),
+    'lanes',
+    bounds,
+    (bbox) => requestApi('get', '/lanes', { query: { bbox } }),
     (response) => response.lanes.map(({ id, polyline }) => ({ id, coordinates: decodePolyline(polyline) })),
   );
   const bandWidthPt = clamp(Math.round(LANE_WIDTH_M / metersPerPoint), 1, MAX_LANE_WIDTH_PT);
@@ -38,4 +46,4 @@ function LanesLayerContent({ bbox, metersPerPoint }: { bbox: string; metersPerPo
 }
 
 /** The shipping lanes, in the magenta of a paper chart. */
-export const LanesLayer = memo(LanesLayerContent);
+export const LanesLayer = memo(LanesLayerContent, isEqual);

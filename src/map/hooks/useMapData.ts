@@ -1,26 +1,31 @@
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { BoundingBox } from '@/services/map';
 import { SECOND_MS } from '@/time/durations';
-import { loadThroughMapCache } from '../map-cache';
+import { readClosestMapArea, writeMapArea } from '../map-cache';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
- * Loads map data that changes only with a server release, from the device when offline. While a new `key` loads or
- * fails it keeps the last data, so that a pan never blanks the map.
+ * Loads one layer's data for `bounds`, which changes only with a server release. Until the server answers it gives
+ * the previous area's data, and when the request fails, the closest area stored on the device.
  */
 export function useMapData<Response, Data>(
-  key: string,
-  fetchResponse: () => Promise<Response>,
+  layer: string,
+  bounds: BoundingBox,
+  fetchResponse: (bbox: string) => Promise<Response>,
   toData: (response: Response) => Data,
-): Data | undefined {
-  const { data } = useQuery({
-    queryKey: ['map-data', key],
-    queryFn: async () => toData(await loadThroughMapCache(key, fetchResponse)),
+): Data | null {
+  const { data: result } = useQuery({
+    queryKey: ['map-data', layer, bounds],
+    async queryFn() {
+      const response = await fetchResponse(bounds.join(',')).catch(() => null);
+      if (response !== null) void writeMapArea(layer, bounds, response);
+      const bestResponse = response ?? (await readClosestMapArea<Response>(layer, bounds));
+      return { data: bestResponse === null ? null : toData(bestResponse), isFromServer: response !== null };
+    },
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
-    refetchInterval: ({ state }) => state.data === undefined && RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) => !state.data?.isFromServer && RETRY_INTERVAL_MS,
   });
-  const [lastData, setLastData] = useState(data);
-  if (data !== undefined && data !== lastData) setLastData(data);
-  return lastData;
+  return result?.data ?? null;
 }

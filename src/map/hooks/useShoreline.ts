@@ -6,11 +6,10 @@ import { useMapData } from './useMapData';
 
 /** Returns the land in and around `bounds`, or null while there is none to draw. */
 export function useShoreline(bounds: BoundingBox): ShorelinePath | null {
-  const bbox = snapBounds(bounds).join(',');
-  const shoreline = useMapData(
-    `shoreline/${bbox}`,
-    () => requestApi('get', '/shoreline', { query: { bbox } }),
+  return useMapData(
+    'shoreline',
+    snapBounds(bounds),
+    (bbox) => requestApi('get', '/shoreline', { query: { bbox } }),
     ({ polygons }) => createShorelinePath(polygons),
   );
-  return shoreline ?? null;
 }
