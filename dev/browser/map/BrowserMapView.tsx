@@ -1,3 +1,7 @@
+import { Shoreline } from '@/map/components/Shoreline';
+import { getViewportBounds, unprojectPoint, type Viewport } from '@/map/projection';
+import type { MapViewProps } from '@/services/map';
+import { useTheme } from '@/ui/theme';
 import {
   useEffectEvent,
   useImperativeHandle,
@@ -7,12 +11,8 @@ import {
   type ReactElement,
 } from 'react';
 import Svg from 'react-native-svg';
-import { Shoreline } from '@/map/components/Shoreline';
-import { getViewportBounds, unprojectPoint, type Viewport } from '@/map/projection';
-import type { MapViewProps } from '@/services/map';
-import { useTheme } from '@/ui/theme';
-import { createCameraController, type CameraController } from './camera-controller';
 import { TownLabels } from './TownLabels';
+import { createCameraController, type CameraController } from './camera-controller';
 import { useLongPress } from './useLongPress';
 import { LiveViewportContext } from './viewport-context';
 

@@ -1,7 +1,7 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
 import type { Coordinate } from '@/geometry/coordinates';
 import { projectCoordinate } from '@/map/projection';
 import type { MarkerProps } from '@/services/map';
+import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { useLiveViewport } from './viewport-context';
 
 export function BrowserMarker({

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { projectCoordinate } from '@/map/projection';
 import type { PolylineProps } from '@/services/map';
+import type { ReactElement } from 'react';
 import { useLiveViewport } from './viewport-context';
 
 export function BrowserPolyline({ coordinates, color, width, dashPattern }: PolylineProps): ReactElement {

@@ -1,11 +1,11 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef } from 'react';
 import { requestApi } from '@/api/client';
 import { snapBounds } from '@/map/bounds';
 import { getViewportBounds, projectCoordinate } from '@/map/projection';
 import { intersectsRect, padRect } from '@/map/rects';
 import { useTheme } from '@/ui/theme';
 import { FONTS } from '@/ui/typography';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useLiveViewport } from './viewport-context';
 
 const MAX_TOWN_COUNT = 8;

@@ -1,5 +1,5 @@
-import { useEffect, useRef, type DOMAttributes } from 'react';
 import type { Point } from '@/services/map';
+import { useEffect, useRef, type DOMAttributes } from 'react';
 
 const LONG_PRESS_MS = 500;
 const MAX_MOVEMENT_PX = 8;

@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
 import type { Viewport } from '@/map/projection';
+import { createContext, use } from 'react';
 
 /** Changes on every frame of a pan or zoom. */
 export const LiveViewportContext = createContext<Viewport | null>(null);

@@ -5,10 +5,10 @@ import { SpotPicker } from '@/spots/components/SpotPicker';
 import type { Spot } from '@/spots/spot';
 import { SECOND_MS } from '@/time/durations';
 import { FloatingSurface } from '@/ui/FloatingSurface';
-import { PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
+import { PAGE_MARGIN } from '@/ui/metrics';
 import { type Board, selectBoard } from '../hooks/useDisplay';
 
 const AUTO_HIDE_MS = 12 * SECOND_MS;

@@ -6,9 +6,9 @@ import { getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
-import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { RADII } from '@/ui/metrics';
 import { useUnitFormat } from '@/units/useUnits';
 import { useShipArrivals } from '../hooks/useShipArrivals';
 
