@@ -22,7 +22,10 @@ function getYawRad(): number {
 }
 
 beforeEach(() => {
-  installFakeApi({ 'GET /predictions': createForecastResponse() });
+  installFakeApi({
+    'GET /predictions': createForecastResponse(),
+    'GET /vessels/366000001/riders': { riderCount: 14 },
+  });
 });
 
 it('names the ship with its type and the age of its position', async () => {
@@ -55,6 +58,11 @@ it('shows a dash for each value that the ship has not reported', async () => {
     wakePeriodS: null,
   });
   expect(screen.getAllByText('–')).toHaveLength(6);
+});
+
+it('counts the riders', async () => {
+  await openShipCard();
+  expect(screen.getByText(/\b14\b/)).toBeOnTheScreen();
 });
 
 describe('arrivals', () => {

@@ -1,8 +1,8 @@
+import { fitViewport, fromWorldPoint, toWorldPoint, type Viewport } from '@/map/projection';
+import type { MapHandle, Size } from '@/services/map';
 import { select } from 'd3-selection';
 import 'd3-transition';
 import { zoom, zoomIdentity, type D3ZoomEvent, type ZoomTransform } from 'd3-zoom';
-import { fitViewport, fromWorldPoint, toWorldPoint, type Viewport } from '@/map/projection';
-import type { MapHandle, Size } from '@/services/map';
 
 const MIN_ZOOM = 4;
 const MAX_ZOOM = 17;

@@ -5,6 +5,7 @@ import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import type { Insets } from '@/map/projection';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import type { Rect } from '@/services/map';
+import { InterruptedRecordingCard } from '@/sessions/components/InterruptedRecordingCard';
 import type { Spot } from '@/spots/spot';
 import { useTideDescription } from '@/tides/hooks/useTides';
 import type { Chart } from '../hooks/useChart';
@@ -50,6 +51,7 @@ export function ChartCards({
     >
       {spot ? <SpotHeadline spot={spot} /> : <FirstRunCard />}
       {viewport && <TrafficBanner traffic={traffic} coordinate={viewport.center} />}
+      <InterruptedRecordingCard />
       <RatingPromptCard />
     </View>
   );

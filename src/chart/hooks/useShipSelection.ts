@@ -5,7 +5,7 @@ import { getVesselCoordinate, type Vessel } from '@/vessels/vessel';
 import type { Chart } from './useChart';
 
 /** How much of the chart the ship card usually covers. */
-const SHIP_CARD_HEIGHT_PT = 610;
+const SHIP_CARD_HEIGHT_PT = 640;
 const MIN_UNCOVERED_HEIGHT_PT = 60;
 
 interface Selection {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { MuteShipButton } from '@/alerts/components/MuteShipButton';
 import { FerrySailings } from '@/ferries/components/FerrySailings';
+import { RiddenBy } from '@/sessions/components/RiddenBy';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
@@ -43,6 +44,7 @@ export function ShipCard({ vessel, isGreyed, onClose }: ShipCardProps): ReactEle
     >
       <HullView vessel={vessel} />
       <ShipStats vessel={vessel} />
+      <RiddenBy mmsi={vessel.mmsi} />
       <ShipArrivalList mmsi={vessel.mmsi} onSpotPress={openSpot} />
       {vessel.type === 'ferry' && <FerrySailings mmsi={vessel.mmsi} />}
       <MuteShipButton mmsi={vessel.mmsi} name={vessel.name} />
