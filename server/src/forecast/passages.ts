@@ -7,7 +7,8 @@ const UUID_NAMESPACE = '5f0c1c0e-7d0b-4b6e-9a55-0d3f6f1b8a21';
 /** Length of the first three groups of a UUID with their hyphens, which hold its first 64 bits. */
 const UUID_HALF_LENGTH = 19;
 
-// The gap between the two speeds keeps a manoeuvring ship from starting one passage after another.
+// A stop counts only after a real departure, so that manoeuvres at a berth start no further passages.
+const DEPARTED_DISTANCE_M = 1000;
 const DEPARTED_SPEED_KN = 6;
 const STOPPED_SPEED_KN = 3;
 const REVERSAL_ANGLE_DEG = 150;
@@ -66,12 +67,13 @@ export function appendPassages(passages: Passage[], track: readonly TrackPoint[]
 /** Returns the times at which the vessel stopped or turned back. */
 export function findPassageEnds(track: readonly TrackPoint[]): number[] {
   const endTimesMs: number[] = [];
+  let [origin] = track;
   let hasDeparted = false;
   let recentCourses: { timeMs: number; courseDeg: number }[] = [];
   for (const [index, point] of track.entries()) {
     let hasEnded = hasDeparted && point.speedKn < STOPPED_SPEED_KN;
     if (point.speedKn >= DEPARTED_SPEED_KN) {
-      hasDeparted = true;
+      hasDeparted ||= getDistanceM(origin ?? point, point) >= DEPARTED_DISTANCE_M;
       const previous = track[index - 1];
       if (previous && getDistanceM(previous, point) >= MIN_COURSE_SEGMENT_M) {
         const courseDeg = getBearingDeg(previous, point);
@@ -84,6 +86,7 @@ export function findPassageEnds(track: readonly TrackPoint[]): number[] {
     }
     if (hasEnded) {
       endTimesMs.push(point.timeMs);
+      origin = point;
       hasDeparted = false;
       recentCourses = [];
     }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
+import { forEachInSlices } from '../common/event-loop.js';
 import { createRuler, toLonLat } from '../common/geometry.js';
 import { DAY_MS, HOUR_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
@@ -12,6 +13,7 @@ import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { PassageStore } from './passage-store.js';
 import { identifyPassages } from './passages.js';
 import { createPredictions, type ForecastTarget, type Prediction } from './predictions.js';
+import type { TrackPasses } from './track-index.js';
 
 const RECENT_DURATION_MS = DAY_MS;
 /** The slowest wake needs 49 min to cover the largest pass distance. */
@@ -36,9 +38,11 @@ export class RecentWakesService {
     const fromMs = nowMs - RECENT_DURATION_MS;
     const box = createRuler(target.lat).bufferPoint(toLonLat(target), SEARCH_RADIUS_M);
     const vesselTracks = await this.history.findTracksInBox(fromMs - MAX_WAKE_DELAY_MS, nowMs, box);
-    const trackPasses = vesselTracks
-      .flatMap((vesselTrack) => this.createTrack(vesselTrack) ?? [])
-      .map((track) => ({ track, passes: findPasses(track.points, target) }));
+    const trackPasses: TrackPasses[] = [];
+    await forEachInSlices(vesselTracks, (vesselTrack) => {
+      const track = this.createTrack(vesselTrack);
+      if (track) trackPasses.push({ track, passes: findPasses(track.points, target) });
+    });
     return createPredictions(trackPasses, target, {
       conditions: this.tides,
       isPassIncluded: ({ arrivalTimeMs }) => arrivalTimeMs > fromMs && arrivalTimeMs <= nowMs,
