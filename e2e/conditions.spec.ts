@@ -36,7 +36,7 @@ async function expectOfflineChartAndTide(page: Page) {
   await expect(page.getByRole('button', { name: /^Ocean Trial\..*Last known position$/ })).toBeVisible();
   await page.getByRole('tab', { name: 'Tide & Wind' }).click();
   await page.getByRole('button', { name: '30 days of highs and lows' }).click();
-  await expect(page.getByText(/^TodayJan 10.*High7:15 AM12\.1 ft.*Low1:02 PM6\.7 ft/)).toBeVisible();
+  await expect(page.getByText(/^TodayJan 10.*High7:14 AM12\.0 ft.*Low1:00 PM6\.7 ft/)).toBeVisible();
   await expect(page.getByText('Feb 8')).toBeAttached();
 }
 

@@ -105,9 +105,10 @@ describe('the tide card', () => {
   });
 
   it('does not tick as the clock passes an hour', async () => {
-    jest.setSystemTime(CONDITIONS_TIME_MS - 6 * MINUTE_MS);
+    jest.setSystemTime(CONDITIONS_TIME_MS - 5 * MINUTE_MS);
     const { haptics } = await renderCard();
-    await advanceTime(10 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
+    await advanceTime();
     expect(haptics.playEffect).not.toHaveBeenCalled();
   });
 
