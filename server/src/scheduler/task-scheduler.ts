@@ -32,6 +32,7 @@ export class TaskScheduler implements OnModuleDestroy {
   private readonly shutdownController = new AbortController();
   private readonly states: TaskState[] = [];
   private timer: NodeJS.Timeout | undefined;
+  private orderedRunCount = 0;
 
   constructor(
     private readonly clock: Clock,
@@ -46,6 +47,8 @@ export class TaskScheduler implements OnModuleDestroy {
   startTimer(): void {
     this.timer = setInterval(() => {
       void this.leaderElection.tryAcquireLock();
+      // A task that the timer started now would run ahead of the earlier stages of `runDueTasks`.
+      if (this.orderedRunCount > 0) return;
       for (const state of this.states) {
         if (this.isDue(state)) void this.startRun(state);
       }
@@ -54,10 +57,15 @@ export class TaskScheduler implements OnModuleDestroy {
 
   /** Runs the due tasks one after another in stage order, so that each reads the results of those before it. */
   async runDueTasks(): Promise<void> {
-    await this.leaderElection.tryAcquireLock();
-    for (const state of this.states) {
-      await state.activeRun;
-      if (this.isDue(state)) await this.startRun(state);
+    this.orderedRunCount += 1;
+    try {
+      await this.leaderElection.tryAcquireLock();
+      for (const state of this.states) {
+        while (state.activeRun) await state.activeRun;
+        if (this.isDue(state)) await this.startRun(state);
+      }
+    } finally {
+      this.orderedRunCount -= 1;
     }
   }
 
