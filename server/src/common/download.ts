@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 export interface DownloadLimits {
   maxBytes: number;
   timeoutMs: number;
@@ -15,7 +17,7 @@ export async function downloadBody(url: string, limits: DownloadLimits): Promise
   // AbortSignal.any leaks on Node 20 when one of its signals lives as long as the process.
   limits.signal?.addEventListener('abort', abortDownload);
   try {
-    const response = await fetch(url, { signal: controller.signal });
+    const response = await fetch(createRequest(url), { signal: controller.signal });
     if (!response.ok) throw new Error(`HTTP status ${response.status}`);
     const chunks: Uint8Array[] = [];
     let byteCount = 0;
@@ -33,4 +35,19 @@ export async function downloadBody(url: string, limits: DownloadLimits): Promise
     limits.signal?.removeEventListener('abort', abortDownload);
     abortDownload();
   }
+}
+
+/** Returns `url` without the parts that can hold a secret, for a log line or an error message. */
+export function redactUrl(url: string): string {
+  const { origin, pathname } = new URL(url);
+  return origin + pathname;
+}
+
+/** fetch refuses an address with a user or password, and quotes both in its error. */
+function createRequest(url: string): Request {
+  const { origin, pathname, search, username, password } = new URL(url);
+  const credentials = Buffer.from(`${unescape(username)}:${unescape(password)}`).toString('base64');
+  return new Request(origin + pathname + search, {
+    headers: username || password ? { authorization: `Basic ${credentials}` } : {},
+  });
 }

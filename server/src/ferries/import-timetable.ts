@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { sumBy } from 'es-toolkit';
 import type { Repository } from 'typeorm';
-import { downloadBody } from '../common/download.js';
+import { downloadBody, redactUrl } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
 import { getLocalDate } from '../common/time-zones.js';
 import { MINUTE_MS } from '../common/units.js';
@@ -29,9 +29,8 @@ export async function importTimetable(
   nowMs: number,
   signal?: AbortSignal,
 ): Promise<ImportResult> {
-  const isUrl = /^https?:\/\//i.test(source);
-  // The query string of an address can hold a key.
-  const sourceName = isUrl ? source.replace(/\?.*/, '') : source;
+  const isUrl = /^https?:\/\//i.test(source) && URL.canParse(source);
+  const sourceName = isUrl ? redactUrl(source) : source;
   try {
     const zip = isUrl
       ? await downloadBody(source, { maxBytes: MAX_ARCHIVE_BYTES, timeoutMs: DOWNLOAD_TIMEOUT_MS, signal })

@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { downloadBody, redactUrl } from './download.js';
+
+const LIMITS = { maxBytes: 1000, timeoutMs: 20_000 };
+
+/** Starts a server that answers with the request's Authorization header, and returns its host and port. */
+async function startEchoServer() {
+  const server = createServer((request, response) => response.end(request.headers.authorization ?? 'none'));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  return `127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+describe('downloadBody', () => {
+  it('sends the user and password of an address as basic authentication', async () => {
+    const body = await downloadBody(`http://kai:p%40ss@${await startEchoServer()}/`, LIMITS);
+
+    expect(body.toString()).toBe(`Basic ${btoa('kai:p@ss')}`);
+  });
+
+  it('sends no authentication for an address without a user', async () => {
+    expect((await downloadBody(`http://${await startEchoServer()}/`, LIMITS)).toString()).toBe('none');
+  });
+});
+
+describe('redactUrl', () => {
+  it('leaves out the password and the query string', () => {
+    expect(redactUrl('https://kai:secret@example.org/gtfs.zip?key=secret')).toBe(
+      'https://example.org/gtfs.zip',
+    );
+  });
+});
