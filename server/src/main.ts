@@ -2,11 +2,13 @@ import { createExpoPushSender } from './alerts/expo-push-sender.js';
 import { SystemClock } from './common/clock.js';
 import { exitWithError } from './common/errors.js';
 import { createApp } from './create-app.js';
+import { assertMigrated, runWithConnection } from './database/run-with-data-source.js';
 import { TaskScheduler } from './scheduler/task-scheduler.js';
 import { parseEnvironment, settingsSchema } from './settings/settings.js';
 
 try {
   const settings = parseEnvironment(settingsSchema, process.env);
+  await runWithConnection(assertMigrated);
   const app = await createApp(settings, {
     clock: new SystemClock(),
     pushSender: createExpoPushSender(settings),

@@ -1,5 +1,5 @@
 import { exitWithError } from './common/errors.js';
-import { runWithDataSource } from './database/run-with-data-source.js';
+import { runWithConnection } from './database/run-with-data-source.js';
 
-const migrations = await runWithDataSource((dataSource) => dataSource.runMigrations()).catch(exitWithError);
+const migrations = await runWithConnection((dataSource) => dataSource.runMigrations()).catch(exitWithError);
 console.log(`Applied ${migrations.length} pending migrations`);
