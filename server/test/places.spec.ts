@@ -1,16 +1,19 @@
-import { Readable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../src/common/units.js';
 import { isOnLand } from '../src/geography/land.js';
 import { importPlaces } from '../src/places/import-places.js';
 import { ImportedPlace } from '../src/places/imported-place.entity.js';
+import { writeTemporaryFile } from './support/temporary-files.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
 const GNIS_HEADER = 'feature_id|feature_name|feature_class|state_name|county_name|prim_lat_dec|prim_long_dec';
 const COASTAL_ROW = '1|Quillback Spit|Cape|Washington|King|47.64|-122.412';
 
-function importRows(server: TestServer, ...rows: string[]) {
-  return importPlaces(server.dataSource, Readable.from([[GNIS_HEADER, ...rows].join('\n')]));
+async function importRows(server: TestServer, ...rows: string[]) {
+  return importPlaces(
+    server.dataSource,
+    await writeTemporaryFile('names.txt', [GNIS_HEADER, ...rows].join('\n')),
+  );
 }
 
 async function searchPlaces(server: TestServer, query: Record<string, string | number>) {
@@ -121,7 +124,7 @@ describe('importPlaces', () => {
   });
 
   it('fails with the first cause when no row is usable', async () => {
-    const importing = importRows(await startTestServer(), COASTAL_ROW.replace('47.64', '47,64'));
-    await expect(importing).rejects.toThrow('line 2: invalid prim_lat_dec "47,64"');
+    const importing = importRows(await startTestServer(), COASTAL_ROW.replace('47.64', '473824N'));
+    await expect(importing).rejects.toThrow('line 2: prim_lat_dec "473824N" is invalid');
   });
 });

@@ -18,7 +18,7 @@ export const coordinateQuerySchema = z.object({
   lon: createQueryNumberSchema(longitudeSchema),
 });
 
-export const boundingBoxQuerySchema = z
+const boundingBoxTextSchema = z
   .string()
   .describe('west,south,east,north in degrees')
   .transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN)))
@@ -32,6 +32,9 @@ export const boundingBoxQuerySchema = z
     ([west, south, east, north]: BoundingBox) => west < east && south < north,
     'must have west < east and south < north',
   );
+
+export const boxQuerySchema = z.object({ bbox: boundingBoxTextSchema });
+export type BoxQuery = z.infer<typeof boxQuerySchema>;
 
 /** Free text from a user, trimmed. PostgreSQL cannot store U+0000. */
 export function createTextSchema(maxLength: number): z.ZodString {

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { type BoundingBox, type Coordinate, createRuler, getDistanceM } from '../common/geometry.js';
 import { SECOND_MS } from '../common/units.js';
 import { getBoundingBox } from '../geography/boxes.js';
+import type { TrackPoint } from '../wakes/track.js';
 import { createCrossingProfile, getProgress } from './crossing-motion.js';
 import { MeasuredLine } from './measured-line.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
@@ -21,11 +22,6 @@ export interface CrossingGeometry {
   terminalRadiusM: number;
 }
 
-export interface PathPoint extends Coordinate {
-  timeMs: number;
-  speedKn: number;
-}
-
 const geometries = new WeakMap<Crossing, CrossingGeometry>();
 
 export function getCrossingGeometry(crossing: Crossing): CrossingGeometry {
@@ -43,7 +39,7 @@ export function isAtTerminal(
 }
 
 /** Returns where a punctual ferry is, every 30 s from departure to arrival. */
-export function createSailingPath({ crossing, departureMs, arrivalMs }: ScheduledSailing): PathPoint[] {
+export function createSailingPath({ crossing, departureMs, arrivalMs }: ScheduledSailing): TrackPoint[] {
   const { line } = getCrossingGeometry(crossing);
   const profile = createCrossingProfile(line.lengthM, arrivalMs - departureMs);
   return [...range(departureMs, arrivalMs, PATH_STEP_MS), arrivalMs].map((timeMs) => {

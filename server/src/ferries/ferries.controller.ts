@@ -1,15 +1,9 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
+import { type BoxQuery, boxQuerySchema } from '../common/schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
-import { type BoxQuery, boxQuerySchema } from '../vessels/vessels.schemas.js';
-import {
-  type FerryMap,
-  ferryMapSchema,
-  type FerrySailings,
-  ferrySailingsSchema,
-  type MmsiParams,
-  mmsiParamsSchema,
-} from './ferries.schemas.js';
+import { type MmsiParams, mmsiParamsSchema } from '../vessels/vessels.schemas.js';
+import { type FerryMap, ferryMapSchema, type FerrySailings, ferrySailingsSchema } from './ferries.schemas.js';
 import { FerriesService } from './ferries.service.js';
 
 @Controller('ferries')

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { timeSchema } from '../common/schemas.js';
-import { isMmsi } from '../vessels/ais-values.js';
 
 const sailingSchema = z
   .object({
@@ -27,9 +26,6 @@ export const ferryMapSchema = z
   })
   .meta({ id: 'FerryMap' });
 export type FerryMap = z.infer<typeof ferryMapSchema>;
-
-export const mmsiParamsSchema = z.object({ mmsi: z.coerce.number().refine(isMmsi, 'must be an MMSI') });
-export type MmsiParams = z.infer<typeof mmsiParamsSchema>;
 
 export const ferrySailingsSchema = z
   .object({

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { memoize } from 'es-toolkit';
 import type { Vessel } from '../vessels/vessel.js';
 import { VesselStore } from '../vessels/vessel-store.js';
-import { createSailingPath, type PathPoint } from './crossing-geometry.js';
+import type { TrackPoint } from '../wakes/track.js';
+import { createSailingPath } from './crossing-geometry.js';
 import { isDockedAt, MAX_LATENESS_MS } from './sailing-matcher.js';
 import { SailingTracker } from './sailing-tracker.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
@@ -19,13 +20,13 @@ export interface Sailing extends ScheduledSailing {
   /** Whether that vessel has yet to arrive. */
   isUnderWay: boolean;
   /** Where a punctual ferry is, from departure to arrival. The same array on every call. */
-  path: PathPoint[];
+  path: TrackPoint[];
 }
 
 /** The timetabled sailings, joined with the live vessels that make them. */
 @Injectable()
 export class FerrySchedule {
-  private readonly paths = new WeakMap<ScheduledSailing, PathPoint[]>();
+  private readonly paths = new WeakMap<ScheduledSailing, TrackPoint[]>();
 
   constructor(
     private readonly timetableStore: TimetableStore,
@@ -62,7 +63,7 @@ export class FerrySchedule {
     );
   }
 
-  private getPath(sailing: ScheduledSailing): PathPoint[] {
+  private getPath(sailing: ScheduledSailing): TrackPoint[] {
     const path = this.paths.get(sailing) ?? createSailingPath(sailing);
     this.paths.set(sailing, path);
     return path;

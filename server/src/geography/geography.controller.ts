@@ -1,14 +1,8 @@
 import { Controller, Get, Query } from '@nestjs/common';
+import { type BoxQuery, boxQuerySchema } from '../common/schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
-import {
-  type BoxQuery,
-  boxQuerySchema,
-  type LaneLines,
-  laneLinesSchema,
-  type Shoreline,
-  shorelineSchema,
-} from './geography.schemas.js';
+import { type LaneLines, laneLinesSchema, type Shoreline, shorelineSchema } from './geography.schemas.js';
 import { findLaneLinesInBox } from './lane-lines.js';
 import { encodePolyline } from './polyline.js';
 import { getShoreline } from './shoreline.js';

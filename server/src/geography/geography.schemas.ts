@@ -1,8 +1,4 @@
 import { z } from 'zod';
-import { boundingBoxQuerySchema } from '../common/schemas.js';
-
-export const boxQuerySchema = z.object({ bbox: boundingBoxQuerySchema });
-export type BoxQuery = z.infer<typeof boxQuerySchema>;
 
 const polylineSchema = z.string().describe('Encoded polyline, precision 5');
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timeSchema } from '../common/schemas.js';
-import { VESSEL_TYPES } from '../vessels/vessel.js';
+import { vesselTypeSchema } from '../vessels/vessels.schemas.js';
 
 const vectorSchema = z.tuple([z.number(), z.number()]);
 const shapeSchema = z.array(vectorSchema).describe('Meters east and north of the center of the hull');
@@ -21,7 +21,7 @@ export const onWaterVesselSchema = z
   .object({
     mmsi: z.number().int(),
     name: z.string().nullable(),
-    type: z.enum(VESSEL_TYPES),
+    type: vesselTypeSchema,
     lat: z.number().describe('Center of the hull at updatedAt'),
     lon: z.number(),
     updatedAt: timeSchema,

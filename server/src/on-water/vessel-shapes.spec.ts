@@ -1,31 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { START_TIME_MS } from '../../test/support/manual-clock.js';
+import { createVessel } from '../../test/support/vessels.js';
 import { getDestination } from '../common/geometry.js';
 import type { Vessel, VesselFix } from '../vessels/vessel.js';
 import { createHull, getDistanceFromHullM } from './hull.js';
 import { getVesselShapes } from './vessel-shapes.js';
 import { findZoneAt } from './zones.js';
-
-const NOW_MS = Date.parse('2027-01-10T20:00:00Z');
-
-function createVessel(overrides: Partial<Vessel> = {}): Vessel {
-  return {
-    mmsi: 366000001,
-    name: 'PACIFIC MERIDIAN',
-    type: 'cargo',
-    lengthM: 300,
-    beamM: 40,
-    antennaToBowM: null,
-    antennaToPortM: null,
-    lat: 47.66,
-    lon: -122.46,
-    sog: 18,
-    cog: 0,
-    heading: 0,
-    timeMs: NOW_MS,
-    ...overrides,
-  };
-}
 
 function getWake(vessel: Vessel, track: VesselFix[] = [vessel]) {
   const source = { lengthM: vessel.lengthM!, speedKn: vessel.sog!, isShallowChannel: false };
@@ -58,7 +39,7 @@ describe('wake', () => {
   });
 
   it('has no start while the ship holds its course', () => {
-    const track = [createVessel({ timeMs: NOW_MS - 60_000, cog: 355 }), createVessel()];
+    const track = [createVessel({ timeMs: START_TIME_MS - 60_000, cog: 355 }), createVessel()];
     expect(getWake(createVessel(), track).formedSince).toBeNull();
   });
 
@@ -67,11 +48,11 @@ describe('wake', () => {
     ['leaving the dock', { sog: 3 }],
   ])('starts at the first fix after %s', (_name, overrides) => {
     const track = [
-      createVessel({ timeMs: NOW_MS - 120_000, ...overrides }),
-      createVessel({ timeMs: NOW_MS - 60_000 }),
+      createVessel({ timeMs: START_TIME_MS - 120_000, ...overrides }),
+      createVessel({ timeMs: START_TIME_MS - 60_000 }),
       createVessel(),
     ];
-    expect(getWake(createVessel(), track).formedSince).toBe('2027-01-10T19:59:00.000Z');
+    expect(getWake(createVessel(), track).formedSince).toBe(new Date(START_TIME_MS - 60_000).toISOString());
   });
 });
 

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { writeTemporaryFile } from '../../test/support/temporary-files.js';
 import { type GnisRecord, readGnisRecords } from './gnis.js';
 
 const HEADER = 'feature_id|feature_name|feature_class|state_name|county_name|prim_lat_dec|prim_long_dec';
@@ -11,9 +11,10 @@ const EXPECTED_RECORD = {
   place: { name: 'West Point', kind: 'point', lat: 47.662, lon: -122.435, locality: 'King County, WA' },
 };
 
-async function readRecords(text: string) {
+async function readRecords(content: string | Buffer) {
   const records: GnisRecord[] = [];
-  for await (const record of readGnisRecords(Readable.from([Buffer.from(text)]))) records.push(record);
+  for await (const record of readGnisRecords(await writeTemporaryFile('names.txt', content)))
+    records.push(record);
   return records;
 }
 
@@ -22,6 +23,9 @@ describe('readGnisRecords', () => {
     ['a byte order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
     ['an uppercase header', `${HEADER.toUpperCase()}\n${ROW}`],
     ['a title and blank rows', `Domestic Names\n\n${HEADER}\n||||||\n${ROW}\n\n`],
+    ['commas', `${HEADER}\n${ROW}`.replaceAll('|', ',')],
+    ['semicolons and decimal commas', `${HEADER}\n${ROW}`.replaceAll('|', ';').replaceAll('.', ',')],
+    ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
     ['quoted fields', `${HEADER}\n"${ROW.replaceAll('|', '"|"')}"`],
   ])('reads a file with %s', async (_, text) => {
     expect(await readRecords(text)).toEqual([EXPECTED_RECORD]);
@@ -36,7 +40,7 @@ describe('readGnisRecords', () => {
 
   it('names the line, column and value of an invalid row', async () => {
     expect(await readRecords(`${HEADER}\n${ROW.replace('47.662', '147')}`)).toEqual([
-      { status: 'invalid', reason: 'line 2: invalid prim_lat_dec "147"' },
+      { status: 'invalid', reason: expect.stringContaining('line 2: prim_lat_dec "147" is invalid') },
     ]);
   });
 
@@ -46,13 +50,21 @@ describe('readGnisRecords', () => {
     ]);
   });
 
+  it('reports a name that is not UTF-8', async () => {
+    const content = Buffer.from(`${HEADER}\n${ROW.replace('West', 'Cañada')}`, 'latin1');
+
+    expect(await readRecords(content)).toEqual([
+      { status: 'invalid', reason: expect.stringContaining('save the file as UTF-8') },
+    ]);
+  });
+
   it('rejects a file without a header', async () => {
-    await expect(readRecords(ROW)).rejects.toThrow('header row with the columns feature_id');
+    await expect(readRecords(ROW)).rejects.toThrow('header with the columns feature_id');
   });
 
   it('names the columns that a header lacks', async () => {
     await expect(readRecords(HEADER.replace('|prim_lat_dec', ''))).rejects.toThrow(
-      'lacks the columns prim_lat_dec',
+      'no header with the columns prim_lat_dec',
     );
   });
 

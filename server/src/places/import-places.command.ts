@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { Command } from 'commander';
 import type { DataSource } from 'typeorm';
 import { getErrorMessage } from '../common/errors.js';
@@ -18,7 +17,7 @@ export function createImportPlacesCommand(): Command {
 
 async function importFile(dataSource: DataSource, path: string): Promise<void> {
   try {
-    const summary = await importPlaces(dataSource, createReadStream(path));
+    const summary = await importPlaces(dataSource, path);
     console.log(
       `${path}: ${summary.importedCount} places imported, ${summary.ignoredCount} rows ignored (other class, inland or outside coverage)`,
     );

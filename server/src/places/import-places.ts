@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Readable } from 'node:stream';
 import { chunk } from 'es-toolkit';
 import type { DataSource } from 'typeorm';
 import { readGnisRecords } from './gnis.js';
@@ -20,14 +19,14 @@ export interface PlaceImportSummary {
 }
 
 /** Imports one GNIS file in one transaction. */
-export async function importPlaces(dataSource: DataSource, input: Readable): Promise<PlaceImportSummary> {
+export async function importPlaces(dataSource: DataSource, path: string): Promise<PlaceImportSummary> {
   const importId = randomUUID();
   const rowsByFeatureId = new Map<number, ImportedPlace>();
   let ignoredCount = 0;
   let invalidCount = 0;
   let firstInvalidReason: string | null = null;
 
-  for await (const record of readGnisRecords(input)) {
+  for await (const record of readGnisRecords(path)) {
     if (record.status === 'invalid') {
       invalidCount++;
       firstInvalidReason ??= record.reason;

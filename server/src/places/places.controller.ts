@@ -1,7 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import type { Coordinate } from '../common/geometry.js';
-import { coordinateQuerySchema } from '../common/schemas.js';
-import { type BoxQuery, boxQuerySchema } from '../geography/geography.schemas.js';
+import { type BoxQuery, boxQuerySchema, coordinateQuerySchema } from '../common/schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import {

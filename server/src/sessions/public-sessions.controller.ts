@@ -1,7 +1,7 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
-import { type MmsiParams, mmsiParamsSchema } from '../ferries/ferries.schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
+import { type MmsiParams, mmsiParamsSchema } from '../vessels/vessels.schemas.js';
 import { SessionLogService } from './session-log.service.js';
 import {
   type IdParams,

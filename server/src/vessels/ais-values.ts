@@ -4,7 +4,7 @@ import type { VesselPosition, VesselType } from './vessel.js';
 // AIS marks "not available" with a value just outside each range: speed 102.3, course 360, heading 511,
 // latitude 91, longitude 181, and 0 for a dimension. JSON feeds and CSV archives pass these through.
 const UNAVAILABLE_SPEED_KN = 102.3;
-const MAX_MMSI = 999_999_999;
+export const MAX_MMSI = 999_999_999;
 const MAX_LENGTH_M = 500;
 const MAX_BEAM_M = 100;
 const MAX_NAME_LENGTH = 60;

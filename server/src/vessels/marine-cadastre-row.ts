@@ -1,4 +1,5 @@
-import { mapValues } from 'es-toolkit';
+import type { TableRow } from '../common/table-file.js';
+import { parseDecimal } from '../common/table-records.js';
 import {
   getVesselType,
   isMmsi,
@@ -10,7 +11,7 @@ import {
 import { type DateOrder, needsDateOrder, parseSpreadsheetTime } from './spreadsheet-time.js';
 import type { Vessel } from './vessel.js';
 
-/** The archive renamed its columns in 2025. Case, spaces and underscores are ignored. */
+/** The archive renamed its columns in 2025. */
 export const COLUMN_NAMES = {
   mmsi: ['MMSI'],
   time: ['BaseDateTime'],
@@ -24,15 +25,10 @@ export const COLUMN_NAMES = {
   length: ['Length'],
   width: ['Width'],
 };
-type Column = keyof typeof COLUMN_NAMES;
+export type CadastreColumn = keyof typeof COLUMN_NAMES;
 
-/** -1 for a column that the file lacks. */
-export type ColumnIndexes = Record<Column, number>;
-
-export interface CadastreRow {
-  cells: string[];
-  columnIndexes: ColumnIndexes;
-  lineNumber: number;
+export interface CadastreRow extends TableRow {
+  columnIndexes: Record<CadastreColumn, number>;
   dateOrder: DateOrder | null;
 }
 
@@ -40,18 +36,8 @@ const EMPTY_VALUE_PATTERN = /^(|-|#?n\/?a|nan|null|none)$/i;
 /** Files before 2021 store a course above 204.7° as a signed 12-bit count of tenths. */
 const SIGNED_COURSE_OFFSET_DEG = 409.6;
 
-/** Returns null when `cells` is not a header row. */
-export function findColumnIndexes(cells: string[]): ColumnIndexes | null {
-  const names = cells.map((cell) => cell.replaceAll(/[\s_]/g, '').toLowerCase());
-  const indexes = mapValues(COLUMN_NAMES, (aliases) =>
-    names.findIndex((name) => aliases.some((alias) => alias.toLowerCase() === name)),
-  );
-  return Math.min(indexes.mmsi, indexes.time, indexes.lat, indexes.lon) >= 0 ? indexes : null;
-}
-
-/** Returns null for a row that has no valid MMSI or no position, and for a repeated header. */
+/** Returns null for a row that has no valid MMSI or no position. */
 export function parseCadastreRow(row: CadastreRow): Vessel | null {
-  if (getText(row, 'mmsi')?.toUpperCase() === 'MMSI') return null;
   const mmsi = getNumber(row, 'mmsi');
   const cog = getNumber(row, 'cog');
   const position = normalizePosition({
@@ -75,17 +61,17 @@ export function parseCadastreRow(row: CadastreRow): Vessel | null {
   };
 }
 
-function getText({ cells, columnIndexes }: CadastreRow, column: Column): string | null {
+function getText({ cells, columnIndexes }: CadastreRow, column: CadastreColumn): string | null {
   const text = cells[columnIndexes[column]]?.trim() ?? '';
   return EMPTY_VALUE_PATTERN.test(text) ? null : text;
 }
 
-/** No column but MMSI reaches 1,000, so a comma elsewhere can only be a decimal comma. */
-function getNumber(row: CadastreRow, column: Column): number | null {
+/** Only an MMSI is large enough to have thousands separators. */
+function getNumber(row: CadastreRow, column: CadastreColumn): number | null {
   const text = getText(row, column);
   if (text === null) return null;
   const digits = column === 'mmsi' ? text.replaceAll(/[\s,.'](?=\d{3})/g, '') : text;
-  const value = Number(digits.replace(',', '.').replace('−', '-'));
+  const value = parseDecimal(digits);
   if (!Number.isFinite(value)) throw createCellError(row, column, 'is not a number');
   return value;
 }
@@ -99,7 +85,7 @@ function getTimeMs(row: CadastreRow): number {
   throw createCellError(row, 'time', `${problem}; format the column as YYYY-MM-DD HH:MM:SS`);
 }
 
-function createCellError(row: CadastreRow, column: Column, problem: string): Error {
+function createCellError(row: CadastreRow, column: CadastreColumn, problem: string): Error {
   const value = row.cells[row.columnIndexes[column]] ?? '';
   return new Error(`line ${row.lineNumber}: ${COLUMN_NAMES[column][0]} "${value}" ${problem}`);
 }

@@ -40,25 +40,11 @@ export class VesselHistory implements OnModuleInit {
   }
 
   /** Returns the fixes from `fromMs` to `toMs` inclusive that lie in `box`, grouped by vessel. */
-  findTracksInBox(fromMs: number, toMs: number, box: BoundingBox): Promise<VesselTrack[]> {
-    return this.findTracks(fromMs, toMs, 'lon >= $3 AND lat >= $4 AND lon <= $5 AND lat <= $6', box);
-  }
-
-  async findTrack(mmsi: number, fromMs: number, toMs: number): Promise<VesselTrack | null> {
-    const [track] = await this.findTracks(fromMs, toMs, 'mmsi = $3', [mmsi]);
-    return track ?? null;
-  }
-
-  private async findTracks(
-    fromMs: number,
-    toMs: number,
-    condition: string,
-    conditionValues: number[],
-  ): Promise<VesselTrack[]> {
+  async findTracksInBox(fromMs: number, toMs: number, box: BoundingBox): Promise<VesselTrack[]> {
     const fixes = await this.dataSource.query<HistoryFix[]>(
       `SELECT mmsi, ${POSITION_COLUMNS} FROM vessel_fixes
-       WHERE time BETWEEN $1 AND $2 AND ${condition} ORDER BY time`,
-      [new Date(fromMs), new Date(toMs), ...conditionValues],
+       WHERE time BETWEEN $1 AND $2 AND lon >= $3 AND lat >= $4 AND lon <= $5 AND lat <= $6 ORDER BY time`,
+      [new Date(fromMs), new Date(toMs), ...box],
     );
     const vessels = await this.dataSource.query<Omit<VesselTrack, 'fixes'>[]>(
       `SELECT mmsi, ${DETAILS_COLUMNS} FROM vessels WHERE mmsi = ANY($1) ORDER BY mmsi`,

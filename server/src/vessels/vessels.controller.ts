@@ -1,8 +1,9 @@
 import { Controller, Get, Query, Req, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
+import { type BoxQuery, boxQuerySchema } from '../common/schemas.js';
 import { Public } from '../http/public.decorator.js';
-import { type BoxQuery, boxQuerySchema, vesselListSchema } from './vessels.schemas.js';
+import { vesselListSchema } from './vessels.schemas.js';
 import { VesselsService } from './vessels.service.js';
 
 @Controller('vessels')

@@ -1,15 +1,17 @@
 import { z } from 'zod';
-import { boundingBoxQuerySchema, latitudeSchema, longitudeSchema, timeSchema } from '../common/schemas.js';
+import { createQueryNumberSchema, latitudeSchema, longitudeSchema, timeSchema } from '../common/schemas.js';
+import { MAX_MMSI } from './ais-values.js';
 import { VESSEL_TYPES } from './vessel.js';
 import { FEED_STATUSES } from './vessel-store.js';
 
 export const feedStatusSchema = z.enum(FEED_STATUSES).meta({ id: 'FeedStatus' });
 export const vesselTypeSchema = z.enum(VESSEL_TYPES).meta({ id: 'VesselType' });
 
-export const boxQuerySchema = z.object({ bbox: boundingBoxQuerySchema });
-export type BoxQuery = z.infer<typeof boxQuerySchema>;
+export const mmsiSchema = z.int().min(1).max(MAX_MMSI);
+export const mmsiParamsSchema = z.object({ mmsi: createQueryNumberSchema(mmsiSchema) });
+export type MmsiParams = z.infer<typeof mmsiParamsSchema>;
 
-export const vesselSchema = z
+const vesselSchema = z
   .object({
     mmsi: z.int(),
     name: z.string().nullable(),
