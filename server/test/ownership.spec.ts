@@ -160,7 +160,7 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   },
   'PATCH /sessions/{id}': {
     send: (scenario) =>
-      request(scenario, 'patch', `/sessions/${scenario.owner.session.id}`, { isPublic: true }),
+      request(scenario, 'patch', `/sessions/${scenario.owner.session.id}`, { public: true }),
     statuses: [404, 401],
   },
   'DELETE /sessions/{id}': {

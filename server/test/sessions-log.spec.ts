@@ -44,7 +44,7 @@ describe('the log', () => {
       sessionCount: 2,
       durationS: 1200,
       distanceM: moving.distanceM,
-      onWaveS: moving.onWaveS,
+      onWaveSec: moving.onWaveSec,
       wakeCount: 2,
       verifiedCount: 1,
     });
@@ -120,14 +120,14 @@ describe('a public session', () => {
     );
 
     expect(session.wakes).toHaveLength(1);
-    expect((await getPublicSession()).body).toMatchObject({ wakes: [], onWaveS: 0, onWaveLines: [] });
+    expect((await getPublicSession()).body).toMatchObject({ wakes: [], onWaveSec: 0, onWaveLines: [] });
     expect(await getPublicList()).toMatchObject([{ wakeCount: 0 }]);
   });
 
   it('keeps the zone checks of its wakes private', async () => {
     const { getPublicSession } = await startWithPublicSession();
 
-    expect((await getPublicSession()).text).not.toMatch(/inZone|failure|minDistanceM|rodeIt/);
+    expect((await getPublicSession()).text).not.toMatch(/inZone|failure|minDistanceFt|rodeIt/);
   });
 
   it('is not listed when nothing is left without its ends', async () => {

@@ -38,7 +38,7 @@ describe('an upload', () => {
     expect(session).toMatchObject({
       durationS: 25_199,
       batchCount: 26,
-      averageKn: expect.closeTo(1),
+      avgKn: expect.closeTo(1),
       topKn: 1,
     });
   });

@@ -74,6 +74,12 @@ describe('a tick', () => {
     expect((await tickWake(server, user, wake.id)).body).toMatchObject({ rodeIt: true, verified: true });
   });
 
+  it('needs no body', async () => {
+    const { server, user, wake } = await startWithWake();
+
+    expect((await server.http.post(`/wakes/${wake.id}/tick`).set(user.headers)).body.rodeIt).toBe(true);
+  });
+
   it('is still verified after the ship tracks are deleted', async () => {
     const { server, user, wake } = await startWithWake();
     await server.advanceClock(FIX_RETENTION_MS);
@@ -111,7 +117,7 @@ describe('a tick', () => {
     const { body } = await server.http
       .patch(`/sessions/${id}`)
       .set(user.headers)
-      .send({ isPublic: true, ...claims });
+      .send({ public: true, ...claims });
 
     expect(body.wakes).toMatchObject([{ verified: false, inZone: true }]);
     expect(await getRiderCount(server)).toBe(0);

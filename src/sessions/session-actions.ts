@@ -16,7 +16,7 @@ export function tickWake(sessionId: string, wake: WakeMet, rodeIt: boolean): voi
 /** Not queued, so that the switch never shows a session as private while others can still see it. */
 export async function setSessionPublic(id: string, isPublic: boolean): Promise<void> {
   const userId = getUserId();
-  const session = await requestApi('patch', '/sessions/{id}', { path: { id }, body: { isPublic } });
+  const session = await requestApi('patch', '/sessions/{id}', { path: { id }, body: { public: isPublic } });
   await updateCachedSession(userId, id, () => session);
   void refreshSessionLists(userId);
 }
@@ -38,7 +38,7 @@ export async function downloadTrack({ id, batchCount }: OwnSession): Promise<Tra
     const { points } = await requestApi('get', '/sessions/{id}/batches/{batchIndex}', {
       path: { id, batchIndex },
     });
-    track.push(...points.map(({ time, ...point }) => ({ ...point, timeMs: Date.parse(time) })));
+    track.push(...points.map(({ t, lat, lon, kn }) => ({ timeMs: Date.parse(t), lat, lon, speedKn: kn })));
   }
   return track;
 }

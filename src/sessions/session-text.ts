@@ -44,6 +44,7 @@ export function formatElapsedTime(durationS: number): { value: string; unit: str
   return { value: `${Math.floor(durationMs / HOUR_MS)}:${minutes}`, unit: 'h' };
 }
 
-export function formatCount(count: number, noun: 'wake' | 'rider'): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** Joins with dots, and lets a line break only between two details. */
+export function joinDetails(details: string[]): string {
+  return details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ');
 }

@@ -32,9 +32,11 @@ export const sessionUpload = registerUploadKind<DeviceSession>({
     let storedBatchIndexes: number[] = [];
     for (const [batchIndex, batch] of batches.entries()) {
       if (storedBatchIndexes.includes(batchIndex)) continue;
-      const points = batch.map(({ timeMs, ...point }) => ({
-        ...point,
-        time: new Date(timeMs).toISOString(),
+      const points = batch.map(({ timeMs, lat, lon, speedKn }) => ({
+        t: new Date(timeMs).toISOString(),
+        lat,
+        lon,
+        kn: speedKn,
       }));
       ({ storedBatchIndexes } = await requestApi('post', '/sessions', {
         body: { id, batchIndex, points },

@@ -4,7 +4,7 @@ export type OwnSession = Schemas['OwnSession'];
 export type ListedSession = Schemas['ListedSession'];
 export type WakeMet = Schemas['WakeMet'];
 
-export type TrackStatistics = Pick<OwnSession, 'durationS' | 'distanceM' | 'averageKn' | 'topKn'>;
+export type TrackStatistics = Pick<OwnSession, 'durationS' | 'distanceM' | 'avgKn' | 'topKn'>;
 
 /** What the device knows of a session by itself. `lat` and `lon` lie on its track. */
 export type SessionOverview = TrackStatistics &

@@ -79,7 +79,7 @@ export function measureTrack(track: TrackPoint[]): TrackStatistics {
   return {
     durationS: durationMs / SECOND_MS,
     distanceM,
-    averageKn: getSpeedKn(distanceM, durationMs),
+    avgKn: getSpeedKn(distanceM, durationMs),
     topKn: maxBy(medianSpeedsKn, (speedKn) => speedKn) ?? 0,
   };
 }

@@ -1,7 +1,7 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { DAY_MS } from '../common/units.js';
+import { DAY_MS, METERS_PER_FOOT } from '../common/units.js';
 import { SESSION_NOT_FOUND_MESSAGE } from './owned-session.js';
 import { Session, SessionSummary, TrackBatch, WakeMet } from './session.entity.js';
 import type {
@@ -15,6 +15,7 @@ import type {
   SessionTotals,
   WakeMetResponse,
 } from './sessions.schemas.js';
+import type { BoatFix } from './track-statistics.js';
 
 export const PAGE_SIZE = 20;
 export const RIDDEN_BY_WINDOW_MS = 30 * DAY_MS;
@@ -36,9 +37,9 @@ const WAKE_COUNTS_SQL = `LATERAL (
 ) AS counts`;
 
 const OVERVIEW_COLUMNS = `
-  session.id, session.is_public AS "isPublic", owner.handle, started_at AS "startedAt", ended_at AS "endedAt",
+  session.id, session.is_public AS "public", owner.handle, started_at AS "startedAt", ended_at AS "endedAt",
   place_name AS "placeName", lat, lon, duration_s AS "durationS", distance_m AS "distanceM",
-  average_kn AS "averageKn", top_kn AS "topKn", on_wave_s AS "onWaveS"`;
+  average_kn AS "avgKn", top_kn AS "topKn", on_wave_s AS "onWaveSec"`;
 
 type WithDates<Response> = Omit<Response, 'startedAt' | 'endedAt'> & { startedAt: Date; endedAt: Date };
 type SessionWithoutWakes = Omit<PublicSession, 'wakes'>;
@@ -47,8 +48,13 @@ function formatDates({ startedAt, endedAt }: WithDates<object>): { startedAt: st
   return { startedAt: startedAt.toISOString(), endedAt: endedAt.toISOString() };
 }
 
-export function toWakeResponse(wake: WakeMet): WakeMetResponse {
-  return { ...wake, time: wake.time.toISOString() };
+export function toApiPoint({ timeMs, lat, lon, speedKn }: BoatFix): Batch['points'][number] {
+  return { t: new Date(timeMs).toISOString(), lat, lon, kn: speedKn };
+}
+
+export function toWakeResponse({ time, minDistanceM, ...wake }: WakeMet): WakeMetResponse {
+  const minDistanceFt = minDistanceM === null ? null : minDistanceM / METERS_PER_FOOT;
+  return { ...wake, time: time.toISOString(), minDistanceFt };
 }
 
 /** Reads ended sessions, for their owner or for the public. */
@@ -62,7 +68,7 @@ export class SessionLogService {
   async listOwnSessions(userId: string, query: PageQuery): Promise<LogPage> {
     const [totals] = await this.dataSource.query<[SessionTotals]>(
       `SELECT count(*)::integer AS "sessionCount", coalesce(sum(duration_s), 0) AS "durationS",
-         coalesce(sum(distance_m), 0) AS "distanceM", coalesce(sum(on_wave_s), 0) AS "onWaveS",
+         coalesce(sum(distance_m), 0) AS "distanceM", coalesce(sum(on_wave_s), 0) AS "onWaveSec",
          coalesce(sum("wakeCount"), 0)::integer AS "wakeCount",
          coalesce(sum("verifiedCount"), 0)::integer AS "verifiedCount"
        FROM ${SUMMARIES_SQL}, ${WAKE_COUNTS_SQL} WHERE ${VISIBLE_SQL}`,
@@ -101,7 +107,7 @@ export class SessionLogService {
     const batch = isOwned && (await manager.findOneBy(TrackBatch, { sessionId, batchIndex }));
     if (!batch) throw new NotFoundException(SESSION_NOT_FOUND_MESSAGE);
     return {
-      points: batch.fixes.map(({ timeMs, ...fix }) => ({ ...fix, time: new Date(timeMs).toISOString() })),
+      points: batch.fixes.map(toApiPoint),
     };
   }
 

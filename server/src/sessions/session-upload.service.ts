@@ -43,7 +43,7 @@ export class SessionUploadService {
       const { state } = await lockOwnedSession(manager, userId, id);
       if (state === 'deleted') throw new NotFoundException(SESSION_NOT_FOUND_MESSAGE);
       if (state === 'recording') {
-        const fixes = points.map(({ time, ...point }) => ({ ...point, timeMs: Date.parse(time) }));
+        const fixes = points.map(({ t, lat, lon, kn }) => ({ timeMs: Date.parse(t), lat, lon, speedKn: kn }));
         const batch = { sessionId: id, batchIndex, fixes };
         await manager.createQueryBuilder().insert().into(TrackBatch).values(batch).orIgnore().execute();
       }

@@ -84,13 +84,13 @@ export class SessionSummary {
   distanceM!: number;
 
   @Column('double precision', { name: 'average_kn' })
-  averageKn!: number;
+  avgKn!: number;
 
   @Column('double precision', { name: 'top_kn' })
   topKn!: number;
 
   @Column('double precision', { name: 'on_wave_s' })
-  onWaveS!: number;
+  onWaveSec!: number;
 
   @Column('text', { array: true })
   lines!: string[];

@@ -105,9 +105,9 @@ export class SessionsController {
   async updateSession(
     @CurrentUserId() userId: string,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
-    @Body({ schema: sessionChangesSchema }) { isPublic }: SessionChanges,
+    @Body({ schema: sessionChangesSchema }) changes: SessionChanges,
   ): Promise<OwnSession> {
-    await this.sessions.setPublic(userId, id, isPublic);
+    await this.sessions.setPublic(userId, id, changes.public);
     return this.log.getOwnSession(userId, id);
   }
 

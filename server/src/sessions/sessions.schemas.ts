@@ -21,7 +21,7 @@ export const batchParamsSchema = idParamsSchema.extend({
 export type BatchParams = z.infer<typeof batchParamsSchema>;
 
 const trackPointSchema = coordinateSchema
-  .extend({ time: timeSchema, speedKn: z.number().min(0).nullable() })
+  .extend({ t: timeSchema, kn: z.number().min(0).nullable() })
   .meta({ id: 'SessionPoint' });
 
 export const batchSchema = z.object({
@@ -41,10 +41,10 @@ export type BatchReceipt = z.infer<typeof batchReceiptSchema>;
 export const sessionEndSchema = z.object({ batchCount: z.int().min(1).max(MAX_BATCH_COUNT) });
 export type SessionEnd = z.infer<typeof sessionEndSchema>;
 
-export const sessionChangesSchema = z.object({ isPublic: z.boolean() });
+export const sessionChangesSchema = z.object({ public: z.boolean() });
 export type SessionChanges = z.infer<typeof sessionChangesSchema>;
 
-export const tickSchema = z.object({ rodeIt: z.boolean() });
+export const tickSchema = z.object({ rodeIt: z.boolean().default(true) }).prefault({});
 export type Tick = z.infer<typeof tickSchema>;
 
 export const pageQuerySchema = z.object({
@@ -71,7 +71,7 @@ const publicWakeSchema = coordinateSchema
 
 export const wakeMetSchema = publicWakeSchema
   .extend({
-    minDistanceM: z.number().nullable(),
+    minDistanceFt: z.number().nullable(),
     inZone: z.boolean(),
     rodeIt: z.boolean(),
     failure: z.enum(VERIFICATION_FAILURES).nullable().describe('Why a tick on this wake is not verified'),
@@ -87,10 +87,10 @@ const overviewSchema = coordinateSchema.extend({
   placeName: z.string().nullable(),
   durationS: z.number(),
   distanceM: z.number(),
-  averageKn: z.number(),
+  avgKn: z.number(),
   topKn: z.number(),
-  onWaveS: z.number(),
-  isPublic: z.boolean(),
+  onWaveSec: z.number(),
+  public: z.boolean(),
 });
 
 const listedSessionSchema = overviewSchema
@@ -108,7 +108,7 @@ const totalsSchema = z
     sessionCount: z.int(),
     durationS: z.number(),
     distanceM: z.number(),
-    onWaveS: z.number(),
+    onWaveSec: z.number(),
     wakeCount: z.int(),
     verifiedCount: z.int(),
   })

@@ -19,7 +19,7 @@ export interface BoatFix extends Coordinate {
 export interface TrackStatistics {
   durationS: number;
   distanceM: number;
-  averageKn: number;
+  avgKn: number;
   topKn: number;
 }
 
@@ -101,7 +101,7 @@ export function measureTrack(segments: TrackPoint[][]): TrackStatistics {
   return {
     durationS,
     distanceM,
-    averageKn: durationS > 0 ? distanceM / durationS / METERS_PER_SECOND_PER_KNOT : 0,
+    avgKn: durationS > 0 ? distanceM / durationS / METERS_PER_SECOND_PER_KNOT : 0,
     topKn: maxBy(segments.flat(), ({ speedKn }) => speedKn)?.speedKn ?? 0,
   };
 }

@@ -10,7 +10,7 @@ it.each([
   [16, 240],
   [16.1, 0],
 ])('at %f kn counts %i s on the wave around one meeting', (speedKn, expectedS) => {
-  expect(summarizeTrack([createBoatTrack({ speedKn })], [PASS_TIME_MS])?.onWaveS).toBe(expectedS);
+  expect(summarizeTrack([createBoatTrack({ speedKn })], [PASS_TIME_MS])?.onWaveSec).toBe(expectedS);
 });
 
 it('counts overlapping on-wave windows once', () => {
@@ -19,13 +19,13 @@ it('counts overlapping on-wave windows once', () => {
     [PASS_TIME_MS, PASS_TIME_MS + MINUTE_MS],
   );
 
-  expect(summary?.onWaveS).toBe(300);
+  expect(summary?.onWaveSec).toBe(300);
 });
 
 it('does not count a gap in the track as time on the wave', () => {
   const track = [...createBoatTrack({ speedKn: 12, toS: 0 }), ...createBoatTrack({ speedKn: 12, fromS: 60 })];
 
-  expect(summarizeTrack([track], [PASS_TIME_MS])?.onWaveS).toBe(180);
+  expect(summarizeTrack([track], [PASS_TIME_MS])?.onWaveSec).toBe(180);
 });
 
 it('thins a seven-hour track for the map', () => {

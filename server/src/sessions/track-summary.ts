@@ -17,7 +17,7 @@ const THUMBNAIL_POINT_COUNT = 120;
 export interface TrackSummary extends TrackStatistics, Coordinate {
   startedAt: Date;
   endedAt: Date;
-  onWaveS: number;
+  onWaveSec: number;
   lines: string[];
   onWaveLines: string[];
   thumbnailLines: string[];
@@ -47,7 +47,7 @@ export function summarizeTrack(segments: TrackPoint[][], meetingTimesMs: number[
     endedAt: new Date(last.timeMs),
     lat: middle.lat,
     lon: middle.lon,
-    onWaveS: measureTrack(onWaveStretches).durationS,
+    onWaveSec: measureTrack(onWaveStretches).durationS,
     lines: encodeLines(segments, MAP_POINT_COUNT),
     onWaveLines: encodeLines(onWaveStretches, MAP_POINT_COUNT),
     thumbnailLines: encodeLines(segments, THUMBNAIL_POINT_COUNT),

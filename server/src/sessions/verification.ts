@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { getDistanceM } from '../common/geometry.js';
-import { MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { createHull, getDistanceFromHullM, type Hull } from '../on-water/hull.js';
-import { findZoneAt, type ZoneKind } from '../on-water/zones.js';
+import { findZoneAt, getZoneShapes, type ZoneKind } from '../on-water/zones.js';
 import { advanceFix, isFixStale } from '../vessels/vessel.js';
 import type { VesselTrack } from '../vessels/vessel-history.js';
 import { MAX_FIX_GAP_MS } from '../wakes/passes.js';
@@ -14,8 +14,6 @@ export const VERIFICATION_WINDOW_MS = 30 * SECOND_MS;
 const MAX_BOAT_GAP_MS = 10 * SECOND_MS;
 /** The age at which the chart greys a moving ship. */
 const MAX_SHIP_GAP_MS = 6 * MINUTE_MS;
-/** Beyond the bow zone of the fastest ferry, plus what it and the boat cover in the window. */
-const ZONE_SEARCH_RADIUS_M = 3500;
 
 export const VERIFICATION_FAILURES = ['stand-off-zone', 'bow-zone', 'track-gap', 'no-archived-wave'] as const;
 export type VerificationFailure = (typeof VERIFICATION_FAILURES)[number];
@@ -44,9 +42,10 @@ export function checkMeeting(
     ? boatFixes.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs)
     : range(fromMs, toMs + 1, SECOND_MS).flatMap((timeMs) => getPointAtTime(boatFixes, timeMs) ?? []);
 
+  const boatRangeM = Math.max(0, ...positions.map((position) => getDistanceM(position, crossing)));
   const zones = new Set(
     vessels
-      .filter((vessel) => isNearby(vessel, crossing))
+      .filter((vessel) => isNearby(vessel, crossing, boatRangeM))
       .flatMap((vessel) => positions.map((position) => findZone(vessel, position))),
   );
   const distancesM = [crossing, ...positions].flatMap((position) => {
@@ -88,10 +87,15 @@ function spansWithoutGap(points: TrackPoint[], fromMs: number, toMs: number, max
   );
 }
 
-function isNearby(vessel: VesselTrack, crossing: WakeCrossing): boolean {
+/** Rules out a distant vessel with one zone shape, where the check itself needs one for each second. */
+function isNearby(vessel: VesselTrack, crossing: WakeCrossing, boatRangeM: number): boolean {
+  const windowS = (2 * VERIFICATION_WINDOW_MS) / SECOND_MS;
   return [-VERIFICATION_WINDOW_MS, VERIFICATION_WINDOW_MS].some((offsetMs) => {
     const hull = findHull(vessel, crossing.timeMs + offsetMs);
-    return hull !== null && getDistanceM(hull.center, crossing) <= ZONE_SEARCH_RADIUS_M;
+    if (!hull) return false;
+    const zoneRadiusM = Math.max(...getZoneShapes(hull).outline.map((offset) => Math.hypot(...offset)));
+    const travelM = hull.speedKn * METERS_PER_SECOND_PER_KNOT * windowS;
+    return getDistanceM(hull.center, crossing) <= zoneRadiusM + travelM + boatRangeM;
   });
 }
 

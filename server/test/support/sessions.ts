@@ -10,11 +10,11 @@ import {
   SECOND_MS,
 } from '../../src/common/units.js';
 import type { OwnSession } from '../../src/sessions/sessions.schemas.js';
-import type { TrackPoint } from '../../src/wakes/track.js';
+import type { BoatFix } from '../../src/sessions/track-statistics.js';
 import { advanceFix, type VesselDetails } from '../../src/vessels/vessel.js';
 import type { VesselTrack } from '../../src/vessels/vessel-history.js';
 import { VesselRepository } from '../../src/vessels/vessel-repository.js';
-import type { BoatFix } from '../../src/sessions/track-statistics.js';
+import type { TrackPoint } from '../../src/wakes/track.js';
 import type { Caller } from './accounts.js';
 import { START_TIME_MS } from './manual-clock.js';
 import type { TestServer } from './test-server.js';
@@ -136,7 +136,7 @@ export function tickWake(
 }
 
 export function setPublic({ http }: TestServer, user: Caller, id: string, isPublic = true) {
-  return http.patch(`/sessions/${id}`).set(user.headers).send({ isPublic }).expect(200);
+  return http.patch(`/sessions/${id}`).set(user.headers).send({ public: isPublic }).expect(200);
 }
 
 export async function getRiderCount({ http }: TestServer): Promise<number> {

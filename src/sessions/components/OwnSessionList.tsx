@@ -22,7 +22,7 @@ function LogTotals({ totals }: { totals: Schemas['SessionTotals'] }): ReactEleme
         Sessions: { value: String(totals.sessionCount) },
         Time: formatElapsedTime(totals.durationS),
         Distance: formatDistance(totals.distanceM),
-        'On wave': formatElapsedTime(totals.onWaveS),
+        'On wave': formatElapsedTime(totals.onWaveSec),
         Wakes: { value: String(totals.wakeCount) },
         Verified: { value: String(totals.verifiedCount) },
       }}
@@ -75,7 +75,7 @@ export function OwnSessionList({ userId }: { userId: string }): ReactElement {
           status={
             <>
               <WakeCounts session={session} />
-              {session.isPublic && ' · Public'}
+              {session.public && ' · Public'}
             </>
           }
         />

@@ -27,8 +27,8 @@ export function PublicSwitch({ session }: { session: OwnSession }): ReactElement
       <ListGroup>
         <SwitchRow
           title="Public"
-          value={isPending ? variables : session.isPublic}
-          disabled={isPending || (!canPublish && !session.isPublic)}
+          value={isPending ? variables : session.public}
+          disabled={isPending || (!canPublish && !session.public)}
           onValueChange={(isPublic) => mutate(isPublic)}
         />
       </ListGroup>

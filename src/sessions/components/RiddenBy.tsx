@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { requestApi } from '@/api/client';
-import { ListGroup } from '@/ui/ListGroup';
-import { ListRow } from '@/ui/ListRow';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
 import { RIDER_COUNT_QUERY_NAME } from '../session-cache';
-import { formatCount } from '../session-text';
 
 /** How many riders have a verified ride on a ship's wake, for the ship card. */
 export function RiddenBy({ mmsi }: { mmsi: number }): ReactElement {
@@ -14,13 +14,17 @@ export function RiddenBy({ mmsi }: { mmsi: number }): ReactElement {
       requestApi('get', '/vessels/{mmsi}/riders', { path: { mmsi }, signal, tokenKind: 'none' }),
   });
   return (
-    <ListGroup>
-      <ListRow
-        icon="people"
-        title="Ridden by"
-        subtitle="Verified, last 30 days"
-        value={data ? formatCount(data.riderCount, 'rider') : '–'}
-      />
-    </ListGroup>
+    <View accessible style={styles.row}>
+      <Icon name="checkCircle" size={20} color={data?.riderCount ? 'accent' : 'labelTertiary'} />
+      <Text weight="semibold" style={styles.count}>
+        RIDDEN BY {data?.riderCount ?? '–'}
+      </Text>
+      <Text color="labelSecondary">last 30 days</Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  count: { flex: 1 },
+});

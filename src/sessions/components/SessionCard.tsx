@@ -12,7 +12,7 @@ import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 import type { SessionOverview } from '../session';
-import { formatSessionDate, formatSessionTitle } from '../session-text';
+import { formatSessionDate, formatSessionTitle, joinDetails } from '../session-text';
 import { TrackMap } from './TrackMap';
 
 const THUMBNAIL_SIZE = { width: 72, height: 72 };
@@ -45,12 +45,14 @@ export function SessionCard({ session, href, status }: SessionCardProps): ReactE
             {formatSessionTitle(session)}
           </Text>
           <Text color="labelSecondary">
-            {formatSessionDate(session, nowMs)} · {formatDuration(durationS * SECOND_MS)} ·{' '}
-            {formatDistance(distanceM).text}
+            {joinDetails([
+              formatSessionDate(session, nowMs),
+              formatDuration(durationS * SECOND_MS),
+              formatDistance(distanceM).text,
+            ])}
           </Text>
           <Text color="labelSecondary">{status}</Text>
         </View>
-        <Icon name="chevronRight" size={18} color="labelTertiary" />
       </Card>
     </Touchable>
   );

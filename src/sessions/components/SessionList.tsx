@@ -45,6 +45,14 @@ export function SessionList({
     void refetch().then(() => setIsRefreshing(false));
   }
 
+  const dataTime = formatDayAndTime(query.dataUpdatedAt, getDeviceTimeZone(), nowMs);
+  const staleBanner = data && error && (
+    <Banner
+      icon={isOfflineError(error) ? 'offline' : 'warning'}
+      message={`${isOfflineError(error) ? 'Offline' : 'Not updated'} · as of ${dataTime}`}
+      action={{ label: 'Retry', onPress: refreshList }}
+    />
+  );
   const placeholder = error ? (
     <ErrorState title="Can’t load sessions" error={error} onRetry={refreshList} />
   ) : (
@@ -65,18 +73,13 @@ export function SessionList({
         <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={theme.accent} />
       }
       onEndReached={() => query.hasNextPage && !query.isFetching && !error && query.fetchNextPage()}
-      ListHeaderComponentStyle={styles.stack}
       ListHeaderComponent={
-        <>
-          {data && error && (
-            <Banner
-              icon={isOfflineError(error) ? 'offline' : 'warning'}
-              message={`${isOfflineError(error) ? 'Offline' : 'Not updated'} · as of ${formatDayAndTime(query.dataUpdatedAt, getDeviceTimeZone(), nowMs)}`}
-              action={{ label: 'Retry', onPress: refreshList }}
-            />
-          )}
-          {header}
-        </>
+        staleBanner || header ? (
+          <View style={styles.stack}>
+            {staleBanner}
+            {header}
+          </View>
+        ) : null
       }
       ListEmptyComponent={data ? emptyState : placeholder}
       ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={theme.accent} /> : null}

@@ -17,14 +17,14 @@ const UNKNOWN = { value: '–' };
 
 interface SummaryHeaderProps {
   /** The last two fields come from the server. */
-  session: SessionOverview & { onWaveS?: number; wakes?: unknown[] };
+  session: SessionOverview & { onWaveSec?: number; wakes?: unknown[] };
   riderHandle?: string;
 }
 
 export function SummaryHeader({ session, riderHandle }: SummaryHeaderProps): ReactElement {
   const { formatDistance, formatSpeed } = useUnitFormat();
   const nowMs = useNow(HOUR_MS);
-  const { onWaveS, wakes } = session;
+  const { onWaveSec, wakes } = session;
   return (
     <>
       <View>
@@ -40,8 +40,8 @@ export function SummaryHeader({ session, riderHandle }: SummaryHeaderProps): Rea
         stats={{
           Time: formatElapsedTime(session.durationS),
           Distance: formatDistance(session.distanceM),
-          'On wave': onWaveS === undefined ? UNKNOWN : formatElapsedTime(onWaveS),
-          Average: formatSpeed(session.averageKn),
+          'On wave': onWaveSec === undefined ? UNKNOWN : formatElapsedTime(onWaveSec),
+          Average: formatSpeed(session.avgKn),
           Top: formatSpeed(session.topKn),
           Wakes: wakes ? { value: String(wakes.length) } : UNKNOWN,
         }}

@@ -1,14 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { leaveScreen } from '@/account/leave-screen';
-import { PAGE_MARGIN } from '@/ui/metrics';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
-import { applyOpacity, useTheme } from '@/ui/theme';
+import { useTheme } from '@/ui/theme';
 import { usePageStyle } from '@/ui/usePageStyle';
 import { TrackMap, type TrackShapes } from './TrackMap';
 
 const MAP_HEIGHT_RATIO = 0.36;
+const BAR_PADDING = 8;
 
 /** The frame of every summary state: the map across the top, the page under it and a back button over both. */
 export function SummaryPage({ track, children }: { track?: TrackShapes; children: ReactNode }): ReactElement {
@@ -17,10 +18,17 @@ export function SummaryPage({ track, children }: { track?: TrackShapes; children
   const pageStyle = usePageStyle();
   const { width, height } = useWindowDimensions();
   const mapSize = { width, height: Math.round(height * MAP_HEIGHT_RATIO) + insets.top };
+  const barHeight = insets.top + MIN_TOUCH_SIZE + 2 * BAR_PADDING;
+  // The bar turns opaque before text can scroll under the back button.
+  const [isPastMap, setIsPastMap] = useState(false);
 
   return (
     <View style={styles.fill}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsPastMap(nativeEvent.contentOffset.y > mapSize.height - barHeight)}
+      >
         {track && (
           <View
             accessible
@@ -33,13 +41,15 @@ export function SummaryPage({ track, children }: { track?: TrackShapes; children
         )}
         <View style={[pageStyle, styles.page]}>{children}</View>
       </ScrollView>
-      <View
-        style={[
-          styles.statusBar,
-          { height: insets.top, backgroundColor: applyOpacity(theme.background, 0.7) },
-        ]}
-      />
-      <View style={[styles.back, { top: insets.top + 8, left: insets.left + PAGE_MARGIN }]}>
+      {isPastMap && (
+        <View
+          style={[
+            styles.bar,
+            { height: barHeight, backgroundColor: theme.background, borderColor: theme.separator },
+          ]}
+        />
+      )}
+      <View style={[styles.back, { top: insets.top + BAR_PADDING, left: insets.left + PAGE_MARGIN }]}>
         <RoundButton variant="floating" icon="chevronLeft" label="Back" onPress={() => leaveScreen('/log')} />
       </View>
     </View>
@@ -50,6 +60,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
   page: { paddingTop: 12 },
-  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, borderBottomWidth: 1 },
   back: { position: 'absolute' },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/ui/Text';
 import type { ListedSession } from '../session';
-import { formatCount } from '../session-text';
 
 /** "3 wakes · 2 verified", to nest in a line of text. */
 export function WakeCounts({
@@ -11,12 +10,12 @@ export function WakeCounts({
 }): ReactElement {
   return (
     <>
-      {wakeCount === 0 ? 'No wakes' : formatCount(wakeCount, 'wake')}
+      {wakeCount === 0 ? 'No wakes' : `${wakeCount} ${wakeCount === 1 ? 'wake' : 'wakes'}`}
       {verifiedCount > 0 && (
         <>
           {' · '}
           <Text weight="semibold" color="accent">
-            {verifiedCount} verified
+            {verifiedCount}&nbsp;verified
           </Text>
         </>
       )}

@@ -3,26 +3,29 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
+import { METERS_PER_FOOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
+import { joinDetails } from '../session-text';
 
 /** Past this a range reads better in the unit for distances. */
 const MAX_SHORT_RANGE_M = 900;
 
 interface WakeMetRowProps {
-  wake: Schemas['PublicWake'] & { minDistanceM?: number | null };
+  wake: Schemas['PublicWake'] & { minDistanceFt?: number | null };
   trailing: ReactNode;
   note?: ReactNode;
 }
 
 export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElement {
   const { formatHeight, formatLength, formatDistance } = useUnitFormat();
-  const { minDistanceM = null } = wake;
+  const { minDistanceFt = null } = wake;
   const details = [
     formatClockTime(Date.parse(wake.time), getTimeZone(wake)),
     formatHeight(wake.heightM).text,
   ];
-  if (minDistanceM !== null) {
+  if (minDistanceFt !== null) {
+    const minDistanceM = minDistanceFt * METERS_PER_FOOT;
     details.push(
       `${(minDistanceM > MAX_SHORT_RANGE_M ? formatDistance : formatLength)(minDistanceM).text} off`,
     );
@@ -32,9 +35,7 @@ export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElem
       <View style={styles.row}>
         <View style={styles.text}>
           <Text variant="row">{formatVesselName(wake.vesselName, wake.vesselType)}</Text>
-          <Text color="labelSecondary">
-            {details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ')}
-          </Text>
+          <Text color="labelSecondary">{joinDetails(details)}</Text>
         </View>
         {trailing}
       </View>

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
+import { getUserId } from '@/api/session';
 import { uploadsState } from '@/api/uploads/upload-store';
-import { recordingsState } from '../recording/recording-store';
+import { recordingsState, removeAbandonedRecordings } from '../recording/recording-store';
 import { deleteUnusedTracks } from '../recording/track-storage';
 import { sessionUpload } from '../session-uploads';
 
@@ -13,13 +14,14 @@ function isTrackInUse(sessionId: string): boolean {
   );
 }
 
-/** Frees a track once it has uploaded or was discarded. */
+/** Frees a track once it has uploaded or was discarded or abandoned. */
 export function useSessionEffects(): void {
   const recordingCount = useSnapshot(recordingsState).recordings.length;
   const uploadCount = useSnapshot(uploadsState).uploads.filter(
     ({ kind }) => kind === sessionUpload.name,
   ).length;
   useEffect(() => {
+    removeAbandonedRecordings(getUserId(), Date.now());
     // What cannot be deleted now is found again at the next start.
     deleteUnusedTracks(isTrackInUse).catch(() => undefined);
   }, [recordingCount, uploadCount]);

@@ -38,7 +38,11 @@ export function useLog(userId: string): PagedQuery<LogPage> {
     getNextPageParam: getNextCursor,
     // `persisterFn` is typed for a plain query, whose context has no page parameter.
     persister: (queryFn, context, query) =>
-      queryPersister.persisterFn(() => queryFn(context), context, query),
+      queryPersister.persisterFn(
+        () => queryFn({ ...context, pageParam: FIRST_CURSOR, direction: 'forward' }),
+        context,
+        query,
+      ),
   });
 }
 

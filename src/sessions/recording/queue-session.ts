@@ -1,5 +1,5 @@
-import { enqueueUpload } from '@/api/uploads/upload-queue';
 import { getUserId } from '@/api/session';
+import { enqueueUpload } from '@/api/uploads/upload-queue';
 import { flushWrites } from '@/storage/storage-writer';
 import { showToast } from '@/ui/Toast';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';

@@ -1,5 +1,8 @@
 import { array, type InferType, number, object, string } from 'yup';
 import { createPersistedStore } from '@/storage/persisted-store';
+import { DAY_MS } from '@/time/durations';
+
+export const ABANDONED_RECORDING_RETENTION_MS = 30 * DAY_MS;
 
 const recordingSchema = object({
   id: string().required(),
@@ -21,4 +24,11 @@ export const recordingsState = createPersistedStore<{ recordings: Recording[] }>
 
 export function removeRecording(id: string): void {
   recordingsState.recordings = recordingsState.recordings.filter((recording) => recording.id !== id);
+}
+
+/** Removes the old recordings of users other than `userId`, whose accounts may no longer exist. */
+export function removeAbandonedRecordings(userId: string | null, nowMs: number): void {
+  for (const { id, ownerId, startedAtMs } of recordingsState.recordings) {
+    if (ownerId !== userId && nowMs - startedAtMs > ABANDONED_RECORDING_RETENTION_MS) removeRecording(id);
+  }
 }

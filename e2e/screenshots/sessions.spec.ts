@@ -1,0 +1,70 @@
+import { submitSignIn } from '../support/account';
+import { OPEN_WATER } from '../support/boat';
+import { expect, test } from '../support/fixtures';
+import { openAsSubscriber, rideFor, startRecordedRide } from '../support/sessions';
+
+test.describe('with sample sessions', () => {
+  test.use({ hasSampleData: true });
+
+  test('log and summaries', async ({ app, page }) => {
+    await app.open('/log');
+    await expect(page.getByText('Keep a log of your rides')).toBeVisible();
+    await app.saveScreenshot('log-signed-out');
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await submitSignIn(page, 'subscriber');
+    await expect(page.getByText('Sessions', { exact: true })).toBeVisible();
+    await app.saveScreenshot('log', ['small', 'tablet']);
+
+    await page.getByRole('button', { name: /^Saturday/ }).click();
+    await app.saveScreenshot('session-summary', ['small', 'tablet']);
+    await page.getByText('Delete session').scrollIntoViewIfNeeded();
+    await app.saveScreenshot('session-summary-actions');
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await page.getByText('Public', { exact: true }).click();
+    await app.saveScreenshot('log-public');
+    await page.getByRole('button', { name: /^Saturday/ }).click();
+    await app.saveScreenshot('session-public');
+
+    await app.setOffline(true);
+    await page.goto('/log');
+    await expect(page.getByText(/^Offline/)).toBeVisible();
+    await app.saveScreenshot('log-offline');
+    await page.getByText('Public', { exact: true }).click();
+    await app.saveScreenshot('log-error');
+  });
+});
+
+test('recorded session', async ({ app, page }) => {
+  await openAsSubscriber(app);
+  await page.goto('/log');
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+  await app.saveScreenshot('log-empty');
+  await page.getByRole('button', { name: 'Open on-water mode' }).click();
+  await startRecordedRide(app, 10);
+  await app.postControl('/feed/ships', { ...OPEN_WATER, distanceM: 80, cog: 180, passInMinutes: 2 });
+  await rideFor(app, 4);
+  await page.goto('/log');
+  await expect(page.getByRole('button', { name: 'Finish' })).toBeVisible();
+  await app.saveScreenshot('log-interrupted');
+
+  await app.setOffline(true);
+  await page.getByRole('button', { name: 'Finish' }).click();
+  await app.saveScreenshot('session-offline');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await app.saveScreenshot('log-waiting');
+  await page.getByRole('button', { name: /Waiting to upload/ }).click();
+  await app.setOffline(false);
+  await page.reload();
+  await page.getByRole('checkbox').click();
+  await expect(page.getByText(/^Not verified/)).toBeVisible();
+  await app.saveScreenshot('session-not-verified');
+
+  await page.goto('/sessions/5e551000-0000-4000-8000-000000000009');
+  await expect(page.getByText('Session not available')).toBeVisible();
+  await app.saveScreenshot('session-missing');
+  await app.stallRequests('/sessions');
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await app.saveScreenshot('session-loading');
+});

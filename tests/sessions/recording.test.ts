@@ -1,0 +1,255 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, renderHook } from '@testing-library/react-native';
+import { sumBy } from 'es-toolkit';
+import type { Schemas } from '@/api/client';
+import { clearSession } from '@/api/session';
+import { getUploads } from '@/api/uploads/upload-queue';
+import { sendUploads } from '@/api/uploads/upload-sender';
+import {
+  endRecording,
+  interruptRecording,
+  MAX_RECORDING_DURATION_MS,
+  recordFix,
+  startRecording,
+  useRecording,
+} from '@/sessions/hooks/useRecording';
+import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
+import { ABANDONED_RECORDING_RETENTION_MS } from '@/sessions/recording/recording-store';
+import { sessionUpload } from '@/sessions/session-uploads';
+import { flushWrites } from '@/storage/storage-writer';
+import { NOA, signInTestUser } from '../support/account';
+import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import {
+  createFixes,
+  createSession,
+  recordFixes,
+  recordSession,
+  restartApp,
+  START_TIME_MS,
+} from './support/factories';
+
+/** Stores batches as the server does. `isAvailable` decides for each batch whether it gets through. */
+function installSessionApi(sessionId: string | null, isAvailable = (_batchIndex: number) => true) {
+  const batches = new Map<number, Schemas['SessionPoint'][]>();
+  const receivedIndexes: number[] = [];
+  installFakeApi({
+    'POST /sessions': ({ data }) => {
+      const { batchIndex, points } = JSON.parse(data);
+      if (!isAvailable(batchIndex)) return new ErrorResponse(503);
+      batches.set(batchIndex, points);
+      receivedIndexes.push(batchIndex);
+      return { storedBatchIndexes: [...batches.keys()] };
+    },
+    [`POST /sessions/${sessionId}/end`]: createSession(),
+  });
+  return { receivedIndexes, getPoints: () => [...batches.values()].flat() };
+}
+
+async function getTrackEntries() {
+  await flushWrites();
+  return AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('track/')));
+}
+
+function getStatus() {
+  const { result, unmount } = renderHook(useRecording);
+  unmount();
+  return result.current.status;
+}
+
+function getQueuedDurationsS() {
+  return getUploads(sessionUpload).map(({ payload }) => payload.durationS);
+}
+
+async function runEffects() {
+  const { unmount } = renderHook(useSessionEffects);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  unmount();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  installFakeApi();
+  await signInTestUser();
+});
+
+afterEach(async () => {
+  interruptRecording();
+  await sendUploads();
+  jest.useRealTimers();
+});
+
+describe('recording', () => {
+  it('needs an account', async () => {
+    await clearSession({ isRevoked: false });
+
+    expect(startRecording()).toBe(false);
+  });
+
+  it('is interrupted after a restart', async () => {
+    recordFixes(createFixes(10));
+
+    await restartApp();
+
+    expect(getStatus()).toBe('interrupted');
+  });
+
+  it('resumes into the same session', async () => {
+    recordFixes(createFixes(130));
+    await restartApp();
+
+    await recordSession(createFixes(71, 130));
+
+    expect(getQueuedDurationsS()).toEqual([200]);
+  });
+
+  it('is not offered to another user', async () => {
+    recordFixes(createFixes(10));
+    await restartApp();
+
+    await signInTestUser(NOA);
+
+    expect(getStatus()).toBe('idle');
+  });
+
+  it('is erased when its user has stayed away for 30 days', async () => {
+    recordFixes(createFixes(10));
+    await restartApp();
+    await clearSession({ isRevoked: false });
+    jest.setSystemTime(Date.now() + ABANDONED_RECORDING_RETENTION_MS);
+
+    await runEffects();
+
+    expect(await getTrackEntries()).toEqual([]);
+  });
+
+  it('waits for its user when they were signed out during the ride', async () => {
+    recordFixes(createFixes(61));
+    await clearSession({ isRevoked: true });
+    await endRecording();
+
+    await signInTestUser();
+
+    expect([getStatus(), getQueuedDurationsS()]).toEqual(['interrupted', []]);
+  });
+
+  it.each([
+    ['a coarse fix', { accuracyM: 800 }],
+    ['a cached fix', { timeMs: START_TIME_MS - 600_000 }],
+    ['a fix dated in the future', { timeMs: START_TIME_MS + 600_000 }],
+    ['a second fix in one second', { timeMs: START_TIME_MS + 60_200 }],
+  ])('leaves out %s', async (_name, changes) => {
+    recordFixes(createFixes(61));
+    recordFix({ ...createFixes(1, 61)[0]!, ...changes });
+    const { getPoints } = installSessionApi(await endRecording());
+
+    await sendUploads();
+
+    expect(getPoints()).toHaveLength(61);
+  });
+
+  it('makes no session of a single fix', async () => {
+    expect([await recordSession(createFixes(1)), getStatus()]).toEqual([null, 'idle']);
+  });
+
+  it('makes one session of two presses on End', async () => {
+    recordFixes(createFixes(61));
+
+    await Promise.all([endRecording(), endRecording()]);
+
+    expect(getQueuedDurationsS()).toEqual([60]);
+  });
+
+  it('ends by itself at the longest duration', async () => {
+    recordFixes([...createFixes(61), ...createFixes(1, MAX_RECORDING_DURATION_MS / 1000 + 1)]);
+
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect([getStatus(), getQueuedDurationsS()]).toEqual(['idle', [60]]);
+  });
+
+  it('keeps the track in memory while the device is full', async () => {
+    const setItem = jest.mocked(AsyncStorage.setItem);
+    const storeItem = setItem.getMockImplementation()!;
+    setItem.mockRejectedValue(new Error('database or disk is full'));
+
+    const { getPoints } = installSessionApi(await recordSession());
+    await sendUploads();
+    setItem.mockImplementation(storeItem);
+
+    expect(getPoints()).toHaveLength(61);
+  });
+
+  it('loses only the points of a damaged chunk', async () => {
+    recordFixes(createFixes(360));
+    await restartApp();
+    const [key] = (await getTrackEntries())[1]!;
+    await AsyncStorage.setItem(key, '12,garbage');
+
+    const { getPoints } = installSessionApi(await endRecording());
+    await sendUploads();
+
+    expect(getPoints()).toHaveLength(240);
+  });
+});
+
+describe('seven hours at 1 Hz', () => {
+  const fixes = createFixes(25_200);
+
+  it('survive a restart and upload', async () => {
+    recordFixes(fixes);
+    await restartApp();
+
+    const { getPoints } = installSessionApi(await endRecording());
+    await sendUploads();
+
+    const last = fixes.at(-1)!;
+    expect([getPoints().length, getPoints().at(-1)]).toEqual([
+      25_200,
+      {
+        lat: expect.closeTo(last.lat, 5),
+        lon: last.lon,
+        kn: 10,
+        t: new Date(last.timeMs).toISOString(),
+      },
+    ]);
+  });
+
+  it('take less than 500 kB', async () => {
+    recordFixes(fixes);
+
+    expect(sumBy([...(await getTrackEntries())], ([, text]) => text!.length)).toBeLessThan(500_000);
+  });
+});
+
+describe('the upload', () => {
+  it('skips the stored batches when it retries', async () => {
+    const sessionId = await recordSession(createFixes(3500));
+    let hasOutage = true;
+    const { receivedIndexes } = installSessionApi(sessionId, (batchIndex) => !hasOutage || batchIndex < 3);
+    await sendUploads();
+    receivedIndexes.length = 0;
+
+    hasOutage = false;
+    await sendUploads();
+
+    expect(receivedIndexes).toEqual([0, 3]);
+  });
+
+  it('frees the track afterwards', async () => {
+    installSessionApi(await recordSession());
+    await sendUploads();
+
+    await runEffects();
+
+    expect(await getTrackEntries()).toEqual([]);
+  });
+
+  it('keeps the track of a user who has signed out', async () => {
+    await recordSession();
+    await signInTestUser(NOA);
+
+    await runEffects();
+
+    expect(await getTrackEntries()).toHaveLength(1);
+  });
+});
