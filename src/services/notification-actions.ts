@@ -1,5 +1,6 @@
 import { array, object, type Schema, string } from 'yup';
 import { createPersistedStore } from '@/storage/persisted-store';
+import { areNotificationsSuppressed } from './notification-suppression';
 import type { NotificationAction, PushService } from './push';
 
 const MAX_HANDLED_COUNT = 100;
@@ -24,7 +25,7 @@ export function subscribeToActions<Data>(
   return push.onAction(({ notificationId, type, data }) => {
     const { notificationIds } = handledState;
     if (notificationIds.includes(notificationId) || !schema.isValidSync(data)) return;
-    listener(type, schema.validateSync(data));
+    if (type !== 'open' || !areNotificationsSuppressed()) listener(type, schema.validateSync(data));
     handledState.notificationIds = [...notificationIds, notificationId].slice(-MAX_HANDLED_COUNT);
   });
 }

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { areNotificationsSuppressed } from './notification-suppression';
 import {
   ALERT_BUTTONS,
   type LocalNotification,
@@ -15,9 +16,10 @@ export function createDevicePushService(): PushService {
   // Without a handler, a notification that arrives while the app is open is dropped.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowBanner: true,
+      shouldShowBanner: !areNotificationsSuppressed(),
       shouldShowList: true,
-      shouldPlaySound: true,
+      // Android shows a banner for every notification that plays a sound.
+      shouldPlaySound: !areNotificationsSuppressed(),
       shouldSetBadge: false,
     }),
   });

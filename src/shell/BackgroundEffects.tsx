@@ -2,6 +2,7 @@ import { useAccountEffects } from '@/account/hooks/useAccountEffects';
 import { useAlertEffects } from '@/alerts/hooks/useAlertEffects';
 import { useConditionsEffects } from '@/conditions/hooks/useConditionsEffects';
 import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
+import { useForecastEffects } from '@/forecast/hooks/useForecastEffects';
 import { useRatingEffects } from '@/ratings/hooks/useRatingEffects';
 import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
 import { useSubscriptionEffects } from '@/subscription/hooks/useSubscriptionEffects';
@@ -13,6 +14,7 @@ export function BackgroundEffects(): null {
   useAlertEffects();
   useConditionsEffects();
   useDisplayEffects();
+  useForecastEffects();
   useRatingEffects();
   useSessionEffects();
   useSubscriptionEffects();

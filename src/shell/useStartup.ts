@@ -15,8 +15,7 @@ export function useStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    const loadStoredState = loadStores().then(() => loadSession(tokenStorage));
-    void Promise.allSettled([loadAsync(FONT_FILES), loadStoredState]).then(() => {
+    void Promise.allSettled([loadAsync(FONT_FILES), loadStores(), loadSession(tokenStorage)]).then(() => {
       setIsReady(true);
       SplashScreen.hide();
       return queryPersister.persisterGc();

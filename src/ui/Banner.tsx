@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE } from './metrics';
 import { Text } from './Text';
 import type { ColorRole } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface LabelledAction {
   label: string;
@@ -22,10 +23,11 @@ interface BannerProps {
 
 /** A status line, such as "Ship feed delayed". */
 export function Banner({ message, icon, color = 'warning', action }: BannerProps): ReactElement {
+  useAnnouncement(message);
   return (
     <FloatingSurface style={styles.banner}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <View role="status" aria-live="polite" style={styles.message}>
+      <View role="status" style={styles.message}>
         <Text weight="semibold" color={color}>
           {message}
         </Text>

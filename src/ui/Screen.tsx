@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { usePageStyle } from './usePageStyle';
 
 interface ScreenProps {
@@ -15,6 +15,8 @@ export function Screen({ title, headerRight, children }: ScreenProps): ReactElem
   const pageStyle = usePageStyle();
   return (
     <KeyboardAvoidingView
+      // On iOS the scroll view insets itself, which also brings the focused field into view.
+      enabled={Platform.OS === 'android'}
       behavior="padding"
       keyboardVerticalOffset={use(HeaderHeightContext)}
       style={styles.fill}
@@ -22,7 +24,11 @@ export function Screen({ title, headerRight, children }: ScreenProps): ReactElem
       <Stack.Screen
         options={{ title, headerShown: true, headerRight: headerRight ? () => headerRight : undefined }}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageStyle}>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={pageStyle}
+      >
         {children}
       </ScrollView>
     </KeyboardAvoidingView>

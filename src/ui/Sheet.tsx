@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { type ReactElement, type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { CardColorContext } from './Card';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from './metrics';
@@ -7,12 +8,16 @@ import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
+/** iOS can drop a modal that is presented while another is being dismissed. */
+const IOS_REPLACEMENT_DELAY_MS = 100;
+
+let mountedSheetCount = 0;
+
 interface SheetProps {
-  /** Adds a header with a close button. */
-  title?: string;
+  title: string;
   subtitle?: ReactNode;
   backdropOpacity?: number;
-  /** Called once the user has dismissed the sheet. */
+  /** Called once the user has dismissed the sheet, or another screen has opened. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -27,27 +32,47 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const theme = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
-  useEffect(() => sheetRef.current?.show(), []);
+  const navigation = use(NavigationContext);
+  const [isReplacement] = useState(() => mountedSheetCount > 0);
+
+  useEffect(() => {
+    mountedSheetCount += 1;
+    return () => {
+      mountedSheetCount -= 1;
+    };
+  }, []);
+
+  useEffect(() => {
+    const showSheet = (): void => sheetRef.current?.show();
+    if (Platform.OS !== 'ios' || !isReplacement) return showSheet();
+    const timer = setTimeout(showSheet, IOS_REPLACEMENT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isReplacement]);
+
+  // A sheet is a modal above every screen, so it would cover one that a notification opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      // The backdrop has no label. A screen reader uses the Close button.
+      backdropProps={{ accessible: false }}
       defaultOverlayOpacity={backdropOpacity}
       containerStyle={{ ...styles.container, backgroundColor: theme.surface }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: theme.coastline }}
       onClose={() => onClose()}
     >
-      {title && (
-        <View style={styles.header}>
-          <View style={styles.title}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {subtitle}
-          </View>
-          <RoundButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {subtitle}
         </View>
-      )}
+        <RoundButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
+      </View>
+
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <CardColorContext value="surfaceRaised">{children}</CardColorContext>
       </ScrollView>
@@ -58,7 +83,6 @@ export function Sheet({
 const styles = StyleSheet.create({
   container: {
     maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '90%',
     borderTopLeftRadius: RADII.floatingCard,
     borderTopRightRadius: RADII.floatingCard,
   },

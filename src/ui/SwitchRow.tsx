@@ -22,7 +22,8 @@ export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowPr
       icon={icon}
       trailing={
         <Switch
-          aria-label={title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={title}
           trackColor={{ false: theme.coastline, true: theme.accent }}
           thumbColor={theme.label}
           ios_backgroundColor={theme.coastline}

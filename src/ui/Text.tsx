@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorRole, useTheme } from './theme';
 import { FONTS, TEXT_STYLES, type TextVariant } from './typography';
@@ -13,6 +13,8 @@ const MAX_FONT_SCALES: Record<TextVariant, number> = {
   footnote: 2,
   caption: 1.5,
 };
+
+const IsNestedContext = createContext(false);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -33,17 +35,24 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const isNested = use(IsNestedContext);
+  // Nested text inherits its line height and scale limit. Android applies a span's line height to the whole
+  // line, so a small unit would clip the large figure before it.
+  const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[
-        TEXT_STYLES[variant],
-        { color: theme[color], textAlign: align },
-        weight && { fontFamily: FONTS[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
-      {...props}
-    />
+    <IsNestedContext value>
+      <NativeText
+        maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALES[variant]}
+        style={[
+          fontStyle,
+          !isNested && { lineHeight },
+          { color: theme[color], textAlign: align },
+          weight && { fontFamily: FONTS[weight] },
+          isTabular && { fontVariant: ['tabular-nums'] },
+          style,
+        ]}
+        {...props}
+      />
+    </IsNestedContext>
   );
 }

@@ -5,6 +5,7 @@ import { RADII } from './metrics';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { FONTS } from './typography';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -26,6 +27,7 @@ export function TextField({
   const theme = useTheme();
   const backgroundColor = useCardColor();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const borderColor = error ? theme.warning : isFocused ? theme.accent : theme.separator;
   return (
     <View style={styles.field}>

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { proxy, useSnapshot } from 'valtio';
 import { SECOND_MS } from '@/time/durations';
@@ -12,7 +11,6 @@ const toastState = proxy<{ toast: { message: string; action?: LabelledAction } |
 /** Shows a short confirmation at the bottom of the screen, in place of any earlier one. */
 export function showToast(message: string, action?: LabelledAction): void {
   toastState.toast = { message, action };
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast(): void {

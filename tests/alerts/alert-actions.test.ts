@@ -3,6 +3,7 @@ import { subscribeToAlertActions } from '@/alerts/alert-actions';
 import { alertsState, findRule } from '@/alerts/alerts-state';
 import { setShipMuted, snoozeSpot, updateRule } from '@/alerts/hooks/useAlerts';
 import { sendUploads } from '@/api/uploads/upload-sender';
+import { suppressNotifications } from '@/services/notification-suppression';
 import type { NotificationAction } from '@/services/push';
 import { loadStores } from '@/storage/persisted-store';
 import { flushWrites } from '@/storage/storage-writer';
@@ -43,6 +44,13 @@ describe('notification actions', () => {
   it('opens the spot on a tap', async () => {
     await launchApp(createAction('open'));
     expect(router.navigate).toHaveBeenCalledWith(`/spots/${spotId}`);
+  });
+
+  it('opens nothing while notifications are suppressed', async () => {
+    const endSuppression = suppressNotifications();
+    await launchApp(createAction('open'));
+    endSuppression();
+    expect(router.navigate).not.toHaveBeenCalled();
   });
 
   it('mutes the ship while the app is running', () => {

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Text } from 'react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 import { OnWaterScreen } from '@/on-water/components/OnWaterScreen';
 import type { OnWaterVessel } from '@/on-water/types';
 import type { PermissionStatus } from '@/services/location';
+import { areNotificationsSuppressed } from '@/services/notification-suppression';
 import { startRecording } from '@/sessions/hooks/useRecording';
 import { setEntitlement } from '@/subscription/hooks/useSubscription';
 import { signInTestUser } from '../support/account';
@@ -158,6 +159,24 @@ describe('for a subscriber', () => {
     await advanceSeconds(65);
     await pressButton('End');
     expect(screen.getByText('Session summary')).toBeVisible();
+  });
+
+  it('suppresses notifications during the ride', async () => {
+    await startRide();
+    expect(areNotificationsSuppressed()).toBe(true);
+  });
+
+  it('allows notifications again when it is closed', async () => {
+    await startRide();
+    await pressButton('Close on-water mode');
+    expect(areNotificationsSuppressed()).toBe(false);
+  });
+
+  it('consumes the Back button during the ride, on Android only', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await startRide();
+    const lastListener = addListener.mock.lastCall?.[1] as (() => boolean) | undefined;
+    expect(lastListener?.() ?? false).toBe(Platform.OS === 'android');
   });
 
   it('releases the GPS when it is closed', async () => {

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { suppressNotifications } from '@/services/notification-suppression';
 import { createDevicePushService } from '@/services/push-device';
 
 jest.mock('expo-notifications', () => ({
@@ -60,6 +61,15 @@ describe('device push service', () => {
   it('reports a token that cannot be fetched as unavailable', async () => {
     native.getExpoPushTokenAsync.mockRejectedValue(new Error('Network error'));
     expect(await push.registerDevice({ shouldPrompt: true })).toEqual({ status: 'unavailable' });
+  });
+
+  it('presents a suppressed notification in the list only', async () => {
+    createDevicePushService();
+    const handler = native.setNotificationHandler.mock.lastCall![0]!;
+    const endSuppression = suppressNotifications();
+    const behavior = await handler.handleNotification({} as Notifications.Notification);
+    endSuppression();
+    expect(behavior).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false, shouldShowList: true });
   });
 
   it('schedules nothing without permission', async () => {

@@ -8,6 +8,8 @@ import type { ForecastTarget, Prediction } from '@/forecast/prediction';
 import { SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 
+export const PREDICTIONS_QUERY_NAME = 'predictions';
+
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
 const NO_PREDICTIONS: Prediction[] = [];
@@ -35,7 +37,7 @@ export function getPredictionsQueryOptions(
 ): UseQueryOptions<Schemas['Forecast']> {
   const query = target && toPredictionsQuery(target);
   return {
-    queryKey: ['predictions', query],
+    queryKey: [PREDICTIONS_QUERY_NAME, query],
     queryFn: query ? ({ signal }) => requestApi('get', '/predictions', { query, signal }) : skipToken,
     persister: target && 'id' in target ? queryPersister.persisterFn : undefined,
     refetchInterval: POLL_INTERVAL_MS,

@@ -4,6 +4,7 @@ import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { useTheme } from '@/ui/theme';
+import { useInterruptionGuard } from '../hooks/useInterruptionGuard';
 import { useRide } from '../hooks/useRide';
 import { isPositionLost } from '../warnings/hold-warnings';
 import { RideActions } from './RideActions';
@@ -18,6 +19,7 @@ const SIDE_COLUMN_WIDTH = 366;
 /** The plotter under its panels. Panels and controls share one flex layout, so none can cover a warning. */
 export function RideScreen(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useInterruptionGuard();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
