@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { type InferType, number, object, string } from 'yup';
 import { subscribeToActions } from '@/services/notification-actions';
 import type { PushService } from '@/services/push';
-import { selectSpot } from '@/spots/hooks/useSpots';
+import { findSpot, selectSpot } from '@/spots/hooks/useSpots';
 import { HOUR_MS } from '@/time/durations';
 import { showToast } from '@/ui/Toast';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import { getSnoozeEndMs } from './alert-rule';
 import { formatSnoozeEnd } from './alert-text';
-import { findSpot } from './alert-uploads';
 import { findRule } from './alerts-state';
 import { setShipMuted, snoozeSpot } from './hooks/useAlerts';
 

@@ -4,9 +4,9 @@ import { deepClone } from 'valtio/utils';
 import { requestApi, type Schemas } from '@/api/client';
 import { getUserId } from '@/api/session';
 import { getUploads } from '@/api/uploads/upload-queue';
-import { spotsState } from '@/spots/hooks/useSpots';
+import { findSpot, spotsState } from '@/spots/hooks/useSpots';
 import { getDeviceTimeZone } from '@/time/time-zones';
-import { alertsUpload, enqueueRule, findSpot, getChangeCount } from './alert-uploads';
+import { alertsUpload, enqueueRule, getChangeCount } from './alert-uploads';
 import { alertsState, storeRule } from './alerts-state';
 
 /** Replaces the device's rules and muted ships with the server's, unless the device has changes that it lacks. */

@@ -1,7 +1,6 @@
 import { capitalize } from 'es-toolkit';
-import { formatTimeOfDay } from '@/services/time-picker';
 import type { SpotFilters } from '@/spots/spot';
-import { formatDayAndTime, getDeviceTimeZone } from '@/time/time-zones';
+import { formatDayAndTime, formatTimeOfDay, getDeviceTimeZone } from '@/time/time-zones';
 import { METERS_PER_FOOT } from '@/units/conversions';
 import type { UnitFormat } from '@/units/measurements';
 import type { AlertRule } from './alert-rule';

@@ -1,10 +1,9 @@
 import { omit, pick } from 'es-toolkit';
-import { ApiError } from '@/api/api-error';
+import { ignoreNotFoundError } from '@/api/api-error';
 import { requestApi, type Schemas } from '@/api/client';
 import { enqueueUpload, registerUploadKind } from '@/api/uploads/upload-queue';
 import type { UploadContext } from '@/api/uploads/upload-sender';
-import { spotsState } from '@/spots/hooks/useSpots';
-import type { Spot } from '@/spots/spot';
+import { findSpot } from '@/spots/hooks/useSpots';
 import { spotsUpload } from '@/spots/sync/spot-sync';
 import { getDeviceTimeZone } from '@/time/time-zones';
 import { formatVesselName } from '@/vessels/vessel-labels';
@@ -33,10 +32,6 @@ export function getChangeCount(): number {
 
 export function getRuleUploadKey(spotId: string): string {
   return `rule/${spotId}`;
-}
-
-export function findSpot(spotId: string): Spot | undefined {
-  return spotsState.spots.find(({ id }) => id === spotId);
 }
 
 /** Queues the device's rule for the spot, or its deletion if alerts are off or the spot is gone. */
@@ -82,11 +77,12 @@ function sendChange(change: AlertChange, { signal }: UploadContext): Promise<unk
     case 'delete-rule':
       return requestApi('delete', '/alerts/rules/{spotId}', { path: pick(change, ['spotId']), signal });
     case 'snooze':
+      // A notification can outlive its spot.
       return requestApi('put', '/alerts/rules/{spotId}/snooze', {
         path: pick(change, ['spotId']),
         body: pick(change, ['snoozeUntil']),
         signal,
-      }).catch(ignoreDeletedSpot);
+      }).catch(ignoreNotFoundError);
     case 'mute':
       return requestApi('put', '/alerts/muted-ships/{mmsi}', {
         path: pick(change, ['mmsi']),
@@ -96,9 +92,4 @@ function sendChange(change: AlertChange, { signal }: UploadContext): Promise<unk
     case 'unmute':
       return requestApi('delete', '/alerts/muted-ships/{mmsi}', { path: pick(change, ['mmsi']), signal });
   }
-}
-
-/** A notification can outlive its spot, which then sends no alerts to snooze. */
-function ignoreDeletedSpot(error: unknown): void {
-  if (!(error instanceof ApiError && error.status === 404)) throw error;
 }

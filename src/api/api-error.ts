@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
 
+const NOT_FOUND_STATUS = 404;
 const MIN_SERVER_ERROR_STATUS = 500;
 
 /** `unreachable` is no answer or a timeout, `refused` a 4xx and `failed` a 5xx. */
@@ -41,4 +42,14 @@ export function toApiError(error: unknown): ApiError {
 
 export function isOfflineError(error: unknown): boolean {
   return error instanceof ApiError && error.kind === 'unreachable';
+}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === NOT_FOUND_STATUS;
+}
+
+/** For `catch`, where a change to something that is already deleted has nothing left to do. */
+export function ignoreNotFoundError(error: unknown): null {
+  if (isNotFoundError(error)) return null;
+  throw error;
 }

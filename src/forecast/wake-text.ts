@@ -1,4 +1,4 @@
-import { formatDuration, MINUTE_MS } from '@/time/durations';
+import { countClockMinutes, formatDuration, MINUTE_MS } from '@/time/durations';
 import { formatClockTime, formatLocalTime } from '@/time/time-zones';
 import type { UnitFormat } from '@/units/measurements';
 import { formatVesselName } from '@/vessels/vessel-labels';
@@ -16,11 +16,10 @@ export const FILTER_REASON_LABELS: Record<NonNullable<Prediction['filterReason']
   daylight: 'After dark',
 };
 
-/** Counts in the minutes that clocks show, so that "2:20 PM" is "in 18 min" for all of 2:02. */
 export function formatCountdown(prediction: Prediction, nowMs: number): string {
   const arrivalTimeMs = getArrivalTimeMs(prediction);
   if (nowMs >= arrivalTimeMs) return ARRIVING_NOW_TEXT;
-  const minuteCount = Math.floor(arrivalTimeMs / MINUTE_MS) - Math.floor(nowMs / MINUTE_MS);
+  const minuteCount = countClockMinutes(nowMs, arrivalTimeMs);
   return `in ${formatDuration(Math.max(1, minuteCount) * MINUTE_MS)}`;
 }
 

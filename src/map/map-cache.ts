@@ -45,7 +45,7 @@ export function readMapCache<Value>(key: string): Promise<Value | null> {
 
 /** Stores `value`, evicting the oldest entries past the size limit. What does not fit is fetched again, so a failure needs no report. */
 export function writeMapCache(key: string, value: unknown): Promise<void> {
-  // Writes take turns, because each one rewrites the index.
+  // Writes are serialized, because each one rewrites the index.
   lastWrite = lastWrite
     .then(() => writeEntry(KEY_PREFIX + key, JSON.stringify(value)))
     .catch(() => undefined);

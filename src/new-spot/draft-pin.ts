@@ -1,7 +1,8 @@
 import { round } from 'es-toolkit';
 import type { Schemas } from '@/api/client';
 import type { Coordinate } from '@/geometry/coordinates';
-import { type Spot, spotSchema } from '@/spots/spot';
+import { parseCoordinate } from '@/spots/parse-coordinate';
+import type { Spot } from '@/spots/spot';
 import type { IconName } from '@/ui/icons';
 
 /** About one meter. */
@@ -44,8 +45,8 @@ export function createPlacePin(place: Place): DraftPin {
 
 /** Reads the pin of a long press on the chart from the route's parameters, which a link can also set. */
 export function parsePinParameters(parameters: object): DraftPin | null {
-  const schema = spotSchema.pick(['lat', 'lon']);
-  return schema.isValidSync(parameters) ? createDraftPin(schema.cast(parameters), 'pin') : null;
+  const coordinate = parseCoordinate(parameters);
+  return coordinate && createDraftPin(coordinate, 'pin');
 }
 
 /** A house number followed by a word, as in "8498 Seaview Pl". */

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/ui/Button';
 import { useTheme } from '@/ui/theme';
-import { formatTimeOfDay, type TimePickerProps } from './time-picker';
+import type { TimePickerProps } from './time-picker';
+import { formatTimeOfDay } from '@/time/time-zones';
 
 export function DeviceTimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
   const theme = useTheme();

@@ -1,4 +1,3 @@
-import moment from 'moment-timezone';
 import type { ComponentType } from 'react';
 
 export interface TimePickerProps {
@@ -11,8 +10,3 @@ export interface TimePickerProps {
 
 /** A compact control that shows a time of day and opens the platform's picker. */
 export type TimePickerComponent = ComponentType<TimePickerProps>;
-
-/** Converts HH:mm to "9:00 PM", with a no-break space. */
-export function formatTimeOfDay(value: string): string {
-  return moment.utc(value, 'HH:mm').format('h:mm\u00A0A');
-}

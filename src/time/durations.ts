@@ -12,6 +12,11 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** Counts the minutes that clocks show, so that 2:20 is 18 min away for all of 2:02. */
+export function countClockMinutes(fromMs: number, toMs: number): number {
+  return Math.floor(toMs / MINUTE_MS) - Math.floor(fromMs / MINUTE_MS);
+}
+
 /** Returns "8 s ago", "12 min ago", "3 h ago" or "2 days ago". */
 export function formatAge(ageMs: number): string {
   if (ageMs < MINUTE_MS) return `${Math.max(0, Math.floor(ageMs / SECOND_MS))} s ago`;

@@ -28,7 +28,7 @@ export function formatDayAndTime(timeMs: number, timeZone: string, nowMs: number
   return formatLocalTime(timeMs, timeZone, isSameDay ? 'h:mm A' : 'MMM D, h:mm A');
 }
 
-/** Returns the local midnight that starts the day `dayOffset` days after that of `timeMs`. */
-export function getStartOfDayMs(timeMs: number, timeZone: string, dayOffset = 0): number {
-  return moment.tz(timeMs, timeZone).startOf('day').add(dayOffset, 'days').valueOf();
+/** Converts HH:mm to "9:00 PM", with a no-break space. */
+export function formatTimeOfDay(value: string): string {
+  return moment.utc(value, 'HH:mm').format('h:mm\u00A0A');
 }

@@ -13,7 +13,7 @@ export function showToast(message: string, action?: LabelledAction): void {
   toastState.toast = { message, action };
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   toastState.toast = null;
 }
 

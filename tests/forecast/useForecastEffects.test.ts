@@ -11,7 +11,7 @@ async function getCacheKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache'));
 }
 
-it('deletes the stored forecast that a new correction has superseded, and no other', async () => {
+it('deletes only the stored forecast that a new correction has superseded', async () => {
   installFakeApi({ 'GET /predictions': { feedStatus: 'live', asOf: null, predictions: [] } });
   const spots = [addTestSpot(), addTestSpot({ lat: 47.5 })] as const;
   await Promise.all(spots.map((spot) => queryClient.fetchQuery(getPredictionsQueryOptions(spot))));

@@ -20,6 +20,7 @@ import { LeadPicker } from './LeadPicker';
 import { MutedShipList } from './MutedShipList';
 import { NoticeCard } from './NoticeCard';
 import { QualityPicker } from './QualityPicker';
+import { openCoverageRequest } from '@/feedback/open-coverage-request';
 
 export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
   const { push } = useServices();
@@ -41,7 +42,6 @@ export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
   }
 
   if (forecastState === 'uncovered') {
-    const params = { lat: spot.lat, lon: spot.lon };
     return (
       <>
         <ListGroup>
@@ -54,7 +54,7 @@ export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
           message="Alerts need a ship feed. Wakefront covers the West Coast from southern California to northern British Columbia, the Columbia River and the Texas coast."
           action={{
             label: 'Ask for coverage',
-            onPress: () => router.push({ pathname: '/feedback', params }),
+            onPress: () => openCoverageRequest(spot),
           }}
         />
       </>

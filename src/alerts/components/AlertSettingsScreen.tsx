@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useSpot } from '@/spots/hooks/useSpots';
 import { Screen } from '@/ui/Screen';
 import { AlertSettings } from './AlertSettings';
-import { MissingSpotState } from './MissingSpotState';
+import { MissingSpotState } from '@/spots/components/MissingSpotState';
 
 export function AlertSettingsScreen(): ReactElement {
   const spot = useSpot(useLocalSearchParams<{ spotId: string }>().spotId);

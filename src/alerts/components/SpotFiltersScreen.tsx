@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSpot } from '@/spots/hooks/useSpots';
 import { Screen } from '@/ui/Screen';
-import { MissingSpotState } from './MissingSpotState';
+import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { SpotFiltersEditor } from './SpotFiltersEditor';
 
 export function SpotFiltersScreen(): ReactElement {

@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { leaveScreen } from '@/account/leave-screen';
-import type { Coordinate } from '@/geometry/coordinates';
-import { spotSchema } from '@/spots/spot';
+import { parseCoordinate } from '@/spots/parse-coordinate';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { FeedbackForm } from './FeedbackForm';
-
-const coordinateSchema = spotSchema.pick(['lat', 'lon']);
 
 const CONFIRMATIONS = {
   sent: {
@@ -21,10 +18,6 @@ const CONFIRMATIONS = {
     message: 'We can’t reach Wakefront right now. Your message goes out by itself as soon as we can.',
   },
 } as const;
-
-function parseCoordinate(parameters: object): Coordinate | null {
-  return coordinateSchema.isValidSync(parameters) ? coordinateSchema.cast(parameters) : null;
-}
 
 export function FeedbackScreen(): ReactElement {
   const { lat, lon } = useLocalSearchParams();

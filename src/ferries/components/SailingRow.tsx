@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
-import { formatDuration, MINUTE_MS } from '@/time/durations';
+import { countClockMinutes, formatDuration, MINUTE_MS } from '@/time/durations';
 import { formatClockTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 
@@ -12,9 +12,8 @@ interface SailingRowProps {
   isUnderWay?: boolean;
 }
 
-/** Counts whole clock minutes, so that it agrees with the time beside it. */
 function formatTimeUntilDeparture(departureMs: number, nowMs: number): string {
-  const minuteCount = Math.floor(departureMs / MINUTE_MS) - Math.floor(nowMs / MINUTE_MS);
+  const minuteCount = countClockMinutes(nowMs, departureMs);
   return minuteCount > 0 ? `in ${formatDuration(minuteCount * MINUTE_MS)}` : 'Due to leave';
 }
 

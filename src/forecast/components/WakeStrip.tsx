@@ -7,6 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { formatLocalTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { formatCount } from '@/units/counts';
 
 const BAR_WIDTH = 7;
 const MIN_BAR_HEIGHT = 7;
@@ -34,7 +35,7 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
   const hourTimesMs = range(Math.ceil((nowMs + FIRST_LABEL_LEAD_MS) / HOUR_MS) * HOUR_MS, endMs, HOUR_MS);
   const labelProps = { color: 'labelTertiary', allowFontScaling: false } as const;
   const labelStyle = { fontSize: 12 * scale, lineHeight: 16 * scale };
-  const label = `${predictions.length} ${predictions.length === 1 ? 'wake' : 'wakes'} in the next 3 hours`;
+  const label = `${formatCount(predictions.length, 'wake')} in the next 3 hours`;
 
   return (
     <View accessible role="img" aria-label={label}>

@@ -15,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { PreviewWakes } from './PreviewWakes';
 import { SaveSpotButton } from './SaveSpotButton';
+import { formatCount } from '@/units/counts';
 
 /** The panel under a pin that is not saved yet: what it is, and the ships of the next three hours. */
 export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: number }): ReactElement {
@@ -33,7 +34,7 @@ export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: numbe
   const shipCount = outlook.nextWake ? outlook.dueWakes.length : 0;
   const details = [pin.description ?? formatCoordinate(pin)];
   if (shipCount > 0)
-    details.push(`${shipCount}\u00A0${shipCount === 1 ? 'ship' : 'ships'} in the next\u00A03\u00A0h`);
+    details.push(`${formatCount(shipCount, 'ship').replace(' ', '\u00A0')} in the next\u00A03\u00A0h`);
 
   return (
     <Animated.View

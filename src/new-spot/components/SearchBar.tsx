@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FloatingSurface } from '@/ui/FloatingSurface';
@@ -6,6 +5,7 @@ import { RADII } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { inputTextStyle } from '@/ui/TextField';
 import { useTheme } from '@/ui/theme';
+import { leaveScreen } from '@/account/leave-screen';
 
 const MAX_QUERY_LENGTH = 200;
 const BAR_HEIGHT = 52;
@@ -20,7 +20,7 @@ export function SearchBar({ isBusy, ...inputProps }: SearchBarProps): ReactEleme
   const theme = useTheme();
   return (
     <FloatingSurface style={styles.bar}>
-      <RoundButton variant="plain" icon="chevronLeft" label="Back" onPress={() => router.back()} />
+      <RoundButton variant="plain" icon="chevronLeft" label="Back" onPress={() => leaveScreen('/')} />
       <TextInput
         role="searchbox"
         aria-label="Search for a beach, address or landmark"

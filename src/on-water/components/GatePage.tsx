@@ -5,7 +5,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { usePageStyle } from '@/ui/usePageStyle';
-import { closeOnWater } from '../close-on-water';
+import { leaveScreen } from '@/account/leave-screen';
 import { toggleNightMode, usePlotterSettings } from '../hooks/usePlotterSettings';
 
 /** A page before the plotter. It draws its own header, because the platform's cannot be made all red. */
@@ -15,7 +15,7 @@ export function GatePage({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={usePageStyle()}>
       <View style={styles.header}>
-        <RoundButton icon="close" label="Close on-water mode" onPress={closeOnWater} />
+        <RoundButton icon="close" label="Close on-water mode" onPress={() => leaveScreen('/')} />
         <Text variant="row" weight="bold">
           On the water
         </Text>

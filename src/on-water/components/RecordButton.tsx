@@ -5,12 +5,12 @@ import { useServices } from '@/services/services';
 import { endRecording, startRecording, useRecording } from '@/sessions/hooks/useRecording';
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
-import { closeOnWater } from '../close-on-water';
+import { leaveScreen } from '@/account/leave-screen';
 import { RideButton } from './RideButton';
 
 async function endRide(): Promise<void> {
   const sessionId = await endRecording();
-  if (sessionId === null) closeOnWater();
+  if (sessionId === null) leaveScreen('/');
   else router.replace(`/sessions/${sessionId}`);
 }
 

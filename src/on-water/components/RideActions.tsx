@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecording } from '@/sessions/hooks/useRecording';
-import { closeOnWater } from '../close-on-water';
+import { leaveScreen } from '@/account/leave-screen';
 import { toggleNightMode, usePlotterSettings } from '../hooks/usePlotterSettings';
 import { RecordButton } from './RecordButton';
 import { RideButton } from './RideButton';
@@ -13,7 +13,7 @@ export function RideActions(): ReactElement {
     <View style={styles.row}>
       {/* While recording, End is the way out. */}
       {status !== 'recording' && (
-        <RideButton icon="close" label="Close on-water mode" onPress={closeOnWater} />
+        <RideButton icon="close" label="Close on-water mode" onPress={() => leaveScreen('/')} />
       )}
       <RecordButton />
       <RideButton

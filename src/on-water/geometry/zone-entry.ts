@@ -18,7 +18,7 @@ export interface RelativeTrack {
 }
 
 /** Returns the shortest vector from `position` into `polygon`, which is zero from inside. */
-export function getVectorToPolygon(polygon: Vector[], position: Vector): Vector {
+function getVectorToPolygon(polygon: Vector[], position: Vector): Vector {
   if (pointInPolygon(position, polygon)) return ZERO_VECTOR;
   const nearest = pointToPolygon(polygon, position);
   return nearest.length === 0 ? ZERO_VECTOR : subtractVectors(nearest, position);

@@ -2,7 +2,7 @@ import { WARNING_HORIZON_S } from '../geometry/contacts';
 import type { DataWarning, Warning, ZoneWarning } from './find-warnings';
 
 /** A warning outlasts its condition by this long, so that a course wobbling across a zone's edge cannot flicker it. */
-export const WARNING_HOLD_MS = 5_000;
+const WARNING_HOLD_MS = 5_000;
 /** The warning in the banner gives way only to one that is this much sooner. */
 const LEADER_ADVANTAGE_S = 3;
 /** Being inside outranks any countdown, and a hull outranks the water ahead of it. */

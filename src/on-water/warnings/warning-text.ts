@@ -2,6 +2,7 @@ import { formatVesselName } from '@/vessels/vessel-labels';
 import type { ZoneKind } from '../geometry/contacts';
 import type { DataWarning, ZoneWarning } from './find-warnings';
 import type { VisibleWarnings } from './hold-warnings';
+import { formatCount } from '@/units/counts';
 
 const ZONE_NAMES: Record<ZoneKind, string> = { bow: 'Bow zone', 'stand-off': 'Stand-off zone' };
 const INSIDE_TITLES: Record<ZoneKind, string> = {
@@ -34,8 +35,7 @@ export function getZoneWarningDetail({ vessel, entryTimeS }: ZoneWarning, otherS
 
 function getSpokenZoneWarning(warning: ZoneWarning): string {
   if (warning.entryTimeS === 0) return `${INSIDE_TITLES[warning.zone]}. Move away now.`;
-  const countdownS = getCountdownS(warning);
-  return `${ZONE_NAMES[warning.zone]} in ${countdownS} ${countdownS === 1 ? 'second' : 'seconds'}. Keep clear.`;
+  return `${ZONE_NAMES[warning.zone]} in ${formatCount(getCountdownS(warning), 'second')}. Keep clear.`;
 }
 
 export function getSpokenWarnings({ zoneWarning, dataWarnings }: VisibleWarnings): string {

@@ -37,7 +37,7 @@ export function RatingForm({ wave, spot, nowMs }: RatingFormProps): ReactElement
     onSuccess: () => haptics.playEffect('success'),
   });
 
-  function dismiss(): void {
+  function dismissPrompt(): void {
     dismissPromptsUntil(wave.arrivalTimeMs);
     leaveScreen('/');
   }
@@ -69,7 +69,7 @@ export function RatingForm({ wave, spot, nowMs }: RatingFormProps): ReactElement
       ) : (
         <Button label="Sign in to rate" onPress={() => router.push('/sign-in')} />
       )}
-      <Button variant="plain" label="I didn’t see this one" onPress={dismiss} />
+      <Button variant="plain" label="I didn’t see this one" onPress={dismissPrompt} />
     </>
   );
 }

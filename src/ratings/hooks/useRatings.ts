@@ -16,7 +16,7 @@ export type Rating = Schemas['Rating'] | Schemas['RatingInput'];
 
 const getQueryKey = (userId: string | null): unknown[] => ['ratings', userId];
 
-export const ratingUpload = registerUploadKind<Schemas['RatingInput']>({
+const ratingUpload = registerUploadKind<Schemas['RatingInput']>({
   name: 'rating',
   // The server refuses a rating for a spot that it does not have yet.
   orderingKey: spotsUpload.name,

@@ -8,7 +8,7 @@ import { setRemindersEnabled, useAreRemindersEnabled } from './usePrompts';
 const PERMISSION_QUERY_KEY = ['notification-permission'];
 
 interface ReminderSetting {
-  /** Whether reminders are both wanted and permitted. */
+  /** Whether reminders are both enabled and permitted. */
   isOn: boolean;
   /** Turning them on shows the system's permission prompt if it is still needed. */
   setIsOn: (isOn: boolean) => Promise<void>;

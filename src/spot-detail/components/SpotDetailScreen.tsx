@@ -10,7 +10,7 @@ import { deleteSpotWithUndo } from '@/spots/delete-with-undo';
 import { selectSpot, updateSpot, useSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { TideTile } from '@/tides/components/TideTile';
-import { EmptyState } from '@/ui/EmptyState';
+import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { RoundButton } from '@/ui/RoundButton';
@@ -20,18 +20,14 @@ import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 import { WindTile } from '@/wind/components/WindTile';
 import { SpotForecast } from './SpotForecast';
+import { leaveScreen } from '@/account/leave-screen';
 
 export function SpotDetailScreen(): ReactElement {
   const spot = useSpot(useLocalSearchParams<{ id: string }>().id);
   if (spot) return <SpotDetail spot={spot} />;
   return (
     <Screen title="Spot">
-      <EmptyState
-        icon="pin"
-        title="This spot is gone"
-        message="It was deleted on this device or another one."
-        action={{ label: 'See your spots', onPress: () => router.replace('/spots') }}
-      />
+      <MissingSpotState />
     </Screen>
   );
 }
@@ -59,7 +55,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
   }
 
   function deleteSpot(): void {
-    router.back();
+    leaveScreen('/spots');
     deleteSpotWithUndo(spot);
   }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { WakeRow } from '@/forecast/components/WakeRow';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
@@ -14,6 +13,7 @@ import { Section } from '@/ui/Section';
 import { useUnitFormat } from '@/units/useUnits';
 import { VESSEL_TYPE_LABELS } from '@/vessels/vessel-labels';
 import { NextWakeCard } from './NextWakeCard';
+import { openCoverageRequest } from '@/feedback/open-coverage-request';
 
 /** Keeps the tide and wind within reach at a spot beside a ferry route. */
 const COLLAPSED_WAKE_COUNT = 4;
@@ -48,7 +48,7 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
           message="Outside ship coverage"
           action={{
             label: 'Ask for it',
-            onPress: () => router.push({ pathname: '/feedback', params: { lat: spot.lat, lon: spot.lon } }),
+            onPress: () => openCoverageRequest(spot),
           }}
         />
       )}

@@ -27,6 +27,10 @@ export function useSelectedSpot(): Spot | undefined {
   return spots.find((spot) => spot.id === selectedSpotId) ?? spots[0];
 }
 
+export function findSpot(id: string): Spot | undefined {
+  return spotsState.spots.find((spot) => spot.id === id);
+}
+
 export function selectSpot(id: string): void {
   spotsState.selectedSpotId = id;
 }
@@ -52,7 +56,7 @@ export function updateSpot(
   id: string,
   changes: Partial<Pick<Spot, 'name' | 'correction' | 'tideStationId' | 'filters'>>,
 ): void {
-  const spot = spotsState.spots.find((candidate) => candidate.id === id);
+  const spot = findSpot(id);
   if (!spot) return;
   Object.assign(spot, changes);
   // The server computes the correction from ratings.

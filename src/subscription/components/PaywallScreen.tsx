@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
-import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +17,7 @@ import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
+import { leaveScreen } from '@/account/leave-screen';
 
 /** The picture takes the height that the offer leaves, within these limits. */
 const ILLUSTRATION_HEIGHTS = { min: 72, max: 260 };
@@ -27,8 +27,7 @@ const RENEWAL_TERMS =
   'Charged to your store account, and renews each month unless you cancel in the store at least 24 hours before it renews. Alerts work only where ships are tracked.';
 
 function closePaywall(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+  leaveScreen('/');
 }
 
 export function PaywallScreen(): ReactElement {
