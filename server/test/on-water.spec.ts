@@ -73,6 +73,12 @@ describe('GET /on-water/traffic', () => {
     expect(await findVessel(mmsi)).toMatchObject({ bowZone: expect.any(Array), wake: null });
   });
 
+  it('gives a wake to a ferry of unknown length, as the forecast does', async () => {
+    const { injectShip, findVessel } = await startSubscriberServer();
+    const { mmsi } = await injectShip({ ...BOAT, distanceM: 500, type: 'ferry', lengthM: null, beamM: null });
+    expect(await findVessel(mmsi)).toMatchObject({ wake: { waitBands: expect.any(Array) } });
+  });
+
   it('gives zones but no wake to a ship behind an island', async () => {
     const { injectShip, findVessel } = await startSubscriberServer();
     const { mmsi } = await injectShip({ lat: 47.66, lon: -122.47 });

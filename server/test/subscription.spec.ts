@@ -121,6 +121,14 @@ describe('grant-plan', () => {
     expect(await getEntitlement(server, user)).toMatchObject({ plan: 'none' });
   });
 
+  it('does not extend a lapsed grant when it is ended', async () => {
+    const { server, user } = await startServerWithGrant();
+    const expiresAt = new Date(server.clock.timeMs + 2 * DAY_MS).toISOString();
+    server.clock.timeMs += 10 * DAY_MS;
+    await applyGrant(server.dataSource, server.clock, { handle: 'kai', plan: 'none', dayCount: 1 });
+    expect(await getEntitlement(server, user)).toEqual({ plan: 'none', expiresAt });
+  });
+
   it('names a handle that has no account', async () => {
     const { dataSource, clock } = await startTestServer();
     await expect(

@@ -2,6 +2,7 @@ import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Inject, Param, Put
 import { CurrentPrincipal, type Principal } from '../accounts/principal.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import { RequirePlan } from '../subscription/plan.guard.js';
+import { type MmsiParams, mmsiParamsSchema } from '../vessels/vessels.schemas.js';
 import { AlertRulesService } from './alert-rules.service.js';
 import {
   type AlertsResponse,
@@ -12,8 +13,6 @@ import {
   muteRequestSchema,
   type RuleRequest,
   ruleRequestSchema,
-  type ShipParams,
-  shipParamsSchema,
   type SnoozeRequest,
   snoozeRequestSchema,
   type SpotParams,
@@ -82,7 +81,7 @@ export class AlertsController {
   @HttpCode(HttpStatus.NO_CONTENT)
   muteShip(
     @CurrentPrincipal() principal: Principal,
-    @Param({ schema: shipParamsSchema }) { mmsi }: ShipParams,
+    @Param({ schema: mmsiParamsSchema }) { mmsi }: MmsiParams,
     @Body({ schema: muteRequestSchema }) { name }: MuteRequest,
   ): Promise<void> {
     return this.mutedShips.muteShip(principal, mmsi, name);
@@ -92,7 +91,7 @@ export class AlertsController {
   @HttpCode(HttpStatus.NO_CONTENT)
   unmuteShip(
     @CurrentPrincipal() principal: Principal,
-    @Param({ schema: shipParamsSchema }) { mmsi }: ShipParams,
+    @Param({ schema: mmsiParamsSchema }) { mmsi }: MmsiParams,
   ): Promise<void> {
     return this.mutedShips.unmuteShip(principal, mmsi);
   }

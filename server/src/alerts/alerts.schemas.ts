@@ -1,17 +1,16 @@
 import { Expo } from 'expo-server-sdk';
 import { z } from 'zod';
-import { createQueryNumberSchema, createTextSchema, timeSchema } from '../common/schemas.js';
+import { createTextSchema, timeSchema } from '../common/schemas.js';
 import { isTimeZone } from '../common/time-zones.js';
 import { spotIdSchema, spotInputSchema } from '../spots/spots.schemas.js';
+import { mmsiSchema } from '../vessels/vessels.schemas.js';
 import { MAX_QUALITY } from '../wakes/wake-model.js';
 import { LEAD_MINUTES } from './alert-decision.js';
 import { HEIGHT_UNITS } from './alert-message.js';
 
 const MAX_DAILY_LIMIT = 20;
-const MAX_MMSI = 999_999_999;
 
 const clockTimeSchema = z.iso.time({ precision: -1, error: 'must be a time as HH:mm' });
-const mmsiSchema = z.int().min(1).max(MAX_MMSI);
 const leadSchema = z
   .int()
   .refine((leadMin) => LEAD_MINUTES.includes(leadMin), `must be one of ${LEAD_MINUTES.join(', ')}`);
@@ -39,9 +38,6 @@ export type SpotParams = z.infer<typeof spotParamsSchema>;
 
 export const snoozeRequestSchema = z.object({ snoozeUntil: timeSchema.nullable() });
 export type SnoozeRequest = z.infer<typeof snoozeRequestSchema>;
-
-export const shipParamsSchema = z.object({ mmsi: createQueryNumberSchema(mmsiSchema) });
-export type ShipParams = z.infer<typeof shipParamsSchema>;
 
 export const muteRequestSchema = z.object({ name: createTextSchema(100).nullable() });
 export type MuteRequest = z.infer<typeof muteRequestSchema>;

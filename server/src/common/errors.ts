@@ -1,3 +1,5 @@
+import type { ZodError } from 'zod';
+
 /** Node reports a refused connection to a host with several addresses as an AggregateError with no message. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof AggregateError && !error.message) return getErrorMessage(error.errors[0]);
@@ -8,4 +10,8 @@ export function getErrorMessage(error: unknown): string {
 export function exitWithError(error: unknown): never {
   console.error(getErrorMessage(error));
   process.exit(1);
+}
+
+export function describeFirstIssue({ issues: [issue] }: ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 }

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import { getErrorMessage } from './errors.js';
 import { openTableFile } from './table-file.js';
 
 /** Decoding puts this in place of a byte sequence that is not UTF-8. */
@@ -42,4 +43,21 @@ export async function* readTableRecords<Shape extends z.ZodRawShape>(
       yield { row: result.data };
     }
   }
+}
+
+/** Reads every row of a table file. Throws an error that names `path` and the first invalid line. */
+export async function readValidRows<Shape extends z.ZodRawShape>(
+  path: string,
+  schema: z.ZodObject<Shape>,
+): Promise<z.infer<z.ZodObject<Shape>>[]> {
+  const rows: z.infer<z.ZodObject<Shape>>[] = [];
+  try {
+    for await (const { row, problem } of readTableRecords(path, schema)) {
+      if (!row) throw new Error(problem);
+      rows.push(row);
+    }
+  } catch (error) {
+    throw new Error(`Cannot read ${path}: ${getErrorMessage(error)}`, { cause: error });
+  }
+  return rows;
 }

@@ -7,11 +7,12 @@ import { DAY_MS, SECOND_MS } from '../common/units.js';
 import { hasBoxOverlap, isInBox } from '../geography/boxes.js';
 import { encodePolyline } from '../geography/polyline.js';
 import type { Vessel } from '../vessels/vessel.js';
+import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { getCrossingGeometry } from './crossing-geometry.js';
 import type { FerryMap, FerrySailings, SailingResponse } from './ferries.schemas.js';
 import { findNextSailing, listOnwardChain, MAX_OVERDUE_MS } from './next-sailing.js';
-import { isFerryCandidate, MAX_LATENESS_MS } from './sailing-matcher.js';
+import { MAX_LATENESS_MS } from './sailing-matcher.js';
 import { SailingTracker } from './sailing-tracker.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
 import { getRouteId } from './timetable.js';
@@ -85,7 +86,7 @@ export class FerriesService {
   }
 
   private getItinerary(vessel: Vessel): Itinerary {
-    if (!isFerryCandidate(vessel)) return { current: null, next: null };
+    if (!isShuttle(vessel)) return { current: null, next: null };
     const { itinerariesByMmsi } = this.getBoard();
     const itinerary = itinerariesByMmsi.get(vessel.mmsi) ?? this.findItinerary(vessel);
     itinerariesByMmsi.set(vessel.mmsi, itinerary);

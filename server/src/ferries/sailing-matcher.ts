@@ -7,8 +7,6 @@ import { getCrossingGeometry, isAtTerminal } from './crossing-geometry.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
 import type { Crossing } from './timetable.js';
 
-/** A longer passenger vessel is a cruise ship. */
-const MAX_FERRY_LENGTH_M = 200;
 const MIN_UNDER_WAY_SPEED_KN = 2;
 const MAX_COURSE_DIFFERENCE_DEG = 60;
 export const MAX_LATENESS_MS = 60 * MINUTE_MS;
@@ -26,10 +24,6 @@ export interface TrackedFerry {
 export interface SailingMatch {
   sailing: ScheduledSailing;
   vessel: Vessel;
-}
-
-export function isFerryCandidate({ type, lengthM }: Vessel): boolean {
-  return type === 'ferry' || (type === 'passenger' && (lengthM ?? 0) <= MAX_FERRY_LENGTH_M);
 }
 
 /** Pairs ferries under way with the sailings that they are making, the best fit first. */

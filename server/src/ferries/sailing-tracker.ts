@@ -5,16 +5,12 @@ import { Clock } from '../common/clock.js';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../common/units.js';
 import { LeaderElection } from '../scheduler/leader-election.js';
 import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselRepository } from '../vessels/vessel-repository.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { SailingAssignmentEntity } from './ferry.entity.js';
 import { type SailingAssignment, updateAssignments } from './sailing-assignments.js';
-import {
-  hasCompletedCrossing,
-  isFerryCandidate,
-  MAX_EARLINESS_MS,
-  MAX_LATENESS_MS,
-} from './sailing-matcher.js';
+import { hasCompletedCrossing, MAX_EARLINESS_MS, MAX_LATENESS_MS } from './sailing-matcher.js';
 import { TimetableStore } from './timetable-store.js';
 
 const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
@@ -83,7 +79,7 @@ export class SailingTracker implements OnModuleInit {
     const nowMs = this.clock.getTimeMs();
     const ferries = this.vesselStore
       .getVessels()
-      .filter(isFerryCandidate)
+      .filter(isShuttle)
       .map((vessel) => ({ vessel, track: this.vesselStore.getRecentTrack(vessel.mmsi) }));
     const sailings = this.timetableStore.getSailings(nowMs - MAX_LATENESS_MS, nowMs + MAX_EARLINESS_MS);
     const changes = updateAssignments([...this.assignmentsBySailingId.values()], ferries, sailings, nowMs);

@@ -2,7 +2,6 @@ import { SECOND_MS } from '../common/units.js';
 import { type PredictedPoint, type RoutePrediction, toObservedPoint } from '../routes/route-prediction.js';
 import type { VesselDetails } from '../vessels/vessel.js';
 import type { TrackPoint } from '../wakes/track.js';
-import { MIN_RELEVANT_LENGTH_M } from '../wakes/wake-model.js';
 import type { PredictionSource } from './forecast.schemas.js';
 
 /** A route that is older than the latest fix lies slightly beside it. A longer joining segment keeps the course true. */
@@ -19,10 +18,6 @@ export interface ForecastTrack {
   source: PredictionSource;
   /** In time order. */
   passages: { id: string; startMs: number }[];
-}
-
-export function isRelevantVessel({ type, lengthM }: Pick<VesselDetails, 'type' | 'lengthM'>): boolean {
-  return type === 'ferry' || (lengthM !== null && lengthM >= MIN_RELEVANT_LENGTH_M);
 }
 
 export function joinTrack(

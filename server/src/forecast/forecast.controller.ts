@@ -9,8 +9,8 @@ import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import { SpotsService } from '../spots/spots.service.js';
 import { VesselStore } from '../vessels/vessel-store.js';
+import { type MmsiParams, mmsiParamsSchema } from '../vessels/vessels.schemas.js';
 import {
-  predictedRouteParamsSchema,
   type PredictedRouteResponse,
   predictedRouteResponseSchema,
   type PredictionsQuery,
@@ -74,9 +74,7 @@ export class ForecastController {
 
   @Get('predicted-routes/:mmsi')
   @ResponseSchema(predictedRouteResponseSchema)
-  getPredictedRoute(
-    @Param({ schema: predictedRouteParamsSchema }) { mmsi }: { mmsi: number },
-  ): PredictedRouteResponse {
+  getPredictedRoute(@Param({ schema: mmsiParamsSchema }) { mmsi }: MmsiParams): PredictedRouteResponse {
     return { points: this.forecast.getPredictedRoute(mmsi) };
   }
 

@@ -7,8 +7,7 @@ import {
 } from '../common/schemas.js';
 import { DEFAULT_SPOT_FILTERS, directionFilterSchema, tideFilterFtSchema } from '../spots/spot-filters.js';
 import { correctionSchema } from '../spots/spots.schemas.js';
-import { VESSEL_TYPES } from '../vessels/vessel.js';
-import { FEED_STATUSES } from '../vessels/vessel-store.js';
+import { feedStatusSchema, vesselTypeSchema } from '../vessels/vessels.schemas.js';
 
 const filterReasonSchema = z.enum(['direction', 'ferry', 'tide', 'daylight']);
 export type FilterReason = z.infer<typeof filterReasonSchema>;
@@ -22,7 +21,7 @@ const predictionSchema = z
     passageId: z.uuid().describe('Stays the same when a live vessel takes over a scheduled sailing'),
     mmsi: z.int().nullable().describe('Null for a sailing that has not departed'),
     vesselName: z.string().nullable(),
-    vesselType: z.enum(VESSEL_TYPES),
+    vesselType: vesselTypeSchema,
     lengthM: z.number().nullable(),
     passTime: timeSchema,
     arrivalTime: timeSchema,
@@ -43,7 +42,7 @@ export type PredictionResponse = z.infer<typeof predictionSchema>;
 
 export const predictionsResponseSchema = z
   .object({
-    feedStatus: z.enum(FEED_STATUSES),
+    feedStatus: feedStatusSchema,
     asOf: timeSchema.nullable().describe('Time of the newest vessel update in the region of the pin'),
     predictions: z.array(predictionSchema),
   })
@@ -77,8 +76,6 @@ export const predictionsQuerySchema = z
     message: 'must not be below minTideFt',
   });
 export type PredictionsQuery = z.infer<typeof predictionsQuerySchema>;
-
-export const predictedRouteParamsSchema = z.object({ mmsi: createQueryNumberSchema(z.int().positive()) });
 
 export const predictedRouteResponseSchema = z
   .object({ points: z.array(coordinateSchema).describe('Empty for a vessel that has no forecast') })

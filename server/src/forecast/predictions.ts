@@ -1,24 +1,18 @@
 import { once, round } from 'es-toolkit';
-import type { Coordinate } from '../common/geometry.js';
-import { findCoverageRegion } from '../geography/coverage.js';
+import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
-import type { SpotFilters } from '../spots/spot-filters.js';
+import { getWakeSourceLengthM } from '../vessels/vessel-classes.js';
 import type { Pass } from '../wakes/passes.js';
 import { getWakeHeightM, getWakePeriodS, getWakeQuality } from '../wakes/wake-model.js';
 import { getArrivalUncertaintyMs } from './arrival-window.js';
-import { type ConditionReader, getFilterReason } from './filters.js';
+import { type ConditionReader, type FilterTarget, getFilterReason } from './filters.js';
 import type { ForecastTrack } from './forecast-track.js';
 import type { PredictionResponse } from './forecast.schemas.js';
 import { createPinId, createPredictionId, createRepeatPassageId } from './passages.js';
 import type { TrackPasses } from './track-index.js';
 
-/** Only a ferry is relevant without a known length. A small one keeps its score from promising too much. */
-const ASSUMED_FERRY_LENGTH_M = 50;
-
-export interface ForecastTarget extends Coordinate {
+export interface ForecastTarget extends FilterTarget {
   correction: number;
-  filters: SpotFilters;
-  tideStationId: string | null;
 }
 
 export interface Prediction extends Omit<
@@ -43,7 +37,7 @@ export function createPredictions(
   { isPassIncluded, conditions }: PredictionOptions,
 ): Prediction[] {
   const getPinId = once(() => createPinId(target));
-  const isShallowChannel = findCoverageRegion(target)?.isShallowChannel ?? false;
+  const isShallowChannel = isInShallowChannel(target);
   const predictions: Prediction[] = [];
   for (const { track, passes } of trackPasses) {
     const { name, type, lengthM } = track.details;
@@ -51,7 +45,7 @@ export function createPredictions(
       if (!isPassIncluded(pass) || isWakeBlocked(pass.point, target)) continue;
       const { timeMs, speedKn } = pass.point;
       const passageId = getPassageId(track, pass, passes);
-      const wakeSource = { lengthM: lengthM ?? ASSUMED_FERRY_LENGTH_M, speedKn, isShallowChannel };
+      const wakeSource = { lengthM: getWakeSourceLengthM(track.details), speedKn, isShallowChannel };
       const heightM = getWakeHeightM(wakeSource, pass.distanceM) * target.correction;
       const uncertaintyMs = getArrivalUncertaintyMs(track.points, pass);
       predictions.push({

@@ -2,13 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { createRuler, toLonLat } from '../common/geometry.js';
-import { DAY_MS, HOUR_MS } from '../common/units.js';
+import { DAY_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { toTrack } from '../routes/route-prediction.js';
 import { TidesService } from '../tides/tides.service.js';
 import { VesselHistory, type VesselTrack } from '../vessels/vessel-history.js';
-import { findPasses } from '../wakes/passes.js';
-import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
+import { findPasses, MAX_FIX_GAP_MS, MAX_WAKE_DELAY_MS, PASS_SEARCH_RADIUS_M } from '../wakes/passes.js';
 import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { PassageStore } from './passage-store.js';
 import { identifyPassages } from './passages.js';
@@ -16,10 +15,6 @@ import { createPredictions, type ForecastTarget, type Prediction } from './predi
 import type { TrackPasses } from './track-index.js';
 
 const RECENT_DURATION_MS = DAY_MS;
-/** The slowest wake needs 49 min to cover the largest pass distance. */
-const MAX_WAKE_DELAY_MS = HOUR_MS;
-/** Includes the fixes on both sides of a pass at the largest distance. */
-const SEARCH_RADIUS_M = MAX_PASS_DISTANCE_M + 2500;
 
 /** Reconstructs the wakes that have reached a spot from recorded tracks, with the ids that the forecast gave them. */
 @Injectable()
@@ -36,8 +31,12 @@ export class RecentWakesService {
     if (!findCoverageRegion(target)) return [];
     const nowMs = this.clock.getTimeMs();
     const fromMs = nowMs - RECENT_DURATION_MS;
-    const box = createRuler(target.lat).bufferPoint(toLonLat(target), SEARCH_RADIUS_M);
-    const vesselTracks = await this.history.findTracksInBox(fromMs - MAX_WAKE_DELAY_MS, nowMs, box);
+    const box = createRuler(target.lat).bufferPoint(toLonLat(target), PASS_SEARCH_RADIUS_M);
+    const vesselTracks = await this.history.findTracksInBox(
+      fromMs - MAX_WAKE_DELAY_MS - MAX_FIX_GAP_MS,
+      nowMs,
+      box,
+    );
     const trackPasses: TrackPasses[] = [];
     await forEachInSlices(vesselTracks, (vesselTrack) => {
       const track = this.createTrack(vesselTrack);

@@ -3,9 +3,10 @@ import { uniqBy } from 'es-toolkit';
 import type { Coordinate } from '../common/geometry.js';
 import { HOUR_MS } from '../common/units.js';
 import { FerrySchedule, type Sailing } from '../ferries/ferry-schedule.js';
-import { isDockedAt, isFerryCandidate } from '../ferries/sailing-matcher.js';
+import { isDockedAt } from '../ferries/sailing-matcher.js';
 import { FORECAST_HORIZON_MS } from '../routes/route-parameters.js';
 import type { Vessel } from '../vessels/vessel.js';
+import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import type { ForecastTrack } from './forecast-track.js';
 import { createScheduledTrack, getOverdueDelayMs } from './scheduled-tracks.js';
@@ -34,7 +35,7 @@ export class SailingForecaster {
 
   createForecast(nowMs: number): SailingForecast {
     const sailings = this.schedule.getSailings(nowMs - LOOKBACK_MS, nowMs + FORECAST_HORIZON_MS);
-    const ferries = this.vessels.getVessels().filter(isFerryCandidate);
+    const ferries = this.vessels.getVessels().filter(isShuttle);
     const sailingsByMmsi = new Map<number, Sailing>();
     const tracksByKey = new Map<string, ForecastTrack>();
     for (const sailing of sailings) {

@@ -32,6 +32,10 @@ export function findCoverageRegion(coordinate: Coordinate): CoverageRegion | nul
   return COVERAGE_REGIONS.find((region) => isInRegion(coordinate, region)) ?? null;
 }
 
+export function isInShallowChannel(coordinate: Coordinate): boolean {
+  return findCoverageRegion(coordinate)?.isShallowChannel ?? false;
+}
+
 export function findCoverageRegionsInBox(bbox: BoundingBox): CoverageRegion[] {
   return COVERAGE_REGIONS.filter(
     (region) => hasBoxOverlap(region.bbox, bbox) && clipPolygon(region.ring, bbox).length > 0,

@@ -9,7 +9,7 @@ import {
 } from '../common/geometry.js';
 import { interpolate } from '../wakes/track.js';
 import { isInBox } from './boxes.js';
-import { findCoverageRegion } from './coverage.js';
+import { isInShallowChannel } from './coverage.js';
 import { EdgeIndex } from './edge-index.js';
 import { DETAILED_SHORELINE_BOXES, getShorelinePolygons } from './shoreline-data.js';
 
@@ -48,9 +48,7 @@ export function isWakeBlocked(shipPosition: Coordinate, spot: Coordinate): boole
   const intervals = findLandIntervals(shipPosition, spot);
   if (intervals.length === 0) return false;
 
-  const spotToleranceM = findCoverageRegion(spot)?.isShallowChannel
-    ? CHANNEL_BANK_TOLERANCE_M
-    : END_TOLERANCE_M;
+  const spotToleranceM = isInShallowChannel(spot) ? CHANNEL_BANK_TOLERANCE_M : END_TOLERANCE_M;
   const testedEndM = getDistanceM(shipPosition, spot) - spotToleranceM;
   return intervals.some(
     ({ startM, endM }) => Math.min(endM, testedEndM) - Math.max(startM, END_TOLERANCE_M) >= SLIVER_WIDTH_M,

@@ -3,10 +3,10 @@ import { partition, sortBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { type Coordinate, getBearingDeg, getDestination, getDistanceM } from '../common/geometry.js';
 import { RADIANS_PER_DEGREE } from '../common/units.js';
-import { isRelevantVessel } from '../forecast/forecast-track.js';
-import { findCoverageRegion } from '../geography/coverage.js';
+import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
 import { advanceFix, isMoving, type Vessel } from '../vessels/vessel.js';
+import { getWakeSourceLengthM, isRelevantVessel } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { MIN_WAKE_SPEED_KN, type WakeSource } from '../wakes/wake-model.js';
 import type { OnWaterTraffic } from './on-water.schemas.js';
@@ -26,11 +26,15 @@ function getAbeamPoint(ship: Coordinate, courseDeg: number, position: Coordinate
 
 /** Returns null unless `vessel` makes a wake that can reach `position`. */
 function findWakeSource(vessel: Vessel, position: Coordinate): WakeSource | null {
-  const { lengthM, sog, cog } = vessel;
-  if (lengthM === null || sog === null || cog === null || sog < MIN_WAKE_SPEED_KN) return null;
+  const { sog, cog } = vessel;
+  if (sog === null || cog === null || sog < MIN_WAKE_SPEED_KN) return null;
   if (!isRelevantVessel(vessel)) return null;
   if (isWakeBlocked(getAbeamPoint(vessel, cog, position), position)) return null;
-  return { lengthM, speedKn: sog, isShallowChannel: findCoverageRegion(vessel)?.isShallowChannel ?? false };
+  return {
+    lengthM: getWakeSourceLengthM(vessel),
+    speedKn: sog,
+    isShallowChannel: isInShallowChannel(vessel),
+  };
 }
 
 @Injectable()

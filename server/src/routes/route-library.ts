@@ -1,7 +1,8 @@
 import { type Coordinate, getBearingDeg, getDistanceM, normalizeBearingDeg } from '../common/geometry.js';
+import { isShuttle, type VesselKind } from '../vessels/vessel-classes.js';
 import { interpolatePoint } from '../wakes/track.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
-import { isShuttle, isTimed, type Transit, type VesselKind } from './transit.js';
+import { isTimed, type Transit } from './transit.js';
 
 // Cells are about 1.1 km square at the latitudes of the coverage.
 const CELL_HEIGHT_DEG = 0.01;

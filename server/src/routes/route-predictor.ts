@@ -1,6 +1,7 @@
 import { createRuler, getBearingDeg, getDistanceM } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
 import type { Vessel } from '../vessels/vessel.js';
+import { isShuttle } from '../vessels/vessel-classes.js';
 import { getPointAtTime, type TrackPoint } from '../wakes/track.js';
 import { findConsensus } from './consensus.js';
 import { continueAlongTransit } from './continuation.js';
@@ -15,7 +16,6 @@ import {
   type RoutePrediction,
   toMovingFix,
 } from './route-prediction.js';
-import { isShuttle } from './transit.js';
 import { findMatches, type RouteSubject } from './transit-matches.js';
 
 const { hold, matching } = ROUTE_PARAMETERS;

@@ -1,11 +1,12 @@
 import { getDistanceM } from '../common/geometry.js';
 import { HOUR_MS, METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import type { VesselKind } from '../vessels/vessel-classes.js';
 import { MAX_FIX_GAP_MS } from '../wakes/passes.js';
 import type { TrackPoint } from '../wakes/track.js';
 import { MIN_RELEVANT_LENGTH_M } from '../wakes/wake-model.js';
 import { PackedTrack } from './packed-track.js';
 import { MIN_UNDER_WAY_SPEED_KN } from './route-prediction.js';
-import type { RecordedTransit, VesselKind } from './transit.js';
+import type { RecordedTransit } from './transit.js';
 
 const MIN_POINT_INTERVAL_MS = 55 * SECOND_MS;
 /** A shorter stop stays inside the transit, so that it also tells when a ferry leaves again. */

@@ -1,11 +1,6 @@
 import type { LonLat } from '../common/geometry.js';
-import type { VesselDetails } from '../vessels/vessel.js';
+import type { VesselKind } from '../vessels/vessel-classes.js';
 import { PackedTrack } from './packed-track.js';
-
-/** A longer passenger vessel is a cruise ship, which uses the shipping lanes. */
-const MAX_FERRY_LENGTH_M = 200;
-
-export type VesselKind = Pick<VesselDetails, 'type' | 'lengthM'>;
 
 /** A path that a vessel took, or a lane. */
 export interface Transit extends VesselKind {
@@ -21,11 +16,6 @@ export interface RecordedTransit extends Transit {
 
 export function isTimed({ mmsi }: Transit): boolean {
   return mmsi !== null;
-}
-
-/** Ferries shuttle between terminals and ships run between the sea and a berth, so neither predicts the other. */
-export function isShuttle({ type, lengthM }: VesselKind): boolean {
-  return type === 'ferry' || (type === 'passenger' && (lengthM ?? 0) <= MAX_FERRY_LENGTH_M);
 }
 
 export function createUntimedTransit(

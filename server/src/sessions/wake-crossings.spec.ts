@@ -56,6 +56,12 @@ it('finds the wake of a ship whose latest fixes have not arrived', () => {
   expect(findWakeCrossings(createBoatTrack(), { ...ship, fixes })).toHaveLength(1);
 });
 
+it('finds the wake of a ferry of unknown length, as the forecast does', () => {
+  const ferry = { ...createShipTrack(), type: 'ferry' as const, lengthM: null };
+
+  expect(findWakeCrossings(createBoatTrack(), ferry)).toHaveLength(1);
+});
+
 it.each([
   ['short', { lengthM: 60 }],
   ['slow', { sog: 7 }],

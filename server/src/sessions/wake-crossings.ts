@@ -1,10 +1,10 @@
 import { type Coordinate, createRuler } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { isRelevantVessel } from '../forecast/forecast-track.js';
-import { findCoverageRegion } from '../geography/coverage.js';
+import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
 import { toTrack } from '../routes/route-prediction.js';
 import { advanceFix } from '../vessels/vessel.js';
+import { getWakeSourceLengthM, isRelevantVessel } from '../vessels/vessel-classes.js';
 import type { VesselTrack } from '../vessels/vessel-history.js';
 import { findPasses, type Pass } from '../wakes/passes.js';
 import { interpolate, interpolatePoint, type TrackPoint } from '../wakes/track.js';
@@ -33,8 +33,8 @@ interface Sample {
 /** Returns each crossing of the wake of `ship`, in either direction, in time order. */
 export function findWakeCrossings(boatTrack: TrackPoint[], ship: VesselTrack): WakeCrossing[] {
   const [start] = boatTrack;
-  const { lengthM } = ship;
-  if (!start || lengthM === null || !isRelevantVessel(ship)) return [];
+  const lengthM = getWakeSourceLengthM(ship);
+  if (!start || !isRelevantVessel(ship)) return [];
   const shipTrack = getExtrapolatedTrack(ship);
   const ruler = createRuler(start.lat);
 
@@ -76,7 +76,7 @@ function findCrossingsBetween(from: Sample, to: Sample, lengthM: number): WakeCr
       {
         lengthM,
         speedKn: ship.speedKn,
-        isShallowChannel: findCoverageRegion(ship)?.isShallowChannel ?? false,
+        isShallowChannel: isInShallowChannel(ship),
       },
       interpolate(earlierPass.distanceM, pass.distanceM, fraction),
     );

@@ -6,18 +6,13 @@ import { MINUTE_MS } from '../common/units.js';
 import { getBoundingBox } from '../geography/boxes.js';
 import type { VesselType } from '../vessels/vessel.js';
 import { VesselHistory, type VesselTrack } from '../vessels/vessel-history.js';
-import { MAX_FIX_GAP_MS } from '../wakes/passes.js';
+import { MAX_FIX_GAP_MS, MAX_WAKE_DELAY_MS, PASS_SEARCH_RADIUS_M } from '../wakes/passes.js';
 import type { TrackPoint } from '../wakes/track.js';
-import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
 import { checkMeeting, type MeetingCheck } from './verification.js';
 import { findWakeCrossings, type WakeCrossing } from './wake-crossings.js';
 
 /** The track is searched in periods of this length, which bounds each query and each stretch of computation. */
 const SEARCH_PERIOD_MS = 30 * MINUTE_MS;
-/** The slowest wake needs 49 min to cover the largest pass distance. */
-const MAX_WAKE_AGE_MS = 50 * MINUTE_MS;
-/** Includes the fixes on both sides of a pass at the largest distance. */
-const SEARCH_MARGIN_M = MAX_PASS_DISTANCE_M + 2500;
 /** A boat that rides a wake crosses its front again and again. Crossings within this time are one meeting. */
 const MEETING_DURATION_MS = 5 * MINUTE_MS;
 export const MAX_MEETING_COUNT = 300;
@@ -56,8 +51,8 @@ export class WaveArchive {
   private async findVessels(period: TrackPoint[]): Promise<VesselTrack[]> {
     const [first, last] = [period[0], period.at(-1)];
     if (!first || !last) return [];
-    const box = createRuler(first.lat).bufferBBox(getBoundingBox(period.map(toLonLat)), SEARCH_MARGIN_M);
-    return this.history.findTracksInBox(first.timeMs - MAX_WAKE_AGE_MS, last.timeMs + MAX_FIX_GAP_MS, box);
+    const box = createRuler(first.lat).bufferBBox(getBoundingBox(period.map(toLonLat)), PASS_SEARCH_RADIUS_M);
+    return this.history.findTracksInBox(first.timeMs - MAX_WAKE_DELAY_MS, last.timeMs + MAX_FIX_GAP_MS, box);
   }
 }
 

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Repository } from 'typeorm';
+import { MoreThan, Repository } from 'typeorm';
 import type { Principal } from '../accounts/principal.js';
 import { Clock } from '../common/clock.js';
 import { Entitlement } from './entitlement.entity.js';
@@ -35,7 +35,8 @@ export class SubscriptionService {
 
   /** Ends a user's grant now. A store purchase is not affected. */
   async revokeGrant(userId: string): Promise<void> {
-    await this.entitlements.update({ userId }, { expiresAt: new Date(this.clock.getTimeMs()) });
+    const now = new Date(this.clock.getTimeMs());
+    await this.entitlements.update({ userId, expiresAt: MoreThan(now) }, { expiresAt: now });
   }
 
   private async findLatestPurchase({ userId, installationId }: Principal): Promise<Purchase | null> {

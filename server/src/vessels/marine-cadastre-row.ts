@@ -1,3 +1,4 @@
+import { type DateOrder, needsDateOrder, parseSpreadsheetTime } from '../common/spreadsheet-time.js';
 import type { TableRow } from '../common/table-file.js';
 import { parseDecimal } from '../common/table-records.js';
 import {
@@ -8,7 +9,6 @@ import {
   normalizeName,
   normalizePosition,
 } from './ais-values.js';
-import { type DateOrder, needsDateOrder, parseSpreadsheetTime } from './spreadsheet-time.js';
 import type { Vessel } from './vessel.js';
 
 /** The archive renamed its columns in 2025. */

@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../common/errors.js';
+import { type DateOrder, detectDateOrder, needsDateOrder } from '../common/spreadsheet-time.js';
 import { openTableFile, type TableFile } from '../common/table-file.js';
 import { type CadastreColumn, COLUMN_NAMES, parseCadastreRow } from './marine-cadastre-row.js';
-import { type DateOrder, detectDateOrder, needsDateOrder } from './spreadsheet-time.js';
 import type { Vessel } from './vessel.js';
 
 /**

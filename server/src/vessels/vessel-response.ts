@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 import { SECOND_MS } from '../common/units.js';
-import { findCoverageRegion } from '../geography/coverage.js';
+import { isInShallowChannel } from '../geography/coverage.js';
 import { getWakeHeightM, getWakePeriodS, MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
 import { isFixStale, type Vessel } from './vessel.js';
 import type { VesselResponse } from './vessels.schemas.js';
@@ -34,6 +34,6 @@ function getReferenceWakeHeightM(vessel: Vessel): number | null {
   const { lengthM, sog } = vessel;
   if (sog !== null && sog < MIN_WAKE_SPEED_KN) return 0;
   if (sog === null || lengthM === null) return null;
-  const isShallowChannel = findCoverageRegion(vessel)?.isShallowChannel ?? false;
+  const isShallowChannel = isInShallowChannel(vessel);
   return round(getWakeHeightM({ lengthM, speedKn: sog, isShallowChannel }, WAKE_REFERENCE_DISTANCE_M), 2);
 }

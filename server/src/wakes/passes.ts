@@ -8,6 +8,10 @@ import { getWakeDelayS, MAX_PASS_DISTANCE_M, MIN_WAKE_SPEED_KN } from './wake-mo
 const MERGE_INTERVAL_MS = 10 * MINUTE_MS;
 /** Across a longer gap between fixes, the path of the ship is unknown. */
 export const MAX_FIX_GAP_MS = 20 * MINUTE_MS;
+/** The slowest wake needs 49 min to cover the largest pass distance. */
+export const MAX_WAKE_DELAY_MS = 50 * MINUTE_MS;
+/** A search of recorded tracks with this radius includes the fixes on both sides of the farthest pass. */
+export const PASS_SEARCH_RADIUS_M = MAX_PASS_DISTANCE_M + 2500;
 
 /** A closest approach that is near and fast enough for its wake to reach the spot. */
 export interface Pass {

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import { z } from 'zod';
+import { describeFirstIssue } from '../common/errors.js';
 import type { Coordinate } from '../common/geometry.js';
 import { HOUR_MS, SECOND_MS } from '../common/units.js';
 import { getKnotsPerUnit, toDirectionDeg, toSpeedKn } from './wind-units.js';
@@ -61,10 +62,7 @@ export function createForecastUrl(baseUrl: string, { lat, lon }: Coordinate): st
 /** Reads an Open-Meteo forecast response. A model with no value at the location is left out. */
 export function parseOpenMeteoForecast(body: unknown): ModelForecast[] {
   const result = responseSchema.safeParse(body);
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    throw new Error(`Not an Open-Meteo forecast: ${issue?.path.join('.')}: ${issue?.message}`);
-  }
+  if (!result.success) throw new Error(`Not an Open-Meteo forecast: ${describeFirstIssue(result.error)}`);
   const { hourly, hourly_units: units, utc_offset_seconds: utcOffsetS } = result.data;
   const startMs = getStartMs(hourly.time, utcOffsetS);
 

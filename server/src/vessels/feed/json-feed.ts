@@ -4,7 +4,7 @@ import type { Clock } from '../../common/clock.js';
 import { downloadBody } from '../../common/download.js';
 import { SECOND_MS } from '../../common/units.js';
 import type { FeedSource, ReportSink } from './feed-source.js';
-import { parseJsonRecord } from './json-record.js';
+import { assertFeedFormat, parseJsonRecord } from './json-record.js';
 import { RetryBackoff } from './retry-backoff.js';
 
 /** About 50,000 records. */
@@ -53,6 +53,7 @@ export class JsonFeed implements FeedSource {
     });
     const records: unknown = JSON.parse(new TextDecoder().decode(body));
     if (!Array.isArray(records)) throw new Error('Response body is not a JSON array');
+    assertFeedFormat(records);
     return records;
   }
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parseJsonRecord } from './json-record.js';
+import { assertFeedFormat, parseJsonRecord } from './json-record.js';
 
 const RECORD = {
   mmsi: 366000001,
@@ -66,5 +66,18 @@ describe('parseJsonRecord', () => {
       expect(values.filter((item) => typeof item === 'number' && !Number.isFinite(item))).toEqual([]);
     });
     fc.assert(property, { seed: 1, numRuns: 500 });
+  });
+});
+
+describe('assertFeedFormat', () => {
+  it('names the field at fault when no record is valid', () => {
+    expect(() => assertFeedFormat([{ ...RECORD, updatedAt: 1799618520 }])).toThrow('In the first, updatedAt');
+  });
+
+  it.each([
+    ['no record', []],
+    ['one valid record among invalid ones', [null, RECORD]],
+  ])('accepts %s', (_name, records) => {
+    expect(() => assertFeedFormat(records)).not.toThrow();
   });
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { describeFirstIssue } from '../../common/errors.js';
 import { isMmsi, normalizeBeamM, normalizeLengthM, normalizeName, normalizePosition } from '../ais-values.js';
 import { VESSEL_TYPES, type VesselReport } from '../vessel.js';
 
@@ -35,4 +36,11 @@ export function parseJsonRecord(value: unknown): VesselReport | null {
     },
     position: normalizePosition({ ...record, timeMs: Date.parse(record.updatedAt) }),
   };
+}
+
+/** Throws when `records` has elements but no valid one, which means that the feed has another format. */
+export function assertFeedFormat(records: unknown[]): void {
+  if (records.length === 0 || records.some((record) => recordSchema.safeParse(record).success)) return;
+  const { error } = recordSchema.safeParse(records[0]);
+  throw new Error(`No record is valid. In the first, ${error && describeFirstIssue(error)}`);
 }

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { DAY_MS, SECOND_MS } from '../common/units.js';
+import { DAY_MS, SECOND_MS } from './units.js';
 
 export type DateOrder = 'day-first' | 'month-first';
 
