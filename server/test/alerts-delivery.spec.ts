@@ -1,12 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import { FakePushSender } from '../dev/push/fake-push-sender.js';
+import { insertSubscribers } from '../dev/push/insert-subscribers.js';
 import { AlertRecord } from '../src/alerts/alert-record.entity.js';
 import { AlertScheduler } from '../src/alerts/alert-scheduler.js';
 import { RECEIPT_DELAY_MS, RECEIPT_RETENTION_MS, RECORD_RETENTION_MS } from '../src/alerts/alerts-cleanup.js';
 import { PendingReceipt } from '../src/alerts/pending-receipt.entity.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { HOUR_MS, MINUTE_MS } from '../src/common/units.js';
-import { addDevice, insertSubscribers, muteShip, OPEN_WATER, startAlertScenario } from './support/alerts.js';
+import { addDevice, muteShip, OPEN_WATER, startAlertScenario } from './support/alerts.js';
 import { addPlan, lapsePlan } from './support/subscription.js';
 import { startTestServer } from './support/test-server.js';
 

@@ -1,4 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MINUTE_MS } from '../src/common/units.js';
 import { type PeriodicTask, TaskScheduler } from '../src/scheduler/task-scheduler.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
@@ -29,6 +30,29 @@ describe('TaskScheduler', () => {
     const run = registerTask(server);
     await server.advanceClock(0);
     expect(run).toHaveBeenCalledOnce();
+  });
+
+  it('keeps the stage order when the timer ticks during an ordered run', async () => {
+    const { app } = await startTestServer();
+    const scheduler = app.get(TaskScheduler);
+    const finishedStages: string[] = [];
+    const task = { name: 'test', intervalMs: MINUTE_MS, isLeaderOnly: false };
+    scheduler.registerTask({ ...task, stage: 'load', run: () => void finishedStages.push('load') });
+    scheduler.registerTask({
+      ...task,
+      stage: 'ingest',
+      async run() {
+        await vi.advanceTimersToNextTimerAsync();
+        finishedStages.push('ingest');
+      },
+    });
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    scheduler.startTimer();
+
+    await scheduler.runDueTasks();
+
+    expect(finishedStages).toEqual(['ingest', 'load']);
   });
 
   it('skips a leader-only task on a second server', async () => {

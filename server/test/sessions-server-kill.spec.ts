@@ -1,13 +1,10 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
-import supertest from 'supertest';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { HOUR_MS } from '../src/common/units.js';
 import { SessionSummary, TrackBatch, WakeMet } from '../src/sessions/session.entity.js';
 import { signUp } from './support/accounts.js';
 import { ManualClock } from './support/manual-clock.js';
+import { blockWrites, PROCESS_TEST_TIMEOUT_MS, spawnServer } from './support/server-process.js';
 import {
   addShipHistory,
   createBatches,
@@ -17,49 +14,6 @@ import {
   PASS_TIME_MS,
 } from './support/sessions.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
-
-const TEST_TIMEOUT_MS = 180_000;
-const WAIT_OPTIONS = { timeout: 120_000, interval: 200 };
-
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
-
-/** Starts the production entry in a process of its own, on the database of `server`. */
-async function spawnServer({ databaseUrl }: TestServer) {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', '@swc-node/register/esm-register', 'src/main.ts'], {
-    env: {
-      DATABASE_URL: databaseUrl,
-      PORT: String(port),
-      VESSEL_FEED_URL: `${url}/no-feed`,
-      LOG_LEVEL: 'silent',
-    },
-    stdio: 'inherit',
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const http = supertest(url);
-  await vi.waitFor(() => http.get('/public-sessions').expect(200), WAIT_OPTIONS);
-  return { child, http };
-}
-
-/** Makes writes to `table` wait, which holds a request in the middle of its transaction. */
-async function blockWrites({ dataSource }: TestServer, table: string) {
-  const runner = dataSource.createQueryRunner();
-  await runner.startTransaction();
-  await runner.query(`LOCK TABLE ${table} IN SHARE MODE`);
-  const findWaiters = () =>
-    runner.query('SELECT pid FROM pg_locks WHERE relation = $1::regclass AND NOT granted', [table]);
-  return {
-    waitForWriter: () => vi.waitUntil(async () => (await findWaiters()).length > 0, WAIT_OPTIONS),
-    releaseLock: () => runner.rollbackTransaction().then(() => runner.release()),
-  };
-}
 
 it.each([
   ['a batch', 'track_batches', [0, 1]],
@@ -99,5 +53,5 @@ it.each([
     );
     expect(await Promise.all(rowCounts)).toEqual([3, 1, 1]);
   },
-  TEST_TIMEOUT_MS,
+  PROCESS_TEST_TIMEOUT_MS,
 );

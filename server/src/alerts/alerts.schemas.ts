@@ -21,7 +21,7 @@ const ruleFieldsSchema = z.object({
   quietStart: clockTimeSchema.nullable(),
   quietEnd: clockTimeSchema.nullable().describe('Can be before `quietStart`, to cross midnight'),
   dailyLimit: z.int().min(1).max(MAX_DAILY_LIMIT),
-  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone'),
+  timeZone: z.string().max(100).refine(isTimeZone, 'must be an IANA time zone'),
 });
 
 export const ruleRequestSchema = ruleFieldsSchema

@@ -21,20 +21,17 @@ export class ErrorFilter implements ExceptionFilter {
     const response = host.switchToHttp().getResponse<Response>();
     if (error instanceof HttpException) {
       const fieldErrors = error instanceof FieldErrorException ? error.fieldErrors : undefined;
-      response.status(error.getStatus()).json({ message: error.message, fieldErrors });
-    } else if (isBodyParserError(error)) {
-      const isTooLarge = error.status === HttpStatus.PAYLOAD_TOO_LARGE;
-      response
-        .status(error.status)
-        .json({ message: isTooLarge ? `Request body exceeds ${MAX_BODY_BYTES} bytes` : error.message });
+      const status = error.getStatus();
+      // The body parser's own message does not state the limit.
+      const message =
+        status === HttpStatus.PAYLOAD_TOO_LARGE
+          ? `Request body exceeds ${MAX_BODY_BYTES} bytes`
+          : error.message;
+      response.status(status).json({ message, fieldErrors });
     } else {
       // Only the stack is logged: a query error object also holds its parameters, which can be coordinates.
       this.logger.error(error instanceof Error && error.stack ? error.stack : getErrorMessage(error));
       response.status(HttpStatus.INTERNAL_SERVER_ERROR).json({ message: 'Internal server error' });
     }
   }
-}
-
-function isBodyParserError(error: unknown): error is Error & { status: number } {
-  return error instanceof Error && 'expose' in error && error.expose === true && 'status' in error;
 }

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
+import { describe, expect, it, vi } from 'vitest';
+import { FakePushSender } from '../dev/push/fake-push-sender.js';
+import { MINUTE_MS } from '../src/common/units.js';
+import { Rating } from '../src/ratings/rating.entity.js';
+import { VesselHistory } from '../src/vessels/vessel-history.js';
+import { addSpot, createInstallation, signUp } from './support/accounts.js';
+import { addDevice, addRule, OPEN_WATER } from './support/alerts.js';
+import { startDatabaseProxy } from './support/database-proxy.js';
+import { startTestServerWithFeed } from './support/feed.js';
+import { getPredictions } from './support/forecast.js';
+import { createRatingInput } from './support/ratings.js';
+import { addPlan } from './support/subscription.js';
+import { createTestDatabase } from './support/test-server.js';
+
+const RIDER_COUNT = 8;
+const RATING_COUNT_PER_RIDER = 10;
+const RETRY_OPTIONS = { timeout: 30_000, interval: 20 };
+const PASSING_SHIP = { ...OPEN_WATER, cog: 90, distanceM: 1000, arrivalInMinutes: 15 };
+
+async function startServerBehindProxy() {
+  const proxy = await startDatabaseProxy(await createTestDatabase());
+  const pushSender = new FakePushSender();
+  const server = await startTestServerWithFeed({ databaseUrl: proxy.databaseUrl, adapters: { pushSender } });
+  return { server, pushSender, ...proxy };
+}
+
+describe('a restart of PostgreSQL', () => {
+  it('loses no acknowledged write and stores no retried one twice', async () => {
+    const { server, stopProxy, resumeProxy } = await startServerBehindProxy();
+    const riders = await Promise.all(range(RIDER_COUNT).map(() => signUp(server)));
+    const spots = await Promise.all(riders.map((rider) => addSpot(server, rider)));
+    const acknowledgedIds: string[] = [];
+    let failureCount = 0;
+
+    const uploads = riders.map(async ({ headers }, index) => {
+      for (const predictionId of range(RATING_COUNT_PER_RIDER).map(() => randomUUID())) {
+        const rating = createRatingInput(spots[index]!.id, { predictionId });
+        await vi.waitFor(async () => {
+          const { status } = await server.http.post('/ratings').set(headers).send(rating);
+          if (status >= 500 && ++failureCount === 3 * RIDER_COUNT) resumeProxy();
+          expect(status).toBe(201);
+        }, RETRY_OPTIONS);
+        if (acknowledgedIds.push(predictionId) === 2 * RIDER_COUNT) stopProxy();
+      }
+    });
+    await Promise.all(uploads);
+
+    const stored = await server.dataSource.manager.find(Rating);
+    expect(failureCount).toBeGreaterThan(0);
+    expect(stored.map(({ predictionId }) => predictionId).toSorted()).toEqual(acknowledgedIds.toSorted());
+  });
+
+  it('leaves the forecast answering from memory', async () => {
+    const { server, stopProxy } = await startServerBehindProxy();
+    const { mmsi } = await server.injectShip(PASSING_SHIP);
+
+    stopProxy();
+    await server.advanceClock(MINUTE_MS);
+
+    expect(await getPredictions(server, OPEN_WATER)).toMatchObject([{ mmsi }]);
+  });
+
+  it('fails the health check only while it lasts', async () => {
+    const { server, stopProxy, resumeProxy } = await startServerBehindProxy();
+
+    stopProxy();
+    await server.http.get('/health').expect(503);
+    resumeProxy();
+
+    await server.http.get('/health').expect(200);
+  });
+
+  it('is followed by the ingestion of the feed', async () => {
+    const { server, stopProxy, resumeProxy } = await startServerBehindProxy();
+    stopProxy();
+    await server.advanceClock(MINUTE_MS);
+    resumeProxy();
+
+    const { mmsi } = await server.injectShip(PASSING_SHIP);
+
+    const nowMs = server.clock.timeMs;
+    expect(await server.app.get(VesselHistory).findTrack(mmsi, nowMs, nowMs)).toMatchObject({ mmsi });
+  });
+
+  it('is followed by one push for an alert that fell due during it', async () => {
+    const { server, pushSender, stopProxy, resumeProxy } = await startServerBehindProxy();
+    const caller = await addPlan(server, await createInstallation(server));
+    const token = await addDevice(server, caller);
+    await addRule(server, caller, { leadMins: [20] });
+    await server.injectShip({ ...PASSING_SHIP, arrivalInMinutes: 21 });
+
+    stopProxy();
+    await server.advanceClock(2 * MINUTE_MS);
+    expect(pushSender.messages).toEqual([]);
+    resumeProxy();
+    await server.advanceClock(MINUTE_MS);
+    await server.advanceClock(MINUTE_MS);
+
+    expect(pushSender.messages).toMatchObject([{ token }]);
+  });
+});
