@@ -65,7 +65,7 @@ describe('lead times', () => {
     const ferry = { mmsi: MMSI, type: 'ferry', lengthM: 140, distanceM: 500 } as const;
     const { passTimeMs } = await injectShip(10, ferry);
     await advanceMinutes(20);
-    // The ferry turns round where it is, and passes the spot on the other side of its hull.
+    // The ferry turns around where it is, and passes the spot on the other side of its hull.
     const passInMinutes = (server.clock.timeMs - passTimeMs) / MINUTE_MS;
     await injectShip(0, { ...ferry, cog: 270, distanceM: -500, passInMinutes, arrivalInMinutes: undefined });
     await advanceMinutes(15);

@@ -126,7 +126,7 @@ describe('GET /predictions', () => {
   });
 });
 
-describe('a wake that is still travelling', () => {
+describe('a wake that is still traveling', () => {
   it('stays in the forecast, from the observed track', async () => {
     const { server, ship } = await startServerWithShip();
 

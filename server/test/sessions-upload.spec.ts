@@ -30,7 +30,7 @@ function shiftTime(offsetMs: number) {
 }
 
 describe('an upload', () => {
-  it('summarises 25,200 points', async () => {
+  it('summarizes 25,200 points', async () => {
     const { server, user } = await startWithUser();
 
     const session = await uploadSession(server, user, createBoatTrack({ speedKn: 1, fromS: 0, toS: 25_199 }));

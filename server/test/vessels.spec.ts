@@ -114,7 +114,7 @@ describe('a silent feed', () => {
     expect(lists).toMatchObject([{ feedStatus: 'live' }, { feedStatus: 'delayed' }]);
   });
 
-  it('greys a moving ship after 6 min', async () => {
+  it('grays a moving ship after 6 min', async () => {
     expect((await listVessels(await startSilentServer(6 * MINUTE_MS))).vessels).toMatchObject([
       { isStale: true },
     ]);

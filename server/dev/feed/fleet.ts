@@ -5,7 +5,7 @@ import { createFleetShips } from './fleet-ships.js';
 import { getFleetRecord } from './fleet-vessel.js';
 import { getReportTimes, type RecordSource } from './record-source.js';
 
-/** Gives a server that has just started the tracks of wakes that are still travelling or have just passed. */
+/** Gives a server that has just started the tracks of wakes that are still traveling or have just passed. */
 const MAX_BACKLOG_MS = 90 * MINUTE_MS;
 
 const getFleet = once(() => [...createFleetShips(), ...createFleetFerries()]);

@@ -99,7 +99,7 @@ export class AlertScheduler implements OnModuleInit {
     const rule = { ...activeRule, snoozeUntilMs: snoozeUntil?.getTime() ?? null };
     const wakes = this.forecast
       .getPredictions(activeRule, { untilMs: nowMs + Math.max(...leadMins) * MINUTE_MS })
-      // A sailing known only from the timetable may be cancelled and cannot be muted, so it waits for its vessel.
+      // A sailing known only from the timetable may be canceled and cannot be muted, so it waits for its vessel.
       .filter((wake): wake is TrackedWake => wake.mmsi !== null)
       .filter((wake) => wake.filterReason === null && findDueLeadMin(rule, wake, nowMs) !== null);
     if (wakes.length === 0) return null;

@@ -11,7 +11,7 @@ import { TimetableStore } from './timetable-store.js';
 @Module({
   imports: [TypeOrmModule.forFeature([TimetableEntity, SailingAssignmentEntity]), VesselsModule],
   controllers: [FerriesController],
-  // Nest initialises providers in this order, so timetables load before they are matched.
+  // Nest initializes providers in this order, so timetables load before they are matched.
   providers: [TimetableStore, SailingTracker, FerrySchedule, FerriesService],
   exports: [FerrySchedule],
 })

@@ -11,7 +11,7 @@ const MIN_JOIN_MS = 20 * SECOND_MS;
 export interface ForecastTrack {
   mmsi: number | null;
   details: Pick<VesselDetails, 'name' | 'type' | 'lengthM'>;
-  /** The observed track, for wakes that are still travelling, followed by the predicted one. */
+  /** The observed track, for wakes that are still traveling, followed by the predicted one. */
   points: PredictedPoint[];
   observedUntilMs: number;
   /** The source of the points after `observedUntilMs`. */

@@ -9,7 +9,7 @@ import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import { StoredPassageLog } from './passage-log.entity.js';
 import type { Passage, PassageLog } from './passages.js';
 
-/** Covers the day in which a wave can be rated, and the time that its wake travelled. */
+/** Covers the day in which a wave can be rated, and the time that its wake traveled. */
 const RETENTION_MS = 26 * HOUR_MS;
 const SYNC_INTERVAL_MS = SECOND_MS;
 /** The time of the last fix is saved this rarely; it only has to tell an hour's absence. */

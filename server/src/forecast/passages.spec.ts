@@ -17,7 +17,7 @@ import {
 const OUTBOUND = { cog: 0, sog: 15, minutes: 20 };
 const INBOUND = { ...OUTBOUND, cog: 180 };
 const STOP = { cog: 0, sog: 0, minutes: 10 };
-const MANOEUVRE = { cog: 90, sog: 5, minutes: 2 };
+const MANEUVER = { cog: 90, sog: 5, minutes: 2 };
 
 const createTrack = (legs: Leg[], startMs = 0) => toTrack(createReports(legs, { startMs }));
 
@@ -27,7 +27,7 @@ describe('findPassageEnds', () => {
     { name: 'a stop', legs: [OUTBOUND, STOP, OUTBOUND], endMinutes: [20] },
     { name: 'a reversal with no stop', legs: [OUTBOUND, INBOUND], endMinutes: [21] },
     { name: 'a stop and a reversal together', legs: [OUTBOUND, STOP, INBOUND], endMinutes: [20] },
-    { name: 'manoeuvres at a berth', legs: [OUTBOUND, STOP, MANOEUVRE, STOP], endMinutes: [20] },
+    { name: 'maneuvers at a berth', legs: [OUTBOUND, STOP, MANEUVER, STOP], endMinutes: [20] },
   ])('ends passages at minutes $endMinutes for $name', ({ legs, endMinutes }) => {
     expect(findPassageEnds(createTrack(legs)).map((timeMs) => timeMs / MINUTE_MS)).toEqual(endMinutes);
   });

@@ -7,7 +7,7 @@ const UUID_NAMESPACE = '5f0c1c0e-7d0b-4b6e-9a55-0d3f6f1b8a21';
 /** Length of the first three groups of a UUID with their hyphens, which hold its first 64 bits. */
 const UUID_HALF_LENGTH = 19;
 
-// A stop counts only after a real departure, so that manoeuvres at a berth start no further passages.
+// A stop counts only after a real departure, so that maneuvers at a berth start no further passages.
 const DEPARTED_DISTANCE_M = 1000;
 const DEPARTED_SPEED_KN = 6;
 const STOPPED_SPEED_KN = 3;

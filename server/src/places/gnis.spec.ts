@@ -25,6 +25,7 @@ describe('readGnisRecords', () => {
     ['a title and blank rows', `Domestic Names\n\n${HEADER}\n||||||\n${ROW}\n\n`],
     ['commas', `${HEADER}\n${ROW}`.replaceAll('|', ',')],
     ['semicolons and decimal commas', `${HEADER}\n${ROW}`.replaceAll('|', ';').replaceAll('.', ',')],
+    ['an id with a decimal point', `${HEADER}\n${ROW.replace('7|', '7.0|')}`],
     ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
     ['quoted fields', `${HEADER}\n"${ROW.replaceAll('|', '"|"')}"`],
   ])('reads a file with %s', async (_, text) => {

@@ -28,7 +28,7 @@ const STATE_CODES = new Map([
 ]);
 
 const rowSchema = z.object({
-  feature_id: z
+  feature_id: createDecimalCellSchema(z.int32().nonnegative()),
     .string()
     .regex(/^\d{1,9}$/, 'must be a whole number')
     .transform(Number),

@@ -17,7 +17,7 @@ interface SignedInPrincipal {
   installationId: string;
 }
 
-/** Serialises the transactions that change one user's spots, on every server. */
+/** Serializes the transactions that change one user's spots, on every server. */
 export async function lockUserSpots(manager: EntityManager, userId: string): Promise<void> {
   await manager.findOne(User, { where: { id: userId }, lock: { mode: 'for_no_key_update' } });
 }

@@ -4,7 +4,7 @@ import { interpolateSeries, type TimeSeries } from '../common/time-series.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { createStationPredictor } from './station-predictor.js';
 
-export const CURVE_STEP_MS = 15 * MINUTE_MS;
+const CURVE_STEP_MS = 15 * MINUTE_MS;
 
 /** A diurnal station can pass more than a day without an extreme, and a curve needs one on each side. */
 const PADDING_MS = 3 * DAY_MS;
@@ -53,7 +53,7 @@ export function predictHarmonicCurve(station: Station, offset: number, timeRange
 }
 
 /**
- * Returns the vertex of the parabola through each turning sample and its neighbours. Maxima and minima alternate
+ * Returns the vertex of the parabola through each turning sample and its neighbors. Maxima and minima alternate
  * by construction, which they do not in the library's `getExtremesPrediction`.
  */
 function findTurningPoints({ startMs, stepMs, values }: TimeSeries): CurveExtreme[] {

@@ -15,7 +15,7 @@ const LAND_DISTANCE_FACTOR = 5;
 export interface NearbyStation {
   station: Station;
   isAcrossLand: boolean;
-  /** The distance by water, or the penalised direct distance for a station across land. */
+  /** The distance by water, or the penalized direct distance for a station across land. */
   rankDistanceM: number;
 }
 

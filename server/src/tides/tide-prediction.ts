@@ -49,7 +49,7 @@ function applyOffsets(reference: CurveExtreme, { offsets }: Station): CurveExtre
 }
 
 /**
- * Removes neighbouring highs and lows that are too close in height or time, the smallest range first. Unequal
+ * Removes neighboring highs and lows that are too close in height or time, the smallest range first. Unequal
  * offsets can put a high before or below the low that precedes it, as in Texas. Removing pairs keeps the alternation.
  */
 export function removeMinorPairs<Extreme extends CurveExtreme>(extremes: Extreme[]): Extreme[] {

@@ -5,7 +5,7 @@ import type { Vessel } from './vessel.js';
 import { DETAILS_COLUMNS, POSITION_COLUMNS, toColumnArrays } from './vessel-sql.js';
 import type { HistoryFix, VesselChanges } from './vessel-tracker.js';
 
-/** The driver serialises a query's parameters in one turn of the event loop. */
+/** The driver serializes a query's parameters in one turn of the event loop. */
 const WRITE_BATCH_ROW_COUNT = 2000;
 
 const POSITION_FIELDS = ['mmsi', 'timeMs', 'lat', 'lon', 'sog', 'cog', 'heading'] as const;

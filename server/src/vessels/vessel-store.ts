@@ -86,7 +86,7 @@ export class VesselStore implements OnModuleInit {
     return region ? this.getRegionFeedStatus(region.id) : { feedStatus: 'uncovered', asOfMs: null };
   }
 
-  /** Reports the region at the centre of `box`, or else the most delayed region that `box` touches. */
+  /** Reports the region at the center of `box`, or else the most delayed region that `box` touches. */
   getBoxFeedStatus(box: BoundingBox): FeedState {
     const [west, south, east, north] = box;
     const centerState = this.getFeedStatus({ lat: (south + north) / 2, lon: (west + east) / 2 });

@@ -51,7 +51,7 @@ export function isMoving({ sog }: VesselFix): boolean {
   return sog === null || sog >= MIN_MOVING_SPEED_KN;
 }
 
-/** Whether the chart draws the vessel greyed. */
+/** Whether the chart draws the vessel grayed. */
 export function isFixStale(fix: VesselFix, nowMs: number): boolean {
   return nowMs - fix.timeMs >= (isMoving(fix) ? MOVING_STALE_AGE_MS : STATIONARY_STALE_AGE_MS);
 }

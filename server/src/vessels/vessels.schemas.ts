@@ -24,7 +24,7 @@ const vesselSchema = z
     lat: latitudeSchema,
     lon: longitudeSchema,
     updatedAt: timeSchema.describe('Time of the fix that lat and lon give'),
-    isStale: z.boolean().describe('Whether the fix is old enough to draw the vessel greyed'),
+    isStale: z.boolean().describe('Whether the fix is old enough to draw the vessel grayed'),
     wakeHeightM: z.number().nullable().describe('At 1 km from the track. 0 below 8 kn'),
     wakePeriodS: z.number().nullable().describe('Null below 8 kn'),
   })

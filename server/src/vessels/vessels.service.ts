@@ -38,7 +38,7 @@ interface Snapshot {
   entries: SnapshotEntry[];
 }
 
-/** Answers `GET /vessels`. Boxes that hold the same vessels share one serialised and compressed body. */
+/** Answers `GET /vessels`. Boxes that hold the same vessels share one serialized and compressed body. */
 @Injectable()
 export class VesselsService {
   private readonly bodiesByBox = new LRUCache<string, EncodedBody>({ max: MAX_CACHED_BODY_COUNT });

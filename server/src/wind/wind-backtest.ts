@@ -2,7 +2,7 @@ import { groupBy, maxBy, meanBy } from 'es-toolkit';
 import { HOUR_MS } from '../common/units.js';
 import { correctSpeedKn } from './correction.js';
 
-export const MAX_LEAD_HOURS = 72;
+const MAX_LEAD_HOURS = 72;
 
 export interface ArchivedForecast {
   stationId: string;

@@ -133,6 +133,6 @@ function createDepartures(trip: FerryTrip, calls: Call[], firstCrossingIndex: nu
 function selectTimeZone({ agency, terminalsByStopId }: FerryFeed): string {
   const terminalZones = [...terminalsByStopId.values()].map(getTimeZone);
   const share = terminalZones.filter((zone) => zone === BRITISH_COLUMBIA_ZONE).length / terminalZones.length;
-  const isMislabelled = agency.agency_timezone === US_PACIFIC_ZONE && share >= MIN_BRITISH_COLUMBIA_SHARE;
-  return isMislabelled ? BRITISH_COLUMBIA_ZONE : agency.agency_timezone;
+  const isMislabeled = agency.agency_timezone === US_PACIFIC_ZONE && share >= MIN_BRITISH_COLUMBIA_SHARE;
+  return isMislabeled ? BRITISH_COLUMBIA_ZONE : agency.agency_timezone;
 }
