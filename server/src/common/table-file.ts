@@ -8,6 +8,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet can hold a title and notes above the header. */
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_ROW_BYTES = 10_000;
+/** The forms in which the archives publish their tables, and in which spreadsheets save by default. */
+const BINARY_EXTENSION_PATTERN = /\.(zip|zst|xlsx?|ods|numbers)$/i;
 
 export interface TableRow {
   cells: string[];
@@ -32,6 +34,7 @@ export async function openTableFile<Column extends string>(
   columnNames: Record<Column, string[]>,
   requiredColumns: NoInfer<Column>[],
 ): Promise<TableFile<Column>> {
+  if (BINARY_EXTENSION_PATTERN.test(path)) throw new Error('not a text file; extract it, or save it as CSV');
   let fewestMissingColumns = requiredColumns;
   for (const delimiter of DELIMITERS) {
     for await (const { record, info } of parseFile(path, { delimiter, to_line: MAX_HEADER_LINE_NUMBER })) {
