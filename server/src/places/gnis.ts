@@ -29,9 +29,6 @@ const STATE_CODES = new Map([
 
 const rowSchema = z.object({
   feature_id: createDecimalCellSchema(z.int32().nonnegative()),
-    .string()
-    .regex(/^\d{1,9}$/, 'must be a whole number')
-    .transform(Number),
   feature_name: createTextSchema(MAX_NAME_LENGTH),
   feature_class: createTextSchema(MAX_NAME_LENGTH),
   state_name: createTextSchema(MAX_NAME_LENGTH).catch(''),
