@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import { LogScreen } from '@/sessions/components/LogScreen';
 import { RiddenBy } from '@/sessions/components/RiddenBy';
@@ -77,10 +78,10 @@ describe('the summary', () => {
   it('stays public when the server cannot be told otherwise', async () => {
     const { requests } = await renderSummary({}, createSession({ public: true }));
 
-    fireEvent(screen.getByRole('switch'), 'valueChange', false);
+    fireEvent(screen.UNSAFE_getByType(Switch), 'valueChange', false);
 
     await waitFor(() => expect(requests.map(({ method }) => method)).toContain('patch'));
-    await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
+    await waitFor(() => expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true));
   });
 
   it('shares the uploaded track as GPX', async () => {
