@@ -27,6 +27,9 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The encounter test runs the server's own zone shapes, whose ESM imports end in .js.
       '^(\\.{1,2}/.*)\\.js$': '$1',
+      // Metro takes this component's source, whose worklets Babel can find. Jest would take its build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@react-three/fiber$': '@react-three/fiber/native',
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

@@ -5,7 +5,7 @@ import type { TideTimeline } from './tide-timeline';
 // All values are in points.
 
 export const PLOT_HEIGHT = 188;
-export const AXIS_HEIGHT = 32;
+const AXIS_HEIGHT = 32;
 export const CHART_HEIGHT = PLOT_HEIGHT + AXIS_HEIGHT;
 /** The room for a label above the month's highest tide and below its lowest. */
 const LABEL_MARGIN = 42;

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/time/durations';
-import { formatClockTime } from '@/time/time-zones';
+import { formatClockTime, formatLocalTime } from '@/time/time-zones';
 import type { UnitFormat } from '@/units/measurements';
 import { type CurrentTimeline, getCurveValue, type TideExtreme, type TideTimeline } from './tide-timeline';
 
@@ -22,9 +22,9 @@ export function getTideReading({ heightsM, extremes }: TideTimeline, timeMs: num
   return { heightM, trend: isRising ? 'rising' : 'falling', nextExtreme };
 }
 
-/** Returns "high at 5:18 PM". */
+/** Returns "high at 5:18 PM", with a no-break space in the time. */
 export function describeExtreme({ isHigh, timeMs }: TideExtreme, timeZone: string): string {
-  return `${isHigh ? 'high' : 'low'} at ${formatClockTime(timeMs, timeZone)}`;
+  return `${isHigh ? 'high' : 'low'} at ${formatLocalTime(timeMs, timeZone, 'h:mm\u00A0A')}`;
 }
 
 /** Returns "Tide 4.8 ft and rising · high at 5:18 PM". */

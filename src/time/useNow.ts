@@ -1,5 +1,9 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { SECOND_MS } from './durations';
+
+/** How often a countdown in minutes reads the clock. */
+export const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Returns the current time and re-renders every `intervalMs`. Call it in the smallest component that shows it. */
 export function useNow(intervalMs: number): number {

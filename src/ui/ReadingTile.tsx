@@ -36,7 +36,7 @@ export function ReadingTile({
 }: ReadingTileProps): ReactElement {
   const bodyStyle = scaleText('body', scale);
   return (
-    <Card accessible style={[styles.tile, { minHeight: 128 * scale }]}>
+    <Card style={[styles.tile, { minHeight: 128 * scale }]}>
       <View
         style={{ gap: 2 * scale, padding: PADDING * Math.sqrt(scale), paddingBottom: children ? 0 : PADDING }}
       >

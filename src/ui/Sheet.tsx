@@ -1,6 +1,6 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, use, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { CardColorContext } from './Card';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from './metrics';
@@ -10,6 +10,8 @@ import { useTheme } from './theme';
 
 /** iOS can drop a modal that is presented while another is being dismissed. */
 const IOS_REPLACEMENT_DELAY_MS = 100;
+/** With the header, this leaves a strip of the screen above the sheet. The library overrides the container's `maxHeight`. */
+const MAX_CONTENT_HEIGHT_SHARE = 0.72;
 
 let mountedSheetCount = 0;
 
@@ -31,6 +33,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const theme = useTheme();
+  const { height } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
   const navigation = use(NavigationContext);
   const [isReplacement] = useState(() => mountedSheetCount > 0);
@@ -73,7 +76,11 @@ export function Sheet({
         <RoundButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
       </View>
 
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight: height * MAX_CONTENT_HEIGHT_SHARE }}
+        contentContainerStyle={styles.content}
+      >
         <CardColorContext value="surfaceRaised">{children}</CardColorContext>
       </ScrollView>
     </ActionSheet>

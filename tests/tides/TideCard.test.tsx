@@ -137,10 +137,10 @@ describe('the tide card', () => {
   });
 
   it.each([
-    ['increment', 'Sun, Jan 10 · 3:00 PM. Tide 5.0 ft and rising · high at 6:00 PM'],
-    ['decrement', 'Sun, Jan 10 · 2:00 PM. Tide 2.5 ft and rising · high at 6:00 PM'],
-    ['nextExtreme', 'Sun, Jan 10 · 6:00 PM. Tide 10.0 ft and falling · low at 12:00 AM'],
-    ['nextDay', 'Mon, Jan 11 · 2:02 PM. Tide 2.6 ft and rising · high at 6:00 PM'],
+    ['increment', 'Sun, Jan 10 · 3:00 PM. Tide 5.0 ft and rising · high at 6:00\u00A0PM'],
+    ['decrement', 'Sun, Jan 10 · 2:00 PM. Tide 2.5 ft and rising · high at 6:00\u00A0PM'],
+    ['nextExtreme', 'Sun, Jan 10 · 6:00 PM. Tide 10.0 ft and falling · low at 12:00\u00A0AM'],
+    ['nextDay', 'Mon, Jan 11 · 2:02 PM. Tide 2.6 ft and rising · high at 6:00\u00A0PM'],
   ])("answers a screen reader's %s action", async (actionName, expectedText) => {
     await renderCard();
     const slider = screen.getByRole('adjustable', { name: 'Tide curve' });

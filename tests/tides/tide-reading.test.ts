@@ -10,8 +10,8 @@ const format = createUnitFormat({ height: 'ft', speed: 'kn', distance: 'nm' });
 
 describe('the tide reading', () => {
   it.each([
-    [15, 'Tide 5.0 ft and rising · high at 6:00 PM'],
-    [18, 'Tide 10.0 ft and falling · low at 12:00 AM'],
+    [15, 'Tide 5.0 ft and rising · high at 6:00\u00A0PM'],
+    [18, 'Tide 10.0 ft and falling · low at 12:00\u00A0AM'],
     [31 * 24 - 3, 'Tide 5.0 ft and falling'],
   ])('at hour %d is "%s"', (hour, expected) => {
     const reading = getTideReading(timeline, TIDE_START_MS + hour * HOUR_MS)!;

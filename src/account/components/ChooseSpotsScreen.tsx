@@ -12,6 +12,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 export function ChooseSpotsScreen(): ReactElement {
   const { dialogs } = useServices();
@@ -24,6 +25,9 @@ export function ChooseSpotsScreen(): ReactElement {
     ...overflowSpots.filter(({ id }) => toggledIds.includes(id)),
   ].map(({ id }) => id);
   const excessCount = keptIds.length - MAX_SPOT_COUNT;
+  const status =
+    excessCount > 0 ? `Turn off ${excessCount} more` : `Keeping ${keptIds.length} of ${MAX_SPOT_COUNT}`;
+  useAnnouncement(overflowSpots.length > 0 ? status : undefined);
 
   async function confirmChoice(): Promise<void> {
     const deletedSpots = [...savedSpots, ...overflowSpots].filter(({ id }) => !keptIds.includes(id));
@@ -66,8 +70,8 @@ export function ChooseSpotsScreen(): ReactElement {
         <Button isCompact variant="plain" label="Done" disabled={excessCount > 0} onPress={confirmChoice} />
       }
     >
-      <Text variant="heading" color={excessCount > 0 ? 'warning' : 'label'} aria-live="polite">
-        {excessCount > 0 ? `Turn off ${excessCount} more` : `Keeping ${keptIds.length} of ${MAX_SPOT_COUNT}`}
+      <Text variant="heading" color={excessCount > 0 ? 'warning' : 'label'}>
+        {status}
       </Text>
       <Text color="labelSecondary">
         This device and your account have {savedSpots.length + overflowSpots.length} spots between them, and

@@ -41,16 +41,18 @@ export function Stepper({
         variant="plain"
         icon="remove"
         label={`Lower ${label}`}
+        accessibilityValue={{ text: valueText }}
         disabled={value <= min}
         onPress={() => addSteps(-1)}
       />
-      <Text variant="row" align="center" isTabular aria-live="polite" style={styles.value}>
+      <Text variant="row" align="center" isTabular style={styles.value}>
         {valueText}
       </Text>
       <RoundButton
         variant="plain"
         icon="add"
         label={`Raise ${label}`}
+        accessibilityValue={{ text: valueText }}
         disabled={value >= max}
         onPress={() => addSteps(1)}
       />

@@ -9,6 +9,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { formatCount } from '@/units/counts';
 
 export const CHART_MARGIN = 12;
 const BUTTON_SIZE = 48;
@@ -41,7 +42,7 @@ export function ChartControls({
   onRecenterPress,
 }: ChartControlsProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const shipCountText = `${shipCount} ${shipCount === 1 ? 'ship' : 'ships'}`;
+  const shipCountText = formatCount(shipCount, 'ship');
   return (
     <>
       {shipCount > 0 && (

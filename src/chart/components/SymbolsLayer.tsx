@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useNextSailings } from '@/ferries/hooks/useFerryMap';
+import { useNextSailings } from '@/ferries/hooks/useNextSailings';
 import { getMetersPerPoint, type Viewport } from '@/map/projection';
 import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
@@ -45,7 +45,7 @@ export function SymbolsLayer({
   onVesselPress,
 }: SymbolsLayerProps): ReactElement {
   const unitFormat = useUnitFormat();
-  const nextSailings = useNextSailings(dataBounds);
+  const nextSailings = useNextSailings(dataBounds, chart.isActive);
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
   const featuredMmsis = [selectedMmsi, headlineMmsi];

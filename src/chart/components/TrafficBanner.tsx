@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinate } from '@/geometry/coordinates';
@@ -7,15 +6,12 @@ import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
 import type { Traffic } from '@/vessels/hooks/useTraffic';
+import { openCoverageRequest } from '@/feedback/open-coverage-request';
 
 interface TrafficBannerProps {
   traffic: Traffic;
   /** The water that the status is about, which gives the time zone and the location of a coverage request. */
   coordinate: Coordinate;
-}
-
-function requestCoverage({ lat, lon }: Coordinate): void {
-  router.push({ pathname: '/feedback', params: { lat: lat.toFixed(4), lon: lon.toFixed(4) } });
 }
 
 function getBannerProps(
@@ -43,7 +39,7 @@ function getBannerProps(
         icon: 'globe',
         color: 'label',
         message: 'Outside ship coverage',
-        action: { label: 'Request it', onPress: () => requestCoverage(coordinate) },
+        action: { label: 'Request it', onPress: () => openCoverageRequest(coordinate) },
       };
   }
 }

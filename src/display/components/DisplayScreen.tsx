@@ -17,6 +17,7 @@ import { DisplayControls } from './DisplayControls';
 import { TideBoard } from './TideBoard';
 import { CombinedBoard, NextBoatBoard } from './WakeBoard';
 import { WindBoard } from './WindBoard';
+import { leaveScreen } from '@/account/leave-screen';
 
 const REFRESH_INTERVAL_MS = MINUTE_MS;
 
@@ -26,11 +27,6 @@ const BOARD_COMPONENTS: Record<Board, ComponentType<{ spot: Spot }>> = {
   tide: TideBoard,
   wind: WindBoard,
 };
-
-function exitDisplay(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 function RunningDisplay({ spot }: { spot: Spot }): ReactElement {
   const theme = useTheme();
@@ -53,7 +49,7 @@ function RunningDisplay({ spot }: { spot: Spot }): ReactElement {
       />
       <StatusBar hidden />
       <BoardComponent spot={spot} />
-      <DisplayControls spot={spot} board={board} onExit={exitDisplay} />
+      <DisplayControls spot={spot} board={board} onExit={() => leaveScreen('/')} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useSnapshot } from 'valtio';
 import { boolean, object, string } from 'yup';
 import { createPersistedStore } from '@/storage/persisted-store';
 
-export const BOARDS = ['combined', 'boat', 'tide', 'wind'] as const;
+const BOARDS = ['combined', 'boat', 'tide', 'wind'] as const;
 export type Board = (typeof BOARDS)[number];
 
 interface DisplayState {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { BoundingBox } from '@/services/map';
 import { useServices } from '@/services/services';
 import { applyOpacity, useTheme } from '@/ui/theme';
-import { useFerryRoutes } from '../hooks/useFerryMap';
+import { useFerryRoutes } from '../hooks/useFerryRoutes';
 
 const DOT_PATTERN = [2, 5] as const;
 
@@ -13,7 +13,7 @@ export function FerryRoutesLayer({ bounds }: { bounds: BoundingBox }): ReactElem
   const routes = useFerryRoutes(bounds);
   return (
     <>
-      {routes.map(({ id, coordinates }) => (
+      {routes?.map(({ id, coordinates }) => (
         <Polyline key={id} coordinates={coordinates} color={color} width={1.5} dashPattern={DOT_PATTERN} />
       ))}
     </>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { isOfflineError } from '@/api/api-error';
 import type { Schemas } from '@/api/client';
-import { MINUTE_MS, SECOND_MS } from '@/time/durations';
-import { useNow } from '@/time/useNow';
+import { MINUTE_MS } from '@/time/durations';
+import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -13,7 +13,6 @@ import { Text } from '@/ui/Text';
 import { useFerrySailings } from '../hooks/useFerrySailings';
 import { SailingRow } from './SailingRow';
 
-const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
 const SKELETON_HEIGHT = 132;
 /** An answer kept while offline goes out of date: a sailing this far past its time is no longer listed. */
 const MAX_OVERDUE_MS = 15 * MINUTE_MS;

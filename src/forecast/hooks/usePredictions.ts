@@ -6,12 +6,11 @@ import type { paths } from '@/api/schema';
 import { type Forecast, getOutlook, type Outlook } from '@/forecast/outlook';
 import type { ForecastTarget, Prediction } from '@/forecast/prediction';
 import { SECOND_MS } from '@/time/durations';
-import { useNow } from '@/time/useNow';
+import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 
 export const PREDICTIONS_QUERY_NAME = 'predictions';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
-const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
 const NO_PREDICTIONS: Prediction[] = [];
 
 type PredictionsQuery = paths['/predictions']['get']['parameters']['query'];

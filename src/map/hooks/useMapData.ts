@@ -6,7 +6,7 @@ import { readClosestMapArea, writeMapArea } from '../map-cache';
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /**
- * Loads one layer's data for `bounds`, which changes only with a server release. Until the server answers it gives
+ * Loads one layer's data for `bounds`, which rarely changes. Until the server answers it gives
  * the previous area's data, and when the request fails, the closest area stored on the device.
  */
 export function useMapData<Response, Data>(

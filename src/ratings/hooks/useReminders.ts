@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { object, string } from 'yup';
@@ -20,9 +21,13 @@ const reminderDataSchema = object({
   predictionId: string().required(),
 }).required();
 
+function getReminderId({ predictionId }: Wave): string {
+  return `rating-${predictionId}`;
+}
+
 function createReminder(wave: Wave, spot: Spot): LocalNotification {
   return {
-    id: `rating-${wave.predictionId}`,
+    id: getReminderId(wave),
     title: `How was the wave at ${spot.name}?`,
     body: `Rate the wake of ${wave.vesselName} to tune your forecast.`,
     data: { kind: REMINDER_KIND, predictionId: wave.predictionId },
@@ -37,6 +42,16 @@ export function useReminders(): void {
   const prompts = usePrompts();
   const spots = useSpots();
   const scheduledTimesMs = useRef(new Map<string, number>());
+  const launchPrompts = useRef(prompts);
+
+  // An earlier run of the app scheduled the reminders of the stored prompts, so `scheduledTimesMs` lacks them.
+  useEffect(() => {
+    const [kept, dropped] = partition(launchPrompts.current, ({ predictionId }) =>
+      prompts.some((prompt) => prompt.predictionId === predictionId),
+    );
+    launchPrompts.current = kept;
+    for (const prompt of dropped) void push.cancelNotification(getReminderId(prompt));
+  }, [push, prompts]);
 
   useEffect(() => {
     const timesMs = scheduledTimesMs.current;

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { WakeRow } from '@/forecast/components/WakeRow';
 import { useSpots } from '@/spots/hooks/useSpots';
-import { SECOND_MS } from '@/time/durations';
 import { getTimeZone } from '@/time/time-zones';
-import { useNow } from '@/time/useNow';
+import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 import { Skeleton } from '@/ui/Skeleton';
@@ -12,7 +11,6 @@ import { RADII } from '@/ui/metrics';
 import { useUnitFormat } from '@/units/useUnits';
 import { useShipArrivals } from '../hooks/useShipArrivals';
 
-const COUNTDOWN_INTERVAL_MS = 5 * SECOND_MS;
 const ROW_HEIGHT = 68;
 
 const EMPTY_MESSAGES = {

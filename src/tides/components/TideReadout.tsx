@@ -15,7 +15,7 @@ import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { useUnitFormat } from '@/units/useUnits';
-import { formatVesselName } from '@/vessels/vessel-labels';
+import { formatShipName } from '@/forecast/wake-text';
 
 /** About half the width of a wake's dot. */
 const WAKE_SNAP_MS = 15 * MINUTE_MS;
@@ -71,7 +71,7 @@ function findWakeAt(wakes: Prediction[], timeMs: number): Prediction | undefined
 
 function describeWake(wake: Prediction, timeZone: string): string {
   const arrival = formatClockTime(getArrivalTimeMs(wake), timeZone);
-  return `Wake ${arrival} · quality ${wake.quality} · ${formatVesselName(wake.vesselName, wake.vesselType)}`;
+  return `Wake ${arrival} · quality ${wake.quality} · ${formatShipName(wake)}`;
 }
 
 const styles = StyleSheet.create({

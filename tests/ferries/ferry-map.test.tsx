@@ -1,5 +1,7 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
-import { useFerryRoutes, useNextSailings } from '@/ferries/hooks/useFerryMap';
+import { queryClient } from '@/api/query-client';
+import { useFerryRoutes } from '@/ferries/hooks/useFerryRoutes';
+import { useNextSailings } from '@/ferries/hooks/useNextSailings';
 import type { BoundingBox } from '@/services/map';
 import { installFakeApi } from '../support/fake-api';
 import { createWrapper } from '../support/render';
@@ -18,8 +20,20 @@ describe('ferry map', () => {
   });
 
   it('gives the next departure by MMSI', async () => {
-    const { result } = renderHook(() => useNextSailings(BOUNDS), { wrapper: createWrapper() });
+    const { result } = renderHook(() => useNextSailings(BOUNDS, true), { wrapper: createWrapper() });
     await waitFor(() => expect(result.current).toEqual({ 366000001: Date.parse(DEPARTURE_TIME) }));
+  });
+
+  it('keeps the routes for an offline start', async () => {
+    const online = renderHook(() => useFerryRoutes(BOUNDS), { wrapper: createWrapper() });
+    await waitFor(() => expect(online.result.current).toHaveLength(1));
+    online.unmount();
+    queryClient.clear();
+    installFakeApi();
+
+    const { result } = renderHook(() => useFerryRoutes(BOUNDS), { wrapper: createWrapper() });
+
+    await waitFor(() => expect(result.current).toHaveLength(1));
   });
 
   it('decodes the routes', async () => {
