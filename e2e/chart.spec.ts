@@ -53,7 +53,7 @@ test('a long press on the water starts a pin there', async ({ app, page }) => {
   await expect(page).toHaveURL(/new-spot\?lat=47\.6\d+&lon=-122\.4\d+/);
 });
 
-test('a cold start offline shows the last ships greyed, with their time', async ({ app, page }) => {
+test('a cold start offline shows the last ships grayed, with their time', async ({ app, page }) => {
   const marker = await openChartWithShip(app);
 
   await app.setOffline(true);

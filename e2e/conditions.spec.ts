@@ -40,7 +40,7 @@ async function expectOfflineChartAndTide(page: Page) {
   await expect(page.getByText('Feb 8')).toBeAttached();
 }
 
-test('acceptance 11: in airplane mode the tide is cached and ships are greyed with their time', async ({
+test('acceptance 11: in airplane mode the tide is cached and ships are grayed with their time', async ({
   app,
   page,
 }) => {

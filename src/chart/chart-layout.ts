@@ -33,14 +33,14 @@ export interface ChartLayoutInput {
   timeMs: number;
   vessels: readonly Vessel[];
   pins: readonly ChartPin[];
-  /** These ships are drawn and labelled before any other. */
+  /** These ships are drawn and labeled before any other. */
   featuredMmsis: readonly (number | null)[];
   /** The cards and buttons over the chart. */
   obstacles: readonly Rect[];
   getVesselLabel: (vessel: Vessel) => LabelText | null;
 }
 
-interface LabelledSymbol extends MapSymbol {
+interface LabeledSymbol extends MapSymbol {
   text: LabelText | null;
 }
 
@@ -88,7 +88,7 @@ function createSymbol(
   laterPoint: Point,
   frame: Rect,
   text: LabelText | null,
-): LabelledSymbol {
+): LabeledSymbol {
   const drift = { x: laterPoint.x - point.x, y: laterPoint.y - point.y };
   return { id, point, drift, frame, text, labelSize: text && getLabelSize(text) };
 }
@@ -96,7 +96,7 @@ function createSymbol(
 function createVesselSymbol(
   vessel: Vessel,
   { viewport, timeMs, getVesselLabel }: ChartLayoutInput,
-): LabelledSymbol {
+): LabeledSymbol {
   return createSymbol(
     `vessel/${vessel.mmsi}`,
     projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs)),
@@ -106,7 +106,7 @@ function createVesselSymbol(
   );
 }
 
-function createPinSymbol(pin: ChartPin, viewport: Viewport): LabelledSymbol {
+function createPinSymbol(pin: ChartPin, viewport: Viewport): LabeledSymbol {
   const point = projectCoordinate(viewport, pin);
   const text: LabelText = { title: pin.name, color: pin.badge === undefined ? 'labelSecondary' : 'label' };
   return createSymbol(`pin/${pin.id}`, point, point, getPinFrame(pin), pin.name ? text : null);
@@ -125,7 +125,7 @@ export function layOutChart(input: ChartLayoutInput): ChartLayout {
   const symbols = [...pins, ...vessels].map(({ symbol }) => symbol);
   const sideById = placeLabels(symbols, getScreenRect(input.viewport), input.obstacles);
 
-  function getPlacedLabel({ id, text }: LabelledSymbol): PlacedLabel | null {
+  function getPlacedLabel({ id, text }: LabeledSymbol): PlacedLabel | null {
     const side = sideById.get(id);
     return text && side ? { text, side } : null;
   }

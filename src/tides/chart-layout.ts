@@ -10,7 +10,7 @@ export const CHART_HEIGHT = PLOT_HEIGHT + AXIS_HEIGHT;
 /** The room for a label above the month's highest tide and below its lowest. */
 const LABEL_MARGIN = 42;
 
-/** Fits one day in `width`. An hour is a whole number of points, so that neighbouring days meet without a seam. */
+/** Fits one day in `width`. An hour is a whole number of points, so that neighboring days meet without a seam. */
 export function createChartScale({ startMs, heightsM }: TideTimeline, width: number): CurveScale {
   return {
     startMs,

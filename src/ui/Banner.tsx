@@ -9,7 +9,7 @@ import type { ColorRole } from './theme';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-export interface LabelledAction {
+export interface LabeledAction {
   label: string;
   onPress: () => void;
 }
@@ -18,7 +18,7 @@ interface BannerProps {
   message: string;
   icon?: IconName;
   color?: ColorRole;
-  action?: LabelledAction;
+  action?: LabeledAction;
 }
 
 /** A status line, such as "Ship feed delayed". */

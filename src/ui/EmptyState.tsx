@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LabelledAction } from './Banner';
+import type { LabeledAction } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -12,7 +12,7 @@ interface EmptyStateProps {
   color?: ColorRole;
   title: string;
   message: string;
-  action?: LabelledAction;
+  action?: LabeledAction;
 }
 
 export function EmptyState({

@@ -2,14 +2,14 @@ import { type ReactElement, useEffect } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { proxy, useSnapshot } from 'valtio';
 import { SECOND_MS } from '@/time/durations';
-import { Banner, type LabelledAction } from './Banner';
+import { Banner, type LabeledAction } from './Banner';
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
 
-const toastState = proxy<{ toast: { message: string; action?: LabelledAction } | null }>({ toast: null });
+const toastState = proxy<{ toast: { message: string; action?: LabeledAction } | null }>({ toast: null });
 
 /** Shows a short confirmation at the bottom of the screen, in place of any earlier one. */
-export function showToast(message: string, action?: LabelledAction): void {
+export function showToast(message: string, action?: LabeledAction): void {
   toastState.toast = { message, action };
 }
 

@@ -125,7 +125,7 @@ describe('the rating reminder', () => {
     );
   });
 
-  it('is cancelled when the ship turns away', async () => {
+  it('is canceled when the ship turns away', async () => {
     const { server, push } = await renderSpot();
 
     server.predictions = [];

@@ -9,9 +9,9 @@ import { createForecastResponse, createPrediction, NOW_MS } from '../support/pre
 import { renderScreens } from '../support/render';
 import { addTestSpot } from '../support/spots';
 
-async function openShipCard(overrides: Partial<Vessel> = {}, isGreyed = false) {
+async function openShipCard(overrides: Partial<Vessel> = {}, isGrayed = false) {
   const vessel = createVessel({ updatedAt: new Date(NOW_MS - 8 * SECOND_MS).toISOString(), ...overrides });
-  const Card = () => <ShipCard vessel={vessel} isGreyed={isGreyed} onClose={jest.fn()} />;
+  const Card = () => <ShipCard vessel={vessel} isGrayed={isGrayed} onClose={jest.fn()} />;
   jest.useFakeTimers({ now: NOW_MS });
   renderScreens({ index: Card, 'spots/[id]': () => null });
   await advanceTime();
@@ -34,7 +34,7 @@ it('names the ship with its type and the age of its position', async () => {
   expect(screen.getByText('Cargo · updated 8 s ago')).toBeOnTheScreen();
 });
 
-it('says when a greyed ship was last seen', async () => {
+it('says when a grayed ship was last seen', async () => {
   await openShipCard({}, true);
   expect(screen.getByText('Cargo · last seen 8 s ago')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LabelledAction } from '@/ui/Banner';
+import type { LabeledAction } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -13,7 +13,7 @@ export interface Notice {
   color?: 'accent' | 'warning';
   title: string;
   message: string;
-  action?: LabelledAction;
+  action?: LabeledAction;
 }
 
 export function NoticeCard({ icon, color = 'warning', title, message, action }: Notice): ReactElement {

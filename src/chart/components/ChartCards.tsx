@@ -8,7 +8,7 @@ import type { Rect } from '@/services/map';
 import { InterruptedRecordingCard } from '@/sessions/components/InterruptedRecordingCard';
 import type { Spot } from '@/spots/spot';
 import { useTideDescription } from '@/tides/hooks/useTides';
-import type { Chart } from '../hooks/useChart';
+import type { Chart } from '@/chart/hooks/useChart';
 import { CHART_MARGIN } from './ChartControls';
 import { FirstRunCard } from './FirstRunCard';
 import { TrafficBanner } from './TrafficBanner';

@@ -11,8 +11,8 @@ import { useServices } from '@/services/services';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
 import { FONTS } from '@/ui/typography';
-import type { PlacedLabel } from '../chart-layout';
-import { type ChartPin, getPinFrame } from '../chart-pin';
+import type { PlacedLabel } from '@/chart/chart-layout';
+import { type ChartPin, getPinFrame } from '@/chart/chart-pin';
 
 const DOT_TOUCH_FRAME = createCenteredRect(MIN_TOUCH_SIZE, MIN_TOUCH_SIZE);
 const LARGE_PIN_TOUCH_FRAME: Rect = {

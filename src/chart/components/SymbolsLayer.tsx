@@ -5,10 +5,10 @@ import { getMetersPerPoint, type Viewport } from '@/map/projection';
 import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
 import { VesselMarker } from '@/vessels/components/VesselMarker';
-import { layOutChart } from '../chart-layout';
-import type { ChartPin } from '../chart-pin';
-import type { Chart } from '../hooks/useChart';
-import { createVesselLabel } from '../ship-label-text';
+import { layOutChart } from '@/chart/chart-layout';
+import type { ChartPin } from '@/chart/chart-pin';
+import type { Chart } from '@/chart/hooks/useChart';
+import { createVesselLabel } from '@/chart/ship-label-text';
 import { PinMarker } from './PinMarker';
 
 export interface SymbolsProps {
@@ -61,8 +61,8 @@ export function SymbolsLayer({
     featuredMmsis,
     obstacles,
     getVesselLabel(vessel) {
-      const isGreyed = !isCurrent || vessel.isStale;
-      if (isGreyed && vessel.mmsi !== selectedMmsi) return null;
+      const isGrayed = !isCurrent || vessel.isStale;
+      if (isGrayed && vessel.mmsi !== selectedMmsi) return null;
       return createVesselLabel(vessel, {
         zoom: viewport.zoom,
         isFeatured: featuredMmsis.includes(vessel.mmsi),
@@ -78,7 +78,7 @@ export function SymbolsLayer({
         <VesselMarker
           key={vessel.mmsi}
           motion={{ vessel, timeMs, metersPerPoint, isGliding: canGlide && !vessel.isStale }}
-          isGreyed={!isCurrent || vessel.isStale}
+          isGrayed={!isCurrent || vessel.isStale}
           headlinePassDistanceM={vessel.mmsi === headlineMmsi ? headlinePassDistanceM : null}
           isSelected={vessel.mmsi === selectedMmsi}
           label={label}

@@ -15,7 +15,7 @@ interface Selection {
 }
 
 interface ShipSelection {
-  selectedShip: { vessel: Vessel; isGreyed: boolean } | null;
+  selectedShip: { vessel: Vessel; isGrayed: boolean } | null;
   selectShip: (mmsi: number) => void;
   clearSelection: () => void;
 }
@@ -51,7 +51,7 @@ export function useShipSelection({ traffic, viewport, showViewport }: Chart): Sh
   const trackedVessel = selection && findVessel(selection.vessel.mmsi);
   const selectedShip = selection && {
     vessel: trackedVessel ?? selection.vessel,
-    isGreyed: !trackedVessel || trackedVessel.isStale || !traffic.isCurrent,
+    isGrayed: !trackedVessel || trackedVessel.isStale || !traffic.isCurrent,
   };
   return { selectedShip, selectShip, clearSelection };
 }

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Text } from '@/ui/Text';
-import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 
 const MIN_FONT_SIZE = 13;
 /** Large type is set tighter. */

@@ -7,7 +7,7 @@ import { DEFAULT_ZOOM, useChart } from '@/chart/hooks/useChart';
 import { useHeadlineWake } from '@/chart/hooks/useHeadlineWake';
 import type { Spot } from '@/spots/spot';
 import { useTheme } from '@/ui/theme';
-import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 
 interface DisplayChartProps {
   spot: Spot;

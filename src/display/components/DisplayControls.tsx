@@ -9,7 +9,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { PAGE_MARGIN } from '@/ui/metrics';
-import { type Board, selectBoard } from '../hooks/useDisplay';
+import { type Board, selectBoard } from '@/display/hooks/useDisplay';
 
 const AUTO_HIDE_MS = 12 * SECOND_MS;
 const MAX_PANEL_WIDTH = 420;

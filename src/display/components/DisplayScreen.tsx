@@ -12,7 +12,7 @@ import { Screen } from '@/ui/Screen';
 import { useTheme } from '@/ui/theme';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { createWindQuery } from '@/wind/hooks/useWind';
-import { type Board, setDisplayRunning, useBoard } from '../hooks/useDisplay';
+import { type Board, setDisplayRunning, useBoard } from '@/display/hooks/useDisplay';
 import { DisplayControls } from './DisplayControls';
 import { TideBoard } from './TideBoard';
 import { CombinedBoard, NextBoatBoard } from './WakeBoard';

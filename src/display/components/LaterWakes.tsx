@@ -7,7 +7,7 @@ import { formatShipName } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
-import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardText } from './BoardText';
 
 const MAX_ROW_COUNT = 3;

@@ -8,7 +8,7 @@ import { describeCurrent } from '@/tides/tide-reading';
 import { formatClockTime } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
 import { useUnitFormat } from '@/units/useUnits';
-import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardFigure, BoardTitle } from './BoardHeading';
 import { BoardNotice } from './BoardNotice';
 import { BoardText } from './BoardText';

@@ -4,7 +4,7 @@ import type { Spot } from '@/spots/spot';
 import { TideTile } from '@/tides/components/TideTile';
 import { RADII } from '@/ui/metrics';
 import { WindTile } from '@/wind/components/WindTile';
-import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { DisplayChart } from './DisplayChart';
 import { LaterWakes } from './LaterWakes';
 import { NextWakePanel } from './NextWakePanel';

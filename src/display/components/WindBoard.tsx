@@ -10,7 +10,7 @@ import { WindArrow } from '@/wind/components/WindArrow';
 import { useWind } from '@/wind/hooks/useWind';
 import type { WindHour } from '@/wind/wind-hours';
 import { getWindLevel } from '@/wind/wind-verdict';
-import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardFigure, BoardTitle } from './BoardHeading';
 import { BoardNotice } from './BoardNotice';
 import { BoardText } from './BoardText';

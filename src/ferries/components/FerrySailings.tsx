@@ -10,7 +10,7 @@ import { RADII } from '@/ui/metrics';
 import { Section } from '@/ui/Section';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { useFerrySailings } from '../hooks/useFerrySailings';
+import { useFerrySailings } from '@/ferries/hooks/useFerrySailings';
 import { SailingRow } from './SailingRow';
 
 const SKELETON_HEIGHT = 132;

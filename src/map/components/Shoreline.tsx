@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { useTheme } from '@/ui/theme';
-import { useShoreline } from '../hooks/useShoreline';
-import { getViewportBounds, projectCoordinate, type Viewport } from '../projection';
+import { useShoreline } from '@/map/hooks/useShoreline';
+import { getViewportBounds, projectCoordinate, type Viewport } from '@/map/projection';
 
 interface ShorelineProps {
   viewport: Viewport;

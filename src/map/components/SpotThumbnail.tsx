@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import type { Coordinate } from '@/geometry/coordinates';
 import { RADII } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
-import { getZoomForScale } from '../projection';
+import { getZoomForScale } from '@/map/projection';
 import { Shoreline } from './Shoreline';
 
 const THUMBNAIL_SPAN_M = 5000;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LookupFailure } from '@/new-spot/hooks/usePinLookup';
 import { useServices } from '@/services/services';
-import { Banner, type LabelledAction } from '@/ui/Banner';
+import { Banner, type LabeledAction } from '@/ui/Banner';
 
 const MESSAGES: Record<LookupFailure, string> = {
   locationDenied:
@@ -19,7 +19,7 @@ interface LookupGuidanceProps {
 
 export function LookupGuidance({ failure, onAllowLocation }: LookupGuidanceProps): ReactElement {
   const { dialogs } = useServices();
-  const actions: Partial<Record<LookupFailure, LabelledAction>> = {
+  const actions: Partial<Record<LookupFailure, LabeledAction>> = {
     locationDenied: { label: 'Settings', onPress: () => void dialogs.openAppSettings() },
     addressNeedsPermission: { label: 'Allow', onPress: onAllowLocation },
   };

@@ -5,7 +5,7 @@ import { useRecording } from '@/sessions/hooks/useRecording';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
-import { useLocationPermission } from '../hooks/useLocationPermission';
+import { useLocationPermission } from '@/on-water/hooks/useLocationPermission';
 import { SafetyCard } from './SafetyCard';
 
 const LOCATION_REASON =

@@ -4,9 +4,9 @@ import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { Text } from '@/ui/Text';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
-import { getVectorLength } from '../geometry/vectors';
-import { useIsNarrow } from '../hooks/useIsNarrow';
-import type { Situation } from '../situation';
+import { getVectorLength } from '@/on-water/geometry/vectors';
+import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
+import type { Situation } from '@/on-water/situation';
 
 interface ReadoutProps {
   label: string;

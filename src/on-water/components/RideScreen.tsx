@@ -4,9 +4,9 @@ import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { useTheme } from '@/ui/theme';
-import { useInterruptionGuard } from '../hooks/useInterruptionGuard';
-import { useRide } from '../hooks/useRide';
-import { isPositionLost } from '../warnings/hold-warnings';
+import { useInterruptionGuard } from '@/on-water/hooks/useInterruptionGuard';
+import { useRide } from '@/on-water/hooks/useRide';
+import { isPositionLost } from '@/on-water/warnings/hold-warnings';
 import { RideActions } from './RideActions';
 import { RideReadouts } from './RideReadouts';
 import { RideStatus } from './RideStatus';

@@ -7,9 +7,9 @@ import { METERS_PER_NAUTICAL_MILE } from '@/units/conversions';
 import type { UnitFormat } from '@/units/measurements';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import type { Contact } from '../geometry/contacts';
-import type { RideState } from '../ride/ride-monitor';
-import { isPositionLost } from '../warnings/hold-warnings';
+import type { Contact } from '@/on-water/geometry/contacts';
+import type { RideState } from '@/on-water/ride/ride-monitor';
+import { isPositionLost } from '@/on-water/warnings/hold-warnings';
 import { DataWarningBanner, ZoneWarningBanner } from './WarningBanner';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
 

@@ -11,7 +11,7 @@ import {
   MIN_ZOOM_LEVEL,
   toggleCourseUp,
   usePlotterSettings,
-} from '../hooks/usePlotterSettings';
+} from '@/on-water/hooks/usePlotterSettings';
 import { RIDE_TOUCH_SIZE } from './ride-metrics';
 
 /** Orientation and zoom. They are buttons, because a pinch fails with one wet hand. */

@@ -5,9 +5,13 @@ import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/icons';
 import { RADII } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
-import { useIsNarrow } from '../hooks/useIsNarrow';
-import type { DataWarning, ZoneWarning } from '../warnings/find-warnings';
-import { DATA_WARNING_TEXTS, getZoneWarningDetail, getZoneWarningTitle } from '../warnings/warning-text';
+import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
+import type { DataWarning, ZoneWarning } from '@/on-water/warnings/find-warnings';
+import {
+  DATA_WARNING_TEXTS,
+  getZoneWarningDetail,
+  getZoneWarningTitle,
+} from '@/on-water/warnings/warning-text';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 const DATA_WARNING_ICONS: Record<DataWarning['kind'], IconName> = {

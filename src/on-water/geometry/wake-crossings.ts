@@ -1,5 +1,5 @@
 import { lineIntersection } from 'geometric';
-import type { OnWaterWake } from '../types';
+import type { OnWaterWake } from '@/on-water/types';
 import { advancePosition, getVectorLength, subtractVectors, ZERO_VECTOR } from './vectors';
 import type { RelativeTrack } from './zone-entry';
 

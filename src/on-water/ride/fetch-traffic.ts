@@ -1,7 +1,7 @@
 import { clamp, round } from 'es-toolkit';
 import { requestApi } from '@/api/client';
 import type { Coordinate } from '@/geometry/coordinates';
-import type { OnWaterVessel, Traffic } from '../types';
+import type { OnWaterVessel, Traffic } from '@/on-water/types';
 
 /** About 100 m, which is enough to choose the ships. The exact position stays on the device. */
 const POSITION_DECIMAL_COUNT = 3;

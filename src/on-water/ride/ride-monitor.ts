@@ -1,16 +1,16 @@
 import type { PositionFix } from '@/services/location';
 import type { Services } from '@/services/services';
 import { SECOND_MS } from '@/time/durations';
-import { computeSituation, type Situation } from '../situation';
-import type { BoatFix, Traffic } from '../types';
-import { createAnnouncer } from '../warnings/announcer';
-import { findWarnings } from '../warnings/find-warnings';
+import { computeSituation, type Situation } from '@/on-water/situation';
+import type { BoatFix, Traffic } from '@/on-water/types';
+import { createAnnouncer } from '@/on-water/warnings/announcer';
+import { findWarnings } from '@/on-water/warnings/find-warnings';
 import {
   type HeldWarning,
   holdWarnings,
   selectVisibleWarnings,
   type VisibleWarnings,
-} from '../warnings/hold-warnings';
+} from '@/on-water/warnings/hold-warnings';
 import { mergeBoatFix } from './boat-fix';
 import { fetchTraffic } from './fetch-traffic';
 import { startPositionWatch } from './position-watch';

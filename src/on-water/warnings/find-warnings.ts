@@ -1,6 +1,6 @@
-import { type Contact, hasUncertainPosition, type ZoneKind } from '../geometry/contacts';
-import { GPS_TIMEOUT_MS } from '../ride/boat-fix';
-import type { BoatFix, OnWaterVessel, Traffic } from '../types';
+import { type Contact, hasUncertainPosition, type ZoneKind } from '@/on-water/geometry/contacts';
+import { GPS_TIMEOUT_MS } from '@/on-water/ride/boat-fix';
+import type { BoatFix, OnWaterVessel, Traffic } from '@/on-water/types';
 
 /** Time for a first fix from a cold receiver. */
 const FIRST_FIX_TIMEOUT_MS = 20_000;

@@ -1,4 +1,4 @@
-import { WARNING_HORIZON_S } from '../geometry/contacts';
+import { WARNING_HORIZON_S } from '@/on-water/geometry/contacts';
 import type { DataWarning, Warning, ZoneWarning } from './find-warnings';
 
 /** A warning outlasts its condition by this long, so that a course wobbling across a zone's edge cannot flicker it. */

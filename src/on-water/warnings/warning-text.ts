@@ -1,5 +1,5 @@
 import { formatVesselName } from '@/vessels/vessel-labels';
-import type { ZoneKind } from '../geometry/contacts';
+import type { ZoneKind } from '@/on-water/geometry/contacts';
 import type { DataWarning, ZoneWarning } from './find-warnings';
 import type { VisibleWarnings } from './hold-warnings';
 import { formatCount } from '@/units/counts';

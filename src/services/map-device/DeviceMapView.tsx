@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
 import { useTheme } from '@/ui/theme';
-import type { MapViewProps } from '../map';
+import type { MapViewProps } from '@/services/map';
 import { toBounds, toRegion } from './conversions';
 import { createGoogleMapStyle } from './google-map-style';
 

@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
-import type { MarkerProps } from '../map';
+import type { MarkerProps } from '@/services/map';
 import { toLatLng } from './conversions';
 
 /** Time for the native views of a React commit to be mounted and laid out. */

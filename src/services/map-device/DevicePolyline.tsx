@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
-import type { PolylineProps } from '../map';
+import type { PolylineProps } from '@/services/map';
 import { toLatLng } from './conversions';
 
 export function DevicePolyline({ coordinates, color, width, dashPattern }: PolylineProps): ReactElement {

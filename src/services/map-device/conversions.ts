@@ -1,6 +1,6 @@
 import type { LatLng, Region } from 'react-native-maps';
 import type { Coordinate } from '@/geometry/coordinates';
-import type { BoundingBox } from '../map';
+import type { BoundingBox } from '@/services/map';
 
 export function toLatLng({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };

@@ -1,4 +1,4 @@
-import type { MapComponents } from '../map';
+import type { MapComponents } from '@/services/map';
 import { DeviceMapView } from './DeviceMapView';
 import { DeviceMarker } from './DeviceMarker';
 import { DevicePolyline } from './DevicePolyline';

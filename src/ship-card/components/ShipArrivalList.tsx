@@ -9,7 +9,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/metrics';
 import { useUnitFormat } from '@/units/useUnits';
-import { useShipArrivals } from '../hooks/useShipArrivals';
+import { useShipArrivals } from '@/ship-card/hooks/useShipArrivals';
 
 const ROW_HEIGHT = 68;
 

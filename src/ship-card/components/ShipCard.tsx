@@ -22,11 +22,11 @@ const BACKDROP_OPACITY = 0.1;
 interface ShipCardProps {
   vessel: Vessel;
   /** Whether `vessel` is a last known position. */
-  isGreyed: boolean;
+  isGrayed: boolean;
   onClose: () => void;
 }
 
-export function ShipCard({ vessel, isGreyed, onClose }: ShipCardProps): ReactElement {
+export function ShipCard({ vessel, isGrayed, onClose }: ShipCardProps): ReactElement {
   const { formatDistance } = useUnitFormat();
   useEffect(() => recordUsageEvent('ship_card_opened'), []);
 
@@ -38,7 +38,7 @@ export function ShipCard({ vessel, isGreyed, onClose }: ShipCardProps): ReactEle
   return (
     <Sheet
       title={formatVesselName(vessel.name, vessel.type)}
-      subtitle={<ShipStatusLine vessel={vessel} isGreyed={isGreyed} />}
+      subtitle={<ShipStatusLine vessel={vessel} isGrayed={isGrayed} />}
       backdropOpacity={BACKDROP_OPACITY}
       onClose={onClose}
     >

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { StatTile } from '@/ui/StatTile';
+import { StatGrid, type Stats } from '@/ui/StatGrid';
 import { useUnitFormat } from '@/units/useUnits';
 import { getHeadingDeg, type Vessel } from '@/vessels/vessel';
 
@@ -12,7 +11,7 @@ export function ShipStats({ vessel }: { vessel: Vessel }): ReactElement {
   const headingDeg = getHeadingDeg(vessel);
   const knownWake = wakeHeightM ? formatHeight(wakeHeightM) : { value: 'None' };
 
-  const stats: Record<string, { value: string; unit?: string }> = {
+  const stats: Stats = {
     Length: lengthM === null ? UNKNOWN : formatLength(lengthM),
     Beam: beamM === null ? UNKNOWN : formatLength(beamM),
     Heading: headingDeg === null ? UNKNOWN : { value: `${Math.round(headingDeg) % 360}°` },
@@ -21,15 +20,5 @@ export function ShipStats({ vessel }: { vessel: Vessel }): ReactElement {
     Period: wakePeriodS === null ? UNKNOWN : { value: wakePeriodS.toFixed(1), unit: 's' },
   };
 
-  return (
-    <View style={styles.grid}>
-      {Object.entries(stats).map(([label, { value, unit }]) => (
-        <StatTile key={label} label={label} value={value} unit={unit} />
-      ))}
-    </View>
-  );
+  return <StatGrid stats={stats} />;
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});

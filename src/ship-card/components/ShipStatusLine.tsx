@@ -8,16 +8,16 @@ import { type Vessel, VESSEL_COLORS } from '@/vessels/vessel';
 import { VESSEL_TYPE_LABELS } from '@/vessels/vessel-labels';
 
 /** The ship's type, in its color on the chart, and the age of its position. */
-export function ShipStatusLine({ vessel, isGreyed }: { vessel: Vessel; isGreyed: boolean }): ReactElement {
+export function ShipStatusLine({ vessel, isGrayed }: { vessel: Vessel; isGrayed: boolean }): ReactElement {
   const theme = useTheme();
   const age = formatAge(useNow(SECOND_MS) - Date.parse(vessel.updatedAt));
-  const dotColor = theme[isGreyed ? 'inactiveVessel' : VESSEL_COLORS[vessel.type]];
+  const dotColor = theme[isGrayed ? 'inactiveVessel' : VESSEL_COLORS[vessel.type]];
 
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: dotColor }]} />
-      <Text color={isGreyed ? 'warning' : 'labelSecondary'} style={styles.text}>
-        {VESSEL_TYPE_LABELS[vessel.type]} · {isGreyed ? 'last seen' : 'updated'} {age}
+      <Text color={isGrayed ? 'warning' : 'labelSecondary'} style={styles.text}>
+        {VESSEL_TYPE_LABELS[vessel.type]} · {isGrayed ? 'last seen' : 'updated'} {age}
       </Text>
     </View>
   );

@@ -22,7 +22,7 @@ interface Purchase {
 }
 
 const NOTICES = {
-  cancelled: { message: 'Purchase canceled. You weren’t charged.', isError: false },
+  canceled: { message: 'Purchase canceled. You weren’t charged.', isError: false },
   nothingToRestore: { message: 'No active subscription was found for this store account.', isError: false },
   purchaseFailed: {
     message: 'The purchase didn’t go through. Try again, or tap Restore if you were charged.',
@@ -54,7 +54,7 @@ export function usePurchase(onSubscribed?: () => void): Purchase {
   function getNotice(): PurchaseNotice | null {
     const isRestore = variables === 'restore';
     if (status === 'error') return isRestore ? NOTICES.restoreFailed : NOTICES.purchaseFailed;
-    if (data === null) return NOTICES.cancelled;
+    if (data === null) return NOTICES.canceled;
     if (data?.plan === 'none') return isRestore ? NOTICES.nothingToRestore : NOTICES.purchaseFailed;
     return null;
   }

@@ -7,7 +7,7 @@ import { TideDayLabels } from './TideDayLabels';
 import { TideDayPlot } from './TideDayPlot';
 
 /** Enough for a fling to stay ahead of rendering. Android keeps a bitmap for each mounted day. */
-const MOUNTED_NEIGHBOUR_COUNT = 2;
+const MOUNTED_NEIGHBOR_COUNT = 2;
 
 interface TideDaysProps {
   timeline: TideTimeline;
@@ -18,7 +18,7 @@ interface TideDaysProps {
 /** Mounts the days around the cursor. */
 export function TideDays({ timeline, scale, cursor }: TideDaysProps): ReactElement {
   const { dayIndex } = useSnapshot(cursor.state);
-  const days = timeline.days.filter((_, index) => Math.abs(index - dayIndex) <= MOUNTED_NEIGHBOUR_COUNT);
+  const days = timeline.days.filter((_, index) => Math.abs(index - dayIndex) <= MOUNTED_NEIGHBOR_COUNT);
   return (
     <>
       {days.map((day) => (

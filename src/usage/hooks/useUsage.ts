@@ -46,7 +46,7 @@ export function recordUsageEvent(event: UsageEvent): void {
     usageState.events.push(event);
 }
 
-/** A report has no id by which a retry could be recognised, so one that fails is dropped, not counted twice. */
+/** A report has no id by which a retry could be recognized, so one that fails is dropped, not counted twice. */
 export async function reportUsage(): Promise<void> {
   const events = usageState.events.splice(0);
   if (events.length === 0) return;

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import type { MarkerHandle, MarkerProps } from '@/services/map';
 import { useServices } from '@/services/services';
 import { SECOND_MS } from '@/time/durations';
-import { getSpeedMPerS, getVesselCoordinate, type Vessel } from '../vessel';
+import { getSpeedMPerS, getVesselCoordinate, type Vessel } from '@/vessels/vessel';
 
 /** A step this small reads as continuous motion, and on a wide view it comes only every few seconds. */
 const GLIDE_STEP_PT = 0.35;

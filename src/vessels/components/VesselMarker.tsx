@@ -8,9 +8,9 @@ import { createCenteredRect } from '@/map/rects';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
-import { getHeadingDeg, isUnderWay, VESSEL_COLORS } from '../vessel';
-import { describeVessel, formatVesselName } from '../vessel-labels';
-import { getHullFrame, getHullSize, getWakeLengthPt } from '../vessel-symbol';
+import { getHeadingDeg, isUnderWay, VESSEL_COLORS } from '@/vessels/vessel';
+import { describeVessel, formatVesselName } from '@/vessels/vessel-labels';
+import { getHullFrame, getHullSize, getWakeLengthPt } from '@/vessels/vessel-symbol';
 import { GlidingMarker, type VesselMotion } from './GlidingMarker';
 import { HullSymbol } from './HullSymbol';
 import { WakeMarker } from './WakeMarker';
@@ -20,7 +20,7 @@ const HULL_MARGIN_PT = 4;
 
 interface VesselMarkerProps {
   motion: VesselMotion;
-  isGreyed: boolean;
+  isGrayed: boolean;
   /** Null for every ship but the one whose wake is the headline. */
   headlinePassDistanceM: number | null;
   isSelected: boolean;
@@ -30,7 +30,7 @@ interface VesselMarkerProps {
 
 function VesselMarkerContent({
   motion,
-  isGreyed,
+  isGrayed,
   headlinePassDistanceM,
   isSelected,
   label,
@@ -45,7 +45,7 @@ function VesselMarkerContent({
   const hullSize = getHullSize(vessel, metersPerPoint);
   const touchSize = Math.max(MIN_TOUCH_SIZE, Math.ceil(hullSize.height) + HULL_MARGIN_PT);
   const touchFrame = createCenteredRect(touchSize, touchSize);
-  const wakeLengthPt = isGreyed ? 0 : getWakeLengthPt(vessel, metersPerPoint, headlinePassDistanceM ?? 0);
+  const wakeLengthPt = isGrayed ? 0 : getWakeLengthPt(vessel, metersPerPoint, headlinePassDistanceM ?? 0);
   const description = `${formatVesselName(vessel.name, vessel.type)}. ${describeVessel(vessel, unitFormat)}`;
   const handlePress = onPress && (() => onPress(vessel.mmsi));
 
@@ -61,15 +61,15 @@ function VesselMarkerContent({
       <GlidingMarker
         motion={motion}
         frame={touchFrame}
-        zIndex={isGreyed || !isUnderWay(vessel) ? MARKER_Z_INDEXES.inactiveVessel : MARKER_Z_INDEXES.vessel}
-        accessibilityLabel={isGreyed ? `${description}. Last known position` : description}
+        zIndex={isGrayed || !isUnderWay(vessel) ? MARKER_Z_INDEXES.inactiveVessel : MARKER_Z_INDEXES.vessel}
+        accessibilityLabel={isGrayed ? `${description}. Last known position` : description}
         onPress={handlePress}
       >
         <HullSymbol
           frame={touchFrame}
           hullSize={hullSize}
           headingDeg={getHeadingDeg(vessel)}
-          color={isGreyed ? theme.inactiveVessel : liveColor}
+          color={isGrayed ? theme.inactiveVessel : liveColor}
           isSelected={isSelected}
         />
       </GlidingMarker>

@@ -3,7 +3,7 @@ import { type ReactElement, useId } from 'react';
 import Svg, { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { MARKER_Z_INDEXES } from '@/map/marker-layers';
 import { getEnclosingRect, padRect, rotatePoint, toViewBox } from '@/map/rects';
-import { createWakeShape } from '../wake-shape';
+import { createWakeShape } from '@/vessels/wake-shape';
 import { GlidingMarker, type VesselMotion } from './GlidingMarker';
 
 const CREST_SPACING_PT = 9;

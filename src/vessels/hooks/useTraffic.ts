@@ -5,10 +5,10 @@ import { queryClient } from '@/api/query-client';
 import { readMapCache, writeMapCache } from '@/map/map-cache';
 import type { BoundingBox } from '@/services/map';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
-import type { Vessel } from '../vessel';
+import type { Vessel } from '@/vessels/vessel';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
-/** An answer older than this, as after time in the background, is drawn greyed until the next one. */
+/** An answer older than this, as after time in the background, is drawn grayed until the next one. */
 const CURRENT_AGE_MS = 90 * SECOND_MS;
 const SNAPSHOT_CACHE_KEY = 'vessels';
 const SNAPSHOT_QUERY_KEY = ['last-vessels'];
@@ -24,7 +24,7 @@ type PollResult = { snapshot: Snapshot; failure: null } | { snapshot: null; fail
 export interface Traffic {
   status: Snapshot['feedStatus'] | 'loading' | 'offline' | 'failed';
   vessels: readonly Vessel[];
-  /** False when `vessels` are the last ones seen, which the chart greys and holds still. */
+  /** False when `vessels` are the last ones seen, which the chart grays and holds still. */
   isCurrent: boolean;
   receivedAtMs: number;
   /** Time of the newest fix. */

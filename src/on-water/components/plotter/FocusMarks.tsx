@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Path, Polygon } from 'react-native-svg';
 import { useTheme } from '@/ui/theme';
-import type { Contact } from '../../geometry/contacts';
-import { addVectors, advancePosition, getVectorBearingDeg, getVectorMean } from '../../geometry/vectors';
-import { findEdgePoint, type PlotterView, toScreenPoint, toSvgPoints } from '../../plotter-view';
+import type { Contact } from '@/on-water/geometry/contacts';
+import { addVectors, advancePosition, getVectorBearingDeg, getVectorMean } from '@/on-water/geometry/vectors';
+import { findEdgePoint, type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
 import { PlotterLabel } from './PlotterLabel';
 
 /** Zoomed out further, the label is wider than the bow zone. */
-const MAX_LABELLED_METERS_PER_POINT = 5;
+const MAX_LABELED_METERS_PER_POINT = 5;
 const POINTER_PADDING_PT = 16;
 
 interface FocusMarksProps {
@@ -39,7 +39,7 @@ export function FocusMarks({ view, contact, entryTimeS }: FocusMarksProps): Reac
           strokeWidth={1.25}
         />
       )}
-      {vessel.bowZone && view.metersPerPoint <= MAX_LABELLED_METERS_PER_POINT && (
+      {vessel.bowZone && view.metersPerPoint <= MAX_LABELED_METERS_PER_POINT && (
         <PlotterLabel
           point={toScreenPoint(view, addVectors(position, getVectorMean(vessel.bowZone)))}
           color={theme.danger}

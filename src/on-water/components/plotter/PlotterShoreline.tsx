@@ -3,7 +3,7 @@ import { G } from 'react-native-svg';
 import type { Coordinate } from '@/geometry/coordinates';
 import { Shoreline } from '@/map/components/Shoreline';
 import { getZoomForScale } from '@/map/projection';
-import { getViewRadiusPt, type PlotterView } from '../../plotter-view';
+import { getViewRadiusPt, type PlotterView } from '@/on-water/plotter-view';
 
 /** Draws a north-up square around the boat, large enough to fill the screen however it is turned. */
 export function PlotterShoreline({ view, center }: { view: PlotterView; center: Coordinate }): ReactElement {

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { useTheme } from '@/ui/theme';
 import { METERS_PER_FOOT } from '@/units/conversions';
 import { useUnitFormat, useUnits } from '@/units/useUnits';
-import type { PlotterView } from '../../plotter-view';
+import type { PlotterView } from '@/on-water/plotter-view';
 import { PlotterLabel } from './PlotterLabel';
 
 /** In feet or meters. */

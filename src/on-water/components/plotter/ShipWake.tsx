@@ -3,9 +3,9 @@ import { lineInterpolate } from 'geometric';
 import type { ReactElement } from 'react';
 import { G, Path, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '@/ui/theme';
-import type { Contact } from '../../geometry/contacts';
-import { getVectorLength, scaleVector, type Vector, ZERO_VECTOR } from '../../geometry/vectors';
-import { type PlotterView, toSvgPoints } from '../../plotter-view';
+import type { Contact } from '@/on-water/geometry/contacts';
+import { getVectorLength, scaleVector, type Vector, ZERO_VECTOR } from '@/on-water/geometry/vectors';
+import { type PlotterView, toSvgPoints } from '@/on-water/plotter-view';
 
 const CREST_SPACING_PT = 52;
 const CREST_LENGTH_PT = 18;

@@ -2,12 +2,12 @@ import { minBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Polygon } from 'react-native-svg';
 import { useTheme } from '@/ui/theme';
-import { getVectorLength, getVectorMean, type Vector } from '../../geometry/vectors';
-import { type PlotterView, toScreenPoint, toSvgPoints } from '../../plotter-view';
+import { getVectorLength, getVectorMean, type Vector } from '@/on-water/geometry/vectors';
+import { type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
 import { PlotterLabel } from './PlotterLabel';
 
 /** Zoomed out further, the label would cover more than its band. */
-const MAX_LABELLED_METERS_PER_POINT = 9;
+const MAX_LABELED_METERS_PER_POINT = 9;
 
 export function WaitBands({ view, bands }: { view: PlotterView; bands: Vector[][] }): ReactElement {
   const theme = useTheme();
@@ -25,7 +25,7 @@ export function WaitBands({ view, bands }: { view: PlotterView; bands: Vector[][
           strokeWidth={1.25}
         />
       ))}
-      {nearestCenter && view.metersPerPoint <= MAX_LABELLED_METERS_PER_POINT && (
+      {nearestCenter && view.metersPerPoint <= MAX_LABELED_METERS_PER_POINT && (
         <PlotterLabel point={toScreenPoint(view, nearestCenter)} color={theme.accent}>
           Wait here
         </PlotterLabel>
