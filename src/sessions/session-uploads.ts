@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { ApiError } from '@/api/api-error';
+import { ApiError, ignoreNotFoundError } from '@/api/api-error';
 import { requestApi } from '@/api/client';
 import { queryPersister } from '@/api/query-client';
 import { registerUploadKind } from '@/api/uploads/upload-queue';
@@ -9,17 +9,6 @@ import { getSessionQueryKey, refreshSessionLists, updateCachedSession } from './
 
 /** The server's limit. */
 const BATCH_POINT_COUNT = 1000;
-const NOT_FOUND_STATUS = 404;
-
-export function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === NOT_FOUND_STATUS;
-}
-
-/** A change to a session that is already gone has nothing left to do. */
-function ignoreNotFound(error: unknown): null {
-  if (isNotFoundError(error)) return null;
-  throw error;
-}
 
 /** The payload names the track and does not hold it, which keeps the queue's entry small. */
 export const sessionUpload = registerUploadKind<DeviceSession>({
@@ -58,7 +47,7 @@ export const tickUpload = registerUploadKind<{ sessionId: string; wakeId: string
       body: { rodeIt },
       signal,
     });
-    const ticked = await request.catch(ignoreNotFound);
+    const ticked = await request.catch(ignoreNotFoundError);
     if (!ticked) return;
     await updateCachedSession(
       ownerId,
@@ -73,7 +62,9 @@ export const tickUpload = registerUploadKind<{ sessionId: string; wakeId: string
 export const deletionUpload = registerUploadKind<{ sessionId: string }>({
   name: 'session-deletion',
   async send({ sessionId }, { ownerId, signal }) {
-    await requestApi('delete', '/sessions/{id}', { path: { id: sessionId }, signal }).catch(ignoreNotFound);
+    await requestApi('delete', '/sessions/{id}', { path: { id: sessionId }, signal }).catch(
+      ignoreNotFoundError,
+    );
     await queryPersister.removeQueries({ queryKey: getSessionQueryKey(ownerId, sessionId) });
     await refreshSessionLists(ownerId);
   },

@@ -4,13 +4,13 @@ import { ActivityIndicator } from 'react-native';
 import { retryUpload } from '@/api/uploads/upload-queue';
 import { useIsSendingUploads } from '@/api/uploads/upload-sender';
 import type { Upload } from '@/api/uploads/upload-store';
+import { readTrack } from '@/sessions/recording/track-storage';
+import type { DeviceSession } from '@/sessions/session';
+import { removeBadFixes, splitAtGaps } from '@/sessions/track-statistics';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useTheme } from '@/ui/theme';
-import { readTrack } from '../recording/track-storage';
-import type { DeviceSession } from '../session';
-import { removeBadFixes, splitAtGaps } from '../track-statistics';
 import { SessionActions } from './SessionActions';
 import { SummaryHeader } from './SummaryHeader';
 import { SummaryPage } from './SummaryPage';
@@ -37,7 +37,7 @@ export function DeviceSummary({ upload }: { upload: Upload<DeviceSession> }): Re
           subtitle={refusal ?? 'Saved on this device. The wakes you met appear once it uploads.'}
           trailing={
             isSending ? (
-              <ActivityIndicator aria-label="Uploading" color={theme.accent} />
+              <ActivityIndicator accessibilityLabel="Uploading" color={theme.accent} />
             ) : (
               <Button isCompact variant="secondary" label="Retry" onPress={() => retryUpload(upload.id)} />
             )

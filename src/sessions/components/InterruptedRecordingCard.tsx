@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import {
+  endRecording,
+  MAX_RECORDING_DURATION_MS,
+  startRecording,
+  useRecording,
+} from '@/sessions/hooks/useRecording';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDayAndTime, getDeviceTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Button } from '@/ui/Button';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Text } from '@/ui/Text';
-import { endRecording, MAX_RECORDING_DURATION_MS, startRecording, useRecording } from '../hooks/useRecording';
 
 function resumeRide(): void {
   startRecording();

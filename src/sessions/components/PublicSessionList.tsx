@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { usePublicSessions } from '@/sessions/hooks/useSessionLists';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
-import { usePublicSessions } from '../hooks/useSessionLists';
 import { SessionCard } from './SessionCard';
 import { SessionList } from './SessionList';
 import { WakeCounts } from './WakeCounts';

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { isNotFoundError } from '@/api/api-error';
 import { requestApi } from '@/api/client';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
-import { isNotFoundError } from '../session-uploads';
 import { RideBadge } from './RideBadge';
 import { SummaryHeader } from './SummaryHeader';
 import { SummaryPage } from './SummaryPage';

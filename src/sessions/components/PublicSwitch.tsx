@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { toApiError } from '@/api/api-error';
+import type { OwnSession } from '@/sessions/session';
+import { setSessionPublic } from '@/sessions/session-actions';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { showToast } from '@/ui/Toast';
-import type { OwnSession } from '../session';
-import { setSessionPublic } from '../session-actions';
 
 function describeVisibility({ isHidden, hasPublicTrack }: OwnSession): string {
   if (isHidden) return 'Wakefront has removed this session from the Public list.';

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { requestApi } from '@/api/client';
+import { RIDER_COUNT_QUERY_NAME } from '@/sessions/session-cache';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { RIDER_COUNT_QUERY_NAME } from '../session-cache';
 
 /** How many riders have a verified ride on a ship's wake, for the ship card. */
 export function RiddenBy({ mmsi }: { mmsi: number }): ReactElement {

@@ -4,14 +4,14 @@ import { ActivityIndicator } from 'react-native';
 import { leaveScreen } from '@/account/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { useServices } from '@/services/services';
+import { createGpxFile } from '@/sessions/gpx';
+import type { TrackPoint } from '@/sessions/recording/track-storage';
+import type { SessionOverview, WakeMet } from '@/sessions/session';
+import { deleteSession } from '@/sessions/session-actions';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
-import { createGpxFile } from '../gpx';
-import type { TrackPoint } from '../recording/track-storage';
-import type { SessionOverview, WakeMet } from '../session';
-import { deleteSession } from '../session-actions';
 
 interface SessionActionsProps {
   session: SessionOverview & { wakes?: WakeMet[] };

@@ -2,6 +2,8 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decodePolyline } from '@/map/polyline';
+import type { SessionOverview } from '@/sessions/session';
+import { formatSessionDate, formatSessionTitle, joinDetails } from '@/sessions/session-text';
 import { formatDuration, HOUR_MS, SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
@@ -11,8 +13,6 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
-import type { SessionOverview } from '../session';
-import { formatSessionDate, formatSessionTitle, joinDetails } from '../session-text';
 import { TrackMap } from './TrackMap';
 
 const THUMBNAIL_SIZE = { width: 72, height: 72 };

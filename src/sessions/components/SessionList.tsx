@@ -3,6 +3,8 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { isOfflineError } from '@/api/api-error';
 import type { Schemas } from '@/api/client';
+import type { PagedQuery } from '@/sessions/hooks/useSessionLists';
+import type { ListedSession } from '@/sessions/session';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDayAndTime, getDeviceTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
@@ -12,8 +14,6 @@ import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
 import { useTheme } from '@/ui/theme';
 import { usePageStyle } from '@/ui/usePageStyle';
-import type { PagedQuery } from '../hooks/useSessionLists';
-import type { ListedSession } from '../session';
 
 const CARD_HEIGHT = 96;
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HOUR_MS } from '@/time/durations';
-import { useNow } from '@/time/useNow';
-import { Text } from '@/ui/Text';
-import { useUnitFormat } from '@/units/useUnits';
-import type { SessionOverview } from '../session';
+import type { SessionOverview } from '@/sessions/session';
 import {
   formatElapsedTime,
   formatSessionDate,
   formatSessionHours,
   formatSessionTitle,
-} from '../session-text';
+} from '@/sessions/session-text';
+import { HOUR_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
+import { Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
 import { StatGrid } from './StatGrid';
 
 const UNKNOWN = { value: '–' };

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { leaveScreen } from '@/account/leave-screen';
+import { isNotFoundError } from '@/api/api-error';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';
 import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
-import { isNotFoundError } from '../session-uploads';
 import { SummaryPage } from './SummaryPage';
 
 export function MissingSession(): ReactElement {

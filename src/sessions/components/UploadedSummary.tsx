@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import type { OwnSession } from '@/sessions/session';
+import { downloadTrack } from '@/sessions/session-actions';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import type { OwnSession } from '../session';
-import { downloadTrack } from '../session-actions';
 import { PublicSwitch } from './PublicSwitch';
 import { SessionActions } from './SessionActions';
 import { SummaryHeader } from './SummaryHeader';

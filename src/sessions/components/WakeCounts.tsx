@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import type { ListedSession } from '@/sessions/session';
 import { Text } from '@/ui/Text';
-import type { ListedSession } from '../session';
+import { formatCount } from '@/units/counts';
 
 /** "3 wakes · 2 verified", to nest in a line of text. */
 export function WakeCounts({
@@ -10,7 +11,7 @@ export function WakeCounts({
 }): ReactElement {
   return (
     <>
-      {wakeCount === 0 ? 'No wakes' : `${wakeCount} ${wakeCount === 1 ? 'wake' : 'wakes'}`}
+      {wakeCount === 0 ? 'No wakes' : formatCount(wakeCount, 'wake')}
       {verifiedCount > 0 && (
         <>
           {' · '}

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
+import { joinDetails } from '@/sessions/session-text';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { METERS_PER_FOOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import { joinDetails } from '../session-text';
 
 /** Past this a range reads better in the unit for distances. */
 const MAX_SHORT_RANGE_M = 900;

@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useUploadsOfKind } from '@/api/uploads/upload-queue';
 import { useIsSendingUploads } from '@/api/uploads/upload-sender';
 import { useServices } from '@/services/services';
+import type { WakeMet } from '@/sessions/session';
+import { tickWake } from '@/sessions/session-actions';
+import { FAILURE_TEXTS } from '@/sessions/session-text';
+import { tickUpload } from '@/sessions/session-uploads';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import type { WakeMet } from '../session';
-import { tickWake } from '../session-actions';
-import { FAILURE_TEXTS } from '../session-text';
-import { tickUpload } from '../session-uploads';
 import { RideBadge } from './RideBadge';
 import { WakeMetRow } from './WakeMetRow';
 
@@ -26,6 +27,7 @@ export function WakeTickRow({ sessionId, wake }: { sessionId: string; wake: Wake
   const failureText = rodeIt && wake.failure && FAILURE_TEXTS[wake.failure];
   const waitingText = waitingTick && !isSending && 'Saved. It uploads when you’re back online.';
   const note = failureText || waitingText;
+  useAnnouncement((waitingTick && note) || undefined);
 
   function toggleTick(): void {
     haptics.playEffect('selection');
@@ -46,13 +48,7 @@ export function WakeTickRow({ sessionId, wake }: { sessionId: string; wake: Wake
           <RideBadge rodeIt={rodeIt} verified={verified} />
         </Touchable>
       }
-      note={
-        note && (
-          <Text aria-live="polite" color={failureText ? 'warning' : 'labelSecondary'}>
-            {note}
-          </Text>
-        )
-      }
+      note={note && <Text color={failureText ? 'warning' : 'labelSecondary'}>{note}</Text>}
     />
   );
 }

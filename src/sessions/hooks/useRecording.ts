@@ -3,10 +3,10 @@ import { proxy, useSnapshot } from 'valtio';
 import { useAccount } from '@/account/hooks/useAccount';
 import { getUserId } from '@/api/session';
 import type { PositionFix } from '@/services/location';
+import { queueSession } from '@/sessions/recording/queue-session';
+import { type Recording, recordingsState } from '@/sessions/recording/recording-store';
+import { type TrackPoint, writeChunk } from '@/sessions/recording/track-storage';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
-import { queueSession } from '../recording/queue-session';
-import { type Recording, recordingsState } from '../recording/recording-store';
-import { type TrackPoint, writeChunk } from '../recording/track-storage';
 
 export const MAX_RECORDING_DURATION_MS = 12 * HOUR_MS;
 const CHUNK_POINT_COUNT = 120;

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { getUserId } from '@/api/session';
 import { uploadsState } from '@/api/uploads/upload-store';
-import { recordingsState, removeAbandonedRecordings } from '../recording/recording-store';
-import { deleteUnusedTracks } from '../recording/track-storage';
-import { sessionUpload } from '../session-uploads';
+import { recordingsState, removeAbandonedRecordings } from '@/sessions/recording/recording-store';
+import { deleteUnusedTracks } from '@/sessions/recording/track-storage';
+import { sessionUpload } from '@/sessions/session-uploads';
 
 /** Looks at every user's recordings and uploads, since a signed-out user's tracks must stay. */
 function isTrackInUse(sessionId: string): boolean {

@@ -11,7 +11,7 @@ import {
   getSessionQueryKey,
   PUBLIC_SESSIONS_QUERY_KEY,
   SESSION_QUERY_NAME,
-} from '../session-cache';
+} from '@/sessions/session-cache';
 
 export type PagedQuery<Page extends Schemas['SessionPage']> = UseInfiniteQueryResult<InfiniteData<Page>>;
 

@@ -1,12 +1,12 @@
 import { getUserId } from '@/api/session';
 import { enqueueUpload } from '@/api/uploads/upload-queue';
+import type { DeviceSession } from '@/sessions/session';
+import { formatSessionTitle } from '@/sessions/session-text';
+import { sessionUpload } from '@/sessions/session-uploads';
+import { measureTrack, removeBadFixes } from '@/sessions/track-statistics';
 import { flushWrites } from '@/storage/storage-writer';
 import { showToast } from '@/ui/Toast';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
-import type { DeviceSession } from '../session';
-import { formatSessionTitle } from '../session-text';
-import { sessionUpload } from '../session-uploads';
-import { measureTrack, removeBadFixes } from '../track-statistics';
 import { type Recording, removeRecording } from './recording-store';
 import { readTrack, type TrackPoint } from './track-storage';
 
