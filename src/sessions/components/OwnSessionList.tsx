@@ -6,12 +6,12 @@ import { useLog } from '@/sessions/hooks/useSessionLists';
 import { formatElapsedTime } from '@/sessions/session-text';
 import { deletionUpload, sessionUpload } from '@/sessions/session-uploads';
 import { EmptyState } from '@/ui/EmptyState';
+import { StatGrid } from '@/ui/StatGrid';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
 import { InterruptedRecordingCard } from './InterruptedRecordingCard';
 import { SessionCard } from './SessionCard';
 import { SessionList } from './SessionList';
-import { StatGrid } from './StatGrid';
 import { WakeCounts } from './WakeCounts';
 
 function LogTotals({ totals }: { totals: Schemas['SessionTotals'] }): ReactElement {

@@ -9,9 +9,9 @@ import {
 } from '@/sessions/session-text';
 import { HOUR_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
+import { StatGrid } from '@/ui/StatGrid';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
-import { StatGrid } from './StatGrid';
 
 const UNKNOWN = { value: '–' };
 
