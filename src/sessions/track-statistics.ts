@@ -69,8 +69,10 @@ export function measureTrack(track: TrackPoint[]): TrackStatistics {
   );
   const durationMs = sumBy(steps, ({ from, to }) => to.timeMs - from.timeMs);
   const distanceM = sumBy(steps, ({ from, to }) => getDistanceM(from, to));
-  const speedsKn = track.map(
-    (point, index) => point.speedKn ?? getStepSpeedKn(track[index - 1] ?? track[1] ?? point, point),
+  const speedsKn = track.map((point, index) =>
+    point.speedKn !== null && point.speedKn <= MAX_BOAT_SPEED_KN
+      ? point.speedKn
+      : getStepSpeedKn(track[index - 1] ?? track[1] ?? point, point),
   );
   const windowStarts = [...speedsKn.keys()].slice(0, Math.max(1, speedsKn.length - SPEED_WINDOW_SIZE + 1));
   const medianSpeedsKn = windowStarts.map((start) =>

@@ -18,6 +18,7 @@ function replaceFix(fixes: BoatFix[], index: number, changes: Partial<BoatFix>) 
 
 describe.each([
   ['reported speeds', MINUTE_AT_10_KN],
+  ['impossible speeds', MINUTE_AT_10_KN.map((fix) => ({ ...fix, speedKn: 1e308 }))],
   ['no speeds', MINUTE_AT_10_KN.map((fix) => ({ ...fix, speedKn: null }))],
 ])('60 s at 10 kn with %s', (_name, fixes: BoatFix[]) => {
   const expected = { durationS: 60, distanceM: 309, topKn: 10 };

@@ -23,7 +23,7 @@ export interface TrackStatistics {
   topKn: number;
 }
 
-/** Splits `track` between each two neighbours for which `isBreak` holds. */
+/** Splits `track` between each two neighbors for which `isBreak` holds. */
 export function splitTrack<Point>(track: Point[], isBreak: (from: Point, to: Point) => boolean): Point[][] {
   const segments: Point[][] = [];
   for (const point of track) {
@@ -48,7 +48,7 @@ function isJump(from: BoatFix, to: BoatFix): boolean {
   return getStepSpeedKn(from, to) > MAX_BOAT_SPEED_KN;
 }
 
-/** Beside a long gap a bad fix is reachable from one side, so it is judged by both of its neighbours. */
+/** Beside a long gap a bad fix is reachable from one side, so it is judged by both of its neighbors. */
 function isSpike(fix: BoatFix, index: number, fixes: BoatFix[]): boolean {
   const [previous, next] = [fixes[index - 1], fixes[index + 1]];
   if (!previous || !next) return false;
@@ -77,11 +77,12 @@ export function removeBadFixes(fixes: BoatFix[]): BoatFix[] {
   return earlier.slice(0, -1).concat(keepReachableFixes(sorted.slice(anchorIndex)));
 }
 
-/** Gives each fix a median speed. Where the receiver reported none, it comes from the step to a neighbour. */
+/** Gives each fix a median speed. Where the receiver reported none or an impossible one, it comes from the step to a neighbor. */
 export function smoothSpeeds(fixes: BoatFix[]): TrackPoint[] {
   const speedsKn = fixes.map((fix, index) => {
-    const neighbour = fixes[index - 1] ?? fixes[index + 1];
-    return fix.speedKn ?? (neighbour ? getStepSpeedKn(neighbour, fix) : 0);
+    const neighbor = fixes[index - 1] ?? fixes[index + 1];
+    if (fix.speedKn !== null && fix.speedKn <= MAX_BOAT_SPEED_KN) return fix.speedKn;
+    return neighbor ? getStepSpeedKn(neighbor, fix) : 0;
   });
   return fixes.map(({ timeMs, lat, lon }, index) => {
     const centeredStart = index - Math.floor(SPEED_WINDOW_SIZE / 2);
