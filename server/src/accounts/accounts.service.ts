@@ -11,7 +11,7 @@ import { TokenService } from './token.service.js';
 import { User } from './user.entity.js';
 
 /** Verified in place of a missing user's hash, so that an unknown handle takes as long as a wrong password. */
-const getDecoyHash = once(() => hash(randomUUID()));
+const getDummyHash = once(() => hash(randomUUID()));
 
 @Injectable()
 export class AccountsService {
@@ -29,7 +29,7 @@ export class AccountsService {
   async signIn({ handle, password }: Credentials, authorization?: string): Promise<AuthSession> {
     const installationId = await this.findInstallationId(authorization);
     const user = await this.findUser(handle);
-    const isMatch = await verify(user?.passwordHash ?? (await getDecoyHash()), normalizePassword(password));
+    const isMatch = await verify(user?.passwordHash ?? (await getDummyHash()), normalizePassword(password));
     if (!user || !isMatch) {
       throw new FieldErrorException({ password: 'Wrong handle or password' }, HttpStatus.UNAUTHORIZED);
     }

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { describeFirstIssue, getErrorMessage } from '../common/errors.js';
 import { latitudeSchema, longitudeSchema } from '../common/schemas.js';

@@ -1,7 +1,7 @@
 import { groupBy, minBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common/units.js';
-import { MIN_UNDER_WAY_SPEED_KN, toTrack } from '../routes/route-prediction.js';
-import type { Vessel } from '../vessels/vessel.js';
+import { toTrack } from '../routes/route-prediction.js';
+import { MIN_UNDER_WAY_SPEED_KN, type Vessel } from '../vessels/vessel.js';
 import { findPasses, type Pass } from '../wakes/passes.js';
 import type { BacktestSpot, ReportForecast, StandingPrediction } from './replay.js';
 

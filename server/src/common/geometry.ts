@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { round } from 'es-toolkit';
 
 export interface Coordinate {
   lat: number;
@@ -16,6 +17,11 @@ export function toLonLat({ lat, lon }: Coordinate): LonLat {
 
 export function toCoordinate([lon, lat]: LonLat): Coordinate {
   return { lat, lon };
+}
+
+/** Rounds to about one meter. */
+export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
+  return { lat: round(lat, 5), lon: round(lon, 5) };
 }
 
 /** Returns a ruler in meters. Its error is 1 m at 5 km and 420 m at 100 km, so create one per locality. */

@@ -1,6 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
 import type { Coordinate } from './geometry.js';
+import { DAY_MS } from './units.js';
 
 // All zone arithmetic uses moment-timezone's bundled data. Node's own data predates British Columbia's
 // permanent UTC−7 and would be an hour off there in winter.
@@ -30,4 +31,9 @@ export function parseLocalTime(date: string, time: string, timeZone: string): nu
 
 export function formatClockTime(timeMs: number, timeZone: string): string {
   return moment.tz(timeMs, timeZone).format('h:mm A');
+}
+
+/** Adds calendar days to a YYYY-MM-DD date. */
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }

@@ -11,7 +11,7 @@ import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { getCrossingGeometry } from './crossing-geometry.js';
 import type { FerryMap, FerrySailings, SailingResponse } from './ferries.schemas.js';
-import { findNextSailing, listOnwardChain, MAX_OVERDUE_MS } from './next-sailing.js';
+import { findNextSailing, listOnwardSailings, MAX_OVERDUE_MS } from './next-sailing.js';
 import { MAX_LATENESS_MS } from './sailing-matcher.js';
 import { SailingTracker } from './sailing-tracker.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
@@ -19,7 +19,7 @@ import { getRouteId } from './timetable.js';
 import { TimetableStore } from './timetable-store.js';
 
 const LISTED_SAILING_COUNT = 4;
-const BOARD_DURATION_MS = 5 * SECOND_MS;
+const SNAPSHOT_DURATION_MS = 5 * SECOND_MS;
 
 interface Itinerary {
   current: ScheduledSailing | null;
@@ -27,17 +27,17 @@ interface Itinerary {
 }
 
 /** The coming day's sailings, which all requests share for a few seconds. */
-interface DepartureBoard {
+interface SailingSnapshot {
   timeMs: number;
   assignedSailings: ScheduledSailing[];
-  freeSailings: ScheduledSailing[];
-  freeSailingsByRouteId: Record<string, ScheduledSailing[]>;
+  availableSailings: ScheduledSailing[];
+  availableSailingsByRouteId: Record<string, ScheduledSailing[]>;
   itinerariesByMmsi: Map<number, Itinerary>;
 }
 
 @Injectable()
 export class FerriesService {
-  private board: DepartureBoard | null = null;
+  private snapshot: SailingSnapshot | null = null;
 
   constructor(
     private readonly timetableStore: TimetableStore,
@@ -72,14 +72,14 @@ export class FerriesService {
     return {
       agencyName: (current ?? next)?.crossing.agencyName ?? null,
       currentSailing: current && toSailingResponse(current),
-      sailings: listOnwardChain(next, this.getBoard().freeSailings, LISTED_SAILING_COUNT).map(
+      sailings: listOnwardSailings(next, this.getSnapshot().availableSailings, LISTED_SAILING_COUNT).map(
         toSailingResponse,
       ),
     };
   }
 
   private listRouteSailings(routeId: string): SailingResponse[] {
-    return (this.getBoard().freeSailingsByRouteId[routeId] ?? [])
+    return (this.getSnapshot().availableSailingsByRouteId[routeId] ?? [])
       .filter(({ departureMs }) => departureMs >= this.clock.getTimeMs())
       .slice(0, LISTED_SAILING_COUNT)
       .map(toSailingResponse);
@@ -87,41 +87,44 @@ export class FerriesService {
 
   private getItinerary(vessel: Vessel): Itinerary {
     if (!isShuttle(vessel)) return { current: null, next: null };
-    const { itinerariesByMmsi } = this.getBoard();
+    const { itinerariesByMmsi } = this.getSnapshot();
     const itinerary = itinerariesByMmsi.get(vessel.mmsi) ?? this.findItinerary(vessel);
     itinerariesByMmsi.set(vessel.mmsi, itinerary);
     return itinerary;
   }
 
   private findItinerary(vessel: Vessel): Itinerary {
-    const { assignedSailings, freeSailings } = this.getBoard();
+    const { assignedSailings, availableSailings } = this.getSnapshot();
     const assignment = this.sailingTracker.findLatestAssignment(vessel.mmsi);
     // A tour boat that lies next to a ferry terminal makes none of its sailings.
     if (!assignment && vessel.type !== 'ferry') return { current: null, next: null };
     const current =
       assignedSailings.find(({ id }) => assignment?.isUnderWay && id === assignment.sailingId) ?? null;
-    return { current, next: findNextSailing(vessel, current, assignment?.routeId ?? null, freeSailings) };
+    return {
+      current,
+      next: findNextSailing(vessel, current, assignment?.routeId ?? null, availableSailings),
+    };
   }
 
-  private getBoard(): DepartureBoard {
+  private getSnapshot(): SailingSnapshot {
     const timeMs = this.clock.getTimeMs();
-    if (this.board && timeMs - this.board.timeMs < BOARD_DURATION_MS) return this.board;
+    if (this.snapshot && timeMs - this.snapshot.timeMs < SNAPSHOT_DURATION_MS) return this.snapshot;
     const [assignedSailings, unassignedSailings] = partition(
       this.timetableStore.getSailings(timeMs - MAX_LATENESS_MS, timeMs + DAY_MS),
       ({ id }) => this.sailingTracker.getAssignment(id) !== null,
     );
-    const freeSailings = unassignedSailings.filter(
+    const availableSailings = unassignedSailings.filter(
       ({ departureMs }) => departureMs >= timeMs - MAX_OVERDUE_MS,
     );
-    const freeSailingsByRouteId = groupBy(freeSailings, ({ crossing }) => getRouteId(crossing));
-    this.board = {
+    const availableSailingsByRouteId = groupBy(availableSailings, ({ crossing }) => getRouteId(crossing));
+    this.snapshot = {
       timeMs,
       assignedSailings,
-      freeSailings,
-      freeSailingsByRouteId,
+      availableSailings,
+      availableSailingsByRouteId,
       itinerariesByMmsi: new Map(),
     };
-    return this.board;
+    return this.snapshot;
   }
 }
 

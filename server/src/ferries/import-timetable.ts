@@ -35,11 +35,11 @@ export async function importTimetable(
     const zip = isUrl
       ? await downloadBody(source, { maxBytes: MAX_ARCHIVE_BYTES, timeoutMs: DOWNLOAD_TIMEOUT_MS, signal })
       : await readArchiveFile(source);
-    const { timetable, faultyTripIds } = await parseTimetable(zip);
+    const { timetable, invalidTripIds } = await parseTimetable(zip);
     const checksum = createHash('sha256').update(zip).digest('hex');
     await repository.upsert({ agencyName: timetable.agencyName, checksum, timetable }, ['agencyName']);
     const { summary, isExpired } = describeTimetable(timetable, nowMs);
-    return { summary: `${sourceName}: ${summary}${describeFaultyTrips(faultyTripIds)}`, isExpired };
+    return { summary: `${sourceName}: ${summary}${describeInvalidTrips(invalidTripIds)}`, isExpired };
   } catch (error) {
     throw new Error(`${sourceName} was not imported: ${getErrorMessage(error)}`, { cause: error });
   }
@@ -66,7 +66,7 @@ function describeTimetable(timetable: Timetable, nowMs: number): ImportResult {
   };
 }
 
-function describeFaultyTrips(tripIds: string[]): string {
+function describeInvalidTrips(tripIds: string[]): string {
   if (tripIds.length === 0) return '';
   return `. Trips with impossible times, left out: ${tripIds.length} (first: ${tripIds[0]})`;
 }

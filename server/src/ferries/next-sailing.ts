@@ -19,23 +19,23 @@ export function findNextSailing(
   vessel: Vessel,
   currentSailing: ScheduledSailing | null,
   lastRouteId: string | null,
-  freeSailings: ScheduledSailing[],
+  availableSailings: ScheduledSailing[],
 ): ScheduledSailing | null {
   const departures = currentSailing
-    ? getOnwardSailings(currentSailing, freeSailings)
-    : getSailingsFromBerth(vessel, freeSailings);
+    ? getOnwardSailings(currentSailing, availableSailings)
+    : getSailingsFromBerth(vessel, availableSailings);
   return selectDeparture(departures, lastRouteId);
 }
 
 /** Returns `first` and the sailings that its vessel is likely to make after it, at most `count` in all. */
-export function listOnwardChain(
+export function listOnwardSailings(
   first: ScheduledSailing | null,
-  freeSailings: ScheduledSailing[],
+  availableSailings: ScheduledSailing[],
   count: number,
 ): ScheduledSailing[] {
   if (!first || count === 0) return [];
-  const next = selectDeparture(getOnwardSailings(first, freeSailings), getRouteId(first.crossing));
-  return [first, ...listOnwardChain(next, freeSailings, count - 1)];
+  const next = selectDeparture(getOnwardSailings(first, availableSailings), getRouteId(first.crossing));
+  return [first, ...listOnwardSailings(next, availableSailings, count - 1)];
 }
 
 function selectDeparture(

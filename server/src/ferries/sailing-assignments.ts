@@ -38,7 +38,7 @@ export function updateAssignments(
   const changes: AssignmentChanges = { saved: [], releasedSailingIds: [], arrivedMmsis: [] };
   const unmatchedFerries = new Map(ferries.map((ferry) => [ferry.vessel.mmsi, ferry]));
   /** These stand until the vessel fits another sailing, because a ferry can leave its line for a while. */
-  const doubtfulSailingIdsByMmsi = new Map<number, string>();
+  const unconfirmedSailingIdsByMmsi = new Map<number, string>();
 
   for (const assignment of assignments.filter(({ isUnderWay }) => isUnderWay)) {
     const sailing = sailings.find(({ id }) => id === assignment.sailingId);
@@ -50,14 +50,14 @@ export function updateAssignments(
     } else if (ferry && locateOnCrossing(ferry.vessel, sailing.crossing)) {
       unmatchedFerries.delete(assignment.mmsi);
     } else {
-      doubtfulSailingIdsByMmsi.set(assignment.mmsi, sailing.id);
+      unconfirmedSailingIdsByMmsi.set(assignment.mmsi, sailing.id);
     }
   }
 
   const assignedSailingIds = new Set(assignments.map(({ sailingId }) => sailingId));
-  const freeSailings = sailings.filter(({ id }) => !assignedSailingIds.has(id));
-  for (const { sailing, vessel } of matchSailings([...unmatchedFerries.values()], freeSailings)) {
-    const releasedSailingId = doubtfulSailingIdsByMmsi.get(vessel.mmsi);
+  const availableSailings = sailings.filter(({ id }) => !assignedSailingIds.has(id));
+  for (const { sailing, vessel } of matchSailings([...unmatchedFerries.values()], availableSailings)) {
+    const releasedSailingId = unconfirmedSailingIdsByMmsi.get(vessel.mmsi);
     if (releasedSailingId) changes.releasedSailingIds.push(releasedSailingId);
     changes.saved.push(createAssignment(sailing, vessel));
   }

@@ -2,12 +2,11 @@ import { sortBy } from 'es-toolkit';
 import { getBearingDifferenceDeg } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
 import { isInBox } from '../geography/boxes.js';
-import type { Vessel, VesselFix } from '../vessels/vessel.js';
+import { MIN_UNDER_WAY_SPEED_KN, type Vessel, type VesselFix } from '../vessels/vessel.js';
 import { getCrossingGeometry, isAtTerminal } from './crossing-geometry.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
 import type { Crossing } from './timetable.js';
 
-const MIN_UNDER_WAY_SPEED_KN = 2;
 const MAX_COURSE_DIFFERENCE_DEG = 60;
 export const MAX_LATENESS_MS = 60 * MINUTE_MS;
 export const MAX_EARLINESS_MS = 10 * MINUTE_MS;

@@ -55,11 +55,11 @@ function predictAlongPath(position: TrackPoint, path: readonly TrackPoint[]): Ro
     .filter(({ timeMs }) => timeMs > start.timeMs)
     .map(({ timeMs, lat, lon, speedKn }): PredictedPoint => {
       const elapsedMs = timeMs - start.timeMs;
-      const offsetShare = 1 - elapsedMs / (end.timeMs - start.timeMs);
+      const offsetFraction = 1 - elapsedMs / (end.timeMs - start.timeMs);
       return {
         timeMs: position.timeMs + elapsedMs,
-        lat: lat + (position.lat - start.lat) * offsetShare,
-        lon: lon + (position.lon - start.lon) * offsetShare,
+        lat: lat + (position.lat - start.lat) * offsetFraction,
+        lon: lon + (position.lon - start.lon) * offsetFraction,
         speedKn,
         uncertaintyMs: UNCERTAINTY_RATIO * elapsedMs,
       };

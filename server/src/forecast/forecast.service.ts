@@ -41,13 +41,13 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
       stage: 'forecast',
       intervalMs: REFRESH_INTERVAL_MS,
       isLeaderOnly: false,
-      run: () => this.refresh(),
+      run: () => this.refreshForecasts(),
     });
   }
 
   /** Runs before the server listens, so that a restart never answers "no ships" from an empty index. */
   onApplicationBootstrap(): Promise<void> {
-    return this.refresh();
+    return this.refreshForecasts();
   }
 
   /** Returns the wakes due at `target` in order of arrival. A caller that needs only the next few saves time with `untilMs`. */
@@ -76,7 +76,7 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
     return route.length > 1 ? route : [];
   }
 
-  private async refresh(): Promise<void> {
+  private async refreshForecasts(): Promise<void> {
     const sailings = this.sailingForecaster.createForecast(this.clock.getTimeMs());
     const changedVessels: Vessel[] = [];
     for (const vessel of this.vessels.getVessels()) {
@@ -93,13 +93,13 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
       );
       this.forecasts.set(vessel.mmsi, forecast);
     });
-    this.dropLostVessels();
+    this.expireForecasts();
     const vesselTracks = [...this.forecasts.values()].flatMap(({ track }) => track ?? []);
     this.index = new TrackIndex([...vesselTracks, ...sailings.tracks]);
   }
 
   /** A vessel that has gone silent loses its route, but the wakes that it was seen to make still arrive. */
-  private dropLostVessels(): void {
+  private expireForecasts(): void {
     const nowMs = this.clock.getTimeMs();
     for (const [mmsi, forecast] of this.forecasts) {
       const { vessel, track } = forecast;

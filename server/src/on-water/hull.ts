@@ -4,7 +4,7 @@ import type { Vessel, VesselType } from '../vessels/vessel.js';
 import { getOffset, type Offset, rotateToHeading } from './offsets.js';
 
 /** Below this speed a GPS course is noise. */
-export const MIN_UNDER_WAY_SPEED_KN = 1;
+export const MIN_RELIABLE_COURSE_SPEED_KN = 1;
 /** A double-ended ferry reports the same heading in both directions, so past this angle the course wins. */
 const MAX_DRIFT_ANGLE_DEG = 45;
 const ASSUMED_LENGTH_TO_BEAM_RATIO = 5;
@@ -29,7 +29,7 @@ export interface Hull {
 }
 
 function getBowBearingDeg({ sog, cog, heading }: HullReport): number | null {
-  const isCourseReliable = cog !== null && (sog === null || sog >= MIN_UNDER_WAY_SPEED_KN);
+  const isCourseReliable = cog !== null && (sog === null || sog >= MIN_RELIABLE_COURSE_SPEED_KN);
   if (!isCourseReliable) return heading;
   return heading !== null && getBearingDifferenceDeg(heading, cog) <= MAX_DRIFT_ANGLE_DEG ? heading : cog;
 }

@@ -3,7 +3,7 @@ import { pointInPolygon } from 'geometric';
 import type { Coordinate } from '../common/geometry.js';
 import { METERS_PER_FOOT, METERS_PER_SECOND_PER_KNOT, RADIANS_PER_DEGREE } from '../common/units.js';
 import type { VesselType } from '../vessels/vessel.js';
-import { getDistanceFromHullM, getHullRadiusM, type Hull, MIN_UNDER_WAY_SPEED_KN } from './hull.js';
+import { getDistanceFromHullM, getHullRadiusM, type Hull, MIN_RELIABLE_COURSE_SPEED_KN } from './hull.js';
 import { getOffset, getOffsetAtBearing, type Offset, rotateToHeading } from './offsets.js';
 
 export const STAND_OFF_DISTANCE_M = 300 * METERS_PER_FOOT;
@@ -55,7 +55,7 @@ function getCircularZoneShapes(hull: Hull): ZoneShapes {
   const getCircle = (clearanceM: number): Offset[] =>
     getEnclosingArc([0, 0], getHullRadiusM(hull) + clearanceM, 0, 360);
   const standOff = getCircle(STAND_OFF_DISTANCE_M);
-  const bow = hull.speedKn >= MIN_UNDER_WAY_SPEED_KN ? getCircle(getBowZoneLengthM(hull)) : null;
+  const bow = hull.speedKn >= MIN_RELIABLE_COURSE_SPEED_KN ? getCircle(getBowZoneLengthM(hull)) : null;
   return { standOff, bow, outline: bow ?? standOff };
 }
 

@@ -51,10 +51,10 @@ export class PlaceIndex {
     for (const place of places) {
       const nameWords = splitWords(place.name);
       const nameKey = nameWords.join(' ');
-      const namesakes = this.placesByName.get(nameKey) ?? [];
-      if (namesakes.some((namesake) => getDistanceM(namesake, place) < DUPLICATE_DISTANCE_M)) continue;
+      const sameNamePlaces = this.placesByName.get(nameKey) ?? [];
+      if (sameNamePlaces.some((other) => getDistanceM(other, place) < DUPLICATE_DISTANCE_M)) continue;
 
-      this.placesByName.set(nameKey, [...namesakes, place]);
+      this.placesByName.set(nameKey, [...sameNamePlaces, place]);
       this.places.push(place);
       const entry = { place, nameWordCount: nameWords.length };
       // The joined form matches a name that is typed without its spaces.

@@ -1,5 +1,4 @@
-import { round } from 'es-toolkit';
-import type { Coordinate } from '../common/geometry.js';
+import { roundCoordinate } from '../common/geometry.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { findNearestWater } from '../geography/land.js';
 import type { Place } from './places.schemas.js';
@@ -7,15 +6,10 @@ import type { Place } from './places.schemas.js';
 /** A town's coordinate is its center, which can lie well back from its waterfront. */
 const MAX_TOWN_SHIFT_M = 4000;
 const MAX_FEATURE_SHIFT_M = 1000;
-const COORDINATE_DECIMAL_COUNT = 5;
 
 /** Moves a place onto the nearest water. Returns null when it is outside coverage or too far inland. */
 export function movePlaceToWater(place: Place): Place | null {
   if (!findCoverageRegion(place)) return null;
   const water = findNearestWater(place, place.kind === 'town' ? MAX_TOWN_SHIFT_M : MAX_FEATURE_SHIFT_M);
   return water && findCoverageRegion(water) ? { ...place, ...roundCoordinate(water) } : null;
-}
-
-function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
-  return { lat: round(lat, COORDINATE_DECIMAL_COUNT), lon: round(lon, COORDINATE_DECIMAL_COUNT) };
 }

@@ -1,10 +1,11 @@
 import type CheapRuler from 'cheap-ruler';
 import { clamp } from 'es-toolkit';
 import { MINUTE_MS } from '../common/units.js';
+import { MIN_UNDER_WAY_SPEED_KN } from '../vessels/vessel.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
 import { interpolate, interpolatePoint, measureDistanceM, type TrackPoint } from '../wakes/track.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
-import { getTravelTimeMs, MIN_UNDER_WAY_SPEED_KN } from './route-prediction.js';
+import { getTravelTimeMs } from './route-prediction.js';
 import { isTimed, type Transit } from './transit.js';
 import type { TransitMatch } from './transit-matches.js';
 

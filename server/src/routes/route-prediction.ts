@@ -1,9 +1,6 @@
 import { METERS_PER_SECOND_PER_KNOT, SECOND_MS } from '../common/units.js';
-import type { VesselFix } from '../vessels/vessel.js';
+import { MIN_UNDER_WAY_SPEED_KN, type VesselFix } from '../vessels/vessel.js';
 import type { TrackPoint } from '../wakes/track.js';
-
-/** A slower vessel is moored, anchored or drifting. */
-export const MIN_UNDER_WAY_SPEED_KN = 2;
 
 /** A fix whose speed and course are known. */
 export interface MovingFix extends TrackPoint {

@@ -1,6 +1,6 @@
 import { createRuler, getBearingDeg, getDistanceM } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
-import type { Vessel } from '../vessels/vessel.js';
+import { MIN_UNDER_WAY_SPEED_KN, type Vessel } from '../vessels/vessel.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
 import { getPointAtTime, type TrackPoint } from '../wakes/track.js';
 import { findConsensus } from './consensus.js';
@@ -9,12 +9,11 @@ import { type LandfallFinder, predictByDeadReckoning } from './dead-reckoning.js
 import type { RouteLibrary } from './route-library.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
 import {
-  toObservedPoint,
-  MIN_UNDER_WAY_SPEED_KN,
   type MovingFix,
   type PredictedPoint,
   type RoutePrediction,
   toMovingFix,
+  toObservedPoint,
 } from './route-prediction.js';
 import { findMatches, type RouteSubject } from './transit-matches.js';
 

@@ -2,6 +2,7 @@ import type CheapRuler from 'cheap-ruler';
 import { clamp, partition } from 'es-toolkit';
 import { createRuler, getBearingDifferenceDeg, toLonLat } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
+import { MIN_UNDER_WAY_SPEED_KN } from '../vessels/vessel.js';
 import type { VesselKind } from '../vessels/vessel-classes.js';
 import {
   getProjectionFraction,
@@ -12,7 +13,7 @@ import {
 import type { PackedTrack } from './packed-track.js';
 import type { RouteLibrary, TransitVisit } from './route-library.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
-import { MIN_UNDER_WAY_SPEED_KN, type MovingFix } from './route-prediction.js';
+import type { MovingFix } from './route-prediction.js';
 import { isTimed, type Transit } from './transit.js';
 
 const { matching } = ROUTE_PARAMETERS;

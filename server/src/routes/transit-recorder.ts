@@ -1,11 +1,11 @@
 import { getDistanceM } from '../common/geometry.js';
 import { HOUR_MS, METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { MAX_PLAUSIBLE_SPEED_KN, MIN_UNDER_WAY_SPEED_KN } from '../vessels/vessel.js';
 import type { VesselKind } from '../vessels/vessel-classes.js';
 import { MAX_FIX_GAP_MS } from '../wakes/passes.js';
 import type { TrackPoint } from '../wakes/track.js';
 import { MIN_RELEVANT_LENGTH_M } from '../wakes/wake-model.js';
 import { PackedTrack } from './packed-track.js';
-import { MIN_UNDER_WAY_SPEED_KN } from './route-prediction.js';
 import type { RecordedTransit } from './transit.js';
 
 const MIN_POINT_INTERVAL_MS = 55 * SECOND_MS;
@@ -14,7 +14,6 @@ const MAX_STOP_DURATION_MS = HOUR_MS;
 const MAX_TRANSIT_DURATION_MS = 12 * HOUR_MS;
 /** A vessel that is this close to its previous fix has waited there, however long the gap. */
 const MAX_STOP_DRIFT_M = 500;
-const MAX_PLAUSIBLE_SPEED_KN = 60;
 const MIN_TRANSIT_LENGTH_M = 1500;
 
 /** How often a recorder's owner passes its changes on to the library. */

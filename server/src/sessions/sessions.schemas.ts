@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { coordinateSchema, createQueryNumberSchema, timeSchema } from '../common/schemas.js';
-import { VESSEL_TYPES } from '../vessels/vessel.js';
+import { vesselTypeSchema } from '../vessels/vessels.schemas.js';
 import { VERIFICATION_FAILURES } from './verification.js';
 
 export const MAX_BATCH_POINT_COUNT = 1000;
@@ -62,7 +62,7 @@ const publicWakeSchema = coordinateSchema
     id: z.uuid(),
     mmsi: z.int(),
     vesselName: z.string().nullable(),
-    vesselType: z.enum(VESSEL_TYPES),
+    vesselType: vesselTypeSchema,
     time: timeSchema,
     heightM: z.number(),
     verified: z.boolean(),

@@ -24,7 +24,7 @@ export interface TrackSummary extends TrackStatistics, Coordinate {
 }
 
 /** Returns the stretches at riding speed near a meeting. Each step counts once, however many meetings it is near. */
-export function findOnWaveStretches(track: TrackPoint[], meetingTimesMs: number[]): TrackPoint[][] {
+function findOnWaveStretches(track: TrackPoint[], meetingTimesMs: number[]): TrackPoint[][] {
   const isOnWave = ({ timeMs, speedKn }: TrackPoint): boolean =>
     speedKn >= MIN_ON_WAVE_SPEED_KN &&
     speedKn <= MAX_ON_WAVE_SPEED_KN &&

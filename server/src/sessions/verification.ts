@@ -10,9 +10,9 @@ import { getPointAtTime, interpolate, type TrackPoint } from '../wakes/track.js'
 import type { WakeCrossing } from './wake-crossings.js';
 
 /** Checked on each side of the meeting. */
-export const VERIFICATION_WINDOW_MS = 30 * SECOND_MS;
+const VERIFICATION_WINDOW_MS = 30 * SECOND_MS;
 const MAX_BOAT_GAP_MS = 10 * SECOND_MS;
-/** The age at which the chart greys a moving ship. */
+/** The age at which the chart grays a moving ship. */
 const MAX_SHIP_GAP_MS = 6 * MINUTE_MS;
 
 export const VERIFICATION_FAILURES = ['stand-off-zone', 'bow-zone', 'track-gap', 'no-archived-wave'] as const;

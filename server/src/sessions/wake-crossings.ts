@@ -12,7 +12,7 @@ import { getWakeHeightM, getWakeQuality } from '../wakes/wake-model.js';
 import { MAX_TRACK_GAP_MS } from './track-statistics.js';
 
 const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
-/** The closest approaches to two neighbouring boat positions are one pass when they are this close in time. */
+/** The closest approaches to two neighboring boat positions are one pass when they are this close in time. */
 const MAX_PASS_SHIFT_MS = 5 * MINUTE_MS;
 /** A session can be uploaded before the feed has delivered the ship's latest fixes. */
 const SHIP_EXTRAPOLATION_MS = 3 * MINUTE_MS;

@@ -101,14 +101,18 @@ export function removeReversedEvents<Event extends CurrentEvent>(events: Event[]
       const removedEvents = ordered.splice(ordered.slice(0, slackIndex).findLastIndex(isSlack) + 1);
       maxima = removedEvents.filter((removed) => !isSlack(removed));
     } else {
-      ordered.push(...placeMaxima(maxima, previousSlack?.timeMs ?? -Infinity, event.timeMs), event);
+      ordered.push(...fitMaximaToInterval(maxima, previousSlack?.timeMs ?? -Infinity, event.timeMs), event);
       maxima = [];
     }
   }
-  return [...ordered, ...placeMaxima(maxima, ordered.at(-1)?.timeMs ?? -Infinity, Infinity)];
+  return [...ordered, ...fitMaximaToInterval(maxima, ordered.at(-1)?.timeMs ?? -Infinity, Infinity)];
 }
 
-function placeMaxima<Event extends CurrentEvent>(maxima: Event[], startMs: number, endMs: number): Event[] {
+function fitMaximaToInterval<Event extends CurrentEvent>(
+  maxima: Event[],
+  startMs: number,
+  endMs: number,
+): Event[] {
   const inside = sortBy(maxima, ['timeMs']).filter(({ timeMs }) => timeMs > startMs && timeMs < endMs);
   const [first] = maxima;
   if (inside.length > 0 || !first || !Number.isFinite(endMs - startMs)) return inside;

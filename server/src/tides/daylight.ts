@@ -1,7 +1,6 @@
 import { getMoonIllumination, getTimes } from 'suncalc';
 import type { Coordinate } from '../common/geometry.js';
-import { parseLocalTime } from '../common/time-zones.js';
-import { DAY_MS } from '../common/units.js';
+import { addDays, parseLocalTime } from '../common/time-zones.js';
 
 export interface AlmanacDay {
   /** YYYY-MM-DD in the time zone of the coordinate. */
@@ -39,9 +38,4 @@ export function getAlmanacDay({ lat, lon }: Coordinate, date: string, timeZone: 
     moonPhase: moon.phase,
     moonIllumination: moon.fraction,
   };
-}
-
-/** Adds calendar days to a YYYY-MM-DD date. */
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }

@@ -5,11 +5,11 @@ import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
 import type { Coordinate } from '../common/geometry.js';
 import { interpolateSeries, type TimeSeries } from '../common/time-series.js';
-import { getLocalDate, getTimeZone, parseLocalTime } from '../common/time-zones.js';
+import { addDays, getLocalDate, getTimeZone, parseLocalTime } from '../common/time-zones.js';
 import { DAY_MS, METERS_PER_FOOT } from '../common/units.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { predictCurrent } from './current-prediction.js';
-import { addDays, getAlmanacDay } from './daylight.js';
+import { getAlmanacDay } from './daylight.js';
 import { PredictionCache } from './prediction-cache.js';
 import {
   findCurrentStation,

@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+import { roundCoordinate } from '../common/geometry.js';
 import { SECOND_MS } from '../common/units.js';
 import { isInShallowChannel } from '../geography/coverage.js';
 import { getWakeHeightM, getWakePeriodS, MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
@@ -6,8 +7,6 @@ import { isFixStale, type Vessel } from './vessel.js';
 import type { VesselResponse } from './vessels.schemas.js';
 
 const WAKE_REFERENCE_DISTANCE_M = 1000;
-/** About one meter. */
-const COORDINATE_DECIMAL_COUNT = 5;
 
 /** Rounds each value to the precision that it has in AIS, since further digits do not compress. */
 export function toVesselResponse(vessel: Vessel, nowMs: number): VesselResponse {
@@ -21,8 +20,7 @@ export function toVesselResponse(vessel: Vessel, nowMs: number): VesselResponse 
     sog: sog === null ? null : round(sog, 1),
     cog: cog === null ? null : round(cog, 1) % 360,
     heading: heading === null ? null : round(heading) % 360,
-    lat: round(vessel.lat, COORDINATE_DECIMAL_COUNT),
-    lon: round(vessel.lon, COORDINATE_DECIMAL_COUNT),
+    ...roundCoordinate(vessel),
     updatedAt: new Date(Math.floor(vessel.timeMs / SECOND_MS) * SECOND_MS).toISOString(),
     isStale: isFixStale(vessel, nowMs),
     wakeHeightM: getReferenceWakeHeightM(vessel),

@@ -4,6 +4,7 @@ import { getBearingDifferenceDeg, getDistanceM } from '../common/geometry.js';
 import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import {
   isMoving,
+  MAX_PLAUSIBLE_SPEED_KN,
   type Vessel,
   type VesselDetails,
   type VesselFix,
@@ -13,7 +14,6 @@ import {
 
 const MAX_TRACKED_VESSEL_COUNT = 50_000;
 const MAX_QUEUED_FIX_COUNT = 20_000;
-const MAX_PLAUSIBLE_SPEED_KN = 60;
 /** Covers GPS error, and receivers that deliver the same fix some seconds apart. */
 const JUMP_TOLERANCE_M = 500;
 const RECOVERY_FIX_COUNT = 3;
@@ -48,7 +48,7 @@ interface TrackedVessel {
   position?: VesselPosition;
   lastHistoryFix?: VesselFix;
   /** Consecutive fixes that contradict `position` and agree with each other. */
-  suspectFixes: VesselFix[];
+  outlierFixes: VesselFix[];
 }
 
 export function isImpossibleJump(from: VesselFix, to: VesselFix): boolean {
@@ -66,7 +66,7 @@ export class VesselTracker {
   constructor(storedVessels: Vessel[] = []) {
     for (const { mmsi, timeMs, lat, lon, sog, cog, heading, ...details } of storedVessels) {
       const position = { timeMs, lat, lon, sog, cog, heading };
-      this.trackedVessels.set(mmsi, { details, position, suspectFixes: [] });
+      this.trackedVessels.set(mmsi, { details, position, outlierFixes: [] });
     }
   }
 
@@ -101,7 +101,7 @@ export class VesselTracker {
   private getTrackedVessel(mmsi: number): TrackedVessel {
     let tracked = this.trackedVessels.get(mmsi);
     if (!tracked) {
-      tracked = { details: UNKNOWN_DETAILS, suspectFixes: [] };
+      tracked = { details: UNKNOWN_DETAILS, outlierFixes: [] };
       this.trackedVessels.set(mmsi, tracked);
     }
     return tracked;
@@ -113,12 +113,12 @@ export class VesselTracker {
       if (position.timeMs < previous.timeMs) return 'outdated';
       if (position.timeMs === previous.timeMs && isEqual(position, previous)) return 'outdated';
       if (isImpossibleJump(previous, position)) {
-        tracked.suspectFixes = appendSuspectFix(tracked.suspectFixes, position);
-        if (tracked.suspectFixes.length < RECOVERY_FIX_COUNT) return 'jump';
+        tracked.outlierFixes = appendOutlierFix(tracked.outlierFixes, position);
+        if (tracked.outlierFixes.length < RECOVERY_FIX_COUNT) return 'jump';
       }
     }
     tracked.position = position;
-    tracked.suspectFixes = [];
+    tracked.outlierFixes = [];
     this.changedMmsis.add(mmsi);
     if (!tracked.lastHistoryFix || isHistoryFixDue(tracked.lastHistoryFix, position)) {
       tracked.lastHistoryFix = position;
@@ -128,11 +128,11 @@ export class VesselTracker {
   }
 }
 
-function appendSuspectFix(suspectFixes: VesselFix[], fix: VesselFix): VesselFix[] {
-  const last = suspectFixes.at(-1);
+function appendOutlierFix(outlierFixes: VesselFix[], fix: VesselFix): VesselFix[] {
+  const last = outlierFixes.at(-1);
   if (!last || isImpossibleJump(last, fix)) return [fix];
   // A repeated poll or a second receiver delivers the same bad fix again, which confirms nothing.
-  return fix.timeMs - last.timeMs < SECOND_MS ? suspectFixes : [...suspectFixes, fix];
+  return fix.timeMs - last.timeMs < SECOND_MS ? outlierFixes : [...outlierFixes, fix];
 }
 
 function isHistoryFixDue(last: VesselFix, fix: VesselFix): boolean {

@@ -3,7 +3,7 @@ import type { ModelForecast } from './open-meteo.js';
 import type { StoredModelForecast } from './wind-point.entity.js';
 
 /** Dates each forecast by the download in which its speeds last changed, so that a stalled model shows its age. */
-export function stampIssueTimes(
+export function assignIssueTimes(
   forecasts: ModelForecast[],
   previousForecasts: StoredModelForecast[],
   nowMs: number,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '../common/units.js';
-import { stampIssueTimes } from './issue-times.js';
+import { assignIssueTimes } from './issue-times.js';
 import { buildForecast, getResiduals } from './wind-forecast.js';
 import type { StoredModelForecast } from './wind-point.entity.js';
 
@@ -45,7 +45,7 @@ describe('buildForecast', () => {
   });
 });
 
-describe('stampIssueTimes', () => {
+describe('assignIssueTimes', () => {
   it.each([
     ['keeps the time of an unchanged run', createModel(), 0],
     [
@@ -55,6 +55,6 @@ describe('stampIssueTimes', () => {
     ],
     ['dates a changed run now', createModel({ speedsKn: [10, 12, 15] }), 99],
   ])('%s', (_name, forecast, expectedMs) => {
-    expect(stampIssueTimes([forecast], [createModel()], 99)[0]!.issuedAtMs).toBe(expectedMs);
+    expect(assignIssueTimes([forecast], [createModel()], 99)[0]!.issuedAtMs).toBe(expectedMs);
   });
 });

@@ -10,7 +10,7 @@ import type { Coordinate } from '../common/geometry.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import type { Settings } from '../settings/settings.js';
-import { stampIssueTimes } from './issue-times.js';
+import { assignIssueTimes } from './issue-times.js';
 import { createForecastUrl, parseOpenMeteoForecast } from './open-meteo.js';
 import { WindPoint } from './wind-point.entity.js';
 
@@ -126,7 +126,7 @@ export class WindPointsService implements OnModuleInit {
       return null;
     }
 
-    const models = stampIssueTimes(forecasts, stored?.models ?? [], now.getTime());
+    const models = assignIssueTimes(forecasts, stored?.models ?? [], now.getTime());
     const requestedAt = stored?.requestedAt ?? now;
     const point = { id, lat, lon, requestedAt, attemptedAt: now, fetchedAt: now, models };
     await this.points.upsert(point, ['id']);

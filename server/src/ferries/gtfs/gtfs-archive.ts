@@ -28,7 +28,7 @@ type RawRow = Record<string, string | undefined>;
 export class GtfsArchive {
   private constructor(private readonly files: Map<string, Uint8Array>) {}
 
-  static async open(zip: Uint8Array): Promise<GtfsArchive> {
+  static async fromZip(zip: Uint8Array): Promise<GtfsArchive> {
     let unpackedBytes = 0;
     const entries = await unzipArchive(zip, {
       filter: ({ name, originalSize }) => {

@@ -150,7 +150,7 @@ describe('parseTimetable', () => {
       'back,15:25:00,,SEA,2',
     ];
     expect(await parseTimetable(createGtfsZip({ 'stop_times.txt': stopTimes }))).toMatchObject({
-      faultyTripIds: ['out'],
+      invalidTripIds: ['out'],
       timetable: { services: [{ departures: [[1, 54_000, 55_500]] }] },
     });
   });

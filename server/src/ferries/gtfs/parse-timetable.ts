@@ -19,12 +19,12 @@ const BATCH_TRIP_COUNT = 1000;
 const US_PACIFIC_ZONE = 'America/Los_Angeles';
 const BRITISH_COLUMBIA_ZONE = 'America/Vancouver';
 /** The zone lookup is coarse near the border, so not every terminal has to agree. */
-const MIN_BRITISH_COLUMBIA_SHARE = 0.75;
+const MIN_BRITISH_COLUMBIA_FRACTION = 0.75;
 
 export interface ParsedTimetable {
   timetable: Timetable;
   /** Trips with a crossing that was left out because its times are impossible. */
-  faultyTripIds: string[];
+  invalidTripIds: string[];
 }
 
 interface Call {
@@ -40,7 +40,7 @@ export async function parseTimetable(zip: Uint8Array): Promise<ParsedTimetable> 
   const crossings: Crossing[] = [];
   /** Trips with the same route, shape and stops share their crossings, which are consecutive in `crossings`. */
   const firstCrossingIndexes = new Map<string, number>();
-  const faultyTripIds = new Set<string>();
+  const invalidTripIds = new Set<string>();
   let departureCount = 0;
 
   for (const trips of chunk(feed.trips, BATCH_TRIP_COUNT)) {
@@ -53,7 +53,7 @@ export async function parseTimetable(zip: Uint8Array): Promise<ParsedTimetable> 
 
       for (const departure of createDepartures(trip, calls, firstCrossingIndex)) {
         if (hasPossibleTimes(departure)) feed.servicesById.get(trip.serviceId)?.departures.push(departure);
-        else faultyTripIds.add(trip.id);
+        else invalidTripIds.add(trip.id);
         departureCount += 1;
         if (departureCount > MAX_DEPARTURE_COUNT)
           throw new Error(`more than ${MAX_DEPARTURE_COUNT} ferry departures`);
@@ -69,7 +69,7 @@ export async function parseTimetable(zip: Uint8Array): Promise<ParsedTimetable> 
     crossings,
     services,
   };
-  return { timetable, faultyTripIds: [...faultyTripIds] };
+  return { timetable, invalidTripIds: [...invalidTripIds] };
 }
 
 function hasPossibleTimes([, departureS, arrivalS]: Departure): boolean {
@@ -132,7 +132,9 @@ function createDepartures(trip: FerryTrip, calls: Call[], firstCrossingIndex: nu
  */
 function selectTimeZone({ agency, terminalsByStopId }: FerryFeed): string {
   const terminalZones = [...terminalsByStopId.values()].map(getTimeZone);
-  const share = terminalZones.filter((zone) => zone === BRITISH_COLUMBIA_ZONE).length / terminalZones.length;
-  const isMislabeled = agency.agency_timezone === US_PACIFIC_ZONE && share >= MIN_BRITISH_COLUMBIA_SHARE;
+  const fraction =
+    terminalZones.filter((zone) => zone === BRITISH_COLUMBIA_ZONE).length / terminalZones.length;
+  const isMislabeled =
+    agency.agency_timezone === US_PACIFIC_ZONE && fraction >= MIN_BRITISH_COLUMBIA_FRACTION;
   return isMislabeled ? BRITISH_COLUMBIA_ZONE : agency.agency_timezone;
 }

@@ -38,7 +38,7 @@ export interface FerryFeed {
 }
 
 export async function readFerryFeed(zip: Uint8Array): Promise<FerryFeed> {
-  const archive = await GtfsArchive.open(zip);
+  const archive = await GtfsArchive.fromZip(zip);
   const routes = (await archive.readRows(ROUTES)).filter(({ route_type }) =>
     FERRY_ROUTE_TYPE_PATTERN.test(String(route_type)),
   );

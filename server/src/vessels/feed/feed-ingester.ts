@@ -45,7 +45,7 @@ export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
     this.scheduler.registerTask({
       name: 'ingest-vessel-feed',
       stage: 'ingest',
-      intervalMs: this.source.updateIntervalMs,
+      intervalMs: this.source.readIntervalMs,
       // A server that loses the lead must still run the task, to close its connection.
       isLeaderOnly: false,
       run: (signal) => this.ingestFeed(signal),
@@ -60,7 +60,7 @@ export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
   }
 
   onModuleDestroy(): void {
-    this.source.close();
+    this.source.closeConnection();
   }
 
   getRecordCounts(): RecordCounts {
@@ -81,13 +81,13 @@ export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
 
   private async ingestFeed(signal: AbortSignal): Promise<void> {
     if (!this.leaderElection.isLeader()) {
-      this.source.close();
+      this.source.closeConnection();
       this.tracker = null;
       return;
     }
     this.tracker ??= new VesselTracker((await this.repository.findChangedVessels(0)).vessels);
     if (signal.aborted) return;
-    await this.source.update(signal);
+    await this.source.readReports(signal);
     await this.saveChanges(this.tracker);
   }
 

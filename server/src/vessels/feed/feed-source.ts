@@ -7,9 +7,9 @@ export interface ReportSink {
 
 /** One form of the vessel feed. It hands what it reads to a `ReportSink`. */
 export interface FeedSource {
-  readonly updateIntervalMs: number;
+  readonly readIntervalMs: number;
   /** Polls the feed, or checks and restores the connection to it. */
-  update(signal: AbortSignal): Promise<void> | void;
-  /** Stops reading until the next `update`. */
-  close(): void;
+  readReports(signal: AbortSignal): Promise<void> | void;
+  /** Stops reading until the next `readReports`. */
+  closeConnection(): void;
 }

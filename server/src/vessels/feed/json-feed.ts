@@ -16,7 +16,7 @@ const BATCH_RECORD_COUNT = 1000;
 
 /** Polls an address that returns a JSON array of vessels. */
 export class JsonFeed implements FeedSource {
-  readonly updateIntervalMs = POLL_INTERVAL_MS;
+  readonly readIntervalMs = POLL_INTERVAL_MS;
   private readonly backoff = new RetryBackoff();
 
   constructor(
@@ -25,7 +25,7 @@ export class JsonFeed implements FeedSource {
     private readonly clock: Clock,
   ) {}
 
-  async update(signal: AbortSignal): Promise<void> {
+  async readReports(signal: AbortSignal): Promise<void> {
     if (!this.backoff.isRetryDue(this.clock.getTimeMs())) return;
     const records = await this.fetchRecords(signal).catch((error: unknown) => {
       this.backoff.recordFailure(this.clock.getTimeMs());
@@ -42,8 +42,8 @@ export class JsonFeed implements FeedSource {
     }
   }
 
-  /** A poll holds no connection between updates. */
-  close(): void {}
+  /** A poll holds no connection between reads. */
+  closeConnection(): void {}
 
   private async fetchRecords(signal: AbortSignal): Promise<unknown[]> {
     const body = await downloadBody(this.url, {

@@ -16,7 +16,7 @@ export const SILENCE_TIMEOUT_MS = 90 * SECOND_MS;
 
 /** Reads AIS sentences from a TCP server, and reconnects when the connection fails or yields no report. */
 export class NmeaFeed implements FeedSource {
-  readonly updateIntervalMs = SECOND_MS;
+  readonly readIntervalMs = SECOND_MS;
   private readonly logger = new Logger(NmeaFeed.name);
   private readonly decoder = new NmeaDecoder();
   private readonly backoff = new RetryBackoff();
@@ -31,7 +31,7 @@ export class NmeaFeed implements FeedSource {
     if (!url.port) throw new Error('VESSEL_FEED_URL: a tcp:// address must have a port');
   }
 
-  update(): void {
+  readReports(): void {
     const nowMs = this.clock.getTimeMs();
     if (!this.socket && this.backoff.isRetryDue(nowMs)) this.openSocket();
     if (this.socket && nowMs - this.lastActivityTimeMs > SILENCE_TIMEOUT_MS) {
@@ -39,7 +39,7 @@ export class NmeaFeed implements FeedSource {
     }
   }
 
-  close(): void {
+  closeConnection(): void {
     this.socket?.destroy();
     this.socket = null;
   }
@@ -73,7 +73,7 @@ export class NmeaFeed implements FeedSource {
 
   private scheduleReconnect(socket: Socket, reason: string): void {
     if (socket !== this.socket) return;
-    this.close();
+    this.closeConnection();
     this.logger.warn(`Vessel feed connection lost: ${reason}`);
     this.backoff.recordFailure(this.clock.getTimeMs());
   }
