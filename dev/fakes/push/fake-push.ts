@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { deepClone } from 'valtio/utils';
 import { array, mixed, object, string } from 'yup';
 import { httpClient } from '@/api/http-client';
+import { areNotificationsSuppressed } from '@/services/notification-suppression';
 import type { LocalNotification, NotificationAction, PushRegistration, PushService } from '@/services/push';
 import { createPersistedStore } from '@/storage/persisted-store';
 
@@ -61,7 +62,7 @@ export function dismissNotification(id: string): void {
 /** Moves due local notifications, and the pushes that the fake gateway has delivered, into the tray. */
 export async function receiveNotifications(): Promise<void> {
   const { token, scheduled } = fakePushState;
-  if (!token) return;
+  if (!token || areNotificationsSuppressed()) return;
   const [due, later] = partition(scheduled, ({ timeMs }) => timeMs <= Date.now());
   if (due.length > 0)
     Object.assign(fakePushState, { scheduled: later, tray: [...fakePushState.tray, ...due] });
