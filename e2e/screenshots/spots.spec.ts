@@ -47,7 +47,7 @@ test.describe('with traffic', () => {
     await expect(page.getByText('Ferries are off').first()).toBeVisible();
     await app.saveScreenshot('spot-detail-filtered');
     await page.goto(`/spots/${UNCOVERED_SPOT.id}`);
-    await expect(page.getByText('Ask for it')).toBeVisible();
+    await expect(page.getByText('Request it')).toBeVisible();
     await app.saveScreenshot('spot-detail-uncovered');
 
     await app.setOffline(true);

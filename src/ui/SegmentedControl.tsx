@@ -23,7 +23,11 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: theme.background }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: theme.background, borderColor: theme.surfaceRaised }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -51,7 +55,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADII.tile },
+  track: { flexDirection: 'row', padding: TRACK_PADDING - 1, borderWidth: 1, borderRadius: RADII.tile },
   segment: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,

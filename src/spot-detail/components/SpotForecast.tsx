@@ -47,7 +47,7 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
           icon="info"
           message="Outside ship coverage"
           action={{
-            label: 'Ask for it',
+            label: 'Request it',
             onPress: () => openCoverageRequest(spot),
           }}
         />
