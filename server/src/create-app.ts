@@ -4,9 +4,13 @@ import compression from 'compression';
 import { pino } from 'pino';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
+import { SECOND_MS } from './common/units.js';
 import { MAX_BODY_BYTES } from './http/error.filter.js';
 import { createNestLogger, createRequestLogger } from './http/request-logger.js';
 import type { Settings } from './settings/settings.js';
+
+/** Longer than the app's polling intervals, and than the 60 s for which load balancers reuse a connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
 /** Builds the HTTP application. The caller listens and starts the task timer. */
 export async function createApp(settings: Settings, adapters: Adapters): Promise<NestExpressApplication> {
@@ -16,6 +20,7 @@ export async function createApp(settings: Settings, adapters: Adapters): Promise
     bodyParser: false,
     abortOnError: false,
   });
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
   app.useSecurityHeaders();

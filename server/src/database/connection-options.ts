@@ -8,6 +8,8 @@ export function createConnectionOptions(databaseUrl: string): DataSourceOptions 
     type: 'postgres',
     url: databaseUrl,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    // Ends the queries that wait on a database host that has vanished without closing its connections.
+    extra: { keepAlive: true, keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS },
     uuidExtension: 'pgcrypto',
     installExtensions: false,
   };

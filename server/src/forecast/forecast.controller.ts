@@ -1,9 +1,10 @@
-import { constants, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import { Controller, Get, Param, Query, Req, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import { TokenService } from '../accounts/token.service.js';
 import { Clock } from '../common/clock.js';
+import { FAST_GZIP_OPTIONS, sendEncodedBody } from '../http/encoded-body.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
@@ -37,7 +38,6 @@ export class ForecastController {
     private readonly clock: Clock,
   ) {}
 
-  /** Writes the body itself: for a few kilobytes, the serializer and a compression stream cost more than the forecast. */
   @Get('predictions')
   @ApiOkResponse({ standardSchema: predictionsResponseSchema })
   async getPredictions(
@@ -56,9 +56,8 @@ export class ForecastController {
         .map((prediction) => toPredictionResponse(prediction, nowMs)),
     };
     const json = JSON.stringify(body);
-    response.type('json').vary('Accept-Encoding');
-    if (!request.acceptsEncodings('gzip')) response.send(json);
-    else response.set('Content-Encoding', 'gzip').send(gzipSync(json, { level: constants.Z_BEST_SPEED }));
+    // For a few kilobytes, handing the work to the thread pool takes longer than doing it.
+    await sendEncodedBody(request, response, { json, gzip: gzipSync(json, FAST_GZIP_OPTIONS) });
   }
 
   @Get('predictions/recent')

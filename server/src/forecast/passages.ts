@@ -1,9 +1,9 @@
-import { v5 as createUuidV5 } from 'uuid';
+import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 import { type Coordinate, getBearingDeg, getBearingDifferenceDeg, getDistanceM } from '../common/geometry.js';
 import { HOUR_MS, MINUTE_MS } from '../common/units.js';
 import type { TrackPoint } from '../wakes/track.js';
 
-const UUID_NAMESPACE = '5f0c1c0e-7d0b-4b6e-9a55-0d3f6f1b8a21';
+const UUID_NAMESPACE = parseUuid('5f0c1c0e-7d0b-4b6e-9a55-0d3f6f1b8a21');
 /** Length of the first three groups of a UUID with their hyphens, which hold its first 64 bits. */
 const UUID_HALF_LENGTH = 19;
 
@@ -99,28 +99,30 @@ export function identifyPassages(
   passages: readonly Passage[],
 ): { id: string; startMs: number }[] {
   return passages.map(({ number, startMs, sailingId }) => ({
-    id:
-      sailingId === null
-        ? createUuidV5(`vessel ${mmsi} ${number}`, UUID_NAMESPACE)
-        : createSailingPassageId(sailingId),
+    id: sailingId === null ? createNamedUuid(`vessel ${mmsi} ${number}`) : createSailingPassageId(sailingId),
     startMs,
   }));
 }
 
 export function createSailingPassageId(sailingId: string): string {
-  return createUuidV5(`sailing ${sailingId}`, UUID_NAMESPACE);
+  return createNamedUuid(`sailing ${sailingId}`);
 }
 
 /** A ship that rounds a headland can pass a spot twice. `rank` counts its passes from 0, the closest first. */
 export function createRepeatPassageId(passageId: string, rank: number): string {
-  return rank === 0 ? passageId : createUuidV5(`repeat ${passageId} ${rank}`, UUID_NAMESPACE);
+  return rank === 0 ? passageId : createNamedUuid(`repeat ${passageId} ${rank}`);
 }
 
 export function createPinId({ lat, lon }: Coordinate): string {
-  return createUuidV5(`pin ${lat.toFixed(6)} ${lon.toFixed(6)}`, UUID_NAMESPACE);
+  return createNamedUuid(`pin ${lat.toFixed(6)} ${lon.toFixed(6)}`);
 }
 
 /** Joins half of each UUID. Hashing the pair would cost more than the rest of the prediction. */
 export function createPredictionId(pinId: string, passageId: string): string {
   return pinId.slice(0, UUID_HALF_LENGTH) + passageId.slice(UUID_HALF_LENGTH);
+}
+
+/** Passes bytes, because the library's own conversion of text takes longer than the hash. */
+function createNamedUuid(name: string): string {
+  return createUuidV5(Buffer.from(name), UUID_NAMESPACE);
 }

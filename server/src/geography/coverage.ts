@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type BoundingBox, type Coordinate, type LonLat, toLonLat } from '../common/geometry.js';
 import { getBoundingBox, hasBoxOverlap, isInBox } from './boxes.js';
 import { lonLatSchema, readDataFile } from './bundled-data.js';
-import { crossesWestwardRay, getRingEdges } from './edge-index.js';
+import { crossesWestwardRay, type Edge, getRingEdges } from './edge-index.js';
 
 export interface CoverageRegion {
   id: string;
@@ -11,6 +11,7 @@ export interface CoverageRegion {
   /** Whether ships run in a dredged channel, where slow ships also make waves. */
   isShallowChannel: boolean;
   ring: LonLat[];
+  edges: Edge[];
   bbox: BoundingBox;
 }
 
@@ -26,7 +27,7 @@ const coverageFileSchema = z.array(
 export const COVERAGE_REGIONS: readonly CoverageRegion[] = readDataFile(
   'coverage.json',
   coverageFileSchema,
-).map((region) => ({ ...region, bbox: getBoundingBox(region.ring) }));
+).map((region) => ({ ...region, edges: getRingEdges(region.ring), bbox: getBoundingBox(region.ring) }));
 
 export function findCoverageRegion(coordinate: Coordinate): CoverageRegion | null {
   return COVERAGE_REGIONS.find((region) => isInRegion(coordinate, region)) ?? null;
@@ -42,8 +43,8 @@ export function findCoverageRegionsInBox(bbox: BoundingBox): CoverageRegion[] {
   );
 }
 
-function isInRegion(coordinate: Coordinate, { bbox, ring }: CoverageRegion): boolean {
+function isInRegion(coordinate: Coordinate, { bbox, edges }: CoverageRegion): boolean {
   if (!isInBox(coordinate, bbox)) return false;
   const point = toLonLat(coordinate);
-  return getRingEdges(ring).filter((edge) => crossesWestwardRay(edge, point)).length % 2 === 1;
+  return edges.filter((edge) => crossesWestwardRay(edge, point)).length % 2 === 1;
 }

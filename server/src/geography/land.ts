@@ -50,9 +50,10 @@ export function isWakeBlocked(shipPosition: Coordinate, spot: Coordinate): boole
 
   const spotToleranceM = isInShallowChannel(spot) ? CHANNEL_BANK_TOLERANCE_M : END_TOLERANCE_M;
   const testedEndM = getDistanceM(shipPosition, spot) - spotToleranceM;
-  return intervals.some(
+  const hasObstacle = intervals.some(
     ({ startM, endM }) => Math.min(endM, testedEndM) - Math.max(startM, END_TOLERANCE_M) >= SLIVER_WIDTH_M,
   );
+  return hasObstacle && !isOnLand(shipPosition);
 }
 
 /** Returns where land stops a ship that runs straight from `from` to `to`, or null. A ship that starts on mapped land is not stopped. */
@@ -65,7 +66,7 @@ export function findLandfall(from: Coordinate, to: Coordinate): Coordinate | nul
   const obstacle = findLandIntervals(from, lookaheadEnd).find(
     ({ startM, endM }) => startM <= lengthM && endM - startM >= SLIVER_WIDTH_M,
   );
-  return obstacle ? interpolateCoordinate(from, to, obstacle.startM / lengthM) : null;
+  return obstacle && !isOnLand(from) ? interpolateCoordinate(from, to, obstacle.startM / lengthM) : null;
 }
 
 /** Returns `coordinate` if it is on the water, else a point just off the nearest shore within `maxDistanceM`, else null. */
@@ -106,10 +107,10 @@ export function isFarInland(coordinate: Coordinate): boolean {
   );
 }
 
-/** Returns the parts of the path that lie on land, or none when it starts on land. */
+/** Returns the parts of the path that lie on land, given that `from` is on the water. That test is slow, so callers do it last. */
 function findLandIntervals(from: Coordinate, to: Coordinate): LandInterval[] {
   const fractions = getLandIndex().findCrossingFractions(toLonLat(from), toLonLat(to));
-  if (fractions.length === 0 || isOnLand(from)) return [];
+  if (fractions.length === 0) return [];
   const lengthM = getDistanceM(from, to);
   return chunk(fractions, 2).map(([entry = 0, exit = 1]) => ({
     startM: entry * lengthM,

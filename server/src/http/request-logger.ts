@@ -8,6 +8,7 @@ export function createRequestLogger(logger: Logger): HttpLogger<Request, Respons
   return pinoHttp<Request, Response>({
     logger,
     serializers: { req: () => undefined },
+    wrapSerializers: false,
     customSuccessObject: describeRequest,
     customErrorObject: (request, response, _error, fields) => describeRequest(request, response, fields),
   });

@@ -6,6 +6,7 @@ import { Clock } from '../common/clock.js';
 import type { BoundingBox, Coordinate } from '../common/geometry.js';
 import { SECOND_MS } from '../common/units.js';
 import { isInBox } from '../geography/boxes.js';
+import { type EncodedBody, FAST_GZIP_OPTIONS } from '../http/encoded-body.js';
 import type { Vessel } from './vessel.js';
 import { toVesselResponse } from './vessel-response.js';
 import { VesselStore } from './vessel-store.js';
@@ -18,11 +19,6 @@ const MAX_CACHED_BODY_COUNT = 200;
 const SNAPSHOT_DURATION_MS = SECOND_MS;
 
 const compressWithGzip = promisify(gzip);
-
-export interface EncodedBody {
-  json: string;
-  gzip: Promise<Buffer>;
-}
 
 interface SnapshotEntry extends Coordinate {
   vessel: Vessel;
@@ -70,7 +66,7 @@ export class VesselsService {
       (entry) => (entry.json ??= JSON.stringify(toVesselResponse(entry.vessel, snapshot.timeMs))),
     );
     const json = `{"feedStatus":"${feedStatus}","asOf":${JSON.stringify(asOf)},"vessels":[${vessels.join()}]}`;
-    const body = { json, gzip: compressWithGzip(json) };
+    const body = { json, gzip: compressWithGzip(json, FAST_GZIP_OPTIONS) };
     this.bodiesByContent.set(key, body);
     return body;
   }
