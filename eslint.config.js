@@ -43,7 +43,7 @@ module.exports = defineConfig([
   {
     files: ['index.tsx', 'src/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }],
+      'no-restricted-imports': ['error', { patterns: ['**/dev/**', '../*'] }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
     },
   },

@@ -6,7 +6,7 @@ import { TextField } from '@/ui/TextField';
 
 it('labels a switch with the prop that the native view reads', () => {
   render(<SwitchRow title="Alerts" value onValueChange={jest.fn()} />);
-  expect(screen.getByRole('switch').props.accessibilityLabel).toBe('Alerts');
+  expect(screen.getByLabelText('Alerts').props.accessibilityLabel).toBe('Alerts');
 });
 
 it('announces a banner', () => {

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { deleteAccount, signOut, useAccount } from '@/account/hooks/useAccount';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { useListedUploads } from '@/api/uploads/upload-store';
 import { useServices } from '@/services/services';

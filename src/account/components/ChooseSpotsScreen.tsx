@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { formatCoordinate } from '@/geometry/coordinates';
 import { useServices } from '@/services/services';
 import { keepSpots, useOverflowSpots, useSpots } from '@/spots/hooks/useSpots';

@@ -13,6 +13,8 @@ const signOutUpload = registerUploadKind({
   send: (_payload, { signal }) => requestApi('post', '/auth/signout', { tokenKind: 'installation', signal }),
 });
 
+const deletionListeners = new Set<(userId: string) => void>();
+
 /** Returns the signed-in account, or null. */
 export function useAccount(): Account | null {
   return useSnapshot(sessionState).session?.user ?? null;
@@ -36,6 +38,12 @@ export async function signOut(): Promise<void> {
   await clearSession({ isRevoked: false }).finally(() => enqueueUpload(signOutUpload, {}));
 }
 
+/** Lets a feature delete what it keeps on the device for a deleted user. Returns the cleanup. */
+export function subscribeToAccountDeletion(listener: (userId: string) => void): () => void {
+  deletionListeners.add(listener);
+  return () => deletionListeners.delete(listener);
+}
+
 export async function deleteAccount(): Promise<void> {
   const userId = getUserId();
   await requestApi('delete', '/account');
@@ -43,6 +51,7 @@ export async function deleteAccount(): Promise<void> {
     .getQueryCache()
     .findAll({ predicate: ({ queryKey }) => queryKey.includes(userId) });
   removeUploads((upload) => upload.ownerId === userId);
+  if (userId) for (const listener of deletionListeners) listener(userId);
   await clearSession({ isRevoked: false });
   await Promise.allSettled(userQueries.map(({ queryKey }) => queryPersister.removeQueries({ queryKey })));
 }

@@ -17,7 +17,7 @@ import { DisplayControls } from './DisplayControls';
 import { TideBoard } from './TideBoard';
 import { CombinedBoard, NextBoatBoard } from './WakeBoard';
 import { WindBoard } from './WindBoard';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 
 const REFRESH_INTERVAL_MS = MINUTE_MS;
 

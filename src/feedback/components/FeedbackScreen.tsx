@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { parseCoordinate } from '@/spots/parse-coordinate';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';

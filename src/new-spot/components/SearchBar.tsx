@@ -5,7 +5,7 @@ import { RADII } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { inputTextStyle } from '@/ui/TextField';
 import { useTheme } from '@/ui/theme';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 
 const MAX_QUERY_LENGTH = 200;
 const BAR_HEIGHT = 52;

@@ -5,7 +5,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { usePageStyle } from '@/ui/usePageStyle';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 
 /** A page before the plotter. It draws its own header, because the platform's cannot be made all red. */

@@ -5,7 +5,7 @@ import { useServices } from '@/services/services';
 import { endRecording, startRecording, useRecording } from '@/sessions/hooks/useRecording';
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { RideButton } from './RideButton';
 
 async function endRide(): Promise<void> {

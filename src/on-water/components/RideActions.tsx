@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecording } from '@/sessions/hooks/useRecording';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 import { RecordButton } from './RecordButton';
 import { RideButton } from './RideButton';

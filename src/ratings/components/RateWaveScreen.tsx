@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { usePrompts } from '@/ratings/hooks/usePrompts';
 import { getWaveState } from '@/ratings/wave';
 import { useSpot } from '@/spots/hooks/useSpots';

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useAccount } from '@/account/hooks/useAccount';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { dismissPromptsUntil } from '@/ratings/hooks/usePrompts';
 import { submitRating, useRatings } from '@/ratings/hooks/useRatings';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
 import type { Rating } from '@/ratings/hooks/useRatings';
 import { describeCorrectionChange, SCORE_SCALES } from '@/ratings/rating-text';

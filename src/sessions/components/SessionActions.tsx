@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { useServices } from '@/services/services';
 import { createGpxFile } from '@/sessions/gpx';

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { useTheme } from '@/ui/theme';

@@ -2,9 +2,14 @@ import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { getUserId } from '@/api/session';
 import { uploadsState } from '@/api/uploads/upload-store';
-import { recordingsState, removeAbandonedRecordings } from '@/sessions/recording/recording-store';
+import {
+  recordingsState,
+  removeAbandonedRecordings,
+  removeUserRecordings,
+} from '@/sessions/recording/recording-store';
 import { deleteUnusedTracks } from '@/sessions/recording/track-storage';
 import { sessionUpload } from '@/sessions/session-uploads';
+import { subscribeToAccountDeletion } from '@/account/hooks/useAccount';
 
 /** Looks at every user's recordings and uploads, since a signed-out user's tracks must stay. */
 function isTrackInUse(sessionId: string): boolean {
@@ -14,12 +19,14 @@ function isTrackInUse(sessionId: string): boolean {
   );
 }
 
-/** Frees a track once it has uploaded or was discarded or abandoned. */
+/** Frees a track once it has uploaded, or was discarded or abandoned, or its account was deleted. */
 export function useSessionEffects(): void {
   const recordingCount = useSnapshot(recordingsState).recordings.length;
   const uploadCount = useSnapshot(uploadsState).uploads.filter(
     ({ kind }) => kind === sessionUpload.name,
   ).length;
+  useEffect(() => subscribeToAccountDeletion(removeUserRecordings), []);
+
   useEffect(() => {
     removeAbandonedRecordings(getUserId(), Date.now());
     // What cannot be deleted now is found again at the next start.

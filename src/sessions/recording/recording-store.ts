@@ -32,3 +32,7 @@ export function removeAbandonedRecordings(userId: string | null, nowMs: number):
     if (ownerId !== userId && nowMs - startedAtMs > ABANDONED_RECORDING_RETENTION_MS) removeRecording(id);
   }
 }
+
+export function removeUserRecordings(userId: string): void {
+  recordingsState.recordings = recordingsState.recordings.filter(({ ownerId }) => ownerId !== userId);
+}

@@ -20,7 +20,7 @@ import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 import { WindTile } from '@/wind/components/WindTile';
 import { SpotForecast } from './SpotForecast';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 
 export function SpotDetailScreen(): ReactElement {
   const spot = useSpot(useLocalSearchParams<{ id: string }>().id);

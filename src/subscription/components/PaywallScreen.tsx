@@ -17,7 +17,7 @@ import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
-import { leaveScreen } from '@/account/leave-screen';
+import { leaveScreen } from '@/ui/leave-screen';
 
 /** The picture takes the height that the offer leaves, within these limits. */
 const ILLUSTRATION_HEIGHTS = { min: 72, max: 260 };
