@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { BILLING_PERIOD_MS, FakeStore } from '../dev/billing/fake-store.js';
 import { DAY_MS, MINUTE_MS } from '../src/common/units.js';
 import { applyGrant } from '../src/subscription/grant-plan.command.js';
@@ -89,6 +89,16 @@ describe('renewals', () => {
     const { server, store, caller } = await startServerWithSubscriber();
     const lapseTime = new Date(server.clock.timeMs).toISOString();
     store.lapsePurchases();
+    await server.advanceClock(DAY_MS);
+    expect(await getEntitlement(server, caller)).toEqual({ plan: 'none', expiresAt: lapseTime });
+  });
+
+  it('keeps the time of a lapse when the store later rejects the receipt', async () => {
+    const { server, store, caller } = await startServerWithSubscriber();
+    const lapseTime = new Date(server.clock.timeMs).toISOString();
+    store.lapsePurchases();
+    await server.advanceClock(DAY_MS);
+    vi.spyOn(store, 'verifyReceipt').mockResolvedValue(null);
     await server.advanceClock(DAY_MS);
     expect(await getEntitlement(server, caller)).toEqual({ plan: 'none', expiresAt: lapseTime });
   });

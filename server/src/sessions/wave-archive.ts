@@ -15,7 +15,7 @@ import { findWakeCrossings, type WakeCrossing } from './wake-crossings.js';
 const SEARCH_PERIOD_MS = 30 * MINUTE_MS;
 /** A boat that rides a wake crosses its front again and again. Crossings within this time are one meeting. */
 const MEETING_DURATION_MS = 5 * MINUTE_MS;
-export const MAX_MEETING_COUNT = 300;
+const MAX_MEETING_COUNT = 300;
 
 export interface WakeMeeting extends WakeCrossing, MeetingCheck {
   mmsi: number;

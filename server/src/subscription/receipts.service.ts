@@ -65,7 +65,7 @@ export class ReceiptsService implements OnModuleInit {
       order: { verifyAt: 'ASC' },
       take: RENEWAL_BATCH_SIZE,
     });
-    for (const { id, receipt } of dueEntitlements) {
+    for (const { id, receipt, expiresAt } of dueEntitlements) {
       signal.throwIfAborted();
       if (receipt === null) continue;
       const purchase = await verifier.verifyReceipt(receipt);
@@ -73,7 +73,7 @@ export class ReceiptsService implements OnModuleInit {
         { id, receipt },
         purchase
           ? { ...purchase, verifyAt: this.getVerifyAt(purchase.expiresAt) }
-          : { expiresAt: now, verifyAt: null },
+          : { expiresAt: expiresAt < now ? expiresAt : now, verifyAt: null },
       );
     }
   }
