@@ -78,7 +78,9 @@ async function startDevServer(): Promise<void> {
   void new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve).on('disconnect', resolve);
   }).then(stopDevServer);
-  const summary = [`API: http://127.0.0.1:${options.PORT}`, `Dev controls: ${controlUrl}`, ...seedLines].join('\n');
+  const summary = [`API: http://127.0.0.1:${options.PORT}`, `Dev controls: ${controlUrl}`, ...seedLines].join(
+    '\n',
+  );
   if (process.send) process.send(summary);
   else console.log(summary);
 }
