@@ -1,5 +1,5 @@
-import { registerRootComponent } from 'expo';
 import { deviceServices } from '@/services/device-services';
+import { registerRootComponent } from 'expo';
 import { DevApp } from '../DevApp';
 import { fakeBilling } from '../fakes/billing';
 import { addSimulatedBoat } from '../fakes/boat';

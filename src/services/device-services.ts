@@ -1,3 +1,4 @@
+import { deviceTokenStorage } from '@/storage/token-storage';
 import { deviceBilling } from './billing-device';
 import { deviceDialogs } from './dialogs';
 import { deviceGeocoder } from './geocoder';
@@ -9,7 +10,6 @@ import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceSpeech } from './speech';
 import { DeviceTimePicker } from './time-picker-device';
-import { deviceTokenStorage } from '@/storage/token-storage';
 
 export const deviceServices: Services = {
   billing: deviceBilling,

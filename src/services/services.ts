@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { TokenStorage } from '@/storage/token-storage';
 import type { BillingService } from './billing';
 import type { DialogService } from './dialogs';
 import type { GeocoderService } from './geocoder';
@@ -9,7 +10,6 @@ import type { PushService } from './push';
 import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { TimePickerComponent } from './time-picker';
-import type { TokenStorage } from '@/storage/token-storage';
 
 /** Everything that needs a phone or a store. The entry point hands these in. */
 export interface Services {

@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { formatTimeOfDay } from '@/time/time-zones';
 import { Button } from '@/ui/Button';
 import { useTheme } from '@/ui/theme';
 import type { TimePickerProps } from './time-picker';
-import { formatTimeOfDay } from '@/time/time-zones';
 
 export function DeviceTimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
   const theme = useTheme();

@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/query-client';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import type { NewSpot } from '@/spots/spot';

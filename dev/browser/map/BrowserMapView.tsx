@@ -11,8 +11,8 @@ import {
   type ReactElement,
 } from 'react';
 import Svg from 'react-native-svg';
-import { TownLabels } from './TownLabels';
 import { createCameraController, type CameraController } from './camera-controller';
+import { TownLabels } from './TownLabels';
 import { useLongPress } from './useLongPress';
 import { LiveViewportContext } from './viewport-context';
 

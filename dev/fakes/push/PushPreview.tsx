@@ -8,8 +8,8 @@ import { Button } from '@/ui/Button';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { darkTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 import { dismissNotification, fakePushState, fireAction, receiveNotifications } from './fake-push';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;

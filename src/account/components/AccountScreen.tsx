@@ -3,18 +3,18 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { deleteAccount, signOut, useAccount } from '@/account/hooks/useAccount';
-import { leaveScreen } from '@/ui/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { useListedUploads } from '@/api/uploads/upload-store';
 import { useServices } from '@/services/services';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
+import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { showToast } from '@/ui/Toast';
 import { useTheme } from '@/ui/theme';
+import { showToast } from '@/ui/Toast';
 import { AccountSummary } from './AccountSummary';
 
 const DELETION_MESSAGE =

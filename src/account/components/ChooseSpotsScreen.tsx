@@ -1,12 +1,12 @@
 import { xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { leaveScreen } from '@/ui/leave-screen';
 import { formatCoordinate } from '@/geometry/coordinates';
 import { useServices } from '@/services/services';
 import { keepSpots, useOverflowSpots, useSpots } from '@/spots/hooks/useSpots';
 import { MAX_SPOT_COUNT, type Spot } from '@/spots/spot';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';

@@ -4,10 +4,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { signInSchema, signUpSchema } from '@/account/credential-schemas';
 import { type Credentials, signIn, signUp, useAccount } from '@/account/hooks/useAccount';
-import { leaveScreen } from '@/ui/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { leaveScreen } from '@/ui/leave-screen';
 import { RoundButton } from '@/ui/RoundButton';
 import { TextField } from '@/ui/TextField';
 

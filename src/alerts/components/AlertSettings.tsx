@@ -4,6 +4,7 @@ import { describeFilters } from '@/alerts/alert-text';
 import { useAlertNotice } from '@/alerts/hooks/useAlertNotice';
 import { updateRule, useAlertRule } from '@/alerts/hooks/useAlerts';
 import { requestPushPermission } from '@/alerts/hooks/usePushRegistration';
+import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
 import { useServices } from '@/services/services';
 import type { Spot } from '@/spots/spot';
@@ -20,7 +21,6 @@ import { LeadPicker } from './LeadPicker';
 import { MutedShipList } from './MutedShipList';
 import { NoticeCard } from './NoticeCard';
 import { QualityPicker } from './QualityPicker';
-import { openCoverageRequest } from '@/feedback/open-coverage-request';
 
 export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
   const { push } = useServices();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { useSpot } from '@/spots/hooks/useSpots';
 import { Screen } from '@/ui/Screen';
 import { AlertSettings } from './AlertSettings';
-import { MissingSpotState } from '@/spots/components/MissingSpotState';
 
 export function AlertSettingsScreen(): ReactElement {
   const spot = useSpot(useLocalSearchParams<{ spotId: string }>().spotId);

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LEAD_MINUTES } from '@/alerts/alert-rule';
 import { useServices } from '@/services/services';
+import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 import { Touchable } from '@/ui/Touchable';
-import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
-import { useTheme } from '@/ui/theme';
 
 interface LeadPickerProps {
   leadMins: number[];

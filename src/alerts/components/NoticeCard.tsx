@@ -4,8 +4,8 @@ import type { LabeledAction } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/icons';
+import { Text } from '@/ui/Text';
 import { applyOpacity, useTheme } from '@/ui/theme';
 
 export interface Notice {

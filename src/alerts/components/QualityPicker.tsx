@@ -5,8 +5,8 @@ import { describeQuality, getQualityLevel, MAX_QUALITY } from '@/forecast/qualit
 import { useServices } from '@/services/services';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 
 /** The height that the server scores as `MAX_QUALITY`. Quality is linear below it. */

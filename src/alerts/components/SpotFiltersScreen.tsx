@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { useSpot } from '@/spots/hooks/useSpots';
 import { Screen } from '@/ui/Screen';
-import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { SpotFiltersEditor } from './SpotFiltersEditor';
 
 export function SpotFiltersScreen(): ReactElement {

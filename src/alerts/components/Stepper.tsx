@@ -2,9 +2,9 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/services/services';
+import { RADII } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
-import { RADII } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
 
 interface StepperProps {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Chart } from '@/chart/hooks/useChart';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import type { Insets } from '@/map/projection';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
@@ -8,7 +9,6 @@ import type { Rect } from '@/services/map';
 import { InterruptedRecordingCard } from '@/sessions/components/InterruptedRecordingCard';
 import type { Spot } from '@/spots/spot';
 import { useTideDescription } from '@/tides/hooks/useTides';
-import type { Chart } from '@/chart/hooks/useChart';
 import { CHART_MARGIN } from './ChartControls';
 import { FirstRunCard } from './FirstRunCard';
 import { TrafficBanner } from './TrafficBanner';

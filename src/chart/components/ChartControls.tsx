@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Rect, Size } from '@/services/map';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Icon } from '@/ui/Icon';
+import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { formatCount } from '@/units/counts';
 
 export const CHART_MARGIN = 12;

@@ -1,6 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import type { PlacedLabel } from '@/chart/chart-layout';
+import { type ChartPin, getPinFrame } from '@/chart/chart-pin';
 import { MapLabel } from '@/map/components/MapLabel';
 import { getLabelFrame } from '@/map/label-placement';
 import { getLabelSize } from '@/map/label-text';
@@ -11,8 +13,6 @@ import { useServices } from '@/services/services';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
 import { FONTS } from '@/ui/typography';
-import type { PlacedLabel } from '@/chart/chart-layout';
-import { type ChartPin, getPinFrame } from '@/chart/chart-pin';
 
 const DOT_TOUCH_FRAME = createCenteredRect(MIN_TOUCH_SIZE, MIN_TOUCH_SIZE);
 const LARGE_PIN_TOUCH_FRAME: Rect = {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { layOutChart } from '@/chart/chart-layout';
+import type { ChartPin } from '@/chart/chart-pin';
+import type { Chart } from '@/chart/hooks/useChart';
+import { createVesselLabel } from '@/chart/ship-label-text';
 import { useNextSailings } from '@/ferries/hooks/useNextSailings';
 import { getMetersPerPoint, type Viewport } from '@/map/projection';
 import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
 import { VesselMarker } from '@/vessels/components/VesselMarker';
-import { layOutChart } from '@/chart/chart-layout';
-import type { ChartPin } from '@/chart/chart-pin';
-import type { Chart } from '@/chart/hooks/useChart';
-import { createVesselLabel } from '@/chart/ship-label-text';
 import { PinMarker } from './PinMarker';
 
 export interface SymbolsProps {

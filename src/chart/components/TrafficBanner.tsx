@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import type { Coordinate } from '@/geometry/coordinates';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
 import type { Traffic } from '@/vessels/hooks/useTraffic';
-import { openCoverageRequest } from '@/feedback/open-coverage-request';
 
 interface TrafficBannerProps {
   traffic: Traffic;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ColorRole } from '@/ui/theme';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
+import type { ColorRole } from '@/ui/theme';
 import { BoardText } from './BoardText';
 
 export function BoardTitle({ spotName, subject }: { spotName: string; subject: string }): ReactElement {

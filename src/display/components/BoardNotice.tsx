@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Skeleton } from '@/ui/Skeleton';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
+import { Skeleton } from '@/ui/Skeleton';
 import { BoardText } from './BoardText';
 
 /** Takes the place of a board's figure: a skeleton while `message` is null, else why there is no figure. */

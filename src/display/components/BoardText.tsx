@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Text } from '@/ui/Text';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
+import { Text } from '@/ui/Text';
 
 const MIN_FONT_SIZE = 13;
 /** Large type is set tighter. */

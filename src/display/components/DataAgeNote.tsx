@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/ui/Icon';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
+import { Icon } from '@/ui/Icon';
 import { BoardText } from './BoardText';
 
 /** Warns that what a board shows is not current. */

@@ -5,9 +5,9 @@ import { createSpotPins } from '@/chart/chart-pin';
 import { ChartMap } from '@/chart/components/ChartMap';
 import { DEFAULT_ZOOM, useChart } from '@/chart/hooks/useChart';
 import { useHeadlineWake } from '@/chart/hooks/useHeadlineWake';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import type { Spot } from '@/spots/spot';
 import { useTheme } from '@/ui/theme';
-import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 
 interface DisplayChartProps {
   spot: Spot;

@@ -1,15 +1,15 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type Board, selectBoard } from '@/display/hooks/useDisplay';
 import { SpotPicker } from '@/spots/components/SpotPicker';
 import type { Spot } from '@/spots/spot';
 import { SECOND_MS } from '@/time/durations';
 import { FloatingSurface } from '@/ui/FloatingSurface';
+import { PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
-import { PAGE_MARGIN } from '@/ui/metrics';
-import { type Board, selectBoard } from '@/display/hooks/useDisplay';
 
 const AUTO_HIDE_MS = 12 * SECOND_MS;
 const MAX_PANEL_WIDTH = 420;

@@ -4,20 +4,20 @@ import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type Board, setDisplayRunning, useBoard } from '@/display/hooks/useDisplay';
 import { useSelectedSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
 import { EmptyState } from '@/ui/EmptyState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { Screen } from '@/ui/Screen';
 import { useTheme } from '@/ui/theme';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { createWindQuery } from '@/wind/hooks/useWind';
-import { type Board, setDisplayRunning, useBoard } from '@/display/hooks/useDisplay';
 import { DisplayControls } from './DisplayControls';
 import { TideBoard } from './TideBoard';
 import { CombinedBoard, NextBoatBoard } from './WakeBoard';
 import { WindBoard } from './WindBoard';
-import { leaveScreen } from '@/ui/leave-screen';
 
 const REFRESH_INTERVAL_MS = MINUTE_MS;
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs } from '@/forecast/prediction';
 import { describeQuality, getQualityLevel } from '@/forecast/quality';
@@ -7,7 +8,6 @@ import { formatShipName } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
-import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardText } from './BoardText';
 
 const MAX_ROW_COUNT = 3;

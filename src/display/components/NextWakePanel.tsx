@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeStaleForecast } from '@/display/forecast-age';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { QualityRing } from '@/forecast/components/QualityRing';
 import { WakeStrip } from '@/forecast/components/WakeStrip';
 import { getPredictionsQueryOptions, useOutlook } from '@/forecast/hooks/usePredictions';
@@ -10,8 +12,6 @@ import { describeWake, formatCountdown } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import { formatLocalTime, getTimeZone } from '@/time/time-zones';
 import { useUnitFormat } from '@/units/useUnits';
-import { describeStaleForecast } from '@/display/forecast-age';
-import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardFigure, BoardTitle } from './BoardHeading';
 import { BoardNotice } from './BoardNotice';
 import { BoardText } from './BoardText';

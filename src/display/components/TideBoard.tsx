@@ -1,6 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import type { Spot } from '@/spots/spot';
 import { MiniTideCurve } from '@/tides/components/MiniTideCurve';
 import { usePresentTide } from '@/tides/hooks/useTides';
@@ -8,7 +9,6 @@ import { describeCurrent } from '@/tides/tide-reading';
 import { formatClockTime } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
 import { useUnitFormat } from '@/units/useUnits';
-import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardFigure, BoardTitle } from './BoardHeading';
 import { BoardNotice } from './BoardNotice';
 import { BoardText } from './BoardText';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import type { Spot } from '@/spots/spot';
 import { TideTile } from '@/tides/components/TideTile';
 import { RADII } from '@/ui/metrics';
 import { WindTile } from '@/wind/components/WindTile';
-import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { DisplayChart } from './DisplayChart';
 import { LaterWakes } from './LaterWakes';
 import { NextWakePanel } from './NextWakePanel';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { formatCompassPoint } from '@/geometry/compass';
 import type { Spot } from '@/spots/spot';
 import { formatLocalTime } from '@/time/time-zones';
@@ -10,7 +11,6 @@ import { WindArrow } from '@/wind/components/WindArrow';
 import { useWind } from '@/wind/hooks/useWind';
 import type { WindHour } from '@/wind/wind-hours';
 import { getWindLevel } from '@/wind/wind-verdict';
-import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { BoardFigure, BoardTitle } from './BoardHeading';
 import { BoardNotice } from './BoardNotice';
 import { BoardText } from './BoardText';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { leaveScreen } from '@/ui/leave-screen';
 import { parseCoordinate } from '@/spots/parse-coordinate';
 import { EmptyState } from '@/ui/EmptyState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { Screen } from '@/ui/Screen';
 import { FeedbackForm } from './FeedbackForm';
 

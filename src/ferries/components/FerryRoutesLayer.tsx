@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useFerryRoutes } from '@/ferries/hooks/useFerryRoutes';
 import type { BoundingBox } from '@/services/map';
 import { useServices } from '@/services/services';
 import { applyOpacity, useTheme } from '@/ui/theme';
-import { useFerryRoutes } from '@/ferries/hooks/useFerryRoutes';
 
 const DOT_PATTERN = [2, 5] as const;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { isOfflineError } from '@/api/api-error';
 import type { Schemas } from '@/api/client';
+import { useFerrySailings } from '@/ferries/hooks/useFerrySailings';
 import { MINUTE_MS } from '@/time/durations';
 import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
@@ -10,7 +11,6 @@ import { RADII } from '@/ui/metrics';
 import { Section } from '@/ui/Section';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { useFerrySailings } from '@/ferries/hooks/useFerrySailings';
 import { SailingRow } from './SailingRow';
 
 const SKELETON_HEIGHT = 132;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Text } from '@/ui/Text';
-import { applyOpacity, useTheme } from '@/ui/theme';
 import type { LabelSide } from '@/map/label-placement';
 import { LABEL_FONT_SIZE_PT, LABEL_LINE_HEIGHT_PT, type LabelText } from '@/map/label-text';
+import { Text } from '@/ui/Text';
+import { applyOpacity, useTheme } from '@/ui/theme';
 
 /** The text hugs the symbol, because its box is a little wider than it is. */
 const ALIGNMENTS: Record<LabelSide, ViewStyle['alignItems']> = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import { useTheme } from '@/ui/theme';
 import { useShoreline } from '@/map/hooks/useShoreline';
 import { getViewportBounds, projectCoordinate, type Viewport } from '@/map/projection';
+import { useTheme } from '@/ui/theme';
 
 interface ShorelineProps {
   viewport: Viewport;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { Coordinate } from '@/geometry/coordinates';
+import { getZoomForScale } from '@/map/projection';
 import { RADII } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
-import { getZoomForScale } from '@/map/projection';
 import { Shoreline } from './Shoreline';
 
 const THUMBNAIL_SPAN_M = 5000;

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { readClosestMapArea, writeMapArea } from '@/map/map-cache';
 import type { BoundingBox } from '@/services/map';
 import { SECOND_MS } from '@/time/durations';
-import { readClosestMapArea, writeMapArea } from '@/map/map-cache';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 

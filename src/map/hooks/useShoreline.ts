@@ -1,7 +1,7 @@
 import { requestApi } from '@/api/client';
-import type { BoundingBox } from '@/services/map';
 import { snapBounds } from '@/map/bounds';
 import { createShorelinePath, type ShorelinePath } from '@/map/shoreline-path';
+import type { BoundingBox } from '@/services/map';
 import { useMapData } from './useMapData';
 
 /** Returns the land in and around `bounds`, or null while there is none to draw. */

@@ -13,9 +13,9 @@ import { CardColorContext } from '@/ui/Card';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { formatCount } from '@/units/counts';
 import { PreviewWakes } from './PreviewWakes';
 import { SaveSpotButton } from './SaveSpotButton';
-import { formatCount } from '@/units/counts';
 
 /** The panel under a pin that is not saved yet: what it is, and the ships of the next three hours. */
 export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: number }): ReactElement {

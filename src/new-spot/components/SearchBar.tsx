@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FloatingSurface } from '@/ui/FloatingSurface';
+import { leaveScreen } from '@/ui/leave-screen';
 import { RADII } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { inputTextStyle } from '@/ui/TextField';
 import { useTheme } from '@/ui/theme';
-import { leaveScreen } from '@/ui/leave-screen';
 
 const MAX_QUERY_LENGTH = 200;
 const BAR_HEIGHT = 52;

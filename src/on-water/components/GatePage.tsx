@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
+import { leaveScreen } from '@/ui/leave-screen';
+import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
-import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { usePageStyle } from '@/ui/usePageStyle';
-import { leaveScreen } from '@/ui/leave-screen';
-import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 
 /** A page before the plotter. It draws its own header, because the platform's cannot be made all red. */
 export function GatePage({ children }: { children: ReactNode }): ReactElement {

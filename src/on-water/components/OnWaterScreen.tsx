@@ -1,11 +1,11 @@
 import { Stack, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
+import { nightTheme } from '@/on-water/night-theme';
 import { interruptRecording } from '@/sessions/hooks/useRecording';
 import { darkTheme, ThemeContext } from '@/ui/theme';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
-import { usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
-import { nightTheme } from '@/on-water/night-theme';
 import { GatePage } from './GatePage';
 import { HiddenSystemBars } from './HiddenSystemBars';
 import { RideGates } from './RideGates';

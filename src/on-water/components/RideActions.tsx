@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 import { useRecording } from '@/sessions/hooks/useRecording';
 import { leaveScreen } from '@/ui/leave-screen';
-import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 import { RecordButton } from './RecordButton';
 import { RideButton } from './RideButton';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
-import { Touchable, type TouchableProps } from '@/ui/Touchable';
 import type { IconName } from '@/ui/icons';
 import { RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
 import { type ColorRole, useTheme } from '@/ui/theme';
+import { Touchable, type TouchableProps } from '@/ui/Touchable';
 import { MAX_RIDE_FONT_SCALE, RIDE_TOUCH_SIZE } from './ride-metrics';
 
 interface RideButtonProps extends TouchableProps {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useLocationPermission } from '@/on-water/hooks/useLocationPermission';
 import { useServices } from '@/services/services';
 import { useRecording } from '@/sessions/hooks/useRecording';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
-import { useLocationPermission } from '@/on-water/hooks/useLocationPermission';
 import { SafetyCard } from './SafetyCard';
 
 const LOCATION_REASON =

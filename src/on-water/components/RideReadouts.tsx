@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getVectorLength } from '@/on-water/geometry/vectors';
+import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
+import type { Situation } from '@/on-water/situation';
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { Text } from '@/ui/Text';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
-import { getVectorLength } from '@/on-water/geometry/vectors';
-import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
-import type { Situation } from '@/on-water/situation';
 
 interface ReadoutProps {
   label: string;

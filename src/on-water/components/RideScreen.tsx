@@ -2,17 +2,17 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FloatingSurface } from '@/ui/FloatingSurface';
-import { useTheme } from '@/ui/theme';
 import { useInterruptionGuard } from '@/on-water/hooks/useInterruptionGuard';
 import { useRide } from '@/on-water/hooks/useRide';
 import { isPositionLost } from '@/on-water/warnings/hold-warnings';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { useTheme } from '@/ui/theme';
+import { Plotter } from './plotter/Plotter';
+import { RIDE_MARGIN, RIDE_TOUCH_SIZE } from './ride-metrics';
 import { RideActions } from './RideActions';
 import { RideReadouts } from './RideReadouts';
 import { RideStatus } from './RideStatus';
 import { ViewControls } from './ViewControls';
-import { Plotter } from './plotter/Plotter';
-import { RIDE_MARGIN, RIDE_TOUCH_SIZE } from './ride-metrics';
 
 const SIDE_COLUMN_WIDTH = 366;
 

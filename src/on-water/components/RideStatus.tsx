@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Contact } from '@/on-water/geometry/contacts';
+import type { RideState } from '@/on-water/ride/ride-monitor';
+import { isPositionLost } from '@/on-water/warnings/hold-warnings';
 import { formatDuration, SECOND_MS } from '@/time/durations';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Text } from '@/ui/Text';
@@ -7,11 +10,8 @@ import { METERS_PER_NAUTICAL_MILE } from '@/units/conversions';
 import type { UnitFormat } from '@/units/measurements';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import type { Contact } from '@/on-water/geometry/contacts';
-import type { RideState } from '@/on-water/ride/ride-monitor';
-import { isPositionLost } from '@/on-water/warnings/hold-warnings';
-import { DataWarningBanner, ZoneWarningBanner } from './WarningBanner';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
+import { DataWarningBanner, ZoneWarningBanner } from './WarningBanner';
 
 const MAX_AGE_IN_SECONDS_S = 100;
 

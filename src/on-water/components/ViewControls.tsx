@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FloatingSurface } from '@/ui/FloatingSurface';
-import { Icon } from '@/ui/Icon';
-import { RoundButton } from '@/ui/RoundButton';
-import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import {
   changeZoomLevel,
   MAX_ZOOM_LEVEL,
@@ -12,6 +7,11 @@ import {
   toggleCourseUp,
   usePlotterSettings,
 } from '@/on-water/hooks/usePlotterSettings';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { Icon } from '@/ui/Icon';
+import { RoundButton } from '@/ui/RoundButton';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
 import { RIDE_TOUCH_SIZE } from './ride-metrics';
 
 /** Orientation and zoom. They are buttons, because a pinch fails with one wet hand. */

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
-import type { IconName } from '@/ui/icons';
-import { RADII } from '@/ui/metrics';
-import { useTheme } from '@/ui/theme';
 import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
 import type { DataWarning, ZoneWarning } from '@/on-water/warnings/find-warnings';
 import {
@@ -12,6 +7,11 @@ import {
   getZoneWarningDetail,
   getZoneWarningTitle,
 } from '@/on-water/warnings/warning-text';
+import { Icon } from '@/ui/Icon';
+import type { IconName } from '@/ui/icons';
+import { RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 const DATA_WARNING_ICONS: Record<DataWarning['kind'], IconName> = {

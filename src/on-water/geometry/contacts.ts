@@ -1,6 +1,6 @@
 import type { Coordinate } from '@/geometry/coordinates';
-import { SECOND_MS } from '@/time/durations';
 import type { OnWaterVessel } from '@/on-water/types';
+import { SECOND_MS } from '@/time/durations';
 import { advancePosition, getVectorLength, subtractVectors, type Vector, ZERO_VECTOR } from './vectors';
 import { findWakeCrossings, getFormedFraction, WAKE_HORIZON_S, type WakeCrossing } from './wake-crossings';
 import { findEntryTimeS, getDistanceToPolygonM, type RelativeTrack } from './zone-entry';

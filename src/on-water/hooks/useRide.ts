@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { RideMonitor, type RideState } from '@/on-water/ride/ride-monitor';
 import { useServices } from '@/services/services';
 import { recordFix } from '@/sessions/hooks/useRecording';
-import { RideMonitor, type RideState } from '@/on-water/ride/ride-monitor';
 
 const INITIAL_STATE: RideState = {
   situation: null,

@@ -1,8 +1,8 @@
+import { createProjection, getVectorBearingDeg, getVectorLength } from '@/on-water/geometry/vectors';
+import type { BoatFix } from '@/on-water/types';
 import type { PositionFix } from '@/services/location';
 import { SECOND_MS } from '@/time/durations';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
-import { createProjection, getVectorBearingDeg, getVectorLength } from '@/on-water/geometry/vectors';
-import type { BoatFix } from '@/on-water/types';
 
 /** A phone reports a fix each second. */
 export const GPS_TIMEOUT_MS = 8 * SECOND_MS;

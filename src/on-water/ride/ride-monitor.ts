@@ -1,6 +1,3 @@
-import type { PositionFix } from '@/services/location';
-import type { Services } from '@/services/services';
-import { SECOND_MS } from '@/time/durations';
 import { computeSituation, type Situation } from '@/on-water/situation';
 import type { BoatFix, Traffic } from '@/on-water/types';
 import { createAnnouncer } from '@/on-water/warnings/announcer';
@@ -11,6 +8,9 @@ import {
   selectVisibleWarnings,
   type VisibleWarnings,
 } from '@/on-water/warnings/hold-warnings';
+import type { PositionFix } from '@/services/location';
+import type { Services } from '@/services/services';
+import { SECOND_MS } from '@/time/durations';
 import { mergeBoatFix } from './boat-fix';
 import { fetchTraffic } from './fetch-traffic';
 import { startPositionWatch } from './position-watch';

@@ -1,8 +1,8 @@
-import { formatVesselName } from '@/vessels/vessel-labels';
 import type { ZoneKind } from '@/on-water/geometry/contacts';
+import { formatCount } from '@/units/counts';
+import { formatVesselName } from '@/vessels/vessel-labels';
 import type { DataWarning, ZoneWarning } from './find-warnings';
 import type { VisibleWarnings } from './hold-warnings';
-import { formatCount } from '@/units/counts';
 
 const ZONE_NAMES: Record<ZoneKind, string> = { bow: 'Bow zone', 'stand-off': 'Stand-off zone' };
 const INSIDE_TITLES: Record<ZoneKind, string> = {

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { leaveScreen } from '@/ui/leave-screen';
 import { usePrompts } from '@/ratings/hooks/usePrompts';
 import { getWaveState } from '@/ratings/wave';
 import { useSpot } from '@/spots/hooks/useSpots';
 import { SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { EmptyState } from '@/ui/EmptyState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { Screen } from '@/ui/Screen';
 import { RatingForm } from './RatingForm';
 

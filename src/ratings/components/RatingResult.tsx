@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { leaveScreen } from '@/ui/leave-screen';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
 import type { Rating } from '@/ratings/hooks/useRatings';
 import { describeCorrectionChange, SCORE_SCALES } from '@/ratings/rating-text';
@@ -8,6 +7,7 @@ import type { Spot } from '@/spots/spot';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
 import { ReminderSwitch } from './ReminderSwitch';

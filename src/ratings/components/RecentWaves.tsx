@@ -16,10 +16,10 @@ import { useNow } from '@/time/useNow';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { RADII } from '@/ui/metrics';
 import { Section } from '@/ui/Section';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { RADII } from '@/ui/metrics';
 import { WaveRow } from './WaveRow';
 
 const COLLAPSED_ROW_COUNT = 4;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
 import { useServices } from '@/services/services';
-import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 
 /** Without these, a screen reader speaks the position as a percentage. */

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
-import { useTheme } from '@/ui/theme';
 import type { MapViewProps } from '@/services/map';
+import { useTheme } from '@/ui/theme';
 import { toBounds, toRegion } from './conversions';
 import { createGoogleMapStyle } from './google-map-style';
 

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { leaveScreen } from '@/ui/leave-screen';
 import { toApiError } from '@/api/api-error';
 import { useServices } from '@/services/services';
 import { createGpxFile } from '@/sessions/gpx';
 import type { TrackPoint } from '@/sessions/recording/track-storage';
 import type { SessionOverview, WakeMet } from '@/sessions/session';
 import { deleteSession } from '@/sessions/session-actions';
+import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { useTheme } from '@/ui/theme';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { leaveScreen } from '@/ui/leave-screen';
 import { isNotFoundError } from '@/api/api-error';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
 import { SummaryPage } from './SummaryPage';

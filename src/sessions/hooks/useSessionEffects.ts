@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
+import { subscribeToAccountDeletion } from '@/account/hooks/useAccount';
 import { getUserId } from '@/api/session';
 import { uploadsState } from '@/api/uploads/upload-store';
 import {
@@ -9,7 +10,6 @@ import {
 } from '@/sessions/recording/recording-store';
 import { deleteUnusedTracks } from '@/sessions/recording/track-storage';
 import { sessionUpload } from '@/sessions/session-uploads';
-import { subscribeToAccountDeletion } from '@/account/hooks/useAccount';
 
 /** Looks at every user's recordings and uploads, since a signed-out user's tracks must stay. */
 function isTrackInUse(sessionId: string): boolean {

@@ -1,8 +1,8 @@
 import { Canvas } from '@react-three/fiber';
 import { memo, type ReactElement } from 'react';
-import { useTheme } from '@/ui/theme';
 import { createShipModel, type ShipShape } from '@/ship-card/model/ship-model';
 import { createWaterMesh } from '@/ship-card/model/water-mesh';
+import { useTheme } from '@/ui/theme';
 
 // Nothing is imported from `three` itself: the bundle would then hold it twice.
 const DOUBLE_SIDE = 2;

@@ -3,8 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { type AccessibilityActionEvent, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { hasWake, type Vessel } from '@/vessels/vessel';
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { WakeRow } from '@/forecast/components/WakeRow';
+import { useShipArrivals } from '@/ship-card/hooks/useShipArrivals';
 import { useSpots } from '@/spots/hooks/useSpots';
 import { getTimeZone } from '@/time/time-zones';
 import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
+import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { RADII } from '@/ui/metrics';
 import { useUnitFormat } from '@/units/useUnits';
-import { useShipArrivals } from '@/ship-card/hooks/useShipArrivals';
 
 const ROW_HEIGHT = 68;
 

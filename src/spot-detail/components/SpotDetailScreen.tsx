@@ -5,12 +5,13 @@ import { describeFilters } from '@/alerts/alert-text';
 import { useHasAlerts } from '@/alerts/hooks/useAlerts';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
+import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
 import { deleteSpotWithUndo } from '@/spots/delete-with-undo';
 import { selectSpot, updateSpot, useSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { TideTile } from '@/tides/components/TideTile';
-import { MissingSpotState } from '@/spots/components/MissingSpotState';
+import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { RoundButton } from '@/ui/RoundButton';
@@ -20,7 +21,6 @@ import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 import { WindTile } from '@/wind/components/WindTile';
 import { SpotForecast } from './SpotForecast';
-import { leaveScreen } from '@/ui/leave-screen';
 
 export function SpotDetailScreen(): ReactElement {
   const spot = useSpot(useLocalSearchParams<{ id: string }>().id);

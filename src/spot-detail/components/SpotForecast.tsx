@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import { WakeRow } from '@/forecast/components/WakeRow';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
@@ -13,7 +14,6 @@ import { Section } from '@/ui/Section';
 import { useUnitFormat } from '@/units/useUnits';
 import { VESSEL_TYPE_LABELS } from '@/vessels/vessel-labels';
 import { NextWakeCard } from './NextWakeCard';
-import { openCoverageRequest } from '@/feedback/open-coverage-request';
 
 /** Keeps the tide and wind within reach at a spot beside a ferry route. */
 const COLLAPSED_WAKE_COUNT = 4;

@@ -8,16 +8,16 @@ import { useServices } from '@/services/services';
 import { usePurchase } from '@/subscription/hooks/usePurchase';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { Button } from '@/ui/Button';
+import { leaveScreen } from '@/ui/leave-screen';
+import { PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
-import { WakeIllustration } from '@/ui/WakeIllustration';
-import { PAGE_MARGIN } from '@/ui/metrics';
 import { usePageStyle } from '@/ui/usePageStyle';
+import { WakeIllustration } from '@/ui/WakeIllustration';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
-import { leaveScreen } from '@/ui/leave-screen';
 
 /** The picture takes the height that the offer leaves, within these limits. */
 const ILLUSTRATION_HEIGHTS = { min: 72, max: 260 };

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { StorePlan } from '@/services/billing';
 import { PLAN_DETAILS } from '@/subscription/plans';
 import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
-import { Touchable } from '@/ui/Touchable';
 import { RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 
 export const PLAN_OPTION_HEIGHT = 68;
 

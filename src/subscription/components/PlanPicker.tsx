@@ -7,8 +7,8 @@ import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { PLAN_DETAILS } from '@/subscription/plans';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { Skeleton } from '@/ui/Skeleton';
 import { RADII } from '@/ui/metrics';
+import { Skeleton } from '@/ui/Skeleton';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
 
 interface PlanPickerProps {

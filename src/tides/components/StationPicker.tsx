@@ -6,9 +6,9 @@ import type { Spot } from '@/spots/spot';
 import { ErrorState } from '@/ui/ErrorState';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { RADII } from '@/ui/metrics';
 import { Sheet } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
-import { RADII } from '@/ui/metrics';
 import { useUnitFormat } from '@/units/useUnits';
 
 interface StationPickerProps {

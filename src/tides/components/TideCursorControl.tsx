@@ -7,8 +7,8 @@ import type { TideTimeline } from '@/tides/tide-timeline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { formatLocalTime } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
-import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, getDueWakes, type Prediction } from '@/forecast/prediction';
+import { formatShipName } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import type { TideCursor } from '@/tides/hooks/useTideCursor';
 import { describeCurrent, describeExtreme, getTideReading } from '@/tides/tide-reading';
@@ -12,10 +13,9 @@ import { MINUTE_MS } from '@/time/durations';
 import { formatClockTime } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
+import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
-import { formatShipName } from '@/forecast/wake-text';
 
 /** About half the width of a wake's dot. */
 const WAKE_SNAP_MS = 15 * MINUTE_MS;

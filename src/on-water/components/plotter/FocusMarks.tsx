@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path, Polygon } from 'react-native-svg';
-import { useTheme } from '@/ui/theme';
 import type { Contact } from '@/on-water/geometry/contacts';
 import { addVectors, advancePosition, getVectorBearingDeg, getVectorMean } from '@/on-water/geometry/vectors';
 import { findEdgePoint, type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
+import { useTheme } from '@/ui/theme';
 import { PlotterLabel } from './PlotterLabel';
 
 /** Zoomed out further, the label is wider than the bow zone. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
-import { formatStopwatch, SECOND_MS } from '@/time/durations';
-import { useTheme } from '@/ui/theme';
 import { WARNING_HORIZON_S } from '@/on-water/geometry/contacts';
 import { scaleVector } from '@/on-water/geometry/vectors';
 import { type PlotterView, toScreenPoint } from '@/on-water/plotter-view';
 import type { Situation } from '@/on-water/situation';
 import type { ZoneWarning } from '@/on-water/warnings/find-warnings';
+import { formatStopwatch, SECOND_MS } from '@/time/durations';
+import { useTheme } from '@/ui/theme';
 import { PlotterLabel } from './PlotterLabel';
 
 const MEETING_LABEL_OFFSET_PT = 30;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import Svg, { Defs } from 'react-native-svg';
-import type { Size } from '@/services/map';
 import { getReachM } from '@/on-water/geometry/contacts';
 import { getVectorLength } from '@/on-water/geometry/vectors';
 import { getMetersPerPointAtLevel, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 import { type Area, createPlotterView, getViewRadiusPt } from '@/on-water/plotter-view';
 import type { Situation } from '@/on-water/situation';
 import type { ZoneWarning } from '@/on-water/warnings/find-warnings';
+import type { Size } from '@/services/map';
 import { FocusMarks } from './FocusMarks';
 import { OwnBoat } from './OwnBoat';
 import { PlotterShoreline } from './PlotterShoreline';

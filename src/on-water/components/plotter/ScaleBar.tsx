@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import type { PlotterView } from '@/on-water/plotter-view';
 import { useTheme } from '@/ui/theme';
 import { METERS_PER_FOOT } from '@/units/conversions';
 import { useUnitFormat, useUnits } from '@/units/useUnits';
-import type { PlotterView } from '@/on-water/plotter-view';
 import { PlotterLabel } from './PlotterLabel';
 
 /** In feet or meters. */

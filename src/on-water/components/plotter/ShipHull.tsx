@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Polygon } from 'react-native-svg';
-import { useTheme } from '@/ui/theme';
-import { VESSEL_COLORS } from '@/vessels/vessel';
 import { type Contact, hasUncertainPosition } from '@/on-water/geometry/contacts';
 import { type PlotterView, toSvgPoints } from '@/on-water/plotter-view';
+import { useTheme } from '@/ui/theme';
+import { VESSEL_COLORS } from '@/vessels/vessel';
 
 export function ShipHull({ view, contact }: { view: PlotterView; contact: Contact }): ReactElement {
   const theme = useTheme();

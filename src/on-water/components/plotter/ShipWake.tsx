@@ -2,10 +2,10 @@ import { range } from 'es-toolkit';
 import { lineInterpolate } from 'geometric';
 import type { ReactElement } from 'react';
 import { G, Path, Polygon, Polyline } from 'react-native-svg';
-import { useTheme } from '@/ui/theme';
 import type { Contact } from '@/on-water/geometry/contacts';
 import { getVectorLength, scaleVector, type Vector, ZERO_VECTOR } from '@/on-water/geometry/vectors';
 import { type PlotterView, toSvgPoints } from '@/on-water/plotter-view';
+import { useTheme } from '@/ui/theme';
 
 const CREST_SPACING_PT = 52;
 const CREST_LENGTH_PT = 18;

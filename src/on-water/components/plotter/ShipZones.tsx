@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, Line, Pattern, Polygon } from 'react-native-svg';
-import { useTheme } from '@/ui/theme';
 import type { Contact } from '@/on-water/geometry/contacts';
 import { type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
+import { useTheme } from '@/ui/theme';
 
 const HATCH_PATTERN_ID = 'zoneHatch';
 

@@ -1,9 +1,9 @@
 import { minBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Polygon } from 'react-native-svg';
-import { useTheme } from '@/ui/theme';
 import { getVectorLength, getVectorMean, type Vector } from '@/on-water/geometry/vectors';
 import { type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
+import { useTheme } from '@/ui/theme';
 import { PlotterLabel } from './PlotterLabel';
 
 /** Zoomed out further, the label would cover more than its band. */
