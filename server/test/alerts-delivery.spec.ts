@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { insertSubscribers } from '../dev/push/insert-subscribers.js';
+import { RULE_PAGE_SIZE } from '../src/alerts/alert-scheduler.js';
 import { AlertRecord } from '../src/alerts/alert-record.entity.js';
 import { AlertScheduler } from '../src/alerts/alert-scheduler.js';
 import { RECEIPT_DELAY_MS, RECEIPT_RETENTION_MS, RECORD_RETENTION_MS } from '../src/alerts/alerts-cleanup.js';
@@ -54,11 +55,11 @@ describe('gateway failures', () => {
 describe('many alerts at once', () => {
   it('sends each once across several pages and batches', async () => {
     const { server, sender, injectShip } = await startAlertScenario();
-    await insertSubscribers(server, Array(1200).fill(OPEN_WATER));
+    await insertSubscribers(server, Array(RULE_PAGE_SIZE).fill(OPEN_WATER));
     await injectShip(15);
     await server.runCycle();
     const tokens = sender.messages.map(({ token }) => token);
-    expect([tokens.length, new Set(tokens).size]).toEqual([1201, 1201]);
+    expect([tokens.length, new Set(tokens).size]).toEqual([RULE_PAGE_SIZE + 1, RULE_PAGE_SIZE + 1]);
   });
 });
 

@@ -1,9 +1,9 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { chunk } from 'es-toolkit';
 import { DataSource } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 import { Clock } from '../common/clock.js';
+import { forEachInSlices } from '../common/event-loop.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { ForecastService } from '../forecast/forecast.service.js';
 import type { ForecastTarget } from '../forecast/predictions.js';
@@ -20,9 +20,8 @@ import { PushSender } from './push-sender.js';
 
 const ALERT_CYCLE_INTERVAL_MS = 15 * SECOND_MS;
 const DELIVERY_INTERVAL_MS = SECOND_MS;
-const PAGE_SIZE = 500;
-/** Spots forecast between two turns of the event loop. */
-const FORECAST_BATCH_SIZE = 50;
+export const RULE_PAGE_SIZE = 4000;
+const TRANSACTION_RULE_COUNT = 500;
 
 type ActiveRule = AlertRule & ForecastTarget & Pick<DueSpot, 'mutedMmsis' | 'installationIds'>;
 
@@ -66,15 +65,25 @@ export class AlertScheduler implements OnModuleInit {
     let lastSpotId: string | undefined = NIL_UUID;
     while (lastSpotId && !signal.aborted) {
       const rules = await this.findActiveRules(lastSpotId);
-      const nowMs = this.clock.getTimeMs();
-      const dueSpots: DueSpot[] = [];
-      for (const batch of chunk(rules, FORECAST_BATCH_SIZE)) {
-        dueSpots.push(...batch.flatMap((rule) => this.findDueSpot(rule, nowMs) ?? []));
-        await yieldToEventLoop();
+      lastSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;
+      // Neighbouring spots read the same tracks, which then stay in the processor's cache.
+      for (const batch of chunk(
+        rules.toSorted((a, b) => a.lat - b.lat),
+        TRANSACTION_RULE_COUNT,
+      )) {
+        await this.applyRules(batch);
       }
-      if (dueSpots.length > 0) await this.recorder.recordAlerts(dueSpots, nowMs);
-      lastSpotId = rules[PAGE_SIZE - 1]?.spotId;
     }
+  }
+
+  private async applyRules(rules: ActiveRule[]): Promise<void> {
+    const nowMs = this.clock.getTimeMs();
+    const dueSpots: DueSpot[] = [];
+    await forEachInSlices(rules, (rule) => {
+      const dueSpot = this.findDueSpot(rule, nowMs);
+      if (dueSpot) dueSpots.push(dueSpot);
+    });
+    if (dueSpots.length > 0) await this.recorder.recordAlerts(dueSpots, nowMs);
   }
 
   /** Leaves out the rules that a lapse has paused, and those with no device to receive a push. */
@@ -88,7 +97,7 @@ export class AlertScheduler implements OnModuleInit {
        LATERAL (SELECT array_agg(installation_id) AS ids FROM push_devices WHERE ${IS_SPOT_DEVICE_SQL}) AS devices
        WHERE spot_id > $1 AND spots.id > $1 AND devices.ids IS NOT NULL AND EXISTS (
          SELECT FROM entitlements WHERE expires_at > $2 AND ${createOwnedBySql('entitlements', SPOT_OWNER_SQL)})
-       ORDER BY spot_id LIMIT ${PAGE_SIZE}`,
+       ORDER BY spot_id LIMIT ${RULE_PAGE_SIZE}`,
       [afterSpotId, new Date(this.clock.getTimeMs())],
     );
   }

@@ -8,8 +8,13 @@ export function createConnectionOptions(databaseUrl: string): DataSourceOptions 
     type: 'postgres',
     url: databaseUrl,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    // Ends the queries that wait on a database host that has vanished without closing its connections.
-    extra: { keepAlive: true, keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS },
+    extra: {
+      // Ends the queries that wait on a database host that has vanished without closing its connections.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+      // PostgreSQL would spend four times as long compiling the alert queries as running them.
+      options: '-c jit=off',
+    },
     uuidExtension: 'pgcrypto',
     installExtensions: false,
   };
