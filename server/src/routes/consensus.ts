@@ -6,6 +6,7 @@ import { getWakeDelayS, MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
 import type { Continuation } from './continuation.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
 import { toObservedPoint, getTravelTimeMs, type PredictedPoint } from './route-prediction.js';
+import { removeSpeedTrend } from './speed-regression.js';
 import {
   getEffectiveCount,
   getQuantileMean,
@@ -106,19 +107,20 @@ function createPoint(
   const allTimings = votes.map(({ continuation, point, weight }) => ({
     value: point.timeMs - startMs,
     speedKn: point.speedKn,
+    logSpeedRatio: continuation.logSpeedRatio,
     weight: continuation.isTimed ? weight : weight * untimedShare,
   }));
   // A prediction matters only if the vessel makes a wake here, and those that are slowing for a berth would make it late.
   const wakeTimings = allTimings.filter(({ speedKn }) => speedKn >= MIN_WAKE_SPEED_KN);
   const isMakingWake = getTotalWeight(wakeTimings) >= parameters.minWakeShare * getTotalWeight(allTimings);
-  const timings = (isMakingWake ? wakeTimings : allTimings).sort((a, b) => a.value - b.value);
+  const timings = removeSpeedTrend(isMakingWake ? wakeTimings : allTimings).sort((a, b) => a.value - b.value);
 
   const speedKn = getWeightedMean(timings, (timing) => timing.speedKn);
   // The vote can move back in time when a slow continuation drops out.
   const earliestTimeMs =
     previous.timeMs + getTravelTimeMs(ROUTE_PARAMETERS.stepM, 2 * Math.max(speedKn, MIN_WAKE_SPEED_KN));
   const timeMs = Math.max(
-    startMs + getQuantileMean(timings, parameters.trimQuantile, 1 - parameters.trimQuantile),
+    startMs + getQuantileMean(timings, parameters.fromTimeQuantile, parameters.toTimeQuantile),
     earliestTimeMs,
   );
   const offsetM = Math.sqrt(getWeightedMean(votes, (vote) => vote.offsetM ** 2));

@@ -23,6 +23,8 @@ export interface Continuation {
   /** One point for each step of distance after the fix. */
   points: TrackPoint[];
   weight: number;
+  /** That of the match. */
+  logSpeedRatio: number;
   isTimed: boolean;
   /** Whether the voyage ends at the last point. If not, only the record ends, which says nothing about the vessel. */
   endsVoyage: boolean;
@@ -30,8 +32,8 @@ export interface Continuation {
 
 /** Follows the matched transit, starting with the vessel's own speed and offset and fading to those of the transit. */
 export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler: CheapRuler): Continuation {
-  const { transit, point: start, weight } = match;
-  const continuation: Continuation = { points: [], weight, isTimed: isTimed(transit), endsVoyage: false };
+  const { transit, point: start, weight, logSpeedRatio } = match;
+  const continuation: Continuation = { points: [], weight, logSpeedRatio, isTimed: isTimed(transit), endsVoyage: false };
   let startSpeedRatio = clamp(
     fix.speedKn / start.speedKn,
     1 / parameters.maxSpeedRatio,
@@ -80,7 +82,8 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
  * and the vessel's present one (`presentRatio`), or a transit that was still accelerating would be exaggerated.
  */
 function getSpeedRatio(startRatio: number, elapsedMs: number, presentRatio: number): number {
-  const share = getRemainingShare(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedShare);
+  // A speed in slow water, such as near a berth, says less about the speed in fast water.
+  const share = Math.min(1, presentRatio) * getRemainingShare(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedShare);
   return clamp(
     interpolate(1, startRatio, share),
     Math.min(1, presentRatio) / parameters.maxSpeedOvershootRatio,

@@ -27,16 +27,20 @@ export const ROUTE_PARAMETERS = {
     pastOffsetScaleM: 1000,
     courseScaleDeg: 15,
     logSpeedScale: 0.2,
+    logAccelerationScale: 0.12,
     logLengthScale: 0.4,
 
     unknownLengthCost: 2,
     otherVesselCost: 4,
     otherTypeCost: 1,
-    untimedCost: 2,
+    untimedCost: 6,
+    /** A transit of the last few hours met the same current, wind and traffic. An older one approaches this cost. */
+    maxAgeCost: 6,
+    ageDecayMs: 3 * HOUR_MS,
     /** Sparse fixes cut corners and blur the speed. */
     costPerFixIntervalMin: 0.3,
     /** The weight of a match is (1 + cost / costScale) to the power of minus `weightExponent`. */
-    costScale: 4,
+    costScale: 2,
     weightExponent: 4.5,
   },
 
@@ -57,22 +61,32 @@ export const ROUTE_PARAMETERS = {
     /** The route ends where less than this share of the weight still follows it. */
     minSupport: 0.4,
     /** With this share of the weight at wake speed, only that share sets time and speed. */
-    minWakeShare: 0.35,
+    minWakeShare: 0.5,
     /** Untimed routes vote for the present speed, which soon says less than timed transits do. */
     untimedTimingShare: 0.5,
     untimedTimingDecayMs: 30 * MINUTE_MS,
-    /** The time is the mean of the votes between this quantile and its mirror. */
-    trimQuantile: 0.35,
+    /** The time is the mean of the votes between these quantiles. Delays skew the votes, so their mode is early. */
+    fromTimeQuantile: 0.31,
+    toTimeQuantile: 0.61,
+  },
+
+  speedRegression: {
+    /** Where the log speed ratios of the votes spread by less than this, their slope is mostly noise and shrinks. */
+    minSpread: 0.04,
+    /** A vote counts as at most this share away from the mean time, so that one long stop does not set the slope. */
+    maxDeviationShare: 0.2,
+    /** Limits the relative change of time for each relative change of speed. */
+    maxSlope: 0.5,
   },
 
   /** Terms of the arrival window's half width, fitted so that it holds about 80% of arrivals. */
   uncertainty: {
     timeSpreadFactor: 1.1,
     offsetSpreadFactor: 0.7,
-    elapsedShare: 0.012,
+    elapsedShare: 0.02,
     singleVoteElapsedShare: 0.24,
     /** An error in the speed at the pass changes the time that the wake travels. */
-    wakeDelayShare: 0.06,
+    wakeDelayShare: 0.04,
     deadReckoningElapsedShare: 0.25,
   },
 

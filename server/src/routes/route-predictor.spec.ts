@@ -99,6 +99,14 @@ describe('RoutePredictor', () => {
     expect(getPassMinutes(route)).toEqual([40]);
   });
 
+  it('prefers the branch that a ship took an hour ago to those of earlier days', () => {
+    const recentTransit = recordVoyages([DOGLEG], { mmsi: 2000, startMs: -60 * MINUTE_MS });
+
+    const route = predictRoute([...recordVoyages([WESTWARD_DOGLEG, WESTWARD_DOGLEG]), ...recentTransit]);
+
+    expect(getPassMinutes(route)).toEqual([40]);
+  });
+
   it('ends where most transits berthed', () => {
     const berthing = [DOGLEG[0]!, { cog: 0, sog: 0, minutes: 2 }];
 

@@ -19,8 +19,8 @@ import { isTimed, type Transit } from './transit.js';
 const { matching } = ROUTE_PARAMETERS;
 /** A vessel's own transit this close to now is the one that it is still making. */
 const OWN_TRANSIT_MIN_AGE_MS = 10 * MINUTE_MS;
-/** Keeps a route that only much smaller or larger vessels took from counting for nothing. */
-const MAX_LENGTH_COST = 9;
+/** Keeps a transit that differs greatly in length or acceleration alone from counting for nothing. */
+const MAX_DIFFERENCE_COST = 9;
 
 /** The vessel whose route is predicted. */
 export interface RouteSubject extends VesselKind {
@@ -33,6 +33,8 @@ export interface RouteSubject extends VesselKind {
 export interface TransitMatch extends TransitVisit {
   /** The point of the transit that lies abeam of the subject. */
   point: TrackPoint;
+  /** Of the subject's speed to the transit's at `point`. 0 for an untimed route. */
+  logSpeedRatio: number;
   weight: number;
 }
 
@@ -93,10 +95,7 @@ function createMatch(
     ruler.bearing(toLonLat(from), toLonLat(to)),
     fix.courseDeg,
   );
-  // The added speed keeps the ratio of two slow vessels from exaggerating their difference.
-  const logSpeedRatio = isTimed(transit)
-    ? Math.log((fix.speedKn + MIN_UNDER_WAY_SPEED_KN) / (point.speedKn + MIN_UNDER_WAY_SPEED_KN))
-    : 0;
+  const logSpeedRatio = isTimed(transit) ? getLogSpeedRatio(fix, point) : 0;
   if (
     offsetM > matching.maxOffsetM ||
     courseDifferenceDeg > matching.maxCourseDifferenceDeg ||
@@ -114,15 +113,32 @@ function createMatch(
     (courseDifferenceDeg / matching.courseScaleDeg) ** 2 +
     (logSpeedRatio / matching.logSpeedScale) ** 2 +
     (isTimed(transit)
-      ? (matching.costPerFixIntervalMin * (to.timeMs - from.timeMs)) / MINUTE_MS
+      ? (matching.costPerFixIntervalMin * (to.timeMs - from.timeMs)) / MINUTE_MS + getAgeCost(fix.timeMs - point.timeMs) + (pastPoint ? getAccelerationCost(subject, point, pastPoint) : 0)
       : matching.untimedCost) +
     getVesselCost(subject, transit);
   return {
     transit,
     segmentIndex,
     point,
+    logSpeedRatio,
     weight: (1 + cost / matching.costScale) ** -matching.weightExponent,
   };
+}
+
+/** The added speed keeps the ratio of two slow vessels from exaggerating their difference. */
+function getLogSpeedRatio(point: TrackPoint, reference: TrackPoint): number {
+  return Math.log((point.speedKn + MIN_UNDER_WAY_SPEED_KN) / (reference.speedKn + MIN_UNDER_WAY_SPEED_KN));
+}
+
+/** `ageMs` is negative when a backtest's history is later than its test. */
+function getAgeCost(ageMs: number): number {
+  return matching.maxAgeCost * (1 - Math.exp(-Math.abs(ageMs) / matching.ageDecayMs));
+}
+
+/** Compares the subject's recent change of speed with the transit's from `pastPoint` to `point`. */
+function getAccelerationCost({ fix, past }: RouteSubject, point: TrackPoint, pastPoint: TrackPoint): number {
+  const difference = getLogSpeedRatio(fix, past.point) - getLogSpeedRatio(point, pastPoint);
+  return Math.min(MAX_DIFFERENCE_COST, (difference / matching.logAccelerationScale) ** 2);
 }
 
 function getVesselCost(subject: RouteSubject, transit: Transit): number {
@@ -131,7 +147,7 @@ function getVesselCost(subject: RouteSubject, transit: Transit): number {
     subject.lengthM === null || transit.lengthM === null
       ? matching.unknownLengthCost
       : Math.min(
-          MAX_LENGTH_COST,
+          MAX_DIFFERENCE_COST,
           (Math.log(subject.lengthM / transit.lengthM) / matching.logLengthScale) ** 2,
         );
   return matching.otherVesselCost + lengthCost + (transit.type === subject.type ? 0 : matching.otherTypeCost);
