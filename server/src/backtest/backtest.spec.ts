@@ -21,7 +21,7 @@ const INPUT: BacktestInput = {
 
 describe('runBacktest', () => {
   it('scores a ship that repeats the history as accurate at every lead', () => {
-    const perfectScore = { passCount: 1, accurateShare: 1, recall: 1, precision: 1, windowShare: 1 };
+    const perfectScore = { passCount: 1, accurateFraction: 1, recall: 1, precision: 1, windowFraction: 1 };
 
     expect(runBacktest(INPUT).routePrediction.scores).toEqual([perfectScore, perfectScore, perfectScore]);
   });

@@ -7,11 +7,11 @@ import type { LeadScore, TruePass } from './scoring.js';
 
 const LABEL_WIDTH = 34;
 const VALUE_WIDTH = 26;
-const SHARE_LABELS: [keyof LeadScore, string][] = [
-  ['accurateShare', 'Within 2 min'],
+const FRACTION_LABELS: [keyof LeadScore, string][] = [
+  ['accurateFraction', 'Within 2 min'],
   ['recall', 'Recall'],
   ['precision', 'Precision'],
-  ['windowShare', 'Inside the window'],
+  ['windowFraction', 'Inside the window'],
 ];
 
 export function formatReport({ truePasses, deadReckoning, routePrediction }: BacktestResult): string {
@@ -24,7 +24,7 @@ export function formatReport({ truePasses, deadReckoning, routePrediction }: Bac
       method === deadReckoning ? 'Dead reckoning' : 'Route prediction',
     ),
     formatRow('Passes scored', ({ scores }) => scores.map(({ passCount }) => passCount).join(' / ')),
-    ...SHARE_LABELS.map(([key, label]) =>
+    ...FRACTION_LABELS.map(([key, label]) =>
       formatRow(
         label,
         ({ scores }) => `${scores.map((score) => formatNumber(100 * score[key])).join(' / ')}%`,

@@ -21,11 +21,11 @@ export interface TruePass {
 /** Each share is NaN when nothing was counted. */
 export interface LeadScore {
   passCount: number;
-  accurateShare: number;
+  accurateFraction: number;
   recall: number;
   precision: number;
   /** Of the recalled passes that still lay ahead, the share that arrived inside the window. */
-  windowShare: number;
+  windowFraction: number;
 }
 
 export function findTruePasses(reports: readonly Vessel[], spots: readonly BacktestSpot[]): TruePass[] {
@@ -56,16 +56,16 @@ export function scoreLead(
   );
   return {
     passCount: outcomes.length,
-    accurateShare: getShare(outcomes, ({ errorMs }) => errorMs <= ACCURATE_ERROR_MS),
-    recall: getShare(outcomes, ({ errorMs }) => errorMs <= RECALLED_ERROR_MS),
-    precision: getShare(samples, ({ mmsi, prediction }) =>
+    accurateFraction: getFraction(outcomes, ({ errorMs }) => errorMs <= ACCURATE_ERROR_MS),
+    recall: getFraction(outcomes, ({ errorMs }) => errorMs <= RECALLED_ERROR_MS),
+    precision: getFraction(samples, ({ mmsi, prediction }) =>
       (truePassesByMmsi[mmsi] ?? []).some(
         ({ spot, pass }) =>
           spot === prediction.spot &&
           Math.abs(pass.arrivalTimeMs - prediction.arrivalTimeMs) <= CAME_TRUE_ERROR_MS,
       ),
     ),
-    windowShare: getShare(
+    windowFraction: getFraction(
       outcomes.filter(({ errorMs, uncertaintyMs }) => errorMs <= RECALLED_ERROR_MS && uncertaintyMs > 0),
       ({ errorMs, uncertaintyMs }) => errorMs <= uncertaintyMs,
     ),
@@ -129,6 +129,6 @@ function isScored(report: Vessel, timeMs: number): boolean {
   return timeMs - report.timeMs < MAX_REPORT_AGE_MS && (report.sog ?? 0) >= MIN_UNDER_WAY_SPEED_KN;
 }
 
-function getShare<Item>(items: readonly Item[], isCounted: (item: Item) => boolean): number {
+function getFraction<Item>(items: readonly Item[], isCounted: (item: Item) => boolean): number {
   return items.filter(isCounted).length / items.length;
 }

@@ -102,17 +102,17 @@ function createPoint(
   previous: PredictedPoint,
   startMs: number,
 ): PredictedPoint {
-  const untimedShare =
-    parameters.untimedTimingShare * Math.exp(-(previous.timeMs - startMs) / parameters.untimedTimingDecayMs);
+  const untimedFraction =
+    parameters.untimedTimingFraction * Math.exp(-(previous.timeMs - startMs) / parameters.untimedTimingDecayMs);
   const allTimings = votes.map(({ continuation, point, weight }) => ({
     value: point.timeMs - startMs,
     speedKn: point.speedKn,
     logSpeedRatio: continuation.logSpeedRatio,
-    weight: continuation.isTimed ? weight : weight * untimedShare,
+    weight: continuation.isTimed ? weight : weight * untimedFraction,
   }));
   // A prediction matters only if the vessel makes a wake here, and those that are slowing for a berth would make it late.
   const wakeTimings = allTimings.filter(({ speedKn }) => speedKn >= MIN_WAKE_SPEED_KN);
-  const isMakingWake = getTotalWeight(wakeTimings) >= parameters.minWakeShare * getTotalWeight(allTimings);
+  const isMakingWake = getTotalWeight(wakeTimings) >= parameters.minWakeFraction * getTotalWeight(allTimings);
   const timings = removeSpeedTrend(isMakingWake ? wakeTimings : allTimings).sort((a, b) => a.value - b.value);
 
   const speedKn = getWeightedMean(timings, (timing) => timing.speedKn);
@@ -146,6 +146,6 @@ function getUncertaintyMs(
   return (
     uncertainty.timeSpreadFactor * halfQuartileRangeMs +
     uncertainty.offsetSpreadFactor * offsetDelayMs +
-    (uncertainty.elapsedShare + uncertainty.singleVoteElapsedShare / getEffectiveCount(timings)) * elapsedMs
+    (uncertainty.elapsedFraction + uncertainty.singleVoteElapsedFraction / getEffectiveCount(timings)) * elapsedMs
   );
 }

@@ -63,11 +63,11 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
       elapsedMs += getTravelTimeMs(ROUTE_PARAMETERS.stepM, speedKn);
     }
 
-    const offsetShare = getRemainingShare(elapsedMs, parameters.offsetDecayMs, parameters.lastingOffsetShare);
+    const offsetFraction = getRemainingFraction(elapsedMs, parameters.offsetDecayMs, parameters.lastingOffsetFraction);
     continuation.points.push({
       timeMs: fix.timeMs + elapsedMs,
-      lat: sample.lat + (fix.lat - start.lat) * offsetShare,
-      lon: sample.lon + (fix.lon - start.lon) * offsetShare,
+      lat: sample.lat + (fix.lat - start.lat) * offsetFraction,
+      lon: sample.lon + (fix.lon - start.lon) * offsetFraction,
       speedKn,
     });
     if (elapsedMs > DURATION_MARGIN_RATIO * ROUTE_PARAMETERS.durationMs) return continuation;
@@ -83,17 +83,17 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
  */
 function getSpeedRatio(startRatio: number, elapsedMs: number, presentRatio: number): number {
   // A speed in slow water, such as near a berth, says less about the speed in fast water.
-  const share = Math.min(1, presentRatio) * getRemainingShare(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedShare);
+  const fraction = Math.min(1, presentRatio) * getRemainingFraction(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedFraction);
   return clamp(
-    interpolate(1, startRatio, share),
+    interpolate(1, startRatio, fraction),
     Math.min(1, presentRatio) / parameters.maxSpeedOvershootRatio,
     Math.max(1, presentRatio) * parameters.maxSpeedOvershootRatio,
   );
 }
 
-/** Decays from 1 to `lastingShare`. */
-function getRemainingShare(elapsedMs: number, decayMs: number, lastingShare: number): number {
-  return interpolate(lastingShare, 1, Math.exp(-elapsedMs / decayMs));
+/** Decays from 1 to `lastingFraction`. */
+function getRemainingFraction(elapsedMs: number, decayMs: number, lastingFraction: number): number {
+  return interpolate(lastingFraction, 1, Math.exp(-elapsedMs / decayMs));
 }
 
 /** An untimed ferry route is one crossing, which does not tell whether the ferry sails again. */

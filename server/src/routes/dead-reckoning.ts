@@ -16,7 +16,7 @@ export function predictByDeadReckoning(fix: MovingFix, findLandfall: LandfallFin
     lat,
     lon,
     speedKn: fix.speedKn,
-    uncertaintyMs: ROUTE_PARAMETERS.uncertainty.deadReckoningElapsedShare * elapsedMs,
+    uncertaintyMs: ROUTE_PARAMETERS.uncertainty.deadReckoningElapsedFraction * elapsedMs,
   });
 
   const points = [createPoint(fix, 0)];

@@ -50,7 +50,7 @@ export class RouteLibrary {
     }
   }
 
-  /** Returns the visits to the cell of `position` and its neighbours, in the two sectors nearest to `courseDeg`. */
+  /** Returns the visits to the cell of `position` and its neighbors, in the two sectors nearest to `courseDeg`. */
   findVisits(position: Coordinate, courseDeg: number, kind: VesselKind): TransitVisit[] {
     const visits: TransitVisit[] = [];
     for (const lat of [position.lat - CELL_HEIGHT_DEG, position.lat, position.lat + CELL_HEIGHT_DEG]) {

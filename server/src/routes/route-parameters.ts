@@ -49,9 +49,9 @@ export const ROUTE_PARAMETERS = {
     maxSpeedRatio: 2,
     speedDecayMs: 30 * MINUTE_MS,
     /** The share of the speed difference that never decays, because a fast ship stays somewhat fast. */
-    lastingSpeedShare: 0.35,
+    lastingSpeedFraction: 0.35,
     offsetDecayMs: 6 * MINUTE_MS,
-    lastingOffsetShare: 0.1,
+    lastingOffsetFraction: 0.1,
   },
 
   consensus: {
@@ -61,9 +61,9 @@ export const ROUTE_PARAMETERS = {
     /** The route ends where less than this share of the weight still follows it. */
     minSupport: 0.4,
     /** With this share of the weight at wake speed, only that share sets time and speed. */
-    minWakeShare: 0.5,
+    minWakeFraction: 0.5,
     /** Untimed routes vote for the present speed, which soon says less than timed transits do. */
-    untimedTimingShare: 0.5,
+    untimedTimingFraction: 0.5,
     untimedTimingDecayMs: 30 * MINUTE_MS,
     /** The time is the mean of the votes between these quantiles. Delays skew the votes, so their mode is early. */
     fromTimeQuantile: 0.31,
@@ -74,7 +74,7 @@ export const ROUTE_PARAMETERS = {
     /** Where the log speed ratios of the votes spread by less than this, their slope is mostly noise and shrinks. */
     minSpread: 0.04,
     /** A vote counts as at most this share away from the mean time, so that one long stop does not set the slope. */
-    maxDeviationShare: 0.2,
+    maxDeviationFraction: 0.2,
     /** Limits the relative change of time for each relative change of speed. */
     maxSlope: 0.5,
   },
@@ -83,11 +83,11 @@ export const ROUTE_PARAMETERS = {
   uncertainty: {
     timeSpreadFactor: 1.1,
     offsetSpreadFactor: 0.7,
-    elapsedShare: 0.02,
-    singleVoteElapsedShare: 0.24,
+    elapsedFraction: 0.02,
+    singleVoteElapsedFraction: 0.24,
     /** An error in the speed at the pass changes the time that the wake travels. */
-    wakeDelayShare: 0.04,
-    deadReckoningElapsedShare: 0.25,
+    wakeDelayFraction: 0.04,
+    deadReckoningElapsedFraction: 0.25,
   },
 
   /** A route stands while the vessel keeps within these limits of it, so that noise does not move the times. */

@@ -25,8 +25,8 @@ const MIN_DEPARTURE_MS = 2 * MINUTE_MS;
 const MIN_STOP_STEP_MS = 5 * MINUTE_MS;
 /** A ferry that has been stopped for longer has tied up. */
 const MAX_TURNAROUND_MS = 45 * MINUTE_MS;
-/** A ferry that is slower, and matches no transit, is manoeuvring at a terminal. */
-const MAX_MANOEUVRING_SPEED_KN = 8;
+/** A ferry that is slower, and matches no transit, is maneuvering at a terminal. */
+const MAX_MANEUVERING_SPEED_KN = 8;
 
 export class RoutePredictor {
   constructor(
@@ -112,11 +112,11 @@ function findPast(track: readonly TrackPoint[], fix: MovingFix): RouteSubject['p
 }
 
 function isTurningAround(vessel: Vessel, track: readonly TrackPoint[]): boolean {
-  const lastFastPoint = track.findLast(({ speedKn }) => speedKn >= MAX_MANOEUVRING_SPEED_KN);
+  const lastFastPoint = track.findLast(({ speedKn }) => speedKn >= MAX_MANEUVERING_SPEED_KN);
   return (
     isShuttle(vessel) &&
     vessel.sog !== null &&
-    vessel.sog < MAX_MANOEUVRING_SPEED_KN &&
+    vessel.sog < MAX_MANEUVERING_SPEED_KN &&
     lastFastPoint !== undefined &&
     vessel.timeMs - lastFastPoint.timeMs <= MAX_TURNAROUND_MS
   );

@@ -23,7 +23,7 @@ export function removeSpeedTrend(timings: readonly Timing[]): Timing[] {
   const covariance = getWeightedMean(
     timings,
     ({ logSpeedRatio, value }) =>
-      (logSpeedRatio - meanLogRatio) * clamp(value / meanMs - 1, -parameters.maxDeviationShare, parameters.maxDeviationShare),
+      (logSpeedRatio - meanLogRatio) * clamp(value / meanMs - 1, -parameters.maxDeviationFraction, parameters.maxDeviationFraction),
   );
   const slope = clamp(covariance / (variance + parameters.minSpread ** 2), -parameters.maxSlope, parameters.maxSlope);
   return timings.map(({ value, speedKn, logSpeedRatio, weight }) => ({
