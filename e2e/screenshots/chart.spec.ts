@@ -7,7 +7,8 @@ const MINUTE_MS = 60_000;
 const SPOTS = [WEST_POINT, ALKI_BEACH];
 
 test.describe('with the sample fleet', () => {
-  test.use({ hasSampleData: true });
+  // A container ship is next at this time.
+  test.use({ hasSampleData: true, startTime: '2027-01-10T22:24:00Z' });
 
   test('chart', async ({ app, page }) => {
     await app.open('/', { spots: SPOTS });

@@ -4,7 +4,6 @@ import { describe, expect, it, vi } from 'vitest';
 import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { MINUTE_MS } from '../src/common/units.js';
 import { Rating } from '../src/ratings/rating.entity.js';
-import { VesselHistory } from '../src/vessels/vessel-history.js';
 import { addSpot, createInstallation, signUp } from './support/accounts.js';
 import { addDevice, addRule, OPEN_WATER } from './support/alerts.js';
 import { startDatabaseProxy } from './support/database-proxy.js';
@@ -80,8 +79,7 @@ describe('a restart of PostgreSQL', () => {
 
     const { mmsi } = await server.injectShip(PASSING_SHIP);
 
-    const nowMs = server.clock.timeMs;
-    expect(await server.app.get(VesselHistory).findTrack(mmsi, nowMs, nowMs)).toMatchObject({ mmsi });
+    expect(await server.dataSource.query('SELECT mmsi FROM vessel_fixes')).toContainEqual({ mmsi });
   });
 
   it('is followed by one push for an alert that fell due during it', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SpotListScreen } from '@/spot-list/components/SpotListScreen';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { Toast } from '@/ui/Toast';
@@ -18,7 +18,8 @@ async function chooseMenuItem(spotName: string, item: string) {
     ),
   });
   fireEvent.press(await screen.findByRole('button', { name: `Options for ${spotName}` }));
-  fireEvent.press(await screen.findByRole('button', { name: item }));
+  const menuItem = await screen.findByRole('button', { name: item });
+  await act(async () => fireEvent.press(menuItem));
 }
 
 function expectSpotNames(names: string[]) {

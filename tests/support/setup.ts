@@ -24,9 +24,13 @@ queryClient.setDefaultOptions({
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
 
-beforeEach(async () => {
+async function resetDevice() {
   queryClient.clear();
   await flushWrites();
   await AsyncStorage.clear();
   await loadStores();
-});
+}
+
+beforeEach(resetDevice);
+// An upload left in the queue would be retried forever, which keeps Jest from exiting.
+afterAll(resetDevice);
