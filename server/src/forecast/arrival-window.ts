@@ -10,6 +10,7 @@ export function getArrivalUncertaintyMs(points: readonly PredictedPoint[], pass:
   const fraction = (pass.point.timeMs - from.timeMs) / (to.timeMs - from.timeMs);
   const passUncertaintyMs = interpolate(from.uncertaintyMs, to.uncertaintyMs, fraction);
   return (
-    passUncertaintyMs + ROUTE_PARAMETERS.uncertainty.wakeDelayFraction * (pass.arrivalTimeMs - pass.point.timeMs)
+    passUncertaintyMs +
+    ROUTE_PARAMETERS.uncertainty.wakeDelayFraction * (pass.arrivalTimeMs - pass.point.timeMs)
   );
 }

@@ -103,7 +103,8 @@ function createPoint(
   startMs: number,
 ): PredictedPoint {
   const untimedFraction =
-    parameters.untimedTimingFraction * Math.exp(-(previous.timeMs - startMs) / parameters.untimedTimingDecayMs);
+    parameters.untimedTimingFraction *
+    Math.exp(-(previous.timeMs - startMs) / parameters.untimedTimingDecayMs);
   const allTimings = votes.map(({ continuation, point, weight }) => ({
     value: point.timeMs - startMs,
     speedKn: point.speedKn,
@@ -146,6 +147,7 @@ function getUncertaintyMs(
   return (
     uncertainty.timeSpreadFactor * halfQuartileRangeMs +
     uncertainty.offsetSpreadFactor * offsetDelayMs +
-    (uncertainty.elapsedFraction + uncertainty.singleVoteElapsedFraction / getEffectiveCount(timings)) * elapsedMs
+    (uncertainty.elapsedFraction + uncertainty.singleVoteElapsedFraction / getEffectiveCount(timings)) *
+      elapsedMs
   );
 }

@@ -33,7 +33,13 @@ export interface Continuation {
 /** Follows the matched transit, starting with the vessel's own speed and offset and fading to those of the transit. */
 export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler: CheapRuler): Continuation {
   const { transit, point: start, weight, logSpeedRatio } = match;
-  const continuation: Continuation = { points: [], weight, logSpeedRatio, isTimed: isTimed(transit), endsVoyage: false };
+  const continuation: Continuation = {
+    points: [],
+    weight,
+    logSpeedRatio,
+    isTimed: isTimed(transit),
+    endsVoyage: false,
+  };
   let startSpeedRatio = clamp(
     fix.speedKn / start.speedKn,
     1 / parameters.maxSpeedRatio,
@@ -63,7 +69,11 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
       elapsedMs += getTravelTimeMs(ROUTE_PARAMETERS.stepM, speedKn);
     }
 
-    const offsetFraction = getRemainingFraction(elapsedMs, parameters.offsetDecayMs, parameters.lastingOffsetFraction);
+    const offsetFraction = getRemainingFraction(
+      elapsedMs,
+      parameters.offsetDecayMs,
+      parameters.lastingOffsetFraction,
+    );
     continuation.points.push({
       timeMs: fix.timeMs + elapsedMs,
       lat: sample.lat + (fix.lat - start.lat) * offsetFraction,
@@ -83,7 +93,9 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
  */
 function getSpeedRatio(startRatio: number, elapsedMs: number, presentRatio: number): number {
   // A speed in slow water, such as near a berth, says less about the speed in fast water.
-  const fraction = Math.min(1, presentRatio) * getRemainingFraction(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedFraction);
+  const fraction =
+    Math.min(1, presentRatio) *
+    getRemainingFraction(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedFraction);
   return clamp(
     interpolate(1, startRatio, fraction),
     Math.min(1, presentRatio) / parameters.maxSpeedOvershootRatio,

@@ -23,9 +23,14 @@ export function removeSpeedTrend(timings: readonly Timing[]): Timing[] {
   const covariance = getWeightedMean(
     timings,
     ({ logSpeedRatio, value }) =>
-      (logSpeedRatio - meanLogRatio) * clamp(value / meanMs - 1, -parameters.maxDeviationFraction, parameters.maxDeviationFraction),
+      (logSpeedRatio - meanLogRatio) *
+      clamp(value / meanMs - 1, -parameters.maxDeviationFraction, parameters.maxDeviationFraction),
   );
-  const slope = clamp(covariance / (variance + parameters.minSpread ** 2), -parameters.maxSlope, parameters.maxSlope);
+  const slope = clamp(
+    covariance / (variance + parameters.minSpread ** 2),
+    -parameters.maxSlope,
+    parameters.maxSlope,
+  );
   return timings.map(({ value, speedKn, logSpeedRatio, weight }) => ({
     value: value * Math.exp(-slope * logSpeedRatio),
     speedKn,

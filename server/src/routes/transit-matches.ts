@@ -113,7 +113,9 @@ function createMatch(
     (courseDifferenceDeg / matching.courseScaleDeg) ** 2 +
     (logSpeedRatio / matching.logSpeedScale) ** 2 +
     (isTimed(transit)
-      ? (matching.costPerFixIntervalMin * (to.timeMs - from.timeMs)) / MINUTE_MS + getAgeCost(fix.timeMs - point.timeMs) + (pastPoint ? getAccelerationCost(subject, point, pastPoint) : 0)
+      ? (matching.costPerFixIntervalMin * (to.timeMs - from.timeMs)) / MINUTE_MS +
+        getAgeCost(fix.timeMs - point.timeMs) +
+        (pastPoint ? getAccelerationCost(subject, point, pastPoint) : 0)
       : matching.untimedCost) +
     getVesselCost(subject, transit);
   return {
