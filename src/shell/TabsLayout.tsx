@@ -26,6 +26,7 @@ export function TabsLayout(): ReactElement {
         tabBarActiveTintColor: theme.accent,
         tabBarInactiveTintColor: theme.labelTertiary,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
         // Without a line height and a fixed size the label's descenders are clipped.
         tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: 10, lineHeight: 12, flexShrink: 0 },
