@@ -1,6 +1,6 @@
 import type { GeocoderService } from '@/services/geocoder';
 
-/** A browser has no geocoder, so the preview knows these waterfront streets. Coordinates are model-labeled. */
+/** A browser has no geocoder, so the preview knows these waterfront streets. Coordinates are model-labelled. */
 const STREETS = [
   { name: 'seaview', lat: 47.6905, lon: -122.4035 },
   { name: 'alki ave', lat: 47.5797, lon: -122.4097 },

@@ -1,6 +1,6 @@
 import type { LonLat } from '../../src/common/geometry.js';
 
-/** An invented ferry service between two real terminals. Its coordinates are model-labeled. */
+/** An invented ferry service between two real terminals. Its coordinates are model-labelled. */
 export interface FerryService {
   terminalNames: [string, string];
   /** From the first terminal to the second. */
