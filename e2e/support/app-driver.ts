@@ -40,18 +40,23 @@ export class AppDriver {
 
   /** Starts the app for the first time. `page.reload()` and `page.goto()` afterwards are cold starts. */
   async open(path = '/', { spots = [], stores = {}, isFreshInstall = false }: OpenOptions = {}) {
-    const initialStores = isFreshInstall
-      ? {}
-      : { welcome: { isAcknowledged: true }, spots: { spots, selectedSpotId: null }, ...stores };
-    await this.page.addInitScript((states) => {
-      for (const [key, state] of Object.entries(states)) {
-        if (localStorage.getItem(`store/${key}`) === null) {
-          localStorage.setItem(`store/${key}`, JSON.stringify({ version: 1, state }));
-        }
-      }
-    }, initialStores);
+    if (!isFreshInstall) await this.seedStores(spots, stores);
     await this.page.clock.install({ time: await this.getServerTimeMs() });
     await this.page.goto(path);
+  }
+
+  /** Gives the app's first start an acknowledged welcome, `spots` and other stored state by store key. */
+  async seedStores(spots: Spot[], stores: Record<string, object> = {}) {
+    await this.page.addInitScript(
+      (states) => {
+        for (const [key, state] of Object.entries(states)) {
+          if (localStorage.getItem(`store/${key}`) === null) {
+            localStorage.setItem(`store/${key}`, JSON.stringify({ version: 1, state }));
+          }
+        }
+      },
+      { welcome: { isAcknowledged: true }, spots: { spots, selectedSpotId: null }, ...stores },
+    );
   }
 
   /** Posts to the dev control server and returns its JSON answer, if any. */
