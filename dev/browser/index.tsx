@@ -3,5 +3,7 @@ import './preview.css';
 import { registerRootComponent } from 'expo';
 import { DevApp } from '../DevApp';
 import { browserServices } from './browser-services';
+import { installFontScaling } from './font-scale';
 
+installFontScaling();
 registerRootComponent(() => <DevApp services={browserServices} />);

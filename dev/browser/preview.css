@@ -37,3 +37,9 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 div:has(> [aria-label$='back']) + div {
   max-width: calc(100vw - 120px) !important;
 }
+
+/* The system text size. font-scale.ts sets the variables. */
+.scaled-text {
+  font-size: calc(var(--font-size) * var(--fit-ratio, 1)) !important;
+  line-height: var(--line-height) !important;
+}

@@ -1,11 +1,24 @@
 import { expect, type Page, type Request } from '@playwright/test';
 import type { Spot } from '../../src/spots/spot';
 import { API_URL, CONTROL_URL } from './addresses';
+import { findClippedText } from './clipped-text';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
   tablet: { width: 1180, height: 820 },
+};
+
+const LARGE_FONT_SCALE = 2;
+
+/** A variant without a `viewport` keeps the test's. */
+const SCREENSHOT_VARIANTS = {
+  small: { viewport: VIEWPORTS.small, fontScale: 1 },
+  tablet: { viewport: VIEWPORTS.tablet, fontScale: 1 },
+  'large-text': { viewport: null, fontScale: LARGE_FONT_SCALE },
+  'small-large-text': { viewport: VIEWPORTS.small, fontScale: LARGE_FONT_SCALE },
+  /** Shows the whole of a page that scrolls. */
+  'tall-large-text': { viewport: { width: 390, height: 1700 }, fontScale: LARGE_FONT_SCALE },
 };
 
 /** Chromium's own reports of failed requests and of its software renderer. */
@@ -102,14 +115,26 @@ export class AppDriver {
     );
   }
 
-  /** Writes screenshots/NAME.png, and NAME-small.png and NAME-tablet.png for the other sizes asked for. */
-  async saveScreenshot(name: string, otherSizes: ('small' | 'tablet')[] = []) {
+  /** Sets the system text size until the next page load. See dev/browser/font-scale.ts. */
+  async setFontScale(fontScale: number) {
+    await this.page.evaluate(
+      (detail) => dispatchEvent(new CustomEvent('fontscalechange', { detail })),
+      fontScale,
+    );
+  }
+
+  /** Writes screenshots/NAME.png, and NAME-VARIANT.png for each of `variants`. Clipped large text fails the test. */
+  async saveScreenshot(name: string, variants: (keyof typeof SCREENSHOT_VARIANTS)[] = []) {
     const originalViewport = this.page.viewportSize()!;
     await this.captureViewport(name);
-    for (const size of otherSizes) {
-      await this.page.setViewportSize(VIEWPORTS[size]);
-      await this.captureViewport(`${name}-${size}`);
+    if (variants.length === 0) return;
+    for (const variant of variants) {
+      const { viewport, fontScale } = SCREENSHOT_VARIANTS[variant];
+      await this.page.setViewportSize(viewport ?? originalViewport);
+      await this.setFontScale(fontScale);
+      await this.captureViewport(`${name}-${variant}`);
     }
+    await this.setFontScale(1);
     await this.page.setViewportSize(originalViewport);
   }
 
@@ -121,5 +146,6 @@ export class AppDriver {
       if (isIdle && this.pendingRequests.size === 0) break;
     }
     await this.page.screenshot({ path: `screenshots/${name}.png` });
+    expect.soft(await this.page.evaluate(findClippedText), `Clipped text in ${name}.png`).toEqual([]);
   }
 }

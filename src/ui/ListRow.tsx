@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   title: string;
@@ -30,6 +31,7 @@ export function ListRow({
   disabled,
   onPress,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isChoice = isSelected !== undefined;
   const hasChevron = onPress && trailing === undefined && !isChoice && !isDestructive;
   const content = (
@@ -40,8 +42,13 @@ export function ListRow({
           {title}
         </Text>
         {subtitle && <Text color="labelSecondary">{subtitle}</Text>}
+        {value && isLargeText && (
+          <Text variant="row" weight="regular" color="labelSecondary">
+            {value}
+          </Text>
+        )}
       </View>
-      {value && (
+      {value && !isLargeText && (
         <Text variant="row" weight="regular" color="labelSecondary" align="right" style={styles.value}>
           {value}
         </Text>

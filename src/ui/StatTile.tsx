@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { RADII } from './metrics';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface StatTileProps {
   label: string;
@@ -10,10 +11,11 @@ interface StatTileProps {
   unit?: string;
 }
 
-/** Fills a third of a wrapping row with `gap: 8`. */
+/** Fills a third of a wrapping row with `gap: 8`, or half of it with large text. */
 export function StatTile({ label, value, unit }: StatTileProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, isLargeText && styles.wideTile]}>
       <Text variant="caption" color="labelSecondary">
         {label}
       </Text>
@@ -34,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.tile,
   },
+  wideTile: { flexBasis: '45%', minWidth: 140 },
 });
