@@ -4,14 +4,22 @@ import { MAX_MUTED_SHIP_COUNT } from '../src/alerts/muted-ships.service.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { HOUR_MS } from '../src/common/units.js';
 import { Spot } from '../src/spots/spot.entity.js';
-import { createInstallation, createSpotInput, signIn, signUp } from './support/accounts.js';
+import { type Caller, createInstallation, createSpotInput, signIn, signUp } from './support/accounts.js';
 import { addDevice, addRule, getAlerts, muteShip, putRule, snoozeSpot } from './support/alerts.js';
 import { addPlan, lapsePlan } from './support/subscription.js';
-import { startTestServer } from './support/test-server.js';
+import { startTestServer, type TestServer } from './support/test-server.js';
 
 async function startServerWithSubscriber() {
   const server = await startTestServer();
   return { server, caller: await addPlan(server, await createInstallation(server)) };
+}
+
+async function startServerWithDeletedRule(createCaller: (server: TestServer) => Promise<Caller>) {
+  const server = await startTestServer();
+  const caller = await addPlan(server, await createCaller(server));
+  const spot = await addRule(server, caller);
+  await server.http.delete(`/alerts/rules/${spot.id}`).set(caller.headers).expect(204);
+  return { server, caller };
 }
 
 describe('alert rules', () => {
@@ -74,7 +82,7 @@ describe('alert rules', () => {
     await snoozeSpot(server, await signUp(server), spot.id, HOUR_MS).expect(404);
   });
 
-  it("does not turn off another rider's alerts", async () => {
+  it("does not delete another rider's rule", async () => {
     const { server, caller } = await startServerWithSubscriber();
     const spot = await addRule(server, caller);
     await server.http.delete(`/alerts/rules/${spot.id}`).set((await signUp(server)).headers);
@@ -82,15 +90,21 @@ describe('alert rules', () => {
   });
 
   it.each([
-    ['deletes the spot of a rider with no account', createInstallation, 0],
-    ['keeps the spot of a signed-in rider', signUp, 1],
-  ])('%s when its alerts go off', async (_name, createCaller, spotCount) => {
-    const server = await startTestServer();
-    const caller = await addPlan(server, await createCaller(server));
-    const spot = await addRule(server, caller);
-    await server.http.delete(`/alerts/rules/${spot.id}`).set(caller.headers).expect(204);
+    ['a rider with no account', createInstallation],
+    ['a signed-in rider', signUp],
+  ])('deletes the rule of %s', async (_name, createCaller) => {
+    const { server, caller } = await startServerWithDeletedRule(createCaller);
     expect((await getAlerts(server, caller)).rules).toEqual([]);
-    expect(await server.dataSource.manager.count(Spot)).toBe(spotCount);
+  });
+
+  it('deletes the spot of a rider with no account along with its rule', async () => {
+    const { server } = await startServerWithDeletedRule(createInstallation);
+    expect(await server.dataSource.manager.count(Spot)).toBe(0);
+  });
+
+  it('keeps the spot of a signed-in rider when its rule is deleted', async () => {
+    const { server } = await startServerWithDeletedRule(signUp);
+    expect(await server.dataSource.manager.count(Spot)).toBe(1);
   });
 
   it('reports a server with no push gateway', async () => {

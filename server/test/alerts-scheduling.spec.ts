@@ -20,7 +20,7 @@ describe('lead times', () => {
     ]);
   });
 
-  it('identifies the spot by the id that the app knows', async () => {
+  it('identifies the spot by its client-generated id', async () => {
     const { sender, spot, injectShip } = await startAlertScenario();
     await injectShip(15, { mmsi: MMSI });
     expect(sender.messages).toMatchObject([{ data: { spotId: spot.id, mmsi: MMSI } }]);
@@ -36,7 +36,7 @@ describe('lead times', () => {
     ]);
   });
 
-  it('sends one push, with the true time, for a ship first seen 12 min out with leads of 20, 30 and 45', async () => {
+  it('sends one push, with the current countdown, for a ship first seen 12 min out with leads of 20, 30 and 45', async () => {
     const { sender, injectShip, advanceMinutes } = await startAlertScenario({
       rule: { leadMins: [20, 30, 45] },
     });
@@ -82,15 +82,12 @@ describe('quiet hours', () => {
     ['at 5:45 on the morning that clocks go back', '2026-11-01T13:45Z', 'America/Los_Angeles', 0],
     ['at 9:30 PM in Vancouver in January', '2027-01-11T04:30Z', 'America/Vancouver', 0],
     ['at 6:45 AM in Vancouver in January', '2027-01-11T13:45Z', 'America/Vancouver', 1],
-  ])(
-    'from 21:00 to 06:30, %s (%s, %s), let %i pushes through',
-    async (_name, startTime, timeZone, pushCount) => {
-      const rule = { quietStart: '21:00', quietEnd: '06:30', timeZone };
-      const { sender, injectShip } = await startAlertScenario({ rule, startTime });
-      await injectShip(15);
-      expect(sender.messages).toHaveLength(pushCount);
-    },
-  );
+  ])('from 21:00 to 06:30, %s (%s, %s), allow %i pushes', async (_name, startTime, timeZone, pushCount) => {
+    const rule = { quietStart: '21:00', quietEnd: '06:30', timeZone };
+    const { sender, injectShip } = await startAlertScenario({ rule, startTime });
+    await injectShip(15);
+    expect(sender.messages).toHaveLength(pushCount);
+  });
 
   it('replays nothing when they end', async () => {
     const { sender, injectShip, advanceMinutes } = await startAlertScenario({
@@ -111,7 +108,7 @@ describe('daily limit', () => {
     expect(sender.messages).toHaveLength(1);
   });
 
-  it("starts again at midnight in the rule's zone", async () => {
+  it("resets at midnight in the rule's zone", async () => {
     const { sender, injectShip, advanceMinutes } = await startAlertScenario({
       rule: { dailyLimit: 1, timeZone: 'America/Vancouver' },
       startTime: '2027-01-10T23:59-07:00',
@@ -162,24 +159,46 @@ describe('suppression', () => {
     expect(sender.messages).toEqual([]);
   });
 
-  it("sends nothing while the region's feed is delayed, and the true time when it resumes", async () => {
-    const { server, sender, injectShip, advanceMinutes } = await startAlertScenario();
-    await injectShip(28);
-    server.feed.startSilence();
-    await advanceMinutes(10);
-    server.feed.endSilence();
-    await advanceMinutes(1);
-    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 17 min') }]);
+  describe("while the region's feed is delayed", () => {
+    async function startDelayedScenario() {
+      const scenario = await startAlertScenario();
+      await scenario.injectShip(28);
+      scenario.server.feed.startSilence();
+      await scenario.advanceMinutes(10);
+      return scenario;
+    }
+
+    it('sends nothing', async () => {
+      expect((await startDelayedScenario()).sender.messages).toEqual([]);
+    });
+
+    it('defers the push until the feed resumes', async () => {
+      const { server, sender, advanceMinutes } = await startDelayedScenario();
+      server.feed.endSilence();
+      await advanceMinutes(1);
+      expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 17 min') }]);
+    });
   });
 
-  it('pauses the rules during a lapse and resumes them with a new plan', async () => {
-    const { server, sender, caller, injectShip, advanceMinutes } = await startAlertScenario();
-    await lapsePlan(server, caller);
-    await injectShip(15);
-    await advanceMinutes(2);
-    await addPlan(server, caller, HOUR_MS);
-    await advanceMinutes(1);
-    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 12 min') }]);
+  describe('during a lapse', () => {
+    async function startLapsedScenario() {
+      const scenario = await startAlertScenario();
+      await lapsePlan(scenario.server, scenario.caller);
+      await scenario.injectShip(15);
+      await scenario.advanceMinutes(2);
+      return scenario;
+    }
+
+    it('sends nothing', async () => {
+      expect((await startLapsedScenario()).sender.messages).toEqual([]);
+    });
+
+    it('defers the push until a new plan starts', async () => {
+      const { server, sender, caller, advanceMinutes } = await startLapsedScenario();
+      await addPlan(server, caller, HOUR_MS);
+      await advanceMinutes(1);
+      expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 12 min') }]);
+    });
   });
 });
 
@@ -216,7 +235,9 @@ describe('accounts', () => {
     await injectShip(15);
     expect(sender.messages).toEqual([]);
   });
+});
 
+describe('GET /alerts', () => {
   it('lists the wakes that an alert announced', async () => {
     const { server, sender, caller, spot, injectShip } = await startAlertScenario({
       rule: { dailyLimit: 1 },

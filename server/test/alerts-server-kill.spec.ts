@@ -19,24 +19,24 @@ async function queuePush() {
 }
 
 it(
-  'sends a push again, once, when the process is killed while the gateway holds it',
+  'sends a push again, once, when the process is killed before the gateway responds',
   { timeout: PROCESS_TEST_TIMEOUT_MS },
   async () => {
     const { databaseUrl, clock, token } = await queuePush();
-    const holdRequest = vi.fn();
-    const gatewayUrl = await startHttpServer(holdRequest);
-    const victim = await spawnServer(
+    const handleRequest = vi.fn();
+    const gatewayUrl = await startHttpServer(handleRequest);
+    const killedServer = await spawnServer(
       { databaseUrl },
       { EXPO_ACCESS_TOKEN: 'test', EXPO_BASE_URL: gatewayUrl },
     );
-    await vi.waitFor(() => expect(holdRequest).toHaveBeenCalled(), WAIT_OPTIONS);
+    await vi.waitFor(() => expect(handleRequest).toHaveBeenCalled(), WAIT_OPTIONS);
 
-    victim.child.kill('SIGKILL');
-    await victim.log;
+    killedServer.child.kill('SIGKILL');
+    await killedServer.log;
     const pushSender = new FakePushSender();
-    const survivor = await startTestServer({ databaseUrl, clock, adapters: { pushSender } });
-    await survivor.advanceClock(MINUTE_MS);
-    await survivor.advanceClock(MINUTE_MS);
+    const secondServer = await startTestServer({ databaseUrl, clock, adapters: { pushSender } });
+    await secondServer.advanceClock(MINUTE_MS);
+    await secondServer.advanceClock(MINUTE_MS);
 
     expect(pushSender.messages).toMatchObject([{ token }]);
   },

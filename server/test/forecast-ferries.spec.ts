@@ -28,6 +28,16 @@ async function departFerry(server: TestServerWithFeed, overrides: object = {}) {
   await server.injectShip({ ...DOCKED_FERRY, sog: 15, ...overrides });
 }
 
+/** Returns the first sailing's prediction before its departure time, and `delayMs` after it with the ferry docked. */
+async function predictDelayedSailing(delayMs: number) {
+  const server = await startFerryServer();
+  await server.injectShip(DOCKED_FERRY);
+  const [onTime] = await getPredictions(server, MID_SOUND_PIN);
+  await server.advanceClock(DEPARTURE_MS + delayMs - server.clock.timeMs);
+  const [delayed] = await getPredictions(server, MID_SOUND_PIN);
+  return { onTime: onTime!, delayed: delayed! };
+}
+
 describe('scheduled predictions', () => {
   it('come from the sailings that have not departed', async () => {
     const server = await startFerryServer();
@@ -53,15 +63,15 @@ describe('scheduled predictions', () => {
   });
 
   it('move later while the ferry stays at the dock', async () => {
-    const server = await startFerryServer();
-    await server.injectShip(DOCKED_FERRY);
-    const [punctual] = await getPredictions(server, MID_SOUND_PIN);
+    const { onTime, delayed } = await predictDelayedSailing(12 * MINUTE_MS);
 
-    await server.advanceClock(DEPARTURE_MS + 12 * MINUTE_MS - server.clock.timeMs);
+    expect(Date.parse(delayed.arrivalTime) - Date.parse(onTime.arrivalTime)).toBe(12 * MINUTE_MS);
+  });
 
-    const [late] = await getPredictions(server, MID_SOUND_PIN);
-    expect(late!.id).toBe(punctual!.id);
-    expect(Date.parse(late!.arrivalTime) - Date.parse(punctual!.arrivalTime)).toBe(12 * MINUTE_MS);
+  it('keep their id through a delay', async () => {
+    const { onTime, delayed } = await predictDelayedSailing(12 * MINUTE_MS);
+
+    expect(delayed.id).toBe(onTime.id);
   });
 
   it('end for a sailing that no ferry makes', async () => {
@@ -80,7 +90,7 @@ describe('a live ferry', () => {
     { name: 'at full speed', sog: 15 },
     { name: 'while still too slow for a wake', sog: 4 },
     { name: 'as a small passenger vessel', type: 'passenger', lengthM: 60 },
-  ])('takes over its sailing $name, under the same id and with no duplicate', async (overrides) => {
+  ])('replaces the prediction of its sailing $name', async (overrides) => {
     const server = await startFerryServer();
     const [outbound, inbound] = await getPredictions(server, MID_SOUND_PIN);
 
@@ -92,7 +102,7 @@ describe('a live ferry', () => {
     ]);
   });
 
-  it('leaves the id of its sailing on the wave that passed', async () => {
+  it('keeps the id of its sailing after the wake has passed', async () => {
     const server = await startFerryServer();
     const [outbound] = await getPredictions(server, MID_SOUND_PIN);
     await departFerry(server);

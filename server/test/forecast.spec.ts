@@ -26,6 +26,13 @@ describe('GET /predictions', () => {
       state: 'upcoming',
       filterReason: null,
     });
+  });
+
+  it('times the arrival by the wake model', async () => {
+    const { server } = await startServerWithShip();
+
+    const [prediction] = await getPredictions(server);
+
     expect(Math.abs(Date.parse(prediction!.arrivalTime) - START_TIME_MS - 564 * SECOND_MS)).toBeLessThan(
       SECOND_MS,
     );
@@ -102,12 +109,17 @@ describe('GET /predictions', () => {
     ]);
   });
 
-  it('filters by the predicted tide', async () => {
-    const { server } = await startServerWithShip();
+  it.each([
+    { filters: { minTideFt: 20 }, filterReason: 'tide' },
+    { filters: { maxTideFt: 20 }, filterReason: null },
+  ])(
+    'gives the reason $filterReason for $filters at the predicted tide',
+    async ({ filters, filterReason }) => {
+      const { server } = await startServerWithShip();
 
-    expect(await getPredictions(server, { minTideFt: 20 })).toMatchObject([{ filterReason: 'tide' }]);
-    expect(await getPredictions(server, { maxTideFt: 20 })).toMatchObject([{ filterReason: null }]);
-  });
+      expect(await getPredictions(server, filters)).toMatchObject([{ filterReason }]);
+    },
+  );
 
   it.each([
     { query: '', field: 'lat' },
@@ -127,13 +139,21 @@ describe('GET /predictions', () => {
 });
 
 describe('a wake that is still traveling', () => {
-  it('stays in the forecast, from the observed track', async () => {
-    const { server, ship } = await startServerWithShip();
+  it('stays in the forecast as observed, with no uncertainty', async () => {
+    const { server } = await startServerWithShip();
 
     await server.advanceClock(7 * MINUTE_MS);
 
     const [prediction] = await getPredictions(server);
     expect(prediction).toMatchObject({ source: 'observed', earliestArrivalTime: prediction!.arrivalTime });
+  });
+
+  it('is timed from the observed track', async () => {
+    const { server, ship } = await startServerWithShip();
+
+    await server.advanceClock(7 * MINUTE_MS);
+
+    const [prediction] = await getPredictions(server);
     expect(Math.abs(Date.parse(prediction!.arrivalTime) - ship.arrivalTimeMs)).toBeLessThan(SECOND_MS);
   });
 
@@ -151,7 +171,7 @@ describe('a wake that is still traveling', () => {
     },
   );
 
-  it('outlives the vessel, which is dropped after 20 min of silence', async () => {
+  it('stays in the forecast when its vessel expires after 20 min of silence', async () => {
     const { server } = await startServerWithShip({
       sog: 10,
       distanceM: 4000,
@@ -165,15 +185,21 @@ describe('a wake that is still traveling', () => {
     expect(await getPredictions(server)).toMatchObject([{ source: 'observed' }]);
   });
 
-  it('is not predicted for a dropped vessel that had yet to pass', async () => {
-    const { server } = await startServerWithShip({ sog: 9, distanceM: 3000, passInMinutes: 15 });
-    server.feed.removeInjectedShips();
+  it.each([
+    { silenceMin: 19, predictionCount: 1 },
+    { silenceMin: 20, predictionCount: 0 },
+  ])(
+    'is listed $predictionCount times after $silenceMin min of silence that began before the pass',
+    async ({ silenceMin, predictionCount }) => {
+      const { server } = await startServerWithShip({ sog: 9, distanceM: 3000, passInMinutes: 15 });
+      server.feed.removeInjectedShips();
 
-    await server.advanceClock(19 * MINUTE_MS);
-    expect(await getPredictions(server)).toHaveLength(1);
-    await server.advanceClock(MINUTE_MS);
-    expect(await getPredictions(server)).toEqual([]);
-  });
+      await server.advanceClock((silenceMin - 1) * MINUTE_MS);
+      await server.advanceClock(MINUTE_MS);
+
+      expect(await getPredictions(server)).toHaveLength(predictionCount);
+    },
+  );
 });
 
 describe('land', () => {
@@ -211,7 +237,7 @@ describe('feed status', () => {
     expect(await getForecast(server)).toMatchObject({ feedStatus, predictions: [] });
   });
 
-  it('does not hide a dead Texas feed behind a live Seattle one', async () => {
+  it('is delayed only in the region that is silent', async () => {
     const server = await startTestServerWithFeed();
     server.feed.startSilence(findCoverageRegion(GALVESTON_PIN)!.id);
 

@@ -16,7 +16,7 @@ describe('an unknown route', () => {
 
 describe('a request body', () => {
   it.each([
-    ['is cut off', 'application/json', '{"handle":', 400, /JSON/],
+    ['is truncated', 'application/json', '{"handle":', 400, /JSON/],
     ['is not an object', 'application/json', '[]', 400, /expected object/],
     ['is not declared as JSON', 'text/plain', '{}', 400, /expected object/],
     ['has another character set', 'application/json; charset=latin1', '{}', 415, /charset/],
@@ -46,7 +46,7 @@ describe('a request body', () => {
 });
 
 describe('a path parameter', () => {
-  it('is refused when its percent-encoding is broken', async () => {
+  it('is refused when its percent-encoding is malformed', async () => {
     const { http } = await startTestServer();
 
     const response = await http.get('/predicted-routes/%E0%A4%A').expect(400);

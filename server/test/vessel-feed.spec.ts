@@ -39,13 +39,13 @@ describe('the JSON feed', () => {
   const startServerWithRecords = (records: unknown[]) =>
     startServerAfterPoll((response) => response.end(JSON.stringify(records)));
 
-  it('stores the records after a bad one', async () => {
+  it('stores the records after an invalid one', async () => {
     expect(await listMmsis(await startServerWithRecords([null, { mmsi: 'x' }, RECORD]))).toEqual([
       RECORD.mmsi,
     ]);
   });
 
-  it('counts bad records', async () => {
+  it('counts invalid records', async () => {
     expect(getRecordCounts(await startServerWithRecords([null, RECORD]))).toMatchObject({
       invalid: 1,
       accepted: 1,
@@ -101,7 +101,7 @@ describe('the NMEA feed', () => {
   }
 
   /** Runs the tasks each simulated second until the ship of the default sentence is listed. */
-  async function expectShip(server: TestServer) {
+  async function expectShipListed(server: TestServer) {
     await vi.waitFor(async () => {
       await server.advanceClock(SECOND_MS);
       expect(await listMmsis(server)).toEqual([366000001]);
@@ -116,21 +116,21 @@ describe('the NMEA feed', () => {
     const { server, socket } = await startConnectedServer();
     socket.write(`${prefix}${encodeSentence()}\r\n`);
     await vi.waitUntil(() => getRecordCounts(server).accepted, 20_000);
-    await expectShip(server);
+    await expectShipListed(server);
   });
 
   it('reconnects after the peer closes', async () => {
     const { receiver, server, socket } = await startConnectedServer();
     socket.destroy();
     void receiver.waitForConnection(1).then((nextSocket) => nextSocket.write(`${encodeSentence()}\n`));
-    await expectShip(server);
+    await expectShipListed(server);
   });
 
   it('reconnects when the socket is open but silent', async () => {
     const { receiver, server } = await startConnectedServer();
     await server.advanceClock(SILENCE_TIMEOUT_MS + 1);
     void receiver.waitForConnection(1).then((nextSocket) => nextSocket.write(`${encodeSentence()}\n`));
-    await expectShip(server);
+    await expectShipListed(server);
   });
 
   it('closes the connection at shutdown', async () => {
@@ -160,9 +160,9 @@ describe('two servers on one database', () => {
     expect(getRecordCounts(follower).accepted).toBe(0);
   });
 
-  it('continue a track with no gap or duplicate when the ingesting one dies', async () => {
+  it('continue a track with no gap or duplicate when the leader is killed', async () => {
     const { leader, follower, mmsi } = await startTwoServers();
-    // This is what PostgreSQL sees of a kill. The leader runs no shutdown hook and no further task.
+    // To PostgreSQL, a killed process is a session that ends. The leader runs no shutdown hook and no further task.
     await leader.dataSource.query(
       `SELECT pg_terminate_backend(pid, 5000) FROM pg_locks JOIN pg_database ON oid = database
        WHERE locktype = 'advisory' AND datname = current_database()`,

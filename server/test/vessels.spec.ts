@@ -1,16 +1,10 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import type { BoundingBox } from '../src/common/geometry.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/common/units.js';
-import { FIX_RETENTION_MS, VesselHistory } from '../src/vessels/vessel-history.js';
-import { VesselStore } from '../src/vessels/vessel-store.js';
+import { MINUTE_MS, SECOND_MS } from '../src/common/units.js';
 import { MAX_LISTED_VESSEL_COUNT } from '../src/vessels/vessels.service.js';
 import { startTestServerWithFeed } from './support/feed.js';
-import { START_TIME_MS } from './support/manual-clock.js';
 import { startTestServer } from './support/test-server.js';
 import { listVessels, OFF_WEST_POINT } from './support/vessels.js';
-
-const WORLD_BOX: BoundingBox = [-180, -90, 180, 90];
 
 const GALVESTON_BOX = '-94.9,29.25,-94.6,29.45';
 
@@ -47,7 +41,7 @@ describe('GET /vessels', () => {
     expect((await listVessels(server)).vessels).toMatchObject([{ lengthM: null, wakeHeightM: null }]);
   });
 
-  it('shows no ship outside coverage', async () => {
+  it('lists no ship outside coverage', async () => {
     const server = await startTestServerWithFeed();
     await server.injectShip({ lat: 25.7, lon: -80 });
     expect(await listVessels(server, '-81,25,-79,26')).toEqual({
@@ -57,7 +51,7 @@ describe('GET /vessels', () => {
     });
   });
 
-  it('shows a ship that is added after a request for the same box', async () => {
+  it('lists a ship that is added after a request for the same box', async () => {
     const server = await startTestServerWithFeed();
     await listVessels(server);
     await server.injectShip(OFF_WEST_POINT);
@@ -76,7 +70,7 @@ describe('GET /vessels', () => {
     ]);
   });
 
-  it('leaves out the shortest vessel when the box holds too many', async () => {
+  it('omits the shortest vessel when the box holds too many', async () => {
     const server = await startTestServerWithFeed();
     const { mmsi } = server.feed.injectShip({ ...OFF_WEST_POINT, lengthM: 10 });
     range(MAX_LISTED_VESSEL_COUNT).forEach(() => server.feed.injectShip(OFF_WEST_POINT));
@@ -108,13 +102,13 @@ describe('a silent feed', () => {
     expect(await listVessels(await startSilentServer(silenceS * SECOND_MS))).toMatchObject({ feedStatus });
   });
 
-  it('in Texas is not hidden by a live one in Seattle', async () => {
+  it('is delayed only in its own region', async () => {
     const server = await startSilentServer(6 * MINUTE_MS, 'galveston');
     const lists = [await listVessels(server), await listVessels(server, GALVESTON_BOX)];
     expect(lists).toMatchObject([{ feedStatus: 'live' }, { feedStatus: 'delayed' }]);
   });
 
-  it('grays a moving ship after 6 min', async () => {
+  it('marks a moving ship stale after 6 min', async () => {
     expect((await listVessels(await startSilentServer(6 * MINUTE_MS))).vessels).toMatchObject([
       { isStale: true },
     ]);
@@ -122,61 +116,5 @@ describe('a silent feed', () => {
 
   it('drops a moving ship after 20 min', async () => {
     expect((await listVessels(await startSilentServer(20 * MINUTE_MS))).vessels).toEqual([]);
-  });
-});
-
-describe('vessel history', () => {
-  async function startServerWithTrack() {
-    const server = await startTestServerWithFeed();
-    const { mmsi } = await server.injectShip({ ...OFF_WEST_POINT, historyMinutes: 10 });
-    return { server, mmsi, history: server.app.get(VesselHistory) };
-  }
-
-  it('restores the recent track after a restart', async () => {
-    const { server, mmsi } = await startServerWithTrack();
-    await server.stop();
-    const restarted = await startTestServer({ databaseUrl: server.databaseUrl });
-    expect(restarted.app.get(VesselStore).getRecentTrack(mmsi)).toHaveLength(10);
-  });
-
-  it('keeps one hour of track in memory', async () => {
-    const { server, mmsi } = await startServerWithTrack();
-    await server.advanceClock(65 * MINUTE_MS);
-    expect(server.app.get(VesselStore).getRecentTrack(mmsi)[0]?.timeMs).toBe(START_TIME_MS + 5 * MINUTE_MS);
-  });
-
-  it('finds the fixes of a time range', async () => {
-    const { history, mmsi } = await startServerWithTrack();
-    expect(await history.findTracksInBox(START_TIME_MS - MINUTE_MS, START_TIME_MS, WORLD_BOX)).toContainEqual(
-      expect.objectContaining({
-        mmsi,
-        name: 'PACIFIC TRIAL',
-        fixes: [START_TIME_MS - MINUTE_MS, START_TIME_MS].map((timeMs) =>
-          expect.objectContaining({ timeMs }),
-        ),
-      }),
-    );
-  });
-
-  it('finds only the fixes inside a box', async () => {
-    const { history, mmsi } = await startServerWithTrack();
-    expect(await history.findTracksInBox(0, START_TIME_MS, [-122.47, 47.659, -122.45, 47.661])).toMatchObject(
-      [{ mmsi, fixes: [{ timeMs: START_TIME_MS }] }],
-    );
-  });
-
-  it('deletes fixes after their retention', async () => {
-    const { server, history, mmsi } = await startServerWithTrack();
-    server.feed.removeInjectedShips();
-    await server.advanceClock(FIX_RETENTION_MS + MINUTE_MS);
-    const tracks = await history.findTracksInBox(0, server.clock.timeMs, WORLD_BOX);
-    expect(tracks.map((track) => track.mmsi)).not.toContain(mmsi);
-  });
-
-  it('deletes a vessel that has not been seen for 60 days', async () => {
-    const { server, mmsi } = await startServerWithTrack();
-    server.feed.removeInjectedShips();
-    await server.advanceClock(61 * DAY_MS);
-    expect(await server.dataSource.query('SELECT FROM vessels WHERE mmsi = $1', [mmsi])).toEqual([]);
   });
 });

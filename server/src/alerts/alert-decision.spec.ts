@@ -42,18 +42,18 @@ function createHistory(...leadMins: number[]): AlertHistory {
   };
 }
 
-function decide(overrides: Partial<AlertInput<UpcomingWake>>, nowMs = NOW_MS) {
+function getDecisions(overrides: Partial<AlertInput<UpcomingWake>>, nowMs = NOW_MS) {
   const defaults = { rule: createRule(), wakes: [createWake(20)], history: createHistory() };
   return decideAlerts({ ...defaults, mutedMmsis: [], isFeedLive: true, ...overrides }, nowMs);
 }
 
 describe('decideAlerts', () => {
   it('sends when the lead is reached', () => {
-    expect(decide({})).toMatchObject([{ leadMin: 20, outcome: 'sent' }]);
+    expect(getDecisions({})).toMatchObject([{ leadMin: 20, outcome: 'sent' }]);
   });
 
   it('sends a wake of exactly the minimum quality', () => {
-    expect(decide({ wakes: [createWake(20, { quality: 5 })] })).toMatchObject([{ outcome: 'sent' }]);
+    expect(getDecisions({ wakes: [createWake(20, { quality: 5 })] })).toMatchObject([{ outcome: 'sent' }]);
   });
 
   it.each([
@@ -63,30 +63,30 @@ describe('decideAlerts', () => {
     ['on a delayed feed', { isFeedLive: false }],
     ['for a lead that was already decided', { history: createHistory(20) }],
   ])('decides nothing %s', (_name, input) => {
-    expect(decide(input)).toEqual([]);
+    expect(getDecisions(input)).toEqual([]);
   });
 
   it('sends only the shortest lead for a ship first seen inside several', () => {
     const rule = createRule({ leadMins: [20, 30, 45] });
-    expect(decide({ rule, wakes: [createWake(12)] })).toMatchObject([{ leadMin: 20 }]);
+    expect(getDecisions({ rule, wakes: [createWake(12)] })).toMatchObject([{ leadMin: 20 }]);
   });
 
   it('sends a shorter lead after a longer one', () => {
     const rule = createRule({ leadMins: [10, 20] });
-    expect(decide({ rule, wakes: [createWake(10)], history: createHistory(20) })).toMatchObject([
+    expect(getDecisions({ rule, wakes: [createWake(10)], history: createHistory(20) })).toMatchObject([
       { leadMin: 10, outcome: 'sent' },
     ]);
   });
 
   it('sends no longer lead when the arrival drifts later', () => {
     const rule = createRule({ leadMins: [20, 30] });
-    expect(decide({ rule, wakes: [createWake(24)], history: createHistory(20) })).toEqual([]);
+    expect(getDecisions({ rule, wakes: [createWake(24)], history: createHistory(20) })).toEqual([]);
   });
 
   it('treats the next passage of a ship as new', () => {
-    expect(decide({ wakes: [createWake(20, { passageId: 'b' })], history: createHistory(20) })).toMatchObject(
-      [{ outcome: 'sent' }],
-    );
+    expect(
+      getDecisions({ wakes: [createWake(20, { passageId: 'b' })], history: createHistory(20) }),
+    ).toMatchObject([{ outcome: 'sent' }]);
   });
 
   it.each([
@@ -96,12 +96,12 @@ describe('decideAlerts', () => {
     ['sent', { mutedMmsis: [2] }],
     ['daily-limit', { history: { sentTodayCount: 6, decidedLeads: [] } }],
   ])('gives the outcome %s for %j', (outcome, input) => {
-    expect(decide(input)).toMatchObject([{ outcome }]);
+    expect(getDecisions(input)).toMatchObject([{ outcome }]);
   });
 
   it('gives the last alert of the day to the better of two wakes', () => {
     const wakes = [createWake(15), createWake(20, { mmsi: 2, quality: 9 })];
-    expect(decide({ rule: createRule({ dailyLimit: 1 }), wakes })).toMatchObject([
+    expect(getDecisions({ rule: createRule({ dailyLimit: 1 }), wakes })).toMatchObject([
       { wake: { mmsi: 2 }, outcome: 'sent' },
       { wake: { mmsi: 1 }, outcome: 'daily-limit' },
     ]);
@@ -122,7 +122,9 @@ describe('decideAlerts', () => {
   ])('with quiet hours from %s to %s, at %s gives %s', (quietStart, quietEnd, time, outcome) => {
     const nowMs = Date.parse(time);
     const wakes = [createWake(0, { arrivalTimeMs: nowMs + MINUTE_MS })];
-    expect(decide({ rule: createRule({ quietStart, quietEnd }), wakes }, nowMs)).toMatchObject([{ outcome }]);
+    expect(getDecisions({ rule: createRule({ quietStart, quietEnd }), wakes }, nowMs)).toMatchObject([
+      { outcome },
+    ]);
   });
 
   it('sends strictly shortening leads within the daily limit, however the arrival drifts', () => {
@@ -136,7 +138,7 @@ describe('decideAlerts', () => {
         (leadMins, dailyLimit, drift) => {
           const sentLeadMins: number[] = [];
           for (const remainingMin of drift) {
-            const [decision] = decide({
+            const [decision] = getDecisions({
               rule: createRule({ leadMins, dailyLimit }),
               wakes: [createWake(remainingMin)],
               history: createHistory(...sentLeadMins),

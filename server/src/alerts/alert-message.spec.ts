@@ -23,11 +23,12 @@ function createMessage(overrides: Partial<AlertDelivery> = {}) {
 }
 
 describe('createAlertMessage', () => {
-  it('gives the clock time, minutes, spot, quality, height and ship', () => {
-    expect(createMessage()).toMatchObject({
-      title: '2:20 PM, in 20 min · West Point',
-      body: 'Quality 7 wake, about 1.4 ft, from Northern Aurora',
-    });
+  it('gives the arrival time at the spot as the title', () => {
+    expect(createMessage().title).toBe('2:20 PM, in 20 min · West Point');
+  });
+
+  it('describes the wake in the body', () => {
+    expect(createMessage().body).toBe('Quality 7 wake, about 1.4 ft, from Northern Aurora');
   });
 
   it.each([

@@ -26,7 +26,7 @@ const acceptMessages: RequestHandler = (request, response) => {
   response.json({ data: getTokens(request).map((token) => ({ status: 'ok', id: `receipt-${token}` })) });
 };
 
-function respondWith(body: object, status = 200) {
+function setGatewayResponse(body: object, status = 200) {
   gateway.handleRequest.mockImplementation((_request, response) => void response.status(status).json(body));
 }
 
@@ -41,7 +41,7 @@ beforeEach(() => void gateway.handleRequest.mockReset().mockImplementation(accep
 afterAll(() => gateway.server.close().closeAllConnections());
 
 describe('ExpoPushSender', () => {
-  it('is off without an access token', () => {
+  it('is not created without an access token', () => {
     expect(createExpoPushSender({})).toBeNull();
   });
 
@@ -50,7 +50,7 @@ describe('ExpoPushSender', () => {
     expect(getRequests()[0]?.headers.authorization).toBe('Bearer secret');
   });
 
-  it('addresses the channel and action category of the app', async () => {
+  it('posts a message in the format of the gateway', async () => {
     await sender.sendMessages([createMessage()]);
     expect(getRequests()[0]?.body).toMatchObject([
       { to: 'ExponentPushToken[a]', ttl: 1200, channelId: 'wakeAlert', categoryId: 'wakeAlert' },
@@ -59,8 +59,8 @@ describe('ExpoPushSender', () => {
 
   it('sends at most 100 messages a request', async () => {
     await sender.sendMessages(Array.from({ length: 201 }, () => createMessage()));
-    const sizes = getRequests().map(({ body }) => body.length);
-    expect(sizes.toSorted((a, b) => a - b)).toEqual([1, 100, 100]);
+    const batchSizes = getRequests().map(({ body }) => body.length);
+    expect(batchSizes.toSorted((a, b) => a - b)).toEqual([1, 100, 100]);
   });
 
   it('returns tickets in message order across requests', async () => {
@@ -76,12 +76,12 @@ describe('ExpoPushSender', () => {
     ['MessageTooBig', 'rejected'],
     [undefined, 'rejected'],
   ])('reads the ticket error %s as %s', async (error, status) => {
-    respondWith({ data: [{ status: 'error', message: 'Failed', details: { error } }] });
+    setGatewayResponse({ data: [{ status: 'error', message: 'Failed', details: { error } }] });
     expect(await sender.sendMessages([createMessage()])).toMatchObject([{ status }]);
   });
 
   it('reports a server error as unavailable', async () => {
-    respondWith({}, 503);
+    setGatewayResponse({}, 503);
     expect(await sender.sendMessages([createMessage()])).toMatchObject([{ status: 'unavailable' }]);
   });
 
@@ -107,7 +107,7 @@ describe('ExpoPushSender', () => {
   });
 
   it('returns only the receipts that are ready', async () => {
-    respondWith({
+    setGatewayResponse({
       data: { a: { status: 'ok' }, b: { status: 'error', details: { error: 'DeviceNotRegistered' } } },
     });
     expect(Object.fromEntries(await sender.getReceipts(['a', 'b', 'c']))).toEqual({

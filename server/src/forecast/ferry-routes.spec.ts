@@ -15,7 +15,7 @@ function createRoute(legs: Leg[]): RoutePrediction {
 describe('endRouteAtTerminal', () => {
   const roundTrip = createRoute([CROSSING, STOP, { ...CROSSING, cog: 180 }]);
 
-  it('leaves the return crossing to the timetable', () => {
+  it('truncates a round trip at its terminal stop', () => {
     expect(endRouteAtTerminal(roundTrip, [roundTrip.points[20]!]).points).toHaveLength(21);
   });
 
@@ -40,7 +40,7 @@ describe('getSailingRoute', () => {
     expect(getDistanceM(points.at(-1)!, destination)).toBeLessThan(1);
   });
 
-  it('shifts the timetable by the lateness of the ferry', () => {
+  it('shifts the timetable by the delay of the ferry', () => {
     const latePosition = { ...path[10]!, timeMs: 17 * MINUTE_MS };
 
     expect(getSailingRoute(latePosition, null, path)!.points.at(-1)!.timeMs).toBeCloseTo(57 * MINUTE_MS, 0);

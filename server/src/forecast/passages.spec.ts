@@ -46,7 +46,7 @@ describe('extendPassages', () => {
     expect(log!.passages).toEqual(extendPassages(undefined, roundTrips, null));
   });
 
-  it('gives a return crossing the id that was predicted for it, though it leaves late', () => {
+  it('gives a return crossing the id that was predicted for it, though it departs late', () => {
     const predicted = appendPassages(
       extendPassages(undefined, roundTrips.slice(0, 5), null),
       roundTrips.slice(0, 40),

@@ -4,9 +4,14 @@ import { getOverdueDelayMs } from './scheduled-tracks.js';
 
 describe('getOverdueDelayMs', () => {
   it.each([
-    { name: 'waits for a docked ferry', overdueMin: 4.5, isFerryDocked: true, expectedMs: 5 * MINUTE_MS },
     {
-      name: 'gives up on a docked ferry after 30 min',
+      name: 'delays the sailing of a docked ferry',
+      overdueMin: 4.5,
+      isFerryDocked: true,
+      expectedMs: 5 * MINUTE_MS,
+    },
+    {
+      name: 'cancels the sailing of a docked ferry after 30 min',
       overdueMin: 31,
       isFerryDocked: true,
       expectedMs: null,

@@ -17,13 +17,18 @@ describe('TrackIndex', () => {
     expect(new TrackIndex([]).findPasses(OFFSHORE_START)).toEqual([]);
   });
 
-  it('leaves out a track that comes near only after untilMs', () => {
-    const track = createTrack([{ cog: 0, sog: 15, minutes: 90 }]);
-    const index = new TrackIndex([track]);
+  it.each([
+    { untilMinute: 30, trackCount: 0 },
+    { untilMinute: 80, trackCount: 1 },
+  ])(
+    'finds $trackCount tracks until minute $untilMinute for a pass at minute 80',
+    ({ untilMinute, trackCount }) => {
+      const track = createTrack([{ cog: 0, sog: 15, minutes: 90 }]);
+      const untilMs = track.points[untilMinute]!.timeMs;
 
-    expect(index.findPasses(track.points[80]!, track.points[30]!.timeMs)).toEqual([]);
-    expect(index.findPasses(track.points[80]!, track.points[80]!.timeMs)).toHaveLength(1);
-  });
+      expect(new TrackIndex([track]).findPasses(track.points[80]!, untilMs)).toHaveLength(trackCount);
+    },
+  );
 
   it('finds the same passes as a search of every whole track', () => {
     const bearing = fc.integer({ min: 0, max: 359 });

@@ -27,7 +27,7 @@ describe('findCoverageRegion', () => {
     ['Galveston Bay', 29.5, -94.87, true],
     ['the Columbia River', 46.14, -123.32, true],
     ['Puget Sound', 47.66, -122.44, false],
-  ])('tells whether %s is a shallow channel', (_, lat, lon, expected) => {
+  ])('reports whether %s is a shallow channel', (_, lat, lon, expected) => {
     expect(findCoverageRegion({ lat, lon })?.isShallowChannel).toBe(expected);
   });
 });

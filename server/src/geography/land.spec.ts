@@ -25,7 +25,7 @@ describe('isWakeBlocked', () => {
     });
   });
 
-  it('skips the test for a ship on mapped land', () => {
+  it('passes a wake from a ship on mapped land', () => {
     expect(isWakeBlocked(BAINBRIDGE_INTERIOR, { lat: 47.65, lon: -122.49 })).toBe(false);
   });
 

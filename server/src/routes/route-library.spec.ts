@@ -29,7 +29,7 @@ describe('RouteLibrary', () => {
     expect(findTransitIds(library)).toEqual([]);
   });
 
-  it('forgets a deleted transit', () => {
+  it('does not find a deleted transit', () => {
     const library = new RouteLibrary();
     library.addTransit(TRANSIT);
 
@@ -38,7 +38,7 @@ describe('RouteLibrary', () => {
     expect(findTransitIds(library)).toEqual([]);
   });
 
-  it('offers only the newest transits of a busy waterway', () => {
+  it('returns only the newest transits of a busy waterway', () => {
     const library = new RouteLibrary();
     const ids = range(500).map(String);
 

@@ -76,7 +76,7 @@ describe('RoutePredictor', () => {
     expect(getPassMinutes(predictRoute(recordVoyages([slowingDogleg])))).toEqual([50]);
   });
 
-  it('expects a faster ship earlier than the transit, and later than its own speed says', () => {
+  it('times a faster ship between the past transit and its own speed', () => {
     const [passMinute] = getPassMinutes(
       predictRoute(recordVoyages([DOGLEG]), createReports([{ cog: 0, sog: 20, minutes: 5 }])),
     );
@@ -119,7 +119,7 @@ describe('RoutePredictor', () => {
     expect(getPassMinutes(route)).toEqual([40]);
   });
 
-  it('is less certain where past transits differed', () => {
+  it('has more uncertainty where past transits differed', () => {
     const getUncertaintyMs = (speedsKn: number[]) =>
       predictRoute(recordVoyages(speedsKn.map((sog) => [DOGLEG[0]!, { cog: 90, sog, minutes: 60 }])))
         .points[35]!.uncertaintyMs;
@@ -179,13 +179,13 @@ describe('RoutePredictor', () => {
         (endings, kind) => {
           const voyages = endings.map((ending) => [{ cog: 0, sog: 15, minutes: 8 }, ...ending]);
           const routes = predictRoutes(recordVoyages(voyages, kind), createReports(voyages[0]!, kind));
-          const isValid = ({ points }: RoutePrediction) =>
+          const isValidRoute = ({ points }: RoutePrediction) =>
             points.every(
               (point, index) =>
                 Object.values(point).every(Number.isFinite) &&
                 point.timeMs > (points[index - 1]?.timeMs ?? -1),
             );
-          expect(routes.every((route) => !route || isValid(route))).toBe(true);
+          expect(routes.filter((route) => route && !isValidRoute(route))).toEqual([]);
         },
       ),
       { seed: 1, numRuns: 40 },
@@ -196,7 +196,7 @@ describe('RoutePredictor', () => {
 describe('RoutePredictor for a ferry', () => {
   const transits = recordVoyages([ROUND_TRIP], FERRY);
   const midwaySpot = getDestination(VOYAGE[10]!, 1000, 90);
-  const predictAfterStop = (minutes: number) =>
+  const predictRouteAfterStop = (minutes: number) =>
     predictRoute(transits, createReports([ROUND_TRIP[0]!, { cog: 0, sog: 0, minutes }], FERRY));
 
   it('predicts the return crossing after the usual stop', () => {
@@ -206,14 +206,14 @@ describe('RoutePredictor for a ferry', () => {
   });
 
   it('keeps the return crossing while the ferry is docked', () => {
-    expect(getPassMinutes(predictAfterStop(5), midwaySpot)).toEqual([45]);
+    expect(getPassMinutes(predictRouteAfterStop(5), midwaySpot)).toEqual([45]);
   });
 
   it('delays the return crossing while the ferry stays longer than usual', () => {
-    expect(getPassMinutes(predictAfterStop(30), midwaySpot)[0]).toBeGreaterThanOrEqual(60);
+    expect(getPassMinutes(predictRouteAfterStop(30), midwaySpot)[0]).toBeGreaterThanOrEqual(60);
   });
 
-  it('gives up on a ferry that has tied up', () => {
-    expect(predictAfterStop(50)).toBeNull();
+  it('gives no route for a ferry that has been docked for 50 min', () => {
+    expect(predictRouteAfterStop(50)).toBeNull();
   });
 });

@@ -8,14 +8,29 @@ import { isRecordedVessel, TransitRecorder } from './transit-recorder.js';
 const RUN = { cog: 0, sog: 15, minutes: 10 };
 const createStop = (minutes: number) => ({ cog: 0, sog: 0, minutes });
 
+function recordLastPoint() {
+  const reports = createReports(DOGLEG, { startMs: Date.parse('2027-01-10T00:00:00Z') });
+  return { report: reports[50]!, point: recordTransits(reports)[0]!.track.getPoint(50) };
+}
+
+/** Adds the first `reportCount` reports of a voyage, and returns the transits that changed. */
+function recordReports(recorder: TransitRecorder, reportCount: number) {
+  const reports = createReports(DOGLEG).slice(0, reportCount);
+  for (const point of toTrack(reports)) recorder.addPoint(reports[0]!, point);
+  return recorder.takeChangedTransits();
+}
+
 describe('TransitRecorder', () => {
-  it('stores positions to within a meter', () => {
-    const reports = createReports(DOGLEG, { startMs: Date.parse('2027-01-10T00:00:00Z') });
+  it('stores the time and speed of a report', () => {
+    const { report, point } = recordLastPoint();
 
-    const point = recordTransits(reports)[0]!.track.getPoint(50);
+    expect(point).toMatchObject({ timeMs: report.timeMs, speedKn: 15 });
+  });
 
-    expect(point).toMatchObject({ timeMs: reports[50]!.timeMs, speedKn: 15 });
-    expect(getDistanceM(point, reports[50]!)).toBeLessThan(1);
+  it('stores a position to within a meter', () => {
+    const { report, point } = recordLastPoint();
+
+    expect(getDistanceM(point, report)).toBeLessThan(1);
   });
 
   it.each([
@@ -45,18 +60,18 @@ describe('TransitRecorder', () => {
     expect(recordTransits(createReports([RUN, createStop(30), RUN]))[0]!.track).toHaveLength(23);
   });
 
-  it('offers a growing transit again under the same id', () => {
-    const reports = createReports(DOGLEG);
+  it('does not return an unchanged transit again', () => {
     const recorder = new TransitRecorder();
-    const recordUntil = (reportCount: number) => {
-      for (const point of toTrack(reports.slice(0, reportCount))) recorder.addPoint(reports[0]!, point);
-      return recorder.takeChangedTransits();
-    };
+    recordReports(recorder, 10);
 
-    const [first] = recordUntil(10);
+    expect(recordReports(recorder, 10)).toEqual([]);
+  });
 
-    expect(recordUntil(10)).toEqual([]);
-    expect(recordUntil(20)).toMatchObject([{ id: first!.id, track: { length: 20 } }]);
+  it('returns a growing transit again under the same id', () => {
+    const recorder = new TransitRecorder();
+    const [first] = recordReports(recorder, 10);
+
+    expect(recordReports(recorder, 20)).toMatchObject([{ id: first!.id, track: { length: 20 } }]);
   });
 });
 

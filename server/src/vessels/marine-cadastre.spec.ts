@@ -1,9 +1,7 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { writeTemporaryFile } from '../../test/support/temporary-files.js';
 import { createVessel } from '../../test/support/vessels.js';
 import { readMarineCadastre } from './marine-cadastre.js';
 
@@ -12,11 +10,9 @@ const ROW = '366000001,2027-01-10T22:02:00,47.66,-122.46,18.0,0.0,0,PACIFIC TRIA
 const CSV = `${HEADER}\n${ROW}\n`;
 
 async function readFileContent(content: string | Uint8Array, fileName = 'tracks.csv') {
-  const directory = await mkdtemp(join(tmpdir(), 'wakefront-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  await writeFile(join(directory, fileName), content);
+  const path = await writeTemporaryFile(fileName, content);
   const vessels = [];
-  for await (const vessel of readMarineCadastre(join(directory, fileName))) vessels.push(vessel);
+  for await (const vessel of readMarineCadastre(path)) vessels.push(vessel);
   return vessels;
 }
 
@@ -56,7 +52,7 @@ describe('readMarineCadastre', () => {
     [CSV.replace('47.66', 'north'), 'line 2: LAT "north" is not a number'],
     [CSV.replace('2027-01-10T22:02:00', '1/10/2027 22:02'), 'can be day-first or month-first'],
     ['name,lat,lon\n', 'no header with the columns MMSI'],
-  ])('names the fault in %j', async (content, message) => {
+  ])('names the error in %j', async (content, message) => {
     await expect(readFileContent(content)).rejects.toThrow(message);
   });
 

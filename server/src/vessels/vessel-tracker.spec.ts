@@ -19,7 +19,7 @@ function applyReports(reports: ReturnType<typeof createReport>[]) {
 }
 
 describe('VesselTracker', () => {
-  it('holds details back until the vessel has a position', () => {
+  it('reports no change until the vessel has a position', () => {
     const tracker = new VesselTracker();
     tracker.applyReport({ mmsi: MMSI, details: { name: 'ALDER' } });
     expect(tracker.takeChanges().vessels).toEqual([]);
@@ -59,12 +59,12 @@ describe('VesselTracker', () => {
     ]);
   });
 
-  it('does not recover on one bad fix that is delivered three times', () => {
+  it('does not recover on one outlier that is delivered three times', () => {
     const repeats = range(3).map(() => createReport(10, { lat: FAR_LAT }));
     expect(applyReports([createReport(0), ...repeats]).outcomes.at(-1)).toBe('jump');
   });
 
-  it('does not recover on bad fixes that contradict each other', () => {
+  it('does not recover on outliers that contradict each other', () => {
     const scattered = [1, 2, 3].map((index) => createReport(index * 10, { lat: FAR_LAT + index }));
     expect(applyReports([createReport(0), ...scattered]).outcomes.at(-1)).toBe('jump');
   });

@@ -10,10 +10,15 @@ const NORTHBOUND = toTrack(createReports([{ cog: 0, sog: 18, minutes: 30 }]));
 const ABEAM_SPOT = getDestination(NORTHBOUND[10]!, 1000, 90);
 
 describe('findPasses', () => {
-  it('finds the closest approach and the arrival of its wake', () => {
+  it('finds the closest approach', () => {
     const [pass] = findPasses(NORTHBOUND, ABEAM_SPOT);
 
     expect(pass).toMatchObject({ distanceM: expect.closeTo(1000, 0), courseDeg: 0 });
+  });
+
+  it('adds the travel time of the wake to the time of the pass', () => {
+    const [pass] = findPasses(NORTHBOUND, ABEAM_SPOT);
+
     expect((pass!.arrivalTimeMs - 10 * MINUTE_MS) / SECOND_MS).toBeCloseTo(264, 0);
   });
 
@@ -64,7 +69,7 @@ describe('findPasses', () => {
     expect(findPasses([NORTHBOUND[0]!, NORTHBOUND[21]!], ABEAM_SPOT)).toEqual([]);
   });
 
-  it('judges the speed at the pass, not the latest speed', () => {
+  it('uses the speed at the pass, not the latest speed', () => {
     const track = toTrack(
       createReports([
         { cog: 0, sog: 7, minutes: 30 },

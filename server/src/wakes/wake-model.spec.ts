@@ -35,7 +35,7 @@ describe('getWakeHeightM', () => {
     expect([heightM.toFixed(2), getWakeQuality(heightM)]).toEqual(['0.24', 4]);
   });
 
-  it('never grows with distance', () => {
+  it('never increases with distance', () => {
     fc.assert(
       fc.property(sourceArbitrary, fc.nat(5000), fc.nat(5000), (source, distanceM, extraM) => {
         expect(getWakeHeightM(source, distanceM + extraM)).toBeLessThanOrEqual(

@@ -5,7 +5,9 @@ import { text } from 'node:stream/consumers';
 import supertest from 'supertest';
 import { onTestFinished, vi } from 'vitest';
 import type { Environment } from '../../src/settings/settings.js';
-import type { TestServer } from './test-server.js';
+import { signUp } from './accounts.js';
+import { ManualClock } from './manual-clock.js';
+import { startTestServer, type TestServer } from './test-server.js';
 
 /** A process compiles the server's source as it starts. */
 export const PROCESS_TEST_TIMEOUT_MS = 180_000;
@@ -32,6 +34,13 @@ export async function spawnServer({ databaseUrl }: { databaseUrl: string }, envi
   const http = supertest(url);
   await vi.waitFor(() => http.get('/health').expect(200), WAIT_OPTIONS);
   return { child, http, log };
+}
+
+/** Also starts `observer`, a server in the test's process on the same database, and signs up `user` there. */
+export async function spawnServerWithUser(environment: Environment = {}) {
+  const observer = await startTestServer({ clock: new ManualClock(Date.now()) });
+  const user = await signUp(observer);
+  return { observer, user, ...(await spawnServer(observer, environment)) };
 }
 
 /** Makes writes to `table` wait, which holds a request in the middle of its transaction. */

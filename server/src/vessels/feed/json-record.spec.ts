@@ -48,8 +48,12 @@ describe('parseJsonRecord', () => {
     expect(parseJsonRecord({ ...RECORD, type: 'tug' })?.details?.type).toBe('other');
   });
 
-  it('removes padding and null characters from a name', () => {
-    expect(parseJsonRecord({ ...RECORD, name: ' SEA\0 STAR@@@' })?.details?.name).toBe('SEA STAR');
+  it.each([
+    ['padding', ' SEA STAR@@@'],
+    ['null characters', 'SEA\0 STAR'],
+    ['null characters inside padding', ' SEA\0 STAR@@@'],
+  ])('removes %s from a name', (_description, name) => {
+    expect(parseJsonRecord({ ...RECORD, name })?.details?.name).toBe('SEA STAR');
   });
 
   it.each([{ mmsi: 2 ** 31 }, { mmsi: undefined }, { lat: 'north' }, { updatedAt: 'yesterday' }])(
@@ -70,7 +74,7 @@ describe('parseJsonRecord', () => {
 });
 
 describe('assertFeedFormat', () => {
-  it('names the field at fault when no record is valid', () => {
+  it('names the invalid field when no record is valid', () => {
     expect(() => assertFeedFormat([{ ...RECORD, updatedAt: 1799618520 }])).toThrow('In the first, updatedAt');
   });
 

@@ -125,7 +125,7 @@ describe('NmeaDecoder', () => {
   });
 
   it.each([
-    ['a wrong checksum', encodeSentence().replace(',A,', ',B,')],
+    ['an invalid checksum', encodeSentence().replace(',A,', ',B,')],
     ['a truncated payload', createSentence(`AIVDM,1,1,,A,${getPayload().slice(0, 15)},0`)],
     ['text that is no sentence', 'HTTP/1.1 400 Bad Request'],
   ])('refuses %s', (_description, line) => {

@@ -17,7 +17,7 @@ describe('RetryBackoff', () => {
     expect([backoff.isRetryDue(delayMs - 1), backoff.isRetryDue(delayMs)]).toEqual([false, true]);
   });
 
-  it('starts over after a success', () => {
+  it('resets the delay after a success', () => {
     const backoff = createBackoffAfterFailures(20);
     backoff.recordSuccess();
     backoff.recordFailure(0);
