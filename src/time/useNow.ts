@@ -11,11 +11,20 @@ export function useNow(intervalMs: number): number {
 
   useEffect(() => {
     const updateTime = (): void => setNowMs(Date.now());
-    const timer = setInterval(updateTime, intervalMs);
+    let timer: ReturnType<typeof setTimeout>;
+    function scheduleTick(): void {
+      // Ticks fall on multiples of the interval, so that a countdown changes together with the status bar's clock.
+      timer = setTimeout(handleTick, intervalMs - (Date.now() % intervalMs));
+    }
+    function handleTick(): void {
+      updateTime();
+      scheduleTick();
+    }
+    scheduleTick();
     // Timers are suspended in the background, so the time is stale on return.
     const subscription = AppState.addEventListener('change', updateTime);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       subscription.remove();
     };
   }, [intervalMs]);

@@ -1,6 +1,6 @@
 import { formatClockTime, formatDayAndTime, getTimeZone } from '@/time/time-zones';
 
-const SEATTLE = 'America/Los_Angeles';
+const SEATTLE_TIME_ZONE = 'America/Los_Angeles';
 
 describe('time zones', () => {
   it.each([
@@ -12,7 +12,7 @@ describe('time zones', () => {
   });
 
   it('adds the date to a time on another local day', () => {
-    expect(formatDayAndTime(Date.parse('2027-01-10T07:00Z'), SEATTLE, Date.parse('2027-01-10T09:00Z'))).toBe(
+    expect(formatDayAndTime(Date.parse('2027-01-10T07:00Z'), SEATTLE_TIME_ZONE, Date.parse('2027-01-10T09:00Z'))).toBe(
       'Jan 9, 11:00 PM',
     );
   });
