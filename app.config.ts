@@ -1,8 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APP_IDENTIFIER = 'app.wakefront.mobile';
 const BACKGROUND_COLOR = '#06111C';
 const ACCENT_COLOR = '#3DDBD0';
+/** Android's default of 6 MB is full after a few long recordings that wait for upload. iOS has no limit. */
+const ANDROID_STORAGE_LIMIT_MB = 200;
 
 const COLLECTED_DATA = [
   { type: 'UserID', isLinked: true, purpose: 'AppFunctionality' },
@@ -89,4 +92,11 @@ const config: ExpoConfig = {
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => {
+  gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    'AsyncStorage_db_size_in_MB',
+    String(ANDROID_STORAGE_LIMIT_MB),
+  );
+  return gradleConfig;
+});

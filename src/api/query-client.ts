@@ -9,6 +9,8 @@ const CACHE_KEY_PREFIX = 'cache';
 const CACHE_MAX_AGE_MS = 30 * DAY_MS;
 /** Raise it when a cached response changes shape: entries of another version are dropped. */
 const CACHE_VERSION = '1';
+/** Android writes an entry of over 2 MB, then fails every read that includes it. A long log can reach that. */
+const MAX_ENTRY_LENGTH = 1_000_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -25,8 +27,10 @@ export const queryPersister = experimental_createQueryPersister({
   maxAge: CACHE_MAX_AGE_MS,
   storage: {
     getItem: (key) => AsyncStorage.getItem(key),
-    // A response that does not fit on the device is fetched again, so the failure needs no report.
-    setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => undefined),
+    async setItem(key, value) {
+      // A response that does not fit on the device is fetched again, so the failure needs no report.
+      if (value.length <= MAX_ENTRY_LENGTH) await AsyncStorage.setItem(key, value).catch(() => undefined);
+    },
     removeItem: (key) => AsyncStorage.removeItem(key),
     async entries() {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_KEY_PREFIX));
