@@ -20,6 +20,12 @@ function installApiThatAccepts(token: string) {
   });
 }
 
+async function revokeSession() {
+  await signInTestUser();
+  installFakeApi({ 'GET /account': TOKEN_ERROR });
+  await expect(requestApi('get', '/account')).rejects.toMatchObject({ status: 401 });
+}
+
 describe('the installation token', () => {
   it('is not created for a public route', async () => {
     const requests = installFakeApi({ 'GET /health': {} });
@@ -78,18 +84,22 @@ describe('the session', () => {
     expect(getUserId()).toBeNull();
   });
 
-  it('ends on a 401 and leaves the spots', async () => {
+  it('ends on a 401', async () => {
+    await revokeSession();
+
+    expect(getUserId()).toBeNull();
+  });
+
+  it('leaves the spots on the device when it is revoked', async () => {
     addTestSpot();
-    await signInTestUser();
-    installFakeApi({ 'GET /account': TOKEN_ERROR });
 
-    await expect(requestApi('get', '/account')).rejects.toMatchObject({ status: 401 });
+    await revokeSession();
 
-    expect([getUserId(), spotsState.spots.length]).toEqual([null, 1]);
+    expect(spotsState.spots).toHaveLength(1);
   });
 });
 
-it('gives each request 15 s', async () => {
+it('sets a timeout of 15 s on each request', async () => {
   const requests = installFakeApi({ 'GET /health': {} });
 
   await requestApi('get', '/health');

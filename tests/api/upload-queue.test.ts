@@ -13,6 +13,9 @@ import { loadStores } from '@/storage/persisted-store';
 import { flushWrites } from '@/storage/storage-writer';
 import { KAI, NOA, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import { fillStorage } from '../support/storage';
+
+const REFUSAL = new ErrorResponse(422, { message: 'Too late' });
 
 const postText = (text: string, signal: AbortSignal) =>
   requestApi('post', '/feedback', { body: { topic: 'general', text }, signal });
@@ -44,12 +47,12 @@ async function deliverUploads() {
   return texts;
 }
 
-/** Returns the function that makes room again. */
-function fillStorage() {
-  const setItem = jest.mocked(AsyncStorage.setItem);
-  const implementation = setItem.getMockImplementation();
-  setItem.mockImplementation(() => Promise.reject(new Error('database or disk is full')));
-  return () => setItem.mockImplementation(implementation);
+/** Returns the texts that the server accepted. */
+async function failFirstOfTwoUploads(failure: ErrorResponse) {
+  await enqueueOffline('first', 'second');
+  const texts = installServer((text) => text === 'first' && failure);
+  await sendUploads();
+  return texts;
 }
 
 afterEach(() => jest.useRealTimers());
@@ -86,26 +89,28 @@ describe('the upload queue', () => {
     expect(attemptTimesMs).toEqual([0, 2000, 6000, 14_000]);
   });
 
-  it.each([429, 500])('holds later uploads behind one that got a %i', async (status) => {
-    await enqueueOffline('first', 'second');
-    const texts = installServer((text) => text === 'first' && new ErrorResponse(status));
-
-    await sendUploads();
-
-    expect([texts, getUploads(noteUpload).map(({ refusal }) => refusal)]).toEqual([[], [null, null]]);
+  it.each([429, 500])('blocks later uploads behind one that got a %i', async (status) => {
+    expect(await failFirstOfTwoUploads(new ErrorResponse(status))).toEqual([]);
   });
 
-  it('keeps a refused upload with its reason and sends the next', async () => {
-    await enqueueOffline('first', 'second');
-    installServer((text) => text === 'first' && new ErrorResponse(422, { message: 'Too late' }));
+  it.each([429, 500])('does not treat a %i as a refusal', async (status) => {
+    await failFirstOfTwoUploads(new ErrorResponse(status));
 
-    await sendUploads();
+    expect(getUploads(noteUpload).map(({ refusal }) => refusal)).toEqual([null, null]);
+  });
+
+  it('keeps a refused upload with its reason', async () => {
+    await failFirstOfTwoUploads(REFUSAL);
 
     expect(getUploads(noteUpload)).toMatchObject([{ payload: { text: 'first' }, refusal: 'Too late' }]);
   });
 
+  it('sends the upload that follows a refused one', async () => {
+    expect(await failFirstOfTwoUploads(REFUSAL)).toEqual(['second']);
+  });
+
   it('sends a refused upload again on request', async () => {
-    installServer(() => new ErrorResponse(422, { message: 'Too late' }));
+    installServer(() => REFUSAL);
     const id = enqueueUpload(noteUpload, { text: 'note' });
     await sendUploads();
     const texts = installServer();
@@ -133,7 +138,7 @@ describe('upload owners', () => {
     expect(await deliverUploads()).toEqual([]);
   });
 
-  it('sends it when that user is back', async () => {
+  it('sends an upload once its owner signs in again', async () => {
     await signInTestUser(KAI);
     await enqueueOffline('from kai');
     await signInTestUser(NOA);
@@ -185,17 +190,17 @@ describe('storage faults', () => {
 
   it('does not acknowledge an offline submission while storage is full', async () => {
     installFakeApi();
-    const makeRoom = fillStorage();
+    const restoreStorage = fillStorage();
 
-    const submission = submitUpload(noteUpload, { text: 'note' }, {}).finally(makeRoom);
+    const submission = submitUpload(noteUpload, { text: 'note' }, {}).finally(restoreStorage);
 
     await expect(submission).rejects.toThrow('storage is full');
   });
 
   it('still sends a submission while storage is full', async () => {
     installServer();
-    const makeRoom = fillStorage();
+    const restoreStorage = fillStorage();
 
-    expect(await submitUpload(noteUpload, { text: 'note' }, {}).finally(makeRoom)).toBe('sent');
+    expect(await submitUpload(noteUpload, { text: 'note' }, {}).finally(restoreStorage)).toBe('sent');
   });
 });

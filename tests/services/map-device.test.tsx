@@ -30,13 +30,16 @@ function renderMap(children: ReactNode = null, props: Partial<MapViewProps> = {}
 beforeEach(() => jest.useFakeTimers());
 
 describe('MapView', () => {
-  it('starts on its bounds, dark and north-up', () => {
-    expect(renderMap().props).toMatchObject({
-      initialRegion: REGION,
-      userInterfaceStyle: 'dark',
-      rotateEnabled: false,
-      pitchEnabled: false,
-    });
+  it('starts on its initial bounds', () => {
+    expect(renderMap().props.initialRegion).toEqual(REGION);
+  });
+
+  it('uses the dark style', () => {
+    expect(renderMap().props.userInterfaceStyle).toBe('dark');
+  });
+
+  it('locks the camera to a flat north-up view', () => {
+    expect(renderMap().props).toMatchObject({ rotateEnabled: false, pitchEnabled: false });
   });
 
   it.each([
@@ -89,7 +92,7 @@ describe('Marker', () => {
     return screen.UNSAFE_getByType(MapMarker);
   }
 
-  it('places its frame the same way for Google Maps and Apple Maps', () => {
+  it('anchors its frame at the same point on both map providers', () => {
     expect(renderMarker().props).toMatchObject({
       anchor: { x: 0.5, y: 0.75 },
       centerOffset: { x: 0, y: -20 },

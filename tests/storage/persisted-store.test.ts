@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { number, object } from 'yup';
 import { createPersistedStore, loadStores } from '@/storage/persisted-store';
 import { flushWrites } from '@/storage/storage-writer';
+import { fillStorage } from '../support/storage';
 
 function createCounterStore(key: string) {
   return createPersistedStore({
@@ -56,14 +57,17 @@ describe('createPersistedStore', () => {
     expect(otherCounter.count).toBe(4);
   });
 
-  it('writes a change once full storage has room again', async () => {
-    const setItem = jest.mocked(AsyncStorage.setItem);
-    const writeItem = setItem.getMockImplementation();
-    setItem.mockRejectedValue(new Error('database or disk is full'));
+  it('reports a change as unwritten while storage is full', async () => {
+    const restoreStorage = fillStorage();
     counter.count = 9;
-    expect(await flushWrites()).toBe(false);
+    expect(await flushWrites().finally(restoreStorage)).toBe(false);
+  });
 
-    setItem.mockImplementation(writeItem);
+  it('retries a change that failed on full storage', async () => {
+    const restoreStorage = fillStorage();
+    counter.count = 9;
+    await flushWrites().finally(restoreStorage);
+
     await flushWrites();
     await loadStores();
     expect(counter.count).toBe(9);

@@ -3,12 +3,21 @@ import { signInTestUser } from '../support/account';
 import { installFakeApi } from '../support/fake-api';
 
 describe('usage counts', () => {
-  it('reports each event once, as a total', async () => {
+  it('does not report an event twice', async () => {
+    const requests = installFakeApi({ 'POST /usage': {} });
+    recordUsageEvent('spot_saved');
+
+    await reportUsage();
+    await reportUsage();
+
+    expect(requests).toHaveLength(1);
+  });
+
+  it('reports repeated events as a total', async () => {
     const requests = installFakeApi({ 'POST /usage': {} });
     recordUsageEvent('spot_saved');
     recordUsageEvent('spot_saved');
 
-    await reportUsage();
     await reportUsage();
 
     expect(requests.map(({ data }) => JSON.parse(data))).toEqual([
@@ -16,7 +25,7 @@ describe('usage counts', () => {
     ]);
   });
 
-  it('carries no token', async () => {
+  it('sends no token', async () => {
     const requests = installFakeApi({ 'POST /usage': {} });
     await signInTestUser();
     recordUsageEvent('app_opened');
@@ -26,11 +35,20 @@ describe('usage counts', () => {
     expect(requests.map(({ headers }) => headers.Authorization)).toEqual([undefined]);
   });
 
-  it('reports nothing once the switch is off', async () => {
+  it('discards unreported events on opting out', async () => {
     const requests = installFakeApi({ 'POST /usage': {} });
     recordUsageEvent('app_opened');
 
     setUsageEnabled(false);
+    await reportUsage();
+
+    expect(requests).toEqual([]);
+  });
+
+  it('records no event after opting out', async () => {
+    const requests = installFakeApi({ 'POST /usage': {} });
+    setUsageEnabled(false);
+
     recordUsageEvent('spot_saved');
     await reportUsage();
 
