@@ -14,6 +14,20 @@ describe('an unknown route', () => {
   });
 });
 
+describe('a response', () => {
+  it('allows a browser to load no content from it', async () => {
+    const { http } = await startTestServer();
+
+    await http.get('/health').expect('content-security-policy', /default-src 'none'/);
+  });
+
+  it('forbids a browser to guess its type', async () => {
+    const { http } = await startTestServer();
+
+    await http.get('/health').expect('x-content-type-options', 'nosniff');
+  });
+});
+
 describe('a request body', () => {
   it.each([
     ['is truncated', 'application/json', '{"handle":', 400, /JSON/],

@@ -1,4 +1,11 @@
-import { applyDecorators, HttpCode, HttpStatus, SerializeOptions } from '@nestjs/common';
+import {
+  applyDecorators,
+  HttpCode,
+  HttpStatus,
+  SerializeOptions,
+  StandardSchemaSerializerInterceptor,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import type { z } from 'zod';
 
@@ -6,6 +13,7 @@ import type { z } from 'zod';
 export function ResponseSchema(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
+    UseInterceptors(StandardSchemaSerializerInterceptor),
     SerializeOptions({ schema }),
     ApiResponse({ status, standardSchema: schema }),
   );
