@@ -50,6 +50,16 @@ describe('vessel history', () => {
     );
   });
 
+  it('finds the fixes of every latitude band that a box touches', async () => {
+    const server = await startTestServerWithFeed();
+    const { mmsi } = await server.injectShip({ ...OFF_WEST_POINT, lat: 47.72, historyMinutes: 10 });
+    const box: BoundingBox = [-122.6, 47.61, -122.3, 47.79];
+
+    const tracks = await server.app.get(VesselHistory).findTracksInBox(0, START_TIME_MS, box);
+
+    expect(tracks.find((track) => track.mmsi === mmsi)?.fixes).toHaveLength(10);
+  });
+
   it('deletes fixes after their retention', async () => {
     const { server, history, mmsi } = await startServerWithTrack();
     server.feed.removeInjectedShips();

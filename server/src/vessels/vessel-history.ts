@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { range } from 'es-toolkit';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox } from '../common/geometry.js';
@@ -13,6 +14,8 @@ export const FIX_RETENTION_MS = 14 * DAY_MS;
 /** Longer than the fixes, so that a ship on a regular service has its name and size when it returns. */
 const VESSEL_RETENTION_MS = 60 * DAY_MS;
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
+/** As in the index `vessel_fixes_by_area`, which a query uses only if it names the latitude bands. */
+const BANDS_PER_DEGREE = 10;
 
 export interface VesselTrack extends VesselDetails {
   mmsi: number;
@@ -41,10 +44,14 @@ export class VesselHistory implements OnModuleInit {
 
   /** Returns the fixes from `fromMs` to `toMs` inclusive that lie in `box`, grouped by vessel. */
   async findTracksInBox(fromMs: number, toMs: number, box: BoundingBox): Promise<VesselTrack[]> {
+    const [, south, , north] = box;
+    const bands = range(Math.floor(south * BANDS_PER_DEGREE), Math.floor(north * BANDS_PER_DEGREE) + 1);
     const fixes = await this.dataSource.query<HistoryFix[]>(
       `SELECT mmsi, ${POSITION_COLUMNS} FROM vessel_fixes
-       WHERE time BETWEEN $1 AND $2 AND lon >= $3 AND lat >= $4 AND lon <= $5 AND lat <= $6 ORDER BY time`,
-      [new Date(fromMs), new Date(toMs), ...box],
+       WHERE floor(lat * ${BANDS_PER_DEGREE}) = ANY($1) AND time BETWEEN $2 AND $3
+         AND lon >= $4 AND lat >= $5 AND lon <= $6 AND lat <= $7
+       ORDER BY time`,
+      [bands, new Date(fromMs), new Date(toMs), ...box],
     );
     const vessels = await this.dataSource.query<Omit<VesselTrack, 'fixes'>[]>(
       `SELECT mmsi, ${DETAILS_COLUMNS} FROM vessels WHERE mmsi = ANY($1) ORDER BY mmsi`,

@@ -55,6 +55,8 @@ export class VesselEntity extends PositionColumns {
 }
 
 @Entity('vessel_fixes')
+// On the latitude band, time and longitude. TypeORM cannot declare an index on an expression.
+@Index('vessel_fixes_by_area', { synchronize: false })
 export class VesselFixEntity extends PositionColumns {
   @PrimaryColumn('integer')
   mmsi!: number;
