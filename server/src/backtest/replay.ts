@@ -8,7 +8,7 @@ import { RoutePredictor } from '../routes/route-predictor.js';
 import { RECORDING_INTERVAL_MS, TransitRecorder } from '../routes/transit-recorder.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { RECENT_TRACK_DURATION_MS } from '../vessels/vessel-store.js';
-import { findPasses } from '../wakes/passes.js';
+import { PassFinder } from '../wakes/passes.js';
 import type { TrackPoint } from '../wakes/track.js';
 
 export interface BacktestSpot extends Coordinate {
@@ -61,8 +61,10 @@ export function replayReports(
     states.set(report.mmsi, { track, route });
 
     const { points } = joinTrack(track, route);
+    const passFinder = new PassFinder(points);
     const predictions = spots.flatMap((spot) =>
-      findPasses(points, spot)
+      passFinder
+        .findPasses(spot)
         .filter(
           ({ point, arrivalTimeMs }) =>
             arrivalTimeMs > report.timeMs && point.timeMs <= report.timeMs + FORECAST_HORIZON_MS,

@@ -2,7 +2,7 @@ import { groupBy, minBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common/units.js';
 import { toTrack } from '../routes/route-prediction.js';
 import { MIN_UNDER_WAY_SPEED_KN, type Vessel } from '../vessels/vessel.js';
-import { findPasses, type Pass } from '../wakes/passes.js';
+import { type Pass, PassFinder } from '../wakes/passes.js';
 import type { BacktestSpot, ReportForecast, StandingPrediction } from './replay.js';
 
 const MAX_REPORT_AGE_MS = 20 * MINUTE_MS;
@@ -30,9 +30,9 @@ export interface LeadScore {
 
 export function findTruePasses(reports: readonly Vessel[], spots: readonly BacktestSpot[]): TruePass[] {
   return Object.entries(groupBy(reports, ({ mmsi }) => mmsi)).flatMap(([mmsi, vesselReports]) => {
-    const track = toTrack(vesselReports);
+    const passFinder = new PassFinder(toTrack(vesselReports));
     return spots.flatMap((spot) =>
-      findPasses(track, spot).map((pass) => ({ mmsi: Number(mmsi), spot, pass })),
+      passFinder.findPasses(spot).map((pass) => ({ mmsi: Number(mmsi), spot, pass })),
     );
   });
 }

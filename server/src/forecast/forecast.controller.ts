@@ -78,22 +78,15 @@ export class ForecastController {
   }
 
   private async getTarget(query: PredictionsQuery, request: Request): Promise<ForecastTarget> {
-    const {
-      spotId,
-      lat,
-      lon,
-      correction,
-      tideStationId = null,
-      minTideFt = null,
-      maxTideFt = null,
-      ...filters
-    } = query;
+    const { spotId, lat, lon, correction, tideStationId = null } = query;
     if (spotId !== undefined) {
       return this.spots.getOwnedSpot(await this.tokens.getPrincipal(request.headers.authorization), spotId);
     }
     if (lat === undefined || lon === undefined) {
       throw new FieldErrorException({ [lat === undefined ? 'lat' : 'lon']: 'is required without spotId' });
     }
-    return { lat, lon, correction, tideStationId, filters: { ...filters, minTideFt, maxTideFt } };
+    const { direction, includeFerries, minTideFt = null, maxTideFt = null, daylightOnly } = query;
+    const filters = { direction, includeFerries, minTideFt, maxTideFt, daylightOnly };
+    return { lat, lon, correction, tideStationId, filters };
   }
 }

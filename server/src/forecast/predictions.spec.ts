@@ -3,7 +3,7 @@ import { createReports, DOGLEG, type Leg, OFFSHORE_START } from '../../test/supp
 import { type Coordinate, getDestination } from '../common/geometry.js';
 import { toTrack } from '../routes/route-prediction.js';
 import { DEFAULT_SPOT_FILTERS } from '../spots/spot-filters.js';
-import { findPasses } from '../wakes/passes.js';
+import { PassFinder } from '../wakes/passes.js';
 import { joinTrack } from './forecast-track.js';
 import { extendPassages, identifyPassages } from './passages.js';
 import { createPredictions } from './predictions.js';
@@ -14,7 +14,7 @@ function predictWakes(legs: Leg[], pin: Coordinate, start = OFFSHORE_START) {
   const passages = identifyPassages(1, extendPassages(undefined, points, null));
   const track = { ...joinTrack(points, null), mmsi: 1, details: reports[0]!, passages };
   return createPredictions(
-    [{ track, passes: findPasses(points, pin) }],
+    [{ track, passes: new PassFinder(points).findPasses(pin) }],
     { ...pin, correction: 1, filters: DEFAULT_SPOT_FILTERS, tideStationId: null },
     { isPassIncluded: () => true, conditions: { getTideHeightFt: () => null } },
   );

@@ -7,7 +7,7 @@ import { findCoverageRegion } from '../geography/coverage.js';
 import { toTrack } from '../routes/route-prediction.js';
 import { TidesService } from '../tides/tides.service.js';
 import { VesselHistory, type VesselTrack } from '../vessels/vessel-history.js';
-import { findPasses, MAX_FIX_GAP_MS, MAX_WAKE_DELAY_MS, PASS_SEARCH_RADIUS_M } from '../wakes/passes.js';
+import { MAX_FIX_GAP_MS, MAX_WAKE_DELAY_MS, PASS_SEARCH_RADIUS_M, PassFinder } from '../wakes/passes.js';
 import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { PassageStore } from './passage-store.js';
 import { identifyPassages } from './passages.js';
@@ -40,7 +40,7 @@ export class RecentWakesService {
     const trackPasses: TrackPasses[] = [];
     await forEachInSlices(vesselTracks, (vesselTrack) => {
       const track = this.createTrack(vesselTrack);
-      if (track) trackPasses.push({ track, passes: findPasses(track.points, target) });
+      if (track) trackPasses.push({ track, passes: new PassFinder(track.points).findPasses(target) });
     });
     return createPredictions(trackPasses, target, {
       conditions: this.tides,

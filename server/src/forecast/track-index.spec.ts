@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createReports, type Leg, OFFSHORE_START } from '../../test/support/routes.js';
 import { getDestination } from '../common/geometry.js';
 import { toTrack } from '../routes/route-prediction.js';
-import { findPasses } from '../wakes/passes.js';
+import { PassFinder } from '../wakes/passes.js';
 import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { TrackIndex } from './track-index.js';
 
@@ -49,7 +49,7 @@ describe('TrackIndex', () => {
           const spot = getDestination(OFFSHORE_START, distanceM, bearingDeg);
           const found = new TrackIndex(tracks).findPasses(spot);
           for (const track of tracks) {
-            const expected = findPasses(track.points, spot);
+            const expected = new PassFinder(track.points).findPasses(spot);
             expect(found.find((entry) => entry.track === track)?.passes ?? []).toEqual(expected);
             passCount += expected.length;
           }

@@ -1,14 +1,16 @@
-import Flatbush from 'flatbush';
 import { type BoundingBox, type Coordinate, createRuler, toLonLat } from '../common/geometry.js';
+import { BoxIndex } from '../geography/box-index.js';
 import { getBoundingBox } from '../geography/boxes.js';
-import { findPasses, type Pass } from '../wakes/passes.js';
+import { type Pass, PassFinder } from '../wakes/passes.js';
 import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
 import type { ForecastTrack } from './forecast-track.js';
 
-const SECTION_SEGMENT_COUNT = 12;
+const SECTION_SEGMENT_COUNT = 24;
 
 interface TrackSection {
   track: ForecastTrack;
+  /** Shared by the sections of the track. */
+  passFinder: PassFinder;
   firstIndex: number;
   lastIndex: number;
   startMs: number;
@@ -26,26 +28,22 @@ const sectionsByTrack = new WeakMap<ForecastTrack, TrackSection[]>();
 /** Finds the passes of a spot by searching only the parts of each track that come within reach of it. */
 export class TrackIndex {
   private readonly sections: TrackSection[];
-  private readonly boxIndex: Flatbush | null = null;
+  private readonly boxIndex: BoxIndex;
 
   constructor(tracks: readonly ForecastTrack[]) {
     this.sections = tracks.flatMap(getSections);
-    // Flatbush rejects an empty index.
-    if (this.sections.length === 0) return;
-    this.boxIndex = new Flatbush(this.sections.length);
-    for (const { box } of this.sections) this.boxIndex.add(...box);
-    this.boxIndex.finish();
+    this.boxIndex = new BoxIndex(this.sections.map(({ box }) => box));
   }
 
   /**
-   * Gives the same passes as `findPasses` on every whole track, leaving out the tracks that come near `spot` only
+   * Gives the same passes as a search of every whole track, leaving out the tracks that come near `spot` only
    * after `untilMs`.
    */
   findPasses(spot: Coordinate, untilMs = Infinity): TrackPasses[] {
     const ruler = createRuler(spot.lat);
     const reachBox = ruler.bufferPoint(toLonLat(spot), MAX_PASS_DISTANCE_M);
     const rangesByTrack = new Map<ForecastTrack, { first: TrackSection; last: TrackSection }>();
-    for (const sectionIndex of this.boxIndex?.search(...reachBox) ?? []) {
+    for (const sectionIndex of this.boxIndex.findIndexes(reachBox)) {
       const section = this.sections[sectionIndex];
       if (!section) continue;
       const range = rangesByTrack.get(section.track);
@@ -58,7 +56,7 @@ export class TrackIndex {
     for (const [track, { first, last }] of rangesByTrack) {
       if (first.startMs > untilMs) continue;
       const options = { firstIndex: first.firstIndex, lastIndex: last.lastIndex, ruler };
-      trackPasses.push({ track, passes: findPasses(track.points, spot, options) });
+      trackPasses.push({ track, passes: first.passFinder.findPasses(spot, options) });
     }
     return trackPasses;
   }
@@ -68,12 +66,13 @@ function getSections(track: ForecastTrack): TrackSection[] {
   const cachedSections = sectionsByTrack.get(track);
   if (cachedSections) return cachedSections;
 
+  const passFinder = new PassFinder(track.points);
   const sections: TrackSection[] = [];
   for (let firstIndex = 0; firstIndex < track.points.length - 1; firstIndex += SECTION_SEGMENT_COUNT) {
     const points = track.points.slice(firstIndex, firstIndex + SECTION_SEGMENT_COUNT + 1);
     const box = getBoundingBox(points.map(toLonLat));
     const startMs = points[0]?.timeMs ?? Infinity;
-    sections.push({ track, firstIndex, lastIndex: firstIndex + points.length - 1, startMs, box });
+    sections.push({ track, passFinder, firstIndex, lastIndex: firstIndex + points.length - 1, startMs, box });
   }
   sectionsByTrack.set(track, sections);
   return sections;

@@ -29,12 +29,14 @@ export const COVERAGE_REGIONS: readonly CoverageRegion[] = readDataFile(
   coverageFileSchema,
 ).map((region) => ({ ...region, edges: getRingEdges(region.ring), bbox: getBoundingBox(region.ring) }));
 
+const SHALLOW_REGIONS = COVERAGE_REGIONS.filter(({ isShallowChannel }) => isShallowChannel);
+
 export function findCoverageRegion(coordinate: Coordinate): CoverageRegion | null {
   return COVERAGE_REGIONS.find((region) => isInRegion(coordinate, region)) ?? null;
 }
 
 export function isInShallowChannel(coordinate: Coordinate): boolean {
-  return findCoverageRegion(coordinate)?.isShallowChannel ?? false;
+  return SHALLOW_REGIONS.some((region) => isInRegion(coordinate, region));
 }
 
 export function findCoverageRegionsInBox(bbox: BoundingBox): CoverageRegion[] {

@@ -45,13 +45,13 @@ export function isOnLand(coordinate: Coordinate): boolean {
 
 /** Returns whether land stands between a ship and a spot. A ship on mapped land is in an unmapped channel, and is never blocked. */
 export function isWakeBlocked(shipPosition: Coordinate, spot: Coordinate): boolean {
-  const intervals = findLandIntervals(shipPosition, spot);
-  if (intervals.length === 0) return false;
+  const distanceM = getDistanceM(shipPosition, spot);
+  const testedLengthM = distanceM - (isInShallowChannel(spot) ? CHANNEL_BANK_TOLERANCE_M : END_TOLERANCE_M);
+  if (testedLengthM < END_TOLERANCE_M + SLIVER_WIDTH_M) return false;
 
-  const spotToleranceM = isInShallowChannel(spot) ? CHANNEL_BANK_TOLERANCE_M : END_TOLERANCE_M;
-  const testedEndM = getDistanceM(shipPosition, spot) - spotToleranceM;
-  const hasObstacle = intervals.some(
-    ({ startM, endM }) => Math.min(endM, testedEndM) - Math.max(startM, END_TOLERANCE_M) >= SLIVER_WIDTH_M,
+  const testedEnd = interpolateCoordinate(shipPosition, spot, testedLengthM / distanceM);
+  const hasObstacle = findLandIntervals(shipPosition, testedEnd).some(
+    ({ startM, endM }) => endM - Math.max(startM, END_TOLERANCE_M) >= SLIVER_WIDTH_M,
   );
   return hasObstacle && !isOnLand(shipPosition);
 }

@@ -10,7 +10,7 @@ import {
 import { type Coordinate, getDestination, toLonLat } from '../common/geometry.js';
 import { DAY_MS, MINUTE_MS } from '../common/units.js';
 import type { Vessel } from '../vessels/vessel.js';
-import { findPasses } from '../wakes/passes.js';
+import { PassFinder } from '../wakes/passes.js';
 import { RouteLibrary } from './route-library.js';
 import { type RoutePrediction, toTrack } from './route-prediction.js';
 import { RoutePredictor } from './route-predictor.js';
@@ -52,7 +52,9 @@ function predictRoute(transits: Transit[], reports = VOYAGE.slice(0, 6)) {
 }
 
 function getPassMinutes(route: RoutePrediction, spot: Coordinate = SPOT_AFTER_TURN) {
-  return findPasses(route.points, spot).map(({ point }) => Math.round(point.timeMs / MINUTE_MS));
+  return new PassFinder(route.points)
+    .findPasses(spot)
+    .map(({ point }) => Math.round(point.timeMs / MINUTE_MS));
 }
 
 describe('RoutePredictor', () => {

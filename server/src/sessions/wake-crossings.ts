@@ -6,7 +6,7 @@ import { toTrack } from '../routes/route-prediction.js';
 import { advanceFix } from '../vessels/vessel.js';
 import { getWakeSourceLengthM, isRelevantVessel } from '../vessels/vessel-classes.js';
 import type { VesselTrack } from '../vessels/vessel-history.js';
-import { findPasses, type Pass } from '../wakes/passes.js';
+import { type Pass, PassFinder } from '../wakes/passes.js';
 import { interpolate, interpolatePoint, type TrackPoint } from '../wakes/track.js';
 import { getWakeHeightM, getWakeQuality } from '../wakes/wake-model.js';
 import { MAX_TRACK_GAP_MS } from './track-statistics.js';
@@ -35,7 +35,7 @@ export function findWakeCrossings(boatTrack: TrackPoint[], ship: VesselTrack): W
   const [start] = boatTrack;
   const lengthM = getWakeSourceLengthM(ship);
   if (!start || !isRelevantVessel(ship)) return [];
-  const shipTrack = getExtrapolatedTrack(ship);
+  const passFinder = new PassFinder(getExtrapolatedTrack(ship));
   const ruler = createRuler(start.lat);
 
   const crossings: WakeCrossing[] = [];
@@ -43,7 +43,7 @@ export function findWakeCrossings(boatTrack: TrackPoint[], ship: VesselTrack): W
   for (const boat of boatTrack) {
     const intervalMs = boat.timeMs - (previous?.boat.timeMs ?? -Infinity);
     if (intervalMs < SAMPLE_INTERVAL_MS && boat !== boatTrack.at(-1)) continue;
-    const sample = { boat, passes: findPasses(shipTrack, boat, { ruler }) };
+    const sample = { boat, passes: passFinder.findPasses(boat, { ruler }) };
     if (previous && intervalMs <= MAX_TRACK_GAP_MS)
       crossings.push(...findCrossingsBetween(previous, sample, lengthM));
     previous = sample;

@@ -1,11 +1,12 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
+import { at } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
-import type { BoundingBox, Coordinate } from '../common/geometry.js';
+import type { BoundingBox } from '../common/geometry.js';
 import { SECOND_MS } from '../common/units.js';
-import { isInBox } from '../geography/boxes.js';
+import { BoxIndex } from '../geography/box-index.js';
 import { type EncodedBody, FAST_GZIP_OPTIONS } from '../http/encoded-body.js';
 import type { Vessel } from './vessel.js';
 import { toVesselResponse } from './vessel-response.js';
@@ -20,18 +21,12 @@ const SNAPSHOT_DURATION_MS = SECOND_MS;
 
 const compressWithGzip = promisify(gzip);
 
-interface SnapshotEntry extends Coordinate {
-  vessel: Vessel;
-  mmsiText: string;
-  /** Filled in on first use. */
-  json: string | null;
-}
-
 interface Snapshot {
   changeCount: number;
   timeMs: number;
-  /** Longest vessel first. */
-  entries: SnapshotEntry[];
+  /** Longest vessel first. `json` is filled in on first use. */
+  entries: { vessel: Vessel; json: string | null }[];
+  positionIndex: BoxIndex;
 }
 
 /** Answers `GET /vessels`. Boxes that hold the same vessels share one serialized and compressed body. */
@@ -56,13 +51,15 @@ export class VesselsService {
 
   private findOrEncodeBody(snapshot: Snapshot, box: BoundingBox): EncodedBody {
     const { feedStatus, asOfMs } = this.store.getBoxFeedStatus(box);
-    const entries = snapshot.entries.filter((entry) => isInBox(entry, box)).slice(0, MAX_LISTED_VESSEL_COUNT);
-    const key = `${feedStatus} ${asOfMs} ${entries.map(({ mmsiText }) => mmsiText).join()}`;
+    const indexes = new Uint32Array(snapshot.positionIndex.findIndexes(box))
+      .sort()
+      .subarray(0, MAX_LISTED_VESSEL_COUNT);
+    const key = `${feedStatus} ${asOfMs} ${indexes.join()}`;
     const cachedBody = this.bodiesByContent.get(key);
     if (cachedBody) return cachedBody;
 
     const asOf: VesselList['asOf'] = asOfMs === null ? null : new Date(asOfMs).toISOString();
-    const vessels = entries.map(
+    const vessels = at(snapshot.entries, [...indexes]).map(
       (entry) => (entry.json ??= JSON.stringify(toVesselResponse(entry.vessel, snapshot.timeMs))),
     );
     const json = `{"feedStatus":"${feedStatus}","asOf":${JSON.stringify(asOf)},"vessels":[${vessels.join()}]}`;
@@ -76,14 +73,12 @@ export class VesselsService {
     const timeMs = this.clock.getTimeMs();
     if (this.snapshot?.changeCount !== changeCount || timeMs - this.snapshot.timeMs >= SNAPSHOT_DURATION_MS) {
       const vessels = this.store.getVessels().sort((a, b) => (b.lengthM ?? 0) - (a.lengthM ?? 0));
-      const entries = vessels.map((vessel) => ({
-        vessel,
-        lat: vessel.lat,
-        lon: vessel.lon,
-        mmsiText: String(vessel.mmsi),
-        json: null,
-      }));
-      this.snapshot = { changeCount, timeMs, entries };
+      this.snapshot = {
+        changeCount,
+        timeMs,
+        entries: vessels.map((vessel) => ({ vessel, json: null })),
+        positionIndex: new BoxIndex(vessels.map(({ lat, lon }) => [lon, lat, lon, lat])),
+      };
       this.bodiesByBox.clear();
       this.bodiesByContent.clear();
     }

@@ -4,20 +4,20 @@ import { createReports, DOGLEG, OFFSHORE_START } from '../../test/support/routes
 import { getDestination } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { toTrack } from '../routes/route-prediction.js';
-import { findPasses } from './passes.js';
+import { PassFinder } from './passes.js';
 
 const NORTHBOUND = toTrack(createReports([{ cog: 0, sog: 18, minutes: 30 }]));
 const ABEAM_SPOT = getDestination(NORTHBOUND[10]!, 1000, 90);
 
-describe('findPasses', () => {
+describe('PassFinder', () => {
   it('finds the closest approach', () => {
-    const [pass] = findPasses(NORTHBOUND, ABEAM_SPOT);
+    const [pass] = new PassFinder(NORTHBOUND).findPasses(ABEAM_SPOT);
 
     expect(pass).toMatchObject({ distanceM: expect.closeTo(1000, 0), courseDeg: 0 });
   });
 
   it('adds the travel time of the wake to the time of the pass', () => {
-    const [pass] = findPasses(NORTHBOUND, ABEAM_SPOT);
+    const [pass] = new PassFinder(NORTHBOUND).findPasses(ABEAM_SPOT);
 
     expect((pass!.arrivalTimeMs - 10 * MINUTE_MS) / SECOND_MS).toBeCloseTo(264, 0);
   });
@@ -26,7 +26,7 @@ describe('findPasses', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 359 }), fc.integer({ min: -4900, max: 4900 }), (cog, offsetM) => {
         const track = toTrack(createReports([{ cog, sog: 15, minutes: 20 }]));
-        const passes = findPasses(track, getDestination(track[10]!, offsetM, cog + 90));
+        const passes = new PassFinder(track).findPasses(getDestination(track[10]!, offsetM, cog + 90));
         expect(passes).toHaveLength(1);
         expect(Math.abs(passes[0]!.distanceM - Math.abs(offsetM))).toBeLessThan(10);
       }),
@@ -37,14 +37,18 @@ describe('findPasses', () => {
   it('finds a pass at the corner of a turn', () => {
     const track = toTrack(createReports(DOGLEG));
 
-    expect(findPasses(track, getDestination(track[20]!, 800, 315))).toMatchObject([{ point: track[20] }]);
+    expect(new PassFinder(track).findPasses(getDestination(track[20]!, 800, 315))).toMatchObject([
+      { point: track[20] },
+    ]);
   });
 
   it('keeps the closer of two minima within 10 min', () => {
     const track = toTrack(createReports(DOGLEG));
     const insideCorner = getDestination(getDestination(track[20]!, 1500, 90), 900, 180);
 
-    expect(findPasses(track, insideCorner)).toMatchObject([{ distanceM: expect.closeTo(900, 0) }]);
+    expect(new PassFinder(track).findPasses(insideCorner)).toMatchObject([
+      { distanceM: expect.closeTo(900, 0) },
+    ]);
   });
 
   it('finds both passes of a round trip', () => {
@@ -55,18 +59,21 @@ describe('findPasses', () => {
       ]),
     );
 
-    expect(findPasses(track, ABEAM_SPOT)).toMatchObject([{ courseDeg: 0 }, { courseDeg: 180 }]);
+    expect(new PassFinder(track).findPasses(ABEAM_SPOT)).toMatchObject([
+      { courseDeg: 0 },
+      { courseDeg: 180 },
+    ]);
   });
 
   it.each([
     { end: 'start', spot: getDestination(OFFSHORE_START, 500, 180) },
     { end: 'end', spot: getDestination(NORTHBOUND.at(-1)!, 500, 0) },
   ])('does not count the $end of the track', ({ spot }) => {
-    expect(findPasses(NORTHBOUND, spot)).toEqual([]);
+    expect(new PassFinder(NORTHBOUND).findPasses(spot)).toEqual([]);
   });
 
   it('does not interpolate across a gap of more than 20 min', () => {
-    expect(findPasses([NORTHBOUND[0]!, NORTHBOUND[21]!], ABEAM_SPOT)).toEqual([]);
+    expect(new PassFinder([NORTHBOUND[0]!, NORTHBOUND[21]!]).findPasses(ABEAM_SPOT)).toEqual([]);
   });
 
   it('uses the speed at the pass, not the latest speed', () => {
@@ -77,6 +84,6 @@ describe('findPasses', () => {
       ]),
     );
 
-    expect(findPasses(track, ABEAM_SPOT)).toEqual([]);
+    expect(new PassFinder(track).findPasses(ABEAM_SPOT)).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import type CheapRuler from 'cheap-ruler';
 import { type Coordinate, createRuler, normalizeBearingDeg, toLonLat } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { getProjectionFraction, interpolatePoint, measureDistanceM, type TrackPoint } from './track.js';
+import { interpolatePoint, measureDistanceM, projectVector, type TrackPoint } from './track.js';
 import { getWakeDelayS, MAX_PASS_DISTANCE_M, MIN_WAKE_SPEED_KN } from './wake-model.js';
 
 /** Position noise makes several minima of one approach, so those this close in time are one pass. */
@@ -32,41 +32,73 @@ export interface PassSearchOptions {
   ruler?: CheapRuler;
 }
 
-/** Returns the passes of `spot` along an observed or predicted track, in time order. Its two ends are no passes. */
-export function findPasses(
-  track: readonly TrackPoint[],
-  spot: Coordinate,
-  { firstIndex = 0, lastIndex = track.length - 1, ruler = createRuler(spot.lat) }: PassSearchOptions = {},
-): Pass[] {
-  const passes: Pass[] = [];
-  let wasApproaching = false;
-  for (let endIndex = firstIndex + 1; endIndex <= lastIndex; endIndex++) {
-    const from = track[endIndex - 1];
-    const to = track[endIndex];
-    if (!from || !to || to.timeMs - from.timeMs > MAX_FIX_GAP_MS) {
-      wasApproaching = false;
-      continue;
+/** Finds the passes of any number of spots along one observed or predicted track. */
+export class PassFinder {
+  // A search reads these copies, because each point object costs it a cache miss.
+  private readonly lats: Float64Array;
+  private readonly lons: Float64Array;
+  private readonly timesMs: Float64Array;
+
+  constructor(private readonly track: readonly TrackPoint[]) {
+    this.lats = new Float64Array(track.map(({ lat }) => lat));
+    this.lons = new Float64Array(track.map(({ lon }) => lon));
+    this.timesMs = new Float64Array(track.map(({ timeMs }) => timeMs));
+  }
+
+  /** Returns the passes of `spot` in time order. The two ends of the track are no passes. */
+  findPasses(
+    { lat, lon }: Coordinate,
+    { firstIndex = 0, lastIndex = this.track.length - 1, ruler = createRuler(lat) }: PassSearchOptions = {},
+  ): Pass[] {
+    const { lats, lons, timesMs } = this;
+    const passes: Pass[] = [];
+    let wasApproaching = false;
+    for (let endIndex = firstIndex + 1; endIndex <= lastIndex; endIndex++) {
+      if (getChange(timesMs, endIndex) > MAX_FIX_GAP_MS) {
+        wasApproaching = false;
+        continue;
+      }
+      const fraction = projectVector(
+        (lon - getValue(lons, endIndex - 1)) * ruler.kx,
+        (lat - getValue(lats, endIndex - 1)) * ruler.ky,
+        getChange(lons, endIndex) * ruler.kx,
+        getChange(lats, endIndex) * ruler.ky,
+      );
+      if (Number.isNaN(fraction)) continue;
+
+      // A minimum lies inside the segment, or at its start when the ship turned away there.
+      const hasMinimum = fraction < 1 && (fraction >= 0 || wasApproaching);
+      wasApproaching = fraction >= 1;
+      const pass = hasMinimum && this.createPass(endIndex, Math.max(fraction, 0), { lat, lon }, ruler);
+      if (pass) addPass(passes, pass);
     }
-    const fraction = getProjectionFraction(ruler, from, to, spot);
-    if (Number.isNaN(fraction)) continue;
+    return passes;
+  }
 
-    // A minimum lies inside the segment, or at its start when the ship turned away there.
-    const hasMinimum = fraction < 1 && (fraction >= 0 || wasApproaching);
-    wasApproaching = fraction >= 1;
-    if (!hasMinimum) continue;
-
-    const point = interpolatePoint(from, to, Math.max(fraction, 0));
+  /** Returns null for an approach that is too far or too slow. */
+  private createPass(endIndex: number, fraction: number, spot: Coordinate, ruler: CheapRuler): Pass | null {
+    const from = this.track[endIndex - 1];
+    const to = this.track[endIndex];
+    if (!from || !to) return null;
+    const point = interpolatePoint(from, to, fraction);
     const distanceM = measureDistanceM(ruler, point, spot);
-    if (distanceM > MAX_PASS_DISTANCE_M || point.speedKn < MIN_WAKE_SPEED_KN) continue;
-    addPass(passes, {
+    if (distanceM > MAX_PASS_DISTANCE_M || point.speedKn < MIN_WAKE_SPEED_KN) return null;
+    return {
       point,
       endIndex,
       distanceM,
       courseDeg: normalizeBearingDeg(ruler.bearing(toLonLat(from), toLonLat(to))),
       arrivalTimeMs: point.timeMs + getWakeDelayS(point.speedKn, distanceM) * SECOND_MS,
-    });
+    };
   }
-  return passes;
+}
+
+function getValue(values: Float64Array, index: number): number {
+  return values[index] ?? NaN;
+}
+
+function getChange(values: Float64Array, endIndex: number): number {
+  return getValue(values, endIndex) - getValue(values, endIndex - 1);
 }
 
 function addPass(passes: Pass[], pass: Pass): void {

@@ -38,10 +38,17 @@ export function getProjectionFraction(
   to: Coordinate,
   target: Coordinate,
 ): number {
-  const eastM = (to.lon - from.lon) * kx;
-  const northM = (to.lat - from.lat) * ky;
-  const dotProduct = (target.lon - from.lon) * kx * eastM + (target.lat - from.lat) * ky * northM;
-  return dotProduct / (eastM * eastM + northM * northM);
+  return projectVector(
+    (target.lon - from.lon) * kx,
+    (target.lat - from.lat) * ky,
+    (to.lon - from.lon) * kx,
+    (to.lat - from.lat) * ky,
+  );
+}
+
+/** Returns the length of a vector's projection onto an axis, as a fraction of the length of the axis. */
+export function projectVector(eastM: number, northM: number, axisEastM: number, axisNorthM: number): number {
+  return (eastM * axisEastM + northM * axisNorthM) / (axisEastM * axisEastM + axisNorthM * axisNorthM);
 }
 
 /** Measures with a ruler that the caller reuses, for loops where `getDistanceM` would create one per call. */
