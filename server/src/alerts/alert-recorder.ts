@@ -97,15 +97,19 @@ async function findHistories(
   });
 }
 
-/** One JSON parameter, because `repository.insert` is limited to 65,535 parameters. */
+/**
+ * One JSON parameter, because `repository.insert` is limited to 65,535 parameters. The locking join skips a spot
+ * that has just been deleted, whose foreign key would fail the whole batch.
+ */
 async function insertRecords(manager: EntityManager, records: AlertRecord[]): Promise<void> {
   if (records.length === 0) return;
   await manager.query(
     `INSERT INTO alert_records (id, spot_id, mmsi, passage_id, lead_min, outcome, decided_at, local_date,
        prediction_id, vessel_name, arrival_time, quality, height_m)
-     SELECT * FROM json_to_recordset($1) AS record (id uuid, "spotId" uuid, mmsi integer, "passageId" uuid,
+     SELECT record.* FROM json_to_recordset($1) AS record (id uuid, "spotId" uuid, mmsi integer, "passageId" uuid,
        "leadMin" smallint, outcome text, "decidedAt" timestamptz, "localDate" date, "predictionId" uuid,
-       "vesselName" text, "arrivalTime" timestamptz, quality smallint, "heightM" double precision)`,
+       "vesselName" text, "arrivalTime" timestamptz, quality smallint, "heightM" double precision)
+     JOIN spots ON spots.id = "spotId" FOR KEY SHARE OF spots`,
     [JSON.stringify(records)],
   );
 }
