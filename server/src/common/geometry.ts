@@ -44,7 +44,8 @@ export function getBearingDeg(from: Coordinate, to: Coordinate): number {
 
 /** Returns the smaller angle between two bearings, in [0, 180]. */
 export function getBearingDifferenceDeg(firstDeg: number, secondDeg: number): number {
-  return Math.abs(normalizeBearingDeg(firstDeg - secondDeg + 180) - 180);
+  const differenceDeg = firstDeg - secondDeg;
+  return Math.abs(differenceDeg - 360 * Math.round(differenceDeg / 360));
 }
 
 export function getDestination(from: Coordinate, distanceM: number, bearingDeg: number): Coordinate {
