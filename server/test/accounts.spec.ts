@@ -32,7 +32,7 @@ describe('sign-up', () => {
     ['handle', { handle: 'two words' }],
     ['password', { password: 'short' }],
     ['password', { password: 'x'.repeat(129) }],
-  ])('names the %s at fault in %j', async (field, overrides) => {
+  ])('names the invalid %s in %j', async (field, overrides) => {
     const { http } = await startTestServer();
 
     const { body } = await http
@@ -51,7 +51,7 @@ describe('sign-up', () => {
     expect(user.passwordHash).toMatch(/^\$argon2id\$/);
   });
 
-  it('stores no token in the clear', async () => {
+  it('stores no token in plaintext', async () => {
     const server = await startTestServer();
     const installation = await createInstallation(server);
     const user = await signUp(server, { installation });
@@ -70,7 +70,7 @@ describe('sign-in', () => {
     expect((await signIn(server, { handle: ' KAI ' })).userId).toBe(userId);
   });
 
-  it('answers an unknown handle and a wrong password alike', async () => {
+  it('answers an unknown handle and a wrong password identically', async () => {
     const server = await startTestServer();
     await signUp(server, { handle: 'kai' });
 
@@ -159,7 +159,7 @@ describe('account deletion', () => {
 });
 
 describe('installation retention', () => {
-  it('deletes only the installations that went unused', async () => {
+  it('deletes only the installations that were unused for the retention period', async () => {
     const server = await startTestServer();
     await createInstallation(server);
     const active = await signUp(server);

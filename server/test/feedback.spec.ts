@@ -38,7 +38,7 @@ describe('POST /feedback', () => {
   it.each([
     ['blank text', { text: '  ' }, 'text'],
     ['1,001 characters', { text: 'x'.repeat(1001) }, 'text'],
-    ['half a location', { text: 'Here', lon: 1 }, 'lat'],
+    ['a longitude without a latitude', { text: 'Here', lon: 1 }, 'lat'],
   ])('refuses %s', async (_name, feedback, field) => {
     const { postFeedback } = await startWithInstallation();
 

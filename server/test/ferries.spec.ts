@@ -36,7 +36,7 @@ function getSailings({ app, clock }: TestServer) {
   return app.get(FerrySchedule).getSailings(clock.timeMs, clock.timeMs + 90 * MINUTE_MS);
 }
 
-/** Leaves Seattle on the 14:10 sailing and returns at 14:12. */
+/** Leaves Seattle on the 14:10 sailing and advances the clock to 14:12. */
 async function departFerry(server: TestServerWithFeed, type: 'ferry' | 'passenger' = 'ferry') {
   await server.advanceClock(8 * MINUTE_MS);
   const { mmsi } = await server.injectShip({ ...AT_SEATTLE, type, sog: 15, cog: 270 });
@@ -63,14 +63,14 @@ describe('ferry timetables', () => {
     expect((await getFerryMap(server, '-95,29,-94,30')).routes).toEqual([]);
   });
 
-  it('are replaced by a new edition', async () => {
+  it('are replaced by a new version', async () => {
     const { server, publisher } = await startFerryServer();
     publisher.zip = createGtfsZip(RENAMED_ROUTE);
     await server.advanceClock(REFRESH_INTERVAL_MS);
     expect((await getFerryMap(server)).routes).toMatchObject([{ name: 'Renamed' }]);
   });
 
-  it('are kept when the new edition is broken', async () => {
+  it('are kept when the new version is invalid', async () => {
     const { server, publisher } = await startFerryServer();
     publisher.zip = createGtfsZip({ ...RENAMED_ROUTE, 'stops.txt': null });
     await server.advanceClock(REFRESH_INTERVAL_MS);
@@ -84,7 +84,7 @@ describe('ferry timetables', () => {
     expect((await getFerryMap(server)).routes).toHaveLength(1);
   });
 
-  it('report a broken feed by name', async () => {
+  it('report an invalid feed by name', async () => {
     const { importFeed } = await startFerryServer(createGtfsZip({ 'stops.txt': null }));
     await expect(importFeed()).rejects.toThrow('/sound.zip was not imported: stops.txt is missing');
   });
@@ -105,19 +105,22 @@ describe('a live ferry', () => {
     ]);
   });
 
-  it('takes its sailing over once under way', async () => {
+  it('is assigned its sailing once under way', async () => {
     const { server } = await startFerryServer();
     const mmsi = await departFerry(server);
     expect(getSailings(server)).toMatchObject([{ mmsi, isUnderWay: true }, { mmsi: null }]);
   });
 
-  it('under way lists its crossing and the return', async () => {
+  it('under way lists its crossing as the current sailing', async () => {
     const { server } = await startFerryServer();
-    const { currentSailing, sailings } = await getFerrySailings(server, await departFerry(server));
-    expect([currentSailing, sailings[0]]).toMatchObject([
-      { destination: 'Bainbridge' },
-      { destination: 'Seattle' },
-    ]);
+    const { currentSailing } = await getFerrySailings(server, await departFerry(server));
+    expect(currentSailing).toMatchObject({ destination: 'Bainbridge' });
+  });
+
+  it('under way lists the return as the next sailing', async () => {
+    const { server } = await startFerryServer();
+    const { sailings } = await getFerrySailings(server, await departFerry(server));
+    expect(sailings[0]).toMatchObject({ destination: 'Seattle' });
   });
 
   it('lists each coming sailing from where the one before ends', async () => {
@@ -158,7 +161,7 @@ describe('a passenger vessel', () => {
     expect((await listVessels(server)).vessels).toMatchObject([{ mmsi, type: 'ferry' }]);
   });
 
-  it('stays one while it only lies at a terminal', async () => {
+  it('keeps its type while it is only docked at a terminal', async () => {
     const { server } = await startFerryServer();
     await server.injectShip({ ...AT_SEATTLE, type: 'passenger' });
     await server.advanceClock(30 * MINUTE_MS);

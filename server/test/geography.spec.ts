@@ -6,14 +6,14 @@ import { startTestServer } from './support/test-server.js';
 const SEATTLE_BBOX = '-122.6,47.5,-122.3,47.8';
 
 describe('GET /shoreline', () => {
-  it('returns polygons that contain Seattle and not Puget Sound', async () => {
+  it.each([
+    { name: 'Seattle', lon: -122.35, isLand: true },
+    { name: 'Puget Sound', lon: -122.46, isLand: false },
+  ])('returns polygons for which $name is land: $isLand', async ({ lon, isLand }) => {
     const { http } = await startTestServer();
     const response = await http.get('/shoreline').query({ bbox: SEATTLE_BBOX }).expect(200);
     const land = new EdgeIndex(response.body.polygons.flat().map(decodePolyline));
-    expect([land.containsPoint([-122.35, 47.69]), land.containsPoint([-122.46, 47.69])]).toEqual([
-      true,
-      false,
-    ]);
+    expect(land.containsPoint([lon, 47.69])).toBe(isLand);
   });
 
   it('refuses a box whose west is east of its east', async () => {

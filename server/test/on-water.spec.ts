@@ -51,14 +51,26 @@ describe('access to GET /on-water/traffic', () => {
 });
 
 describe('GET /on-water/traffic', () => {
-  it('gives a passing ship its zones and wake', async () => {
+  async function getPassingShip() {
     const { injectShip, findVessel } = await startSubscriberServer();
     const { mmsi } = await injectShip({ ...BOAT, distanceM: 500, passInMinutes: 2 });
-    expect(await findVessel(mmsi)).toMatchObject({
-      velocityMPerS: [0, 9.26],
+    return findVessel(mmsi);
+  }
+
+  it('gives a passing ship its velocity', async () => {
+    expect(await getPassingShip()).toMatchObject({ velocityMPerS: [0, 9.26] });
+  });
+
+  it('gives a passing ship its zones', async () => {
+    expect(await getPassingShip()).toMatchObject({
       standOffZone: expect.any(Array),
       bowZone: expect.any(Array),
       securityRadiusM: null,
+    });
+  });
+
+  it('gives a passing ship its wake', async () => {
+    expect(await getPassingShip()).toMatchObject({
       wake: { formedSince: null, waitBands: [expect.any(Array), expect.any(Array)] },
     });
   });
@@ -86,13 +98,13 @@ describe('GET /on-water/traffic', () => {
     expect(await findVessel(mmsi, westOfBainbridgeIsland)).toMatchObject({ wake: null });
   });
 
-  it('leaves out a ship 13 km away', async () => {
+  it('omits a ship 13 km away', async () => {
     const { injectShip, findVessel } = await startSubscriberServer();
     const { mmsi } = await injectShip(getDestination(BOAT, 13_000, 0));
     expect(await findVessel(mmsi)).toBeUndefined();
   });
 
-  it('keeps a distant moving ship beside a full marina', async () => {
+  it('keeps a distant moving ship when stationary vessels exceed their limit', async () => {
     const { feed, injectShip, findVessel } = await startSubscriberServer();
     for (let index = 0; index <= MAX_STATIONARY_VESSEL_COUNT; index++) {
       feed.injectShip({ ...BOAT, distanceM: 100 + index, sog: 0, type: 'other', lengthM: 12, beamM: 4 });

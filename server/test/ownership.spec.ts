@@ -23,18 +23,18 @@ interface Scenario {
   store: FakeStore;
   caller: Caller;
   owner: UserOwner;
-  /** The user's spot, then the signed-out installation'scenario. */
+  /** The user's spot, then the signed-out installation's. */
   spot: UserOwner['spot'];
 }
 
 interface RouteCase {
   /** Sends a valid request that names the owner's ids wherever the route takes any. */
-  send: (scenario: Scenario) => Promise<{ status: number; text: string }>;
+  sendRequests: (scenario: Scenario) => Promise<{ status: number; text: string }>;
   /** For another user, and for another installation without an account. Both have a plan. */
   statuses: [user: number, anonymous: number];
 }
 
-function request({ server, caller }: Scenario, method: Method, path: string, body?: object) {
+function sendRequest({ server, caller }: Scenario, method: Method, path: string, body?: object) {
   return server.http[method](path).set(caller.headers).send(body);
 }
 
@@ -62,125 +62,143 @@ const OPEN_ROUTES = [
 
 const ROUTE_CASES: Record<string, RouteCase> = {
   'POST /auth/signout': {
-    send: (scenario) => request(scenario, 'post', '/auth/signout'),
+    sendRequests: (scenario) => sendRequest(scenario, 'post', '/auth/signout'),
     statuses: [204, 204],
   },
-  'GET /account': { send: (scenario) => request(scenario, 'get', '/account'), statuses: [200, 401] },
-  'DELETE /account': { send: (scenario) => request(scenario, 'delete', '/account'), statuses: [204, 401] },
-  'GET /spots': { send: (scenario) => request(scenario, 'get', '/spots'), statuses: [200, 401] },
+  'GET /account': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/account'),
+    statuses: [200, 401],
+  },
+  'DELETE /account': {
+    sendRequests: (scenario) => sendRequest(scenario, 'delete', '/account'),
+    statuses: [204, 401],
+  },
+  'GET /spots': { sendRequests: (scenario) => sendRequest(scenario, 'get', '/spots'), statuses: [200, 401] },
   'PUT /spots': {
-    async send(scenario) {
+    async sendRequests(scenario) {
       const { id } = scenario.spot;
-      await request(scenario, 'put', '/spots', {
+      await sendRequest(scenario, 'put', '/spots', {
         spots: [{ ...scenario.spot, name: 'Mine' }],
         updates: [{ id, name: 'Ours' }],
       });
-      return request(scenario, 'put', '/spots', { deletedIds: [id], orderedIds: [id] });
+      return sendRequest(scenario, 'put', '/spots', { deletedIds: [id], orderedIds: [id] });
     },
     statuses: [200, 401],
   },
   'GET /predictions': {
-    send: (scenario) => request(scenario, 'get', `/predictions?spotId=${scenario.spot.id}`),
+    sendRequests: (scenario) => sendRequest(scenario, 'get', `/predictions?spotId=${scenario.spot.id}`),
     statuses: [404, 404],
   },
   'GET /predictions/recent': {
-    send: (scenario) => request(scenario, 'get', `/predictions/recent?spotId=${scenario.spot.id}`),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'get', `/predictions/recent?spotId=${scenario.spot.id}`),
     statuses: [404, 404],
   },
-  'GET /ratings': { send: (scenario) => request(scenario, 'get', '/ratings'), statuses: [200, 401] },
+  'GET /ratings': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/ratings'),
+    statuses: [200, 401],
+  },
   'POST /ratings': {
-    send: (scenario) =>
-      request(scenario, 'post', '/ratings', { ...scenario.owner.rating, spotId: scenario.spot.id }),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', '/ratings', { ...scenario.owner.rating, spotId: scenario.spot.id }),
     statuses: [404, 401],
   },
   'POST /feedback': {
-    send: (scenario) =>
-      request(scenario, 'post', '/feedback', { id: scenario.owner.feedback.id, text: 'Replaced' }),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', '/feedback', { id: scenario.owner.feedback.id, text: 'Replaced' }),
     statuses: [204, 204],
   },
   'GET /subscription': {
-    send: (scenario) => request(scenario, 'get', '/subscription'),
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/subscription'),
     statuses: [200, 200],
   },
   'POST /subscription/receipts': {
-    send: (scenario) =>
-      request(scenario, 'post', '/subscription/receipts', {
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', '/subscription/receipts', {
         receipt: scenario.store.createReceipt('patron'),
       }),
     statuses: [200, 200],
   },
-  'GET /alerts': { send: (scenario) => request(scenario, 'get', '/alerts'), statuses: [200, 200] },
+  'GET /alerts': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/alerts'),
+    statuses: [200, 200],
+  },
   'PUT /alerts/rules/{spotId}': {
-    send: (scenario) =>
+    sendRequests: (scenario) =>
       putRule(scenario.server, scenario.caller, { ...scenario.spot, name: 'Mine' }, { minQuality: 10 }),
     statuses: [204, 204],
   },
   'DELETE /alerts/rules/{spotId}': {
-    send: (scenario) => request(scenario, 'delete', `/alerts/rules/${scenario.spot.id}`),
+    sendRequests: (scenario) => sendRequest(scenario, 'delete', `/alerts/rules/${scenario.spot.id}`),
     statuses: [204, 204],
   },
   'PUT /alerts/rules/{spotId}/snooze': {
-    send: (scenario) => snoozeSpot(scenario.server, scenario.caller, scenario.spot.id, 60_000),
+    sendRequests: (scenario) => snoozeSpot(scenario.server, scenario.caller, scenario.spot.id, 60_000),
     statuses: [404, 404],
   },
   'PUT /alerts/muted-ships/{mmsi}': {
-    send: (scenario) => muteShip(scenario.server, scenario.caller, MUTED_MMSI),
+    sendRequests: (scenario) => muteShip(scenario.server, scenario.caller, MUTED_MMSI),
     statuses: [204, 204],
   },
   'DELETE /alerts/muted-ships/{mmsi}': {
-    send: (scenario) => request(scenario, 'delete', `/alerts/muted-ships/${MUTED_MMSI}`),
+    sendRequests: (scenario) => sendRequest(scenario, 'delete', `/alerts/muted-ships/${MUTED_MMSI}`),
     statuses: [204, 204],
   },
   'PUT /alerts/device': {
-    send: (scenario) =>
-      request(scenario, 'put', '/alerts/device', { token: 'ExpoPushToken[other]', heightUnit: 'm' }),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'put', '/alerts/device', { token: 'ExpoPushToken[other]', heightUnit: 'm' }),
     statuses: [204, 204],
   },
   'POST /sessions': {
-    send: (scenario) =>
-      request(scenario, 'post', '/sessions', {
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', '/sessions', {
         ...createBatches(scenario.owner.session.id, createBoatTrack())[0],
         batchIndex: 1,
       }),
     statuses: [404, 401],
   },
   'POST /sessions/{id}/end': {
-    send: (scenario) =>
-      request(scenario, 'post', `/sessions/${scenario.owner.session.id}/end`, { batchCount: 1 }),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', `/sessions/${scenario.owner.session.id}/end`, { batchCount: 1 }),
     statuses: [404, 401],
   },
-  'GET /sessions': { send: (scenario) => request(scenario, 'get', '/sessions'), statuses: [200, 401] },
+  'GET /sessions': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/sessions'),
+    statuses: [200, 401],
+  },
   'GET /sessions/{id}': {
-    send: (scenario) => request(scenario, 'get', `/sessions/${scenario.owner.session.id}`),
+    sendRequests: (scenario) => sendRequest(scenario, 'get', `/sessions/${scenario.owner.session.id}`),
     statuses: [404, 401],
   },
   'GET /sessions/{id}/batches/{batchIndex}': {
-    send: (scenario) => request(scenario, 'get', `/sessions/${scenario.owner.session.id}/batches/0`),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'get', `/sessions/${scenario.owner.session.id}/batches/0`),
     statuses: [404, 401],
   },
   'PATCH /sessions/{id}': {
-    send: (scenario) =>
-      request(scenario, 'patch', `/sessions/${scenario.owner.session.id}`, { public: true }),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'patch', `/sessions/${scenario.owner.session.id}`, { public: true }),
     statuses: [404, 401],
   },
   'DELETE /sessions/{id}': {
-    send: (scenario) => request(scenario, 'delete', `/sessions/${scenario.owner.session.id}`),
+    sendRequests: (scenario) => sendRequest(scenario, 'delete', `/sessions/${scenario.owner.session.id}`),
     statuses: [404, 401],
   },
   'POST /wakes/{id}/tick': {
-    send: (scenario) => request(scenario, 'post', `/wakes/${scenario.owner.wake.id}/tick`, { rodeIt: true }),
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', `/wakes/${scenario.owner.wake.id}/tick`, { rodeIt: true }),
     statuses: [404, 401],
   },
   'GET /public-sessions': {
-    send: (scenario) => request(scenario, 'get', '/public-sessions'),
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/public-sessions'),
     statuses: [200, 200],
   },
   'GET /public-sessions/{id}': {
-    send: (scenario) => request(scenario, 'get', `/public-sessions/${scenario.owner.session.id}`),
+    sendRequests: (scenario) => sendRequest(scenario, 'get', `/public-sessions/${scenario.owner.session.id}`),
     statuses: [404, 404],
   },
   'GET /on-water/traffic': {
-    send: (scenario) => request(scenario, 'get', '/on-water/traffic?lat=48.25&lon=-123.6'),
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/on-water/traffic?lat=48.25&lon=-123.6'),
     statuses: [200, 200],
   },
 };
@@ -233,30 +251,35 @@ it.each([
   }
 });
 
-it.each(Object.entries(ROUTE_CASES))(
-  "%s neither reads nor changes another caller's data",
-  async (_name, route) => {
-    const { server, store, owner, spots, rowKeys } = await startWithOwners();
-    const rowsBefore = await findRowsContaining(server, rowKeys);
-
+describe.each(Object.entries(ROUTE_CASES))('%s, called by others', (_name, route) => {
+  /** Calls the route for each of the owners' spots, as a new user and as a new installation. */
+  async function callAsOthers({ server, store, owner, spots }: Awaited<ReturnType<typeof startWithOwners>>) {
+    const responses = [];
     for (const spot of spots) {
-      const callers = [await signUp(server), await createInstallation(server)];
-      for (const [index, caller] of callers.entries()) {
-        const { status, text } = await route.send({
-          server,
-          store,
-          owner,
-          spot,
-          caller: await addPlan(server, caller),
-        });
-        expect({ status, text }).toEqual({
-          status: route.statuses[index],
-          text: expect.not.stringContaining(PRIVATE_TEXT),
-        });
-        expect([owner.spot.id, ...rowKeys].filter((key) => text.includes(key))).toEqual([]);
+      for (const caller of [await signUp(server), await createInstallation(server)]) {
+        await addPlan(server, caller);
+        responses.push(await route.sendRequests({ server, store, owner, spot, caller }));
       }
     }
+    return responses;
+  }
 
-    expect(await findRowsContaining(server, rowKeys)).toEqual(rowsBefore);
-  },
-);
+  it("reveals none of the owner's data", async () => {
+    const owners = await startWithOwners();
+
+    const responses = await callAsOthers(owners);
+
+    const privateTexts = [PRIVATE_TEXT, owners.owner.spot.id, ...owners.rowKeys];
+    expect(responses.map(({ status }) => status)).toEqual([...route.statuses, ...route.statuses]);
+    expect(privateTexts.filter((key) => responses.some(({ text }) => text.includes(key)))).toEqual([]);
+  });
+
+  it("changes none of the owner's rows", async () => {
+    const owners = await startWithOwners();
+    const rowsBefore = await findRowsContaining(owners.server, owners.rowKeys);
+
+    await callAsOthers(owners);
+
+    expect(await findRowsContaining(owners.server, owners.rowKeys)).toEqual(rowsBefore);
+  });
+});

@@ -6,7 +6,7 @@ import { START_TIME_MS } from './support/manual-clock.js';
 import { createRatingInput } from './support/ratings.js';
 import { startTestServer } from './support/test-server.js';
 
-const getTimeAgo = (durationMs: number) => new Date(START_TIME_MS - durationMs).toISOString();
+const getPastTime = (durationMs: number) => new Date(START_TIME_MS - durationMs).toISOString();
 
 async function startWithSpot() {
   const server = await startTestServer();
@@ -51,7 +51,7 @@ describe('POST /ratings', () => {
   it('accepts a rating that was made in time and uploaded days later', async () => {
     const { postRating } = await startWithSpot();
 
-    await postRating({ arrivalTime: getTimeAgo(72 * HOUR_MS), createdAt: getTimeAgo(71 * HOUR_MS) }).expect(
+    await postRating({ arrivalTime: getPastTime(72 * HOUR_MS), createdAt: getPastTime(71 * HOUR_MS) }).expect(
       201,
     );
   });
@@ -60,16 +60,16 @@ describe('POST /ratings', () => {
     const { postRating, getCorrection } = await startWithSpot();
 
     await postRating({ size: 0, shape: 0, length: 0 });
-    await postRating({ createdAt: getTimeAgo(MINUTE_MS) });
+    await postRating({ createdAt: getPastTime(MINUTE_MS) });
 
     expect(await getCorrection()).toBeCloseTo(0.9 * 1.1, 5);
   });
 
   it.each([
-    ['an expired wave', { arrivalTime: getTimeAgo(25 * HOUR_MS) }, 422],
+    ['an expired wave', { arrivalTime: getPastTime(25 * HOUR_MS) }, 422],
     [
       'a wave that has not arrived',
-      { arrivalTime: getTimeAgo(-HOUR_MS), createdAt: getTimeAgo(-2 * HOUR_MS) },
+      { arrivalTime: getPastTime(-HOUR_MS), createdAt: getPastTime(-2 * HOUR_MS) },
       422,
     ],
     ['an unknown spot', { spotId: crypto.randomUUID() }, 404],

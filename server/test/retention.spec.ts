@@ -31,13 +31,13 @@ function findUnownedTables({ dataSource }: TestServer) {
   return difference(tables, PERMANENT_TABLES);
 }
 
-async function findFilledTables({ dataSource }: TestServer, tables: string[]) {
+async function findNonEmptyTables({ dataSource }: TestServer, tables: string[]) {
   const rows = await Promise.all(tables.map((table) => dataSource.query(`SELECT FROM ${table} LIMIT 1`)));
   return tables.filter((_table, index) => rows[index].length > 0);
 }
 
-/** Uses every feature that stores rows without an owner, then cuts the outside sources off. */
-async function startUsedServer() {
+/** Uses every feature that stores rows without an owner, then disables the external sources. */
+async function startPopulatedServer() {
   const clock = new ManualClock();
   const weather = new FakeWeatherSource(clock);
   const environment = {
@@ -65,11 +65,11 @@ async function startUsedServer() {
 }
 
 it('empties every table that has no owner once its retention has passed', async () => {
-  const server = await startUsedServer();
+  const server = await startPopulatedServer();
   const tables = findUnownedTables(server);
-  expect(await findFilledTables(server, tables)).toEqual(tables);
+  expect(await findNonEmptyTables(server, tables)).toEqual(tables);
 
   await server.advanceClock(LONGEST_RETENTION_MS + 2 * DAY_MS);
 
-  expect(await findFilledTables(server, tables)).toEqual([]);
+  expect(await findNonEmptyTables(server, tables)).toEqual([]);
 });

@@ -25,7 +25,7 @@ function injectFollower(server: TestServerWithFeed) {
 }
 
 describe('the route library', () => {
-  it('has the bundled lanes on its first day', async () => {
+  it('has the bundled lanes with an empty database', async () => {
     const server = await startTestServerWithFeed();
     const [first, second] = getLanes()
       .find(({ id }) => id === 'seattle-inbound')!
@@ -46,7 +46,7 @@ describe('the route library', () => {
     expect(await getPredictions(server, PIN_AFTER_TURN)).toMatchObject([{ source: 'route', courseDeg: 90 }]);
   });
 
-  it('records a ship from the feed, and uses its transit after a restart', async () => {
+  it('uses a transit recorded from the feed after a restart', async () => {
     const firstServer = await startTestServerWithFeed();
     const { mmsi } = await firstServer.injectShip({ ...OFFSHORE_START, sog: 15 });
     await firstServer.advanceClock(20 * MINUTE_MS);
@@ -64,7 +64,7 @@ describe('the route library', () => {
     expect(await getPredictions(server, PIN_AFTER_TURN)).toMatchObject([{ source: 'route' }]);
   });
 
-  it('forgets a transit 30 days after it was saved', async () => {
+  it('deletes a transit 30 days after it was saved', async () => {
     const server = await startTestServerWithFeed();
     await importVoyage(server);
     await server.runCycle();
@@ -88,11 +88,16 @@ describe('the route library', () => {
 });
 
 describe('import-tracks', () => {
+  it('reports the counts of a file', async () => {
+    expect(await importVoyage(await startTestServer())).toContain('imported 1 transits with 51 points');
+  });
+
   it('adds nothing when a file is imported again', async () => {
     const server = await startTestServer();
     await importVoyage(server);
 
-    expect(await importVoyage(server)).toContain('imported 1 transits with 51 points');
+    await importVoyage(server);
+
     expect(await server.app.get(TransitRepository).findTransitIds()).toHaveLength(1);
   });
 

@@ -50,19 +50,26 @@ describe('the log', () => {
     });
   });
 
-  it('pages through sessions with the same start time', async () => {
+  async function listTwoPages() {
     const server = await startTestServer();
     const user = await signUp(server);
     const ids: string[] = [];
     while (ids.length <= PAGE_SIZE)
       ids.push((await uploadSession(server, user, createBoatTrack({ toS: -290 }))).id);
-
     const first = (await server.http.get('/sessions').set(user.headers)).body;
     const second = (await server.http.get('/sessions').query({ cursor: first.nextCursor }).set(user.headers))
       .body;
+    return { ids, first, second };
+  }
+
+  it('pages through sessions with the same start time', async () => {
+    const { ids, first, second } = await listTwoPages();
 
     expect([...first.sessions, ...second.sessions].map(({ id }) => id).toSorted()).toEqual(ids.toSorted());
-    expect(second.nextCursor).toBeNull();
+  });
+
+  it('gives no cursor on the last page', async () => {
+    expect((await listTwoPages()).second.nextCursor).toBeNull();
   });
 
   it.each(['', 'x', '0000-01-01T00:00:00Z_5e551000-0000-4000-8000-000000000001'])(
@@ -103,25 +110,46 @@ describe('a public session', () => {
     expect(Math.min(...distancesM)).toBeGreaterThan(499);
   });
 
-  it('has the times and statistics of its visible part only', async () => {
+  it('has the top speed of its visible part only', async () => {
     const fastStart = LONG_TRACK.map((fix, index) => ({ ...fix, speedKn: index < 30 ? 25 : 10 }));
     const { session, getPublicSession } = await startWithPublicSession(fastStart);
 
     const { body } = await getPublicSession();
 
     expect([session.topKn, body.topKn]).toEqual([25, 10]);
+  });
+
+  it('has the distance of its visible part only', async () => {
+    const { session, getPublicSession } = await startWithPublicSession();
+
+    const { body } = await getPublicSession();
+
     expect(session.distanceM - body.distanceM).toBeGreaterThan(1000);
+  });
+
+  it('has the start and end times of its visible part', async () => {
+    const { getPublicSession } = await startWithPublicSession();
+
+    const { body } = await getPublicSession();
+
     expect(Date.parse(body.endedAt) - Date.parse(body.startedAt)).toBe(body.durationS * 1000);
   });
 
-  it('tells nothing of a wake that was met near an end', async () => {
-    const { session, getPublicList, getPublicSession } = await startWithPublicSession(
-      createBoatTrack({ speedKn: 10, courseDeg: 180, fromS: -10, toS: 600 }),
-    );
+  describe('with a wake that was met near an end', () => {
+    const fixes = createBoatTrack({ speedKn: 10, courseDeg: 180, fromS: -10, toS: 600 });
 
-    expect(session.wakes).toHaveLength(1);
-    expect((await getPublicSession()).body).toMatchObject({ wakes: [], onWaveSec: 0, onWaveLines: [] });
-    expect(await getPublicList()).toMatchObject([{ wakeCount: 0 }]);
+    it('omits the wake from its detail', async () => {
+      const { session, getPublicSession } = await startWithPublicSession(fixes);
+
+      expect(session.wakes).toHaveLength(1);
+      expect((await getPublicSession()).body).toMatchObject({ wakes: [], onWaveSec: 0, onWaveLines: [] });
+    });
+
+    it('omits the wake from its count in the list', async () => {
+      const { getPublicList } = await startWithPublicSession(fixes);
+
+      expect(await getPublicList()).toMatchObject([{ wakeCount: 0 }]);
+    });
   });
 
   it('keeps the zone checks of its wakes private', async () => {
@@ -130,14 +158,20 @@ describe('a public session', () => {
     expect((await getPublicSession()).text).not.toMatch(/inZone|failure|minDistanceFt|rodeIt/);
   });
 
-  it('is not listed when nothing is left without its ends', async () => {
-    const { session, getPublicList } = await startWithPublicSession(createBoatTrack());
+  it('is not listed when its whole track is hidden', async () => {
+    const { getPublicList } = await startWithPublicSession(createBoatTrack());
 
-    expect([session.hasPublicTrack, await getPublicList()]).toEqual([false, []]);
+    expect(await getPublicList()).toEqual([]);
+  });
+
+  it('reports to its owner that its whole track is hidden', async () => {
+    const { session } = await startWithPublicSession(createBoatTrack());
+
+    expect(session.hasPublicTrack).toBe(false);
   });
 
   type Scenario = Awaited<ReturnType<typeof startWithPublicSession>>;
-  it.each<[string, (scenario: Scenario) => Promise<unknown>]>([
+  describe.each<[string, (scenario: Scenario) => Promise<unknown>]>([
     ['made private', ({ server, user, session }) => setPublic(server, user, session.id, false)],
     [
       'deleted',
@@ -151,11 +185,21 @@ describe('a public session', () => {
         await setPublic(server, user, session.id);
       },
     ],
-  ])('disappears once %s', async (_name, applyChange) => {
-    const scenario = await startWithPublicSession();
+  ])('once %s', (_name, applyChange) => {
+    it('is not listed', async () => {
+      const scenario = await startWithPublicSession();
 
-    await applyChange(scenario);
+      await applyChange(scenario);
 
-    expect([await scenario.getPublicList(), (await scenario.getPublicSession()).status]).toEqual([[], 404]);
+      expect(await scenario.getPublicList()).toEqual([]);
+    });
+
+    it('is not found by its id', async () => {
+      const scenario = await startWithPublicSession();
+
+      await applyChange(scenario);
+
+      await scenario.getPublicSession().expect(404);
+    });
   });
 });

@@ -19,13 +19,13 @@ it.each([
   ['a batch', 'track_batches', [0, 1]],
   ['the summary', 'wakes_met', [0, 1, 2]],
 ])(
-  'loses and duplicates nothing when the server is killed while it stores %s',
+  'stores a retried upload exactly once when the server is killed while it stores %s',
   async (_name, table, acknowledgedIndexes) => {
     // The spawned server has the system's clock.
-    const survivor = await startTestServer({ clock: new ManualClock(Date.now()) });
-    const passTimeMs = survivor.clock.timeMs - HOUR_MS;
-    const user = await signUp(survivor);
-    await addShipHistory(survivor, createShipTrack({ passTimeMs }));
+    const secondServer = await startTestServer({ clock: new ManualClock(Date.now()) });
+    const passTimeMs = secondServer.clock.timeMs - HOUR_MS;
+    const user = await signUp(secondServer);
+    await addShipHistory(secondServer, createShipTrack({ passTimeMs }));
     const id = randomUUID();
     const fixes = createBoatTrack({ fromS: -1000, toS: 1500 });
     const batches = createBatches(
@@ -34,22 +34,22 @@ it.each([
     );
     const sendBatch = ({ http }: Pick<TestServer, 'http'>, index: number) =>
       http.post('/sessions').set(user.headers).send(batches[index]).expect(200);
-    const victim = await spawnServer(survivor);
-    for (const index of acknowledgedIndexes) await sendBatch(victim, index);
+    const killedServer = await spawnServer(secondServer);
+    for (const index of acknowledgedIndexes) await sendBatch(killedServer, index);
 
-    const block = await blockWrites(survivor, table);
-    const interruptedUpload = sendBatch(victim, 2).then(() => endSession(victim, user, id, 3));
+    const block = await blockWrites(secondServer, table);
+    const interruptedUpload = sendBatch(killedServer, 2).then(() => endSession(killedServer, user, id, 3));
     const outcome = Promise.allSettled([interruptedUpload]);
     await block.waitForWriter();
-    victim.child.kill('SIGKILL');
+    killedServer.child.kill('SIGKILL');
     expect(await outcome).toMatchObject([{ status: 'rejected' }]);
     await block.releaseLock();
 
-    expect((await sendBatch(survivor, 0)).body.storedBatchIndexes).toEqual(acknowledgedIndexes);
-    await sendBatch(survivor, 2);
-    expect((await endSession(survivor, user, id, 3)).body.durationS).toBe(2500);
+    expect((await sendBatch(secondServer, 0)).body.storedBatchIndexes).toEqual(acknowledgedIndexes);
+    await sendBatch(secondServer, 2);
+    expect((await endSession(secondServer, user, id, 3)).body.durationS).toBe(2500);
     const rowCounts = [TrackBatch, SessionSummary, WakeMet].map((entity) =>
-      survivor.dataSource.manager.count(entity),
+      secondServer.dataSource.manager.count(entity),
     );
     expect(await Promise.all(rowCounts)).toEqual([3, 1, 1]);
   },

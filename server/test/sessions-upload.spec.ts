@@ -17,6 +17,7 @@ import {
 import { startTestServer } from './support/test-server.js';
 
 const THREE_BATCH_TRACK = createBoatTrack({ speedKn: 1, fromS: -1000, toS: 1500 });
+const TRACK_WITH_GAP = [...createShiftedTrack(-HOUR_MS), ...createShiftedTrack(0)];
 
 async function startWithUser() {
   const server = await startTestServer();
@@ -25,7 +26,7 @@ async function startWithUser() {
   return { server, user, sendBatch, id: randomUUID() };
 }
 
-function shiftTime(offsetMs: number) {
+function createShiftedTrack(offsetMs: number) {
   return createBoatTrack().map((fix) => ({ ...fix, timeMs: fix.timeMs + offsetMs }));
 }
 
@@ -52,15 +53,19 @@ describe('an upload', () => {
     expect(session).toMatchObject({ distanceM: expect.closeTo(309, 0), topKn: 10 });
   });
 
-  it('leaves a long interruption out of the time and the line', async () => {
+  it('excludes a long gap from the duration', async () => {
     const { server, user } = await startWithUser();
 
-    const session = await uploadSession(server, user, [...shiftTime(-HOUR_MS), ...shiftTime(0)]);
-
-    expect([session.durationS, session.lines.length]).toEqual([1200, 2]);
+    expect((await uploadSession(server, user, TRACK_WITH_GAP)).durationS).toBe(1200);
   });
 
-  it('stores once the batches that arrive twice, together and out of order', async () => {
+  it('splits the line at a long gap', async () => {
+    const { server, user } = await startWithUser();
+
+    expect((await uploadSession(server, user, TRACK_WITH_GAP)).lines).toHaveLength(2);
+  });
+
+  it('stores once the batches that arrive twice, concurrently and out of order', async () => {
     const { server, user, sendBatch, id } = await startWithUser();
     const batches = createBatches(id, THREE_BATCH_TRACK);
 
@@ -87,7 +92,7 @@ describe('an upload', () => {
     expect([first.body.wakes.length, second.body]).toEqual([1, first.body]);
   });
 
-  it('takes no further batch after the end', async () => {
+  it('stores no further batch after the end', async () => {
     const { server, user, sendBatch, id } = await startWithUser();
     await uploadSession(server, user, createBoatTrack(), id);
 
@@ -106,14 +111,22 @@ describe('an upload', () => {
     expect(await server.dataSource.manager.count(TrackBatch)).toBe(0);
   });
 
-  it('is deleted when it stays unfinished, unlike an ended one', async () => {
+  it('is deleted when it stays incomplete', async () => {
     const { server, user, id } = await startWithUser();
     await sendBatches(server, user, id, createBoatTrack());
-    const ended = await uploadSession(server, user);
 
     await server.advanceClock(INCOMPLETE_SESSION_RETENTION_MS + 1);
 
-    expect(await server.dataSource.manager.find(Session)).toMatchObject([{ id: ended.id }]);
+    expect(await server.dataSource.manager.find(Session)).toEqual([]);
+  });
+
+  it('is kept once it has ended', async () => {
+    const { server, user } = await startWithUser();
+    const { id } = await uploadSession(server, user);
+
+    await server.advanceClock(INCOMPLETE_SESSION_RETENTION_MS + 1);
+
+    expect(await server.dataSource.manager.find(Session)).toMatchObject([{ id }]);
   });
 });
 
@@ -129,9 +142,9 @@ describe('the server refuses', () => {
 
   it.each([
     ['one point', createBoatTrack({ fromS: 0, toS: 0 }), 'two GPS positions'],
-    ['a date in the future', shiftTime(24 * HOUR_MS), 'wrong date'],
-    ['a date in 1970', shiftTime(-createBoatTrack()[0]!.timeMs), 'wrong date'],
-    ['14 hours', [...shiftTime(-14 * HOUR_MS), ...shiftTime(0)], 'at most 13 hours'],
+    ['a date in the future', createShiftedTrack(24 * HOUR_MS), 'wrong date'],
+    ['a date in 1970', createShiftedTrack(-createBoatTrack()[0]!.timeMs), 'wrong date'],
+    ['14 hours', [...createShiftedTrack(-14 * HOUR_MS), ...createShiftedTrack(0)], 'at most 13 hours'],
   ])('a session of %s', async (_name, fixes, expectedMessage) => {
     const { server, user, id } = await startWithUser();
     const batchCount = await sendBatches(server, user, id, fixes);
@@ -146,7 +159,7 @@ describe('the server refuses', () => {
     ['too many points', { points: Array(MAX_BATCH_POINT_COUNT + 1).fill(batch!.points[0]) }],
     ['no points', { points: [] }],
     ['an index past the limit', { batchIndex: MAX_BATCH_COUNT }],
-    ['a latitude off the globe', { points: [{ ...batch!.points[0], lat: 91 }] }],
+    ['a latitude out of range', { points: [{ ...batch!.points[0], lat: 91 }] }],
   ])('a batch with %s', async (_name, changes) => {
     const { sendBatch } = await startWithUser();
 

@@ -97,7 +97,7 @@ describe('a tick', () => {
     });
   });
 
-  it('gains nothing from a client that sends verified: true', async () => {
+  it('ignores verified: true from a client', async () => {
     const { server, user } = await startWithWake({ clearanceFt: 200 });
     const claim = { rodeIt: true, verified: true, inZone: false, failure: null };
     const claims = { ...claim, wakes: [{ ...claim, mmsi: SHIP_MMSI }] };
@@ -124,7 +124,7 @@ describe('a tick', () => {
   });
 });
 
-describe('RIDDEN BY', () => {
+describe('the rider count of a vessel', () => {
   it('counts each rider once', async () => {
     const { server, user } = await startWithVerifiedRide();
 
@@ -144,7 +144,7 @@ describe('RIDDEN BY', () => {
     ],
     ['deleting the account', ({ server, user }) => server.http.delete('/account').set(user.headers)],
     ['30 days', ({ server }) => server.advanceClock(RIDDEN_BY_WINDOW_MS)],
-  ])('falls after %s', async (_name, applyChange) => {
+  ])('decreases after %s', async (_name, applyChange) => {
     const scenario = await startWithVerifiedRide();
     const countBefore = await getRiderCount(scenario.server);
 

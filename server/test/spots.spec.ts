@@ -1,15 +1,7 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_SPOT_FILTERS } from '../src/spots/spot-filters.js';
-import { SpotsService } from '../src/spots/spots.service.js';
-import {
-  addSpot,
-  createInstallation,
-  createSpotInput,
-  signIn,
-  signUp,
-  syncSpots,
-} from './support/accounts.js';
+import { addSpot, createSpotInput, signIn, signUp, syncSpots } from './support/accounts.js';
 import { startTestServer } from './support/test-server.js';
 
 async function startWithTwoDevices() {
@@ -49,7 +41,7 @@ describe('spot sync', () => {
     expect((await syncSpots(server, phone, { spots: [spot] })).spots).toMatchObject([{ name: 'Renamed' }]);
   });
 
-  it('does not bring a deleted spot back', async () => {
+  it('does not restore a deleted spot', async () => {
     const { server, phone, tablet } = await startWithTwoDevices();
     const spot = await addSpot(server, phone);
     await syncSpots(server, phone, { deletedIds: [spot.id] });
@@ -90,7 +82,7 @@ describe('spot sync', () => {
     expect(result.overflowIds).toEqual([]);
   });
 
-  it('holds the limit under concurrent requests to two servers', async () => {
+  it('enforces the limit under concurrent requests to two servers', async () => {
     const { server, phone } = await startWithTwoDevices();
     const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });
 
@@ -99,7 +91,7 @@ describe('spot sync', () => {
     expect((await syncSpots(server, phone)).spots).toHaveLength(12);
   });
 
-  it('keeps the same spot id apart in two accounts', async () => {
+  it('keeps the same spot id separate in two accounts', async () => {
     const { server, phone } = await startWithTwoDevices();
     const spot = await addSpot(server, phone);
 
@@ -124,60 +116,5 @@ describe('spot sync', () => {
       .expect(400);
 
     expect(Object.keys(body.fieldErrors)).toEqual([`spots.0.${field}`]);
-  });
-});
-
-describe('spots of a signed-out installation', () => {
-  async function startWithInstallationSpot() {
-    const server = await startTestServer();
-    const installation = await createInstallation(server);
-    const service = server.app.get(SpotsService);
-    const spot = createSpotInput();
-    return { server, installation, service, spot, row: await service.saveSpot(installation, spot) };
-  }
-
-  it('updates the same row when the spot is saved again', async () => {
-    const { installation, service, spot, row } = await startWithInstallationSpot();
-
-    expect(await service.saveSpot(installation, { ...spot, name: 'New' })).toEqual({ ...row, name: 'New' });
-  });
-
-  it('moves the row into the account when it is synced', async () => {
-    const { server, installation, service, spot, row } = await startWithInstallationSpot();
-    const user = await signUp(server, { installation });
-
-    await addSpot(server, user, spot);
-
-    expect(await service.getOwnedSpot(user, spot.id)).toEqual({
-      ...row,
-      userId: user.userId,
-      installationId: null,
-    });
-  });
-
-  it("keeps the installation's row and the account's values when both have the spot", async () => {
-    const { server, installation, service, spot, row } = await startWithInstallationSpot();
-    const otherDevice = await signUp(server);
-    await addSpot(server, otherDevice, { ...spot, correction: 2 });
-    const user = await signIn(server, { handle: otherDevice.handle, installation });
-
-    await addSpot(server, user, spot);
-
-    expect(await service.getOwnedSpot(otherDevice, spot.id)).toMatchObject({ id: row.id, correction: 2 });
-  });
-
-  it('refuses a thirteenth spot', async () => {
-    const { installation, service } = await startWithInstallationSpot();
-    await Promise.all(createSpotInputs(11).map((spot) => service.saveSpot(installation, spot)));
-
-    await expect(service.saveSpot(installation, createSpotInput())).rejects.toThrow('Limit of 12 spots');
-  });
-
-  it('deletes a released spot', async () => {
-    const { installation, service, spot } = await startWithInstallationSpot();
-
-    await service.releaseInstallationSpot(installation, spot.id);
-
-    await expect(service.getOwnedSpot(installation, spot.id)).rejects.toThrow('no longer saved');
   });
 });

@@ -35,11 +35,12 @@ describe('GET /tides', () => {
     expect((await getTides(VANCOUVER)).curve?.start).toBe('2027-01-10T07:00:00.000Z');
   });
 
-  it('names the datum and credits the source', async () => {
-    expect((await getTides(VANCOUVER)).station).toMatchObject({
-      datum: 'LLWLT',
-      attribution: expect.stringContaining('TICON-4'),
-    });
+  it('names the datum', async () => {
+    expect((await getTides(VANCOUVER)).station?.datum).toBe('LLWLT');
+  });
+
+  it('credits the source', async () => {
+    expect((await getTides(VANCOUVER)).station?.attribution).toContain('TICON-4');
   });
 
   it('gives slack water where a current station is near', async () => {
@@ -85,7 +86,7 @@ describe('GET /tides/stations', () => {
 });
 
 describe('TidesService.getTideHeightFt', () => {
-  it('agrees with the route', async () => {
+  it('agrees with getTides', async () => {
     const service = (await startTestServer()).app.get(TidesService);
     const { time, heightFt } = service.getTides(WEST_POINT).extremes[5]!;
     expect(service.getTideHeightFt(WEST_POINT, null, Date.parse(time))).toBeCloseTo(heightFt, 1);

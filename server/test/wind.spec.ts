@@ -21,7 +21,7 @@ describe('GET /wind', () => {
     expect(forecast?.models.map(({ name }) => name)).toEqual(['HRRR', 'GFS', 'ECMWF']);
   });
 
-  it("pulls each model toward the buoy's reading", async () => {
+  it("corrects each model toward the buoy's reading", async () => {
     const { forecast, buoy } = await getWind(await startServerWithWeather());
     const errorsKn = forecast!.models.map((model) => Math.abs(model.correctedSpeedsKn[0]! - buoy!.speedKn));
     expect(Math.max(...errorsKn)).toBeLessThan(0.5);
@@ -65,19 +65,21 @@ describe('a failing weather source', () => {
     return server;
   }
 
-  it('leaves the stored forecast in use, with its age', async () => {
+  it('leaves the stored forecast in use from the current hour', async () => {
     const { forecast } = await getWind(await startOutage(5 * HOUR_MS));
-    expect(forecast).toMatchObject({
-      start: '2027-01-11T03:00:00.000Z',
-      fetchedAt: '2027-01-10T22:02:00.000Z',
-    });
+    expect(forecast?.start).toBe('2027-01-11T03:00:00.000Z');
+  });
+
+  it('leaves the download time of the stored forecast unchanged', async () => {
+    const { forecast } = await getWind(await startOutage(5 * HOUR_MS));
+    expect(forecast?.fetchedAt).toBe('2027-01-10T22:02:00.000Z');
   });
 
   it('stops the correction once the reading is 3 h old', async () => {
     expect((await getWind(await startOutage(3 * HOUR_MS))).forecast?.correctedHourCount).toBe(0);
   });
 
-  it('never serves a forecast that has run out', async () => {
+  it('never serves a forecast that has expired', async () => {
     expect((await getWind(await startOutage(6.9 * DAY_MS))).forecast).toBeNull();
   });
 

@@ -15,21 +15,23 @@ async function startEchoServer() {
 }
 
 describe('downloadBody', () => {
-  it('sends the user and password of an address as basic authentication', async () => {
+  it('sends the user and password of a URL as basic authentication', async () => {
     const body = await downloadBody(`http://kai:p%40ss@${await startEchoServer()}/`, LIMITS);
 
     expect(body.toString()).toBe(`Basic ${btoa('kai:p@ss')}`);
   });
 
-  it('sends no authentication for an address without a user', async () => {
+  it('sends no authentication for a URL without a user', async () => {
     expect((await downloadBody(`http://${await startEchoServer()}/`, LIMITS)).toString()).toBe('none');
   });
 });
 
 describe('redactUrl', () => {
-  it('leaves out the password and the query string', () => {
-    expect(redactUrl('https://kai:secret@example.org/gtfs.zip?key=secret')).toBe(
-      'https://example.org/gtfs.zip',
-    );
+  it.each([
+    ['the credentials', 'https://kai:secret@example.org/gtfs.zip'],
+    ['the query string', 'https://example.org/gtfs.zip?key=secret'],
+    ['both', 'https://kai:secret@example.org/gtfs.zip?key=secret'],
+  ])('omits %s', (_name, url) => {
+    expect(redactUrl(url)).toBe('https://example.org/gtfs.zip');
   });
 });

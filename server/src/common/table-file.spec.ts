@@ -12,7 +12,7 @@ describe('openTableFile', () => {
   });
 
   it.each(['AIS_2024_01_01.zip', 'ais-2025-01-01.csv.zst', 'spots.xlsx'])(
-    'says how to convert %s',
+    'rejects %s with instructions to convert it',
     async (name) => {
       const path = await writeTemporaryFile(name, 'PK');
 

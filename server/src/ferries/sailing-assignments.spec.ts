@@ -34,7 +34,7 @@ function createFerry(minute: number, overrides: Partial<Vessel> = {}) {
   return { vessel, track: [vessel] };
 }
 
-function update(
+function assignFerries(
   ferries: ReturnType<typeof createFerry>[],
   sailings: ScheduledSailing[],
   assignments: SailingAssignment[] = [],
@@ -44,7 +44,7 @@ function update(
 
 describe('updateAssignments', () => {
   it('assigns a ferry that has left the dock', () => {
-    expect(update([createFerry(1)], [createSailing(0)]).saved).toMatchObject([
+    expect(assignFerries([createFerry(1)], [createSailing(0)]).saved).toMatchObject([
       { sailingId: 'west 0', mmsi: 366000001, isUnderWay: true },
     ]);
   });
@@ -54,42 +54,42 @@ describe('updateAssignments', () => {
     ['is arriving', { cog: 90 }],
     ['is far off the route', { lat: 47.65 }],
   ])('does not assign a ferry that %s', (_description, overrides) => {
-    expect(update([createFerry(1, overrides)], [createSailing(0)]).saved).toEqual([]);
+    expect(assignFerries([createFerry(1, overrides)], [createSailing(0)]).saved).toEqual([]);
   });
 
-  it('takes a ferry between two departures as late, not early', () => {
-    expect(update([createFerry(13)], [createSailing(0), createSailing(20)]).saved).toMatchObject([
+  it('treats a ferry between two departures as late, not early', () => {
+    expect(assignFerries([createFerry(13)], [createSailing(0), createSailing(20)]).saved).toMatchObject([
       { sailingId: 'west 0' },
     ]);
   });
 
   it('gives a sailing to only one of two ferries', () => {
     expect(
-      update([createFerry(1), createFerry(1, { mmsi: 2, lat: 47.605 })], [createSailing(0)]).saved,
+      assignFerries([createFerry(1), createFerry(1, { mmsi: 2, lat: 47.605 })], [createSailing(0)]).saved,
     ).toMatchObject([{ mmsi: 366000001 }]);
   });
 
   it('does not assign a vessel that was seen to come from elsewhere', () => {
     const { vessel } = createFerry(15, { lon: -122.45 });
     const track = [{ ...vessel, lat: 47.8, timeMs: -30 * MINUTE_MS }, vessel];
-    expect(update([{ vessel, track }], [createSailing(0)]).saved).toEqual([]);
+    expect(assignFerries([{ vessel, track }], [createSailing(0)]).saved).toEqual([]);
   });
 
   describe('with a ferry under way', () => {
     const sailings = [createSailing(0)];
-    const assignments = update([createFerry(1)], sailings).saved;
+    const assignments = assignFerries([createFerry(1)], sailings).saved;
 
     it('ends the assignment at the destination', () => {
       const docked = createFerry(31, { lon: WEST.lon, sog: 0 });
-      expect(update([docked], sailings, assignments).saved).toMatchObject([{ isUnderWay: false }]);
+      expect(assignFerries([docked], sailings, assignments).saved).toMatchObject([{ isUnderWay: false }]);
     });
 
     it('keeps the assignment of a ferry that is late', () => {
-      expect(update([createFerry(45, { lon: -122.5 })], sailings, assignments).saved).toEqual([]);
+      expect(assignFerries([createFerry(45, { lon: -122.5 })], sailings, assignments).saved).toEqual([]);
     });
 
     it('keeps the assignment of a ferry that leaves its line', () => {
-      expect(update([createFerry(10, { lat: 47.65 })], sailings, assignments)).toMatchObject({
+      expect(assignFerries([createFerry(10, { lat: 47.65 })], sailings, assignments)).toMatchObject({
         saved: [],
         releasedSailingIds: [],
       });
@@ -97,7 +97,9 @@ describe('updateAssignments', () => {
 
     it('moves the assignment when the ferry follows another route', () => {
       const ferry = createFerry(15, { lat: 47.565, lon: -122.45, cog: 243 });
-      expect(update([ferry], [...sailings, createSailing(0, CITY, SOUTHWEST)], assignments)).toMatchObject({
+      expect(
+        assignFerries([ferry], [...sailings, createSailing(0, CITY, SOUTHWEST)], assignments),
+      ).toMatchObject({
         saved: [{ sailingId: 'southwest 0' }],
         releasedSailingIds: ['west 0'],
       });

@@ -48,26 +48,26 @@ describe('getDistanceFromHullM', () => {
     expect(getDistanceFromHullM(createTestHull(), getPosition(eastM, northM))).toBeCloseTo(expectedM, 1);
   });
 
-  it('places the hull around its antenna', () => {
+  it('positions the hull around its antenna', () => {
     expect(getDistanceFromHullM(createTestHull({ antennaToBowM: 260 }), getPosition(0, 360))).toBeCloseTo(
       100,
       1,
     );
   });
 
-  it('places the hull beside an antenna on its port rail', () => {
+  it('positions the hull beside an antenna on its port rail', () => {
     expect(getDistanceFromHullM(createTestHull({ antennaToPortM: 1 }), getPosition(139, 0))).toBeCloseTo(
       100,
       1,
     );
   });
 
-  it('lets a hull with no direction swing around its antenna', () => {
+  it('covers every heading around the antenna of a hull with no direction', () => {
     const hull = createTestHull({ antennaToBowM: 260, sog: 0, heading: null });
     expect(getDistanceFromHullM(hull, getPosition(-260, 0))).toBe(0);
   });
 
-  it('turns with the heading', () => {
+  it('rotates the hull by its heading', () => {
     const hull = createTestHull({ cog: 45, heading: 45 });
     expect(getDistanceFromHullM(hull, getDestination(CENTER, 250, 45))).toBeCloseTo(100, 1);
   });
@@ -122,7 +122,7 @@ describe('getZoneShapes', () => {
     );
   });
 
-  it('encloses every point within 300 ft of the hull, and none 3 m farther', () => {
+  it('bounds the stand-off zone 300 ft from the hull, to within 3 m', () => {
     const positionArbitrary = fc
       .tuple(fc.integer({ min: 80, max: 320 }), fc.integer({ min: 0, max: 359 }))
       .map(([distanceM, bearingDeg]) => getDestination(CENTER, distanceM, bearingDeg));

@@ -12,8 +12,13 @@ describe('bundled places', () => {
     expect(places.filter(isOnLand)).toEqual([]);
   });
 
-  it('has a place in every coverage region and none outside', () => {
-    expect(new Set(places.map(findCoverageRegion))).toEqual(new Set(COVERAGE_REGIONS));
+  it('has a place in every coverage region', () => {
+    const regionsWithPlaces = new Set(places.map(findCoverageRegion));
+    expect(COVERAGE_REGIONS.filter((region) => !regionsWithPlaces.has(region))).toEqual([]);
+  });
+
+  it('has no place outside the coverage', () => {
+    expect(places.filter((place) => !findCoverageRegion(place))).toEqual([]);
   });
 
   it.each([

@@ -40,12 +40,12 @@ describe('PlaceIndex.searchPlaces', () => {
     expect(index.searchPlaces(query, null)).toEqual([]);
   });
 
-  it('ranks the nearer of two namesakes first', () => {
-    const namesakes = new PlaceIndex().addPlaces([
+  it('ranks the nearer of two places with one name first', () => {
+    const places = new PlaceIndex().addPlaces([
       createPlace('North Beach'),
       createPlace('North Beach', { lat: 48.1 }),
     ]);
-    expect(namesakes.searchPlaces('north beach', { lat: 48.2, lon: -122.4 })[0]?.lat).toBe(48.1);
+    expect(places.searchPlaces('north beach', { lat: 48.2, lon: -122.4 })[0]?.lat).toBe(48.1);
   });
 
   it('ranks a distant exact match above a nearby typo', () => {

@@ -7,11 +7,11 @@ function findNames(bbox: BoundingBox) {
 }
 
 describe('findTownLabels', () => {
-  it('labels a smaller town close up', () => {
+  it('labels a smaller town in a small box', () => {
     expect(findNames([-122.6, 47.7, -122.3, 47.9])).toContain('Edmonds');
   });
 
-  it('labels only well-spaced cities on a wide chart', () => {
+  it('labels only well-spaced cities in a large box', () => {
     expect(findNames([-123, 40, -110, 48.5])).toEqual(['Seattle', 'Portland']);
   });
 });

@@ -24,12 +24,15 @@ describe('parseCoordinates', () => {
   );
 
   it('reads what formatCoordinates writes', () => {
-    const createAngle = (maxDeg: number) =>
+    const createAngleArbitrary = (maxDeg: number) =>
       fc.integer({ min: -maxDeg * 1e4, max: maxDeg * 1e4 }).map((value) => value / 1e4);
     fc.assert(
-      fc.property(fc.record({ lat: createAngle(90), lon: createAngle(180) }), (coordinate) => {
-        expect(parseCoordinates(formatCoordinates(coordinate))).toEqual(coordinate);
-      }),
+      fc.property(
+        fc.record({ lat: createAngleArbitrary(90), lon: createAngleArbitrary(180) }),
+        (coordinate) => {
+          expect(parseCoordinates(formatCoordinates(coordinate))).toEqual(coordinate);
+        },
+      ),
       { seed: 1 },
     );
   });
@@ -39,7 +42,8 @@ describe('parseCoordinates', () => {
     fc.assert(
       fc.property(text, (value) => {
         const { lat, lon } = parseCoordinates(value) ?? { lat: 0, lon: 0 };
-        expect(Math.abs(lat) <= 90 && Math.abs(lon) <= 180).toBe(true);
+        expect(Math.abs(lat)).toBeLessThanOrEqual(90);
+        expect(Math.abs(lon)).toBeLessThanOrEqual(180);
       }),
       { seed: 1, numRuns: 2000 },
     );

@@ -14,8 +14,8 @@ describe('applyRating', () => {
     { name: 'raises it for a better wave', correction: 1, score: 10, quality: 5, expected: 1.1 },
     { name: 'lowers it for a worse wave', correction: 1, score: 0, quality: 5, expected: 0.9 },
     { name: 'divides by 1 at predicted quality 0', correction: 1, score: 4, quality: 0, expected: 1.3 },
-    { name: 'stops at 3', correction: 3, score: 10, quality: 1, expected: 3 },
-    { name: 'stops at 0.3', correction: 0.3, score: 0, quality: 9, expected: 0.3 },
+    { name: 'clamps at 3', correction: 3, score: 10, quality: 1, expected: 3 },
+    { name: 'clamps at 0.3', correction: 0.3, score: 0, quality: 9, expected: 0.3 },
   ])('$name', ({ correction, score, quality, expected }) => {
     const wave = { size: score, shape: score, length: score, predictedQuality: quality };
 
@@ -29,7 +29,8 @@ describe('applyRating', () => {
     fc.assert(
       fc.property(fc.array(wave, { maxLength: 50 }), (waves) => {
         const correction = waves.reduce((previous, next) => applyRating(previous, next), 1);
-        expect(correction >= 0.3 && correction <= 3).toBe(true);
+        expect(correction).toBeGreaterThanOrEqual(0.3);
+        expect(correction).toBeLessThanOrEqual(3);
       }),
       { seed: 1 },
     );

@@ -6,7 +6,7 @@ import { getPublicSegments, HIDDEN_DISTANCE_M } from './public-track.js';
 
 const randomValueArbitrary = fc.double({ min: 0, max: 0.999, noNaN: true });
 
-it('keeps no point within 500 m of either end, wherever the boat wanders', () => {
+it('keeps no point within 500 m of either end, for any track', () => {
   const offsetsArbitrary = fc.array(fc.tuple(fc.nat(2000), fc.nat(359)), { minLength: 2, maxLength: 60 });
   const property = fc.property(offsetsArbitrary, randomValueArbitrary, (offsets, randomValue) => {
     const track = offsets.map(([distanceM, bearingDeg], index) => ({
@@ -22,7 +22,7 @@ it('keeps no point within 500 m of either end, wherever the boat wanders', () =>
   fc.assert(property, { seed: 1 });
 });
 
-it('breaks the line where the boat returns to its launch', () => {
+it('splits the line where the boat returns to its launch', () => {
   const outward = createBoatTrack({ speedKn: 10, fromS: 0, toS: 300 });
   const loop = [...outward, ...outward.toReversed()];
   const track = [...loop, ...loop].map((point, index) => ({ ...point, timeMs: index * 1000 }));

@@ -44,7 +44,7 @@ describe.each([
     fc.assert(property, { seed: 1 });
   });
 
-  it('is the same with one absurd reported speed', () => {
+  it('is the same with one reported speed of 400 kn', () => {
     expect(measureFixes(replaceFix(fixes, 0, { speedKn: 400 }))).toEqual(expected);
   });
 
@@ -52,7 +52,7 @@ describe.each([
     expect(measureFixes([...fixes.toReversed(), ...fixes])).toEqual(expected);
   });
 
-  it.each([0, 60])('loses one second to a bad fix at index %i', (index) => {
+  it.each([0, 60])('loses one second to an outlier at index %i', (index) => {
     expect(measureFixes(replaceFix(fixes, index, NULL_ISLAND))).toEqual({
       ...expected,
       durationS: 59,
@@ -61,7 +61,7 @@ describe.each([
   });
 });
 
-it('drops a burst of bad fixes that agree with each other', () => {
+it('drops a run of outliers that agree with each other', () => {
   const fixes = MINUTE_AT_10_KN.map((fix, index) =>
     index >= 10 && index < 20 ? { ...fix, ...NULL_ISLAND } : fix,
   );
@@ -69,7 +69,7 @@ it('drops a burst of bad fixes that agree with each other', () => {
   expect(measureFixes(fixes).distanceM).toBe(309);
 });
 
-it('drops a bad fix that follows a long gap', () => {
+it('drops an outlier that follows a long gap', () => {
   const later = createBoatTrack({ speedKn: 10, fromS: 600, toS: 630 });
   const fixes = [...MINUTE_AT_10_KN, ...later];
 

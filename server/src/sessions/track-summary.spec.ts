@@ -28,7 +28,7 @@ it('does not count a gap in the track as time on the wave', () => {
   expect(summarizeTrack([track], [PASS_TIME_MS])?.onWaveSec).toBe(180);
 });
 
-it('thins a seven-hour track for the map', () => {
+it('downsamples a seven-hour track for the map', () => {
   const summary = summarizeTrack([createBoatTrack({ speedKn: 2, fromS: 0, toS: 25_199 })], []);
 
   expect(decodePolyline(summary!.lines[0]!).length).toBeLessThanOrEqual(3001);

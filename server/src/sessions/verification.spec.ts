@@ -69,11 +69,11 @@ it.each([
   ['ends in the window', createBoatTrack({ toS: 60 }), 'track-gap'],
   ['starts in the window', createBoatTrack({ fromS: 20 }), 'track-gap'],
   ['has a gap after the window', [...createBoatTrack({ toS: 70 }), ...createBoatTrack({ fromS: 200 })], null],
-])('judges a track that %s', (_name, boat, expected) => {
+])('classifies a track that %s', (_name, boat, expected) => {
   expect(checkFirstMeeting({ boat }).failure).toBe(expected);
 });
 
-it('fails when the feed lost the ship as it made the wave', () => {
+it('fails when the ship has no fixes around the pass', () => {
   const ship = createShipTrack();
   const fixes = ship.fixes.filter(({ timeMs }) => Math.abs(timeMs - PASS_TIME_MS) > 4 * MINUTE_MS);
 

@@ -26,7 +26,7 @@ it('gives a boat at rest the time and height of the wake model', () => {
   ).toEqual([[264, '0.42']]);
 });
 
-it('finds the moment at which a moving boat is on the arm of the wake', () => {
+it('finds the time at which a moving boat is on the arm of the wake', () => {
   const ship = createShipTrack({ clearanceFt: ONE_KILOMETER_OFF_FT });
   const property = fc.property(fc.nat(4), fc.nat(359), (speedKn, courseDeg) => {
     const speedMPerS = speedKn * METERS_PER_SECOND_PER_KNOT;

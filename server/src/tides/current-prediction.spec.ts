@@ -7,16 +7,14 @@ import { isUsableCurrentStation } from './stations.js';
 
 const START_MS = Date.parse('2026-06-01T00:00Z');
 
+type CurrentPrediction = ReturnType<typeof predictCurrent>;
+
 function predictDays(station: Station, dayCount: number) {
   return predictCurrent(station, { startMs: START_MS, endMs: START_MS + dayCount * DAY_MS });
 }
 
-function hasSoundPrediction(station: Station) {
-  const { curve, events } = predictDays(station, 15);
-  return (
-    curve.values.every(Number.isFinite) &&
-    windowed(events, 2).every(([first, second]) => second!.timeMs > first!.timeMs)
-  );
+function hasOrderedEvents({ events }: CurrentPrediction) {
+  return windowed(events, 2).every(([first, second]) => second!.timeMs > first!.timeMs);
 }
 
 function createEvents(...events: [CurrentEvent['type'], number][]): CurrentEvent[] {
@@ -63,9 +61,13 @@ describe('predictCurrent', () => {
     expect(events.map(({ type }) => type)).toEqual(['slack-before-ebb', 'ebb', 'ebb', 'slack-before-flood']);
   });
 
-  it('gives a finite curve and ordered events at every station of the West Coast and Texas', () => {
+  it.each<[string, (prediction: CurrentPrediction) => boolean]>([
+    ['a finite curve', ({ curve }) => curve.values.every(Number.isFinite)],
+    ['ordered events', hasOrderedEvents],
+  ])('gives %s at every station of the West Coast and Texas', (_name, isValidPrediction) => {
     const stations = bbox([-134, 25, -93, 56], { filter: isUsableCurrentStation });
-    expect(stations.filter((station) => !hasSoundPrediction(station)).map(({ id }) => id)).toEqual([]);
+    const invalidStations = stations.filter((station) => !isValidPrediction(predictDays(station, 15)));
+    expect(invalidStations.map(({ id }) => id)).toEqual([]);
   });
 });
 

@@ -20,22 +20,31 @@ function isOrdered(extremes: CurveExtreme[]) {
   );
 }
 
-function hasSoundPrediction(station: Station) {
-  const { curve, extremes } = predictTide(station, MONTH);
-  return curve.values.every(Number.isFinite) && extremes.length > 0 && isOrdered(extremes);
+function hasFiniteCurve(station: Station) {
+  return predictTide(station, MONTH).curve.values.every(Number.isFinite);
+}
+
+function hasOrderedExtremes(station: Station) {
+  const { extremes } = predictTide(station, MONTH);
+  return extremes.length > 0 && isOrdered(extremes);
 }
 
 describe('predictTide', () => {
-  it.each<[string, [number, number, number, number]]>([
-    ['the West Coast', [-134, 31, -116.5, 56]],
-    ['Texas', [-98, 25, -93, 30.5]],
-  ])('gives a finite curve and ordered extremes at every station of %s', (_name, box) => {
-    const stations = bbox(box, { filter: isUsableTideStation });
-    expect(stations.filter((station) => !hasSoundPrediction(station)).map(({ id }) => id)).toEqual([]);
-  });
+  describe.each<[string, Station[]]>([
+    ['every station of the West Coast', bbox([-134, 31, -116.5, 56], { filter: isUsableTideStation })],
+    ['every station of Texas', bbox([-98, 25, -93, 30.5], { filter: isUsableTideStation })],
+    [
+      'a station where the library returns consecutive extremes of one kind',
+      [stationsById.get('ticon/miyakeshima-ma71-jpn-jodc_jma')!],
+    ],
+  ])('at %s', (_name, stations) => {
+    it('gives a finite curve', () => {
+      expect(stations.filter((station) => !hasFiniteCurve(station)).map(({ id }) => id)).toEqual([]);
+    });
 
-  it('alternates highs and lows at a station where the library returns two of a kind in a row', () => {
-    expect(hasSoundPrediction(stationsById.get('ticon/miyakeshima-ma71-jpn-jodc_jma')!)).toBe(true);
+    it('alternates highs and lows in time order', () => {
+      expect(stations.filter((station) => !hasOrderedExtremes(station)).map(({ id }) => id)).toEqual([]);
+    });
   });
 
   it('gives Galveston days with a single extreme and days with four', () => {
@@ -53,7 +62,7 @@ describe('predictTide', () => {
 });
 
 describe('removeMinorPairs', () => {
-  it('leaves ordered extremes whatever the offsets did to them', () => {
+  it('returns ordered extremes for any offsets', () => {
     const shiftArbitrary = fc.record({
       timeMs: fc.integer({ min: -8 * HOUR_MS, max: 8 * HOUR_MS }),
       value: fc.double({ min: -1, max: 1, noNaN: true }),

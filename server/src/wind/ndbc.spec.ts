@@ -43,9 +43,12 @@ describe('parseNdbcObservations', () => {
     expect(parseRealtimeRow('2026 08 23 05 48 MM 0.0 0.5')).toMatchObject([{ speedKn: 0 }]);
   });
 
-  it.each(['2026 08 23 05 48 261 1', '2026 02 30 05 48 261 1.9 2.7'])('skips the damaged line %s', (row) => {
-    expect(parseRealtimeRow(row)).toEqual([]);
-  });
+  it.each(['2026 08 23 05 48 261 1', '2026 02 30 05 48 261 1.9 2.7'])(
+    'skips the malformed line %s',
+    (row) => {
+      expect(parseRealtimeRow(row)).toEqual([]);
+    },
+  );
 
   it('rejects an error page', () => {
     expect(() => parseNdbcObservations('<html>Not found</html>', 'x')).toThrow('no WSPD column');

@@ -37,7 +37,7 @@ describe('parseOpenMeteoForecast', () => {
     expect(forecast!.startMs).toBe(Date.parse('2027-01-10T08:00Z'));
   });
 
-  it('leaves out a model that does not cover the location', () => {
+  it('omits a model that does not cover the location', () => {
     expect(parseOpenMeteoForecast(createResponse({ wind_speed_10m_hrrr: [null, null] }))).toHaveLength(1);
   });
 

@@ -23,7 +23,7 @@ describe('readArchivedObservations', () => {
   it.each([
     [`${HEADER}\n46025,12/03/2026 13:00,3.9`, 'line 2: time_utc "12/03/2026 13:00"'],
     ['station_id,time_utc\n46025,2026-12-03T13:00Z', 'no header with the columns speed_10m_kn'],
-  ])('names the fault in %j', async (text, expectedMessage) => {
+  ])('names the error in %j', async (text, expectedMessage) => {
     await expect(readText(text)).rejects.toThrow(expectedMessage);
   });
 });

@@ -91,7 +91,7 @@ describe('sailings of a GTFS feed', () => {
     expect(await listSailings({ 'stops.txt': stops })).toContain('Colman Dock Bainbridge 2:10 PM');
   });
 
-  it('leaves out a bus route, even a broken one named Ferry', async () => {
+  it('omits a bus route, even a malformed one named Ferry', async () => {
     const files = {
       'routes.txt': ['\uFEFFroute_id,route_long_name,route_type', 'r1,Boat,4', 'r2,Ferry Take Home,3'],
       'trips.txt': ['route_id,service_id,trip_id', 'r1,daily,out', 'r2,daily,back'],
@@ -143,15 +143,23 @@ describe('parseTimetable', () => {
     );
   });
 
-  it('reports a trip that arrives nine days later, and keeps the others', async () => {
-    const stopTimes = [
-      ...createStopTimes('7:00:00', '224:20:00')['stop_times.txt'],
-      'back,,15:00:00,BAI,1',
-      'back,15:25:00,,SEA,2',
-    ];
-    expect(await parseTimetable(createGtfsZip({ 'stop_times.txt': stopTimes }))).toMatchObject({
-      invalidTripIds: ['out'],
-      timetable: { services: [{ departures: [[1, 54_000, 55_500]] }] },
+  describe('with a trip that arrives nine days later', () => {
+    const zip = createGtfsZip({
+      'stop_times.txt': [
+        ...createStopTimes('7:00:00', '224:20:00')['stop_times.txt'],
+        'back,,15:00:00,BAI,1',
+        'back,15:25:00,,SEA,2',
+      ],
+    });
+
+    it('reports the trip as invalid', async () => {
+      expect((await parseTimetable(zip)).invalidTripIds).toEqual(['out']);
+    });
+
+    it('keeps the other trips', async () => {
+      expect((await parseTimetable(zip)).timetable.services).toMatchObject([
+        { departures: [[1, 54_000, 55_500]] },
+      ]);
     });
   });
 
@@ -174,7 +182,7 @@ describe('parseTimetable', () => {
     await expect(parseTimetable(createGtfsZip(files))).rejects.toThrow(message);
   });
 
-  it('refuses a file that is no zip', async () => {
+  it('refuses a file that is not a zip archive', async () => {
     await expect(parseTimetable(Buffer.from('<html>Not found</html>'))).rejects.toThrow('not a readable zip');
   });
 
