@@ -3,17 +3,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/common/units.js';
 import { Buoy } from '../src/wind/buoy.entity.js';
 import { WindPoint } from '../src/wind/wind-point.entity.js';
 import { MAX_POINT_COUNT } from '../src/wind/wind-points.service.js';
-import type { WindResponse } from '../src/wind/wind.schemas.js';
-import { startTestServer, type TestServer } from './support/test-server.js';
-import { startServerWithWeather } from './support/weather.js';
+import { startTestServer } from './support/test-server.js';
+import { getWind, startServerWithWeather } from './support/weather.js';
 
-const WEST_POINT = { lat: 47.662, lon: -122.44 };
 const LA_JOLLA_WAVE_BUOY = { lat: 32.868, lon: -117.267 };
 const FAR_FROM_BUOYS = { lat: 43.4, lon: -124.3 };
-
-async function getWind({ http }: TestServer, coordinate = WEST_POINT): Promise<WindResponse> {
-  return (await http.get('/wind').query(coordinate).expect(200)).body;
-}
 
 describe('GET /wind', () => {
   it("serves every model on a new pin's first request", async () => {

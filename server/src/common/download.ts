@@ -6,6 +6,12 @@ export interface DownloadLimits {
   signal?: AbortSignal;
 }
 
+export class HttpStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`HTTP status ${status}`);
+  }
+}
+
 /** Returns the body at `url`. Errors leave the address out, because it can hold a key. */
 export async function downloadBody(url: string, limits: DownloadLimits): Promise<Buffer> {
   const controller = new AbortController();
@@ -18,7 +24,7 @@ export async function downloadBody(url: string, limits: DownloadLimits): Promise
   limits.signal?.addEventListener('abort', abortDownload);
   try {
     const response = await fetch(createRequest(url), { signal: controller.signal });
-    if (!response.ok) throw new Error(`HTTP status ${response.status}`);
+    if (!response.ok) throw new HttpStatusError(response.status);
     const chunks: Uint8Array[] = [];
     let byteCount = 0;
     for await (const chunk of response.body ?? []) {

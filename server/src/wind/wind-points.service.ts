@@ -1,17 +1,18 @@
-import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { HttpStatus, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { InjectRepository } from '@nestjs/typeorm';
 import { chunk, round } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import { LessThan, LessThanOrEqual, MoreThan, type Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { downloadBody } from '../common/download.js';
+import { downloadBody, HttpStatusError } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
 import type { Coordinate } from '../common/geometry.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import type { Settings } from '../settings/settings.js';
 import { assignIssueTimes } from './issue-times.js';
-import { createForecastUrl, parseOpenMeteoForecast } from './open-meteo.js';
+import { createForecastUrl, type ModelForecast, parseOpenMeteoForecast } from './open-meteo.js';
 import { WindPoint } from './wind-point.entity.js';
 
 /** About 5 km, close to the grid of the finest model. */
@@ -37,7 +38,8 @@ type GridPoint = Pick<WindPoint, 'id' | 'lat' | 'lon'>;
 export class WindPointsService implements OnModuleInit {
   private readonly logger = new Logger(WindPointsService.name);
   private readonly activeDownloads = new Map<string, Promise<WindPoint | null>>();
-  private backoffEndMs = -Infinity;
+  private readonly pointBackoffEndsMs = new LRUCache<string, number>({ max: MAX_POINT_COUNT });
+  private sourceBackoffEndMs = -Infinity;
 
   constructor(
     @InjectRepository(WindPoint) private readonly points: Repository<WindPoint>,
@@ -98,7 +100,11 @@ export class WindPointsService implements OnModuleInit {
     if (activeDownload) return activeDownload;
     const baseUrl = this.config.get('WIND_FORECAST_URL', { infer: true });
     const isBusy = this.activeDownloads.size >= MAX_CONCURRENT_DOWNLOAD_COUNT;
-    if (!baseUrl || isBusy || this.clock.getTimeMs() < this.backoffEndMs) return null;
+    const backoffEndMs = Math.max(
+      this.sourceBackoffEndMs,
+      this.pointBackoffEndsMs.get(gridPoint.id) ?? -Infinity,
+    );
+    if (!baseUrl || isBusy || this.clock.getTimeMs() < backoffEndMs) return null;
 
     const download = this.downloadPoint(baseUrl, gridPoint, stored);
     this.activeDownloads.set(gridPoint.id, download);
@@ -111,16 +117,7 @@ export class WindPointsService implements OnModuleInit {
     stored: WindPoint | null,
   ): Promise<WindPoint | null> {
     const now = new Date(this.clock.getTimeMs());
-    const forecasts = await downloadBody(createForecastUrl(baseUrl, { lat, lon }), {
-      timeoutMs: DOWNLOAD_TIMEOUT_MS,
-      maxBytes: MAX_RESPONSE_BYTES,
-    })
-      .then((body) => parseOpenMeteoForecast(JSON.parse(body.toString())))
-      .catch((error: unknown) => {
-        this.logger.warn(`Wind forecast download failed: ${getErrorMessage(error)}`);
-        this.backoffEndMs = this.clock.getTimeMs() + FAILURE_BACKOFF_MS;
-        return null;
-      });
+    const forecasts = await this.downloadForecasts(baseUrl, { id, lat, lon });
     if (!forecasts) {
       await this.points.update(id, { attemptedAt: now });
       return null;
@@ -132,6 +129,26 @@ export class WindPointsService implements OnModuleInit {
     await this.points.upsert(point, ['id']);
     if (!stored) await this.deleteExcessPoints();
     return point;
+  }
+
+  /** Resolves to `null` after a failure, and starts a backoff for the point or for the whole source. */
+  private async downloadForecasts(baseUrl: string, gridPoint: GridPoint): Promise<ModelForecast[] | null> {
+    let body: Buffer | undefined;
+    try {
+      body = await downloadBody(createForecastUrl(baseUrl, gridPoint), {
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        maxBytes: MAX_RESPONSE_BYTES,
+      });
+      return parseOpenMeteoForecast(JSON.parse(body.toString()));
+    } catch (error) {
+      this.logger.warn(`Wind forecast download failed: ${getErrorMessage(error)}`);
+      // For a location outside its grids, Open-Meteo answers with status 400 or with a body that has no values.
+      const isBadRequest = error instanceof HttpStatusError && error.status === HttpStatus.BAD_REQUEST;
+      const backoffEndMs = this.clock.getTimeMs() + FAILURE_BACKOFF_MS;
+      if (isBadRequest || body) this.pointBackoffEndsMs.set(gridPoint.id, backoffEndMs);
+      else this.sourceBackoffEndMs = backoffEndMs;
+      return null;
+    }
   }
 
   private async deleteExcessPoints(): Promise<void> {

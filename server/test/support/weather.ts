@@ -1,23 +1,22 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express from 'express';
-import { onTestFinished } from 'vitest';
 import { FakeWeatherSource } from '../../dev/weather/fake-weather-source.js';
+import type { WindResponse } from '../../src/wind/wind.schemas.js';
+import { startHttpServer } from './feed.js';
 import { ManualClock } from './manual-clock.js';
-import { startTestServer } from './test-server.js';
+import { startTestServer, type TestServer } from './test-server.js';
+
+const WEST_POINT = { lat: 47.662, lon: -122.44 };
 
 /** Starts a server whose real weather clients read the fake source, and imports the buoys once. */
 export async function startServerWithWeather() {
   const clock = new ManualClock();
   const weather = new FakeWeatherSource(clock);
-  const listener = express().use(weather.router).listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => {
-    listener.closeAllConnections();
-    listener.close();
-  });
-  const environment = weather.getEnvironment(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`);
+  const environment = weather.getEnvironment(await startHttpServer(express().use(weather.router)));
   const server = await startTestServer({ clock, environment });
   await server.advanceClock(0);
   return { ...server, weather };
+}
+
+export async function getWind({ http }: TestServer, coordinate = WEST_POINT): Promise<WindResponse> {
+  return (await http.get('/wind').query(coordinate).expect(200)).body;
 }
