@@ -21,6 +21,12 @@ export class Installation {
   @Column({ name: 'session_token_hash', type: 'text', nullable: true, unique: true })
   sessionTokenHash!: string | null;
 
+  /** The user who last signed in here. It outlives sign-out, for the sign-in limit of that user's handle. */
+  @Index()
+  @ForeignKey(() => User, { onDelete: 'SET NULL' })
+  @Column({ name: 'last_user_id', type: 'uuid', nullable: true })
+  lastUserId!: string | null;
+
   /** Accurate to a day. */
   @Column({ name: 'last_seen_at', type: 'timestamptz' })
   lastSeenAt!: Date;

@@ -2,7 +2,7 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 @Entity('rate_limit_counters')
 export class RateLimitCounter {
-  /** SHA-256 of the route and the client address or handle. */
+  /** SHA-256 of the route and the client address, handle or installation. */
   @PrimaryColumn({ type: 'text' })
   key!: string;
 

@@ -3,8 +3,8 @@ import { SkipThrottle, Throttle, ThrottlerGuard, type ThrottlerModuleOptions } f
 import type { DataSource } from 'typeorm';
 import type { Clock } from '../common/clock.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { normalizeHandle } from './accounts.schemas.js';
 import { RateLimitStorage } from './rate-limit-storage.js';
+import { getSignInTracker } from './sign-in-tracker.js';
 
 export const MAX_SIGN_IN_COUNT_PER_HANDLE = 20;
 export const HANDLE_WINDOW_MS = 15 * MINUTE_MS;
@@ -36,7 +36,12 @@ export function createThrottlerOptions(dataSource: DataSource, clock: Clock): Th
         ttl: HANDLE_WINDOW_MS,
         limit: MAX_SIGN_IN_COUNT_PER_HANDLE,
         // Guards run before validation, so the body can have any shape.
-        getTracker: ({ body }) => (typeof body?.handle === 'string' ? normalizeHandle(body.handle) : ''),
+        getTracker: ({ body, headers }) =>
+          getSignInTracker(
+            dataSource,
+            typeof body?.handle === 'string' ? body.handle : '',
+            headers.authorization,
+          ),
       },
     ],
     errorMessage: (_context, { timeToExpire }) =>

@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
@@ -7,8 +6,7 @@ import { DAY_MS } from '../common/units.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { Installation } from './installation.entity.js';
 import type { Principal } from './principal.js';
-
-const TOKEN_BYTES = 32;
+import { createToken, hashToken, parseBearerToken } from './tokens.js';
 
 @Injectable()
 export class TokenService {
@@ -29,7 +27,11 @@ export class TokenService {
   /** Attaches the installation to the user and returns a session token, which replaces any earlier one. */
   async createSession(installationId: string, userId: string): Promise<string> {
     const token = createToken();
-    await this.installations.update(installationId, { userId, sessionTokenHash: hashToken(token) });
+    await this.installations.update(installationId, {
+      userId,
+      lastUserId: userId,
+      sessionTokenHash: hashToken(token),
+    });
     return token;
   }
 
@@ -39,7 +41,7 @@ export class TokenService {
 
   /** Resolves an Authorization header. Its 401 names `authorization`, which tells the app to discard the token. */
   async getPrincipal(authorization: string | undefined): Promise<Principal> {
-    const token = authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = parseBearerToken(authorization);
     if (!token) throw createTokenError('must be a bearer token');
 
     const [row] = await this.installations.query<(Principal & { lastSeenAt: Date })[]>(
@@ -58,15 +60,6 @@ export class TokenService {
     }
     return { installationId, userId };
   }
-}
-
-function createToken(): string {
-  return randomBytes(TOKEN_BYTES).toString('base64url');
-}
-
-/** A token has 256 random bits, so an unsalted, fast hash is enough. */
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
 }
 
 function createTokenError(message: string): FieldErrorException {
