@@ -51,7 +51,8 @@ export async function prepareDatabase(name: string): Promise<string> {
   return databaseUrl;
 }
 
-async function queryServer(sql: string, values: string[] = []): Promise<pg.QueryResult> {
+/** Runs `sql` on a new connection to the maintenance database. */
+export async function queryServer(sql: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();

@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { MINUTE_MS } from '../common/units.js';
@@ -8,7 +9,7 @@ import { logPushFailures } from './log-push-failures.js';
 import { PendingReceipt } from './pending-receipt.entity.js';
 import { PushDevicesService } from './push-devices.service.js';
 import { type PushJob, PushQueue } from './push-queue.js';
-import type { PushSender } from './push-sender.js';
+import type { PushSender, PushTicket } from './push-sender.js';
 
 /** pg-boss doubles its delay without a limit, which would outlast a short lead. */
 const MAX_BACKOFF_MS = MINUTE_MS;
@@ -26,6 +27,8 @@ type JobDelivery = AlertDelivery & { jobId: string };
 @Injectable()
 export class PushDelivery {
   private readonly logger = new Logger(PushDelivery.name);
+  /** By job id. A lost database connection returns a sent batch to the queue, and it must not be sent twice. */
+  private readonly acceptedTickets = new LRUCache<string, PushTicket>({ max: 2 * BATCH_SIZE });
   private nextFullRetryTimeMs = -Infinity;
 
   constructor(
@@ -56,10 +59,7 @@ export class PushDelivery {
   private async deliverBatch(manager: EntityManager, sender: PushSender, jobs: PushJob[]): Promise<number> {
     const sentAt = new Date(this.clock.getTimeMs());
     const deliveries = await findDeliveries(manager, jobs, sentAt);
-    const tickets = await sender.sendMessages(
-      deliveries.map((delivery) => createAlertMessage(delivery, sentAt.getTime())),
-    );
-    logPushFailures(this.logger, tickets);
+    const tickets = await this.sendDeliveries(sender, deliveries, sentAt);
 
     const receipts: PendingReceipt[] = [];
     const unregistered: Omit<PendingReceipt, 'id'>[] = [];
@@ -81,6 +81,26 @@ export class PushDelivery {
       jobs.map(({ id }) => id).filter((id) => !failedJobIds.has(id)),
     );
     return failedJobIds.size;
+  }
+
+  /** Returns the tickets in the order of `deliveries`. A job that the gateway has accepted before is not sent. */
+  private async sendDeliveries(
+    sender: PushSender,
+    deliveries: JobDelivery[],
+    sentAt: Date,
+  ): Promise<(PushTicket | undefined)[]> {
+    const tickets = new Map(deliveries.map(({ jobId }) => [jobId, this.acceptedTickets.get(jobId)]));
+    const unsentDeliveries = deliveries.filter(({ jobId }) => !tickets.get(jobId));
+    const newTickets = await sender.sendMessages(
+      unsentDeliveries.map((delivery) => createAlertMessage(delivery, sentAt.getTime())),
+    );
+    logPushFailures(this.logger, newTickets);
+    for (const [index, { jobId }] of unsentDeliveries.entries()) {
+      const ticket = newTickets[index];
+      tickets.set(jobId, ticket);
+      if (ticket?.status === 'accepted') this.acceptedTickets.set(jobId, ticket);
+    }
+    return [...tickets.values()];
   }
 }
 
