@@ -67,6 +67,13 @@ describe('a ship that bears down on the boat', () => {
   });
 });
 
+it('warns as soon as the first traffic arrives, before the next tick', async () => {
+  installFakeApi(createTrafficRoute([createShip()]));
+  const { getWarnings } = startRide(0, IN_PATH_NORTH_M / 2);
+  await advanceSeconds(1.1);
+  expect(getWarnings().zoneWarning).toMatchObject({ zone: 'bow' });
+});
+
 describe('data warnings', () => {
   it.each([
     ['feed-delayed', createTrafficRoute([], 'delayed')],

@@ -73,6 +73,7 @@ export class RideMonitor {
   private async refreshTraffic(): Promise<void> {
     if (!this.fix || this.isRequestingTraffic) return;
     this.isRequestingTraffic = true;
+    const hadTraffic = this.traffic !== null;
     try {
       this.traffic = await fetchTraffic(this.fix, this.abortController.signal);
     } catch {
@@ -81,6 +82,8 @@ export class RideMonitor {
     } finally {
       this.isRequestingTraffic = false;
     }
+    // The first ships and their warnings do not wait for the next tick.
+    if (!hadTraffic && this.traffic) this.updateState();
   }
 
   private updateState(): void {
