@@ -2,15 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { isNotFoundError } from '@/api/api-error';
-import { requestApi } from '@/api/client';
+import { requestApi, type Schemas } from '@/api/client';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
+import { useRowLimit } from '@/ui/useRowLimit';
 import { RideBadge } from './RideBadge';
 import { SummaryHeader } from './SummaryHeader';
 import { SummaryPage } from './SummaryPage';
 import { SummaryPlaceholder } from './SummaryPlaceholder';
 import { decodeTrackShapes } from './TrackMap';
-import { WakeMetRow } from './WakeMetRow';
+import { INITIAL_WAKE_ROW_COUNT, WakeMetRow } from './WakeMetRow';
 
 export function PublicSessionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -25,14 +26,18 @@ export function PublicSessionScreen(): ReactElement {
   });
   if (!session || isNotFoundError(error))
     return <SummaryPlaceholder error={error} onRetry={() => void refetch()} />;
+  return <PublicSummary session={session} />;
+}
 
+function PublicSummary({ session }: { session: Schemas['PublicSession'] }): ReactElement {
+  const rowLimit = useRowLimit(INITIAL_WAKE_ROW_COUNT);
   return (
     <SummaryPage track={decodeTrackShapes(session)}>
       <SummaryHeader session={session} riderHandle={session.handle} />
       <Section footer="The start and end of a public session are left out of its map and numbers.">
         {session.wakes.length > 0 && (
           <ListGroup>
-            {session.wakes.map((wake) => (
+            {session.wakes.slice(0, rowLimit).map((wake) => (
               <WakeMetRow
                 key={wake.id}
                 wake={wake}

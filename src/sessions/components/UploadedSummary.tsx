@@ -4,15 +4,18 @@ import { downloadTrack } from '@/sessions/session-actions';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
+import { useRowLimit } from '@/ui/useRowLimit';
 import { PublicSwitch } from './PublicSwitch';
 import { SessionActions } from './SessionActions';
 import { SummaryHeader } from './SummaryHeader';
 import { SummaryPage } from './SummaryPage';
 import { decodeTrackShapes } from './TrackMap';
+import { INITIAL_WAKE_ROW_COUNT } from './WakeMetRow';
 import { WakeTickRow } from './WakeTickRow';
 
 export function UploadedSummary({ session }: { session: OwnSession }): ReactElement {
   const { wakes, isArchiveExpired } = session;
+  const rowLimit = useRowLimit(INITIAL_WAKE_ROW_COUNT);
   return (
     <SummaryPage track={decodeTrackShapes(session)}>
       <SummaryHeader session={session} />
@@ -24,7 +27,7 @@ export function UploadedSummary({ session }: { session: OwnSession }): ReactElem
         }
       >
         <ListGroup>
-          {wakes.map((wake) => (
+          {wakes.slice(0, rowLimit).map((wake) => (
             <WakeTickRow key={wake.id} sessionId={session.id} wake={wake} />
           ))}
           {isArchiveExpired && (

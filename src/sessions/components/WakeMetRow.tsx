@@ -11,6 +11,9 @@ import { formatVesselName } from '@/vessels/vessel-labels';
 /** Past this a range reads better in the unit for distances. */
 const MAX_SHORT_RANGE_M = 900;
 
+/** Fills a tablet's screen under the summary's map. */
+export const INITIAL_WAKE_ROW_COUNT = 12;
+
 interface WakeMetRowProps {
   wake: Schemas['PublicWake'] & { minDistanceFt?: number | null };
   trailing: ReactNode;

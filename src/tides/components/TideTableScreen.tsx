@@ -6,13 +6,17 @@ import { describeDatum } from '@/tides/station-text';
 import { getDayIndex } from '@/tides/tide-timeline';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useRowLimit } from '@/ui/useRowLimit';
 import { TideGate } from './TideGate';
 import { TideTableDay } from './TideTableDay';
 
 const DAY_COUNT = 30;
+/** Fills a tablet's screen. */
+const INITIAL_DAY_COUNT = 6;
 
 export function TideTableScreen(): ReactElement {
   const spot = useSelectedSpot();
+  const dayCount = Math.min(DAY_COUNT, useRowLimit(INITIAL_DAY_COUNT));
   if (!spot) return <Redirect href="/conditions" />;
   return (
     <Screen title="Highs and lows">
@@ -27,7 +31,7 @@ export function TideTableScreen(): ReactElement {
                   {timeline.station.name} station · heights above {describeDatum(timeline.station.datum)}
                 </Text>
               </View>
-              {timeline.days.slice(todayIndex, todayIndex + DAY_COUNT).map((day, index) => (
+              {timeline.days.slice(todayIndex, todayIndex + dayCount).map((day, index) => (
                 <TideTableDay key={day.startMs} timeline={timeline} day={day} isToday={index === 0} />
               ))}
             </>
