@@ -5,7 +5,7 @@ import { getOverlapRatio } from './bounds';
 
 const KEY_PREFIX = 'map/';
 const INDEX_KEY = 'map-index';
-/** Android gives AsyncStorage 6 MB in all, and every pan can add an entry. */
+/** Every pan can add an entry. */
 const MAX_CACHE_LENGTH = 1_000_000;
 
 /** Oldest first. */

@@ -12,8 +12,8 @@ describe('time zones', () => {
   });
 
   it('adds the date to a time on another local day', () => {
-    expect(formatDayAndTime(Date.parse('2027-01-10T07:00Z'), SEATTLE_TIME_ZONE, Date.parse('2027-01-10T09:00Z'))).toBe(
-      'Jan 9, 11:00 PM',
-    );
+    expect(
+      formatDayAndTime(Date.parse('2027-01-10T07:00Z'), SEATTLE_TIME_ZONE, Date.parse('2027-01-10T09:00Z')),
+    ).toBe('Jan 9, 11:00 PM');
   });
 });

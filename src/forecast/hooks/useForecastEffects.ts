@@ -3,7 +3,7 @@ import { deleteCachedResponses } from '@/api/query-client';
 import { useSpots } from '@/spots/hooks/useSpots';
 import { getPredictionsQueryOptions, PREDICTIONS_QUERY_NAME } from './usePredictions';
 
-/** Keeps one stored forecast per spot. Each rating and filter change makes a new key, and Android allows 6 MB. */
+/** Keeps one stored forecast per spot. Each rating and filter change makes a new key. */
 export function useForecastEffects(): void {
   const spots = useSpots();
   useEffect(() => {

@@ -49,7 +49,7 @@ function getChunkKey(sessionId: string, chunkIndex: number): string {
   return `${KEY_PREFIX}${sessionId}/${chunkIndex}`;
 }
 
-/** Stores each field as an integer difference from the previous point, since Android allows 6 MB in all. */
+/** Stores each field as an integer difference from the previous point, which takes about 15 bytes a point. */
 function encodeChunk(points: TrackPoint[]): string {
   const values = points.flatMap(({ timeMs, lat, lon, speedKn }) =>
     [
