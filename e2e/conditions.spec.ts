@@ -6,7 +6,7 @@ import { ALKI_BEACH, createSpot, WEST_POINT } from './support/spots';
 
 const MAX_CACHE_BYTES = 1_500_000;
 
-/** Returns the size in bytes of each saved tide and wind response. */
+/** Returns the size in bytes of each cached tide and wind response. */
 function getCacheEntrySizes(page: Page) {
   return page.evaluate(() =>
     Object.entries(localStorage)
@@ -15,7 +15,7 @@ function getCacheEntrySizes(page: Page) {
   );
 }
 
-/** Opens the chart with one ship in view, and waits until the tide and wind are saved. */
+/** Opens the chart with one ship in view, and waits until the tide and wind are cached. */
 async function openChartOnline(app: AppDriver, spots = [WEST_POINT]) {
   const { lat, lon } = WEST_POINT;
   await app.postControl('/feed/ships', {
@@ -31,42 +31,46 @@ async function openChartOnline(app: AppDriver, spots = [WEST_POINT]) {
   await expect.poll(() => getCacheEntrySizes(app.page)).toHaveLength(2 * spots.length);
 }
 
-async function expectOfflineChartAndTide(page: Page) {
-  await expect(page.getByText(/^Offline · ships as of 2:0\d PM$/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Ocean Trial\..*Last known position$/ })).toBeVisible();
-  await page.getByRole('tab', { name: 'Tide & Wind' }).click();
-  await page.getByRole('button', { name: '30 days of highs and lows' }).click();
-  await expect(page.getByText(/^TodayJan 10.*High7:14 AM12\.0 ft.*Low1:00 PM6\.7 ft/)).toBeVisible();
-  await expect(page.getByText('Feb 8')).toBeAttached();
-}
-
-test('acceptance 11: in airplane mode the tide is cached and ships are grayed with their time', async ({
-  app,
-  page,
-}) => {
-  await openChartOnline(app);
-  await app.setOffline(true);
-  await app.advanceClock(10 * MINUTE_MS);
-  await expectOfflineChartAndTide(page);
-});
-
-test('acceptance 11: the same holds from a cold start', async ({ app, page }) => {
-  await openChartOnline(app);
-  await app.setOffline(true);
-  await app.advanceClock(10 * MINUTE_MS);
-  await page.reload();
-  await expectOfflineChartAndTide(page);
-});
-
-test('a spot that was never opened has its tide after 29 days offline', async ({ app, page }) => {
+async function openUnvisitedSpotAfter29DaysOffline(app: AppDriver) {
   await openChartOnline(app, [WEST_POINT, ALKI_BEACH]);
   await app.setOffline(true);
-  await page.clock.setSystemTime((await app.getServerTimeMs()) + 29 * DAY_MS);
-  await page.goto('/conditions');
-  await page.getByRole('button', { name: /change spot/ }).click();
-  await page.getByRole('radio', { name: ALKI_BEACH.name }).click();
-  await expect(page.getByText('Saved wind has run out')).toBeVisible();
+  await app.page.clock.setSystemTime((await app.getServerTimeMs()) + 29 * DAY_MS);
+  await app.page.goto('/conditions');
+  await app.page.getByRole('button', { name: /change spot/ }).click();
+  await app.page.getByRole('radio', { name: ALKI_BEACH.name }).click();
+}
+
+for (const isColdStart of [false, true]) {
+  test.describe(isColdStart ? 'in airplane mode, from a cold start' : 'in airplane mode', () => {
+    test.beforeEach(async ({ app, page }) => {
+      await openChartOnline(app);
+      await app.setOffline(true);
+      await app.advanceClock(10 * MINUTE_MS);
+      if (isColdStart) await page.reload();
+    });
+
+    test('acceptance 11: ships show as last known, with their time', async ({ page }) => {
+      await expect(page.getByText(/^Offline · ships as of 2:0\d PM$/)).toBeVisible();
+      await expect(page.getByRole('button', { name: /^Ocean Trial\..*Last known position$/ })).toBeVisible();
+    });
+
+    test('acceptance 11: 30 days of tide come from the cache', async ({ page }) => {
+      await page.getByRole('tab', { name: 'Tide & Wind' }).click();
+      await page.getByRole('button', { name: '30 days of highs and lows' }).click();
+      await expect(page.getByText(/^TodayJan 10.*High7:14 AM12\.0 ft.*Low1:00 PM6\.7 ft/)).toBeVisible();
+      await expect(page.getByText('Feb 8')).toBeAttached();
+    });
+  });
+}
+
+test('a spot that was never opened has its tide after 29 days offline', async ({ app, page }) => {
+  await openUnvisitedSpotAfter29DaysOffline(app);
   await expect(page.getByText(/^-?\d+\.\d ft (rising|falling)$/)).toBeVisible();
+});
+
+test('cached wind is reported as expired after 29 days offline', async ({ app, page }) => {
+  await openUnvisitedSpotAfter29DaysOffline(app);
+  await expect(page.getByText('Saved wind has run out')).toBeVisible();
 });
 
 test('the tide and wind of twelve spots take under 1.5 MB', async ({ app, page }) => {
@@ -92,7 +96,7 @@ test('dragging the curve crosses into the next day', async ({ app, page }) => {
   await expect(curve).toHaveAttribute('aria-valuetext', /^Mon, Jan 11/);
 });
 
-test('a chosen tide station outlasts a restart', async ({ app, page }) => {
+test('a chosen tide station persists across a restart', async ({ app, page }) => {
   await app.open('/conditions', { spots: [WEST_POINT] });
   await page.getByRole('button', { name: /Meadow Point.*Tide station/ }).click();
   await page.getByRole('radio', { name: /^Seattle/ }).click();

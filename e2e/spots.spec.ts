@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
+import { MINUTE_MS } from '../src/time/durations';
 import { expect, test } from './support/fixtures';
 import { ALKI_BEACH, createSpot, POINT_NO_POINT, WEST_POINT } from './support/spots';
 
-const MINUTE_MS = 60_000;
-
-async function previewPlace(page: Page, name: string) {
+async function previewSearchResult(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
   await page.getByRole('button', { name }).first().click();
 }
@@ -13,33 +12,46 @@ function getSpotCards(page: Page) {
   return page.getByTestId('spot-card');
 }
 
-test('acceptance 1: a searched beach is saved without an account and appears on the chart and in Spots', async ({
-  app,
-  page,
-}) => {
-  await app.open('/', { isFreshInstall: true });
-  await page.getByRole('button', { name: 'I understand' }).click();
-  await page.getByRole('button', { name: 'Find a spot' }).click();
-  await previewPlace(page, 'Golden Gardens');
-  await page.getByRole('button', { name: 'Save spot' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+test.describe('a searched beach that is saved without an account', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.open('/', { isFreshInstall: true });
+    await page.getByRole('button', { name: 'I understand' }).click();
+    await page.getByRole('button', { name: 'Find a spot' }).click();
+    await previewSearchResult(page, 'Golden Gardens');
+    await page.getByRole('button', { name: 'Save spot' }).click();
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+  });
 
-  await expect(page.getByTestId('chart').getByRole('button', { name: /Golden Gardens/ })).toBeVisible();
-  await page.getByRole('tab', { name: 'Spots' }).click();
-  await expect(getSpotCards(page)).toHaveText([/Golden Gardens/]);
+  test('acceptance 1: appears on the chart', async ({ page }) => {
+    await expect(page.getByTestId('chart').getByRole('button', { name: /Golden Gardens/ })).toBeVisible();
+  });
+
+  test('acceptance 1: appears in Spots', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Spots' }).click();
+    await expect(getSpotCards(page)).toHaveText([/Golden Gardens/]);
+  });
 });
 
-test('acceptance 2: a thirteenth spot is refused and nothing is saved', async ({ app, page }) => {
+test.describe('a thirteenth spot', () => {
   const spots = Array.from({ length: 12 }, (_, index) =>
     createSpot(`Spot ${index + 1}`, 47.6 + index / 100, -122.46),
   );
-  await app.open('/new-spot', { spots });
-  await previewPlace(page, 'Golden Gardens');
-  await page.getByRole('button', { name: 'Save spot' }).click();
-  await expect(page.getByText('Limit of 12 spots; delete one first')).toBeVisible();
 
-  await page.goto('/spots');
-  await expect(getSpotCards(page)).toHaveText(spots.map(({ name }) => new RegExp(name)));
+  test.beforeEach(async ({ app, page }) => {
+    await app.open('/new-spot', { spots });
+    await previewSearchResult(page, 'Golden Gardens');
+    await page.getByRole('button', { name: 'Save spot' }).click();
+  });
+
+  test('acceptance 2: is rejected with the limit message', async ({ page }) => {
+    await expect(page.getByText('Limit of 12 spots; delete one first')).toBeVisible();
+  });
+
+  test('acceptance 2: is not stored', async ({ page }) => {
+    await page.getByText(/^Limit of 12 spots/).waitFor();
+    await page.goto('/spots');
+    await expect(getSpotCards(page)).toHaveText(spots.map(({ name }) => new RegExp(name)));
+  });
 });
 
 test('acceptance 3: a spot with no relevant ships says that none are due', async ({ app, page }) => {
@@ -72,10 +84,10 @@ test('acceptance 4: a 300 m ship at 18 kn and 1 km gives the time of the formula
   const headlinePattern = /(\d:\d\d)\sPM, in\s(\d+)\smin/;
   await expect(page.getByTestId('headline')).toContainText(headlinePattern);
   const [, clockTime, minutes] = headlinePattern.exec(await page.getByTestId('headline').innerText())!;
-  const shownArrivalMs = Date.parse(`2027-01-10 ${clockTime} PM PST`);
+  const displayedArrivalMs = Date.parse(`2027-01-10 ${clockTime} PM PST`);
   const expectedLeadMs = expectedArrivalMs - (await app.getServerTimeMs());
 
-  expect(Math.abs(shownArrivalMs - expectedArrivalMs)).toBeLessThanOrEqual(MINUTE_MS);
+  expect(Math.abs(displayedArrivalMs - expectedArrivalMs)).toBeLessThanOrEqual(MINUTE_MS);
   expect(Math.abs(Number(minutes) * MINUTE_MS - expectedLeadMs)).toBeLessThanOrEqual(MINUTE_MS);
 });
 
@@ -89,7 +101,7 @@ test('a silent feed is reported as delayed, never as no ships due', async ({ app
   await expect(page.getByText('No ships due')).toBeHidden();
 });
 
-test('a dragged spot keeps its position after a restart', async ({ app, page }) => {
+test('a dragged spot keeps its index after a restart', async ({ app, page }) => {
   await app.open('/spots', { spots: [WEST_POINT, ALKI_BEACH, POINT_NO_POINT] });
   await getSpotCards(page).first().getByText('West Point').hover();
   await page.mouse.down();

@@ -15,7 +15,7 @@ async function getCacheKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache'));
 }
 
-/** Saves two spots online, then quits the app and takes the network away. */
+/** Caches two spots online, then clears the in-memory cache and goes offline. */
 async function cacheTwoSpots() {
   installFakeApi({ 'GET /tides': createTides(), 'GET /wind': createWind() });
   const spots = [addTestSpot(), addTestSpot({ lat: 47.5 })] as const;
@@ -30,28 +30,28 @@ async function cacheTwoSpots() {
 beforeEach(() => jest.useFakeTimers({ now: CONDITIONS_TIME_MS }));
 afterEach(() => jest.useRealTimers());
 
-describe('the saved tide and wind', () => {
-  it('give a spot that was never opened its tide 29 days later, offline', async () => {
+describe('the conditions cache', () => {
+  it('serves the tide of an unopened spot offline after 29 days', async () => {
     const [, spot] = await cacheTwoSpots();
     jest.setSystemTime(CONDITIONS_TIME_MS + 29 * DAY_MS);
     renderWithServices(<TideSummary spot={spot} />);
     expect(await screen.findByText('2.6 ft rising')).toBeOnTheScreen();
   });
 
-  it('give a spot its wind offline', async () => {
+  it('serves the wind offline', async () => {
     const [spot] = await cacheTwoSpots();
     renderWithServices(<WindTile spot={spot} />);
     expect(await screen.findByText('6 kn SW')).toBeOnTheScreen();
   });
 
-  it('count as absent when an entry is corrupt', async () => {
+  it('treats a corrupt entry as a cache miss', async () => {
     const [spot] = await cacheTwoSpots();
     for (const key of await getCacheKeys()) await AsyncStorage.setItem(key, '{"state":');
     renderWithServices(<TideSummary spot={spot} />);
     expect(await screen.findByText('No tide saved')).toBeOnTheScreen();
   });
 
-  it('of a deleted spot are removed at the next start', async () => {
+  it('evicts the entries of a deleted spot at the next start', async () => {
     const [, spot] = await cacheTwoSpots();
     deleteSpot(spot.id);
     renderHook(useConditionsEffects, { wrapper: createWrapper() });

@@ -1,7 +1,7 @@
 import { isStreetAddress, parsePinParameters } from '@/new-spot/draft-pin';
 
 describe('parsePinParameters', () => {
-  it('reads a coordinate', () => {
+  it('parses a coordinate', () => {
     expect(parsePinParameters({ lat: '47.6620001', lon: '-122.4375' })).toEqual({
       lat: 47.662,
       lon: -122.4375,
@@ -24,7 +24,7 @@ describe('isStreetAddress', () => {
     ['Golden Gardens', false],
     ['47.66, -122.43', false],
     ['47 39.7 N 122 26.2 W', false],
-  ])('reads "%s" as %s', (text, expected) => {
+  ])('classifies "%s" as %s', (text, expected) => {
     expect(isStreetAddress(text)).toBe(expected);
   });
 });

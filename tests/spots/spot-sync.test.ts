@@ -13,7 +13,7 @@ type Changes = Schemas['SpotChanges'];
 
 const UNDO_WINDOW_MS = 8000;
 
-/** Answers each sync with the offered spots, unless `createResult` says otherwise. Returns the request bodies. */
+/** Responds to each sync with the request's spots, merged with the result of `createResult`. Returns the request bodies. */
 function installSyncApi(createResult: (changes: Changes) => object = () => ({})) {
   const bodies: Changes[] = [];
   installFakeApi({
@@ -79,7 +79,7 @@ describe('at sign-in', () => {
     expect(bodies[0]?.updates).toEqual([{ id, name: 'Renamed', tideStationId: 'noaa/9447130' }]);
   });
 
-  it('keeps a spot that does not fit', async () => {
+  it('keeps a spot over the limit as an overflow spot', async () => {
     const { id } = addTestSpot();
     installSyncApi(() => ({ spots: [], overflowIds: [id] }));
 
@@ -88,17 +88,17 @@ describe('at sign-in', () => {
     expect(spotsState.overflowSpots).toMatchObject([{ id }]);
   });
 
-  it('replaces a spot with the overflow spot that the user chose', async () => {
-    const dropped = addTestSpot();
-    const chosen = addTestSpot();
-    installSyncApi(() => ({ spots: [dropped], overflowIds: [chosen.id] }));
+  it('replaces a spot with the overflow spot that the user selected', async () => {
+    const replacedSpot = addTestSpot();
+    const selectedSpot = addTestSpot();
+    installSyncApi(() => ({ spots: [replacedSpot], overflowIds: [selectedSpot.id] }));
     await signInAndSync();
     const bodies = installSyncApi();
 
-    keepSpots([chosen.id]);
+    keepSpots([selectedSpot.id]);
     await sendUploads();
 
-    expect(bodies).toMatchObject([{ spots: [{ id: chosen.id }], deletedIds: [dropped.id] }]);
+    expect(bodies).toMatchObject([{ spots: [{ id: selectedSpot.id }], deletedIds: [replacedSpot.id] }]);
   });
 });
 
@@ -131,7 +131,7 @@ describe('while signed in', () => {
     expect(bodies[0]?.orderedIds).toEqual([ids[1], ids[0]]);
   });
 
-  it('sends no deletion that is undone in time', async () => {
+  it('sends no deletion that is undone within the undo window', async () => {
     const { id } = addTestSpot();
     const bodies = installSyncApi();
     await signInTestUser();

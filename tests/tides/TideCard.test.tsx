@@ -72,7 +72,7 @@ describe('the tide card', () => {
     expect(screen.getByText('Now · flood 0.9 kn · slack 6:00 PM')).toBeOnTheScreen();
   });
 
-  it('says so when no current station is near', async () => {
+  it('reports that no current station is in range', async () => {
     await renderCard(createTides({ current: null }));
     expect(screen.getByText('No current station nearby')).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('the tide card', () => {
     expect(screen.getByText('Waxing 11%')).toBeOnTheScreen();
   });
 
-  it('stops at the start of the first day', async () => {
+  it('clamps the cursor to the start of the first day', async () => {
     await renderCard();
     await dragByHours(-100);
     expect(screen.getByText('Sun, Jan 10 · 12:00 AM')).toBeOnTheScreen();
@@ -98,13 +98,13 @@ describe('the tide card', () => {
   it.each([
     ['an hour', 1, 'selection'],
     ['a high', 5, 'impact'],
-  ])('ticks when the cursor crosses %s', async (_name, hours, effect) => {
+  ])('plays a haptic effect when the cursor crosses %s', async (_name, hours, effect) => {
     const { haptics } = await renderCard();
     await dragByHours(hours);
     expect(haptics.playEffect).toHaveBeenLastCalledWith(effect);
   });
 
-  it('does not tick as the clock passes an hour', async () => {
+  it('plays no haptic effect when the clock passes an hour', async () => {
     jest.setSystemTime(CONDITIONS_TIME_MS - 5 * MINUTE_MS);
     const { haptics } = await renderCard();
     await advanceTime(MINUTE_MS);
@@ -141,7 +141,7 @@ describe('the tide card', () => {
     ['decrement', 'Sun, Jan 10 · 2:00 PM. Tide 2.5 ft and rising · high at 6:00\u00A0PM'],
     ['nextExtreme', 'Sun, Jan 10 · 6:00 PM. Tide 10.0 ft and falling · low at 12:00\u00A0AM'],
     ['nextDay', 'Mon, Jan 11 · 2:02 PM. Tide 2.6 ft and rising · high at 6:00\u00A0PM'],
-  ])("answers a screen reader's %s action", async (actionName, expectedText) => {
+  ])('handles the accessibility action %s', async (actionName, expectedText) => {
     await renderCard();
     const slider = screen.getByRole('adjustable', { name: 'Tide curve' });
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });

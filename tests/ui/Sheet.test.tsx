@@ -22,7 +22,7 @@ describe('a sheet that replaces another', () => {
     expect(screen.queryAllByText('Pacific Meridian')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
   });
 
-  it('opens', async () => {
+  it('renders its title', async () => {
     expect(await screen.findByText('Pacific Meridian')).toBeOnTheScreen();
   });
 });

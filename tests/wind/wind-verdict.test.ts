@@ -12,11 +12,11 @@ describe('getWindHours', () => {
     expect(getHours([1, 2, 3], 1).map(({ speedKn }) => speedKn)).toEqual([2, 3]);
   });
 
-  it('is empty once the forecast has run out', () => {
+  it('is empty once the forecast has expired', () => {
     expect(getHours([1, 2, 3], 3)).toEqual([]);
   });
 
-  it('does not pass a later hour off as the present one', () => {
+  it('is empty when the current hour has no value', () => {
     expect(getHours([null, 2, 3])).toEqual([]);
   });
 
@@ -32,7 +32,7 @@ describe('getWindVerdict', () => {
     [[10, 14, 22], 'Breezy. Some chop, building at 3\u00A0PM.'],
     [[24, 21, 15, 9], 'Strong. Blown out, easing at 4\u00A0PM.'],
     [[15], 'Windy. Choppy faces.'],
-  ])('for %j kn says "%s"', (speedsKn, expected) => {
+  ])('for %j kn returns "%s"', (speedsKn, expected) => {
     expect(getWindVerdict(getHours(speedsKn), 'America/Los_Angeles')).toBe(expected);
   });
 });
