@@ -22,20 +22,27 @@ export function installFontScaling(): void {
     fontScale = (event as CustomEvent<number>).detail;
     visualViewport?.dispatchEvent(new Event('resize'));
     if (fontScale === 1) domObserver.disconnect();
-    else domObserver.observe(document.body, { childList: true, subtree: true });
+    else
+      domObserver.observe(document.body, {
+        childList: true,
+        characterData: true,
+        attributeFilter: ['class'],
+        subtree: true,
+      });
     scaleAllText();
   });
 }
 
-/** Sets the variables that the `.scaled-text` rule in preview.css reads. */
+/** Sets the variables that the `data-scaled-text` rule in preview.css reads. */
 function scaleAllText(): void {
-  for (const element of document.querySelectorAll('.scaled-text')) element.classList.remove('scaled-text');
+  for (const element of document.querySelectorAll('[data-scaled-text]'))
+    element.removeAttribute('data-scaled-text');
   const texts = [...document.querySelectorAll<HTMLElement>('div, span, a, h1, input, textarea')]
     .map(measureText)
     .filter((text) => text !== null);
 
   for (const { element, fontSize, lineHeight } of texts) {
-    element.classList.add('scaled-text');
+    element.setAttribute('data-scaled-text', '');
     element.style.setProperty('--font-size', `${fontSize}px`);
     element.style.setProperty('--line-height', Number.isNaN(lineHeight) ? 'normal' : `${lineHeight}px`);
   }

@@ -39,7 +39,7 @@ div:has(> [aria-label$='back']) + div {
 }
 
 /* The system text size. font-scale.ts sets the variables. */
-.scaled-text {
+[data-scaled-text] {
   font-size: calc(var(--font-size) * var(--fit-ratio, 1)) !important;
   line-height: var(--line-height) !important;
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
+import { HOUR_MS } from '../../src/time/durations';
 import { expect, test } from '../support/fixtures';
 import { createSpot, WEST_POINT } from '../support/spots';
 
-const HOUR_MS = 3_600_000;
 const GALVESTON = createSpot('Bolivar Roads at the end of North Jetty!', 29.37, -94.8);
 const VANCOUVER = createSpot('Spanish Banks', 49.283, -123.22);
 const OPEN_OCEAN = createSpot('Mid Pacific', 40, -140);
@@ -25,11 +25,11 @@ test('tide and wind', async ({ app, page }) => {
   await app.open('/conditions', { spots: [WEST_POINT] });
   await expect(page.getByText(/Clean faces/)).toBeVisible();
   await expect(page.getByText(/^Now · /)).toBeVisible();
-  await app.saveScreenshot('conditions', ['small', 'tablet']);
+  await app.saveScreenshot('conditions', ['small', 'tablet', 'small-large-text', 'tall-large-text']);
 
   await page.getByRole('radio', { name: 'Expert' }).click();
   await page.getByRole('slider', { name: 'Tide curve' }).click({ position: { x: 340, y: 80 } });
-  await app.saveScreenshot('conditions-scrubbed', ['small']);
+  await app.saveScreenshot('conditions-scrubbed', ['small', 'tall-large-text']);
   await scrollToText(page, /^Wind: Open-Meteo/);
   await app.saveScreenshot('conditions-expert', ['small']);
   await page.getByRole('button', { name: 'Show model details' }).click();
@@ -39,24 +39,25 @@ test('tide and wind', async ({ app, page }) => {
   await app.saveScreenshot('conditions-stations');
   await page.getByRole('button', { name: /Tide station/ }).click();
   await expect(page.getByText(/Best match/)).toBeVisible();
-  await app.saveScreenshot('conditions-station-picker');
+  await app.saveScreenshot('conditions-station-picker', ['large-text']);
 
   await page.goto('/tide-table');
   await expect(page.getByText('Today')).toBeVisible();
-  await app.saveScreenshot('tide-table', ['small']);
+  await app.saveScreenshot('tide-table', ['small', 'tablet', 'large-text', 'small-large-text']);
 
   await app.setOffline(true);
   await app.advanceClock(5 * HOUR_MS);
   await page.goto('/conditions');
   await expect(page.getByText(/^Offline/)).toBeVisible();
-  await app.saveScreenshot('conditions-offline');
+  await app.saveScreenshot('conditions-offline', ['large-text']);
 });
 
 test('other coasts', async ({ app, page }) => {
   await app.open('/conditions', { spots: [GALVESTON, VANCOUVER, OPEN_OCEAN] });
   await expect(page.getByText(/^Now · /)).toBeVisible();
-  await app.saveScreenshot('conditions-galveston', ['small']);
+  await app.saveScreenshot('conditions-galveston', ['small', 'large-text']);
   await page.getByRole('button', { name: /change spot/ }).click();
+  await app.saveScreenshot('conditions-spot-picker', ['large-text']);
   await page.getByRole('radio', { name: VANCOUVER.name }).click();
   await expect(page.getByText('No current station nearby')).toBeVisible();
   await app.saveScreenshot('conditions-vancouver');
@@ -66,20 +67,39 @@ test('other coasts', async ({ app, page }) => {
   await app.saveScreenshot('conditions-no-station');
 });
 
-test('loading, error and unavailable', async ({ app, page }) => {
-  await app.postControl('/weather/mode', { mode: 'outage' });
+test('loading', async ({ app, page }) => {
   await app.stallRequests('/tides');
   await app.stallRequests('/wind');
   await app.open('/conditions', { spots: [WEST_POINT] });
   await expect(page.getByLabel('Loading wind')).toBeVisible();
   await app.saveScreenshot('conditions-loading');
+  await page.goto('/tide-table');
+  await expect(page.getByLabel('Loading tide')).toBeVisible();
+  await app.saveScreenshot('tide-table-loading');
+});
 
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+test('failed sources', async ({ app, page }) => {
+  await app.postControl('/weather/mode', { mode: 'outage' });
   await app.failRequests('/tides');
-  await page.reload();
+  await app.open('/conditions', { spots: [WEST_POINT] });
   await expect(page.getByText('No tide data')).toBeVisible();
   await expect(page.getByText('Wind unavailable')).toBeVisible();
-  await app.saveScreenshot('conditions-error');
+  await app.saveScreenshot('conditions-error', ['small-large-text']);
+  await page.goto('/tide-table');
+  await expect(page.getByText('No tide data')).toBeVisible();
+  await app.saveScreenshot('tide-table-error');
+});
+
+test('station list without a response', async ({ app, page }) => {
+  await app.stallRequests('/tides/stations');
+  await app.open('/conditions', { spots: [WEST_POINT] });
+  await page.getByRole('button', { name: /Tide station/ }).click();
+  await app.saveScreenshot('conditions-station-picker-loading');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await app.setOffline(true);
+  await page.getByRole('button', { name: /Tide station/ }).click();
+  await expect(page.getByText('Can’t list stations')).toBeVisible();
+  await app.saveScreenshot('conditions-station-picker-offline');
 });
 
 test('no spots', async ({ app, page }) => {

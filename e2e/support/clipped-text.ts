@@ -36,11 +36,11 @@ export function findClippedText(): string[] {
     );
   }
 
-  return [...document.querySelectorAll('.scaled-text')]
+  return [...document.querySelectorAll('[data-scaled-text]')]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
     .flatMap((element) => {
       if (hasBrokenWord(element)) return `Wraps inside a word: ${element.textContent}`;
-      const isNested = element.parentElement?.matches('.scaled-text');
+      const isNested = element.parentElement?.matches('[data-scaled-text]');
       const isClipped = !isNested && AXES.some((axis) => isOutOfBounds(element, axis));
       return isClipped ? `Out of bounds: ${element.textContent}` : [];
     });

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/api/query-client';
+import { useServices } from '@/services/services';
+import { SelectionFeedbackContext } from '@/ui/Choice';
 import { darkTheme } from '@/ui/theme';
 import { useStackOptions } from '@/ui/useStackOptions';
 import { WelcomeScreen } from '@/welcome/components/WelcomeScreen';
@@ -28,6 +30,7 @@ const NAVIGATION_THEME = {
 export function RootLayout(): ReactElement | null {
   const isReady = useStartup();
   const { isAcknowledged } = useWelcome();
+  const { haptics } = useServices();
   const stackOptions = useStackOptions();
   if (!isReady) return null;
   return (
@@ -36,10 +39,10 @@ export function RootLayout(): ReactElement | null {
         <ThemeProvider value={NAVIGATION_THEME}>
           <StatusBar style="light" />
           {isAcknowledged ? (
-            <>
+            <SelectionFeedbackContext value={() => haptics.playEffect('selection')}>
               <Stack screenOptions={stackOptions} />
               <BackgroundEffects />
-            </>
+            </SelectionFeedbackContext>
           ) : (
             <WelcomeScreen />
           )}

@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/icons';
+import { MAX_CONTENT_WIDTH } from '@/ui/metrics';
 import { useTheme } from '@/ui/theme';
 import { FONTS } from '@/ui/typography';
 
@@ -19,6 +21,12 @@ const TABS: { name: string; title: string; icon: IconName; widthShare?: number }
 export function TabsLayout(): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  // On a tablet the tabs stay together under the content.
+  const sidePadding = Math.max(
+    (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2,
+    insets.left,
+    insets.right,
+  );
   return (
     <Tabs
       screenOptions={{
@@ -27,7 +35,11 @@ export function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: theme.labelTertiary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingTop: 2,
+          paddingHorizontal: sidePadding,
+        },
         // Without a line height and a fixed size the label's descenders are clipped.
         tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: 10, lineHeight: 12, flexShrink: 0 },
       }}

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/time/durations';
-import { formatClockTime, formatLocalTime } from '@/time/time-zones';
+import { formatLocalTime } from '@/time/time-zones';
 import type { UnitFormat } from '@/units/measurements';
 import { type CurrentTimeline, getCurveValue, type TideExtreme, type TideTimeline } from './tide-timeline';
 
@@ -46,5 +46,7 @@ export function describeCurrent(
   const flow = `${speedKn > 0 ? 'flood' : 'ebb'} ${format.formatSpeed(Math.abs(speedKn)).text}`;
   // Some channels run one way for days. A clock time would then name the wrong day.
   const slackTimeMs = slackTimesMs.find((slackMs) => slackMs > timeMs && slackMs < timeMs + DAY_MS);
-  return slackTimeMs === undefined ? flow : `${flow} · slack ${formatClockTime(slackTimeMs, timeZone)}`;
+  return slackTimeMs === undefined
+    ? flow
+    : `${flow} · slack ${formatLocalTime(slackTimeMs, timeZone, 'h:mm\u00A0A')}`;
 }

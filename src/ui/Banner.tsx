@@ -8,6 +8,10 @@ import { Text } from './Text';
 import type { ColorRole } from './theme';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
+
+/** Banners float over the chart and do not scroll, so a long message must still fit a small phone. */
+const MAX_FONT_SCALE = 1.5;
 
 export interface LabeledAction {
   label: string;
@@ -24,17 +28,18 @@ interface BannerProps {
 /** A status line, such as "Ship feed delayed". */
 export function Banner({ message, icon, color = 'warning', action }: BannerProps): ReactElement {
   useAnnouncement(message);
+  const isLargeText = useIsLargeText();
   return (
-    <FloatingSurface style={styles.banner}>
-      {icon && <Icon name={icon} size={18} color={color} />}
+    <FloatingSurface style={[styles.banner, isLargeText && action && styles.wrappingBanner]}>
+      {icon && !isLargeText && <Icon name={icon} size={18} color={color} />}
       <View role="status" style={styles.message}>
-        <Text weight="semibold" color={color}>
+        <Text weight="semibold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {message}
         </Text>
       </View>
       {action && (
         <Touchable onPress={action.onPress} hitSlop={{ left: 8, right: 16 }} style={styles.action}>
-          <Text weight="bold" color="accent">
+          <Text weight="bold" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {action.label}
           </Text>
         </Touchable>
@@ -51,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  wrappingBanner: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: { minHeight: MIN_TOUCH_SIZE, paddingLeft: 8, justifyContent: 'center' },
 });

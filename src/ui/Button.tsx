@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { CardColorContext } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { MIN_TOUCH_SIZE, RADII } from './metrics';
-import { Text } from './Text';
+import { MAX_FONT_SCALES, Text } from './Text';
 import { type ColorRole, useTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** A compact button shares its row, or floats over the chart. */
+const MAX_COMPACT_FONT_SCALE = 1.5;
 
 const VARIANT_COLORS = {
   primary: { background: 'accent', label: 'onAccent' },
@@ -34,6 +38,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const theme = useTheme();
   const colors = VARIANT_COLORS[variant];
+  // In a sheet the cards have the secondary button's own color.
+  const isOnRaisedCard = use(CardColorContext) === 'surfaceRaised';
+  const background = variant === 'secondary' && isOnRaisedCard ? 'separator' : colors.background;
   return (
     <Touchable
       aria-label={label}
@@ -42,7 +49,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        colors.background && { backgroundColor: theme[colors.background] },
+        background && { backgroundColor: theme[background] },
         style,
       ]}
       {...props}
@@ -54,6 +61,7 @@ export function Button({
         weight="semibold"
         color={colors.label}
         align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALES.row}
         style={styles.label}
       >
         {label}

@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
+/** Keeps a secondary reading smaller than the figure that it accompanies. */
+const MAX_FONT_SCALE = 1.5;
+
 interface InlineReadingProps {
   icon: ReactNode;
   /** `null` while loading. */
@@ -17,7 +20,7 @@ export function InlineReading({ icon, text }: InlineReadingProps): ReactElement 
       {text === null ? (
         <Skeleton width={76} height={14} />
       ) : (
-        <Text color="labelSecondary" style={styles.text}>
+        <Text color="labelSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
           {text}
         </Text>
       )}

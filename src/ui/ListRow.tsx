@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Choice } from './Choice';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
@@ -59,16 +60,11 @@ export function ListRow({
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Touchable
-      role={isChoice ? 'radio' : 'button'}
-      aria-checked={isSelected}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.row}
-    >
-      {content}
-    </Touchable>
+  const touchableProps = { disabled, onPress, style: styles.row, children: content };
+  return isChoice ? (
+    <Choice isSelected={isSelected} {...touchableProps} />
+  ) : (
+    <Touchable {...touchableProps} />
   );
 }
 

@@ -17,13 +17,13 @@ interface ReadingTileProps {
   message?: string;
   /** A caveat, such as the age of the data. */
   note?: string | null;
-  /** Multiplies the type size, for a wall display. */
+  /** Multiplies the type size, for a wall display. It replaces the system text size. */
   scale?: number;
   /** Fills the rest of the tile, edge to edge. */
   children?: ReactNode;
 }
 
-/** One live reading. It shares its row equally with its siblings. */
+/** One live reading. It shares a row equally with its siblings, and in a column it has the height of its content. */
 export function ReadingTile({
   label,
   value,
@@ -31,20 +31,33 @@ export function ReadingTile({
   qualifierColor = 'labelSecondary',
   message,
   note,
-  scale = 1,
+  scale: displayScale,
   children,
 }: ReadingTileProps): ReactElement {
+  const scale = displayScale ?? 1;
+  const allowFontScaling = displayScale === undefined;
   const bodyStyle = scaleText('body', scale);
+  const isMessageOnly = !value && Boolean(message);
   return (
-    <Card style={[styles.tile, { minHeight: 128 * scale }]}>
+    <Card style={[styles.tile, !isMessageOnly && { minHeight: 128 * scale }]}>
       <View
         style={{ gap: 2 * scale, padding: PADDING * Math.sqrt(scale), paddingBottom: children ? 0 : PADDING }}
       >
-        <Text variant="caption" color="labelSecondary" style={scaleText('caption', scale)}>
+        <Text
+          variant="caption"
+          color="labelSecondary"
+          allowFontScaling={allowFontScaling}
+          style={scaleText('caption', scale)}
+        >
           {label}
         </Text>
         {value && (
-          <Text variant="heading" isTabular style={scaleText('heading', scale * 1.1)}>
+          <Text
+            variant="heading"
+            isTabular
+            allowFontScaling={allowFontScaling}
+            style={scaleText('heading', scale * 1.1)}
+          >
             {value}
             {qualifier && (
               <Text color={qualifierColor} style={{ fontSize: bodyStyle.fontSize, letterSpacing: 0 }}>
@@ -54,12 +67,17 @@ export function ReadingTile({
           </Text>
         )}
         {message && (
-          <Text color="labelSecondary" style={bodyStyle}>
+          <Text color="labelSecondary" allowFontScaling={allowFontScaling} style={bodyStyle}>
             {message}
           </Text>
         )}
         {note && (
-          <Text variant="footnote" color="warning" style={scaleText('footnote', scale)}>
+          <Text
+            variant="footnote"
+            color="warning"
+            allowFontScaling={allowFontScaling}
+            style={scaleText('footnote', scale)}
+          >
             {note}
           </Text>
         )}
@@ -81,6 +99,6 @@ function scaleText(variant: TextVariant, scale: number): TextStyle {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1, flexBasis: 0, padding: 0 },
+  tile: { width: '100%', flexShrink: 1, padding: 0 },
   skeleton: { gap: 8, marginTop: 4 },
 });

@@ -7,12 +7,14 @@ import { usePageStyle } from './usePageStyle';
 interface ScreenProps {
   title: string;
   headerRight?: ReactNode;
+  /** Set when `children` has `Columns`, which need a wider page on a tablet. */
+  hasColumns?: boolean;
   children: ReactNode;
 }
 
 /** A pushed screen: the platform's header over content that scrolls and stays clear of the keyboard. */
-export function Screen({ title, headerRight, children }: ScreenProps): ReactElement {
-  const pageStyle = usePageStyle();
+export function Screen({ title, headerRight, hasColumns, children }: ScreenProps): ReactElement {
+  const pageStyle = usePageStyle({ hasColumns });
   return (
     <KeyboardAvoidingView
       // On iOS the scroll view insets itself, which also brings the focused field into view.

@@ -10,8 +10,8 @@ import { useTheme } from './theme';
 
 /** iOS can drop a modal that is presented while another is being dismissed. */
 const IOS_REPLACEMENT_DELAY_MS = 100;
-/** With the header, this leaves a strip of the screen above the sheet. The library overrides the container's `maxHeight`. */
-const MAX_CONTENT_HEIGHT_SHARE = 0.72;
+/** Leaves a strip of the screen above the sheet. The library overrides the container's `maxHeight`. */
+const MAX_HEIGHT_SHARE = 0.8;
 
 let mountedSheetCount = 0;
 
@@ -66,23 +66,21 @@ export function Sheet({
       indicatorStyle={{ ...styles.indicator, backgroundColor: theme.coastline }}
       onClose={() => onClose()}
     >
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {subtitle}
+      <View style={{ maxHeight: height * MAX_HEIGHT_SHARE }}>
+        <View style={styles.header}>
+          <View style={styles.title}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {subtitle}
+          </View>
+          <RoundButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
         </View>
-        <RoundButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
-      </View>
 
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: height * MAX_CONTENT_HEIGHT_SHARE }}
-        contentContainerStyle={styles.content}
-      >
-        <CardColorContext value="surfaceRaised">{children}</CardColorContext>
-      </ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <CardColorContext value="surfaceRaised">{children}</CardColorContext>
+        </ScrollView>
+      </View>
     </ActionSheet>
   );
 }

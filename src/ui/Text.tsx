@@ -4,7 +4,7 @@ import { type ColorRole, useTheme } from './theme';
 import { FONTS, TEXT_STYLES, type TextVariant } from './typography';
 
 /** Display sizes are already large, so they grow less with the system's text size than body text does. */
-const MAX_FONT_SCALES: Record<TextVariant, number> = {
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   hero: 1.25,
   title: 1.25,
   heading: 1.5,

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useCardColor } from './Card';
 import { RADII } from './metrics';
-import { Text } from './Text';
+import { MAX_FONT_SCALES, Text } from './Text';
 import { useTheme } from './theme';
 import { FONTS } from './typography';
 import { useAnnouncement } from './useAnnouncement';
@@ -37,6 +37,7 @@ export function TextField({
       <View style={[styles.box, { backgroundColor, borderColor }]}>
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.row}
           keyboardAppearance="dark"
           placeholderTextColor={theme.labelTertiary}
           selectionColor={theme.accent}

@@ -28,7 +28,7 @@ export function WakeIllustration({ height }: { height: number }): ReactElement {
           gradientUnits="userSpaceOnUse"
           x1={0}
           y1={0}
-          x2={-WAKE_LENGTH * 0.8}
+          x2={-WAKE_LENGTH * 0.68}
           y2={0}
         >
           <Stop offset={0} stopColor={theme.accent} stopOpacity={1} />

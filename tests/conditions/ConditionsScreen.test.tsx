@@ -39,7 +39,7 @@ describe('the Tide & Wind tab', () => {
     expect(await screen.findAllByText('High')).toHaveLength(60);
   });
 
-  it('asks for the tide of a chosen station', async () => {
+  it('requests the tide of the selected station', async () => {
     const { station } = createTides();
     const stations = [station, { ...station, id: 'noaa/9', name: 'Seattle' }];
     const requests = openScreen({ 'GET /tides/stations': { stations } });
@@ -59,9 +59,14 @@ describe('the Tide & Wind tab', () => {
     expect(await screen.findByText(title)).toBeOnTheScreen();
   });
 
-  it('gives a beginner one line about the wind', async () => {
+  it('summarizes the wind in one line in the beginner view', async () => {
     openScreen();
     expect(await screen.findByText('Light. Clean faces until 5 PM.')).toBeOnTheScreen();
+  });
+
+  it('labels the wind bars with their hourly speeds', async () => {
+    openScreen();
+    expect(await screen.findByLabelText(/^Wind by hour: 2 PM 6 kn, 3 PM \d+ kn/)).toBeOnTheScreen();
   });
 
   it.each(['Forecast from 4 h ago', 'Uncorrected: no recent buoy reading nearby.'])(
@@ -77,12 +82,12 @@ describe('the Tide & Wind tab', () => {
     expect(await screen.findByText('Wind unavailable')).toBeOnTheScreen();
   });
 
-  it("shows an expert the buoy's reading", async () => {
+  it('shows the buoy reading in the expert view', async () => {
     await openExpertView();
     expect(await screen.findByText('Buoy WPOW1 read 6 kn SW at 1:50 PM')).toBeOnTheScreen();
   });
 
-  it("reads out each model's raw speed, corrected speed, gusts and direction", async () => {
+  it('labels a column with every reading of each model', async () => {
     await openExpertView();
     fireEvent.press(await screen.findByRole('button', { name: 'Show model details' }));
     const label =

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SpotListScreen } from '@/spot-list/components/SpotListScreen';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { Toast } from '@/ui/Toast';
-import { installFakeApi } from '../support/fake-api';
+import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
 import { renderScreens } from '../support/render';
 import { addTestSpot } from '../support/spots';
 
@@ -26,7 +27,34 @@ function expectSpotNames(names: string[]) {
   return waitFor(() => expect(spotsState.spots.map((spot) => spot.name)).toEqual(names));
 }
 
+function renderList(routes: Parameters<typeof installFakeApi>[0]) {
+  installFakeApi(routes);
+  addTestSpot();
+  jest.useFakeTimers({ now: NOW_MS });
+  renderScreens({ index: SpotListScreen });
+}
+
 describe('SpotListScreen', () => {
+  it('reports that the device is offline', async () => {
+    renderList({});
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+
+  it('labels a wake of a delayed feed as the last forecast', async () => {
+    renderList({
+      'GET /predictions': createForecastResponse([createPrediction(20)], 'delayed'),
+    });
+    expect(await screen.findByText(/^Last forecast: /)).toBeOnTheScreen();
+  });
+
+  it('refetches the forecast on Retry', async () => {
+    renderList({ 'GET /predictions': () => new ErrorResponse(500) });
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    installFakeApi({ 'GET /predictions': createForecastResponse([]) });
+    fireEvent.press(retryButton);
+    expect(await screen.findByText(/^No ships due/)).toBeOnTheScreen();
+  });
+
   it('moves a spot without a gesture', async () => {
     await chooseMenuItem('Alki Beach', 'Move up');
     await expectSpotNames(['Alki Beach', 'West Point', 'Point No Point']);

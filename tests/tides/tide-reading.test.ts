@@ -25,8 +25,8 @@ describe('the tide reading', () => {
 
 describe('describeCurrent', () => {
   it.each([
-    [15, 'flood 1.0 kn · slack 6:00 PM'],
-    [9, 'ebb 1.0 kn · slack 12:00 PM'],
+    [15, 'flood 1.0 kn · slack 6:00\u00A0PM'],
+    [9, 'ebb 1.0 kn · slack 12:00\u00A0PM'],
     [12, 'slack water'],
   ])('at hour %d gives "%s"', (hour, expected) => {
     const timeMs = TIDE_START_MS + hour * HOUR_MS;

@@ -15,7 +15,7 @@ export function ConditionsScreen(): ReactElement {
   const spot = useSelectedSpot();
   useFocusEffect(recordOpening);
   return (
-    <TabScreen title="Tide & Wind" accessory={spot && <SpotPicker spot={spot} variant="pill" />}>
+    <TabScreen hasColumns title="Tide & Wind" accessory={spot && <SpotPicker spot={spot} variant="pill" />}>
       {spot ? (
         <SpotConditions key={spot.id} spot={spot} />
       ) : (

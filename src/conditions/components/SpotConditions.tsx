@@ -4,8 +4,10 @@ import type { Spot } from '@/spots/spot';
 import { StationSection } from '@/tides/components/StationSection';
 import { TideCard } from '@/tides/components/TideCard';
 import { TideGate } from '@/tides/components/TideGate';
+import { TideCardSkeleton } from '@/tides/components/TideSkeletons';
 import { formatDayAndTime } from '@/time/time-zones';
 import { Banner } from '@/ui/Banner';
+import { Columns } from '@/ui/Columns';
 import { Section } from '@/ui/Section';
 import { WindCard } from '@/wind/components/WindCard';
 import { useWind } from '@/wind/hooks/useWind';
@@ -14,11 +16,21 @@ export function SpotConditions({ spot }: { spot: Spot }): ReactElement {
   return (
     <>
       <OfflineBanner spot={spot} />
-      <TideGate spot={spot}>{(timeline) => <TideCard spot={spot} timeline={timeline} />}</TideGate>
-      <Section footer="Wind: Open-Meteo (CC BY 4.0), adjusted with NOAA NDBC readings.">
-        <WindCard spot={spot} />
-      </Section>
-      <StationSection spot={spot} />
+      <Columns
+        leading={
+          <TideGate spot={spot} skeleton={<TideCardSkeleton />}>
+            {(timeline) => <TideCard spot={spot} timeline={timeline} />}
+          </TideGate>
+        }
+        trailing={
+          <>
+            <Section footer="Wind: Open-Meteo (CC BY 4.0), adjusted with NOAA NDBC readings.">
+              <WindCard spot={spot} />
+            </Section>
+            <StationSection spot={spot} />
+          </>
+        }
+      />
     </>
   );
 }

@@ -4,8 +4,7 @@ import { useServices } from '@/services/services';
 import { Banner, type LabeledAction } from '@/ui/Banner';
 
 const MESSAGES: Record<LookupFailure, string> = {
-  locationDenied:
-    'Location is off for Wakefront. Turn it on, or search or press and hold on the water instead.',
+  locationDenied: 'Location is off. Turn it on, or search instead.',
   locationUnavailable: 'Couldn’t find your position. Check that Location Services are on, then try again.',
   addressNeedsPermission: 'This phone looks up addresses only when Wakefront may use your location.',
   addressNotFound: 'No such address. Add the town and try again.',

@@ -77,6 +77,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   search: {
+    // Long guidance on a small phone extends over the preview.
+    zIndex: 1,
     flex: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -85,5 +87,5 @@ const styles = StyleSheet.create({
     paddingBottom: OVERLAY_MARGIN,
     pointerEvents: 'box-none',
   },
-  hint: { alignSelf: 'center', pointerEvents: 'none' },
+  hint: { alignSelf: 'center', paddingHorizontal: OVERLAY_MARGIN, pointerEvents: 'none' },
 });

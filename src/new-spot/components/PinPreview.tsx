@@ -13,14 +13,16 @@ import { CardColorContext } from '@/ui/Card';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { formatCount } from '@/units/counts';
 import { PreviewWakes } from './PreviewWakes';
 import { SaveSpotButton } from './SaveSpotButton';
 
-/** The panel under a pin that is not saved yet: what it is, and the ships of the next three hours. */
+/** The panel under a pin that is not saved yet: what it is, and the wakes of the next three hours. */
 export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: number }): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const outlook = useOutlook(pin);
   const query = { lat: pin.lat, lon: pin.lon };
   const { data: surroundings, isPending } = useQuery({
@@ -31,34 +33,47 @@ export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: numbe
 
   const nearestName = surroundings?.place?.name;
   const isFarInland = surroundings?.isFarInland ?? false;
-  const shipCount = outlook.nextWake ? outlook.dueWakes.length : 0;
+  const wakeCount = outlook.nextWake ? outlook.dueWakes.length : 0;
   const details = [pin.description ?? formatCoordinate(pin)];
-  if (shipCount > 0)
-    details.push(`${formatCount(shipCount, 'ship').replace(' ', '\u00A0')} in the next\u00A03\u00A0h`);
+  if (wakeCount > 0)
+    details.push(`${formatCount(wakeCount, 'wake').replace(' ', '\u00A0')} in the next\u00A03\u00A0h`);
 
+  const header = (
+    <View>
+      <Text role="heading" variant="heading" numberOfLines={2}>
+        {pin.name ?? (nearestName ? `Near ${nearestName}` : 'Dropped pin')}
+      </Text>
+      <Text color="labelSecondary">{details.join(isLargeText ? '\n' : ' · ')}</Text>
+    </View>
+  );
   return (
     <Animated.View
       entering={FadeInDown}
       style={[
         styles.panel,
-        { maxHeight, backgroundColor: theme.surface, paddingBottom: insets.bottom + PAGE_MARGIN },
+        {
+          maxHeight,
+          backgroundColor: theme.surface,
+          borderColor: theme.separator,
+          paddingBottom: insets.bottom + PAGE_MARGIN,
+        },
       ]}
     >
-      <View>
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {pin.name ?? (nearestName ? `Near ${nearestName}` : 'Dropped pin')}
-        </Text>
-        <Text color="labelSecondary">{details.join(' · ')}</Text>
-      </View>
-      <CardColorContext value="surfaceRaised">
-        {isFarInland ? (
-          <Banner icon="warning" message="Move the pin to the water" />
-        ) : (
-          <ScrollView style={styles.wakes}>
+      {/* Large text would leave the list no room under a fixed header, so the header scrolls with it. */}
+      {!isLargeText && header}
+      <ScrollView
+        style={[styles.list, !isLargeText && styles.roundedList]}
+        contentContainerStyle={styles.listContent}
+      >
+        {isLargeText && header}
+        <CardColorContext value="surfaceRaised">
+          {isFarInland ? (
+            <Banner icon="warning" message="Move the pin to the water" />
+          ) : (
             <PreviewWakes outlook={outlook} timeZone={getTimeZone(pin)} />
-          </ScrollView>
-        )}
-      </CardColorContext>
+          )}
+        </CardColorContext>
+      </ScrollView>
       <SaveSpotButton
         pin={pin}
         suggestedName={pin.name ?? nearestName ?? ''}
@@ -76,8 +91,12 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: PAGE_MARGIN,
     paddingTop: 20,
+    borderTopWidth: 1,
+    boxShadow: '0 -6px 20px rgba(0, 0, 0, 0.4)',
     borderTopLeftRadius: RADII.floatingCard,
     borderTopRightRadius: RADII.floatingCard,
   },
-  wakes: { flexGrow: 0, flexShrink: 1, borderRadius: RADII.card },
+  list: { flexGrow: 0, flexShrink: 1 },
+  roundedList: { borderRadius: RADII.card },
+  listContent: { gap: 12 },
 });

@@ -5,6 +5,8 @@ import { createPlacePin, type DraftPin, isStreetAddress } from '@/new-spot/draft
 import { usePinLookup } from '@/new-spot/hooks/usePinLookup';
 import { usePlaceSearch } from '@/new-spot/hooks/usePlaceSearch';
 import { Button } from '@/ui/Button';
+import { FloatingSurface } from '@/ui/FloatingSurface';
+import { RADII } from '@/ui/metrics';
 import { LookupGuidance } from './LookupGuidance';
 import { SearchBar } from './SearchBar';
 import { SearchResults } from './SearchResults';
@@ -57,22 +59,24 @@ export function PinSearch({ near, isSearching, onSearchStart, onPinFound }: PinS
         }}
         onSubmitEditing={() => void submitSearch()}
       />
+      {!query && (
+        <FloatingSurface style={styles.locationButton}>
+          <Button
+            isCompact
+            variant="plain"
+            icon="location"
+            label="Use my location"
+            isLoading={pendingType === 'location'}
+            onPress={() => startLookup({ type: 'location' })}
+          />
+        </FloatingSurface>
+      )}
       {failure && <LookupGuidance failure={failure} onAllowLocation={() => searchAddress(true)} />}
-      {query ? (
+      {query !== '' && (
         <SearchResults
           search={search}
           onSelectPlace={(place) => choosePin(createPlacePin(place))}
           onSearchAddress={() => searchAddress()}
-        />
-      ) : (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="location"
-          label="Use my location"
-          isLoading={pendingType === 'location'}
-          style={styles.locationButton}
-          onPress={() => startLookup({ type: 'location' })}
         />
       )}
     </>
@@ -80,5 +84,5 @@ export function PinSearch({ near, isSearching, onSearchStart, onPinFound }: PinS
 }
 
 const styles = StyleSheet.create({
-  locationButton: { alignSelf: 'flex-start' },
+  locationButton: { alignSelf: 'flex-start', borderRadius: RADII.pill },
 });

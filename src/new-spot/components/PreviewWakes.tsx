@@ -8,8 +8,8 @@ import { ListGroup } from '@/ui/ListGroup';
 
 const DETAILS: Partial<Record<NoWakeReason, string>> = {
   noShips: 'Save it to check back later, or try a spot closer to the shipping lanes.',
-  delayed: 'Ship feed delayed. You can save the spot now.',
-  offline: 'You’re offline. You can save the spot now.',
+  delayed: 'Ship feed delayed. You can still save it.',
+  offline: 'You’re offline. You can still save it.',
   uncovered: 'Wakefront covers the West Coast, the Columbia River and the Texas coast.',
 };
 

@@ -19,6 +19,11 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
   const isAtLimit = useSpots().length >= MAX_SPOT_COUNT;
   const [step, setStep] = useState<'previewing' | 'naming' | 'blocked'>('previewing');
 
+  function startSaving(): void {
+    if (isAtLimit) haptics.playEffect('warning');
+    setStep(isAtLimit ? 'blocked' : 'naming');
+  }
+
   function saveSpot(name: string): string | void {
     // A sync can fill the last slot while the name is being typed.
     if (!addSpot({ name, lat: pin.lat, lon: pin.lon, source: pin.source })) return SPOT_LIMIT_MESSAGE;
@@ -38,11 +43,7 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
   }
   return (
     <>
-      <Button
-        label="Save spot"
-        disabled={disabled}
-        onPress={() => setStep(isAtLimit ? 'blocked' : 'naming')}
-      />
+      <Button label="Save spot" disabled={disabled} onPress={startSaving} />
       {step === 'naming' && (
         <SpotNameSheet
           title="Name this spot"

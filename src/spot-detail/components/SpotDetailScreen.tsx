@@ -11,6 +11,7 @@ import { deleteSpotWithUndo } from '@/spots/delete-with-undo';
 import { selectSpot, updateSpot, useSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { TideTile } from '@/tides/components/TideTile';
+import { Columns } from '@/ui/Columns';
 import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -18,6 +19,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 import { WindTile } from '@/wind/components/WindTile';
 import { SpotForecast } from './SpotForecast';
@@ -35,6 +37,7 @@ export function SpotDetailScreen(): ReactElement {
 function SpotDetail({ spot }: { spot: Spot }): ReactElement {
   const hasAlerts = useHasAlerts(spot.id);
   const units = useUnitFormat();
+  const isLargeText = useIsLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
   const openAlerts = (): void => router.push(`/alerts/${spot.id}`);
 
@@ -61,30 +64,41 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
 
   return (
     <Screen
+      hasColumns
       title={spot.name}
       headerRight={<RoundButton variant="plain" icon="bell" label="Alert settings" onPress={openAlerts} />}
     >
       <RatingPromptCard spotId={spot.id} />
-      <SpotForecast spot={spot} />
-      <Touchable accessibilityHint="Opens Tide & Wind" onPress={openConditions} style={styles.tiles}>
-        <TideTile spot={spot} />
-        <WindTile spot={spot} />
-      </Touchable>
-      <RecentWaves spot={spot} />
-      <Section title="This spot">
-        <ListGroup>
-          <ListRow icon="bell" title="Alerts" value={hasAlerts ? 'On' : 'Off'} onPress={openAlerts} />
-          <ListRow
-            icon="filter"
-            title="Filters"
-            value={describeFilters(spot.filters, units)}
-            onPress={() => router.push(`/filters/${spot.id}`)}
-          />
-          <ListRow icon="chart" title="Show on the chart" onPress={showOnChart} />
-          <ListRow icon="edit" title="Rename" onPress={() => setIsRenaming(true)} />
-          <ListRow isDestructive icon="delete" title="Delete spot" onPress={deleteSpot} />
-        </ListGroup>
-      </Section>
+      <Columns
+        leading={<SpotForecast spot={spot} />}
+        trailing={
+          <>
+            <Touchable
+              accessibilityHint="Opens Tide & Wind"
+              onPress={openConditions}
+              style={[styles.tiles, isLargeText && styles.stackedTiles]}
+            >
+              <TideTile spot={spot} />
+              <WindTile spot={spot} />
+            </Touchable>
+            <RecentWaves spot={spot} />
+            <Section title="This spot">
+              <ListGroup>
+                <ListRow icon="bell" title="Alerts" value={hasAlerts ? 'On' : 'Off'} onPress={openAlerts} />
+                <ListRow
+                  icon="filter"
+                  title="Filters"
+                  value={describeFilters(spot.filters, units)}
+                  onPress={() => router.push(`/filters/${spot.id}`)}
+                />
+                <ListRow icon="chart" title="Show on the chart" onPress={showOnChart} />
+                <ListRow icon="edit" title="Rename" trailing={null} onPress={() => setIsRenaming(true)} />
+                <ListRow isDestructive icon="delete" title="Delete spot" onPress={deleteSpot} />
+              </ListGroup>
+            </Section>
+          </>
+        }
+      />
       {isRenaming && (
         <SpotNameSheet
           title="Rename spot"
@@ -99,4 +113,5 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 12 },
+  stackedTiles: { flexDirection: 'column' },
 });

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import { WakeRow } from '@/forecast/components/WakeRow';
@@ -30,12 +31,15 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
 
   function describeDetails(prediction: Prediction): string {
     const tideHeightM = getTideHeightM(getArrivalTimeMs(prediction));
-    const tide = tideHeightM === null ? [] : [`tide ${units.formatHeight(tideHeightM).text}`];
-    return [
-      VESSEL_TYPE_LABELS[prediction.vesselType],
-      ...tide,
+    const details = [
+      // The row's filter reason already says that it is a ferry.
+      prediction.filterReason !== 'ferry' && VESSEL_TYPE_LABELS[prediction.vesselType],
+      tideHeightM !== null && `tide ${units.formatHeight(tideHeightM).text}`,
       formatArrivalWindow(prediction, timeZone),
-    ].join(' · ');
+    ];
+    return compact(details)
+      .map((detail) => detail.replaceAll(' ', '\u00A0'))
+      .join(' · ');
   }
 
   return (

@@ -6,7 +6,7 @@ import { useHasAlerts } from '@/alerts/hooks/useAlerts';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
 import { type OutlookResult, useOutlook } from '@/forecast/hooks/usePredictions';
 import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
-import { getArrivalTimeMs } from '@/forecast/prediction';
+import { findNextWake, getArrivalTimeMs } from '@/forecast/prediction';
 import { formatCountdown } from '@/forecast/wake-text';
 import { SpotThumbnail } from '@/map/components/SpotThumbnail';
 import { useServices } from '@/services/services';
@@ -20,6 +20,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { WindSummary } from '@/wind/components/WindSummary';
 
 const THUMBNAIL_SIZE = 76;
@@ -28,6 +29,7 @@ export function SpotCard({ spot, onOpenMenu }: { spot: Spot; onOpenMenu: () => v
   const { haptics } = useServices();
   const outlook = useOutlook(spot, { isPolling: useIsFocused() });
   const hasAlerts = useHasAlerts(spot.id);
+  const isLargeText = useIsLargeText();
   const startDrag = useReorderableDrag();
   return (
     <Card testID="spot-card" style={styles.card}>
@@ -40,10 +42,10 @@ export function SpotCard({ spot, onOpenMenu }: { spot: Spot; onOpenMenu: () => v
         }}
       >
         <View style={styles.summary}>
-          <SpotThumbnail coordinate={spot} size={THUMBNAIL_SIZE} />
+          {!isLargeText && <SpotThumbnail coordinate={spot} size={THUMBNAIL_SIZE} />}
           <View style={styles.text}>
             <View style={styles.nameLine}>
-              <Text variant="row" numberOfLines={2} style={styles.name}>
+              <Text variant="row" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
                 {spot.name}
               </Text>
               {hasAlerts && (
@@ -80,6 +82,14 @@ function NextWakeLines({ outlook, timeZone }: { outlook: OutlookResult; timeZone
         <Skeleton width={110} height={22} />
         <Skeleton width={70} height={14} />
       </View>
+    );
+  }
+  const lastKnownWake = outlook.nextWake ? undefined : findNextWake(outlook.dueWakes, outlook.nowMs);
+  if (lastKnownWake) {
+    return (
+      <Text color="labelSecondary">
+        Last forecast: {formatClockTime(getArrivalTimeMs(lastKnownWake), timeZone)}
+      </Text>
     );
   }
   if (!outlook.nextWake) return <Text color="labelSecondary">{NO_WAKE_HEADLINES[outlook.reason]}</Text>;

@@ -10,6 +10,7 @@ import { RoundButton } from '@/ui/RoundButton';
 import { TabScreen } from '@/ui/TabScreen';
 import { Text } from '@/ui/Text';
 import { usePageStyle } from '@/ui/usePageStyle';
+import { ForecastBanner } from './ForecastBanner';
 import { SpotCard } from './SpotCard';
 import { SpotMenu } from './SpotMenu';
 import { SwipeToAlerts } from './SwipeToAlerts';
@@ -60,6 +61,7 @@ export function SpotListScreen(): ReactElement {
               </SwipeToAlerts>
             </View>
           )}
+          ListHeaderComponent={<ForecastBanner spot={spots[0]} />}
           ListFooterComponent={
             <Text variant="footnote" color="labelTertiary" align="center">
               Swipe a spot for alerts. Hold and drag to reorder.

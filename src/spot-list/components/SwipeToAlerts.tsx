@@ -7,12 +7,13 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
 const ACTION_WIDTH = 96;
+const MAX_ACTION_FONT_SCALE = 1.5;
 
 function renderAction(): ReactElement {
   return (
     <View aria-hidden style={styles.action}>
       <Icon name="bell" size={26} color="accent" />
-      <Text weight="semibold" color="accent">
+      <Text weight="semibold" color="accent" maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}>
         Alerts
       </Text>
     </View>

@@ -12,6 +12,10 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
+
+/** The name has one line, in a header that does not scroll. */
+const MAX_FONT_SCALE = 1.5;
 
 interface SpotPickerProps {
   spot: Spot;
@@ -23,7 +27,10 @@ export function SpotPicker({ spot, variant }: SpotPickerProps): ReactElement {
   const theme = useTheme();
   const spots = useSpots();
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const isPill = variant === 'pill';
+  // Inline, the touch target is taller than the line of text that it takes in the layout.
+  const inlineMargin = isLargeText ? -7 : -12;
   const color = isPill ? 'label' : 'labelSecondary';
   return (
     <>
@@ -31,11 +38,19 @@ export function SpotPicker({ spot, variant }: SpotPickerProps): ReactElement {
         aria-label={`${spot.name}, change spot`}
         style={[
           styles.trigger,
-          isPill ? [styles.pill, { backgroundColor: theme.surfaceRaised }] : styles.inline,
+          isPill
+            ? [styles.pill, { backgroundColor: theme.surfaceRaised }]
+            : [styles.inline, { marginVertical: inlineMargin }],
         ]}
         onPress={() => setIsOpen(true)}
       >
-        <Text weight="semibold" color={color} numberOfLines={1} style={styles.name}>
+        <Text
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.name}
+        >
           {spot.name}
         </Text>
         <Icon name="chevronDown" size={18} color={color} />
@@ -80,7 +95,6 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   pill: { paddingLeft: 16, paddingRight: 12, borderRadius: RADII.pill },
-  // The touch target is taller than the line of text that it takes in the layout.
-  inline: { alignSelf: 'flex-start', marginVertical: -12, zIndex: 1 },
+  inline: { alignSelf: 'flex-start', zIndex: 1 },
   name: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import type { TideDay } from '@/tides/tide-timeline';
 import { formatClockTime } from '@/time/time-zones';
 import { Icon } from '@/ui/Icon';
 import { InlineReading } from '@/ui/InlineReading';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { MoonIcon } from './MoonIcon';
 
 const MIN_FULL_TEXT_WIDTH = 375;
@@ -14,7 +15,9 @@ export function AlmanacRow({ day, timeZone }: { day: TideDay; timeZone: string }
   const sunrise = day.sunriseMs === null ? 'None' : formatClockTime(day.sunriseMs, timeZone);
   const sunset = day.sunsetMs === null ? 'None' : formatClockTime(day.sunsetMs, timeZone);
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_TEXT_WIDTH;
+  // With large text the row wraps, which leaves room for the full text again.
+  const isLargeText = useIsLargeText();
+  const isNarrow = !isLargeText && width / fontScale < MIN_FULL_TEXT_WIDTH;
   const moon = describeMoon(day);
   return (
     <View

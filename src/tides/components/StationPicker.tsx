@@ -6,10 +6,9 @@ import type { Spot } from '@/spots/spot';
 import { ErrorState } from '@/ui/ErrorState';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { RADII } from '@/ui/metrics';
 import { Sheet } from '@/ui/Sheet';
-import { Skeleton } from '@/ui/Skeleton';
 import { useUnitFormat } from '@/units/useUnits';
+import { StationListSkeleton } from './TideSkeletons';
 
 interface StationPickerProps {
   spot: Spot;
@@ -30,7 +29,7 @@ export function StationPicker({ spot, stationId, onClose }: StationPickerProps):
   return (
     <Sheet title="Tide station" onClose={onClose}>
       {error && <ErrorState title="Can’t list stations" error={error} onRetry={() => void refetch()} />}
-      {!error && !data && <Skeleton height={320} radius={RADII.card} />}
+      {!error && !data && <StationListSkeleton />}
       {!error && data && (
         <ListGroup>
           {data.stations.map(({ id, name, context, distanceM, isAcrossLand }, index) => (

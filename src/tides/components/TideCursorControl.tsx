@@ -7,6 +7,7 @@ import type { TideTimeline } from '@/tides/tide-timeline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { formatLocalTime } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
+import { EdgeFade } from '@/ui/EdgeFade';
 import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -64,10 +65,14 @@ export function TideCursorControl({
       style={[StyleSheet.absoluteFill, styles.control]}
     >
       {scrubbedTimeMs !== null && (
-        <View style={[styles.bubble, { backgroundColor: theme.label }]}>
-          <Text variant="footnote" weight="bold" color="background" isTabular allowFontScaling={false}>
-            {timeText}
-          </Text>
+        <View style={styles.axisOverlay}>
+          <EdgeFade side="right" style={styles.fade} />
+          <View style={[styles.bubble, { backgroundColor: theme.label }]}>
+            <Text variant="footnote" weight="bold" color="background" isTabular allowFontScaling={false}>
+              {timeText}
+            </Text>
+          </View>
+          <EdgeFade side="left" style={styles.fade} />
         </View>
       )}
     </View>
@@ -76,11 +81,14 @@ export function TideCursorControl({
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', justifyContent: 'flex-end' },
+  axisOverlay: { flexDirection: 'row', alignItems: 'center', marginBottom: 1 },
+  // Each fade reaches under the bubble's rounded end.
+  fade: { width: 48, height: 18, marginHorizontal: -8 },
   bubble: {
+    zIndex: 1,
     minWidth: 176,
     alignItems: 'center',
     paddingVertical: 3,
-    marginBottom: 1,
     borderRadius: RADII.pill,
   },
 });

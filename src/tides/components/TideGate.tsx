@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { Spot } from '@/spots/spot';
-import { CHART_HEIGHT } from '@/tides/chart-layout';
 import { usePresentTide } from '@/tides/hooks/useTides';
 import type { TideTimeline } from '@/tides/tide-timeline';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';
-import { Skeleton } from '@/ui/Skeleton';
 
 interface TideGateProps {
   spot: Spot;
+  skeleton: ReactElement;
   children: (timeline: TideTimeline, nowMs: number) => ReactElement;
 }
 
 /** Renders `children` when the spot's tide covers the present, and otherwise says why it does not. */
-export function TideGate({ spot, children }: TideGateProps): ReactElement {
+export function TideGate({ spot, skeleton, children }: TideGateProps): ReactElement {
   const { timeline, reading, nowMs, error, refetch } = usePresentTide(spot);
   if (timeline && reading) return children(timeline, nowMs);
   if (timeline === null) {
@@ -55,16 +54,8 @@ export function TideGate({ spot, children }: TideGateProps): ReactElement {
     );
   }
   return (
-    <Card accessible role="progressbar" aria-label="Loading tide" style={styles.skeleton}>
-      <Skeleton width={152} height={36} />
-      <Skeleton width="72%" height={16} />
-      <Skeleton height={CHART_HEIGHT} radius={12} />
-      <Skeleton height={20} />
-      <Skeleton width="60%" height={20} />
-    </Card>
+    <View accessible role="progressbar" aria-label="Loading tide">
+      {skeleton}
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: 14 },
-});

@@ -3,6 +3,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '@/ui/Text';
 import { type ColorRole, useTheme } from '@/ui/theme';
 
+/** Keeps the legend in proportion to the chart, whose geometry is fixed. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 export function TideLegend({ hasCurrent }: { hasCurrent: boolean }): ReactElement {
   return (
     <View aria-hidden={hasCurrent} style={styles.legend}>
@@ -35,7 +38,7 @@ function LegendItem({
   return (
     <View style={styles.item}>
       <View style={[shape, { backgroundColor: theme[color] }]} />
-      <Text variant="footnote" color="labelTertiary">
+      <Text variant="footnote" color="labelTertiary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { minBy, upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, getDueWakes, type Prediction } from '@/forecast/prediction';
@@ -15,10 +15,13 @@ import { useNow } from '@/time/useNow';
 import { Button } from '@/ui/Button';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
+import { TEXT_STYLES } from '@/ui/typography';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 
 /** About half the width of a wake's dot. */
 const WAKE_SNAP_MS = 15 * MINUTE_MS;
+const MAX_DETAIL_FONT_SCALE = 1.5;
 
 interface TideReadoutProps {
   spot: Spot;
@@ -29,6 +32,9 @@ interface TideReadoutProps {
 /** The tide and current under the cursor, or the wake that the cursor is on. */
 export function TideReadout({ spot, timeline, cursor }: TideReadoutProps): ReactElement {
   const format = useUnitFormat();
+  const lineCount = useIsLargeText() ? 2 : 1;
+  const { fontScale } = useWindowDimensions();
+  const detailLineHeight = TEXT_STYLES.body.lineHeight * Math.min(fontScale, MAX_DETAIL_FONT_SCALE);
   const { scrubbedTimeMs } = useSnapshot(cursor.state);
   const nowMs = useNow(MINUTE_MS);
   const { predictions } = usePredictions(spot);
@@ -52,7 +58,14 @@ export function TideReadout({ spot, timeline, cursor }: TideReadoutProps): React
         </Text>
         {isScrubbed && <Button isCompact variant="secondary" label="Now" onPress={cursor.followClock} />}
       </View>
-      <Text color={wake ? 'label' : 'labelSecondary'} numberOfLines={1} adjustsFontSizeToFit>
+      {/* The line count is fixed, so that the chart does not move under a finger that scrubs it. */}
+      <Text
+        color={wake ? 'label' : 'labelSecondary'}
+        numberOfLines={lineCount}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+        style={{ minHeight: lineCount * detailLineHeight }}
+      >
         {wake
           ? describeWake(wake, timeZone)
           : upperFirst([!isScrubbed && 'Now', detail].filter(Boolean).join(' · '))}

@@ -5,8 +5,12 @@ import { formatClockTime, formatLocalTime } from '@/time/time-zones';
 import { Icon } from '@/ui/Icon';
 import { ListGroup } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 import { AlmanacRow } from './AlmanacRow';
+
+/** The largest scale at which the three columns fit a small phone. */
+const MAX_COLUMN_FONT_SCALE = 1.5;
 
 interface TideTableDayProps {
   timeline: TideTimeline;
@@ -16,6 +20,7 @@ interface TideTableDayProps {
 
 export function TideTableDay({ timeline, day, isToday }: TideTableDayProps): ReactElement {
   const { formatHeight } = useUnitFormat();
+  const isLargeText = useIsLargeText();
   const { timeZone } = timeline;
   const extremes = getDayExtremes(timeline, day);
   return (
@@ -29,18 +34,30 @@ export function TideTableDay({ timeline, day, isToday }: TideTableDayProps): Rea
         </View>
         {extremes.map(({ timeMs, heightM, isHigh }) => (
           <View key={timeMs} accessible style={styles.extreme}>
-            <Icon
-              name={isHigh ? 'arrowUp' : 'arrowDown'}
-              size={16}
-              color={isHigh ? 'tide' : 'labelTertiary'}
-            />
-            <Text color={isHigh ? 'tide' : 'labelSecondary'} style={styles.type}>
+            {!isLargeText && (
+              <Icon
+                name={isHigh ? 'arrowUp' : 'arrowDown'}
+                size={16}
+                color={isHigh ? 'tide' : 'labelTertiary'}
+              />
+            )}
+            <Text
+              color={isHigh ? 'tide' : 'labelSecondary'}
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              style={styles.type}
+            >
               {isHigh ? 'High' : 'Low'}
             </Text>
-            <Text isTabular align="right" style={styles.time}>
+            <Text isTabular align="right" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.time}>
               {formatClockTime(timeMs, timeZone)}
             </Text>
-            <Text isTabular weight="bold" align="right" style={styles.height}>
+            <Text
+              isTabular
+              weight="bold"
+              align="right"
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              style={styles.height}
+            >
               {formatHeight(heightM).text}
             </Text>
           </View>
@@ -56,10 +73,17 @@ export function TideTableDay({ timeline, day, isToday }: TideTableDayProps): Rea
 
 const styles = StyleSheet.create({
   body: { gap: 8, paddingHorizontal: 16, paddingVertical: 14 },
-  title: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', marginBottom: 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    marginBottom: 2,
+  },
   extreme: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  type: { flex: 2 },
-  time: { flex: 4 },
-  height: { flex: 4 },
+  type: { flex: 3 },
+  time: { flex: 6 },
+  height: { flex: 5 },
   almanac: { paddingHorizontal: 16, paddingVertical: 10 },
 });

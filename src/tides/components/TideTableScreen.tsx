@@ -8,6 +8,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useRowLimit } from '@/ui/useRowLimit';
 import { TideGate } from './TideGate';
+import { TideTableSkeleton } from './TideSkeletons';
 import { TideTableDay } from './TideTableDay';
 
 const DAY_COUNT = 30;
@@ -20,7 +21,7 @@ export function TideTableScreen(): ReactElement {
   if (!spot) return <Redirect href="/conditions" />;
   return (
     <Screen title="Highs and lows">
-      <TideGate spot={spot}>
+      <TideGate spot={spot} skeleton={<TideTableSkeleton />}>
         {(timeline, nowMs) => {
           const todayIndex = getDayIndex(timeline, nowMs);
           return (

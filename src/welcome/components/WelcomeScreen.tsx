@@ -36,6 +36,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { justifyContent: 'center' },
-  introduction: { gap: 8, marginHorizontal: 4 },
+  introduction: { maxWidth: 480, gap: 8, marginHorizontal: 4 },
   button: { marginTop: 8 },
 });

@@ -28,6 +28,9 @@ export function BeginnerWind({ present, hours, timeZone }: BeginnerWindProps): R
   const { color } = getWindLevel(present.speedKn);
   const nextHours = hours.slice(0, VERDICT_HOUR_COUNT);
   const fullScaleKn = Math.max(MIN_FULL_SCALE_KN, ...nextHours.map(({ speedKn }) => speedKn));
+  const hourlySpeeds = nextHours.map(
+    ({ timeMs, speedKn }) => `${formatLocalTime(timeMs, timeZone, 'h A')} ${formatSpeed(speedKn, 0).text}`,
+  );
   return (
     <>
       <View accessible style={styles.headline}>
@@ -48,7 +51,7 @@ export function BeginnerWind({ present, hours, timeZone }: BeginnerWindProps): R
           </View>
         )}
       </View>
-      <View aria-hidden style={styles.bars}>
+      <View accessible role="img" aria-label={`Wind by hour: ${hourlySpeeds.join(', ')}`} style={styles.bars}>
         {nextHours.map(({ timeMs, speedKn }, index) => (
           <View key={timeMs} style={styles.hour}>
             <Text color="labelSecondary" allowFontScaling={false} style={styles.figure}>

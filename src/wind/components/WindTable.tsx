@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { EdgeFade } from '@/ui/EdgeFade';
 import { Text } from '@/ui/Text';
 import { useUnits } from '@/units/useUnits';
 import type { WindForecast, WindHour } from '@/wind/wind-hours';
@@ -60,6 +61,7 @@ export function WindTable({ forecast, hours, hasDetails, timeZone }: WindTablePr
           />
         )}
       />
+      <EdgeFade side="right" style={styles.fade} />
     </View>
   );
 }
@@ -67,6 +69,7 @@ export function WindTable({ forecast, hours, hasDetails, timeZone }: WindTablePr
 const styles = StyleSheet.create({
   // The hours run to the card's edge, which shows that they scroll.
   table: { flexDirection: 'row', gap: 8, marginRight: -16 },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 20 },
   unit: { height: HEADER_HEIGHT },
   label: { minWidth: 72, maxWidth: 104, justifyContent: 'center' },
   columns: { paddingRight: 16 },
