@@ -17,21 +17,31 @@ async function getAccountSpotNames(page: Page, headers: Record<string, string>):
 
 test.beforeEach(({ page }) => void page.on('dialog', (dialog) => dialog.accept()));
 
-test('acceptance 12: sign-in fails after the account is deleted', async ({ app, page }) => {
-  await app.open('/settings', { spots: [WEST_POINT] });
-  await page.getByRole('button', { name: 'Create account' }).click();
-  await page.getByRole('textbox', { name: 'Handle' }).fill('Kai');
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
+test.describe('after the account is deleted', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.open('/settings', { spots: [WEST_POINT] });
+    await page.getByRole('button', { name: 'Create account' }).click();
+    await page.getByRole('textbox', { name: 'Handle' }).fill('Kai');
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await page.getByRole('button', { name: 'Create account' }).click();
+    await page.getByRole('button', { name: 'Account Kai' }).click();
+    await page.getByRole('button', { name: 'Delete account' }).click();
+    await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  });
 
-  await page.getByRole('button', { name: 'Account Kai' }).click();
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await submitSignIn(page, 'Kai');
+  test('acceptance 12: sign-in fails', async ({ page }) => {
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await submitSignIn(page, 'Kai');
 
-  await expect(page.getByText('Wrong handle or password')).toBeVisible();
-  await page.goto('/spots');
-  await expect(page.getByText('West Point')).toBeVisible();
+    await expect(page.getByText('Wrong handle or password')).toBeVisible();
+  });
+
+  test('the spots stay on the device', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Spots' }).click();
+    await page.reload();
+
+    await expect(page.getByText('West Point')).toBeVisible();
+  });
 });
 
 test('a spot that another device deleted stays deleted after an offline start', async ({ app, page }) => {
@@ -68,14 +78,22 @@ test('the user chooses when the merged spots exceed twelve', async ({ app, page 
     .toEqual(['Beach 11', 'West Point']);
 });
 
-test('a revoked session signs out and keeps the spots', async ({ app, page }) => {
-  await createSignedInAccount(page);
-  await page.request.delete(`${API_URL}/account`, { headers: await signInOtherDevice(page) });
+test.describe('a revoked session', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await createSignedInAccount(page);
+    await page.request.delete(`${API_URL}/account`, { headers: await signInOtherDevice(page) });
+    await app.open('/spots', { spots: [WEST_POINT] });
+  });
 
-  await app.open('/spots', { spots: [WEST_POINT] });
+  test('signs the rider out', async ({ page }) => {
+    await expect(page.getByText('You were signed out')).toBeVisible();
+  });
 
-  await expect(page.getByText('You were signed out')).toBeVisible();
-  await expect(page.getByText('West Point')).toBeVisible();
+  test('leaves the spots on the device', async ({ page }) => {
+    await page.getByText('You were signed out').waitFor();
+
+    await expect(page.getByText('West Point')).toBeVisible();
+  });
 });
 
 test('feedback written offline is sent after a restart', async ({ app, page }) => {

@@ -16,13 +16,19 @@ function changeRule(app: AppDriver, action: () => Promise<unknown>) {
   return waitForUploads(app, ['/alerts/rules'], action);
 }
 
-test('acceptance 5: a single push arrives 20 min before arrival, and none during quiet hours', async ({
-  app,
-  page,
-}) => {
+/** Advances in steps that are short enough for the feed to stay live. */
+async function runAlertCycles(app: AppDriver, cycleCount: number) {
+  for (let cycle = 0; cycle < cycleCount; cycle++) await app.advanceClock(4 * MINUTE_MS);
+}
+
+test('a new rule asks for quality 5 with a lead of 20 min', async ({ app, page }) => {
   await openWithAlertsOn(app, LA_PUSH);
   await expect(page.getByRole('radio', { name: 'Quality 5 of 10' })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: '20 minutes before' })).toBeChecked();
+});
+
+test('acceptance 5: a single push arrives 20 min before arrival', async ({ app, page }) => {
+  await openWithAlertsOn(app, LA_PUSH);
   await injectWake(app, LA_PUSH, 23);
   await app.advanceClock(2 * MINUTE_MS);
   expect(await getDeliveredPushes(app)).toEqual([]);
@@ -31,14 +37,17 @@ test('acceptance 5: a single push arrives 20 min before arrival, and none during
   await expect(getNotification(app)).toContainText(/2:2\d PM, in 20 min · La Push/);
   await expect(getNotification(app)).toContainText('Quality 7 wake, about 1.4 ft, from Pacific Trial');
   await page.getByRole('button', { name: 'Dismiss notification' }).click();
-  for (let cycle = 0; cycle < 5; cycle++) await app.advanceClock(4 * MINUTE_MS);
+  await runAlertCycles(app, 5);
   expect(await getDeliveredPushes(app)).toHaveLength(1);
+});
 
+test('acceptance 5: no push arrives during quiet hours', async ({ app, page }) => {
+  await openWithAlertsOn(app, LA_PUSH);
   await page.getByRole('button', { name: 'Quiet hours' }).click();
   await changeRule(app, () => page.getByLabel('Quiet hours start').fill('14:00'));
-  await injectWake(app, LA_PUSH, 21, GULF_SPIRIT);
-  for (let cycle = 0; cycle < 5; cycle++) await app.advanceClock(4 * MINUTE_MS);
-  expect(await getDeliveredPushes(app)).toHaveLength(1);
+  await injectWake(app, LA_PUSH, 23);
+  await runAlertCycles(app, 5);
+  expect(await getDeliveredPushes(app)).toEqual([]);
 });
 
 test('acceptance 6: with a daily limit of 1, a second ship sends no push', async ({ app, page }) => {
@@ -49,26 +58,30 @@ test('acceptance 6: with a daily limit of 1, a second ship sends no push', async
   await expect(getNotification(app)).toContainText('Pacific Trial');
 
   await injectWake(app, WEST_POINT, 21, GULF_SPIRIT);
-  for (let cycle = 0; cycle < 5; cycle++) await app.advanceClock(4 * MINUTE_MS);
+  await runAlertCycles(app, 5);
   expect(await getDeliveredPushes(app)).toHaveLength(1);
 });
 
-test('acceptance 7: "Mute ship" stops the alerts for that ship and lists it as muted', async ({
-  app,
-  page,
-}) => {
-  await openWithAlertsOn(app, WEST_POINT);
-  await changeRule(app, () => page.getByRole('checkbox', { name: '10 minutes before' }).click());
-  await injectWake(app, WEST_POINT, 19, GULF_SPIRIT);
-  await waitForUploads(app, ['/alerts/muted-ships'], () =>
-    page.getByRole('button', { name: 'Mute ship' }).click(),
-  );
-  await expect(page.getByRole('button', { name: 'Unmute Gulf Spirit' })).toBeVisible();
+test.describe('acceptance 7: "Mute ship"', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await openWithAlertsOn(app, WEST_POINT);
+    await changeRule(app, () => page.getByRole('checkbox', { name: '10 minutes before' }).click());
+    await injectWake(app, WEST_POINT, 19, GULF_SPIRIT);
+    await waitForUploads(app, ['/alerts/muted-ships'], () =>
+      page.getByRole('button', { name: 'Mute ship' }).click(),
+    );
+  });
 
-  await injectWake(app, WEST_POINT, 19);
-  for (let cycle = 0; cycle < 4; cycle++) await app.advanceClock(4 * MINUTE_MS);
-  const shipNames = (await getDeliveredPushes(app)).map(({ body }) => body.split('from ')[1]);
-  expect(shipNames).toEqual(['Gulf Spirit', 'Pacific Trial', 'Pacific Trial']);
+  test('lists the ship as muted', async ({ page }) => {
+    await expect(page.getByRole('button', { name: 'Unmute Gulf Spirit' })).toBeVisible();
+  });
+
+  test('stops the alerts for that ship only', async ({ app }) => {
+    await injectWake(app, WEST_POINT, 19);
+    await runAlertCycles(app, 4);
+    const shipNames = (await getDeliveredPushes(app)).map(({ body }) => body.split('from ')[1]);
+    expect(shipNames).toEqual(['Gulf Spirit', 'Pacific Trial', 'Pacific Trial']);
+  });
 });
 
 test('a tap on an alert opens its spot', async ({ app, page }) => {
@@ -78,7 +91,7 @@ test('a tap on an alert opens its spot', async ({ app, page }) => {
   await expect(page).toHaveURL(new RegExp(`/spots/${WEST_POINT.id}`));
 });
 
-test('a snooze made offline survives a restart and reaches the server', async ({ app, page }) => {
+test('a snooze made offline reaches the server after a restart', async ({ app, page }) => {
   await openWithAlertsOn(app, WEST_POINT);
   await injectWake(app, WEST_POINT, 19);
   await expect(getNotification(app)).toBeVisible();
@@ -105,17 +118,24 @@ test('a filter set without an account applies to the alerts', async ({ app, page
   expect(await getDeliveredPushes(app)).toMatchObject([{ body: expect.stringContaining('Gulf Spirit') }]);
 });
 
-test('a lapse pauses the rule, and renewing resumes it', async ({ app, page }) => {
-  await openWithAlertsOn(app, WEST_POINT);
-  await app.postControl('/billing/lapse');
-  await page.reload();
-  await expect(page.getByText('Alerts are paused')).toBeVisible();
-  await injectWake(app, WEST_POINT, 19);
-  expect(await getDeliveredPushes(app)).toEqual([]);
+test.describe('a rule whose plan has lapsed', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await openWithAlertsOn(app, WEST_POINT);
+    await app.postControl('/billing/lapse');
+    await page.reload();
+    await expect(page.getByText('Alerts are paused')).toBeVisible();
+    await injectWake(app, WEST_POINT, 19);
+  });
 
-  await page.getByRole('button', { name: 'Renew' }).click();
-  await page.getByRole('button', { name: 'Subscribe' }).click();
-  await expect(page.getByRole('switch', { name: 'Alerts' })).toBeChecked();
-  await app.advanceClock(MINUTE_MS);
-  await expect(getNotification(app)).toContainText('Pacific Trial');
+  test('sends no push', async ({ app }) => {
+    expect(await getDeliveredPushes(app)).toEqual([]);
+  });
+
+  test('resumes on renewal', async ({ app, page }) => {
+    await page.getByRole('button', { name: 'Renew' }).click();
+    await page.getByRole('button', { name: 'Subscribe' }).click();
+    await expect(page.getByRole('switch', { name: 'Alerts' })).toBeChecked();
+    await app.advanceClock(MINUTE_MS);
+    await expect(getNotification(app)).toContainText('Pacific Trial');
+  });
 });

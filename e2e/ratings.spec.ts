@@ -1,21 +1,31 @@
 import { createSignedInAccount } from './support/account';
 import { API_URL } from './support/addresses';
+import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { advanceMinutes, injectShipAtWestPoint, setScore } from './support/ratings';
 import { WEST_POINT } from './support/spots';
 
-test('acceptance 8: a rating is asked for 15 min after the arrival and changes the correction', async ({
-  app,
-  page,
-}) => {
-  const { headers } = await createSignedInAccount(page);
+async function openChartWithShip(app: AppDriver) {
   await injectShipAtWestPoint(app, 6);
   await app.open('/', { spots: [WEST_POINT] });
-  await expect(page.getByText(/^Pacific Meridian · /)).toBeVisible();
+  await expect(app.page.getByText(/^Pacific Meridian · /)).toBeVisible();
+}
+
+test('acceptance 8: a rating is asked for 15 min after the arrival', async ({ app, page }) => {
+  await openChartWithShip(app);
 
   await advanceMinutes(app, 19);
   await expect(page.getByText('How was the wave?')).toBeHidden();
   await advanceMinutes(app, 3);
+
+  await expect(page.getByText('How was the wave?')).toBeVisible();
+});
+
+test('acceptance 8: a rating changes the correction', async ({ app, page }) => {
+  const { headers } = await createSignedInAccount(page);
+  await openChartWithShip(app);
+  await advanceMinutes(app, 22);
+
   await page.getByRole('button', { name: 'Rate', exact: true }).click();
   for (const label of ['Size', 'Shape', 'Length of ride']) await setScore(page, label, 10);
   await page.getByRole('button', { name: 'Submit rating' }).click();
@@ -26,9 +36,7 @@ test('acceptance 8: a rating is asked for 15 min after the arrival and changes t
 });
 
 test('a reminder opens the rating', async ({ app, page }) => {
-  await injectShipAtWestPoint(app, 6);
-  await app.open('/', { spots: [WEST_POINT] });
-  await expect(page.getByText(/^Pacific Meridian · /)).toBeVisible();
+  await openChartWithShip(app);
   await page.getByRole('tab', { name: 'Settings' }).click();
   const reminders = page.getByRole('switch', { name: 'Rating reminders' });
   await reminders.click();

@@ -27,23 +27,31 @@ test.beforeEach(async ({ app, page }) => {
   await openAsSubscriber(app);
 });
 
-test('acceptance 10: a wake met at 400 ft and ticked is VERIFIED, and RIDDEN BY rises by 1', async ({
-  app,
-  page,
-}) => {
-  await startRecordedRide(app, 0);
-  await app.postControl('/feed/ships', { ...OPEN_WATER, distanceM: TRACK_DISTANCE_M, passInMinutes: 1 });
-  await rideFor(app, 3);
-  await endRide(page);
-  await expect(page.getByText(/400\sft\soff/)).toBeVisible();
-  const summaryUrl = page.url();
-  await expectRiderCount(page, 0);
+test.describe('acceptance 10: a tick on a wake met at 400 ft', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await startRecordedRide(app, 0);
+    await app.postControl('/feed/ships', { ...OPEN_WATER, distanceM: TRACK_DISTANCE_M, passInMinutes: 1 });
+    await rideFor(app, 3);
+    await endRide(page);
+    await expect(page.getByText(/400\sft\soff/)).toBeVisible();
+  });
 
-  await page.goto(summaryUrl);
-  await page.getByRole('checkbox', { name: 'Rode it: Pacific Trial' }).click();
+  test('is VERIFIED', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Rode it: Pacific Trial' }).click();
 
-  await expect(page.getByText('Verified', { exact: true })).toBeVisible();
-  await expectRiderCount(page, 1);
+    await expect(page.getByText('Verified', { exact: true })).toBeVisible();
+  });
+
+  test('raises RIDDEN BY by 1', async ({ page }) => {
+    const summaryUrl = page.url();
+    await expectRiderCount(page, 0);
+
+    await page.goto(summaryUrl);
+    await page.getByRole('checkbox', { name: 'Rode it: Pacific Trial' }).click();
+    await page.getByText('Verified', { exact: true }).waitFor();
+
+    await expectRiderCount(page, 1);
+  });
 });
 
 test('acceptance 12: a public session is gone after the account is deleted', async ({ app, page }) => {
@@ -67,12 +75,24 @@ test('acceptance 12: a public session is gone after the account is deleted', asy
   await expect(page.getByText('Session not available')).toBeVisible();
 });
 
-test('a recording resumes after a kill, ends offline and uploads later', async ({ app, page }) => {
+test('a recording that resumes after a kill keeps its whole track', async ({ app, page }) => {
   await startRecordedRide(app, 0);
   await rideFor(app, 2);
   await page.goto('/log');
   await page.getByRole('button', { name: 'Resume' }).click();
   await startRide(app, { ...OPEN_WATER, speedKn: 0 });
+  await rideFor(app, 1);
+  await endRide(page);
+  await expect(page.getByText('No wakes met')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export GPX' }).click();
+  const gpx = await readFile(await (await download).path(), 'utf8');
+  expect(gpx.match(/<trkpt/g)!.length).toBeGreaterThanOrEqual(180);
+});
+
+test('a recording that ends offline uploads later', async ({ app, page }) => {
+  await startRecordedRide(app, 0);
   await rideFor(app, 1);
   await app.setOffline(true);
   await endRide(page);
@@ -82,8 +102,4 @@ test('a recording resumes after a kill, ends offline and uploads later', async (
   await page.reload();
 
   await expect(page.getByText('No wakes met')).toBeVisible();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export GPX' }).click();
-  const gpx = await readFile(await (await download).path(), 'utf8');
-  expect(gpx.match(/<trkpt/g)!.length).toBeGreaterThanOrEqual(180);
 });

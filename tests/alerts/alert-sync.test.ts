@@ -39,7 +39,7 @@ async function enableAlerts() {
   await sendUploads();
 }
 
-function refresh() {
+function refreshRules() {
   return refreshAlerts(new AbortController().signal);
 }
 
@@ -77,7 +77,7 @@ describe('changes on the device', () => {
     const requests = installServer();
     const undoDeletion = deleteSpot(spotId);
     await collectChanges(requests);
-    await refresh();
+    await refreshRules();
     undoDeletion();
     expect(await collectChanges(requests)).toMatchObject([{ method: 'delete' }, { method: 'put' }]);
   });
@@ -97,19 +97,19 @@ describe('changes on the device', () => {
 describe('refreshAlerts', () => {
   it('takes a rule from another device', async () => {
     installServer([spotId]);
-    await refresh();
+    await refreshRules();
     expect(findRule(spotId)).toMatchObject({ isEnabled: true, minQuality: 8 });
   });
 
   it('turns off a rule that the server no longer has', async () => {
     await enableAlerts();
-    await refresh();
+    await refreshRules();
     expect(findRule(spotId)?.isEnabled).toBe(false);
   });
 
   it('keeps a change made while the request was in flight', async () => {
     installServer([spotId]);
-    const pendingRefresh = refresh();
+    const pendingRefresh = refreshRules();
     updateRule(spotId, { isEnabled: true, minQuality: 3 });
     await pendingRefresh;
     expect(findRule(spotId)?.minQuality).toBe(3);
@@ -117,7 +117,7 @@ describe('refreshAlerts', () => {
 
   it('deletes the rule of a spot that a reinstall lost', async () => {
     const requests = installServer(['unknown']);
-    await refresh();
+    await refreshRules();
     expect(await collectChanges(requests)).toMatchObject([
       { method: 'delete', url: '/alerts/rules/unknown' },
     ]);
@@ -126,7 +126,7 @@ describe('refreshAlerts', () => {
   it('sends the new zone after the device has traveled', async () => {
     alertsState.timeZone = 'Pacific/Chatham';
     const requests = installServer([spotId]);
-    await refresh();
+    await refreshRules();
     expect(await collectChanges(requests)).toMatchObject([{ body: { timeZone: getDeviceTimeZone() } }]);
   });
 });

@@ -74,9 +74,13 @@ it('lets a recording resume after a lapse', async () => {
 describe('for a subscriber', () => {
   beforeEach(() => setEntitlement(ACTIVE_ENTITLEMENT));
 
-  it('explains the location permission before it prompts', async () => {
-    const { services } = await openScreen('undetermined');
+  it('explains why it needs the location permission', async () => {
+    await openScreen('undetermined');
     expect(screen.getByText(/uses your precise location/)).toBeVisible();
+  });
+
+  it('shows no permission prompt before Continue is pressed', async () => {
+    const { services } = await openScreen('undetermined');
     expect(services.location.requestPermission).not.toHaveBeenCalled();
   });
 
@@ -86,15 +90,23 @@ describe('for a subscriber', () => {
     expect(services.dialogs.openAppSettings).toHaveBeenCalled();
   });
 
+  it('states the legal security zone on the safety card', async () => {
+    await openScreen();
+    expect(screen.getByText(/500\syd/)).toBeVisible();
+  });
+
   it('reads no position until the safety card is acknowledged', async () => {
     const { receiver } = await openScreen();
-    expect(screen.getByText(/500\syd/)).toBeVisible();
     expect(receiver.watchCount).toBe(0);
   });
 
-  it('shows the time and size of the next wake', async () => {
+  it('shows the time until the next wake', async () => {
     await startRide();
     expect(screen.getByLabelText(/^Wake in: 4:2[01]$/)).toBeVisible();
+  });
+
+  it('shows the size of the next wake', async () => {
+    await startRide();
     expect(screen.getByLabelText('Size there: 1.4 ft')).toBeVisible();
   });
 
@@ -103,7 +115,7 @@ describe('for a subscriber', () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  it('names the most urgent ship and counts the others', async () => {
+  it('names the most urgent ship with a count of the others', async () => {
     await startRide([
       createShip({ mmsi: 2, name: 'GULF SPIRIT', ...getCoordinate(1000, 1400), cog: 180 }),
       createShip(getCoordinate(1000, -1200)),

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { computeSituation } from '@/on-water/situation';
 import { findWarnings } from '@/on-water/warnings/find-warnings';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
-import { type Encounter, move, simulateEntryTimeS } from './support/encounter-simulation';
+import { type Encounter, advanceMotion, simulateEntryTimeS } from './support/encounter-simulation';
 import { createBoatFix, createShip, createTraffic, getCoordinate, NOW_MS } from './support/factories';
 
 const ENCOUNTER_COUNT = 1000;
@@ -24,7 +24,7 @@ const encounterArbitrary = fc
     shipSpeedMPerS: createSpeedArbitrary(0),
     boatCourseDeg: bearingArbitrary,
     boatSpeedMPerS: fc.oneof({ weight: 4, arbitrary: createSpeedArbitrary(1) }, fc.constant(0)),
-    isPacing: fc.integer({ min: 0, max: 19 }).map((value) => value === 0),
+    hasShipVelocity: fc.integer({ min: 0, max: 19 }).map((value) => value === 0),
     passTimeS: fc.integer({ min: 20, max: DURATION_S }),
     passEastM: fc.integer({ min: -700, max: 700 }),
     passNorthM: fc.integer({ min: -700, max: 700 }),
@@ -39,27 +39,27 @@ const encounterArbitrary = fc
       lengthM: values.lengthM,
       beamM: values.beamM,
     };
-    const shipAtPass = move(ship, values.passTimeS);
+    const shipAtPass = advanceMotion(ship, values.passTimeS);
     const boatAtPass = {
       eastM: shipAtPass.eastM + values.passEastM,
       northM: shipAtPass.northM + values.passNorthM,
-      courseDeg: values.isPacing ? ship.courseDeg : values.boatCourseDeg,
-      speedMPerS: values.isPacing ? ship.speedMPerS : values.boatSpeedMPerS,
+      courseDeg: values.hasShipVelocity ? ship.courseDeg : values.boatCourseDeg,
+      speedMPerS: values.hasShipVelocity ? ship.speedMPerS : values.boatSpeedMPerS,
     };
-    return { ship, boat: move(boatAtPass, -values.passTimeS) };
+    return { ship, boat: advanceMotion(boatAtPass, -values.passTimeS) };
   })
   .noBias();
 
-/** How old the ship's fix is, and how far the ship has strayed since, up to the rate that the margin allows. */
+/** How old the ship's fix is, and the velocity of its position error, up to the rate that the margin allows. */
 const fixArbitrary = fc
   .record({
     ageS: fc.integer({ min: 2, max: 300 }),
-    strayCourseDeg: bearingArbitrary,
-    straySpeedMPerS: fc.constantFrom(0, 0.25, 0.49),
+    errorCourseDeg: bearingArbitrary,
+    errorSpeedMPerS: fc.constantFrom(0, 0.25, 0.49),
   })
   .noBias();
 
-const FRESH_FIX = { ageS: 0, strayCourseDeg: 0, straySpeedMPerS: 0 };
+const FRESH_FIX = { ageS: 0, errorCourseDeg: 0, errorSpeedMPerS: 0 };
 
 /** Returns a function that runs the app's update on the server's shapes and on what the app knows at `timeS`. */
 function createWarningProbe({ boat, ship }: Encounter, shipFix: typeof FRESH_FIX) {
@@ -70,16 +70,16 @@ function createWarningProbe({ boat, ship }: Encounter, shipFix: typeof FRESH_FIX
     cog: ship.courseDeg,
     heading: ship.headingDeg,
   });
-  const stray = { courseDeg: shipFix.strayCourseDeg, speedMPerS: shipFix.straySpeedMPerS };
+  const positionError = { courseDeg: shipFix.errorCourseDeg, speedMPerS: shipFix.errorSpeedMPerS };
 
   return function hasZoneWarning(timeS: number): boolean {
     const nowMs = NOW_MS + timeS * 1000;
-    const reported = move({ ...move(ship, timeS - shipFix.ageS), ...stray }, shipFix.ageS);
+    const reported = advanceMotion({ ...advanceMotion(ship, timeS - shipFix.ageS), ...positionError }, shipFix.ageS);
     const updatedAt = new Date(nowMs - shipFix.ageS * 1000).toISOString();
     const traffic = createTraffic([
       { ...shapes, ...getCoordinate(reported.eastM, reported.northM), updatedAt },
     ]);
-    const { eastM, northM, courseDeg, speedMPerS } = move(boat, timeS - 1);
+    const { eastM, northM, courseDeg, speedMPerS } = advanceMotion(boat, timeS - 1);
     const fix = createBoatFix(eastM, northM, { courseDeg, speedMPerS, timeMs: nowMs - 1000 });
     const { contacts } = computeSituation(fix, traffic, nowMs);
     const input = { fix, traffic, hasTrafficRequestFailed: false, contacts, startedAtMs: NOW_MS, nowMs };

@@ -7,7 +7,7 @@ function createWarning(mmsi: number, entryTimeS: number, zone: ZoneWarning['zone
 }
 
 /** Feeds one list of warnings a second, and returns what is visible after each. */
-function playWarnings(updates: Warning[][]) {
+function replayWarnings(updates: Warning[][]) {
   let held: HeldWarning[] = [];
   return updates.map((warnings, index) => {
     held = holdWarnings(held, warnings, index * 1000);
@@ -16,10 +16,10 @@ function playWarnings(updates: Warning[][]) {
 }
 
 function getShownMmsis(updates: Warning[][]) {
-  return playWarnings(updates).map(({ zoneWarning }) => zoneWarning?.vessel.mmsi ?? null);
+  return replayWarnings(updates).map(({ zoneWarning }) => zoneWarning?.vessel.mmsi ?? null);
 }
 
-it('holds a warning while the course wobbles across the edge of a zone', () => {
+it('holds a warning while the course oscillates across the edge of a zone', () => {
   expect(getShownMmsis([[createWarning(1, 80)], [], [], [createWarning(1, 77)], []])).toEqual([
     1, 1, 1, 1, 1,
   ]);
@@ -50,16 +50,18 @@ it('ranks being inside a zone above any countdown', () => {
 });
 
 it('counts a further ship once, whatever its zones', () => {
-  const [visible] = playWarnings([
+  const [visible] = replayWarnings([
     [createWarning(1, 10), createWarning(2, 20), createWarning(2, 70, 'stand-off')],
   ]);
   expect(visible?.otherShipCount).toBe(1);
 });
 
-it('shows data warnings beside a zone warning, GPS first', () => {
-  const [visible] = playWarnings([[{ kind: 'offline' }, { kind: 'gps-lost' }, createWarning(1, 10)]]);
-  expect(visible).toMatchObject({
-    zoneWarning: {},
-    dataWarnings: [{ kind: 'gps-lost' }, { kind: 'offline' }],
-  });
+it('shows a data warning beside a zone warning', () => {
+  const [visible] = replayWarnings([[{ kind: 'offline' }, createWarning(1, 10)]]);
+  expect(visible).toMatchObject({ zoneWarning: { kind: 'zone' }, dataWarnings: [{ kind: 'offline' }] });
+});
+
+it('lists a lost GPS before the other data warnings', () => {
+  const [visible] = replayWarnings([[{ kind: 'offline' }, { kind: 'gps-lost' }]]);
+  expect(visible?.dataWarnings).toEqual([{ kind: 'gps-lost' }, { kind: 'offline' }]);
 });

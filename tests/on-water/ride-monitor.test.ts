@@ -26,7 +26,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-describe('a ship that bears down on the boat', () => {
+describe('a ship on a collision course with the boat', () => {
   beforeEach(() => installFakeApi(createTrafficRoute([createShip()])));
 
   it('is silent until the zone is 90 s away', async () => {
@@ -118,11 +118,18 @@ describe('GPS', () => {
     expect(getWarnings().dataWarnings).toEqual([{ kind: 'gps-lost' }]);
   });
 
-  it('replaces a silent subscription, and leaks none', async () => {
+  it('replaces a subscription that reports no fixes', async () => {
     const { receiver, location } = startRide();
     receiver.hasSignal = false;
     await advanceSeconds(25);
-    expect([location.watchPosition.mock.calls.length, receiver.watchCount]).toEqual([3, 1]);
+    expect(location.watchPosition).toHaveBeenCalledTimes(3);
+  });
+
+  it('releases each subscription that it replaces', async () => {
+    const { receiver } = startRide();
+    receiver.hasSignal = false;
+    await advanceSeconds(25);
+    expect(receiver.watchCount).toBe(1);
   });
 
   it('recovers after a refused subscription', async () => {

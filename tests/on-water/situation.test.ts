@@ -95,9 +95,12 @@ describe('wake meeting', () => {
     });
   });
 
-  it('comes sooner and larger for a boat that closes on the track', () => {
+  it.each([
+    ['sooner', { timeS: expect.closeTo(132, 0) }],
+    ['larger', { heightM: expect.closeTo(0.525) }],
+  ])('is %s for a boat that closes on the track', (_name, expected) => {
     const { wakeMeeting } = getSituation(createBoatFix(1000, 0, { courseDeg: 270, speedMPerS: 3.79 }));
-    expect(wakeMeeting).toMatchObject({ timeS: expect.closeTo(132, 0), heightM: expect.closeTo(0.525) });
+    expect(wakeMeeting).toMatchObject(expected);
   });
 
   it('never comes for a boat that outruns the wake', () => {

@@ -157,12 +157,23 @@ describe('rating a wave', () => {
     await waitFor(() => expect(server.ratings).toMatchObject([{ predictionId: 'prediction--40', size: 9 }]));
   });
 
+  it('says how the forecast changed', async () => {
+    await signInTestUser();
+    await openRating();
+
+    await pressButton('Submit rating');
+
+    expect(
+      await screen.findByText('Wakes at West Point are now forecast 10% bigger than before.'),
+    ).toBeOnTheScreen();
+  });
+
   it("applies the server's correction to the spot", async () => {
     await signInTestUser();
     await openRating();
 
     await pressButton('Submit rating');
-    await screen.findByText('Wakes at West Point are now forecast 10% bigger than before.');
+    await screen.findByText('Thanks for rating');
 
     expect(spotsState.spots[0]?.correction).toBe(1.1);
   });

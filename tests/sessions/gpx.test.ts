@@ -7,13 +7,14 @@ function parseGpx(...parameters: Parameters<typeof createGpxFile>) {
   return parser.parse(createGpxFile(...parameters).content, true).gpx;
 }
 
-it('writes each point with its position and time', () => {
+it('writes a point for each fix', () => {
+  expect(parseGpx(createSession(), createFixes(3), []).trk.trkseg.trkpt).toHaveLength(3);
+});
+
+it('writes a point as its position at an ISO time', () => {
   const { trkpt } = parseGpx(createSession(), createFixes(3), []).trk.trkseg;
 
-  expect([trkpt.length, trkpt[0]]).toEqual([
-    3,
-    { lat: '47.680000', lon: '-122.455000', time: '2027-01-10T19:04:00.000Z' },
-  ]);
+  expect(trkpt[0]).toEqual({ lat: '47.680000', lon: '-122.455000', time: '2027-01-10T19:04:00.000Z' });
 });
 
 it('starts a new segment after an interruption', () => {

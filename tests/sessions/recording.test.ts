@@ -148,7 +148,13 @@ describe('recording', () => {
   });
 
   it('makes no session of a single fix', async () => {
-    expect([await recordSession(createFixes(1)), getStatus()]).toEqual([null, 'idle']);
+    expect(await recordSession(createFixes(1))).toBeNull();
+  });
+
+  it('is idle after it ends with a single fix', async () => {
+    await recordSession(createFixes(1));
+
+    expect(getStatus()).toBe('idle');
   });
 
   it('makes one session of two presses on End', async () => {
@@ -195,23 +201,27 @@ describe('recording', () => {
 describe('seven hours at 1 Hz', () => {
   const fixes = createFixes(25_200);
 
-  it('survive a restart and upload', async () => {
+  async function uploadAfterRestart() {
     recordFixes(fixes);
     await restartApp();
-
     const { getPoints } = installSessionApi(await endRecording());
     await sendUploads();
+    return getPoints();
+  }
 
-    const last = fixes.at(-1)!;
-    expect([getPoints().length, getPoints().at(-1)]).toEqual([
-      25_200,
-      {
-        lat: expect.closeTo(last.lat, 5),
-        lon: last.lon,
-        kn: 10,
-        t: new Date(last.timeMs).toISOString(),
-      },
-    ]);
+  it('upload every point after a restart', async () => {
+    expect(await uploadAfterRestart()).toHaveLength(25_200);
+  });
+
+  it('keep the values of the last fix through storage', async () => {
+    const lastFix = fixes.at(-1)!;
+
+    expect((await uploadAfterRestart()).at(-1)).toEqual({
+      lat: expect.closeTo(lastFix.lat, 5),
+      lon: lastFix.lon,
+      kn: 10,
+      t: new Date(lastFix.timeMs).toISOString(),
+    });
   });
 
   it('take less than 500 kB', async () => {

@@ -33,6 +33,12 @@ async function renderSummary(routes: Parameters<typeof installFakeApi>[0] = {}, 
   return { requests, services };
 }
 
+async function tickWakeOffline() {
+  await renderSummary();
+  fireEvent.press(screen.getByRole('checkbox'));
+  await screen.findByText(/uploads when you’re back online/);
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-10T22:00:00Z') });
   installFakeApi();
@@ -66,13 +72,16 @@ describe('the summary', () => {
     expect(screen.getByText(/^Not verified: .* ahead of a bow/)).toBeOnTheScreen();
   });
 
-  it('keeps an offline tick without calling it verified', async () => {
-    await renderSummary();
+  it('keeps an offline tick', async () => {
+    await tickWakeOffline();
 
-    fireEvent.press(screen.getByRole('checkbox'));
+    expect(screen.getByRole('checkbox')).toBeChecked();
+  });
 
-    await screen.findByText(/uploads when you’re back online/);
-    expect(screen.getByRole('checkbox', { name: 'Rode it: Northern Aurora' })).toBeChecked();
+  it('does not call an offline tick verified', async () => {
+    await tickWakeOffline();
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('Rode it: Northern Aurora');
   });
 
   it('stays public when the server cannot be told otherwise', async () => {
@@ -108,15 +117,17 @@ describe('the summary', () => {
     expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
   });
 
-  it('of a session that has not uploaded shows what the device knows', async () => {
+  it.each([
+    ['says that wakes will follow', 'Wakes will follow'],
+    ['shows the duration that the device measured', '1:00 min'],
+  ])('of a session that has not uploaded %s', async (_name, text) => {
     await signInTestUser();
     const sessionId = await recordSession();
     await sendUploads();
 
     renderPath(`/sessions/${sessionId}`);
 
-    expect(await screen.findByText('Wakes will follow')).toBeOnTheScreen();
-    expect(screen.getByText('1:00 min')).toBeOnTheScreen();
+    expect(await screen.findByText(text)).toBeOnTheScreen();
     await act(() => jest.advanceTimersByTimeAsync(100));
   });
 

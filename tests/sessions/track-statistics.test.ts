@@ -4,10 +4,13 @@ import { measureTrack, removeBadFixes } from '@/sessions/track-statistics';
 import * as serverRules from '../../server/src/sessions/track-statistics';
 import { createFixes } from './support/factories';
 
-it('measures 60 s at 10 kn with a (0, 0) fix as 309 m with a top speed of 10 kn', () => {
+it.each([
+  ['distance', { distanceM: expect.closeTo(309, 0) }],
+  ['top speed', { topKn: 10 }],
+])('leaves a (0, 0) fix out of the %s of 60 s at 10 kn', (_name, expected) => {
   const fixes = createFixes(61).map((fix, index) => (index === 30 ? { ...fix, lat: 0, lon: 0 } : fix));
 
-  expect(measureTrack(removeBadFixes(fixes))).toMatchObject({ distanceM: expect.closeTo(309, 0), topKn: 10 });
+  expect(measureTrack(removeBadFixes(fixes))).toMatchObject(expected);
 });
 
 it('gives the same statistics as the server on tracks with jumps, gaps and missing speeds', () => {

@@ -20,17 +20,23 @@ describe('Paywall', () => {
     expect(screen.getByLabelText(/^Supporter, 5,99 € a month/)).toBeOnTheScreen();
   });
 
-  it('subscribes to the chosen plan and closes', async () => {
+  it('subscribes to the chosen plan', async () => {
     await renderPaywall();
     fireEvent.press(screen.getByText('Patron'));
     fireEvent.press(screen.getByText('Subscribe'));
     expect(await screen.findByText('Patron plan')).toBeOnTheScreen();
   });
 
-  it('restores an earlier purchase and closes', async () => {
+  it('restores an earlier purchase', async () => {
     await renderPaywall({ restorePurchases: async () => ACTIVE_ENTITLEMENT });
     fireEvent.press(screen.getByText('Restore'));
     expect(await screen.findByText('Basic plan')).toBeOnTheScreen();
+  });
+
+  it.each(['Subscribe', 'Restore'])('closes after %s succeeds', async (button) => {
+    await renderPaywall({ restorePurchases: async () => ACTIVE_ENTITLEMENT });
+    fireEvent.press(screen.getByText(button));
+    await waitFor(() => expect(screen).toHavePathname('/'));
   });
 
   it.each<[string, string, Partial<BillingService>, RegExp]>([

@@ -1,5 +1,5 @@
 // A step-by-step model of one boat and one ship, written from the zone rules alone. It shares no geometry with
-// the app or the server, so that it can judge them.
+// the app or the server, so that it serves as a test oracle.
 
 // Reading a global is slow in Jest's sandbox, and the simulation takes millions of steps.
 const { abs, cos, hypot, max, PI, sin, tan } = Math;
@@ -8,7 +8,7 @@ const STEP_S = 0.1;
 const STAND_OFF_M = 91.44;
 const BOW_ZONE_SLOPE = tan((12 * PI) / 180);
 
-export interface Mover {
+export interface MotionState {
   eastM: number;
   northM: number;
   courseDeg: number;
@@ -16,16 +16,16 @@ export interface Mover {
 }
 
 export interface Encounter {
-  boat: Mover;
-  ship: Mover & { lengthM: number; beamM: number; headingDeg: number };
+  boat: MotionState;
+  ship: MotionState & { lengthM: number; beamM: number; headingDeg: number };
 }
 
-export function move<T extends Mover>(mover: T, durationS: number): T {
-  const courseRad = (mover.courseDeg * PI) / 180;
+export function advanceMotion<T extends MotionState>(state: T, durationS: number): T {
+  const courseRad = (state.courseDeg * PI) / 180;
   return {
-    ...mover,
-    eastM: mover.eastM + sin(courseRad) * mover.speedMPerS * durationS,
-    northM: mover.northM + cos(courseRad) * mover.speedMPerS * durationS,
+    ...state,
+    eastM: state.eastM + sin(courseRad) * state.speedMPerS * durationS,
+    northM: state.northM + cos(courseRad) * state.speedMPerS * durationS,
   };
 }
 
@@ -50,8 +50,8 @@ export function simulateEntryTimeS(
   durationS: number,
   paddingM = 0,
 ): number | null {
-  const boatStep = move({ ...boat, eastM: 0, northM: 0 }, STEP_S);
-  const shipStep = move({ ...ship, eastM: 0, northM: 0 }, STEP_S);
+  const boatStep = advanceMotion({ ...boat, eastM: 0, northM: 0 }, STEP_S);
+  const shipStep = advanceMotion({ ...ship, eastM: 0, northM: 0 }, STEP_S);
   const headingRad = (ship.headingDeg * PI) / 180;
   let eastM = boat.eastM - ship.eastM;
   let northM = boat.northM - ship.northM;
