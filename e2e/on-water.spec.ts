@@ -62,7 +62,12 @@ test.describe('a subscriber', () => {
   test.describe('in night mode', () => {
     test.beforeEach(async ({ app, page }) => {
       const nearShore = { lat: 47.662, lon: -122.444 };
-      await app.postControl('/feed/ships', { ...nearShore, distanceM: 500, passInMinutes: 0, type: 'tanker' });
+      await app.postControl('/feed/ships', {
+        ...nearShore,
+        distanceM: 500,
+        passInMinutes: 0,
+        type: 'tanker',
+      });
       await page.getByRole('switch', { name: 'Night mode' }).click();
       await startRide(app, nearShore);
       await expect(page.getByText('Pacific Trial')).toBeVisible();

@@ -8,7 +8,7 @@ test('paywall and subscription', async ({ app, page }) => {
   await app.saveScreenshot('subscription-free');
   await page.getByRole('button', { name: 'See plans' }).click();
   await expect(page.getByText('$2.99')).toBeVisible();
-  await app.saveScreenshot('paywall', ['small', 'tablet']);
+  await app.saveScreenshot('paywall', ['small', 'tablet', 'tall-large-text', 'small-large-text']);
 
   await app.postControl('/billing/outcome', { outcome: 'fail' });
   await page.getByRole('button', { name: 'Subscribe' }).click();
@@ -25,10 +25,14 @@ test('paywall and subscription', async ({ app, page }) => {
   await expect(page.getByText('Basic plan')).toBeVisible();
   await app.saveScreenshot('subscription-active');
 
+  await page.getByRole('button', { name: 'Change plan' }).click();
+  await expect(page.getByText('Your current plan')).toBeVisible();
+  await app.saveScreenshot('paywall-subscribed');
+
   await app.postControl('/billing/lapse');
-  await page.reload();
+  await page.goto('/settings/subscription');
   await expect(page.getByText('Your plan has ended')).toBeVisible();
-  await app.saveScreenshot('subscription-lapsed');
+  await app.saveScreenshot('subscription-lapsed', ['tall-large-text']);
 
   await app.stallRequests('/dev/store/');
   await page.getByRole('button', { name: 'Renew' }).click();
@@ -43,13 +47,13 @@ test('alert settings of a subscriber', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Mute ship' }).click();
   await app.advanceClock(10_000);
   await page.getByRole('checkbox', { name: '45 minutes before' }).click();
-  await app.saveScreenshot('alerts', ['small', 'tablet']);
+  await app.saveScreenshot('alerts', ['small', 'tablet', 'small-large-text']);
 
   await page.getByRole('button', { name: 'Quiet hours' }).click();
-  await app.saveScreenshot('alerts-quiet-hours');
+  await app.saveScreenshot('alerts-quiet-hours', ['small-large-text']);
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Snooze' }).click();
-  await app.saveScreenshot('alerts-snooze');
+  await app.saveScreenshot('alerts-snooze', ['large-text', 'small-large-text']);
 
   await app.setOffline(true);
   await page.getByRole('button', { name: '3 hours' }).click();
@@ -71,7 +75,7 @@ test('alert settings of a subscriber', async ({ app, page }) => {
   await app.postControl('/billing/lapse');
   await page.reload();
   await expect(page.getByText('Alerts are paused')).toBeVisible();
-  await app.saveScreenshot('alerts-lapsed');
+  await app.saveScreenshot('alerts-lapsed', ['tall-large-text']);
 });
 
 test('alert settings without a plan, and spot filters', async ({ app, page }) => {
@@ -84,9 +88,9 @@ test('alert settings without a plan, and spot filters', async ({ app, page }) =>
   await page.getByRole('radio', { name: 'South' }).click();
   await page.getByRole('switch', { name: 'Skip high tides' }).click();
   await page.getByRole('switch', { name: 'Skip low tides' }).click();
-  await app.saveScreenshot('filters', ['small']);
+  await app.saveScreenshot('filters', ['small', 'tall-large-text', 'small-large-text']);
 
   await page.goto(`/alerts/${UNCOVERED_SPOT.id}`);
   await expect(page.getByText('No ships are tracked here')).toBeVisible();
-  await app.saveScreenshot('alerts-uncovered');
+  await app.saveScreenshot('alerts-uncovered', ['large-text']);
 });

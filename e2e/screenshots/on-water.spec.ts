@@ -9,7 +9,25 @@ const OFF_WEST_POINT = { lat: 47.662, lon: -122.4415 };
 test('on-water locked', async ({ app, page }) => {
   await app.open('/on-water');
   await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
-  await app.saveScreenshot('on-water-locked');
+  await app.saveScreenshot('on-water-locked', ['small', 'tall-large-text']);
+});
+
+test('on-water signed out, loading, in metric units, then lapsed', async ({ app, page }) => {
+  await app.open('/paywall', { stores: { units: { height: 'm', speed: 'km/h', distance: 'km' } } });
+  await subscribe(app, '/on-water');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('switch', { name: 'Night mode' }).click();
+  await app.saveScreenshot('on-water-safety-metric-night');
+  await page.getByRole('switch', { name: 'Night mode' }).click();
+  await app.stallRequests('/on-water/traffic');
+  await startRide(app, { ...OFF_WEST_POINT, courseDeg: 300, speedKn: 12 });
+  await expect(page.getByText('Looking for ships…')).toBeVisible();
+  await app.saveScreenshot('on-water-loading-signed-out', ['small-large-text']);
+
+  await app.postControl('/billing/lapse');
+  await page.reload();
+  await expect(page.getByText('Your subscription has ended')).toBeVisible();
+  await app.saveScreenshot('on-water-lapsed');
 });
 
 test.describe('for a subscriber', () => {
@@ -22,14 +40,14 @@ test.describe('for a subscriber', () => {
   test('on-water gates', async ({ app, page }) => {
     const continueButton = page.getByRole('button', { name: 'Continue' });
     await expect(continueButton).toBeVisible();
-    await app.saveScreenshot('on-water-location');
+    await app.saveScreenshot('on-water-location', ['small-large-text']);
     await denyBoatPermission(page);
     await continueButton.click();
     await app.saveScreenshot('on-water-denied');
 
     await page.reload();
     await continueButton.click();
-    await app.saveScreenshot('on-water-safety', ['small', 'tablet']);
+    await app.saveScreenshot('on-water-safety', ['small', 'tablet', 'tall-large-text']);
     await steerBoat(page, { hasSignal: false });
     await page.getByRole('button', { name: 'I’ll keep clear' }).click();
     await app.saveScreenshot('on-water-finding-position');
@@ -44,7 +62,7 @@ test.describe('for a subscriber', () => {
     await expect(page.getByText('Pacific Meridian')).toBeVisible();
     await steerBoat(page, { speedKn: 6 });
     await page.getByRole('button', { name: 'Record' }).click();
-    await app.saveScreenshot('on-water-meeting', ['small', 'tablet']);
+    await app.saveScreenshot('on-water-meeting', ['small', 'tablet', 'large-text', 'small-large-text']);
     await page.getByRole('switch', { name: 'Night mode' }).click();
     await app.saveScreenshot('on-water-night');
     await page.getByRole('switch', { name: 'Night mode' }).click();
@@ -58,7 +76,7 @@ test.describe('for a subscriber', () => {
     await app.postControl('/feed/ships', { ...OPEN_WATER, ...SHIP, distanceM: -750, passInMinutes: 1.4 });
     await steerBoat(page, { courseDeg: 60, speedKn: 22 });
     await expect(page.getByText(/Bow zone in/)).toBeVisible();
-    await app.saveScreenshot('on-water-warning', ['small']);
+    await app.saveScreenshot('on-water-warning', ['small', 'large-text']);
     await page.getByRole('switch', { name: 'Night mode' }).click();
     await app.saveScreenshot('on-water-night-warning');
     await page.setViewportSize({ width: 844, height: 390 });
@@ -82,7 +100,9 @@ test.describe('for a subscriber', () => {
     await steerBoat(page, { hasSignal: false });
     await app.advanceClock(25_000);
     await expect(page.getByText('No connection')).toBeVisible();
-    await app.saveScreenshot('on-water-offline-without-gps', ['small']);
+    await app.saveScreenshot('on-water-offline-without-gps', ['small', 'large-text', 'small-large-text']);
+    await page.setViewportSize({ width: 844, height: 390 });
+    await app.saveScreenshot('on-water-faults-landscape', ['large-text']);
   });
 
   test('on-water delayed and uncovered', async ({ app, page }) => {

@@ -9,16 +9,16 @@ test.describe('with sample sessions', () => {
   test('log and summaries', async ({ app, page }) => {
     await app.open('/log');
     await expect(page.getByText('Keep a log of your rides')).toBeVisible();
-    await app.saveScreenshot('log-signed-out');
+    await app.saveScreenshot('log-signed-out', ['small-large-text']);
     await page.getByRole('button', { name: 'Sign in' }).click();
     await submitSignIn(page, 'subscriber');
     await expect(page.getByText('Sessions', { exact: true })).toBeVisible();
-    await app.saveScreenshot('log', ['small', 'tablet']);
+    await app.saveScreenshot('log', ['small', 'tablet', 'tall-large-text']);
 
     await page.getByRole('button', { name: /^Saturday/ }).click();
-    await app.saveScreenshot('session-summary', ['small', 'tablet']);
+    await app.saveScreenshot('session-summary', ['small', 'tablet', 'tall-large-text', 'small-large-text']);
     await page.getByText('Delete session').scrollIntoViewIfNeeded();
-    await app.saveScreenshot('session-summary-actions');
+    await app.saveScreenshot('session-summary-actions', ['large-text']);
     await page.getByRole('button', { name: 'Back' }).click();
 
     await page.getByText('Public', { exact: true }).click();
@@ -29,7 +29,7 @@ test.describe('with sample sessions', () => {
     await app.setOffline(true);
     await page.goto('/log');
     await expect(page.getByText(/^Offline/)).toBeVisible();
-    await app.saveScreenshot('log-offline');
+    await app.saveScreenshot('log-offline', ['large-text']);
     await page.getByText('Public', { exact: true }).click();
     await app.saveScreenshot('log-error');
   });
@@ -40,17 +40,21 @@ test('recorded session', async ({ app, page }) => {
   await page.goto('/log');
   await expect(page.getByText('No sessions yet')).toBeVisible();
   await app.saveScreenshot('log-empty');
+  await page.getByText('Public', { exact: true }).click();
+  await expect(page.getByText('No public sessions yet')).toBeVisible();
+  await app.saveScreenshot('log-public-empty');
+  await page.getByRole('button', { name: 'See my sessions' }).click();
   await page.getByRole('button', { name: 'Open on-water mode' }).click();
   await startRecordedRide(app, 10);
   await app.postControl('/feed/ships', { ...OPEN_WATER, distanceM: 80, cog: 180, passInMinutes: 2 });
   await rideFor(app, 4);
   await page.goto('/log');
   await expect(page.getByRole('button', { name: 'Finish' })).toBeVisible();
-  await app.saveScreenshot('log-interrupted');
+  await app.saveScreenshot('log-interrupted', ['small-large-text']);
 
   await app.setOffline(true);
   await page.getByRole('button', { name: 'Finish' }).click();
-  await app.saveScreenshot('session-offline');
+  await app.saveScreenshot('session-offline', ['tall-large-text']);
   await page.getByRole('button', { name: 'Back' }).click();
   await app.saveScreenshot('log-waiting');
   await page.getByRole('button', { name: /Waiting to upload/ }).click();
@@ -63,8 +67,17 @@ test('recorded session', async ({ app, page }) => {
   await page.goto('/sessions/5e551000-0000-4000-8000-000000000009');
   await expect(page.getByText('Session not available')).toBeVisible();
   await app.saveScreenshot('session-missing');
+  await app.failRequests('/sessions');
+  await page.reload();
+  await expect(page.getByText('Can’t open this session')).toBeVisible();
+  await app.saveScreenshot('session-error');
   await app.stallRequests('/sessions');
   await page.reload();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await app.saveScreenshot('session-loading');
+
+  await app.stallRequests('/public-sessions');
+  await page.goto('/log');
+  await page.getByText('Public', { exact: true }).click();
+  await app.saveScreenshot('log-loading');
 });

@@ -6,20 +6,24 @@ import { ALKI_BEACH, WEST_POINT } from '../support/spots';
 test('settings, signed out', async ({ app, page }) => {
   await app.open('/settings', { spots: [WEST_POINT] });
   await expect(page.getByText('Up to date')).toBeVisible();
-  await app.saveScreenshot('settings-signed-out', ['small', 'tablet']);
+  await app.saveScreenshot('settings-signed-out', ['small', 'tablet', 'tall-large-text', 'small-large-text']);
 
   for (const name of ['Uploads', 'Units', 'Safety', 'Privacy', 'Data credits']) {
     await page.getByRole('button', { name }).click();
-    await app.saveScreenshot(`settings-${name.toLowerCase().replace(' ', '-')}`);
+    await app.saveScreenshot(`settings-${name.toLowerCase().replace(' ', '-')}`, ['large-text']);
     await page.goBack();
   }
 
   await page.getByRole('button', { name: 'Sign in' }).click();
   await submitSignIn(page, 'nobody');
   await expect(page.getByText('Wrong handle or password')).toBeVisible();
-  await app.saveScreenshot('sign-in-refused', ['small']);
+  await app.saveScreenshot('sign-in-refused', ['small', 'small-large-text']);
+  await app.setOffline(true);
+  await submitSignIn(page, 'kai');
+  await expect(page.getByText(/^Can’t reach Wakefront/)).toBeVisible();
+  await app.saveScreenshot('sign-in-offline');
   await page.getByRole('button', { name: 'Create an account' }).click();
-  await app.saveScreenshot('sign-up', ['small']);
+  await app.saveScreenshot('sign-up', ['small', 'tall-large-text']);
 });
 
 test('settings, signed in', async ({ app, page }) => {
@@ -27,14 +31,26 @@ test('settings, signed in', async ({ app, page }) => {
   await page.request.put(`${API_URL}/spots`, { headers, data: { spots: createTwelveSpots() } });
   await app.open('/settings', { spots: [WEST_POINT, ALKI_BEACH] });
   await expect(page.getByRole('button', { name: 'Choose' }).first()).toBeVisible();
-  await app.saveScreenshot('settings-signed-in');
+  await app.saveScreenshot('settings-signed-in', ['large-text']);
 
   await page.getByRole('button', { name: 'Choose' }).first().click();
   await app.advanceClock(10_000);
-  await app.saveScreenshot('choose-spots');
+  await app.saveScreenshot('choose-spots', ['large-text']);
   await page.goBack();
   await page.getByRole('button', { name: 'Account kai' }).click();
-  await app.saveScreenshot('account', ['small']);
+  await app.saveScreenshot('account', ['small', 'large-text']);
+
+  await app.setOffline(true);
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByText(/^Not deleted/)).toBeVisible();
+  await app.saveScreenshot('account-offline');
+
+  await page.request.delete(`${API_URL}/account`, { headers });
+  await app.setOffline(false);
+  await page.goto('/settings');
+  await expect(page.getByText('You were signed out')).toBeVisible();
+  await app.saveScreenshot('settings-session-revoked');
 });
 
 test('feedback and uploads', async ({ app, page }) => {
@@ -54,11 +70,11 @@ test('feedback and uploads', async ({ app, page }) => {
     stores: { uploads: { uploads: [refusedUpload] } },
   });
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
-  await app.saveScreenshot('feedback-coverage');
+  await app.saveScreenshot('feedback-coverage', ['large-text']);
 
   await page.getByRole('button', { name: 'Remove location' }).click();
   await page.getByRole('button', { name: 'Send' }).click();
-  await app.saveScreenshot('feedback-invalid', ['small']);
+  await app.saveScreenshot('feedback-invalid', ['small', 'small-large-text']);
   await page.getByRole('textbox', { name: 'Message' }).fill('Cruise ships pass Waikiki every evening.');
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(page.getByText('Saved to send later')).toBeVisible();
@@ -67,5 +83,18 @@ test('feedback and uploads', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Uploads' }).click();
-  await app.saveScreenshot('uploads-waiting-and-refused');
+  await app.saveScreenshot('uploads-waiting-and-refused', ['large-text']);
+});
+
+test('feedback without the location permission', async ({ app, page, context }) => {
+  await context.grantPermissions([]);
+  await app.open('/feedback');
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByText(/name the place in your message/i)).toBeVisible();
+  await app.saveScreenshot('feedback-location-denied');
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('More ferries, please.');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText('Thanks, we got it')).toBeVisible();
+  await app.saveScreenshot('feedback-sent');
 });

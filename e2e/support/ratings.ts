@@ -32,7 +32,10 @@ export async function advanceMinutes(app: AppDriver, minutes: number) {
 
 export async function setScore(page: Page, label: string, score: number) {
   const slider = page.getByRole('slider', { name: label });
-  const { width, height } = (await slider.boundingBox())!;
-  await slider.click({ position: { x: 1 + ((width - 2) * score) / 10, y: height / 2 } });
-  await expect(slider).toHaveAttribute('aria-valuenow', String(score));
+  // In a browser the slider measures itself after it mounts, and maps an earlier click to the wrong value.
+  await expect(async () => {
+    const { width, height } = (await slider.boundingBox())!;
+    await slider.click({ position: { x: 1 + ((width - 2) * score) / 10, y: height / 2 } });
+    await expect(slider).toHaveAttribute('aria-valuenow', String(score), { timeout: 2000 });
+  }).toPass({ timeout: 30_000 });
 }

@@ -4,6 +4,7 @@ import {
   ALERT_BUTTONS,
   type LocalNotification,
   type NotificationAction,
+  type NotificationPermission,
   type PushRegistration,
   type PushService,
 } from './push';
@@ -24,6 +25,7 @@ export function createDevicePushService(): PushService {
     }),
   });
   return {
+    checkPermission,
     registerDevice,
     scheduleNotification,
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
@@ -31,13 +33,22 @@ export function createDevicePushService(): PushService {
   };
 }
 
-async function registerDevice({ shouldPrompt }: { shouldPrompt: boolean }): Promise<PushRegistration> {
+async function checkPermission({ shouldPrompt }: { shouldPrompt: boolean }): Promise<NotificationPermission> {
+  // Android 13 shows the permission prompt only once a channel exists. On iOS the call does nothing.
+  await Notifications.setNotificationChannelAsync(WAKE_ALERT_ID, {
+    name: 'Wake alerts',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  let permission = await Notifications.getPermissionsAsync();
+  if (!permission.granted && permission.canAskAgain) {
+    if (!shouldPrompt) return 'undetermined';
+    permission = await Notifications.requestPermissionsAsync();
+  }
+  return permission.granted ? 'granted' : 'denied';
+}
+
+async function registerDevice(options: { shouldPrompt: boolean }): Promise<PushRegistration> {
   try {
-    // Android 13 shows the permission prompt only once a channel exists. On iOS the call does nothing.
-    await Notifications.setNotificationChannelAsync(WAKE_ALERT_ID, {
-      name: 'Wake alerts',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
     await Notifications.setNotificationCategoryAsync(
       WAKE_ALERT_ID,
       // An action reaches a killed app only if it opens the app.
@@ -48,12 +59,8 @@ async function registerDevice({ shouldPrompt }: { shouldPrompt: boolean }): Prom
       })),
     );
 
-    let permission = await Notifications.getPermissionsAsync();
-    if (!permission.granted && permission.canAskAgain) {
-      if (!shouldPrompt) return { status: 'undetermined' };
-      permission = await Notifications.requestPermissionsAsync();
-    }
-    if (!permission.granted) return { status: 'denied' };
+    const permission = await checkPermission(options);
+    if (permission !== 'granted') return { status: permission };
     return { status: 'registered', token: (await Notifications.getExpoPushTokenAsync()).data };
   } catch {
     return { status: 'unavailable' };

@@ -21,13 +21,18 @@ export interface LocalNotification {
   timeMs: number;
 }
 
+/** `undetermined`: a prompt is still possible. */
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
+
 export type PushRegistration =
   | { status: 'registered'; token: string }
-  /** `undetermined`: a prompt is still possible. `unavailable`: permitted, but no token could be fetched. */
-  | { status: 'undetermined' | 'denied' | 'unavailable' };
+  /** `unavailable`: no token could be fetched. */
+  | { status: Exclude<NotificationPermission, 'granted'> | 'unavailable' };
 
 export interface PushService {
-  /** Shows the system's permission prompt only if `shouldPrompt` is set. Never rejects. */
+  /** Shows the system's permission prompt only if `shouldPrompt` is set. Makes no network request. */
+  checkPermission: (options: { shouldPrompt: boolean }) => Promise<NotificationPermission>;
+  /** Checks the permission as `checkPermission` does, then fetches the push token. Never rejects. */
   registerDevice: (options: { shouldPrompt: boolean }) => Promise<PushRegistration>;
   /** Never prompts. Without permission the notification is not shown. */
   scheduleNotification: (notification: LocalNotification) => Promise<void>;

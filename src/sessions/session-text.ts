@@ -1,13 +1,21 @@
+import { STAND_OFF_DISTANCE_TEXTS } from '@/safety/safety-distances';
 import { formatStopwatch, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { formatClockTime, formatLocalTime, getTimeZone } from '@/time/time-zones';
+import type { UnitPreferences } from '@/units/measurements';
 import type { SessionOverview, WakeMet } from './session';
 
-export const FAILURE_TEXTS: Record<NonNullable<WakeMet['failure']>, string> = {
-  'stand-off-zone': 'Not verified: you were within 300 ft of a hull around this wake.',
-  'bow-zone': 'Not verified: you were in the zone ahead of a bow around this wake.',
-  'track-gap': 'Not verified: your track doesn’t cover the 30 seconds before and after this wake.',
-  'no-archived-wave': 'Not verified: we weren’t tracking this ship when it made the wave.',
-};
+export function describeFailure(
+  failure: NonNullable<WakeMet['failure']>,
+  lengthUnit: UnitPreferences['height'],
+): string {
+  const reasons = {
+    'stand-off-zone': `you were within ${STAND_OFF_DISTANCE_TEXTS[lengthUnit]} of a hull around this wake`,
+    'bow-zone': 'you were in the zone ahead of a bow around this wake',
+    'track-gap': 'your track doesn’t cover the 30 seconds before and after this wake',
+    'no-archived-wave': 'we weren’t tracking this ship when it made the wave',
+  };
+  return `Not verified: ${reasons[failure]}.`;
+}
 
 function formatStart(session: SessionOverview, pattern: string): string {
   return formatLocalTime(Date.parse(session.startedAt), getTimeZone(session), pattern);

@@ -7,6 +7,7 @@ import type { PermissionStatus } from '@/services/location';
 import { areNotificationsSuppressed } from '@/services/notification-suppression';
 import { startRecording } from '@/sessions/hooks/useRecording';
 import { setEntitlement } from '@/subscription/hooks/useSubscription';
+import { setUnits } from '@/units/useUnits';
 import { signInTestUser } from '../support/account';
 import { installFakeApi } from '../support/fake-api';
 import { renderScreens } from '../support/render';
@@ -90,9 +91,15 @@ describe('for a subscriber', () => {
     expect(services.dialogs.openAppSettings).toHaveBeenCalled();
   });
 
-  it('states the legal security zone on the safety card', async () => {
+  it.each([
+    ['ft', /^Stay 300\sft off/],
+    ['ft', /commonly 500\syd/],
+    ['m', /^Stay 92\sm off/],
+    ['m', /commonly 460\sm/],
+  ] as const)('states a safety distance in %s as %s', async (height, text) => {
+    setUnits({ height });
     await openScreen();
-    expect(screen.getByText(/500\syd/)).toBeVisible();
+    expect(screen.getByText(text)).toBeVisible();
   });
 
   it('reads no position until the safety card is acknowledged', async () => {
@@ -148,6 +155,12 @@ describe('for a subscriber', () => {
     const layout = { x: 12, y: 100, width: 366, height: 560 };
     await act(async () => fireEvent(screen.getByLabelText('Zoom in'), 'layout', { nativeEvent: { layout } }));
     expect(screen.getByRole('img', { name: /^Plotter/ })).toBeVisible();
+  });
+
+  it.each(['Zoom in', 'Course up', 'Night mode'])('confirms a press on %s with a haptic', async (label) => {
+    const { services } = await startRide();
+    await act(async () => fireEvent.press(screen.getByLabelText(label)));
+    expect(services.haptics.playEffect).toHaveBeenLastCalledWith('selection');
   });
 
   it('asks a signed-out rider to sign in to record', async () => {

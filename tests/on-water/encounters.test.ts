@@ -74,7 +74,10 @@ function createWarningProbe({ boat, ship }: Encounter, shipFix: typeof FRESH_FIX
 
   return function hasZoneWarning(timeS: number): boolean {
     const nowMs = NOW_MS + timeS * 1000;
-    const reported = advanceMotion({ ...advanceMotion(ship, timeS - shipFix.ageS), ...positionError }, shipFix.ageS);
+    const reported = advanceMotion(
+      { ...advanceMotion(ship, timeS - shipFix.ageS), ...positionError },
+      shipFix.ageS,
+    );
     const updatedAt = new Date(nowMs - shipFix.ageS * 1000).toISOString();
     const traffic = createTraffic([
       { ...shapes, ...getCoordinate(reported.eastM, reported.northM), updatedAt },

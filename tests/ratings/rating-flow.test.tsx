@@ -134,6 +134,12 @@ describe('the rating reminder', () => {
     expect(push.cancelNotification).toHaveBeenCalledWith('rating-prediction-18');
   });
 
+  it('fetches no push token', async () => {
+    const { push } = await renderSpot();
+
+    expect(push.registerDevice).not.toHaveBeenCalled();
+  });
+
   it('opens the rating', async () => {
     const { push } = await renderSpot();
     const [{ id, data }] = push.scheduleNotification.mock.calls[0];

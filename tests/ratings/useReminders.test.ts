@@ -11,7 +11,7 @@ import { createTestPush } from '../support/subscription-services';
 it('cancels the reminder of an earlier run when its prompt is dropped before the permission is read', async () => {
   const forecast = { spotId: addTestSpot().id, predictions: [createPrediction(18)] };
   changePrompts((prompts) => addPrompts(prompts, forecast, 'selected'));
-  const push = createTestPush({ registerDevice: () => new Promise(() => undefined) });
+  const push = createTestPush({ checkPermission: () => new Promise(() => undefined) });
   renderHook(useReminders, { wrapper: createWrapper(createTestServices({ push })) });
 
   await act(async () => changePrompts(() => []));

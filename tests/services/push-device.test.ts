@@ -43,6 +43,11 @@ describe('device push service', () => {
     expect(await push.registerDevice({ shouldPrompt })).toMatchObject({ status });
   });
 
+  it('checks the permission without fetching a token', async () => {
+    await push.checkPermission({ shouldPrompt: true });
+    expect(native.getExpoPushTokenAsync).not.toHaveBeenCalled();
+  });
+
   it('creates the Android channel before it prompts', async () => {
     await push.registerDevice({ shouldPrompt: true });
     expect(native.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(

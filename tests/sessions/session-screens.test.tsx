@@ -4,6 +4,7 @@ import { sendUploads } from '@/api/uploads/upload-sender';
 import { LogScreen } from '@/sessions/components/LogScreen';
 import { RiddenBy } from '@/sessions/components/RiddenBy';
 import { SessionScreen } from '@/sessions/components/SessionScreen';
+import { setUnits } from '@/units/useUnits';
 import { signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderScreens, renderWithServices } from '../support/render';
@@ -70,6 +71,20 @@ describe('the summary', () => {
     await renderSummary({}, createSession({ wakes: [createWake({ rodeIt: true, failure: 'bow-zone' })] }));
 
     expect(screen.getByText(/^Not verified: .* ahead of a bow/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['stand-off distance', /within 92\sm of a hull/],
+    ['hidden radius', /500\sm around its start/],
+  ])('states the %s in meters for a metric rider', async (_name, text) => {
+    setUnits({ height: 'm' });
+
+    await renderSummary(
+      {},
+      createSession({ wakes: [createWake({ rodeIt: true, failure: 'stand-off-zone' })] }),
+    );
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('keeps an offline tick', async () => {
@@ -166,6 +181,18 @@ describe('the log', () => {
     renderPath('/log');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('has no empty state while a recording is interrupted', async () => {
+    await signInTestUser();
+    installFakeApi({ 'GET /sessions': createLogPage(0) });
+    recordFixes(createFixes(61));
+    await restartApp();
+
+    renderPath('/log');
+    await waitFor(() => expect(screen.queryByLabelText('Loading sessions')).toBeNull());
+
+    expect(screen.queryByText('No sessions yet')).toBeNull();
   });
 
   it('finishes an interrupted recording', async () => {

@@ -23,6 +23,7 @@ export function createTestBilling(overrides: Partial<BillingService> = {}): Bill
 export function createTestPush(overrides: Partial<PushService> = {}, launchAction?: NotificationAction) {
   const listeners = new Set<(action: NotificationAction) => void>();
   const push: PushService = {
+    checkPermission: jest.fn(async () => 'granted' as const),
     registerDevice: jest.fn(async () => ({
       status: 'registered' as const,
       token: 'ExponentPushToken[test]',

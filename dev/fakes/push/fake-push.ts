@@ -4,7 +4,13 @@ import { deepClone } from 'valtio/utils';
 import { array, mixed, object, string } from 'yup';
 import { httpClient } from '@/api/http-client';
 import { areNotificationsSuppressed } from '@/services/notification-suppression';
-import type { LocalNotification, NotificationAction, PushRegistration, PushService } from '@/services/push';
+import type {
+  LocalNotification,
+  NotificationAction,
+  NotificationPermission,
+  PushRegistration,
+  PushService,
+} from '@/services/push';
 import { createPersistedStore } from '@/storage/persisted-store';
 
 export type ShownNotification = Omit<LocalNotification, 'timeMs'>;
@@ -36,6 +42,7 @@ export const fakePushState = createPersistedStore<FakePushState>({
 const listeners = new Set<(action: NotificationAction) => void>();
 
 export const fakePush: PushService = {
+  checkPermission,
   registerDevice,
   async scheduleNotification(notification) {
     if (!fakePushState.token) return;
@@ -84,6 +91,11 @@ async function registerDevice({ shouldPrompt }: { shouldPrompt: boolean }): Prom
   if (shouldPrompt) fakePushState.token ??= `ExponentPushToken[${randomUUID()}]`;
   if (!fakePushState.token) return { status: 'undetermined' };
   return response ? { status: 'registered', token: fakePushState.token } : { status: 'unavailable' };
+}
+
+async function checkPermission(options: { shouldPrompt: boolean }): Promise<NotificationPermission> {
+  const { status } = await registerDevice(options);
+  return status === 'registered' || status === 'unavailable' ? 'granted' : status;
 }
 
 function removeScheduled(id: string): void {

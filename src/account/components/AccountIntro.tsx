@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/ui/Text';
 import { WakeIllustration } from '@/ui/WakeIllustration';
 
-/** On a shorter screen the illustration would push the form under the keyboard. */
+/** On a shorter screen, or with larger text, the illustration would push the form under the keyboard. */
 const MIN_ILLUSTRATED_HEIGHT = 700;
 
 export function AccountIntro({ title, message }: { title: string; message: string }): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.intro}>
-      {height >= MIN_ILLUSTRATED_HEIGHT && <WakeIllustration height={132} />}
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <WakeIllustration height={132} />}
       <Text role="heading" variant="title">
         {title}
       </Text>

@@ -15,7 +15,7 @@ export function AccountSummary({ handle, subtitle }: { handle: string; subtitle:
         </Text>
       </View>
       <View style={styles.text}>
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
           {handle}
         </Text>
         <Text color="labelSecondary">{subtitle}</Text>

@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { signInSchema, signUpSchema } from '@/account/credential-schemas';
 import { type Credentials, signIn, signUp, useAccount } from '@/account/hooks/useAccount';
 import { toApiError } from '@/api/api-error';
+import { useServices } from '@/services/services';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { leaveScreen } from '@/ui/leave-screen';
@@ -15,6 +16,7 @@ const HANDLE_HINT = 'Other riders see it only on sessions you make public.';
 const PASSWORD_HINT = 'At least 8 characters. We don’t ask for your email, so there is no password reset.';
 
 export function CredentialsForm({ isNewAccount }: { isNewAccount: boolean }): ReactElement {
+  const { haptics } = useServices();
   const passwordRef = useRef<TextInput>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [formError, setFormError] = useState<string | null>(null);
@@ -35,7 +37,9 @@ export function CredentialsForm({ isNewAccount }: { isNewAccount: boolean }): Re
       setFormError(null);
       try {
         await (isNewAccount ? signUp(credentials) : signIn(credentials));
+        haptics.playEffect('success');
       } catch (error) {
+        haptics.playEffect('warning');
         const { message, fieldErrors } = toApiError(error);
         if (fieldErrors.handle || fieldErrors.password) setErrors(fieldErrors);
         else setFormError(message);

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { subscribeKey } from 'valtio/utils';
 import { queryClient } from '@/api/query-client';
 import { sessionState } from '@/api/session';
@@ -8,6 +8,7 @@ import { startUploadRetries } from '@/api/uploads/upload-sender';
 import { useOverflowSpots } from '@/spots/hooks/useSpots';
 import { requestSpotSync } from '@/spots/sync/spot-sync';
 import { MINUTE_MS } from '@/time/durations';
+import type { LabeledAction } from '@/ui/Banner';
 import { showToast } from '@/ui/Toast';
 import { useAccount, useIsSessionRevoked } from './useAccount';
 
@@ -17,6 +18,11 @@ export function useAccountEffects(): void {
   const userId = useAccount()?.id;
   const isRevoked = useIsSessionRevoked();
   const hasOverflow = useOverflowSpots().length > 0;
+  const pathname = usePathname();
+  // Settings states both conditions in its own cards, where a toast would repeat them.
+  const showNotice = useEffectEvent((message: string, action: LabeledAction) => {
+    if (pathname !== '/settings') showToast(message, action);
+  });
 
   useEffect(startUploadRetries, []);
   useEffect(() => subscribeKey(sessionState, 'session', () => void queryClient.invalidateQueries()), []);
@@ -34,7 +40,7 @@ export function useAccountEffects(): void {
 
   useEffect(() => {
     if (!isRevoked) return;
-    showToast('You were signed out. Your spots are still here.', {
+    showNotice('You were signed out. Your spots are still here.', {
       label: 'Sign in',
       onPress: () => router.push('/sign-in'),
     });
@@ -42,7 +48,7 @@ export function useAccountEffects(): void {
 
   useEffect(() => {
     if (!hasOverflow) return;
-    showToast('Some spots don’t fit in your account.', {
+    showNotice('Some spots don’t fit in your account.', {
       label: 'Choose',
       onPress: () => router.push('/settings/choose-spots'),
     });

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { QuietHoursSheet } from './QuietHoursSheet';
 import { SnoozeSheet } from './SnoozeSheet';
 import { Stepper } from './Stepper';
@@ -13,6 +14,8 @@ import { Stepper } from './Stepper';
 /** The settings that hold alerts back: quiet hours, daily limit and snooze. */
 export function AlertLimits({ rule }: { rule: AlertRule }): ReactElement {
   const nowMs = useNow(MINUTE_MS);
+  const isNarrow = useIsNarrow();
+  const quietHours = formatQuietHours(rule);
   const [openSheet, setOpenSheet] = useState<'quiet-hours' | 'snooze' | null>(null);
   const snoozeEndMs = getSnoozeEndMs(rule, nowMs);
   const closeSheet = (): void => setOpenSheet(null);
@@ -21,7 +24,8 @@ export function AlertLimits({ rule }: { rule: AlertRule }): ReactElement {
       <ListGroup>
         <ListRow
           title="Quiet hours"
-          value={formatQuietHours(rule)}
+          value={isNarrow ? undefined : quietHours}
+          subtitle={isNarrow ? quietHours : undefined}
           onPress={() => setOpenSheet('quiet-hours')}
         />
         <ListRow

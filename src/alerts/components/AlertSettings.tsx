@@ -45,7 +45,13 @@ export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
     return (
       <>
         <ListGroup>
-          <SwitchRow title="Alerts" value={false} disabled onValueChange={setEnabled} />
+          <SwitchRow
+            title="Alerts"
+            subtitle="Not available at this spot"
+            value={false}
+            disabled
+            onValueChange={setEnabled}
+          />
         </ListGroup>
         <EmptyState
           icon="bellOff"

@@ -7,6 +7,8 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 
 interface LeadPickerProps {
   leadMins: number[];
@@ -16,6 +18,8 @@ interface LeadPickerProps {
 export function LeadPicker({ leadMins, onChange }: LeadPickerProps): ReactElement {
   const theme = useTheme();
   const { haptics } = useServices();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
 
   function toggleLead(toggledMin: number): void {
     const nextLeadMins = LEAD_MINUTES.filter((leadMin) =>
@@ -39,7 +43,11 @@ export function LeadPicker({ leadMins, onChange }: LeadPickerProps): ReactElemen
             role="checkbox"
             aria-checked={isSelected}
             aria-label={`${leadMin} minutes before`}
-            style={[styles.chip, { backgroundColor: isSelected ? theme.accent : theme.surfaceRaised }]}
+            style={[
+              styles.chip,
+              (isNarrow || isLargeText) && styles.wideChip,
+              { backgroundColor: isSelected ? theme.accent : theme.surfaceRaised },
+            ]}
             onPress={() => toggleLead(leadMin)}
           >
             <Text weight="semibold" color={isSelected ? 'onAccent' : 'label'}>
@@ -53,13 +61,14 @@ export function LeadPicker({ leadMins, onChange }: LeadPickerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 3,
+    paddingHorizontal: 6,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  wideChip: { minWidth: '30%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { setShipMuted, useMutedShips } from '@/alerts/hooks/useAlerts';
+import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
@@ -9,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { formatVesselName } from '@/vessels/vessel-labels';
 
 export function MutedShipList(): ReactElement {
+  const { haptics } = useServices();
   const ships = useMutedShips();
   if (ships.length === 0) {
     return (
@@ -32,7 +34,10 @@ export function MutedShipList(): ReactElement {
               label="Unmute"
               aria-label={`Unmute ${formatVesselName(ship.name)}`}
               style={styles.unmute}
-              onPress={() => setShipMuted(ship, false)}
+              onPress={() => {
+                haptics.playEffect('selection');
+                setShipMuted(ship, false);
+              }}
             />
           }
         />

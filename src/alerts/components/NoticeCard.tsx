@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import type { LabeledAction } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -19,16 +20,18 @@ export interface Notice {
 export function NoticeCard({ icon, color = 'warning', title, message, action }: Notice): ReactElement {
   const theme = useTheme();
   return (
-    <Card style={[styles.card, { borderColor: applyOpacity(theme[color], 0.35) }]}>
-      <View accessible role="status" style={styles.row}>
-        <Icon name={icon} color={color} />
-        <View style={styles.text}>
-          <Text variant="row">{title}</Text>
-          <Text color="labelSecondary">{message}</Text>
+    <Animated.View entering={FadeIn}>
+      <Card style={[styles.card, { borderColor: applyOpacity(theme[color], 0.35) }]}>
+        <View accessible role="status" style={styles.row}>
+          <Icon name={icon} color={color} />
+          <View style={styles.text}>
+            <Text variant="row">{title}</Text>
+            <Text color="labelSecondary">{message}</Text>
+          </View>
         </View>
-      </View>
-      {action && <Button isCompact label={action.label} onPress={action.onPress} />}
-    </Card>
+        {action && <Button isCompact label={action.label} onPress={action.onPress} />}
+      </Card>
+    </Animated.View>
   );
 }
 

@@ -20,12 +20,13 @@ const DURATIONS = [
 ];
 
 export function SnoozeSheet({ rule, onClose }: { rule: AlertRule; onClose: () => void }): ReactElement {
-  const { TimePicker } = useServices();
+  const { haptics, TimePicker } = useServices();
   const nowMs = useNow(5 * SECOND_MS);
   const [timeOfDay, setTimeOfDay] = useState('07:00');
   const customEndMs = getNextOccurrenceMs(timeOfDay, getDeviceTimeZone(), nowMs);
 
   function applySnooze(untilMs: number | null): void {
+    haptics.playEffect('selection');
     snoozeSpot(rule.spotId, untilMs);
     onClose();
   }

@@ -5,7 +5,6 @@ import { updateSpot } from '@/spots/hooks/useSpots';
 import { DEFAULT_FILTERS, type Spot, type SpotFilters } from '@/spots/spot';
 import { useTideDescription } from '@/tides/hooks/useTides';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -33,14 +32,12 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
         dimmed, but is never the headline or an alert.
       </Text>
       <Section title="Ships heading">
-        <Card style={styles.direction}>
-          <SegmentedControl
-            label="Ships heading"
-            options={DIRECTIONS}
-            value={filters.direction}
-            onChange={(direction) => updateFilters({ direction })}
-          />
-        </Card>
+        <SegmentedControl
+          label="Ships heading"
+          options={DIRECTIONS}
+          value={filters.direction}
+          onChange={(direction) => updateFilters({ direction })}
+        />
       </Section>
       <ListGroup>
         <SwitchRow
@@ -72,5 +69,4 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { marginHorizontal: 4 },
-  direction: { padding: 8 },
 });

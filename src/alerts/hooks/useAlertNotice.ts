@@ -22,7 +22,7 @@ const NOTICES = {
   lapsed: {
     icon: 'bellOff',
     title: 'Alerts are paused',
-    message: 'Your plan has ended. These settings are kept, and alerts resume when you renew.',
+    message: 'Your plan has ended. Renew it, and alerts resume with these settings.',
     action: { label: 'Renew', onPress: openPaywall },
   },
   notificationsOff: {

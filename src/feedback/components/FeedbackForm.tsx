@@ -10,8 +10,8 @@ import {
   submitFeedback,
 } from '@/feedback/hooks/useFeedback';
 import type { Coordinate } from '@/geometry/coordinates';
+import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { TextField } from '@/ui/TextField';
 import { LocationField } from './LocationField';
@@ -39,6 +39,7 @@ interface FeedbackFormProps {
 }
 
 export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps): ReactElement {
+  const { haptics } = useServices();
   const form = useFormik<FeedbackValues>({
     initialValues: {
       topic: initialLocation ? 'coverage' : 'general',
@@ -49,7 +50,9 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
     async onSubmit({ topic, text, location }, { setFieldError }) {
       try {
         onSubmitted(await submitFeedback({ topic, text, ...location }));
+        haptics.playEffect('success');
       } catch (error) {
+        haptics.playEffect('warning');
         setFieldError('text', toApiError(error).message);
       }
     },
@@ -59,14 +62,12 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
 
   return (
     <>
-      <Card style={styles.topic}>
-        <SegmentedControl
-          label="Topic"
-          options={TOPICS}
-          value={topic}
-          onChange={(value) => form.setFieldValue('topic', value)}
-        />
-      </Card>
+      <SegmentedControl
+        label="Topic"
+        options={TOPICS}
+        value={topic}
+        onChange={(value) => form.setFieldValue('topic', value)}
+      />
       <TextField
         multiline
         label="Message"
@@ -86,6 +87,5 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
 }
 
 const styles = StyleSheet.create({
-  topic: { padding: 8 },
   submit: { marginTop: 8 },
 });

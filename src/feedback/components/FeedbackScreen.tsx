@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { parseCoordinate } from '@/spots/parse-coordinate';
 import { EmptyState } from '@/ui/EmptyState';
 import { leaveScreen } from '@/ui/leave-screen';
@@ -15,7 +17,7 @@ const CONFIRMATIONS = {
   waiting: {
     icon: 'upload',
     title: 'Saved to send later',
-    message: 'We can’t reach Wakefront right now. Your message goes out by itself as soon as we can.',
+    message: 'Your message goes out by itself as soon as Wakefront can be reached.',
   },
 } as const;
 
@@ -25,13 +27,19 @@ export function FeedbackScreen(): ReactElement {
   return (
     <Screen title="Feedback">
       {outcome ? (
-        <EmptyState
-          {...CONFIRMATIONS[outcome]}
-          action={{ label: 'Done', onPress: () => leaveScreen('/settings') }}
-        />
+        <Animated.View entering={FadeIn} style={styles.confirmation}>
+          <EmptyState
+            {...CONFIRMATIONS[outcome]}
+            action={{ label: 'Done', onPress: () => leaveScreen('/settings') }}
+          />
+        </Animated.View>
       ) : (
         <FeedbackForm initialLocation={parseCoordinate({ lat, lon })} onSubmitted={setOutcome} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: { flexGrow: 1 },
+});

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Coordinate, formatCoordinate } from '@/geometry/coordinates';
 import { useServices } from '@/services/services';
 import { useSelectedSpot } from '@/spots/hooks/useSpots';
@@ -39,6 +39,7 @@ export function LocationField({ value, onChange }: LocationFieldProps): ReactEle
                 icon="clear"
                 iconColor="labelSecondary"
                 label="Remove location"
+                style={styles.remove}
                 onPress={() => onChange(null)}
               />
             }
@@ -79,3 +80,8 @@ export function LocationField({ value, onChange }: LocationFieldProps): ReactEle
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the row's padding.
+  remove: { marginVertical: -8, marginRight: -10 },
+});

@@ -16,7 +16,7 @@ export function GatePage({ children }: { children: ReactNode }): ReactElement {
     <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={usePageStyle()}>
       <View style={styles.header}>
         <RoundButton icon="close" label="Close on-water mode" onPress={() => leaveScreen('/')} />
-        <Text variant="row" weight="bold">
+        <Text variant="row" weight="bold" align="center" style={styles.title}>
           On the water
         </Text>
         <RoundButton
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: 8,
   },
+  title: { flex: 1 },
 });

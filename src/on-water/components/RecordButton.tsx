@@ -15,6 +15,7 @@ async function endRide(): Promise<void> {
 }
 
 function EndButton({ startedAtMs }: { startedAtMs: number }): ReactElement {
+  const { haptics } = useServices();
   const elapsed = formatStopwatch(useNow(SECOND_MS) - startedAtMs);
   return (
     <RideButton
@@ -22,7 +23,10 @@ function EndButton({ startedAtMs }: { startedAtMs: number }): ReactElement {
       iconColor="danger"
       label="End"
       text={`End · ${elapsed}`}
-      onPress={() => void endRide()}
+      onPress={() => {
+        haptics.playEffect('success');
+        void endRide();
+      }}
     />
   );
 }

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
+import { useServices } from '@/services/services';
 import { useRecording } from '@/sessions/hooks/useRecording';
 import { leaveScreen } from '@/ui/leave-screen';
 import { RecordButton } from './RecordButton';
 import { RideButton } from './RideButton';
 
 export function RideActions(): ReactElement {
+  const { haptics } = useServices();
   const { isNight } = usePlotterSettings();
   const { status } = useRecording();
   return (
@@ -21,7 +23,10 @@ export function RideActions(): ReactElement {
         label="Night mode"
         role="switch"
         aria-checked={isNight}
-        onPress={toggleNightMode}
+        onPress={() => {
+          haptics.playEffect('selection');
+          toggleNightMode();
+        }}
       />
     </View>
   );

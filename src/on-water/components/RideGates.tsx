@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useLocationPermission } from '@/on-water/hooks/useLocationPermission';
 import { useServices } from '@/services/services';
@@ -7,9 +6,7 @@ import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
 import { SafetyCard } from './SafetyCard';
-
-const LOCATION_REASON =
-  'On-water mode uses your precise location to show your boat, time each wake and warn you before you enter a ship’s keep-out zone.';
+import { SubscriptionGate } from './SubscriptionGate';
 
 /** Shows the first step that is still open: subscription, location, then the safety card. */
 export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement {
@@ -19,23 +16,14 @@ export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement 
   const { status, requestPermission } = useLocationPermission();
 
   // A ride that is resumed after the app was closed is still the same ride.
-  if (!isSubscribed && recording.status !== 'recording') {
-    return (
-      <EmptyState
-        icon="lock"
-        title={isLapsed ? 'Your subscription has ended' : 'Meet the wake from your boat'}
-        message="Subscribers see where and when each wake reaches them, how big it is, and a warning before they enter a ship’s keep-out zone."
-        action={{ label: 'See plans', onPress: () => router.push('/paywall') }}
-      />
-    );
-  }
+  if (!isSubscribed && recording.status !== 'recording') return <SubscriptionGate isLapsed={isLapsed} />;
   if (status === null) return <Skeleton height={280} />;
   if (status === 'undetermined') {
     return (
       <EmptyState
         icon="location"
         title="Where’s your boat?"
-        message={LOCATION_REASON}
+        message="On-water mode uses your precise location to show your boat, time each wake and warn you before you enter a ship’s keep-out zone."
         action={{ label: 'Continue', onPress: requestPermission }}
       />
     );
@@ -46,7 +34,7 @@ export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement 
         icon="locationOff"
         color="warning"
         title="Location is off"
-        message={`${LOCATION_REASON} Allow it for Wakefront in Settings.`}
+        message="Allow precise location for Wakefront in Settings, so that it can time wakes and warn you about ships."
         action={{ label: 'Open Settings', onPress: () => void dialogs.openAppSettings() }}
       />
     );

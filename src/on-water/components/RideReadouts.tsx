@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getVectorLength } from '@/on-water/geometry/vectors';
-import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
 import type { Situation } from '@/on-water/situation';
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { Text } from '@/ui/Text';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
+import { MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 interface ReadoutProps {
   label: string;
@@ -18,7 +19,13 @@ function Readout({ label, reading }: ReadoutProps): ReactElement {
   const spokenValue = reading ? `${reading.value} ${reading.unit}`.trim() : 'none';
   return (
     <View accessible role="group" aria-label={`${label}: ${spokenValue}`} style={styles.readout}>
-      <Text variant="caption" color="labelSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        color="labelSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}
+      >
         {label}
       </Text>
       <Text
@@ -26,6 +33,7 @@ function Readout({ label, reading }: ReadoutProps): ReactElement {
         weight="extraBold"
         color={reading ? 'label' : 'labelTertiary'}
         isTabular
+        maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
@@ -58,7 +66,7 @@ export function RideReadouts({ situation }: { situation: Situation | null }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 4 },
+  row: { flexDirection: 'row', gap: 6 },
   readout: { flex: 1 },
   unit: { letterSpacing: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Contact } from '@/on-water/geometry/contacts';
 import type { RideState } from '@/on-water/ride/ride-monitor';
 import { isPositionLost } from '@/on-water/warnings/hold-warnings';
@@ -11,9 +11,12 @@ import type { UnitFormat } from '@/units/measurements';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
-import { DataWarningBanner, ZoneWarningBanner } from './WarningBanner';
+import { DataWarningBanner, MergedDataWarningBanner, ZoneWarningBanner } from './WarningBanner';
 
+/** An older fix has its age shown in minutes. */
 const MAX_AGE_IN_SECONDS_S = 100;
+/** On a shorter screen, a banner for each data warning would cover the boat and push the controls off. */
+const MIN_HEIGHT_FOR_SEPARATE_BANNERS = 700;
 
 interface Headline {
   title: string;
@@ -41,7 +44,7 @@ function getHeadline({ situation, hasTraffic, warnings }: RideState, format: Uni
   // Without sound data, an empty plotter must not read as empty water.
   if (warnings.dataWarnings.length > 0) return null;
   if (!situation)
-    return { title: 'Finding your position…', detail: 'No warnings yet. Needs Precise Location.' };
+    return { title: 'Finding your position…', detail: 'No warnings yet. Keep Precise Location on.' };
   if (!hasTraffic) return { title: 'Looking for ships…', detail: 'No warnings until they load' };
   return { title: 'No tracked ships nearby', detail: 'Keep a lookout: not every boat shows' };
 }
@@ -50,12 +53,20 @@ function getHeadline({ situation, hasTraffic, warnings }: RideState, format: Uni
 export function RideStatus({ ride }: { ride: RideState }): ReactElement {
   const headline = getHeadline(ride, useUnitFormat());
   const { zoneWarning, otherShipCount, dataWarnings } = ride.warnings;
+  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_SEPARATE_BANNERS;
+  const shouldMergeBanners = isShort && dataWarnings.length > 1;
   return (
     <View style={styles.stack}>
       {zoneWarning && <ZoneWarningBanner warning={zoneWarning} otherShipCount={otherShipCount} />}
       {!zoneWarning && headline && (
         <FloatingSurface accessible style={styles.card}>
-          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}
+          >
             {headline.title}
           </Text>
           <Text color="labelSecondary" isTabular maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
@@ -63,9 +74,11 @@ export function RideStatus({ ride }: { ride: RideState }): ReactElement {
           </Text>
         </FloatingSurface>
       )}
-      {dataWarnings.map((warning) => (
-        <DataWarningBanner key={warning.kind} warning={warning} />
-      ))}
+      {shouldMergeBanners ? (
+        <MergedDataWarningBanner warnings={dataWarnings} />
+      ) : (
+        dataWarnings.map((warning) => <DataWarningBanner key={warning.kind} warning={warning} />)
+      )}
     </View>
   );
 }

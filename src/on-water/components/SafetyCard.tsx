@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SECURITY_DISTANCE_TEXTS } from '@/safety/safety-distances';
 import { SafetyRules } from '@/safety/SafetyRules';
-import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { Text } from '@/ui/Text';
-import { RIDE_TOUCH_SIZE } from './ride-metrics';
+import { useUnits } from '@/units/useUnits';
+import { GateLayout } from './GateLayout';
 
 export function SafetyCard({ onAcknowledge }: { onAcknowledge: () => void }): ReactElement {
+  const securityDistance = SECURITY_DISTANCE_TEXTS[useUnits().height];
   return (
-    <>
-      <Text role="heading" variant="title" style={styles.title}>
-        Before you head out
-      </Text>
+    <GateLayout title="Before you head out" action={{ label: 'I’ll keep clear', onPress: onAcknowledge }}>
       <SafetyRules />
       <ListGroup>
         <ListRow
           icon="shield"
           title="Keep outside dashed rings"
-          subtitle="Ferries, cruise ships and tankers can have a legal security zone, commonly 500&nbsp;yd."
+          subtitle={`Ferries, cruise ships and tankers can have a legal security zone, commonly ${securityDistance}.`}
         />
         <ListRow
           icon="eye"
@@ -26,14 +23,6 @@ export function SafetyCard({ onAcknowledge }: { onAcknowledge: () => void }): Re
           subtitle="Not every boat or tow is tracked. Warnings work only while this screen is open. Turn the volume up."
         />
       </ListGroup>
-      <View style={styles.spacer} />
-      <Button label="I’ll keep clear" onPress={onAcknowledge} style={styles.button} />
-    </>
+    </GateLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { marginTop: 8, marginHorizontal: 4 },
-  spacer: { flexGrow: 1 },
-  button: { minHeight: RIDE_TOUCH_SIZE },
-});

@@ -7,6 +7,7 @@ import {
   toggleCourseUp,
   usePlotterSettings,
 } from '@/on-water/hooks/usePlotterSettings';
+import { useServices } from '@/services/services';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Icon } from '@/ui/Icon';
 import { RoundButton } from '@/ui/RoundButton';
@@ -16,7 +17,19 @@ import { RIDE_TOUCH_SIZE } from './ride-metrics';
 
 /** Orientation and zoom. They are buttons, because a pinch fails with one wet hand. */
 export function ViewControls(): ReactElement {
+  const { haptics } = useServices();
   const { isCourseUp, zoomLevel } = usePlotterSettings();
+
+  function toggleOrientation(): void {
+    haptics.playEffect('selection');
+    toggleCourseUp();
+  }
+
+  function stepZoom(step: 1 | -1): void {
+    haptics.playEffect('selection');
+    changeZoomLevel(step);
+  }
+
   return (
     <View style={styles.controls}>
       <FloatingSurface style={styles.round}>
@@ -24,10 +37,11 @@ export function ViewControls(): ReactElement {
           role="switch"
           aria-label="Course up"
           aria-checked={isCourseUp}
-          onPress={toggleCourseUp}
+          onPress={toggleOrientation}
           style={styles.orientation}
         >
           <Icon name={isCourseUp ? 'direction' : 'compass'} size={20} />
+          {/* The caption is part of the icon, and already spans its fixed circle. */}
           <Text variant="caption" allowFontScaling={false}>
             {isCourseUp ? 'C up' : 'N up'}
           </Text>
@@ -39,7 +53,7 @@ export function ViewControls(): ReactElement {
         variant="floating"
         size={RIDE_TOUCH_SIZE}
         disabled={zoomLevel === MAX_ZOOM_LEVEL}
-        onPress={() => changeZoomLevel(1)}
+        onPress={() => stepZoom(1)}
       />
       <RoundButton
         icon="remove"
@@ -47,7 +61,7 @@ export function ViewControls(): ReactElement {
         variant="floating"
         size={RIDE_TOUCH_SIZE}
         disabled={zoomLevel === MIN_ZOOM_LEVEL}
-        onPress={() => changeZoomLevel(-1)}
+        onPress={() => stepZoom(-1)}
       />
     </View>
   );

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrow } from '@/on-water/hooks/useIsNarrow';
 import type { DataWarning, ZoneWarning } from '@/on-water/warnings/find-warnings';
 import {
   DATA_WARNING_TEXTS,
   getZoneWarningDetail,
   getZoneWarningTitle,
 } from '@/on-water/warnings/warning-text';
+import { joinDetails } from '@/sessions/session-text';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/icons';
-import { RADII } from '@/ui/metrics';
+import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 const DATA_WARNING_ICONS: Record<DataWarning['kind'], IconName> = {
@@ -72,9 +73,22 @@ export function DataWarningBanner({ warning }: { warning: DataWarning }): ReactE
   );
 }
 
+/** Lists the titles of several data warnings in the height of one banner. */
+export function MergedDataWarningBanner({ warnings }: { warnings: DataWarning[] }): ReactElement {
+  const theme = useTheme();
+  return (
+    <View accessible role="alert" style={[styles.banner, styles.data, { backgroundColor: theme.warning }]}>
+      <Icon name="warning" size={26} color="onAccent" />
+      <Text weight="bold" color="onAccent" maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE} style={styles.text}>
+        {joinDetails(warnings.map(({ kind }) => DATA_WARNING_TEXTS[kind].title))}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center' },
   zone: { minHeight: HEADLINE_MIN_HEIGHT, paddingVertical: 10, gap: 12, borderRadius: RADII.floatingCard },
-  data: { paddingVertical: 6, paddingLeft: 20, gap: 16, borderRadius: RADII.card },
+  data: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6, paddingLeft: 20, gap: 16, borderRadius: RADII.card },
   text: { flex: 1 },
 });

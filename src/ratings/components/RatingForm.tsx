@@ -35,6 +35,7 @@ export function RatingForm({ wave, spot, nowMs }: RatingFormProps): ReactElement
   const submission = useMutation({
     mutationFn: () => submitRating(wave, spot.name, scores),
     onSuccess: () => haptics.playEffect('success'),
+    onError: () => haptics.playEffect('warning'),
   });
 
   function dismissPrompt(): void {

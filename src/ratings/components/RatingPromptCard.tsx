@@ -14,11 +14,13 @@ import { Button } from '@/ui/Button';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 
 const CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Asks about the latest wave that has passed, at any spot or at `spotId`. Renders nothing if there is none. */
 export function RatingPromptCard({ spotId }: { spotId?: string }): ReactElement | null {
+  const isLargeText = useIsLargeText();
   const nowMs = useNow(CHECK_INTERVAL_MS);
   const ratedIds = useRatings().map((rating) => rating.predictionId);
   const duePrompts = usePrompts().filter(
@@ -33,8 +35,8 @@ export function RatingPromptCard({ spotId }: { spotId?: string }): ReactElement 
 
   return (
     <Animated.View entering={FadeInDown}>
-      <FloatingSurface style={styles.card}>
-        <View style={styles.text}>
+      <FloatingSurface style={[styles.card, isLargeText && styles.wrapped]}>
+        <View style={isLargeText ? styles.fullWidthText : styles.text}>
           <Text variant="row">How was the wave?</Text>
           <Text color="labelSecondary" numberOfLines={1}>
             {formatDayAndTime(prompt.arrivalTimeMs, getTimeZone(spot), nowMs)} ·{' '}
@@ -44,6 +46,7 @@ export function RatingPromptCard({ spotId }: { spotId?: string }): ReactElement 
         <Button
           isCompact
           label="Rate"
+          style={isLargeText && styles.wideButton}
           onPress={() => router.push({ pathname: '/rate/[id]', params: { id: prompt.predictionId } })}
         />
         <RoundButton
@@ -61,4 +64,7 @@ export function RatingPromptCard({ spotId }: { spotId?: string }): ReactElement 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, paddingVertical: 10 },
   text: { flex: 1, marginRight: 8 },
+  wrapped: { flexWrap: 'wrap', rowGap: 8 },
+  fullWidthText: { width: '100%', paddingRight: 12 },
+  wideButton: { flex: 1 },
 });

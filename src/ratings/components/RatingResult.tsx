@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
 import type { Rating } from '@/ratings/hooks/useRatings';
 import { describeCorrectionChange, SCORE_SCALES } from '@/ratings/rating-text';
@@ -14,7 +15,7 @@ import { ReminderSwitch } from './ReminderSwitch';
 
 export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): ReactElement {
   return (
-    <>
+    <Animated.View entering={FadeIn} style={styles.page}>
       {'correction' in rating ? (
         <EmptyState
           icon="checkCircle"
@@ -42,11 +43,12 @@ export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): 
         <ReminderSwitch />
       </ListGroup>
       <Button label="Done" onPress={() => leaveScreen('/')} />
-    </>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: 12 },
   scores: { flexDirection: 'row' },
   score: { flex: 1, alignItems: 'center', gap: 8 },
 });

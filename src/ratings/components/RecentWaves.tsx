@@ -20,6 +20,7 @@ import { RADII } from '@/ui/metrics';
 import { Section } from '@/ui/Section';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { WaveRow } from './WaveRow';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -30,12 +31,13 @@ function openRating(spotId: string, prediction: Prediction): void {
 }
 
 function RatingScore({ rating }: { rating: Rating }): ReactElement {
+  const align = useIsLargeText() ? undefined : 'right';
   return (
     <View accessible>
-      <Text variant="row" align="right" isTabular>
+      <Text variant="row" align={align} isTabular>
         {formatMeanScore(rating)}
       </Text>
-      <Text variant="footnote" color="labelSecondary" align="right">
+      <Text variant="footnote" color="labelSecondary" align={align}>
         {'correction' in rating ? 'Your rating' : 'Not sent yet'}
       </Text>
     </View>
@@ -101,12 +103,9 @@ export function RecentWaves({ spot }: { spot: Spot }): ReactElement {
           />
         )}
         {rows.length === 0 && error && (
-          <ListRow
-            title="Recent waves didn’t load"
-            subtitle={toApiError(error).message}
-            trailing={<Button isCompact variant="secondary" label="Retry" onPress={() => refetch()} />}
-          />
+          <ListRow title="Recent waves didn’t load" subtitle={toApiError(error).message} />
         )}
+        {rows.length === 0 && error && <Button variant="plain" label="Retry" onPress={() => refetch()} />}
       </ListGroup>
     </Section>
   );

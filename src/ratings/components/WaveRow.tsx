@@ -5,6 +5,7 @@ import type { Wave } from '@/ratings/wave';
 import type { Spot } from '@/spots/spot';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 
 interface WaveRowProps {
@@ -16,19 +17,19 @@ interface WaveRowProps {
 
 /** A past wave as it was forecast. */
 export function WaveRow({ wave, spot, nowMs, trailing }: WaveRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { formatHeight } = useUnitFormat();
   return (
     <View style={styles.row}>
       <QualityBadge quality={wave.predictedQuality} />
       <View style={styles.text}>
-        <Text variant="row" numberOfLines={1}>
-          {wave.vesselName}
-        </Text>
+        <Text variant="row">{wave.vesselName}</Text>
         <Text color="labelSecondary">
           {formatDayAndTime(wave.arrivalTimeMs, getTimeZone(spot), nowMs)} · {formatHeight(wave.heightM).text}
         </Text>
+        {isLargeText && trailing && <View style={styles.stacked}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
     </View>
   );
 }
@@ -36,4 +37,5 @@ export function WaveRow({ wave, spot, nowMs, trailing }: WaveRowProps): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
   text: { flex: 1 },
+  stacked: { marginTop: 8, alignItems: 'flex-start' },
 });

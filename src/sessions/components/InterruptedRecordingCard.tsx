@@ -50,6 +50,6 @@ export function InterruptedRecordingCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { padding: 16, gap: 12 },
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
 });

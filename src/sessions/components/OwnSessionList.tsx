@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/client';
 import { useUploadsOfKind } from '@/api/uploads/upload-queue';
+import { useRecording } from '@/sessions/hooks/useRecording';
 import { useLog } from '@/sessions/hooks/useSessionLists';
 import { formatElapsedTime } from '@/sessions/session-text';
 import { deletionUpload, sessionUpload } from '@/sessions/session-uploads';
@@ -32,6 +33,7 @@ function LogTotals({ totals }: { totals: Schemas['SessionTotals'] }): ReactEleme
 
 export function OwnSessionList({ userId }: { userId: string }): ReactElement {
   const query = useLog(userId);
+  const isInterrupted = useRecording().status === 'interrupted';
   const deletedIds = useUploadsOfKind(deletionUpload).map(({ payload }) => payload.sessionId);
   const pages = query.data?.pages ?? [];
   const sessions = pages.flatMap((page) => page.sessions).filter(({ id }) => !deletedIds.includes(id));
@@ -59,7 +61,7 @@ export function OwnSessionList({ userId }: { userId: string }): ReactElement {
         </>
       }
       emptyState={
-        uploads.length > 0 ? null : (
+        uploads.length > 0 || isInterrupted ? null : (
           <EmptyState
             icon="wave"
             title="No sessions yet"

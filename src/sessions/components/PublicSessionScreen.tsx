@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { isNotFoundError } from '@/api/api-error';
 import { requestApi, type Schemas } from '@/api/client';
+import { formatSessionTitle } from '@/sessions/session-text';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { useRowLimit } from '@/ui/useRowLimit';
@@ -32,7 +33,7 @@ export function PublicSessionScreen(): ReactElement {
 function PublicSummary({ session }: { session: Schemas['PublicSession'] }): ReactElement {
   const rowLimit = useRowLimit(INITIAL_WAKE_ROW_COUNT);
   return (
-    <SummaryPage track={decodeTrackShapes(session)}>
+    <SummaryPage title={formatSessionTitle(session)} track={decodeTrackShapes(session)}>
       <SummaryHeader session={session} riderHandle={session.handle} />
       <Section footer="The start and end of a public session are left out of its map and numbers.">
         {session.wakes.length > 0 && (

@@ -7,15 +7,21 @@ import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { showToast } from '@/ui/Toast';
+import type { UnitFormat } from '@/units/measurements';
+import { useUnitFormat } from '@/units/useUnits';
 
-function describeVisibility({ isHidden, hasPublicTrack }: OwnSession): string {
+/** The server removes at least this radius around each end of a public track. */
+const HIDDEN_RADIUS_M = 500;
+
+function describeVisibility({ isHidden, hasPublicTrack }: OwnSession, { formatLength }: UnitFormat): string {
   if (isHidden) return 'Wakefront has removed this session from the Public list.';
   if (!hasPublicTrack)
     return 'This session stayed too close to its start and end to share without giving them away.';
-  return 'Anyone can see a public session and your handle. The 500 m around its start and end stay hidden.';
+  return `Anyone can see a public session and your handle. The ${formatLength(HIDDEN_RADIUS_M).text} around its start and end stay hidden.`;
 }
 
 export function PublicSwitch({ session }: { session: OwnSession }): ReactElement {
+  const units = useUnitFormat();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (isPublic: boolean) => setSessionPublic(session.id, isPublic),
     onError: (error, isPublic) =>
@@ -23,7 +29,7 @@ export function PublicSwitch({ session }: { session: OwnSession }): ReactElement
   });
   const canPublish = session.hasPublicTrack && !session.isHidden;
   return (
-    <Section footer={describeVisibility(session)}>
+    <Section footer={describeVisibility(session, units)}>
       <ListGroup>
         <SwitchRow
           title="Public"

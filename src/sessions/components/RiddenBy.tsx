@@ -25,6 +25,6 @@ export function RiddenBy({ mmsi }: { mmsi: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  count: { flex: 1 },
+  row: { paddingHorizontal: 4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  count: { flexGrow: 1 },
 });

@@ -12,10 +12,11 @@ import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 import { TrackMap } from './TrackMap';
 
-const THUMBNAIL_SIZE = { width: 72, height: 72 };
+export const THUMBNAIL_SIZE = { width: 72, height: 72 };
 
 interface SessionCardProps {
   /** A session that has not uploaded has no thumbnail. */
@@ -27,12 +28,13 @@ interface SessionCardProps {
 
 export function SessionCard({ session, href, status }: SessionCardProps): ReactElement {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow(HOUR_MS);
   const { formatDistance } = useUnitFormat();
   const { thumbnailLines, durationS, distanceM } = session;
   return (
     <Touchable onPress={() => router.push(href)}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !isLargeText && styles.row]}>
         <View aria-hidden style={[styles.thumbnail, { backgroundColor: theme.water }]}>
           {thumbnailLines ? (
             <TrackMap isThumbnail lines={thumbnailLines.map(decodePolyline)} size={THUMBNAIL_SIZE} />
@@ -41,9 +43,7 @@ export function SessionCard({ session, href, status }: SessionCardProps): ReactE
           )}
         </View>
         <View style={styles.text}>
-          <Text variant="row" numberOfLines={2}>
-            {formatSessionTitle(session)}
-          </Text>
+          <Text variant="row">{formatSessionTitle(session)}</Text>
           <Text color="labelSecondary">
             {joinDetails([
               formatSessionDate(session, nowMs),
@@ -59,7 +59,8 @@ export function SessionCard({ session, href, status }: SessionCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 12, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  card: { padding: 12, gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: {
     ...THUMBNAIL_SIZE,
     borderRadius: RADII.tile,
@@ -67,5 +68,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexShrink: 1, gap: 2 },
 });

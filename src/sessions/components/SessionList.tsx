@@ -10,12 +10,9 @@ import { formatDayAndTime, getDeviceTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
 import { ErrorState } from '@/ui/ErrorState';
-import { RADII } from '@/ui/metrics';
-import { Skeleton } from '@/ui/Skeleton';
 import { useTheme } from '@/ui/theme';
 import { usePageStyle } from '@/ui/usePageStyle';
-
-const CARD_HEIGHT = 96;
+import { SessionCardSkeleton } from './SessionCardSkeleton';
 
 interface SessionListProps {
   query: PagedQuery<Schemas['SessionPage']>;
@@ -57,9 +54,9 @@ export function SessionList({
     <ErrorState title="Can’t load sessions" error={error} onRetry={refreshList} />
   ) : (
     <View accessible role="progressbar" aria-label="Loading sessions" style={styles.stack}>
-      <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
-      <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
-      <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
+      <SessionCardSkeleton />
+      <SessionCardSkeleton />
+      <SessionCardSkeleton />
     </View>
   );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { OwnSession } from '@/sessions/session';
 import { downloadTrack } from '@/sessions/session-actions';
+import { formatSessionTitle } from '@/sessions/session-text';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
@@ -17,7 +18,7 @@ export function UploadedSummary({ session }: { session: OwnSession }): ReactElem
   const { wakes, isArchiveExpired } = session;
   const rowLimit = useRowLimit(INITIAL_WAKE_ROW_COUNT);
   return (
-    <SummaryPage track={decodeTrackShapes(session)}>
+    <SummaryPage title={formatSessionTitle(session)} track={decodeTrackShapes(session)}>
       <SummaryHeader session={session} />
       <Section
         footer={

@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/client';
 import { joinDetails } from '@/sessions/session-text';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { METERS_PER_FOOT } from '@/units/conversions';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
@@ -22,6 +23,7 @@ interface WakeMetRowProps {
 
 export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElement {
   const { formatHeight, formatLength, formatDistance } = useUnitFormat();
+  const isLargeText = useIsLargeText();
   const { minDistanceFt = null } = wake;
   const details = [
     formatClockTime(Date.parse(wake.time), getTimeZone(wake)),
@@ -35,8 +37,8 @@ export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElem
   }
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <View style={styles.text}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <View style={!isLargeText && styles.text}>
           <Text variant="row">{formatVesselName(wake.vesselName, wake.vesselType)}</Text>
           <Text color="labelSecondary">{joinDetails(details)}</Text>
         </View>
@@ -50,5 +52,6 @@ export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElem
 const styles = StyleSheet.create({
   container: { paddingLeft: 16, paddingRight: 12, paddingVertical: 10, gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  column: { alignItems: 'flex-start', gap: 4 },
   text: { flex: 1 },
 });

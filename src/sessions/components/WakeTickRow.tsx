@@ -5,12 +5,13 @@ import { useIsSendingUploads } from '@/api/uploads/upload-sender';
 import { useServices } from '@/services/services';
 import type { WakeMet } from '@/sessions/session';
 import { tickWake } from '@/sessions/session-actions';
-import { FAILURE_TEXTS } from '@/sessions/session-text';
+import { describeFailure } from '@/sessions/session-text';
 import { tickUpload } from '@/sessions/session-uploads';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useUnits } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import { RideBadge } from './RideBadge';
 import { WakeMetRow } from './WakeMetRow';
@@ -18,13 +19,14 @@ import { WakeMetRow } from './WakeMetRow';
 /** A tick shows at once. VERIFIED shows only when the server has said so. */
 export function WakeTickRow({ sessionId, wake }: { sessionId: string; wake: WakeMet }): ReactElement {
   const { haptics } = useServices();
+  const { height: lengthUnit } = useUnits();
   const isSending = useIsSendingUploads();
   const waitingTick = useUploadsOfKind(tickUpload).find(
     ({ payload, refusal }) => payload.wakeId === wake.id && !refusal,
   );
   const rodeIt = waitingTick?.payload.rodeIt ?? wake.rodeIt;
   const verified = rodeIt && wake.verified;
-  const failureText = rodeIt && wake.failure && FAILURE_TEXTS[wake.failure];
+  const failureText = rodeIt && wake.failure && describeFailure(wake.failure, lengthUnit);
   const waitingText = waitingTick && !isSending && 'Saved. It uploads when you’re back online.';
   const note = failureText || waitingText;
   useAnnouncement((waitingTick && note) || undefined);

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
+import { SECURITY_DISTANCE_TEXTS } from '@/safety/safety-distances';
 import { SafetyRules } from '@/safety/SafetyRules';
+import { ZoneDiagram } from '@/safety/ZoneDiagram';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
+import { useUnits } from '@/units/useUnits';
 
 export function SafetyScreen(): ReactElement {
+  const securityDistance = SECURITY_DISTANCE_TEXTS[useUnits().height];
   return (
     <Screen title="Safety">
+      <ZoneDiagram />
       <SafetyRules />
       <Section title="Also keep in mind">
         <ListGroup>
           <ListRow
             title="Some ships need more room"
-            subtitle="Ferries, cruise ships and tankers can have a legal security zone, commonly 500 yards. Local rules always come first."
+            subtitle={`Ferries, cruise ships and tankers can have a legal security zone, commonly ${securityDistance}. Local rules always come first.`}
           />
           <ListRow
             title="Not every boat is on the chart"

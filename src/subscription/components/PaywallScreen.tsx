@@ -41,6 +41,7 @@ export function PaywallScreen(): ReactElement {
   );
   const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
   const { submitRequest, pendingRequest, notice } = usePurchase(closePaywall);
+  const hasOffer = plansQuery.isPending || plansQuery.data !== undefined;
   useEffect(() => recordUsageEvent('paywall_opened'), []);
 
   return (
@@ -56,12 +57,14 @@ export function PaywallScreen(): ReactElement {
         <View style={styles.plans}>
           <PlanPicker plansQuery={plansQuery} selectedPlanId={selectedPlanId} onSelect={setSelectedPlanId} />
         </View>
-        <Text color="labelSecondary" align="center">
-          Every plan has the same features. No&nbsp;free&nbsp;trial.
-        </Text>
+        {hasOffer && (
+          <Text color="labelSecondary" align="center">
+            Every plan has the same features. No&nbsp;free&nbsp;trial.
+          </Text>
+        )}
         {notice && <PurchaseNoticeBanner {...notice} />}
         <View>
-          {(plansQuery.isPending || plansQuery.data) && (
+          {hasOffer && (
             <Button
               label={isSubscribed ? 'Change plan' : 'Subscribe'}
               isLoading={pendingRequest !== null && pendingRequest !== 'restore'}
@@ -77,9 +80,11 @@ export function PaywallScreen(): ReactElement {
             onPress={() => submitRequest('restore')}
           />
         </View>
-        <Text variant="footnote" color="labelSecondary" align="center" style={styles.terms}>
-          {RENEWAL_TERMS}
-        </Text>
+        {hasOffer && (
+          <Text variant="footnote" color="labelSecondary" align="center" style={styles.terms}>
+            {RENEWAL_TERMS}
+          </Text>
+        )}
       </ScrollView>
       <View style={[styles.close, { top: insets.top + 8, left: insets.left + PAGE_MARGIN }]}>
         <RoundButton variant="floating" icon="close" label="Close" onPress={closePaywall} />

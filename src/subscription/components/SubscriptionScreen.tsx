@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { useAccount } from '@/account/hooks/useAccount';
 import { usePurchase } from '@/subscription/hooks/usePurchase';
 import { type Subscription, useSubscription } from '@/subscription/hooks/useSubscription';
 import { formatExpiryDate, getPlanLabel } from '@/subscription/subscription-text';
@@ -19,6 +20,10 @@ const STORE_SUBSCRIPTIONS_URL =
   Platform.OS === 'android'
     ? 'https://play.google.com/store/account/subscriptions'
     : 'https://apps.apple.com/account/subscriptions';
+
+const SIGNED_IN_FOOTER = 'A plan works on every device where you’re signed in.';
+const SIGNED_OUT_FOOTER =
+  'You don’t need an account to subscribe. Sign in to use your plan on your other devices.';
 
 interface Status {
   caption: string;
@@ -44,7 +49,7 @@ function getStatus(subscription: Subscription): Status {
       caption: `Ended ${formatExpiryDate(expiresAt)}`,
       color: 'warning',
       title: 'Your plan has ended',
-      message: 'Your alert rules are kept but paused, and on-water mode is locked. Renew to get back:',
+      message: 'On-water mode is locked, and your alerts are kept but paused. Renew to get back:',
       actionLabel: 'Renew',
     };
   }
@@ -58,6 +63,7 @@ function getStatus(subscription: Subscription): Status {
 }
 
 export function SubscriptionScreen(): ReactElement {
+  const account = useAccount();
   const subscription = useSubscription();
   const { submitRequest, pendingRequest, notice } = usePurchase();
   const { caption, color, title, message, actionLabel } = getStatus(subscription);
@@ -81,7 +87,7 @@ export function SubscriptionScreen(): ReactElement {
           onPress={openPaywall}
         />
       </Card>
-      <Section footer="You don’t need an account to subscribe. Sign in to use your plan on your other devices.">
+      <Section footer={account ? SIGNED_IN_FOOTER : SIGNED_OUT_FOOTER}>
         <ListGroup>
           <ListRow
             icon="refresh"

@@ -25,7 +25,7 @@ const NOTICES = {
   canceled: { message: 'Purchase canceled. You weren’t charged.', isError: false },
   nothingToRestore: { message: 'No active subscription was found for this store account.', isError: false },
   purchaseFailed: {
-    message: 'The purchase didn’t go through. Try again, or tap Restore if you were charged.',
+    message: 'The purchase didn’t go through. If you were charged, tap Restore.',
     isError: true,
   },
   restoreFailed: {
@@ -49,6 +49,7 @@ export function usePurchase(onSubscribed?: () => void): Purchase {
       haptics.playEffect('success');
       showToast(`You’re on the ${PLAN_DETAILS[entitlement.plan].name} plan. Thank you!`);
     },
+    onError: () => haptics.playEffect('warning'),
   });
 
   function getNotice(): PurchaseNotice | null {

@@ -52,7 +52,10 @@ export function OwnBoat({ view, situation, zoneWarning, isPositionLost }: OwnBoa
         </>
       )}
       {courseDeg === null ? (
-        <Circle cx={boatPoint.x} cy={boatPoint.y} r={8} strokeWidth={2} {...boatPaint} />
+        <>
+          <Circle cx={boatPoint.x} cy={boatPoint.y} r={18} fill={boatPaint.fill} opacity={0.16} />
+          <Circle cx={boatPoint.x} cy={boatPoint.y} r={8} strokeWidth={2} {...boatPaint} />
+        </>
       ) : (
         <Path
           d="M0-17L12 13L0 7L-12 13Z"

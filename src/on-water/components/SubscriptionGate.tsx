@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
+import { GateLayout } from './GateLayout';
+
+export function SubscriptionGate({ isLapsed }: { isLapsed: boolean }): ReactElement {
+  return (
+    <GateLayout
+      title={isLapsed ? 'Your subscription has ended' : 'Meet the wake from your boat'}
+      action={{ label: isLapsed ? 'Renew' : 'See plans', onPress: () => router.push('/paywall') }}
+    >
+      <Section footer="On-water mode comes with any plan.">
+        <ListGroup>
+          <ListRow
+            icon="wave"
+            title="Time every wake"
+            subtitle="See where and when it reaches you, and how big it is."
+          />
+          <ListRow
+            icon="warning"
+            title="Keep clear of ships"
+            subtitle="Hear and feel a warning before you enter a keep-out zone."
+          />
+          <ListRow icon="record" title="Log your rides" subtitle="Record your track and the wakes you met." />
+        </ListGroup>
+      </Section>
+    </GateLayout>
+  );
+}
