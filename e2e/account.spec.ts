@@ -68,7 +68,7 @@ test('the user chooses when the merged spots exceed twelve', async ({ app, page 
   await page.request.put(`${API_URL}/spots`, { headers, data: { spots: createTwelveSpots() } });
   await app.open('/settings', { spots: [WEST_POINT] });
 
-  await page.getByRole('button', { name: 'Choose' }).first().click();
+  await page.getByRole('button', { name: 'Choose' }).click();
   await page.getByRole('switch', { name: 'West Point' }).click();
   await page.getByRole('switch', { name: 'Beach 12' }).click();
   await page.getByRole('button', { name: 'Done' }).click();

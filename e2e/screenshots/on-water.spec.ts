@@ -22,7 +22,7 @@ test('on-water signed out, loading, in metric units, then lapsed', async ({ app,
   await app.stallRequests('/on-water/traffic');
   await startRide(app, { ...OFF_WEST_POINT, courseDeg: 300, speedKn: 12 });
   await expect(page.getByText('Looking for ships…')).toBeVisible();
-  await app.saveScreenshot('on-water-loading-signed-out', ['small-large-text']);
+  await app.saveScreenshot('on-water-loading-signed-out', ['large-text', 'small-large-text']);
 
   await app.postControl('/billing/lapse');
   await page.reload();

@@ -19,7 +19,7 @@ test('rating a wave', async ({ app, page }) => {
   await app.saveScreenshot('rate-wave', ['small', 'tablet', 'tall-large-text']);
   await page.getByRole('button', { name: 'Submit rating' }).click();
   await expect(page.getByText('Thanks for rating')).toBeVisible();
-  await app.saveScreenshot('rating-result', ['small', 'tall-large-text']);
+  await app.saveScreenshot('rating-result', ['small', 'large-text', 'small-large-text']);
   await page.getByRole('button', { name: 'Done' }).click();
 
   await page.getByRole('button', { name: 'Rate Northern Aurora' }).scrollIntoViewIfNeeded();

@@ -30,10 +30,10 @@ test('settings, signed in', async ({ app, page }) => {
   const { headers } = await createSignedInAccount(page, 'kai_of_the_salish');
   await page.request.put(`${API_URL}/spots`, { headers, data: { spots: createTwelveSpots() } });
   await app.open('/settings', { spots: [WEST_POINT, ALKI_BEACH] });
-  await expect(page.getByRole('button', { name: 'Choose' }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose' })).toBeVisible();
   await app.saveScreenshot('settings-signed-in', ['large-text']);
 
-  await page.getByRole('button', { name: 'Choose' }).first().click();
+  await page.getByRole('button', { name: 'Choose' }).click();
   await app.advanceClock(10_000);
   await app.saveScreenshot('choose-spots', ['large-text']);
   await page.goBack();

@@ -1,6 +1,7 @@
 import { STAND_OFF_DISTANCE_TEXTS } from '@/safety/safety-distances';
 import { formatStopwatch, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { formatClockTime, formatLocalTime, getTimeZone } from '@/time/time-zones';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitPreferences } from '@/units/measurements';
 import type { SessionOverview, WakeMet } from './session';
 
@@ -36,7 +37,7 @@ export function formatSessionDate(session: SessionOverview, nowMs: number): stri
 export function formatSessionHours(session: SessionOverview): string {
   const timeZone = getTimeZone(session);
   return [session.startedAt, session.endedAt]
-    .map((time) => formatClockTime(Date.parse(time), timeZone))
+    .map((time) => preventLineBreaks(formatClockTime(Date.parse(time), timeZone)))
     .join(' to ');
 }
 
@@ -50,9 +51,4 @@ export function formatElapsedTime(durationS: number): { value: string; unit: str
   if (durationMs < HOUR_MS) return { value: formatStopwatch(durationMs), unit: 'min' };
   const minutes = String(Math.floor((durationMs % HOUR_MS) / MINUTE_MS)).padStart(2, '0');
   return { value: `${Math.floor(durationMs / HOUR_MS)}:${minutes}`, unit: 'h' };
-}
-
-/** Joins with dots, and lets a line break only between two details. */
-export function joinDetails(details: string[]): string {
-  return details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ');
 }

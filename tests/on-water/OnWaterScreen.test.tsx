@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { BackHandler, Platform, Text } from 'react-native';
+import { BackHandler, Dimensions, Platform, Text } from 'react-native';
 import { OnWaterScreen } from '@/on-water/components/OnWaterScreen';
 import type { OnWaterVessel } from '@/on-water/types';
 import type { PermissionStatus } from '@/services/location';
@@ -25,6 +25,14 @@ const ROUTES = {
   'sessions/[id]': () => <Text>Session summary</Text>,
   'on-water': OnWaterScreen,
 };
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+function setWindowHeight(height: number) {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, height } });
+}
+
+beforeEach(() => setWindowHeight(DEFAULT_WINDOW.height));
 
 function advanceSeconds(durationS: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationS * 1000));
@@ -135,6 +143,15 @@ describe('for a subscriber', () => {
     receiver.hasSignal = false;
     await advanceSeconds(10);
     expect(screen.getByLabelText('Wake in: none')).toBeVisible();
+  });
+
+  it('lists several data warnings in one banner on a short screen', async () => {
+    setWindowHeight(568);
+    const { receiver } = await startRide([]);
+    receiver.hasSignal = false;
+    installFakeApi();
+    await advanceSeconds(25);
+    expect(screen.getByRole('alert')).toHaveTextContent('GPS lost · No connection');
   });
 
   it('never reports empty water without a connection', async () => {

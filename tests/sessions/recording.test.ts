@@ -19,6 +19,7 @@ import { sessionUpload } from '@/sessions/session-uploads';
 import { flushWrites } from '@/storage/storage-writer';
 import { NOA, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import { fillStorage } from '../support/storage';
 import {
   createFixes,
   createSession,
@@ -174,13 +175,11 @@ describe('recording', () => {
   });
 
   it('keeps the track in memory while the device is full', async () => {
-    const setItem = jest.mocked(AsyncStorage.setItem);
-    const storeItem = setItem.getMockImplementation()!;
-    setItem.mockRejectedValue(new Error('database or disk is full'));
+    const restoreStorage = fillStorage();
 
     const { getPoints } = installSessionApi(await recordSession());
     await sendUploads();
-    setItem.mockImplementation(storeItem);
+    restoreStorage();
 
     expect(getPoints()).toHaveLength(61);
   });

@@ -214,3 +214,11 @@ it('shows how many have ridden a ship’s wake', async () => {
 
   expect(await screen.findByText('RIDDEN BY 3')).toBeOnTheScreen();
 });
+
+it('shows no rider count while offline', async () => {
+  renderWithServices(<RiddenBy mmsi={7} />);
+
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.queryByText(/RIDDEN BY/)).toBeNull();
+});

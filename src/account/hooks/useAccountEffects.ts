@@ -6,6 +6,7 @@ import { queryClient } from '@/api/query-client';
 import { sessionState } from '@/api/session';
 import { startUploadRetries } from '@/api/uploads/upload-sender';
 import { useOverflowSpots } from '@/spots/hooks/useSpots';
+import { MAX_SPOT_COUNT } from '@/spots/spot';
 import { requestSpotSync } from '@/spots/sync/spot-sync';
 import { MINUTE_MS } from '@/time/durations';
 import type { LabeledAction } from '@/ui/Banner';
@@ -48,7 +49,7 @@ export function useAccountEffects(): void {
 
   useEffect(() => {
     if (!hasOverflow) return;
-    showNotice('Some spots don’t fit in your account.', {
+    showNotice(`You have more than ${MAX_SPOT_COUNT} spots.`, {
       label: 'Choose',
       onPress: () => router.push('/settings/choose-spots'),
     });

@@ -2,11 +2,10 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeQuality, getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
-import { useServices } from '@/services/services';
 import { Card } from '@/ui/Card';
+import { Choice } from '@/ui/Choice';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 
 /** The height that the server scores as `MAX_QUALITY`. Quality is linear below it. */
@@ -22,7 +21,6 @@ interface QualityPickerProps {
 export function QualityPicker({ value, onChange }: QualityPickerProps): ReactElement {
   const theme = useTheme();
   const units = useUnitFormat();
-  const { haptics } = useServices();
   const level = getQualityLevel(value);
   return (
     <Card style={styles.card}>
@@ -40,16 +38,12 @@ export function QualityPicker({ value, onChange }: QualityPickerProps): ReactEle
       </View>
       <View role="radiogroup" aria-label="Minimum quality" style={styles.bars}>
         {range(1, MAX_QUALITY + 1).map((quality) => (
-          <Touchable
+          <Choice
             key={quality}
-            role="radio"
-            aria-checked={quality === value}
+            isSelected={quality === value}
             aria-label={describeQuality(quality)}
             style={styles.column}
-            onPress={() => {
-              haptics.playEffect('selection');
-              onChange(quality);
-            }}
+            onPress={() => onChange(quality)}
           >
             <View
               style={[
@@ -60,7 +54,7 @@ export function QualityPicker({ value, onChange }: QualityPickerProps): ReactEle
                 },
               ]}
             />
-          </Touchable>
+          </Choice>
         ))}
       </View>
     </Card>

@@ -7,18 +7,10 @@ import { useTideDescription } from '@/tides/hooks/useTides';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
+import { DirectionPicker } from './DirectionPicker';
 import { TideRangeEditor } from './TideRangeEditor';
-
-const DIRECTIONS = [
-  { value: 'any', label: 'Any' },
-  { value: 'north', label: 'North' },
-  { value: 'east', label: 'East' },
-  { value: 'south', label: 'South' },
-  { value: 'west', label: 'West' },
-] as const;
 
 export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
   const { filters } = spot;
@@ -32,12 +24,7 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
         dimmed, but is never the headline or an alert.
       </Text>
       <Section title="Ships heading">
-        <SegmentedControl
-          label="Ships heading"
-          options={DIRECTIONS}
-          value={filters.direction}
-          onChange={(direction) => updateFilters({ direction })}
-        />
+        <DirectionPicker value={filters.direction} onChange={(direction) => updateFilters({ direction })} />
       </Section>
       <ListGroup>
         <SwitchRow

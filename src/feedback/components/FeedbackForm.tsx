@@ -23,7 +23,7 @@ const TOPICS = [
 
 const PLACEHOLDERS = {
   general: 'What’s working, and what isn’t?',
-  coverage: 'Where do you ride, and which ships pass there?',
+  coverage: 'Where do you ride? Which ships pass?',
 };
 
 interface FeedbackValues {

@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
 import { usePageStyle } from '@/ui/usePageStyle';
+import { MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 /** A page before the plotter. It draws its own header, because the platform's cannot be made all red. */
 export function GatePage({ children }: { children: ReactNode }): ReactElement {
@@ -16,7 +17,13 @@ export function GatePage({ children }: { children: ReactNode }): ReactElement {
     <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={usePageStyle()}>
       <View style={styles.header}>
         <RoundButton icon="close" label="Close on-water mode" onPress={() => leaveScreen('/')} />
-        <Text variant="row" weight="bold" align="center" style={styles.title}>
+        <Text
+          variant="row"
+          weight="bold"
+          align="center"
+          maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}
+          style={styles.title}
+        >
           On the water
         </Text>
         <RoundButton

@@ -6,6 +6,7 @@ import { endRecording, startRecording, useRecording } from '@/sessions/hooks/use
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { leaveScreen } from '@/ui/leave-screen';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { RideButton } from './RideButton';
 
 async function endRide(): Promise<void> {
@@ -33,15 +34,17 @@ function EndButton({ startedAtMs }: { startedAtMs: number }): ReactElement {
 
 export function RecordButton(): ReactElement {
   const { haptics } = useServices();
+  const isNarrow = useIsNarrow();
   const account = useAccount();
   const recording = useRecording();
   if (recording.status === 'recording') return <EndButton startedAtMs={recording.startedAtMs} />;
 
   const startLabel = recording.status === 'interrupted' ? 'Resume' : 'Record';
   const label = account ? startLabel : 'Sign in to record';
+  const text = !account && isNarrow ? 'Sign in' : label;
   function startOrSignIn(): void {
     if (startRecording()) haptics.playEffect('impact');
     else router.push('/sign-in');
   }
-  return <RideButton icon="record" iconColor="danger" label={label} text={label} onPress={startOrSignIn} />;
+  return <RideButton icon="record" iconColor="danger" label={label} text={text} onPress={startOrSignIn} />;
 }

@@ -6,7 +6,7 @@ import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { Text } from '@/ui/Text';
 import { useIsNarrow } from '@/ui/useIsNarrow';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
-import { useUnitFormat } from '@/units/useUnits';
+import { useUnitFormat, useUnits } from '@/units/useUnits';
 import { MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 interface ReadoutProps {
@@ -47,6 +47,9 @@ function Readout({ label, reading }: ReadoutProps): ReactElement {
 /** `situation` is null while the boat's position is unknown. */
 export function RideReadouts({ situation }: { situation: Situation | null }): ReactElement {
   const { formatHeight, formatSpeed } = useUnitFormat();
+  const isNarrow = useIsNarrow();
+  // A longer unit than kn leaves no room for a decimal.
+  const speedFractionDigits = useUnits().speed === 'kn' ? 1 : 0;
   const meeting = situation?.wakeMeeting ?? null;
   return (
     <View style={styles.row}>
@@ -54,11 +57,15 @@ export function RideReadouts({ situation }: { situation: Situation | null }): Re
         label="Wake in"
         reading={meeting && { value: formatStopwatch(meeting.timeS * SECOND_MS), unit: '' }}
       />
-      <Readout label="Size there" reading={meeting && formatHeight(meeting.heightM)} />
+      <Readout label={isNarrow ? 'Size' : 'Size there'} reading={meeting && formatHeight(meeting.heightM)} />
       <Readout
         label="Speed"
         reading={
-          situation && formatSpeed(getVectorLength(situation.boat.velocity) / METERS_PER_SECOND_PER_KNOT)
+          situation &&
+          formatSpeed(
+            getVectorLength(situation.boat.velocity) / METERS_PER_SECOND_PER_KNOT,
+            speedFractionDigits,
+          )
         }
       />
     </View>

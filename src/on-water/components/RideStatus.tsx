@@ -5,6 +5,7 @@ import type { RideState } from '@/on-water/ride/ride-monitor';
 import { isPositionLost } from '@/on-water/warnings/hold-warnings';
 import { formatDuration, SECOND_MS } from '@/time/durations';
 import { FloatingSurface } from '@/ui/FloatingSurface';
+import { joinDetails } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { METERS_PER_NAUTICAL_MILE } from '@/units/conversions';
 import type { UnitFormat } from '@/units/measurements';
@@ -34,7 +35,7 @@ function describeContact({ vessel, distanceM, fixAgeS }: Contact, format: UnitFo
   const speed = vessel.sog === null ? [] : [format.formatSpeed(vessel.sog).text];
   return {
     title: formatVesselName(vessel.name, vessel.type),
-    detail: [`${range} off`, ...speed, `fix ${age} old`].join(' · '),
+    detail: joinDetails([`${range} off`, ...speed, `fix ${age} old`]),
   };
 }
 

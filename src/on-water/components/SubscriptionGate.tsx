@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { GateLayout } from './GateLayout';
 
 export function SubscriptionGate({ isLapsed }: { isLapsed: boolean }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <GateLayout
       title={isLapsed ? 'Your subscription has ended' : 'Meet the wake from your boat'}
@@ -23,7 +25,10 @@ export function SubscriptionGate({ isLapsed }: { isLapsed: boolean }): ReactElem
             title="Keep clear of ships"
             subtitle="Hear and feel a warning before you enter a keep-out zone."
           />
-          <ListRow icon="record" title="Log your rides" subtitle="Record your track and the wakes you met." />
+          {/* On the smallest phones this row would push the action off the screen. */}
+          {!isNarrow && (
+            <ListRow icon="record" title="Log your rides" subtitle="Record your track and each wake." />
+          )}
         </ListGroup>
       </Section>
     </GateLayout>

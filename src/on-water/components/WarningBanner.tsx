@@ -6,9 +6,9 @@ import {
   getZoneWarningDetail,
   getZoneWarningTitle,
 } from '@/on-water/warnings/warning-text';
-import { joinDetails } from '@/sessions/session-text';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/icons';
+import { joinDetails } from '@/ui/line-breaks';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';

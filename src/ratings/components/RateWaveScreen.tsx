@@ -25,7 +25,7 @@ export function RateWaveScreen(): ReactElement {
         <EmptyState
           icon="clock"
           title="This wave can’t be rated"
-          message="A wave at a saved spot can be rated for 24 hours after it arrives."
+          message="A wave at a saved spot can be rated for 24&nbsp;hours after it arrives."
           action={CLOSE_ACTION}
         />
       );

@@ -38,7 +38,7 @@ export function RatingPromptCard({ spotId }: { spotId?: string }): ReactElement 
       <FloatingSurface style={[styles.card, isLargeText && styles.wrapped]}>
         <View style={isLargeText ? styles.fullWidthText : styles.text}>
           <Text variant="row">How was the wave?</Text>
-          <Text color="labelSecondary" numberOfLines={1}>
+          <Text color="labelSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {formatDayAndTime(prompt.arrivalTimeMs, getTimeZone(spot), nowMs)} ·{' '}
             {spotId ? prompt.vesselName : spot.name}
           </Text>

@@ -11,9 +11,11 @@ import { EmptyState } from '@/ui/EmptyState';
 import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { ReminderSwitch } from './ReminderSwitch';
 
 export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Animated.View entering={FadeIn} style={styles.page}>
       {'correction' in rating ? (
@@ -29,11 +31,16 @@ export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): 
           message={`It tunes the forecast for ${spot.name} as soon as Wakefront can be reached.`}
         />
       )}
-      <Card style={styles.scores}>
+      <Card style={isLargeText ? styles.scoreList : styles.scoreColumns}>
         {SCORE_SCALES.map(({ key, label }) => (
-          <View key={key} accessible aria-label={`${label} ${rating[key]}`} style={styles.score}>
+          <View
+            key={key}
+            accessible
+            aria-label={`${label} ${rating[key]}`}
+            style={isLargeText ? styles.scoreRow : styles.scoreColumn}
+          >
             <QualityBadge quality={rating[key]} />
-            <Text color="labelSecondary" align="center">
+            <Text color="labelSecondary" align={isLargeText ? undefined : 'center'} style={styles.label}>
               {label}
             </Text>
           </View>
@@ -49,6 +56,9 @@ export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): 
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 12 },
-  scores: { flexDirection: 'row' },
-  score: { flex: 1, alignItems: 'center', gap: 8 },
+  scoreColumns: { flexDirection: 'row' },
+  scoreColumn: { flex: 1, alignItems: 'center', gap: 8 },
+  scoreList: { gap: 12 },
+  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  label: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { QualityBadge } from '@/forecast/components/QualityBadge';
 import type { Wave } from '@/ratings/wave';
 import type { Spot } from '@/spots/spot';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
@@ -25,7 +26,8 @@ export function WaveRow({ wave, spot, nowMs, trailing }: WaveRowProps): ReactEle
       <View style={styles.text}>
         <Text variant="row">{wave.vesselName}</Text>
         <Text color="labelSecondary">
-          {formatDayAndTime(wave.arrivalTimeMs, getTimeZone(spot), nowMs)} · {formatHeight(wave.heightM).text}
+          {formatDayAndTime(wave.arrivalTimeMs, getTimeZone(spot), nowMs)} ·{' '}
+          {preventLineBreaks(formatHeight(wave.heightM).text)}
         </Text>
         {isLargeText && trailing && <View style={styles.stacked}>{trailing}</View>}
       </View>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
-import { joinDetails } from '@/sessions/session-text';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
+import { joinDetails } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 import { METERS_PER_FOOT } from '@/units/conversions';

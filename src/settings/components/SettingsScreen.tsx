@@ -5,6 +5,7 @@ import { AccountCard } from '@/account/components/AccountCard';
 import { type Upload, useListedUploads } from '@/api/uploads/upload-store';
 import { ReminderSwitch } from '@/ratings/components/ReminderSwitch';
 import { useOverflowSpots } from '@/spots/hooks/useSpots';
+import { MAX_SPOT_COUNT } from '@/spots/spot';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { getPlanLabel } from '@/subscription/subscription-text';
 import { Banner } from '@/ui/Banner';
@@ -36,7 +37,7 @@ export function SettingsScreen(): ReactElement {
       {hasOverflow && (
         <Banner
           icon="pin"
-          message="Some spots don’t fit in your account."
+          message={`You have more than ${MAX_SPOT_COUNT} spots.`}
           action={{ label: 'Choose', onPress: () => router.push('/settings/choose-spots') }}
         />
       )}
@@ -67,7 +68,7 @@ export function SettingsScreen(): ReactElement {
           <SwitchRow
             icon="usage"
             title="Share usage counts"
-            subtitle="Anonymous daily totals"
+            subtitle="Daily totals, with no ID"
             value={isUsageEnabled}
             onValueChange={setUsageEnabled}
           />

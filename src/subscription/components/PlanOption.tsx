@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StorePlan } from '@/services/billing';
 import { PLAN_DETAILS } from '@/subscription/plans';
+import { Choice } from '@/ui/Choice';
 import { Icon } from '@/ui/Icon';
 import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 
 export const PLAN_OPTION_HEIGHT = 68;
 
@@ -19,12 +20,12 @@ interface PlanOptionProps {
 
 export function PlanOption({ plan, isSelected, isCurrent, onPress }: PlanOptionProps): ReactElement {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const { name, description } = PLAN_DETAILS[plan.id];
   const subtitle = isCurrent ? 'Your current plan' : description;
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <Choice
+      isSelected={isSelected}
       aria-label={`${name}, ${plan.localizedPrice} a month. ${subtitle}`}
       style={[
         styles.option,
@@ -38,7 +39,7 @@ export function PlanOption({ plan, isSelected, isCurrent, onPress }: PlanOptionP
         color={isSelected ? 'accent' : 'labelTertiary'}
       />
       <View style={styles.lines}>
-        <View style={styles.titleLine}>
+        <View style={!isLargeText && styles.titleLine}>
           <Text variant="row">{name}</Text>
           <Text variant="row" weight="bold">
             {plan.localizedPrice}
@@ -47,7 +48,7 @@ export function PlanOption({ plan, isSelected, isCurrent, onPress }: PlanOptionP
         </View>
         <Text color={isCurrent ? 'accent' : 'labelSecondary'}>{subtitle}</Text>
       </View>
-    </Touchable>
+    </Choice>
   );
 }
 

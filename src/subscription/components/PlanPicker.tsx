@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanId, StorePlan } from '@/services/billing';
-import { useServices } from '@/services/services';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { PLAN_DETAILS } from '@/subscription/plans';
 import { Card } from '@/ui/Card';
@@ -18,7 +17,6 @@ interface PlanPickerProps {
 }
 
 export function PlanPicker({ plansQuery, selectedPlanId, onSelect }: PlanPickerProps): ReactElement {
-  const { haptics } = useServices();
   const { plan: currentPlan, isSubscribed } = useSubscription();
 
   if (plansQuery.isPending) {
@@ -51,10 +49,7 @@ export function PlanPicker({ plansQuery, selectedPlanId, onSelect }: PlanPickerP
           plan={plan}
           isSelected={plan.id === selectedPlanId}
           isCurrent={plan.id === currentPlan}
-          onPress={() => {
-            haptics.playEffect('selection');
-            onSelect(plan.id);
-          }}
+          onPress={() => onSelect(plan.id)}
         />
       ))}
     </View>
