@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'cheap-ruler',
+  'lineclip',
   'three',
 ];
 

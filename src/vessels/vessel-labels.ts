@@ -1,4 +1,5 @@
 import { capitalize } from 'es-toolkit';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitFormat } from '@/units/measurements';
 import { getHeadingDeg, isUnderWay, type Vessel, type VesselType } from './vessel';
 
@@ -35,6 +36,13 @@ export function formatVesselName(name: string | null, type: VesselType = 'other'
   if (!name) return type === 'ferry' ? 'Ferry' : 'Unnamed ship';
   const isAllCapitals = name === name.toUpperCase();
   return isAllCapitals ? name.replace(/[A-ZÀ-Þ]+(?:'S\b)?/g, formatWord) : name;
+}
+
+/** Returns "Cargo · 19.4 kn" or "Tanker · stopped". */
+export function formatTypeAndSpeed(vessel: Vessel, { formatSpeed }: UnitFormat): string {
+  const typeLabel = VESSEL_TYPE_LABELS[vessel.type];
+  if (vessel.sog === null) return typeLabel;
+  return `${typeLabel} · ${isUnderWay(vessel) ? preventLineBreaks(formatSpeed(vessel.sog).text) : 'stopped'}`;
 }
 
 /** Returns "Cargo, 19.4 kn, heading south" or "Tanker, stopped". */

@@ -1,3 +1,4 @@
+import { encode } from '@mapbox/polyline';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
@@ -5,6 +6,7 @@ import { router } from 'expo-router';
 import { Profiler } from 'react';
 import NativeMapView, { MapMarker, MapPolyline } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ClipPath, Path } from 'react-native-svg';
 import { ChartScreen } from '@/chart/components/ChartScreen';
 import { writeMapCache } from '@/map/map-cache';
 import type { MarkerProps } from '@/services/map';
@@ -61,7 +63,7 @@ beforeEach(() => {
   focusManager.setFocused(true);
 });
 
-it('leads from the first-run card to search', async () => {
+it('navigates from the first-run card to search', async () => {
   await openChart();
   fireEvent.press(screen.getByRole('button', { name: 'Find a spot' }));
   expect(screen).toHavePathname('/new-spot');
@@ -82,7 +84,7 @@ describe('with a spot', () => {
     await openChart();
     fireEvent.press(screen.getByRole('button', { name: 'List the 1 ship in view' }));
     await advanceTime();
-    expect(screen.getByText('Cargo, 18.0 kn, heading south')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: `${SHIP_LABEL}. 1.4 ft wake` })).toBeOnTheScreen();
   });
 
   it('draws the predicted route of the headline ship', async () => {
@@ -119,6 +121,24 @@ describe('with a spot', () => {
     expect(animateToRegion.mock.lastCall?.[0].longitude).toBeCloseTo(-122.4375);
   });
 
+  it('clips a wake to the water', async () => {
+    const island = encode([
+      [47.71, -122.461],
+      [47.71, -122.459],
+      [47.712, -122.46],
+    ]);
+    await openChart({ ...LIVE_ROUTES, 'GET /shoreline': { polygons: [[island]] } });
+    await advanceTime();
+    const { d: pathData } = screen.UNSAFE_getByType(ClipPath).findByType(Path).props;
+    expect(pathData.match(/Z/g)).toHaveLength(2);
+  });
+
+  it('makes the cards scroll when they would reach the controls', async () => {
+    await openChart();
+    fireEvent(screen.getByTestId('chart-cards'), 'contentSizeChange', 390, 700);
+    expect(screen.getByTestId('chart-cards')).toHaveProp('scrollEnabled', true);
+  });
+
   describe('banners', () => {
     it('says that the feed is delayed', async () => {
       await openChart({ 'GET /vessels': createVesselsResponse([], 'delayed') });
@@ -131,12 +151,18 @@ describe('with a spot', () => {
       expect(screen).toHavePathname('/feedback');
     });
 
+    it('offers one Retry when the forecast fails too', async () => {
+      await openChart({ 'GET /vessels': new ErrorResponse(500), 'GET /predictions': new ErrorResponse(500) });
+      await advanceTime(5 * SECOND_MS);
+      expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+    });
+
     it('retries after a server error', async () => {
-      const answerVessels = jest
+      const handleVesselsRequest = jest
         .fn()
         .mockReturnValueOnce(new ErrorResponse(500))
         .mockReturnValue(createVesselsResponse());
-      await openChart({ ...LIVE_ROUTES, 'GET /vessels': answerVessels });
+      await openChart({ ...LIVE_ROUTES, 'GET /vessels': handleVesselsRequest });
       fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
       await advanceTime();
       expect(screen.getByRole('button', { name: SHIP_LABEL })).toBeOnTheScreen();
@@ -149,15 +175,15 @@ describe('with a spot', () => {
       await openChart({}, {}, NOW_MS + 48 * MINUTE_MS);
     });
 
-    it('dates the stored ships', () => {
+    it('shows the time of the cached positions', () => {
       expect(screen.getByText('Offline · ships as of 2:02 PM')).toBeOnTheScreen();
     });
 
-    it('shows them as last known positions', () => {
+    it('labels a cached ship as a last known position', () => {
       expect(screen.getByRole('button', { name: `${SHIP_LABEL}. Last known position` })).toBeOnTheScreen();
     });
 
-    it('holds them still', async () => {
+    it('does not move cached ships', async () => {
       await advanceTime(5 * SECOND_MS);
       expect(setCoordinates).not.toHaveBeenCalled();
     });

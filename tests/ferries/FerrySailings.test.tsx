@@ -4,7 +4,7 @@ import { FerrySailings } from '@/ferries/components/FerrySailings';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderWithServices } from '../support/render';
 
-const ROUTE = 'GET /ferries/366000001/sailings';
+const SAILINGS_ROUTE = 'GET /ferries/366000001/sailings';
 
 function createSailing(overrides: Partial<Schemas['Sailing']> = {}): Schemas['Sailing'] {
   return {
@@ -19,7 +19,7 @@ function createSailing(overrides: Partial<Schemas['Sailing']> = {}): Schemas['Sa
 
 function installSailings(response: Partial<Schemas['FerrySailings']>) {
   installFakeApi({
-    [ROUTE]: { agencyName: 'Sound Ferries', currentSailing: null, sailings: [], ...response },
+    [SAILINGS_ROUTE]: { agencyName: 'Sound Ferries', currentSailing: null, sailings: [], ...response },
   });
 }
 
@@ -52,7 +52,7 @@ describe('FerrySailings', () => {
     expect(await screen.findByText('2:30 AM')).toBeOnTheScreen();
   });
 
-  it('says so when the only sailing left long ago', async () => {
+  it('shows the empty state when the only sailing is an hour overdue', async () => {
     installSailings({ sailings: [createSailing({ departureTime: '2027-01-16T08:00:00Z' })] });
     renderSailings();
     expect(await screen.findByText(/No coming sailings/)).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe('FerrySailings', () => {
   });
 
   it('loads the sailings on Retry after a failure', async () => {
-    installFakeApi({ [ROUTE]: new ErrorResponse(500) });
+    installFakeApi({ [SAILINGS_ROUTE]: new ErrorResponse(500) });
     renderSailings();
     const retryButton = await screen.findByText('Retry');
     installSailings({ sailings: [createSailing()] });

@@ -24,10 +24,10 @@ describe('ferry map', () => {
     await waitFor(() => expect(result.current).toEqual({ 366000001: Date.parse(DEPARTURE_TIME) }));
   });
 
-  it('keeps the routes for an offline start', async () => {
-    const online = renderHook(() => useFerryRoutes(BOUNDS), { wrapper: createWrapper() });
-    await waitFor(() => expect(online.result.current).toHaveLength(1));
-    online.unmount();
+  it('caches the routes for an offline start', async () => {
+    const onlineHook = renderHook(() => useFerryRoutes(BOUNDS), { wrapper: createWrapper() });
+    await waitFor(() => expect(onlineHook.result.current).toHaveLength(1));
+    onlineHook.unmount();
     queryClient.clear();
     installFakeApi();
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { queryClient } from '@/api/query-client';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import type { NewSpot } from '@/spots/spot';
@@ -12,13 +13,27 @@ function renderHeadline(overrides: Partial<NewSpot> = {}) {
   return renderWithServices(<HeadlineCard spot={{ ...addTestSpot(overrides) }} />);
 }
 
-beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW_MS });
+  setFontScale(1);
+});
 
 describe('HeadlineCard', () => {
-  it('shows the clock time and the minutes', async () => {
+  it('shows the arrival time with its countdown', async () => {
     installFakeApi({ 'GET /predictions': createForecastResponse() });
     renderHeadline();
     expect(await screen.findByText('2:20 PM, in 18 min')).toBeOnTheScreen();
+  });
+
+  it('gives the countdown its own line with large text', async () => {
+    setFontScale(2);
+    installFakeApi({ 'GET /predictions': createForecastResponse() });
+    renderHeadline();
+    expect(await screen.findByText('in 18 min')).toBeOnTheScreen();
   });
 
   it('shows the time in the zone of the spot', async () => {
@@ -47,7 +62,7 @@ describe('HeadlineCard', () => {
     expect(await screen.findByText('No current ship forecast')).toBeOnTheScreen();
   });
 
-  it('shows the cached headline before any network answer', async () => {
+  it('shows the cached headline before any network response', async () => {
     installFakeApi({ 'GET /predictions': createForecastResponse() });
     const firstRun = renderHeadline();
     await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain('predictions'));

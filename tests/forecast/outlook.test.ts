@@ -12,7 +12,7 @@ describe('getOutlook', () => {
     expect(getOutlook(createForecast({ predictions }), NOW_MS).nextWake).toBe(predictions[0]);
   });
 
-  it('moves on 2 min after an arrival', () => {
+  it('advances to the following wake 2 min after an arrival', () => {
     const predictions = [createPrediction(-2), createPrediction(30)];
     expect(getOutlook(createForecast({ predictions }), NOW_MS).nextWake).toBe(predictions[1]);
   });
@@ -22,7 +22,7 @@ describe('getOutlook', () => {
     expect(getOutlook(createForecast({ predictions }), NOW_MS).nextWake).toBe(predictions[1]);
   });
 
-  it('tells filtered wakes from no ships', () => {
+  it('distinguishes filtered wakes from no ships', () => {
     const predictions = [createPrediction(5, { filterReason: 'tide' })];
     expect(getOutlook(createForecast({ predictions }), NOW_MS).reason).toBe('allFiltered');
   });

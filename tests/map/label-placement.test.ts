@@ -25,24 +25,24 @@ describe('placeLabels', () => {
     expect(placeLabels([createSymbol('a', 360, 300)], SCREEN).get('a')).toBe('left');
   });
 
-  it('avoids the path of a symbol that is coming', () => {
+  it('avoids the path of an approaching symbol', () => {
     const ship = createSymbol('ship', 200, 240, { drift: { x: 0, y: 80 }, labelSize: null });
     expect(placeLabels([createSymbol('a', 150, 300), ship], SCREEN).get('a')).toBe('left');
   });
 
-  it('leaves out a label under an obstacle', () => {
+  it('omits a label under an obstacle', () => {
     const card = { x: 0, y: 0, width: 390, height: 200 };
     expect(placeLabels([createSymbol('a', 150, 100)], SCREEN, [card]).has('a')).toBe(false);
   });
 
-  it('never lets a label touch another label or symbol while they drift', () => {
-    const drifts = fc.integer({ min: -40, max: 40 });
-    const scenes = fc.array(fc.tuple(fc.nat(390), fc.nat(790), drifts, drifts), {
+  it('keeps every label clear of other labels and symbols during their drift', () => {
+    const driftArbitrary = fc.integer({ min: -40, max: 40 });
+    const sceneArbitrary = fc.array(fc.tuple(fc.nat(390), fc.nat(790), driftArbitrary, driftArbitrary), {
       maxLength: 40,
       size: 'max',
     });
     fc.assert(
-      fc.property(scenes, fc.nat(10), (scene, step) => {
+      fc.property(sceneArbitrary, fc.nat(10), (scene, step) => {
         const symbols = scene.map(([x, y, driftX, driftY], index) =>
           createSymbol(String(index), x, y, { drift: { x: driftX, y: driftY } }),
         );

@@ -4,7 +4,7 @@ import { readClosestMapArea, readMapCache, writeMapArea, writeMapCache } from '@
 const LARGE_VALUE = 'x'.repeat(400_000);
 
 describe('map cache', () => {
-  it('finds the stored area closest in position and size', async () => {
+  it('finds the stored area with the highest overlap ratio', async () => {
     await writeMapArea('shoreline', [-130, 40, -120, 50], 'coast');
     await writeMapArea('shoreline', [-123, 47, -122, 48], 'sound');
     await writeMapArea('shoreline', [-122.5, 47.6, -122.4, 47.7], 'beach');

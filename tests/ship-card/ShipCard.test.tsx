@@ -11,9 +11,9 @@ import { addTestSpot } from '../support/spots';
 
 async function openShipCard(overrides: Partial<Vessel> = {}, isGrayed = false) {
   const vessel = createVessel({ updatedAt: new Date(NOW_MS - 8 * SECOND_MS).toISOString(), ...overrides });
-  const Card = () => <ShipCard vessel={vessel} isGrayed={isGrayed} onClose={jest.fn()} />;
+  const ShipCardRoute = () => <ShipCard vessel={vessel} isGrayed={isGrayed} onClose={jest.fn()} />;
   jest.useFakeTimers({ now: NOW_MS });
-  renderScreens({ index: Card, 'spots/[id]': () => null });
+  renderScreens({ index: ShipCardRoute, 'spots/[id]': () => null, 'new-spot': () => null });
   await advanceTime();
 }
 
@@ -28,9 +28,13 @@ beforeEach(() => {
   });
 });
 
-it('names the ship with its type and the age of its position', async () => {
+it('has the ship name as its heading', async () => {
   await openShipCard();
   expect(screen.getByRole('heading', { name: 'Pacific Meridian' })).toBeOnTheScreen();
+});
+
+it('shows the age of the position after the ship type', async () => {
+  await openShipCard();
   expect(screen.getByText('Cargo · updated 8 s ago')).toBeOnTheScreen();
 });
 
@@ -39,12 +43,16 @@ it('says when a grayed ship was last seen', async () => {
   expect(screen.getByText('Cargo · last seen 8 s ago')).toBeOnTheScreen();
 });
 
-it('shows size, heading, speed and wake', async () => {
+it.each([
+  ['length', '984 ft'],
+  ['beam', '138 ft'],
+  ['heading', '180°'],
+  ['speed', '18.0 kn'],
+  ['wake height', '1.4 ft'],
+  ['wake period', '4.9 s'],
+])('shows the %s', async (_name, expectedText) => {
   await openShipCard();
-  const missingValues = ['984 ft', '138 ft', '180°', '18.0 kn', '1.4 ft', '4.9 s'].filter(
-    (text) => !screen.queryByText(text),
-  );
-  expect(missingValues).toEqual([]);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('shows a dash for each value that the ship has not reported', async () => {
@@ -85,7 +93,7 @@ describe('arrivals', () => {
     expect(screen).toHavePathname(`/spots/${spot.id}`);
   });
 
-  it('leaves out the wakes of other ships', async () => {
+  it('omits the wakes of other ships', async () => {
     addTestSpot();
     await openShipCard({ mmsi: 366000002 });
     expect(screen.getByText(/No wake from this ship is due/)).toBeOnTheScreen();
@@ -104,6 +112,12 @@ describe('arrivals', () => {
   it('suggests saving a spot when there is none', async () => {
     await openShipCard();
     expect(screen.getByText(/Save a spot/)).toBeOnTheScreen();
+  });
+
+  it('navigates to search when there is no spot', async () => {
+    await openShipCard();
+    fireEvent.press(screen.getByRole('button', { name: 'Find a spot' }));
+    expect(screen).toHavePathname('/new-spot');
   });
 });
 

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { createShipModel, type ShipModel } from '@/ship-card/model/ship-model';
 import { createWaterMesh } from '@/ship-card/model/water-mesh';
 
-const SEED = { seed: 1, numRuns: 40 };
-const TYPES = ['cargo', 'tanker', 'ferry', 'passenger', 'other'] as const;
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 40 };
+const VESSEL_TYPES = ['cargo', 'tanker', 'ferry', 'passenger', 'other'] as const;
 // AIS carries lengths up to 1,022 m and beams up to 126 m, in any combination.
-const shapes = fc.record({
-  type: fc.constantFrom(...TYPES),
+const shapeArbitrary = fc.record({
+  type: fc.constantFrom(...VESSEL_TYPES),
   lengthM: fc.integer({ min: 1, max: 1022 }),
   beamM: fc.integer({ min: 1, max: 126 }),
 });
@@ -19,31 +19,32 @@ function getHullExtentM({ surfaces }: ShipModel, axisIndex: number) {
   return Math.max(...values) - Math.min(...values);
 }
 
-it('builds a hull of the reported length and beam', () => {
+it.each([
+  ['lengthM', 0],
+  ['beamM', 2],
+] as const)('builds a hull of the reported %s', (dimension, axisIndex) => {
   fc.assert(
-    fc.property(shapes, (shape) => {
-      const model = createShipModel(shape);
-      expect(getHullExtentM(model, 0)).toBeCloseTo(shape.lengthM, 2);
-      expect(getHullExtentM(model, 2)).toBeCloseTo(shape.beamM, 2);
+    fc.property(shapeArbitrary, (shape) => {
+      expect(getHullExtentM(createShipModel(shape), axisIndex)).toBeCloseTo(shape[dimension], 2);
     }),
-    SEED,
+    PROPERTY_OPTIONS,
   );
 });
 
 it('gives every part of the superstructure a positive size', () => {
   fc.assert(
-    fc.property(shapes, (shape) => {
+    fc.property(shapeArbitrary, (shape) => {
       expect(Math.min(...createShipModel(shape).blocks.flatMap(({ size }) => size))).toBeGreaterThan(0);
     }),
-    SEED,
+    PROPERTY_OPTIONS,
   );
 });
 
 it('builds a different superstructure for each type', () => {
-  const superstructures = TYPES.map((type) =>
+  const superstructures = VESSEL_TYPES.map((type) =>
     JSON.stringify(createShipModel({ type, lengthM: 200, beamM: 30 }).blocks),
   );
-  expect(new Set(superstructures).size).toBe(TYPES.length);
+  expect(new Set(superstructures).size).toBe(VESSEL_TYPES.length);
 });
 
 it.each([
@@ -56,7 +57,7 @@ it.each([
     { lengthM: 210, beamM: 30 },
   ],
   [{ lengthM: null, beamM: null }, { lengthM: 250 }],
-])('fills in %j with the usual proportions', (size, expectedSize) => {
+])('completes %j from the default proportions', (size, expectedSize) => {
   expect(createShipModel({ type: 'cargo', ...size })).toMatchObject(expectedSize);
 });
 

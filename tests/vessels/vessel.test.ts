@@ -2,11 +2,13 @@ import { getDistanceM } from '@/geometry/coordinates';
 import { MINUTE_MS } from '@/time/durations';
 import { createUnitFormat } from '@/units/measurements';
 import { getHeadingDeg, getVesselCoordinate } from '@/vessels/vessel';
-import { describeVessel, formatVesselName } from '@/vessels/vessel-labels';
+import { describeVessel, formatTypeAndSpeed, formatVesselName } from '@/vessels/vessel-labels';
 import { getHullSize, getWakeLengthPt } from '@/vessels/vessel-symbol';
 import { createWakeShape, WAKE_SPREAD } from '@/vessels/wake-shape';
 import { createVessel } from '../support/chart';
 import { NOW_MS } from '../support/predictions';
+
+const unitFormat = createUnitFormat({ height: 'ft', speed: 'kn', distance: 'nm' });
 
 describe('getVesselCoordinate', () => {
   it.each([
@@ -75,7 +77,7 @@ it.each([
   ["ST. MARY'S", "St. Mary's"],
   ['McAllister Boys', 'McAllister Boys'],
   [null, 'Unnamed ship'],
-])('writes the name %s as %s', (name, expectedName) => {
+])('formats the name %s as %s', (name, expectedName) => {
   expect(formatVesselName(name)).toBe(expectedName);
 });
 
@@ -85,6 +87,13 @@ it.each([
   [{ sog: 0.1 }, 'Cargo, stopped'],
   [{ sog: null }, 'Cargo'],
 ])('describes a ship with %j as "%s"', (overrides, expectedText) => {
-  const unitFormat = createUnitFormat({ height: 'ft', speed: 'kn', distance: 'nm' });
   expect(describeVessel(createVessel(overrides), unitFormat)).toBe(expectedText);
+});
+
+it.each([
+  [{}, 'Cargo · 18.0\u00A0kn'],
+  [{ sog: 0.1 }, 'Cargo · stopped'],
+  [{ sog: null }, 'Cargo'],
+])('summarizes a ship with %j as "%s"', (overrides, expectedText) => {
+  expect(formatTypeAndSpeed(createVessel(overrides), unitFormat)).toBe(expectedText);
 });

@@ -18,16 +18,28 @@ const BUTTON_COUNT = 3;
 /** The map provider's logo and legal link sit in the bottom left corner and must stay visible. */
 const ATTRIBUTION_HEIGHT = 34;
 const SHIP_LIST_BUTTON_WIDTH = 130;
+/** A larger label would cover the chart and outgrow the corner that map labels avoid. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+const COLUMN_HEIGHT = BUTTON_COUNT * (BUTTON_SIZE + BUTTON_GAP) + CHART_MARGIN;
+const SHIP_LIST_CORNER_HEIGHT = MIN_TOUCH_SIZE + ATTRIBUTION_HEIGHT;
 
 /** Returns the corners that the controls cover on a chart of `size`. */
 export function getControlRects({ width, height }: Size): Rect[] {
   const columnWidth = BUTTON_SIZE + CHART_MARGIN;
-  const columnHeight = BUTTON_COUNT * (BUTTON_SIZE + BUTTON_GAP) + CHART_MARGIN;
-  const listHeight = MIN_TOUCH_SIZE + ATTRIBUTION_HEIGHT;
   return [
-    { x: width - columnWidth, y: height - columnHeight, width: columnWidth, height: columnHeight },
-    { x: 0, y: height - listHeight, width: SHIP_LIST_BUTTON_WIDTH + CHART_MARGIN, height: listHeight },
+    { x: width - columnWidth, y: height - COLUMN_HEIGHT, width: columnWidth, height: COLUMN_HEIGHT },
+    {
+      x: 0,
+      y: height - SHIP_LIST_CORNER_HEIGHT,
+      width: SHIP_LIST_BUTTON_WIDTH + CHART_MARGIN,
+      height: SHIP_LIST_CORNER_HEIGHT,
+    },
   ];
+}
+
+/** Returns the height above the controls, for cards at the top left of a chart of `size`. In landscape they clear the buttons on the right. */
+export function getHeightAboveControls({ width, height }: Size): number {
+  return height - (width > height ? SHIP_LIST_CORNER_HEIGHT : COLUMN_HEIGHT);
 }
 
 interface ChartControlsProps {
@@ -53,7 +65,7 @@ export function ChartControls({
             style={styles.listButton}
           >
             <Icon name="list" size={18} color="labelSecondary" />
-            <Text weight="semibold" maxFontSizeMultiplier={1.3}>
+            <Text weight="semibold" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {shipCountText}
             </Text>
           </Touchable>

@@ -43,6 +43,16 @@ export function ChartScreen(): ReactElement {
     router.push({ pathname: '/new-spot', params: { lat: lat.toFixed(5), lon: lon.toFixed(5) } });
   }
 
+  function openSpot(spotId: string): void {
+    haptics.playEffect('selection');
+    router.push(`/spots/${spotId}`);
+  }
+
+  function recenterChart(): void {
+    haptics.playEffect('selection');
+    chart.recenter();
+  }
+
   function openShipCard(mmsi: number): void {
     haptics.playEffect('selection');
     setIsShipListOpen(false);
@@ -58,7 +68,7 @@ export function ChartScreen(): ReactElement {
         headlinePassDistanceM={wake?.distanceM}
         selectedMmsi={selectedShip?.vessel.mmsi}
         obstacles={viewport && cardsRect && !selectedShip ? [cardsRect, ...getControlRects(viewport)] : []}
-        onPinPress={(id) => router.push(`/spots/${id}`)}
+        onPinPress={openSpot}
         onVesselPress={openShipCard}
         onLongPress={dropPin}
       />
@@ -66,11 +76,12 @@ export function ChartScreen(): ReactElement {
       <ChartControls
         shipCount={vesselsInView.length}
         onShipListPress={() => setIsShipListOpen(true)}
-        onRecenterPress={chart.recenter}
+        onRecenterPress={recenterChart}
       />
       {isShipListOpen && (
         <ShipListSheet
           vessels={vesselsInView}
+          isCurrent={traffic.isCurrent}
           onSelect={openShipCard}
           onClose={() => setIsShipListOpen(false)}
         />

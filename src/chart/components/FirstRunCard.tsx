@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
 import { Button } from '@/ui/Button';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Text } from '@/ui/Text';
@@ -12,7 +13,7 @@ export function FirstRunCard(): ReactElement {
       <Text role="heading" variant="heading">
         Where do you ride?
       </Text>
-      <Text color="labelSecondary">
+      <Text color="labelSecondary" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         Search for your beach, or touch and hold the water, to see when the next wake gets there.
       </Text>
       <Button

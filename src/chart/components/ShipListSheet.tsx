@@ -1,33 +1,31 @@
 import type { ReactElement } from 'react';
 import { ListGroup } from '@/ui/ListGroup';
-import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { useUnitFormat } from '@/units/useUnits';
 import type { Vessel } from '@/vessels/vessel';
-import { describeVessel, formatVesselName } from '@/vessels/vessel-labels';
+import { ShipRow } from './ShipRow';
 
 const MAX_LISTED_SHIP_COUNT = 50;
 
 interface ShipListSheetProps {
   vessels: readonly Vessel[];
+  /** False when `vessels` are last known positions. */
+  isCurrent: boolean;
   onSelect: (mmsi: number) => void;
   onClose: () => void;
 }
 
 /** The chart's ships as a list. Android draws markers as bitmaps, so this is how TalkBack reaches a ship. */
-export function ShipListSheet({ vessels, onSelect, onClose }: ShipListSheetProps): ReactElement {
-  const unitFormat = useUnitFormat();
+export function ShipListSheet({ vessels, isCurrent, onSelect, onClose }: ShipListSheetProps): ReactElement {
   const unlistedCount = vessels.length - MAX_LISTED_SHIP_COUNT;
   return (
     <Sheet title="Ships in view" onClose={onClose}>
       <ListGroup>
         {vessels.slice(0, MAX_LISTED_SHIP_COUNT).map((vessel) => (
-          <ListRow
+          <ShipRow
             key={vessel.mmsi}
-            title={formatVesselName(vessel.name, vessel.type)}
-            subtitle={describeVessel(vessel, unitFormat)}
-            value={vessel.wakeHeightM ? unitFormat.formatHeight(vessel.wakeHeightM).text : undefined}
+            vessel={vessel}
+            isGrayed={!isCurrent || vessel.isStale}
             onPress={() => onSelect(vessel.mmsi)}
           />
         ))}

@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layOutChart } from '@/chart/chart-layout';
@@ -5,7 +6,8 @@ import type { ChartPin } from '@/chart/chart-pin';
 import type { Chart } from '@/chart/hooks/useChart';
 import { createVesselLabel } from '@/chart/ship-label-text';
 import { useNextSailings } from '@/ferries/hooks/useNextSailings';
-import { getMetersPerPoint, type Viewport } from '@/map/projection';
+import { useShoreline } from '@/map/hooks/useShoreline';
+import { getMetersPerPoint, getViewportBounds, type Viewport } from '@/map/projection';
 import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
 import { VesselMarker } from '@/vessels/components/VesselMarker';
@@ -46,11 +48,13 @@ export function SymbolsLayer({
 }: SymbolsLayerProps): ReactElement {
   const unitFormat = useUnitFormat();
   const nextSailings = useNextSailings(dataBounds, chart.isActive);
+  const shoreline = useShoreline(getViewportBounds(viewport));
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
   const featuredMmsis = [selectedMmsi, headlineMmsi];
   // Rounding keeps a pan, which changes the scale a little, from rendering every marker.
   const metersPerPoint = Number(getMetersPerPoint(viewport).toPrecision(2));
+  const zoom = round(viewport.zoom, 2);
   const canGlide = isCurrent && chart.isActive && !isMotionReduced;
 
   const layout = layOutChart({
@@ -78,6 +82,8 @@ export function SymbolsLayer({
         <VesselMarker
           key={vessel.mmsi}
           motion={{ vessel, timeMs, metersPerPoint, isGliding: canGlide && !vessel.isStale }}
+          shoreline={shoreline}
+          zoom={zoom}
           isGrayed={!isCurrent || vessel.isStale}
           headlinePassDistanceM={vessel.mmsi === headlineMmsi ? headlinePassDistanceM : null}
           isSelected={vessel.mmsi === selectedMmsi}

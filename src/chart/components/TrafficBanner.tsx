@@ -1,25 +1,31 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import type { Coordinate } from '@/geometry/coordinates';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import type { Traffic } from '@/vessels/hooks/useTraffic';
 
 interface TrafficBannerProps {
   traffic: Traffic;
   /** The water that the status is about, which gives the time zone and the location of a coverage request. */
   coordinate: Coordinate;
+  /** False while the card above has a Retry button of its own. */
+  hasRetry: boolean;
 }
 
 function getBannerProps(
-  { status, asOfMs, retry }: Traffic,
-  coordinate: Coordinate,
+  { traffic: { status, asOfMs, retry }, coordinate, hasRetry }: TrafficBannerProps,
   nowMs: number,
 ): ComponentProps<typeof Banner> | null {
-  const asOf = asOfMs === null ? null : `as of ${formatDayAndTime(asOfMs, getTimeZone(coordinate), nowMs)}`;
+  const asOf =
+    asOfMs === null
+      ? null
+      : `as of ${preventLineBreaks(formatDayAndTime(asOfMs, getTimeZone(coordinate), nowMs))}`;
   switch (status) {
     case 'live':
     case 'loading':
@@ -32,7 +38,7 @@ function getBannerProps(
       return {
         icon: 'warning',
         message: asOf ? `Server trouble · ${asOf}` : 'Server trouble',
-        action: { label: 'Retry', onPress: retry },
+        action: hasRetry ? { label: 'Retry', onPress: retry } : undefined,
       };
     case 'uncovered':
       return {
@@ -45,13 +51,13 @@ function getBannerProps(
 }
 
 /** Says why the ships on the chart are not live. It is absent when they are. */
-export function TrafficBanner({ traffic, coordinate }: TrafficBannerProps): ReactElement | null {
-  const bannerProps = getBannerProps(traffic, coordinate, useNow(MINUTE_MS));
+export function TrafficBanner(props: TrafficBannerProps): ReactElement | null {
+  const bannerProps = getBannerProps(props, useNow(MINUTE_MS));
   if (!bannerProps) return null;
   return (
-    <View style={styles.container}>
+    <Animated.View entering={FadeInUp} style={styles.container}>
       <Banner {...bannerProps} />
-    </View>
+    </Animated.View>
   );
 }
 

@@ -62,7 +62,10 @@ export function useChart({
   const traffic = useTraffic(dataBounds, isActive);
 
   function showViewport(nextViewport: Viewport): void {
-    map?.fitBounds(getViewportBounds(nextViewport), { isAnimated: isActive && !isMotionReduced });
+    // `nextViewport` may predate a rotation, so only its camera is used.
+    map?.fitBounds(getViewportBounds({ ...nextViewport, ...size }), {
+      isAnimated: isActive && !isMotionReduced,
+    });
   }
 
   function recenter(): void {

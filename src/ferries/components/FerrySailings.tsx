@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { isOfflineError } from '@/api/api-error';
 import type { Schemas } from '@/api/client';
 import { useFerrySailings } from '@/ferries/hooks/useFerrySailings';
+import { TimeRowsSkeleton } from '@/forecast/components/TimeRowsSkeleton';
 import { MINUTE_MS } from '@/time/durations';
 import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { RADII } from '@/ui/metrics';
 import { Section } from '@/ui/Section';
-import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { SailingRow } from './SailingRow';
 
-const SKELETON_HEIGHT = 132;
-/** An answer kept while offline goes out of date: a sailing this far past its time is no longer listed. */
+/** A response kept while offline goes out of date: a sailing this far past its time is no longer listed. */
 const MAX_OVERDUE_MS = 15 * MINUTE_MS;
 
 /** The crossing that a ferry is making, and its coming sailings. */
@@ -24,7 +22,7 @@ export function FerrySailings({ mmsi }: { mmsi: number }): ReactElement {
   return (
     <Section title="Sailings" footer={footer}>
       {data && <SailingList {...data} />}
-      {!data && !error && <Skeleton height={SKELETON_HEIGHT} radius={RADII.card} />}
+      {!data && !error && <TimeRowsSkeleton label="Loading sailings" rowCount={2} />}
       {!data && error && (
         <ListGroup>
           <ListRow

@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/client';
 import { countClockMinutes, formatDuration, MINUTE_MS } from '@/time/durations';
 import { formatClockTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 
 interface SailingRowProps {
   sailing: Schemas['Sailing'];
@@ -18,10 +19,11 @@ function formatTimeUntilDeparture(departureMs: number, nowMs: number): string {
 }
 
 export function SailingRow({ sailing, nowMs, isUnderWay = false }: SailingRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const timeMs = Date.parse(isUnderWay ? sailing.arrivalTime : sailing.departureTime);
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.terminals}>
+    <View accessible style={[styles.row, !isLargeText && styles.columns]}>
+      <View style={!isLargeText && styles.terminals}>
         <Text variant="row">To {sailing.destination}</Text>
         {isUnderWay ? (
           <Text weight="semibold" color="ferry">
@@ -31,19 +33,20 @@ export function SailingRow({ sailing, nowMs, isUnderWay = false }: SailingRowPro
           <Text color="labelSecondary">From {sailing.origin}</Text>
         )}
       </View>
-      <View>
-        <Text variant="row" align="right" isTabular>
+      <View style={isLargeText ? styles.stackedTimes : styles.times}>
+        <Text variant="row" isTabular>
           {formatClockTime(timeMs, sailing.timeZone)}
         </Text>
-        <Text color="labelSecondary" align="right">
-          {isUnderWay ? 'Arrives' : formatTimeUntilDeparture(timeMs, nowMs)}
-        </Text>
+        <Text color="labelSecondary">{isUnderWay ? 'arrival' : formatTimeUntilDeparture(timeMs, nowMs)}</Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  row: { columnGap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  columns: { flexDirection: 'row' },
   terminals: { flex: 1 },
+  times: { alignItems: 'flex-end' },
+  stackedTimes: { marginTop: 4 },
 });

@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
-import { getArrivalTimeMs } from '@/forecast/prediction';
+import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
 import { ARRIVING_NOW_TEXT, describeWake, formatArrivalWindow, formatCountdown } from '@/forecast/wake-text';
+import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
 import { SpotPicker } from '@/spots/components/SpotPicker';
 import type { Spot } from '@/spots/spot';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { FloatingSurface } from '@/ui/FloatingSurface';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 import { NoWakeNotice } from './NoWakeNotice';
 import { QualityRing } from './QualityRing';
@@ -20,6 +24,75 @@ const RING_SIZE = 60;
 const MIN_REGULAR_WIDTH = 375;
 const MAX_REGULAR_COUNTDOWN_LENGTH = 'in 59 min'.length;
 
+function ArrivalTime({ clockTime, countdown }: { clockTime: string; countdown: string }): ReactElement {
+  const { width: windowWidth } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isCompact = windowWidth < MIN_REGULAR_WIDTH || countdown.length > MAX_REGULAR_COUNTDOWN_LENGTH;
+  const timeStyle = [styles.besideRing, isCompact && styles.compactTime];
+
+  if (countdown === ARRIVING_NOW_TEXT) {
+    return (
+      <Text variant="hero" color="accent" style={timeStyle}>
+        {countdown}
+      </Text>
+    );
+  }
+  if (isLargeText) {
+    return (
+      <>
+        <Text variant="hero" style={timeStyle}>
+          {clockTime}
+        </Text>
+        <Text variant="row" weight="bold" color="accent">
+          {countdown}
+        </Text>
+      </>
+    );
+  }
+  return (
+    <Text variant="hero" style={timeStyle}>
+      {clockTime}
+      <Text weight="bold" color="accent" style={isCompact ? styles.compactCountdown : styles.countdown}>
+        , {preventLineBreaks(countdown)}
+      </Text>
+    </Text>
+  );
+}
+
+interface NextWakeProps {
+  spot: Spot;
+  outlook: { nextWake: Prediction; dueWakes: Prediction[]; nowMs: number; isUpdating: boolean };
+}
+
+function NextWake({ spot, outlook: { nextWake, dueWakes, nowMs, isUpdating } }: NextWakeProps): ReactElement {
+  const units = useUnitFormat();
+  const timeZone = getTimeZone(spot);
+  const countdown = formatCountdown(nextWake, nowMs);
+  const clockTime = formatClockTime(getArrivalTimeMs(nextWake), timeZone);
+  const timing = countdown === ARRIVING_NOW_TEXT ? clockTime : formatArrivalWindow(nextWake, timeZone);
+  return (
+    <Animated.View entering={FadeIn}>
+      <Touchable
+        accessibilityHint="Opens this spot’s forecast"
+        onPress={() => router.push(`/spots/${spot.id}`)}
+      >
+        <ArrivalTime clockTime={clockTime} countdown={countdown} />
+        <Text
+          color="labelSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          style={styles.description}
+        >
+          {describeWake(nextWake, units)} · {isUpdating ? 'Updating…' : preventLineBreaks(timing)}
+        </Text>
+        <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
+        <View style={styles.ring}>
+          <QualityRing quality={nextWake.quality} size={RING_SIZE} />
+        </View>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
 interface HeadlineCardProps {
   spot: Spot;
   /** Shown when there is no wake to show, such as the tide. */
@@ -29,54 +102,22 @@ interface HeadlineCardProps {
 /** The chart's answer: when the next wake reaches the selected spot. */
 export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement {
   const outlook = useOutlook(spot);
-  const units = useUnitFormat();
-  const { width: windowWidth } = useWindowDimensions();
-  const timeZone = getTimeZone(spot);
-
-  if (!outlook.nextWake) {
-    return (
-      <FloatingSurface testID="headline" style={styles.card}>
-        <SpotPicker spot={spot} variant="inline" />
-        <NoWakeNotice outlook={outlook} timeZone={timeZone} detail={detail} />
-      </FloatingSurface>
-    );
-  }
-
-  const { nextWake, dueWakes, nowMs, isUpdating } = outlook;
-  const countdown = formatCountdown(nextWake, nowMs);
-  const isArriving = countdown === ARRIVING_NOW_TEXT;
-  const clockTime = formatClockTime(getArrivalTimeMs(nextWake), timeZone);
-  const timing = isArriving ? clockTime : formatArrivalWindow(nextWake, timeZone);
-  const isCompact = windowWidth < MIN_REGULAR_WIDTH || countdown.length > MAX_REGULAR_COUNTDOWN_LENGTH;
   return (
     <FloatingSurface testID="headline" style={styles.card}>
-      <View style={[styles.besideRing, styles.picker]}>
+      <View style={[styles.picker, outlook.nextWake && styles.besideRing]}>
         <SpotPicker spot={spot} variant="inline" />
       </View>
-      <Touchable
-        accessibilityHint="Opens this spot’s forecast"
-        onPress={() => router.push(`/spots/${spot.id}`)}
-      >
-        <Text
-          variant="hero"
-          color={isArriving ? 'accent' : 'label'}
-          style={[styles.besideRing, isCompact && styles.compactTime]}
-        >
-          {isArriving ? countdown : clockTime}
-          {!isArriving && (
-            <Text weight="bold" color="accent" style={isCompact ? styles.compactCountdown : styles.countdown}>
-              , {countdown.replaceAll(' ', '\u00A0')}
-            </Text>
-          )}
-        </Text>
-        <Text color="labelSecondary" numberOfLines={2} style={styles.description}>
-          {describeWake(nextWake, units)} · {isUpdating ? 'Updating…' : timing.replaceAll(' ', '\u00A0')}
-        </Text>
-        <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
-        <View style={styles.ring}>
-          <QualityRing quality={nextWake.quality} size={RING_SIZE} />
-        </View>
-      </Touchable>
+      {outlook.nextWake ? (
+        // The key replays the fade for another spot or ship, so that the change is noticed.
+        <NextWake key={`${spot.id}/${outlook.nextWake.mmsi}`} spot={spot} outlook={outlook} />
+      ) : (
+        <NoWakeNotice
+          outlook={outlook}
+          timeZone={getTimeZone(spot)}
+          detail={detail}
+          maxFontScale={MAX_OVERLAY_FONT_SCALE}
+        />
+      )}
     </FloatingSurface>
   );
 }
@@ -85,9 +126,9 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, paddingTop: 14, paddingBottom: 12 },
   picker: { zIndex: 1 },
   besideRing: { marginRight: RING_SIZE + 4 },
-  countdown: { fontSize: 19, lineHeight: 40 },
+  countdown: { fontSize: 19, letterSpacing: -0.2 },
   compactTime: { fontSize: 28 },
-  compactCountdown: { fontSize: 16, lineHeight: 40 },
+  compactCountdown: { fontSize: 16, letterSpacing: -0.4 },
   description: { marginBottom: 6 },
   ring: { position: 'absolute', top: -21, right: 0 },
 });

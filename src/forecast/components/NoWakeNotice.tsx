@@ -1,67 +1,80 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toApiError } from '@/api/api-error';
 import type { OutlookResult } from '@/forecast/hooks/usePredictions';
 import { NO_WAKE_HEADLINES, type NoWakeReason } from '@/forecast/outlook';
-import { findNextWake, getArrivalTimeMs } from '@/forecast/prediction';
-import { formatShipName } from '@/forecast/wake-text';
-import { formatClockTime } from '@/time/time-zones';
+import { describeLastForecast } from '@/forecast/wake-text';
 import { Button } from '@/ui/Button';
+import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
-import { Text } from '@/ui/Text';
+import { MAX_FONT_SCALES, Text } from '@/ui/Text';
+
+const SKELETON_RING_SIZE = 56;
 
 interface NoWakeNoticeProps {
   outlook: OutlookResult & { reason: NoWakeReason };
   timeZone: string;
   detail?: string | null;
+  /** Limits the system text size of the lines under the heading. */
+  maxFontScale?: number;
 }
 
 /** Takes the place of the next wake's time, and says why there is none. */
-export function NoWakeNotice({ outlook, timeZone, detail }: NoWakeNoticeProps): ReactElement {
+export function NoWakeNotice({
+  outlook,
+  timeZone,
+  detail,
+  maxFontScale = MAX_FONT_SCALES.body,
+}: NoWakeNoticeProps): ReactElement {
   const { reason, dueWakes, nowMs, error, refetch } = outlook;
   if (reason === 'loading') {
     return (
       <View accessible role="progressbar" aria-label={NO_WAKE_HEADLINES.loading} style={styles.skeleton}>
-        <Skeleton width="60%" height={32} />
-        <Skeleton width="80%" height={16} />
-        <Skeleton height={36} />
+        <View style={styles.skeletonSummary}>
+          <View style={styles.skeletonLines}>
+            <Skeleton width="70%" height={30} />
+            <Skeleton width="90%" height={16} />
+          </View>
+          <Skeleton width={SKELETON_RING_SIZE} height={SKELETON_RING_SIZE} radius={RADII.pill} />
+        </View>
+        <Skeleton height={44} />
       </View>
     );
   }
 
-  const lastKnownWake = findNextWake(dueWakes, nowMs);
+  const lines = [
+    describeLastForecast(dueWakes, nowMs, timeZone),
+    reason === 'error' ? toApiError(error).message : detail,
+  ];
   return (
     <View style={styles.notice}>
       <Text role="heading" variant="heading">
         {NO_WAKE_HEADLINES[reason]}
       </Text>
-      {lastKnownWake && (
-        <Text color="labelSecondary">
-          Last forecast: {formatShipName(lastKnownWake)} at{' '}
-          {formatClockTime(getArrivalTimeMs(lastKnownWake), timeZone)}
+      {compact(lines).map((line) => (
+        <Text key={line} color="labelSecondary" maxFontSizeMultiplier={maxFontScale}>
+          {line}
         </Text>
-      )}
-      {reason === 'error' ? (
-        <>
-          <Text color="labelSecondary">{toApiError(error).message}</Text>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="refresh"
-            label="Retry"
-            onPress={refetch}
-            style={styles.retry}
-          />
-        </>
-      ) : (
-        detail && <Text color="labelSecondary">{detail}</Text>
+      ))}
+      {reason === 'error' && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="refresh"
+          label="Retry"
+          onPress={refetch}
+          style={styles.retry}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: 10, paddingTop: 6 },
-  notice: { gap: 2, paddingTop: 2 },
+  skeleton: { gap: 10, paddingTop: 6, paddingBottom: 2 },
+  skeletonSummary: { flexDirection: 'row', gap: 12 },
+  skeletonLines: { flex: 1, gap: 10 },
+  notice: { gap: 2, paddingTop: 2, paddingBottom: 2 },
   retry: { alignSelf: 'flex-start', marginTop: 8 },
 });

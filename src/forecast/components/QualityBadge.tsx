@@ -5,6 +5,9 @@ import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { applyOpacity, useTheme } from '@/ui/theme';
 
+/** The largest scale at which "10" fits the default badge. */
+const MAX_FONT_SCALE = 1.35;
+
 interface QualityBadgeProps {
   quality: number;
   size?: number;
@@ -22,7 +25,7 @@ export function QualityBadge({ quality, size = 44, isDimmed }: QualityBadgeProps
       aria-label={describeQuality(quality)}
       style={[styles.badge, { width: size, height: size, backgroundColor }]}
     >
-      <Text variant="heading" color={color} allowFontScaling={false}>
+      <Text variant="heading" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {quality}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { FILTER_REASON_LABELS, formatCountdown, formatShipName, formatWakeSize }
 import { formatClockTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 import { QualityBadge } from './QualityBadge';
 
@@ -31,6 +32,7 @@ export function WakeRow({
   onPress,
 }: WakeRowProps): ReactElement {
   const units = useUnitFormat();
+  const isLargeText = useIsLargeText();
   const { filterReason, quality, source } = prediction;
   const color = filterReason ? 'labelSecondary' : 'label';
   const notes = [
@@ -38,24 +40,46 @@ export function WakeRow({
     source === 'schedule' && 'Scheduled',
     note,
   ].filter(Boolean);
+  const rowStyle = [styles.row, isLargeText && styles.stackedRow];
+  const titleText = (
+    <Text variant="row" color={color} numberOfLines={isLargeText ? undefined : 1} style={styles.leading}>
+      {title ?? formatShipName(prediction)}
+    </Text>
+  );
+  const timeText = (
+    <Text variant="row" color={color} isTabular>
+      {formatClockTime(getArrivalTimeMs(prediction), timeZone)}
+    </Text>
+  );
+  const subtitleText = (
+    <Text color="labelSecondary" style={styles.leading}>
+      {subtitle ?? formatWakeSize(prediction, units)}
+    </Text>
+  );
+  const countdownText = <Text color="labelSecondary">{formatCountdown(prediction, nowMs)}</Text>;
   const content = (
     <>
       <QualityBadge quality={quality} isDimmed={filterReason !== null} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="row" color={color} numberOfLines={1} style={styles.leading}>
-            {title ?? formatShipName(prediction)}
-          </Text>
-          <Text variant="row" color={color} isTabular>
-            {formatClockTime(getArrivalTimeMs(prediction), timeZone)}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text color="labelSecondary" style={styles.leading}>
-            {subtitle ?? formatWakeSize(prediction, units)}
-          </Text>
-          <Text color="labelSecondary">{formatCountdown(prediction, nowMs)}</Text>
-        </View>
+        {isLargeText ? (
+          <>
+            {titleText}
+            {timeText}
+            {countdownText}
+            {subtitleText}
+          </>
+        ) : (
+          <>
+            <View style={styles.line}>
+              {titleText}
+              {timeText}
+            </View>
+            <View style={styles.line}>
+              {subtitleText}
+              {countdownText}
+            </View>
+          </>
+        )}
         {notes.length > 0 && (
           <Text variant="footnote" color="labelSecondary">
             {notes.join(' · ')}
@@ -65,11 +89,11 @@ export function WakeRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible style={rowStyle}>
       {content}
     </View>
   );
@@ -77,7 +101,8 @@ export function WakeRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  stackedRow: { alignItems: 'flex-start' },
   lines: { flex: 1 },
-  line: { flexDirection: 'row', gap: 8 },
-  leading: { flex: 1 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  leading: { flexShrink: 1 },
 });

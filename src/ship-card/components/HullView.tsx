@@ -16,6 +16,8 @@ const YAW_RAD_PER_POINT = 0.012;
 const YAW_STEP_RAD = Math.PI / 4;
 /** A mostly vertical drag belongs to the sheet. */
 const DRAG_THRESHOLD_PT = 6;
+/** A larger hint would cover the ship. */
+const MAX_HINT_FONT_SCALE = 1.3;
 const TURN_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The ship in 3D on the water, turned by dragging. */
@@ -70,7 +72,12 @@ export function HullView({ vessel }: { vessel: Vessel }): ReactElement {
                 yawRad={yawRad}
               />
               {hint && (
-                <Text variant="footnote" color="labelSecondary" style={styles.hint}>
+                <Text
+                  variant="footnote"
+                  color="labelSecondary"
+                  maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+                  style={styles.hint}
+                >
                   {hint}
                 </Text>
               )}

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TimeRowsSkeleton } from '@/forecast/components/TimeRowsSkeleton';
 import { WakeRow } from '@/forecast/components/WakeRow';
 import { useShipArrivals } from '@/ship-card/hooks/useShipArrivals';
 import { useSpots } from '@/spots/hooks/useSpots';
 import { getTimeZone } from '@/time/time-zones';
 import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { ListGroup } from '@/ui/ListGroup';
-import { RADII } from '@/ui/metrics';
-import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
-
-const ROW_HEIGHT = 68;
 
 const EMPTY_MESSAGES = {
   noSpots: 'Save a spot to see when this ship’s wake gets there.',
@@ -22,19 +22,29 @@ const EMPTY_MESSAGES = {
 interface ShipArrivalListProps {
   mmsi: number;
   onSpotPress: (spotId: string) => void;
+  onFindSpotPress: () => void;
 }
 
-export function ShipArrivalList({ mmsi, onSpotPress }: ShipArrivalListProps): ReactElement {
+export function ShipArrivalList({ mmsi, onSpotPress, onFindSpotPress }: ShipArrivalListProps): ReactElement {
   const spots = useSpots();
   const nowMs = useNow(COUNTDOWN_INTERVAL_MS);
   const { formatHeight, formatDistance } = useUnitFormat();
   const { state, arrivals } = useShipArrivals(mmsi, spots, nowMs);
 
   if (arrivals.length === 0) {
-    if (state === 'loading') return <Skeleton height={ROW_HEIGHT} radius={RADII.card} />;
+    if (state === 'loading') return <TimeRowsSkeleton label="Loading arrival times" rowCount={1} />;
     return (
       <Card>
         <Text color="labelSecondary">{EMPTY_MESSAGES[spots.length === 0 ? 'noSpots' : state]}</Text>
+        {spots.length === 0 && (
+          <Button
+            isCompact
+            icon="search"
+            label="Find a spot"
+            onPress={onFindSpotPress}
+            style={styles.button}
+          />
+        )}
       </Card>
     );
   }
@@ -48,10 +58,14 @@ export function ShipArrivalList({ mmsi, onSpotPress }: ShipArrivalListProps): Re
           nowMs={nowMs}
           timeZone={getTimeZone(spot)}
           title={spot.name}
-          subtitle={`${formatHeight(prediction.heightM).text} · ${formatDistance(prediction.distanceM).text} off`}
+          subtitle={`${formatHeight(prediction.heightM).text} · ${preventLineBreaks(`${formatDistance(prediction.distanceM).text} off`)}`}
           onPress={() => onSpotPress(spot.id)}
         />
       ))}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginTop: 12 },
+});

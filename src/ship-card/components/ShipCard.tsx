@@ -1,21 +1,18 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { MuteShipButton } from '@/alerts/components/MuteShipButton';
 import { FerrySailings } from '@/ferries/components/FerrySailings';
 import { RiddenBy } from '@/sessions/components/RiddenBy';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
-import { useUnitFormat } from '@/units/useUnits';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
-import { hasWake, type Vessel } from '@/vessels/vessel';
+import type { Vessel } from '@/vessels/vessel';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import { HullView } from './HullView';
 import { ShipArrivalList } from './ShipArrivalList';
 import { ShipStats } from './ShipStats';
 import { ShipStatusLine } from './ShipStatusLine';
 
-/** The distance from the track at which the server states a ship's `wakeHeightM`. */
-const WAKE_REFERENCE_DISTANCE_M = 1000;
 /** Leaves the ship visible on the chart above the card. */
 const BACKDROP_OPACITY = 0.1;
 
@@ -27,32 +24,34 @@ interface ShipCardProps {
 }
 
 export function ShipCard({ vessel, isGrayed, onClose }: ShipCardProps): ReactElement {
-  const { formatDistance } = useUnitFormat();
+  const isLargeText = useIsLargeText();
   useEffect(() => recordUsageEvent('ship_card_opened'), []);
 
-  function openSpot(spotId: string): void {
+  function openScreen(href: Href): void {
     onClose();
-    router.push(`/spots/${spotId}`);
+    router.push(href);
   }
 
+  // The header does not scroll, so with large text the status moves into the content.
+  const statusLine = <ShipStatusLine vessel={vessel} isGrayed={isGrayed} />;
   return (
     <Sheet
       title={formatVesselName(vessel.name, vessel.type)}
-      subtitle={<ShipStatusLine vessel={vessel} isGrayed={isGrayed} />}
+      subtitle={!isLargeText && statusLine}
       backdropOpacity={BACKDROP_OPACITY}
       onClose={onClose}
     >
+      {isLargeText && statusLine}
       <HullView vessel={vessel} />
       <ShipStats vessel={vessel} />
       <RiddenBy mmsi={vessel.mmsi} />
-      <ShipArrivalList mmsi={vessel.mmsi} onSpotPress={openSpot} />
+      <ShipArrivalList
+        mmsi={vessel.mmsi}
+        onSpotPress={(spotId) => openScreen(`/spots/${spotId}`)}
+        onFindSpotPress={() => openScreen('/new-spot')}
+      />
       {vessel.type === 'ferry' && <FerrySailings mmsi={vessel.mmsi} />}
       <MuteShipButton mmsi={vessel.mmsi} name={vessel.name} />
-      {hasWake(vessel) && (
-        <Text variant="footnote" color="labelSecondary" align="center">
-          Wake is an estimate for {formatDistance(WAKE_REFERENCE_DISTANCE_M).text} off the ship’s track.
-        </Text>
-      )}
     </Sheet>
   );
 }

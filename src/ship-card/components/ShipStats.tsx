@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
+import { preventLineBreaks } from '@/ui/line-breaks';
+import { Section } from '@/ui/Section';
 import { StatGrid, type Stats } from '@/ui/StatGrid';
 import { useUnitFormat } from '@/units/useUnits';
-import { getHeadingDeg, type Vessel } from '@/vessels/vessel';
+import { getHeadingDeg, hasWake, type Vessel } from '@/vessels/vessel';
 
+/** The distance from the track at which the server states a ship's `wakeHeightM`. */
+const WAKE_REFERENCE_DISTANCE_M = 1000;
 const UNKNOWN = { value: '–' };
 
 export function ShipStats({ vessel }: { vessel: Vessel }): ReactElement {
-  const { formatLength, formatSpeed, formatHeight } = useUnitFormat();
+  const { formatLength, formatSpeed, formatHeight, formatDistance } = useUnitFormat();
   const { lengthM, beamM, sog, wakeHeightM, wakePeriodS } = vessel;
   const headingDeg = getHeadingDeg(vessel);
   const knownWake = wakeHeightM ? formatHeight(wakeHeightM) : { value: 'None' };
@@ -19,6 +23,12 @@ export function ShipStats({ vessel }: { vessel: Vessel }): ReactElement {
     Wake: wakeHeightM === null ? UNKNOWN : knownWake,
     Period: wakePeriodS === null ? UNKNOWN : { value: wakePeriodS.toFixed(1), unit: 's' },
   };
+  const referenceDistance = preventLineBreaks(formatDistance(WAKE_REFERENCE_DISTANCE_M).text);
+  const footer = `Wake is an estimate for ${referenceDistance} off the ship’s track.`;
 
-  return <StatGrid stats={stats} />;
+  return (
+    <Section footer={hasWake(vessel) ? footer : undefined}>
+      <StatGrid stats={stats} />
+    </Section>
+  );
 }

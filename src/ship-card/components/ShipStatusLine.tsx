@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAge, SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { type Vessel, VESSEL_COLORS } from '@/vessels/vessel';
@@ -17,7 +18,7 @@ export function ShipStatusLine({ vessel, isGrayed }: { vessel: Vessel; isGrayed:
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: dotColor }]} />
       <Text color={isGrayed ? 'warning' : 'labelSecondary'} style={styles.text}>
-        {VESSEL_TYPE_LABELS[vessel.type]} · {isGrayed ? 'last seen' : 'updated'} {age}
+        {VESSEL_TYPE_LABELS[vessel.type]} · {isGrayed ? 'last seen' : 'updated'} {preventLineBreaks(age)}
       </Text>
     </View>
   );

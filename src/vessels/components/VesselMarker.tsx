@@ -5,6 +5,7 @@ import { getLabelFrame, type LabelSide } from '@/map/label-placement';
 import { getLabelSize, type LabelText } from '@/map/label-text';
 import { MARKER_Z_INDEXES } from '@/map/marker-layers';
 import { createCenteredRect } from '@/map/rects';
+import type { ShorelinePath } from '@/map/shoreline-path';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
@@ -20,6 +21,9 @@ const HULL_MARGIN_PT = 4;
 
 interface VesselMarkerProps {
   motion: VesselMotion;
+  /** The land that the wake ends at. */
+  shoreline: ShorelinePath | null;
+  zoom: number;
   isGrayed: boolean;
   /** Null for every ship but the one whose wake is the headline. */
   headlinePassDistanceM: number | null;
@@ -30,6 +34,8 @@ interface VesselMarkerProps {
 
 function VesselMarkerContent({
   motion,
+  shoreline,
+  zoom,
   isGrayed,
   headlinePassDistanceM,
   isSelected,
@@ -55,6 +61,8 @@ function VesselMarkerContent({
         <WakeMarker
           motion={motion}
           lengthPt={wakeLengthPt}
+          shoreline={shoreline}
+          zoom={zoom}
           color={headlinePassDistanceM === null ? typeColor : theme.accent}
         />
       )}
