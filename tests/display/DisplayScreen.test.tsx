@@ -46,11 +46,14 @@ describe('with a spot', () => {
     addTestSpot();
   });
 
-  it('shows the next boat, tide and wind together', async () => {
+  it.each([
+    ['arrival time', '2:20'],
+    ['countdown', 'in 18 min'],
+    ['tide', /ft (rising|falling)/],
+    ['wind', /^6 kn/],
+  ])('shows the %s on the combined board', async (_name, expectedText) => {
     await launchApp('/display');
-    expect(
-      ['2:20', 'in 18 min', /ft (rising|falling)/, /^6 kn/].filter((text) => !screen.queryByText(text)),
-    ).toEqual([]);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it.each<[Board, string | RegExp]>([
@@ -75,7 +78,7 @@ describe('with a spot', () => {
     expect(requests.filter(({ url }) => url === '/wind')).toHaveLength(3);
   });
 
-  it('counts down while no answer comes', async () => {
+  it('counts down while a request is pending', async () => {
     await launchApp('/display');
     installFakeApi({ ...LIVE_ROUTES, 'GET /predictions': () => new Promise(() => undefined) });
     await advanceTime(2 * MINUTE_MS);
@@ -89,18 +92,29 @@ describe('with a spot', () => {
     expect(screen.getByText('Offline · updated 3 min ago')).toBeOnTheScreen();
   });
 
-  it('recovers by itself when the server is back', async () => {
+  it('shows the last forecast when offline', async () => {
+    await launchApp('/display');
+    installFakeApi();
+    await advanceTime(3 * MINUTE_MS);
+    expect(screen.getByText('Last forecast: Pacific Meridian at 2:20 PM')).toBeOnTheScreen();
+  });
+
+  it('recovers when the server is reachable again', async () => {
     await launchApp('/display', {});
     installFakeApi(LIVE_ROUTES);
     await advanceTime(MINUTE_MS);
     expect(screen.getByText('in 17 min')).toBeOnTheScreen();
   });
 
-  it('hides its controls until the next tap', async () => {
+  it('hides its controls after 12 s', async () => {
     await launchApp('/display');
     await advanceTime(12 * SECOND_MS);
     expect(screen.queryByRole('radio', { name: 'Tide' })).toBeNull();
+  });
 
+  it('shows its hidden controls on a tap', async () => {
+    await launchApp('/display');
+    await advanceTime(12 * SECOND_MS);
     fireEvent.press(screen.getByRole('button', { name: 'Show display controls' }));
     expect(screen.getByRole('radio', { name: 'Tide' })).toBeOnTheScreen();
   });

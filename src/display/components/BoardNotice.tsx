@@ -13,6 +13,7 @@ export function BoardNotice({ message }: { message: string | null }): ReactEleme
       <View accessible role="progressbar" aria-label="Loading" style={spacing}>
         <Skeleton width={420 * scale} height={130 * scale} radius={20 * scale} />
         <Skeleton width={260 * scale} height={50 * scale} radius={14 * scale} />
+        <Skeleton width={380 * scale} height={28 * scale} radius={10 * scale} />
       </View>
     );
   }

@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Board, selectBoard } from '@/display/hooks/useDisplay';
+import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
 import { SpotPicker } from '@/spots/components/SpotPicker';
 import type { Spot } from '@/spots/spot';
 import { SECOND_MS } from '@/time/durations';
@@ -31,6 +33,7 @@ interface DisplayControlsProps {
 export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(true);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isShown ? 1 : 0) }));
 
   // A new choice restarts the timeout.
   useEffect(() => {
@@ -48,18 +51,31 @@ export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): 
         style={StyleSheet.absoluteFill}
       />
       {/* Hidden and not unmounted, so that the timeout does not close an open spot list. */}
-      <View style={[styles.anchor, { bottom: safeArea.bottom + PAGE_MARGIN }, !isShown && styles.hidden]}>
+      <Animated.View
+        aria-hidden={!isShown}
+        style={[
+          styles.anchor,
+          { bottom: safeArea.bottom + PAGE_MARGIN },
+          !isShown && styles.hidden,
+          fadeStyle,
+        ]}
+      >
         <FloatingSurface style={styles.panel}>
           <View style={styles.topLine}>
             <SpotPicker spot={spot} variant="pill" />
             <RoundButton icon="close" label="Exit display mode" onPress={onExit} />
           </View>
           <SegmentedControl label="Board" options={BOARD_OPTIONS} value={board} onChange={selectBoard} />
-          <Text variant="footnote" color="labelSecondary" align="center">
+          <Text
+            variant="footnote"
+            color="labelSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
             Tap the screen to bring these back.
           </Text>
         </FloatingSurface>
-      </View>
+      </Animated.View>
     </>
   );
 }
@@ -72,7 +88,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_PANEL_WIDTH,
     paddingHorizontal: 8,
   },
-  hidden: { display: 'none' },
+  hidden: { pointerEvents: 'none' },
   panel: { padding: 12, gap: 10 },
   topLine: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
 });

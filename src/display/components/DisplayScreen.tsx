@@ -4,6 +4,7 @@ import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { type Board, setDisplayRunning, useBoard } from '@/display/hooks/useDisplay';
 import { useSelectedSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
@@ -48,7 +49,9 @@ function RunningDisplay({ spot }: { spot: Spot }): ReactElement {
         options={{ headerShown: false, autoHideHomeIndicator: true, navigationBarHidden: true }}
       />
       <StatusBar hidden />
-      <BoardComponent spot={spot} />
+      <Animated.View key={board} entering={FadeIn} style={styles.screen}>
+        <BoardComponent spot={spot} />
+      </Animated.View>
       <DisplayControls spot={spot} board={board} onExit={() => leaveScreen('/')} />
     </View>
   );
@@ -62,7 +65,7 @@ export function DisplayScreen(): ReactElement {
       <EmptyState
         icon="display"
         title="Choose a spot to show"
-        message="Display mode turns a spare tablet into a wall board with one spot’s next boat, tide and wind."
+        message="Turn a spare tablet into a wall board with one spot’s next boat, tide and wind."
         action={{ label: 'Find a spot', onPress: () => router.push('/new-spot') }}
       />
     </Screen>

@@ -22,7 +22,14 @@ export function LaterWakes({ spot }: { spot: Spot }): ReactElement | null {
     .slice(0, MAX_ROW_COUNT);
 
   return (
-    <Card style={{ flexGrow: 1, padding: 22 * scale, gap: 10 * scale }}>
+    <Card
+      style={{
+        flexGrow: 1,
+        justifyContent: laterWakes.length === MAX_ROW_COUNT ? 'space-between' : 'flex-start',
+        padding: 22 * scale,
+        gap: 10 * scale,
+      }}
+    >
       <BoardText size={18} variant="caption" color="labelSecondary" style={styles.caption}>
         After that
       </BoardText>

@@ -8,7 +8,7 @@ import { WakeStrip } from '@/forecast/components/WakeStrip';
 import { getPredictionsQueryOptions, useOutlook } from '@/forecast/hooks/usePredictions';
 import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
 import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
-import { describeWake, formatCountdown } from '@/forecast/wake-text';
+import { describeLastForecast, describeWake, formatCountdown } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import { formatLocalTime, getTimeZone } from '@/time/time-zones';
 import { useUnitFormat } from '@/units/useUnits';
@@ -60,6 +60,8 @@ export function NextWakePanel({ spot }: { spot: Spot }): ReactElement {
   const asOf = useQuery(getPredictionsQueryOptions(spot)).data?.asOf ?? null;
   const staleNote = reason && describeStaleForecast(reason, asOf, nowMs);
   const timeZone = getTimeZone(spot);
+  const lastForecast = reason && describeLastForecast(dueWakes, nowMs, timeZone);
+  const isLive = !reason || reason === 'noShips' || reason === 'allFiltered';
 
   return (
     <View testID="next-wake">
@@ -69,8 +71,13 @@ export function NextWakePanel({ spot }: { spot: Spot }): ReactElement {
       ) : (
         <BoardNotice message={reason === 'loading' ? null : NO_WAKE_HEADLINES[reason]} />
       )}
+      {lastForecast && (
+        <BoardText size={30} color="labelSecondary" numberOfLines={2}>
+          {lastForecast}
+        </BoardText>
+      )}
       {staleNote && <DataAgeNote message={staleNote} />}
-      {nextWake && (
+      {isLive && (
         <View style={{ marginTop: 28 * scale }}>
           <WakeStrip
             predictions={dueWakes}

@@ -3,32 +3,25 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import type { Spot } from '@/spots/spot';
-import { MiniTideCurve } from '@/tides/components/MiniTideCurve';
 import { usePresentTide } from '@/tides/hooks/useTides';
 import { describeCurrent } from '@/tides/tide-reading';
 import { formatClockTime } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
 import { useUnitFormat } from '@/units/useUnits';
 import { BoardFigure, BoardTitle } from './BoardHeading';
-import { BoardNotice } from './BoardNotice';
+import { BoardPlaceholder } from './BoardPlaceholder';
 import { BoardText } from './BoardText';
+import { BoardTideCurve } from './BoardTideCurve';
 
 const EXTREME_COUNT = 4;
-const CURVE_SCALE = 2.6;
 
 export function TideBoard({ spot }: { spot: Spot }): ReactElement {
   const { isLandscape, scale, padding } = useBoardLayout();
   const unitFormat = useUnitFormat();
   const { timeline, reading, problem, nowMs } = usePresentTide(spot);
 
-  if (!timeline || !reading) {
-    return (
-      <View style={padding}>
-        <BoardTitle spotName={spot.name} subject="tide" />
-        <BoardNotice message={problem} />
-      </View>
-    );
-  }
+  if (!timeline || !reading)
+    return <BoardPlaceholder spotName={spot.name} subject="tide" icon="tide" message={problem} />;
 
   const { value, unit } = unitFormat.formatHeight(reading.heightM);
   const current = timeline.current && describeCurrent(timeline.current, nowMs, timeline.timeZone, unitFormat);
@@ -45,8 +38,8 @@ export function TideBoard({ spot }: { spot: Spot }): ReactElement {
           </BoardText>
         )}
       </View>
-      <Card style={[styles.curve, { paddingTop: 16 * scale }]}>
-        <MiniTideCurve timeline={timeline} nowMs={nowMs} scale={CURVE_SCALE * scale} />
+      <Card style={styles.curve}>
+        <BoardTideCurve timeline={timeline} nowMs={nowMs} heightM={reading.heightM} />
       </Card>
       <View style={[styles.extremes, { gap: 16 * scale }]}>
         {extremes.map(({ timeMs, isHigh, heightM }) => (

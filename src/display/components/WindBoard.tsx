@@ -5,14 +5,14 @@ import { formatCompassPoint } from '@/geometry/compass';
 import type { Spot } from '@/spots/spot';
 import { formatLocalTime } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
-import { applyOpacity, useTheme } from '@/ui/theme';
+import { useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
 import { WindArrow } from '@/wind/components/WindArrow';
 import { useWind } from '@/wind/hooks/useWind';
 import type { WindHour } from '@/wind/wind-hours';
 import { getWindLevel } from '@/wind/wind-verdict';
 import { BoardFigure, BoardTitle } from './BoardHeading';
-import { BoardNotice } from './BoardNotice';
+import { BoardPlaceholder } from './BoardPlaceholder';
 import { BoardText } from './BoardText';
 import { DataAgeNote } from './DataAgeNote';
 
@@ -42,7 +42,7 @@ function WindHourBars({ hours, timeZone }: { hours: WindHour[]; timeZone: string
                 {
                   flex: speedKn,
                   borderRadius: 12 * scale,
-                  backgroundColor: applyOpacity(theme[color], 0.75),
+                  backgroundColor: theme[color],
                 },
               ]}
             />
@@ -65,14 +65,7 @@ export function WindBoard({ spot }: { spot: Spot }): ReactElement {
   const { hours, verdict, ageNote, problem, timeZone } = useWind(spot);
   const [present] = hours;
 
-  if (!present) {
-    return (
-      <View style={padding}>
-        <BoardTitle spotName={spot.name} subject="wind" />
-        <BoardNotice message={problem} />
-      </View>
-    );
-  }
+  if (!present) return <BoardPlaceholder spotName={spot.name} subject="wind" icon="wind" message={problem} />;
 
   const { value, unit } = formatSpeed(present.speedKn, 0);
   const direction = present.directionDeg === null ? undefined : formatCompassPoint(present.directionDeg);
