@@ -1,47 +1,73 @@
 import type { AppDriver } from './support/app-driver';
-import { getMapMarker } from './support/chart';
+import { getMapMarker, injectPassingShip } from './support/chart';
 import { expect, test } from './support/fixtures';
 import { WEST_POINT } from './support/spots';
 
-/** Opens the chart with one ship 8 min short of passing 2 km west of West Point. Returns its marker. */
+const DRAG_DISTANCE_PT = 100;
+
+/** Returns the ship's marker. */
 async function openChartWithShip(app: AppDriver) {
-  const { lat, lon } = WEST_POINT;
-  await app.postControl('/feed/ships', {
-    name: 'PACIFIC MERIDIAN',
-    lat,
-    lon,
-    cog: 180,
-    distanceM: -2000,
-    passInMinutes: 8,
-  });
+  await injectPassingShip(app);
   await app.open('/', { spots: [WEST_POINT] });
   const marker = getMapMarker(app.page, 'Pacific Meridian');
   await expect(marker).toBeVisible();
   return marker;
 }
 
-test('a tapped ship opens its card, with a 3D view and its arrival at the spot', async ({ app, page }) => {
+async function openShipCard(app: AppDriver) {
   await (await openChartWithShip(app)).click();
+  return app.page.getByRole('dialog');
+}
 
-  const card = page.getByRole('dialog');
-  await expect(card).toContainText('984 ft');
+async function getPinX({ page }: AppDriver) {
+  return Math.round((await getMapMarker(page, 'Pin: West Point').boundingBox())!.x);
+}
+
+/** Drags the chart to the right by `DRAG_DISTANCE_PT`. */
+async function dragChart({ page }: AppDriver) {
+  await page.mouse.move(60, 600);
+  await page.mouse.down();
+  await page.mouse.move(60 + DRAG_DISTANCE_PT, 600);
+  await page.mouse.up();
+}
+
+async function restartOffline(app: AppDriver) {
+  await app.setOffline(true);
+  await app.page.reload();
+}
+
+test('a tapped ship opens its card', async ({ app }) => {
+  await expect(await openShipCard(app)).toContainText('984 ft');
+});
+
+test('the ship card draws a 3D view', async ({ app }) => {
+  const card = await openShipCard(app);
   await expect(card.locator('canvas')).toBeVisible();
+});
+
+test('the ship card lists the arrival at a saved spot', async ({ app }) => {
+  const card = await openShipCard(app);
   await expect(card.getByRole('button', { name: /West Point/ })).toContainText(/2:1[89] PM/);
 });
 
-test('the chart pans by drag and recenters on the spot', async ({ app, page }) => {
+test('the chart pans by drag', async ({ app }) => {
   await openChartWithShip(app);
-  const getPinX = async () => Math.round((await getMapMarker(page, 'Pin: West Point').boundingBox())!.x);
-  const initialX = await getPinX();
+  const initialX = await getPinX(app);
 
-  await page.mouse.move(60, 600);
-  await page.mouse.down();
-  await page.mouse.move(160, 600);
-  await page.mouse.up();
-  await expect.poll(getPinX).toBe(initialX + 100);
+  await dragChart(app);
+
+  await expect.poll(() => getPinX(app)).toBe(initialX + DRAG_DISTANCE_PT);
+});
+
+test('Recenter returns a panned chart to the spot', async ({ app, page }) => {
+  await openChartWithShip(app);
+  const initialX = await getPinX(app);
+  await dragChart(app);
+  await expect.poll(() => getPinX(app)).not.toBe(initialX);
 
   await page.getByRole('button', { name: 'Recenter the chart' }).click();
-  await expect.poll(getPinX).toBe(initialX);
+
+  await expect.poll(() => getPinX(app)).toBe(initialX);
 });
 
 test('a long press on the water starts a pin there', async ({ app, page }) => {
@@ -53,12 +79,14 @@ test('a long press on the water starts a pin there', async ({ app, page }) => {
   await expect(page).toHaveURL(/new-spot\?lat=47\.6\d+&lon=-122\.4\d+/);
 });
 
-test('a cold start offline shows the last ships grayed, with their time', async ({ app, page }) => {
-  const marker = await openChartWithShip(app);
-
-  await app.setOffline(true);
-  await page.reload();
-
+test('a cold start offline shows the time of the last ships', async ({ app, page }) => {
+  await openChartWithShip(app);
+  await restartOffline(app);
   await expect(page.getByText(/Offline · ships as of 2:0\d PM/)).toBeVisible();
+});
+
+test('a cold start offline grays the last ships', async ({ app }) => {
+  const marker = await openChartWithShip(app);
+  await restartOffline(app);
   await expect(marker.locator('path')).toHaveAttribute('fill', '#5F7486');
 });
