@@ -82,7 +82,7 @@ test('a long press on the water starts a pin there', async ({ app, page }) => {
 test('a cold start offline shows the time of the last ships', async ({ app, page }) => {
   await openChartWithShip(app);
   await restartOffline(app);
-  await expect(page.getByText(/Offline · ships as of 2:0\d PM/)).toBeVisible();
+  await expect(page.getByText(/Offline · ships as of 2:0\d\sPM/)).toBeVisible();
 });
 
 test('a cold start offline grays the last ships', async ({ app }) => {

@@ -50,7 +50,7 @@ for (const isColdStart of [false, true]) {
     });
 
     test('acceptance 11: ships show as last known, with their time', async ({ page }) => {
-      await expect(page.getByText(/^Offline · ships as of 2:0\d PM$/)).toBeVisible();
+      await expect(page.getByText(/^Offline · ships as of 2:0\d\sPM$/)).toBeVisible();
       await expect(page.getByRole('button', { name: /^Ocean Trial\..*Last known position$/ })).toBeVisible();
     });
 
