@@ -7,6 +7,7 @@ interface Fiber {
   type: unknown;
   memoizedProps: TextProps;
   return: Fiber | null;
+  alternate: Fiber | null;
 }
 
 /** Icons are glyphs of this font in the browser, and keep their size on a phone. */
@@ -73,9 +74,7 @@ function measureText(element: HTMLElement): ScaledText | null {
 
 /** react-native-web keeps the scaling props out of the DOM, so they are read from the component that rendered `element`. */
 function findTextProps(element: HTMLElement): TextProps | null {
-  const hostFiber: Fiber | undefined = Object.entries(element).find(([key]) =>
-    key.startsWith('__reactFiber$'),
-  )?.[1];
+  const hostFiber = getCurrentFiber(element);
   for (let fiber = hostFiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
     if (fiber.type !== Text && fiber.type !== TextInput) continue;
     const props = fiber.memoizedProps;
@@ -87,6 +86,14 @@ function findTextProps(element: HTMLElement): TextProps | null {
     };
   }
   return null;
+}
+
+/** React alternates between two fibers for each element. The current one has the element's committed props. */
+function getCurrentFiber(element: HTMLElement): Fiber | null | undefined {
+  const fields = Object.entries(element);
+  const fiber: Fiber | undefined = fields.find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+  const committedProps = fields.find(([key]) => key.startsWith('__reactProps$'))?.[1];
+  return fiber?.memoizedProps === committedProps ? fiber : (fiber?.alternate ?? fiber);
 }
 
 function shrinkToFit(element: HTMLElement): void {

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { WEST_POINT } from '../support/spots';
 
 test('welcome', async ({ app, page }) => {
   await app.open('/', { isFreshInstall: true });
@@ -17,4 +18,19 @@ test('corrupt storage', async ({ app, page }) => {
   await app.open('/spots');
   await expect(page.getByText(/^Some saved data was damaged/)).toBeVisible();
   await app.saveScreenshot('storage-damaged', ['large-text']);
+});
+
+test('full storage', async ({ app, page }) => {
+  await app.open('/spots', { spots: [WEST_POINT] });
+  await page.getByRole('button', { name: 'Options for West Point' }).click();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage quota is exceeded', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByLabel('Spot name').fill('Lighthouse');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/^Storage is full/)).toBeVisible();
+  await app.saveScreenshot('storage-full', ['small-large-text']);
 });

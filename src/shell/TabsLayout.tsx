@@ -33,6 +33,7 @@ export function TabsLayout(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: theme.accent,
         tabBarInactiveTintColor: theme.labelTertiary,
+        // Five labels share one row. The platforms' own tab bars keep their size too.
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {

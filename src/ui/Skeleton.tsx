@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
-import { useTheme } from './theme';
+import { applyOpacity, useTheme } from './theme';
 
 const PULSE_DURATION_MS = 900;
 
@@ -14,6 +14,8 @@ interface SkeletonProps {
 /** A pulsing block in place of content that is loading. Reanimated holds it still under reduced motion. */
 export function Skeleton({ width = '100%', height, radius = 8 }: SkeletonProps): ReactElement {
   const theme = useTheme();
+  // Translucent, so that it shows on the page, on a card and on a raised card alike.
+  const backgroundColor = applyOpacity(theme.coastline, 0.45);
   const opacity = useSharedValue(0.9);
   useEffect(
     () => opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true)),
@@ -23,7 +25,7 @@ export function Skeleton({ width = '100%', height, radius = 8 }: SkeletonProps):
   return (
     <Animated.View
       aria-hidden
-      style={[{ width, height, borderRadius: radius, backgroundColor: theme.separator }, pulseStyle]}
+      style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]}
     />
   );
 }

@@ -10,6 +10,7 @@ import type { DraftPin } from '@/new-spot/draft-pin';
 import { getTimeZone } from '@/time/time-zones';
 import { Banner } from '@/ui/Banner';
 import { CardColorContext } from '@/ui/Card';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -17,6 +18,9 @@ import { useIsLargeText } from '@/ui/useIsLargeText';
 import { formatCount } from '@/units/counts';
 import { PreviewWakes } from './PreviewWakes';
 import { SaveSpotButton } from './SaveSpotButton';
+
+/** The panel has half of the screen, and the details must leave room for the first wake. */
+const MAX_DETAILS_FONT_SCALE = 1.5;
 
 /** The panel under a pin that is not saved yet: what it is, and the wakes of the next three hours. */
 export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: number }): ReactElement {
@@ -36,14 +40,16 @@ export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: numbe
   const wakeCount = outlook.nextWake ? outlook.dueWakes.length : 0;
   const details = [pin.description ?? formatCoordinate(pin)];
   if (wakeCount > 0)
-    details.push(`${formatCount(wakeCount, 'wake').replace(' ', '\u00A0')} in the next\u00A03\u00A0h`);
+    details.push(`${preventLineBreaks(formatCount(wakeCount, 'wake'))} in the next\u00A03\u00A0h`);
 
   const header = (
     <View>
       <Text role="heading" variant="heading" numberOfLines={2}>
         {pin.name ?? (nearestName ? `Near ${nearestName}` : 'Dropped pin')}
       </Text>
-      <Text color="labelSecondary">{details.join(isLargeText ? '\n' : ' · ')}</Text>
+      <Text color="labelSecondary" maxFontSizeMultiplier={MAX_DETAILS_FONT_SCALE}>
+        {details.join(isLargeText ? '\n' : ' · ')}
+      </Text>
     </View>
   );
   return (

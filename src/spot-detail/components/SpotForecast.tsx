@@ -1,8 +1,9 @@
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { openCoverageRequest } from '@/feedback/open-coverage-request';
+import { StaleForecastBanner } from '@/forecast/components/StaleForecastBanner';
 import { WakeRow } from '@/forecast/components/WakeRow';
-import { useOutlook } from '@/forecast/hooks/usePredictions';
+import { useOutlook, usePredictions } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
 import { formatArrivalWindow } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
@@ -10,6 +11,7 @@ import { useTideHeightAt } from '@/tides/hooks/useTides';
 import { getTimeZone } from '@/time/time-zones';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { joinDetails } from '@/ui/line-breaks';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { useUnitFormat } from '@/units/useUnits';
@@ -20,6 +22,7 @@ import { NextWakeCard } from './NextWakeCard';
 const COLLAPSED_WAKE_COUNT = 4;
 
 export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
+  const forecast = usePredictions(spot);
   const outlook = useOutlook(spot);
   const getTideHeightM = useTideHeightAt(spot);
   const units = useUnitFormat();
@@ -37,15 +40,12 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
       tideHeightM !== null && `tide ${units.formatHeight(tideHeightM).text}`,
       formatArrivalWindow(prediction, timeZone),
     ];
-    return compact(details)
-      .map((detail) => detail.replaceAll(' ', '\u00A0'))
-      .join(' · ');
+    return joinDetails(compact(details));
   }
 
   return (
     <>
-      {reason === 'delayed' && <Banner icon="warning" message="Ship feed delayed" />}
-      {reason === 'offline' && <Banner icon="offline" message="Offline" />}
+      <StaleForecastBanner forecast={forecast} timeZone={timeZone} nowMs={nowMs} />
       {reason === 'uncovered' && (
         <Banner
           icon="info"

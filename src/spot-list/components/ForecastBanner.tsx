@@ -2,22 +2,28 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StaleForecastBanner } from '@/forecast/components/StaleForecastBanner';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
 import type { Spot } from '@/spots/spot';
+import { MINUTE_MS } from '@/time/durations';
+import { getTimeZone } from '@/time/time-zones';
+import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
 
 /** Says why the list has no current forecast. The causes affect every spot alike, so it follows only `spot`. */
 export function ForecastBanner({ spot }: { spot: Spot | undefined }): ReactElement | null {
   const queryClient = useQueryClient();
-  const { state } = usePredictions(spot, { isPolling: useIsFocused() });
-  if (state !== 'offline' && state !== 'delayed' && state !== 'error') return null;
+  const forecast = usePredictions(spot, { isPolling: useIsFocused() });
+  const nowMs = useNow(MINUTE_MS);
+  if (!spot || !['offline', 'delayed', 'error'].includes(forecast.state)) return null;
 
   const retryAction = { label: 'Retry', onPress: () => void queryClient.refetchQueries({ type: 'active' }) };
   return (
     <View style={styles.banner}>
-      {state === 'offline' && <Banner icon="offline" message="Offline" />}
-      {state === 'delayed' && <Banner icon="warning" message="Ship feed delayed" />}
-      {state === 'error' && <Banner icon="warning" message="Wakefront is having trouble" action={retryAction} />}
+      <StaleForecastBanner forecast={forecast} timeZone={getTimeZone(spot)} nowMs={nowMs} />
+      {forecast.state === 'error' && (
+        <Banner icon="warning" message="Wakefront is having trouble" action={retryAction} />
+      )}
     </View>
   );
 }

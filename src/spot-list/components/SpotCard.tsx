@@ -15,6 +15,7 @@ import { TideSummary } from '@/tides/components/TideSummary';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { Skeleton } from '@/ui/Skeleton';
@@ -88,7 +89,7 @@ function NextWakeLines({ outlook, timeZone }: { outlook: OutlookResult; timeZone
   if (lastKnownWake) {
     return (
       <Text color="labelSecondary">
-        Last forecast: {formatClockTime(getArrivalTimeMs(lastKnownWake), timeZone)}
+        Last forecast: wake at {preventLineBreaks(formatClockTime(getArrivalTimeMs(lastKnownWake), timeZone))}
       </Text>
     );
   }

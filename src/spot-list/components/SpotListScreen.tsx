@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { moveSpot, useSpot, useSpots } from '@/spots/hooks/useSpots';
 import { MAX_SPOT_COUNT } from '@/spots/spot';
@@ -51,6 +52,7 @@ export function SpotListScreen(): ReactElement {
           data={[...spots]}
           keyExtractor={(spot) => spot.id}
           initialNumToRender={MAX_SPOT_COUNT}
+          itemLayoutAnimation={LinearTransition}
           panGesture={dragGesture}
           contentContainerStyle={[pageStyle, styles.list]}
           onReorder={({ from, to }) => moveSpot(from, to)}

@@ -4,6 +4,7 @@ import type { Spot } from '@/spots/spot';
 import { useTides } from '@/tides/hooks/useTides';
 import { describeDatum } from '@/tides/station-text';
 import type { CurrentTimeline } from '@/tides/tide-timeline';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
@@ -18,6 +19,8 @@ export function StationSection({ spot }: { spot: Spot }): ReactElement | null {
   if (!timeline) return null;
 
   const { station, current } = timeline;
+  const describeDistance = (distanceM: number): string =>
+    preventLineBreaks(`${formatDistance(distanceM).text} away`);
   const footer = [
     `Heights are above ${describeDatum(station.datum)}. Times are local to the spot. Weather and river flow can shift both. Not for navigation.`,
     `Tide data: ${station.source}. ${station.attribution}`,
@@ -28,14 +31,14 @@ export function StationSection({ spot }: { spot: Spot }): ReactElement | null {
         <ListRow
           icon="tide"
           title={station.name}
-          subtitle={`Tide station · ${formatDistance(station.distanceM).text} away`}
+          subtitle={`Tide station · ${describeDistance(station.distanceM)}`}
           onPress={() => setIsPickerOpen(true)}
         />
         {current && (
           <ListRow
             icon="wave"
             title={current.station.name}
-            subtitle={`Current station · ${formatDistance(current.station.distanceM).text} away${describeFlow(current)}`}
+            subtitle={`Current station · ${describeDistance(current.station.distanceM)}${describeFlow(current)}`}
           />
         )}
       </ListGroup>

@@ -10,7 +10,7 @@ import { useUnitFormat } from '@/units/useUnits';
 import { AlmanacRow } from './AlmanacRow';
 
 /** The largest scale at which the three columns fit a small phone. */
-const MAX_COLUMN_FONT_SCALE = 1.5;
+const MAX_COLUMN_FONT_SCALE = 1.4;
 
 interface TideTableDayProps {
   timeline: TideTimeline;

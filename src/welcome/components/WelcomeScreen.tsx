@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SafetyRules } from '@/safety/SafetyRules';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Section';
@@ -12,8 +13,9 @@ const ILLUSTRATION_HEIGHT_SHARE = 0.28;
 
 export function WelcomeScreen(): ReactElement {
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={[usePageStyle(), styles.page]}>
+    <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={[usePageStyle(), styles.page]}>
       <WakeIllustration height={height * ILLUSTRATION_HEIGHT_SHARE} />
       <View style={styles.introduction}>
         <Text variant="caption" color="accent">

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
 import { formatDayAndTime } from '@/time/time-zones';
 import { Button } from '@/ui/Button';
+import { joinDetails } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
 import { describeBuoyReading, describeCorrection } from '@/wind/buoy-text';
@@ -21,9 +22,7 @@ export function ExpertWind({ forecast, buoy, hours, timeZone, nowMs }: ExpertWin
   const format = useUnitFormat();
   const [hasDetails, setHasDetails] = useState(false);
   const formatTime = (time: string): string => formatDayAndTime(Date.parse(time), timeZone, nowMs);
-  const issueTimes = forecast.models.map(({ name, issuedAt }) =>
-    `${name} ${formatTime(issuedAt)}`.replaceAll(' ', '\u00A0'),
-  );
+  const issueTimes = forecast.models.map(({ name, issuedAt }) => `${name} ${formatTime(issuedAt)}`);
   return (
     <>
       <WindTable forecast={forecast} hours={hours} hasDetails={hasDetails} timeZone={timeZone} />
@@ -36,7 +35,7 @@ export function ExpertWind({ forecast, buoy, hours, timeZone, nowMs }: ExpertWin
         </Text>
         {hasDetails && (
           <Text variant="footnote" color="labelTertiary">
-            Issued: {issueTimes.join(' · ')}
+            Issued: {joinDetails(issueTimes)}
           </Text>
         )}
       </View>
