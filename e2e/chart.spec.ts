@@ -1,4 +1,4 @@
-import type { AppDriver } from './support/app-driver';
+import { type AppDriver, VIEWPORTS } from './support/app-driver';
 import { getMapMarker, injectPassingShip } from './support/chart';
 import { expect, test } from './support/fixtures';
 import { WEST_POINT } from './support/spots';
@@ -83,6 +83,21 @@ test('a cold start offline shows the time of the last ships', async ({ app, page
   await openChartWithShip(app);
   await restartOffline(app);
   await expect(page.getByText(/Offline · ships as of 2:0\d\sPM/)).toBeVisible();
+});
+
+test('with large text on a small phone, the banner scrolls into view', async ({ app, page }) => {
+  await page.setViewportSize(VIEWPORTS.small);
+  await openChartWithShip(app);
+  await restartOffline(app);
+  const banner = page.getByText(/Offline · ships as of/);
+  await expect(banner).toBeVisible();
+  await app.setFontScale(2);
+  await expect(page.getByTestId('chart-cards')).toHaveCSS('overflow-y', 'auto');
+
+  await page.getByTestId('headline').hover();
+  await page.mouse.wheel(0, 400);
+
+  await expect(banner).toBeInViewport({ ratio: 1 });
 });
 
 test('a cold start offline grays the last ships', async ({ app }) => {

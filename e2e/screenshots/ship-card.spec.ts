@@ -44,7 +44,7 @@ test('each ship type', async ({ app, page }) => {
     await page.getByRole('button', { name: 'Close' }).click();
   }
 
-  for (const size of ['small', 'tablet', 'phone'] as const) {
+  for (const size of ['phone', 'small', 'tablet'] as const) {
     await page.setViewportSize(VIEWPORTS[size]);
     await page.getByRole('button', { name: /in view/ }).click();
     await page
@@ -58,8 +58,10 @@ test('each ship type', async ({ app, page }) => {
     });
     await app.saveScreenshot(`ship-card-turned-${size}`);
     await page.getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
   }
 
+  await page.setViewportSize(VIEWPORTS.phone);
   await page.getByRole('button', { name: 'Recenter the chart' }).click();
   await app.saveScreenshot('chart-ship-types');
   await getMapMarker(page, 'Chinook').hover();

@@ -66,6 +66,12 @@ describe('with a spot', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('shows the tide on the boat board when no wake is due', async () => {
+    selectBoard('boat');
+    await launchApp('/display', { ...LIVE_ROUTES, 'GET /predictions': createForecastResponse([]) });
+    expect(screen.getByText(/ft (rising|falling)/)).toBeOnTheScreen();
+  });
+
   it('keeps the screen awake', async () => {
     jest.mocked(useKeepAwake).mockClear();
     await launchApp('/display');

@@ -20,6 +20,7 @@ export function BrowserMapView({
   ref,
   initialBounds,
   isInteractive,
+  coveredLeftWidth,
   onBoundsChange,
   onLongPress,
   children,
@@ -76,7 +77,7 @@ export function BrowserMapView({
           <Svg width={viewport.width} height={viewport.height} style={{ position: 'absolute' }}>
             <Shoreline viewport={viewport} />
           </Svg>
-          <TownLabels />
+          <TownLabels coveredLeftWidth={coveredLeftWidth} />
           {children}
         </LiveViewportContext>
       )}

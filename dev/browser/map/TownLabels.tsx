@@ -13,14 +13,14 @@ const COLLISION_CHECK_INTERVAL_MS = 400;
 const CLEARANCE_PX = 6;
 
 /** Hides each town that is cut off by the map's edge or touches a marker or a more prominent town. */
-function hideCollidingTowns(layer: HTMLElement): void {
+function hideCollidingTowns(layer: HTMLElement, coveredLeftWidth: number): void {
   const markers = layer.parentElement?.querySelectorAll('[data-map-marker]') ?? [];
   const occupiedRects = [...markers].map((marker) => marker.getBoundingClientRect());
   const { left, right } = layer.getBoundingClientRect();
   for (const town of layer.querySelectorAll('span')) {
     const rect = town.getBoundingClientRect();
     const isFree =
-      rect.left >= left &&
+      rect.left >= left + coveredLeftWidth &&
       rect.right <= right &&
       !occupiedRects.some((occupied) => intersectsRect(occupied, padRect(rect, CLEARANCE_PX)));
     town.style.opacity = isFree ? '1' : '0';
@@ -29,7 +29,7 @@ function hideCollidingTowns(layer: HTMLElement): void {
 }
 
 /** Stands in for the place names of a phone's base map. */
-export function TownLabels(): ReactElement {
+export function TownLabels({ coveredLeftWidth }: { coveredLeftWidth: number }): ReactElement {
   const theme = useTheme();
   const viewport = useLiveViewport();
   const layerRef = useRef<HTMLDivElement>(null);
@@ -43,11 +43,11 @@ export function TownLabels(): ReactElement {
 
   useEffect(() => {
     const intervalId = setInterval(
-      () => layerRef.current && hideCollidingTowns(layerRef.current),
+      () => layerRef.current && hideCollidingTowns(layerRef.current, coveredLeftWidth),
       COLLISION_CHECK_INTERVAL_MS,
     );
     return () => clearInterval(intervalId);
-  }, []);
+  }, [coveredLeftWidth]);
 
   return (
     <div ref={layerRef} aria-hidden style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}>

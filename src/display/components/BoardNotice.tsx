@@ -18,7 +18,7 @@ export function BoardNotice({ message }: { message: string | null }): ReactEleme
     );
   }
   return (
-    <BoardText size={60} weight="extraBold" style={spacing}>
+    <BoardText size={54} weight="extraBold" style={spacing}>
       {message}
     </BoardText>
   );

@@ -12,11 +12,11 @@ import { BoardText } from './BoardText';
 
 const MAX_ROW_COUNT = 3;
 
-/** The wakes after the next one. */
-export function LaterWakes({ spot }: { spot: Spot }): ReactElement | null {
+/** The wakes after the next one, or `fallback` when no wake is due. */
+export function LaterWakes({ spot, fallback }: { spot: Spot; fallback: ReactElement }): ReactElement {
   const { scale } = useBoardLayout();
   const { nextWake, dueWakes } = useOutlook(spot);
-  if (!nextWake) return null;
+  if (!nextWake) return fallback;
   const laterWakes = dueWakes
     .filter((wake) => wake !== nextWake && wake.filterReason === null)
     .slice(0, MAX_ROW_COUNT);

@@ -46,19 +46,24 @@ function WakeBoard({ spot, footer }: { spot: Spot; footer: ReactNode }): ReactEl
   );
 }
 
-export function NextBoatBoard({ spot }: { spot: Spot }): ReactElement {
-  return <WakeBoard spot={spot} footer={<LaterWakes spot={spot} />} />;
-}
-
-export function CombinedBoard({ spot }: { spot: Spot }): ReactElement {
+function ConditionTiles({ spot }: { spot: Spot }): ReactElement {
   const { scale } = useBoardLayout();
-  const tiles = (
+  return (
     <View style={[styles.tiles, { minHeight: TILE_HEIGHT * scale, gap: 16 * scale }]}>
       <TideTile spot={spot} scale={TILE_SCALE * scale} />
       <WindTile spot={spot} scale={TILE_SCALE * scale} />
     </View>
   );
-  return <WakeBoard spot={spot} footer={tiles} />;
+}
+
+export function NextBoatBoard({ spot }: { spot: Spot }): ReactElement {
+  return (
+    <WakeBoard spot={spot} footer={<LaterWakes spot={spot} fallback={<ConditionTiles spot={spot} />} />} />
+  );
+}
+
+export function CombinedBoard({ spot }: { spot: Spot }): ReactElement {
+  return <WakeBoard spot={spot} footer={<ConditionTiles spot={spot} />} />;
 }
 
 const styles = StyleSheet.create({

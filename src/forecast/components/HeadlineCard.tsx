@@ -127,8 +127,8 @@ const styles = StyleSheet.create({
   picker: { zIndex: 1 },
   besideRing: { marginRight: RING_SIZE + 4 },
   countdown: { fontSize: 19, letterSpacing: -0.2 },
-  compactTime: { fontSize: 28 },
+  compactTime: { fontSize: 28, lineHeight: 34, marginVertical: 3 },
   compactCountdown: { fontSize: 16, letterSpacing: -0.4 },
-  description: { marginBottom: 6 },
+  description: { marginTop: 2, marginBottom: 6 },
   ring: { position: 'absolute', top: -21, right: 0 },
 });

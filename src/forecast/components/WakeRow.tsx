@@ -47,7 +47,7 @@ export function WakeRow({
     </Text>
   );
   const timeText = (
-    <Text variant="row" color={color} isTabular>
+    <Text variant="row" color={color} isTabular style={styles.trailing}>
       {formatClockTime(getArrivalTimeMs(prediction), timeZone)}
     </Text>
   );
@@ -56,7 +56,11 @@ export function WakeRow({
       {subtitle ?? formatWakeSize(prediction, units)}
     </Text>
   );
-  const countdownText = <Text color="labelSecondary">{formatCountdown(prediction, nowMs)}</Text>;
+  const countdownText = (
+    <Text color="labelSecondary" style={styles.trailing}>
+      {formatCountdown(prediction, nowMs)}
+    </Text>
+  );
   const content = (
     <>
       <QualityBadge quality={quality} isDimmed={filterReason !== null} />
@@ -105,4 +109,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
   leading: { flexShrink: 1 },
+  trailing: { flexShrink: 0 },
 });
