@@ -1,4 +1,5 @@
 import { encode } from '@mapbox/polyline';
+import { range } from 'es-toolkit';
 import { createShorelinePath, createWaterPath } from '@/map/shoreline-path';
 
 const ANCHOR = { lat: 47.66, lon: -122.45 };
@@ -23,6 +24,15 @@ describe('createWaterPath', () => {
 
   it('omits land outside the frame', () => {
     expect(createWaterPath(createCoast(-122.3), ANCHOR, 11, FRAME)).toBe(FRAME_PATH);
+  });
+
+  it('keeps the detail in the frame of a coast with many vertices', () => {
+    const coast = range(1000).map((index): [number, number] => [
+      47 + index / 1000,
+      index === 660 ? -122.45 : -122.44,
+    ]);
+    const shoreline = createShorelinePath([[encode([...coast, [48, -121], [47, -121]])]]);
+    expect(createWaterPath(shoreline, ANCHOR, 11, FRAME)).toContain('L0.0 0.0L');
   });
 
   // 0.01° of longitude is 256 × 2^zoom / 36,000 points.
