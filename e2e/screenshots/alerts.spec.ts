@@ -80,7 +80,10 @@ test('alert settings of a subscriber', async ({ app, page }) => {
 
 test('alert settings without a plan, and spot filters', async ({ app, page }) => {
   const longNameSpot = createSpot('The sandbar north of West Point Light 40', WEST_POINT.lat, WEST_POINT.lon);
-  await app.open(`/alerts/${longNameSpot.id}`, { spots: [longNameSpot, UNCOVERED_SPOT] });
+  await app.open(`/alerts/${longNameSpot.id}`, {
+    spots: [longNameSpot, UNCOVERED_SPOT],
+    stores: { units: { height: 'm', speed: 'km/h', distance: 'km' } },
+  });
   await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
   await app.saveScreenshot('alerts-unsubscribed', ['small']);
 

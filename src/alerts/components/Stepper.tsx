@@ -7,6 +7,9 @@ import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 
+/** At a larger scale, a value such as "-1.20 m" leaves a 320 pt row no room for its title. */
+const MAX_VALUE_FONT_SCALE = 1.25;
+
 interface StepperProps {
   /** Completes the buttons' labels: "Raise the daily limit". */
   label: string;
@@ -45,7 +48,13 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => addSteps(-1)}
       />
-      <Text variant="row" align="center" isTabular style={styles.value}>
+      <Text
+        variant="row"
+        align="center"
+        isTabular
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+        style={styles.value}
+      >
         {valueText}
       </Text>
       <RoundButton

@@ -6,6 +6,7 @@ import { endRecording, startRecording, useRecording } from '@/sessions/hooks/use
 import { formatStopwatch, SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { leaveScreen } from '@/ui/leave-screen';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useIsNarrow } from '@/ui/useIsNarrow';
 import { RideButton } from './RideButton';
 
@@ -35,13 +36,14 @@ function EndButton({ startedAtMs }: { startedAtMs: number }): ReactElement {
 export function RecordButton(): ReactElement {
   const { haptics } = useServices();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const account = useAccount();
   const recording = useRecording();
   if (recording.status === 'recording') return <EndButton startedAtMs={recording.startedAtMs} />;
 
   const startLabel = recording.status === 'interrupted' ? 'Resume' : 'Record';
   const label = account ? startLabel : 'Sign in to record';
-  const text = !account && isNarrow ? 'Sign in' : label;
+  const text = !account && (isNarrow || isLargeText) ? 'Sign in' : label;
   function startOrSignIn(): void {
     if (startRecording()) haptics.playEffect('impact');
     else router.push('/sign-in');
