@@ -18,6 +18,8 @@ import { SwipeToAlerts } from './SwipeToAlerts';
 
 /** Just over a card's own long press, so that an earlier sideways move goes to the swipe and not to the list. */
 const DRAG_ACTIVATION_DELAY_MS = 520;
+/** Fills the screen of a tablet. Each card makes requests, so the rest wait for the next batch. */
+const INITIAL_CARD_COUNT = 7;
 
 function openNewSpot(): void {
   router.push('/new-spot');
@@ -51,7 +53,7 @@ export function SpotListScreen(): ReactElement {
         <ReorderableList
           data={[...spots]}
           keyExtractor={(spot) => spot.id}
-          initialNumToRender={MAX_SPOT_COUNT}
+          initialNumToRender={INITIAL_CARD_COUNT}
           itemLayoutAnimation={LinearTransition}
           panGesture={dragGesture}
           contentContainerStyle={[pageStyle, styles.list]}
