@@ -40,7 +40,7 @@ function createProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   // Garbage otherwise takes a worker's heap to 1 GB, and freeing that exceeds the 500 ms that Jest allows for its exit.
-  workerIdleMemoryLimit: '600MB',
+  workerIdleMemoryLimit: '400MB',
   // Logic does not depend on the platform, so only component tests run under both presets.
   projects: [
     { ...createProject('ios'), testMatch: ['**/*.test.ts?(x)'] },
