@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { WEST_POINT } from '../support/spots';
 
@@ -33,4 +34,16 @@ test('full storage', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText(/^Storage is full/)).toBeVisible();
   await app.saveScreenshot('storage-full', ['small-large-text']);
+});
+
+test('crash', async ({ app, page }) => {
+  await page.route(`${API_URL}/predictions**`, (route) =>
+    route.fulfill({ headers: { 'access-control-allow-origin': '*' }, json: { predictions: [null] } }),
+  );
+  await app.open('/spots', { spots: [WEST_POINT] });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  // A development build reports the render error in the console and in an overlay.
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+  await app.saveScreenshot('crash', ['small-large-text']);
+  app.consoleProblems.length = 0;
 });

@@ -21,8 +21,9 @@ const SCREENSHOT_VARIANTS = {
   'tall-large-text': { viewport: { width: 390, height: 1700 }, fontScale: LARGE_FONT_SCALE },
 };
 
-/** Chromium's own reports of failed requests and of its software renderer. */
-const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
+/** Chromium's reports of failed requests and of its software renderer, and Reanimated's of Reduce Motion. */
+const ENVIRONMENT_MESSAGE_PATTERN =
+  /^Failed to load resource|GL Driver Message|Reduced motion setting is enabled/;
 const ANIMATION_DURATION_MS = 900;
 const MAX_SETTLE_WAIT_COUNT = 8;
 
@@ -46,7 +47,7 @@ export class AppDriver {
     page.on('pageerror', (error) => this.consoleProblems.push(error.message));
     page.on('console', (message) => {
       const isProblem =
-        ['error', 'warning'].includes(message.type()) && !BROWSER_MESSAGE_PATTERN.test(message.text());
+        ['error', 'warning'].includes(message.type()) && !ENVIRONMENT_MESSAGE_PATTERN.test(message.text());
       if (isProblem) this.consoleProblems.push(message.text());
     });
   }
