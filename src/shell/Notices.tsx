@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissUnreadableEntry, useStorageStatus } from '@/storage/storage-writer';
+import { dismissFailedWrite, dismissUnreadableEntry, useStorageStatus } from '@/storage/storage-writer';
 import { Banner } from '@/ui/Banner';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/metrics';
 import { Toast } from '@/ui/Toast';
@@ -11,13 +11,17 @@ import { TAB_BAR_HEIGHT } from './TabsLayout';
 /** Toasts and storage faults, above the tab bar. */
 export function Notices(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { hasFailedWrite, hasUnreadableEntry } = useStorageStatus();
+  const { hasFailedWrite, isFailedWriteDismissed, hasUnreadableEntry } = useStorageStatus();
   // On the water nothing may cover a warning or break the night palette.
   if (usePathname() === '/on-water') return null;
   return (
     <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + 12 }]}>
-      {hasFailedWrite && (
-        <Banner icon="warning" message="Storage is full. Free up some space to keep your latest changes." />
+      {hasFailedWrite && !isFailedWriteDismissed && (
+        <Banner
+          icon="warning"
+          message="Storage is full. Free up some space to keep your latest changes."
+          action={{ label: 'OK', onPress: dismissFailedWrite }}
+        />
       )}
       {hasUnreadableEntry && (
         <Banner

@@ -6,10 +6,16 @@ const RETRY_DELAY_MS = 10 * SECOND_MS;
 
 interface StorageStatus {
   hasFailedWrite: boolean;
+  /** Until the next change, which is at risk too. */
+  isFailedWriteDismissed: boolean;
   hasUnreadableEntry: boolean;
 }
 
-const statusState = proxy<StorageStatus>({ hasFailedWrite: false, hasUnreadableEntry: false });
+const statusState = proxy<StorageStatus>({
+  hasFailedWrite: false,
+  isFailedWriteDismissed: false,
+  hasUnreadableEntry: false,
+});
 const pendingTextByKey = new Map<string, string>();
 let lastFlush = Promise.resolve(true);
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -26,9 +32,14 @@ export function dismissUnreadableEntry(): void {
   statusState.hasUnreadableEntry = false;
 }
 
+export function dismissFailedWrite(): void {
+  statusState.isFailedWriteDismissed = true;
+}
+
 /** Writes an entry. If the device refuses, the entry stays in memory and is retried until there is room. */
 export function writeEntry(key: string, text: string): void {
   pendingTextByKey.set(key, text);
+  statusState.isFailedWriteDismissed = false;
   void flushWrites();
 }
 

@@ -20,7 +20,7 @@ export function TideTableScreen(): ReactElement {
   const dayCount = Math.min(DAY_COUNT, useRowLimit(INITIAL_DAY_COUNT));
   if (!spot) return <Redirect href="/conditions" />;
   return (
-    <Screen title="Highs and lows">
+    <Screen title="Tide table">
       <TideGate spot={spot} skeleton={<TideTableSkeleton />}>
         {(timeline, nowMs) => {
           const todayIndex = getDayIndex(timeline, nowMs);
