@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
 import { ARRIVING_NOW_TEXT, describeWake, formatArrivalWindow, formatCountdown } from '@/forecast/wake-text';
@@ -71,25 +70,19 @@ function NextWake({ spot, outlook: { nextWake, dueWakes, nowMs, isUpdating } }: 
   const clockTime = formatClockTime(getArrivalTimeMs(nextWake), timeZone);
   const timing = countdown === ARRIVING_NOW_TEXT ? clockTime : formatArrivalWindow(nextWake, timeZone);
   return (
-    <Animated.View entering={FadeIn}>
-      <Touchable
-        accessibilityHint="Opens this spot’s forecast"
-        onPress={() => router.push(`/spots/${spot.id}`)}
-      >
-        <ArrivalTime clockTime={clockTime} countdown={countdown} />
-        <Text
-          color="labelSecondary"
-          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          style={styles.description}
-        >
-          {describeWake(nextWake, units)} · {isUpdating ? 'Updating…' : preventLineBreaks(timing)}
-        </Text>
-        <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
-        <View style={styles.ring}>
-          <QualityRing quality={nextWake.quality} size={RING_SIZE} />
-        </View>
-      </Touchable>
-    </Animated.View>
+    <Touchable
+      accessibilityHint="Opens this spot’s forecast"
+      onPress={() => router.push(`/spots/${spot.id}`)}
+    >
+      <ArrivalTime clockTime={clockTime} countdown={countdown} />
+      <Text color="labelSecondary" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} style={styles.description}>
+        {describeWake(nextWake, units)} · {isUpdating ? 'Updating…' : preventLineBreaks(timing)}
+      </Text>
+      <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
+      <View style={styles.ring}>
+        <QualityRing quality={nextWake.quality} size={RING_SIZE} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -102,19 +95,20 @@ interface HeadlineCardProps {
 /** The chart's answer: when the next wake reaches the selected spot. */
 export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement {
   const outlook = useOutlook(spot);
+  // With large text, a last forecast and the banner under it take the room that the detail needs.
+  const isDetailHidden = useIsLargeText() && outlook.reason !== 'allFiltered' && outlook.dueWakes.length > 0;
   return (
     <FloatingSurface testID="headline" style={styles.card}>
       <View style={[styles.picker, outlook.nextWake && styles.besideRing]}>
         <SpotPicker spot={spot} variant="inline" />
       </View>
       {outlook.nextWake ? (
-        // The key replays the fade for another spot or ship, so that the change is noticed.
-        <NextWake key={`${spot.id}/${outlook.nextWake.mmsi}`} spot={spot} outlook={outlook} />
+        <NextWake spot={spot} outlook={outlook} />
       ) : (
         <NoWakeNotice
           outlook={outlook}
           timeZone={getTimeZone(spot)}
-          detail={detail}
+          detail={isDetailHidden ? null : detail}
           maxFontScale={MAX_OVERLAY_FONT_SCALE}
         />
       )}
