@@ -15,3 +15,11 @@ export async function forEachInSlices<Item>(
     sliceStartMs = performance.now();
   }
 }
+
+/**
+ * Lets the other requests of this event loop turn reach the same point. Under load they then run the next stage
+ * back to back, with its code and data in the processor's cache. A lone request waits only microseconds.
+ */
+export function waitForConcurrentRequests(): Promise<void> {
+  return yieldToEventLoop();
+}

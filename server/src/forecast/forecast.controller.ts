@@ -4,6 +4,7 @@ import { ApiOkResponse } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import { TokenService } from '../accounts/token.service.js';
 import { Clock } from '../common/clock.js';
+import { waitForConcurrentRequests } from '../common/event-loop.js';
 import { FAST_GZIP_OPTIONS, sendEncodedBody } from '../http/encoded-body.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { Public } from '../http/public.decorator.js';
@@ -46,6 +47,7 @@ export class ForecastController {
     @Res() response: Response,
   ): Promise<void> {
     const target = await this.getTarget(query, request);
+    await waitForConcurrentRequests();
     const { feedStatus, asOfMs } = this.vessels.getFeedStatus(target);
     const nowMs = this.clock.getTimeMs();
     const body: PredictionsResponse = {

@@ -1,5 +1,6 @@
 import { constants, type ZlibOptions } from 'node:zlib';
 import type { Request, Response } from 'express';
+import { waitForConcurrentRequests } from '../common/event-loop.js';
 
 /** The default level takes several times as long, and saves little on these bodies. */
 export const FAST_GZIP_OPTIONS: ZlibOptions = { level: constants.Z_BEST_SPEED };
@@ -15,6 +16,7 @@ export async function sendEncodedBody(
   response: Response,
   body: EncodedBody,
 ): Promise<void> {
+  await waitForConcurrentRequests();
   response.type('json').vary('Accept-Encoding');
   if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(await body.gzip);
   else response.send(body.json);
