@@ -47,7 +47,8 @@ export function WakeMarker({ motion, lengthPt, color, shoreline, zoom }: WakeMar
             <Stop offset={0.6} stopColor={color} stopOpacity={0.5} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
-          <ClipPath id={clipId}>
+          {/* Android caches a clip's first shape, so a new shape needs a new element. */}
+          <ClipPath key={waterPath} id={clipId}>
             <Path d={waterPath} clipRule="evenodd" />
           </ClipPath>
         </Defs>
