@@ -24,10 +24,10 @@ async function getPinX({ page }: AppDriver) {
 }
 
 /** Drags the chart to the right by `DRAG_DISTANCE_PT`. */
-async function dragChart({ page }: AppDriver) {
-  await page.mouse.move(60, 600);
+async function dragChart({ page }: AppDriver, { x, y } = { x: 60, y: 600 }) {
+  await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(60 + DRAG_DISTANCE_PT, 600);
+  await page.mouse.move(x + DRAG_DISTANCE_PT, y);
   await page.mouse.up();
 }
 
@@ -56,6 +56,13 @@ test('the chart pans by drag', async ({ app }) => {
 
   await dragChart(app);
 
+  await expect.poll(() => getPinX(app)).toBe(initialX + DRAG_DISTANCE_PT);
+});
+
+test('the chart pans by a drag that starts beside the headline', async ({ app }) => {
+  await openChartWithShip(app);
+  const initialX = await getPinX(app);
+  await dragChart(app, { x: 4, y: 80 });
   await expect.poll(() => getPinX(app)).toBe(initialX + DRAG_DISTANCE_PT);
 });
 

@@ -53,7 +53,7 @@ export function ChartCards({
   const isOverflowing = maxHeight !== undefined && contentHeight > maxHeight;
   return (
     <View
-      style={[styles.frame, { top: safeArea.top, left: safeArea.left, maxHeight }]}
+      style={[styles.frame, styles.touchTransparent, { top: safeArea.top, left: safeArea.left, maxHeight }]}
       onLayout={({ nativeEvent: { layout } }) =>
         onRectChange({ x: layout.x, y: layout.y, width: layout.width, height: layout.height - SHADOW_HEIGHT })
       }
@@ -63,8 +63,8 @@ export function ChartCards({
         scrollEnabled={isOverflowing}
         persistentScrollbar
         indicatorStyle="white"
-        style={isOverflowing && styles.scrolling}
-        contentContainerStyle={[styles.cards, !isOverflowing && styles.inset]}
+        style={isOverflowing ? styles.scrolling : styles.touchTransparent}
+        contentContainerStyle={[styles.cards, !isOverflowing && [styles.inset, styles.touchTransparent]]}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {spot ? <SpotHeadline spot={spot} /> : <FirstRunCard />}
@@ -85,6 +85,8 @@ export function ChartCards({
 const styles = StyleSheet.create({
   frame: { position: 'absolute', width: '100%', maxWidth: MAX_CARD_WIDTH + 2 * CHART_MARGIN },
   cards: { paddingTop: CHART_MARGIN, paddingBottom: SHADOW_HEIGHT, gap: 8 },
+  // The chart beside and between the cards stays usable.
+  touchTransparent: { pointerEvents: 'box-none' },
   inset: { paddingHorizontal: CHART_MARGIN },
   // The edge that cuts a card is rounded as the card is.
   scrolling: { marginHorizontal: CHART_MARGIN, marginBottom: 8, borderRadius: RADII.floatingCard },
