@@ -30,6 +30,7 @@ export const queryPersister = experimental_createQueryPersister({
     async setItem(key, value) {
       // A response that does not fit on the device is fetched again, so the failure needs no report.
       if (value.length <= MAX_ENTRY_LENGTH) await AsyncStorage.setItem(key, value).catch(() => undefined);
+      else await AsyncStorage.removeItem(key);
     },
     removeItem: (key) => AsyncStorage.removeItem(key),
     async entries() {

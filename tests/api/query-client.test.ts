@@ -9,11 +9,11 @@ async function persistResponse(response: string) {
 }
 
 describe('queryPersister', () => {
-  it('keeps the earlier response in place of one that is too large for Android to read', async () => {
+  it('stores no response for a query whose latest is too large for Android to read', async () => {
     await persistResponse('first page');
 
     await persistResponse('x'.repeat(2_000_000));
 
-    expect(await queryPersister.retrieveQuery(hashKey(QUERY_KEY))).toBe('first page');
+    expect(await queryPersister.retrieveQuery(hashKey(QUERY_KEY))).toBeUndefined();
   });
 });
