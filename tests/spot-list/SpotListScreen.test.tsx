@@ -47,6 +47,15 @@ describe('SpotListScreen', () => {
     expect(await screen.findByText(/^Last forecast: /)).toBeOnTheScreen();
   });
 
+  it('reports a delayed feed at a spot that is not the first', async () => {
+    const liveSpot = addTestSpot({ lat: 29.33, lon: -94.77 });
+    renderList({
+      'GET /predictions': ({ params }) =>
+        createForecastResponse([], params.lat === liveSpot.lat ? 'live' : 'delayed'),
+    });
+    expect(await screen.findByText('Ship feed delayed')).toBeOnTheScreen();
+  });
+
   it('refetches the forecast on Retry', async () => {
     renderList({ 'GET /predictions': () => new ErrorResponse(500) });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });

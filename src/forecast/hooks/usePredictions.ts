@@ -1,4 +1,10 @@
-import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { isOfflineError } from '@/api/api-error';
 import { requestApi, type Schemas } from '@/api/client';
 import { queryPersister } from '@/api/query-client';
@@ -53,10 +59,25 @@ export function usePredictions(
   target: ForecastTarget | undefined,
   { isPolling = true } = {},
 ): PredictionsResult {
-  const { data, error, dataUpdatedAt, refetch } = useQuery({
-    ...getPredictionsQueryOptions(target),
-    subscribed: isPolling,
-  });
+  return toPredictionsResult(useQuery({ ...getPredictionsQueryOptions(target), subscribed: isPolling }));
+}
+
+/** As `usePredictions`, for each of `targets` in order. */
+export function usePredictionsOfTargets(
+  targets: readonly ForecastTarget[],
+  { isPolling = true } = {},
+): PredictionsResult[] {
+  return useQueries({ queries: targets.map(getPredictionsQueryOptions), subscribed: isPolling }).map(
+    toPredictionsResult,
+  );
+}
+
+function toPredictionsResult({
+  data,
+  error,
+  dataUpdatedAt,
+  refetch,
+}: UseQueryResult<Schemas['Forecast']>): PredictionsResult {
   const errorState = isOfflineError(error) ? 'offline' : 'error';
   return {
     state: error && data?.feedStatus !== 'uncovered' ? errorState : (data?.feedStatus ?? 'loading'),

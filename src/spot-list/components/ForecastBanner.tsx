@@ -3,19 +3,21 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StaleForecastBanner } from '@/forecast/components/StaleForecastBanner';
-import { usePredictions } from '@/forecast/hooks/usePredictions';
+import { usePredictionsOfTargets } from '@/forecast/hooks/usePredictions';
 import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
 import { getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
 
-/** Says why the list has no current forecast. The causes affect every spot alike, so it follows only `spot`. */
-export function ForecastBanner({ spot }: { spot: Spot | undefined }): ReactElement | null {
+/** Says why the first spot without a current forecast has none. */
+export function ForecastBanner({ spots }: { spots: readonly Spot[] }): ReactElement | null {
   const queryClient = useQueryClient();
-  const forecast = usePredictions(spot, { isPolling: useIsFocused() });
+  const forecasts = usePredictionsOfTargets(spots, { isPolling: useIsFocused() });
   const nowMs = useNow(MINUTE_MS);
-  if (!spot || !['offline', 'delayed', 'error'].includes(forecast.state)) return null;
+  const staleIndex = forecasts.findIndex(({ state }) => ['offline', 'delayed', 'error'].includes(state));
+  const [spot, forecast] = [spots[staleIndex], forecasts[staleIndex]];
+  if (!spot || !forecast) return null;
 
   const retryAction = { label: 'Retry', onPress: () => void queryClient.refetchQueries({ type: 'active' }) };
   return (

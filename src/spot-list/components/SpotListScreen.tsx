@@ -65,7 +65,7 @@ export function SpotListScreen(): ReactElement {
               </SwipeToAlerts>
             </View>
           )}
-          ListHeaderComponent={<ForecastBanner spot={spots[0]} />}
+          ListHeaderComponent={<ForecastBanner spots={spots} />}
           ListFooterComponent={
             <Text variant="footnote" color="labelTertiary" align="center">
               Swipe a spot for alerts. Hold and drag to reorder.
