@@ -62,28 +62,40 @@ export class AlertScheduler implements OnModuleInit {
   }
 
   async runCycle(signal: AbortSignal): Promise<void> {
-    let lastSpotId: string | undefined = NIL_UUID;
-    while (lastSpotId && !signal.aborted) {
-      const rules = await this.findActiveRules(lastSpotId);
-      lastSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;
-      // Neighbouring spots read the same tracks, which then stay in the processor's cache.
-      for (const batch of chunk(
-        rules.toSorted((a, b) => a.lat - b.lat),
-        TRANSACTION_RULE_COUNT,
-      )) {
-        await this.applyRules(batch);
-      }
+    let rules = await this.findActiveRules(NIL_UUID);
+    while (rules.length > 0 && !signal.aborted) {
+      const lastSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;
+      // The database reads the next page while this process decides the current one.
+      [rules] = await Promise.all([
+        lastSpotId ? this.findActiveRules(lastSpotId) : [],
+        this.applyRules(rules),
+      ]);
     }
   }
 
   private async applyRules(rules: ActiveRule[]): Promise<void> {
+    // Neighboring spots read the same tracks, which then stay in the processor's cache.
+    const sortedRules = rules.toSorted((a, b) => a.lat - b.lat);
+    let dueSpots: DueSpot[] = [];
+    for (const batch of chunk(sortedRules, TRANSACTION_RULE_COUNT)) {
+      // The database records the previous batch while this process searches the current one.
+      [, dueSpots] = await Promise.all([this.recordAlerts(dueSpots), this.findDueSpots(batch)]);
+    }
+    await this.recordAlerts(dueSpots);
+  }
+
+  private async findDueSpots(rules: ActiveRule[]): Promise<DueSpot[]> {
     const nowMs = this.clock.getTimeMs();
     const dueSpots: DueSpot[] = [];
     await forEachInSlices(rules, (rule) => {
       const dueSpot = this.findDueSpot(rule, nowMs);
       if (dueSpot) dueSpots.push(dueSpot);
     });
-    if (dueSpots.length > 0) await this.recorder.recordAlerts(dueSpots, nowMs);
+    return dueSpots;
+  }
+
+  private async recordAlerts(dueSpots: DueSpot[]): Promise<void> {
+    if (dueSpots.length > 0) await this.recorder.recordAlerts(dueSpots, this.clock.getTimeMs());
   }
 
   /** Leaves out the rules that a lapse has paused, and those with no device to receive a push. */
@@ -104,8 +116,10 @@ export class AlertScheduler implements OnModuleInit {
 
   /** Returns null for a spot with no wake inside a lead, which saves reading its history. */
   private findDueSpot(activeRule: ActiveRule, nowMs: number): DueSpot | null {
-    const { spotId, mutedMmsis, installationIds, snoozeUntil, leadMins } = activeRule;
-    const rule = { ...activeRule, snoozeUntilMs: snoozeUntil?.getTime() ?? null };
+    const { spotId, mutedMmsis, installationIds } = activeRule;
+    const { minQuality, leadMins, snoozeUntil, quietStart, quietEnd, dailyLimit, timeZone } = activeRule;
+    const snoozeUntilMs = snoozeUntil?.getTime() ?? null;
+    const rule = { minQuality, leadMins, snoozeUntilMs, quietStart, quietEnd, dailyLimit, timeZone };
     const wakes = this.forecast
       .getPredictions(activeRule, { untilMs: nowMs + Math.max(...leadMins) * MINUTE_MS })
       // A sailing known only from the timetable may be canceled and cannot be muted, so it waits for its vessel.

@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 5;
+/** A request waits for one slice in each of its stages. */
+const SLICE_DURATION_MS = 2;
 
 /** Runs `handleItem` for each item, and lets waiting requests be served every few milliseconds. */
 export async function forEachInSlices<Item>(
