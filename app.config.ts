@@ -26,7 +26,7 @@ const REASONS_BY_ACCESSED_API = {
 const config: ExpoConfig = {
   name: 'Wakefront',
   slug: 'wakefront',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'wakefront',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',

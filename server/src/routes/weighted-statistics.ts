@@ -17,8 +17,12 @@ export function getWeightedMean<Item extends Weighted>(
   getValue: (item: Item) => number,
 ): number {
   let sum = 0;
-  for (const item of items) sum += item.weight * getValue(item);
-  return sum / getTotalWeight(items);
+  let totalWeight = 0;
+  for (const item of items) {
+    sum += item.weight * getValue(item);
+    totalWeight += item.weight;
+  }
+  return sum / totalWeight;
 }
 
 /** Returns the number of equally weighted items that would carry as much information (Kish's effective sample size). */
