@@ -18,7 +18,13 @@ export function EdgeFade({ side, style }: EdgeFadeProps): ReactElement {
     <View aria-hidden style={[styles.fade, style]}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={gradientId} x1={side === 'left' ? 0 : 1} x2={side === 'left' ? 1 : 0} y1={0} y2={0}>
+          <LinearGradient
+            id={gradientId}
+            x1={side === 'left' ? 0 : 1}
+            x2={side === 'left' ? 1 : 0}
+            y1={0}
+            y2={0}
+          >
             <Stop offset={0.15} stopColor={color} stopOpacity={1} />
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </LinearGradient>
