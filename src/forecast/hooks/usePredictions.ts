@@ -62,7 +62,7 @@ export function usePredictions(
   return toPredictionsResult(useQuery({ ...getPredictionsQueryOptions(target), subscribed: isPolling }));
 }
 
-/** As `usePredictions`, for each of `targets` in order. */
+/** As `usePredictions`, for each of `targets` in order. No two may have the same query. */
 export function usePredictionsOfTargets(
   targets: readonly ForecastTarget[],
   { isPolling = true } = {},
