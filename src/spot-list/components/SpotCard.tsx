@@ -10,6 +10,7 @@ import { findNextWake, getArrivalTimeMs } from '@/forecast/prediction';
 import { formatCountdown } from '@/forecast/wake-text';
 import { SpotThumbnail } from '@/map/components/SpotThumbnail';
 import { useServices } from '@/services/services';
+import { hasJustSwiped } from '@/spot-list/last-swipe';
 import type { Spot } from '@/spots/spot';
 import { TideSummary } from '@/tides/components/TideSummary';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
@@ -36,7 +37,9 @@ export function SpotCard({ spot, onOpenMenu }: { spot: Spot; onOpenMenu: () => v
     <Card testID="spot-card" style={styles.card}>
       <Touchable
         style={styles.content}
-        onPress={() => router.push(`/spots/${spot.id}`)}
+        onPress={() => {
+          if (!hasJustSwiped()) router.push(`/spots/${spot.id}`);
+        }}
         onLongPress={() => {
           haptics.playEffect('impact');
           startDrag();

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useServices } from '@/services/services';
+import { markSwipe } from '@/spot-list/last-swipe';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
@@ -26,6 +27,7 @@ export function SwipeToAlerts({ spotId, children }: { spotId: string; children: 
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function openAlerts(): void {
+    markSwipe();
     haptics.playEffect('impact');
     swipeableRef.current?.close();
     router.push(`/alerts/${spotId}`);
