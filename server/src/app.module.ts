@@ -16,7 +16,7 @@ import { createValidationPipe } from './http/validation.pipe.js';
 import { OnWaterModule } from './on-water/on-water.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { RatingsModule } from './ratings/ratings.module.js';
-import { RoutesModule } from './routes/routes.module.js';
+import { RoutePredictionModule } from './route-prediction/route-prediction.module.js';
 import { SchedulerModule } from './scheduler/scheduler.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import type { Settings } from './settings/settings.js';
@@ -38,7 +38,7 @@ import { WindModule } from './wind/wind.module.js';
     OnWaterModule,
     PlacesModule,
     RatingsModule,
-    RoutesModule,
+    RoutePredictionModule,
     SessionsModule,
     SpotsModule,
     SubscriptionModule,

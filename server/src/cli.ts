@@ -3,7 +3,7 @@ import { createBacktestCommand } from './backtest/backtest.command.js';
 import { exitWithError } from './common/errors.js';
 import { createImportFerriesCommand } from './ferries/import-ferries.command.js';
 import { createImportPlacesCommand } from './places/import-places.command.js';
-import { createImportTracksCommand } from './routes/import-tracks.command.js';
+import { createImportTracksCommand } from './route-prediction/import-tracks.command.js';
 import { createGrantPlanCommand } from './subscription/grant-plan.command.js';
 import { createBacktestWindCommand } from './wind/backtest-wind.command.js';
 

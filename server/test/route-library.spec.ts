@@ -2,12 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { getBearingDeg, getDestination, toCoordinate } from '../src/common/geometry.js';
 import { DAY_MS, MINUTE_MS } from '../src/common/units.js';
 import { getLanes } from '../src/geography/lanes.js';
-import { importTracks } from '../src/routes/import-tracks.js';
-import { recordTransits } from '../src/routes/track-files.js';
-import { TransitRepository } from '../src/routes/transit-repository.js';
+import { importTracks } from '../src/route-prediction/import-tracks.js';
+import { recordTransits } from '../src/route-prediction/track-files.js';
+import { TransitRepository } from '../src/route-prediction/transit-repository.js';
 import { startTestServerWithFeed, type TestServerWithFeed } from './support/feed.js';
 import { getPredictions } from './support/forecast.js';
-import { createReports, DOGLEG, formatMarineCadastre, OFFSHORE_START } from './support/routes.js';
+import { createReports, DOGLEG, formatMarineCadastre, OFFSHORE_START } from './support/route-prediction.js';
 import { writeTemporaryFile } from './support/temporary-files.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 

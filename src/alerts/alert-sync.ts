@@ -2,7 +2,7 @@ import { isEqual, omit } from 'es-toolkit';
 import { subscribe } from 'valtio';
 import { deepClone } from 'valtio/utils';
 import { requestApi, type Schemas } from '@/api/client';
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { findSpot, spotsState } from '@/spots/hooks/useSpots';
 import { getDeviceTimeZone } from '@/time/time-zones';

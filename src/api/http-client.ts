@@ -1,7 +1,7 @@
 import { type AxiosRequestConfig, create } from 'axios';
 import { SECOND_MS } from '@/time/durations';
 import { toApiError } from './api-error';
-import { clearSession, saveInstallationToken, sessionState } from './session';
+import { clearAuthSession, saveInstallationToken, authState } from './auth-state';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -18,14 +18,14 @@ let pendingInstallationToken: Promise<string> | null = null;
 /** Sends a request with a token. A rejected session token signs out; a rejected or missing installation token is replaced. */
 export async function sendRequest<Body>(config: AxiosRequestConfig, tokenKind: TokenKind): Promise<Body> {
   if (tokenKind === 'none') return sendWithToken(config, null);
-  if (tokenKind === 'current' && sessionState.session) return sendAsUser(config, sessionState.session.token);
+  if (tokenKind === 'current' && authState.session) return sendAsUser(config, authState.session.token);
 
-  const token = tokenKind === 'installation' ? await getInstallationToken() : sessionState.installationToken;
+  const token = tokenKind === 'installation' ? await getInstallationToken() : authState.installationToken;
   try {
     return await sendWithToken(config, token);
   } catch (error) {
     if (!isTokenError(error)) throw error;
-    if (sessionState.installationToken === token) sessionState.installationToken = null;
+    if (authState.installationToken === token) authState.installationToken = null;
     return sendWithToken(config, await getInstallationToken());
   }
 }
@@ -35,8 +35,8 @@ async function sendAsUser<Body>(config: AxiosRequestConfig, token: string): Prom
     return await sendWithToken(config, token);
   } catch (error) {
     // The user can have signed in again while the request was in flight.
-    if (toApiError(error).status === 401 && sessionState.session?.token === token) {
-      await clearSession({ isRevoked: true });
+    if (toApiError(error).status === 401 && authState.session?.token === token) {
+      await clearAuthSession({ isRevoked: true });
     }
     throw error;
   }
@@ -49,7 +49,7 @@ async function sendWithToken<Body>(config: AxiosRequestConfig, token: string | n
 
 /** Concurrent callers share one new installation. */
 async function getInstallationToken(): Promise<string> {
-  if (sessionState.installationToken) return sessionState.installationToken;
+  if (authState.installationToken) return authState.installationToken;
   pendingInstallationToken ??= createInstallationToken().finally(() => (pendingInstallationToken = null));
   return pendingInstallationToken;
 }

@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { connectQueriesToDevice, queryPersister } from '@/api/query-client';
-import { loadSession } from '@/api/session';
+import { loadAuthState } from '@/api/auth-state';
 import { useServices } from '@/services/services';
 import { loadStores } from '@/storage/persisted-store';
 import { FONT_FILES } from '@/ui/typography';
@@ -15,7 +15,7 @@ export function useStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([loadAsync(FONT_FILES), loadStores(), loadSession(tokenStorage)]).then(() => {
+    void Promise.allSettled([loadAsync(FONT_FILES), loadStores(), loadAuthState(tokenStorage)]).then(() => {
       setIsReady(true);
       SplashScreen.hide();
       return queryPersister.persisterGc();

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccountCard } from '@/account/components/AccountCard';
 import { AccountScreen } from '@/account/components/AccountScreen';
 import { SignUpScreen } from '@/account/components/SignUpScreen';
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import { KAI, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderScreens } from '../support/render';

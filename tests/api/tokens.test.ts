@@ -1,6 +1,6 @@
 import { signIn } from '@/account/hooks/useAccount';
 import { requestApi } from '@/api/client';
-import { getUserId, loadSession, saveInstallationToken } from '@/api/session';
+import { getUserId, loadAuthState, saveInstallationToken } from '@/api/auth-state';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { KAI, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
@@ -67,10 +67,10 @@ describe('the installation token', () => {
 describe('the session', () => {
   it('survives a restart', async () => {
     const { tokenStorage } = createTestServices();
-    await loadSession(tokenStorage);
+    await loadAuthState(tokenStorage);
     await signInTestUser();
 
-    await loadSession(tokenStorage);
+    await loadAuthState(tokenStorage);
 
     expect(getUserId()).toBe(KAI.id);
   });
@@ -79,7 +79,7 @@ describe('the session', () => {
     const { tokenStorage } = createTestServices();
     await tokenStorage.setToken('session', '{"token":');
 
-    await loadSession(tokenStorage);
+    await loadAuthState(tokenStorage);
 
     expect(getUserId()).toBeNull();
   });

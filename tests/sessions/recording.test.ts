@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import { sumBy } from 'es-toolkit';
 import type { Schemas } from '@/api/client';
-import { clearSession } from '@/api/session';
+import { clearAuthSession } from '@/api/auth-state';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import {
@@ -81,7 +81,7 @@ afterEach(async () => {
 
 describe('recording', () => {
   it('needs an account', async () => {
-    await clearSession({ isRevoked: false });
+    await clearAuthSession({ isRevoked: false });
 
     expect(startRecording()).toBe(false);
   });
@@ -115,7 +115,7 @@ describe('recording', () => {
   it('is erased when its user has stayed away for 30 days', async () => {
     recordFixes(createFixes(10));
     await restartApp();
-    await clearSession({ isRevoked: false });
+    await clearAuthSession({ isRevoked: false });
     jest.setSystemTime(Date.now() + ABANDONED_RECORDING_RETENTION_MS);
 
     await runEffects();
@@ -125,7 +125,7 @@ describe('recording', () => {
 
   it('waits for its user when they were signed out during the ride', async () => {
     recordFixes(createFixes(61));
-    await clearSession({ isRevoked: true });
+    await clearAuthSession({ isRevoked: true });
     await endRecording();
 
     await signInTestUser();

@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { Command } from 'commander';
-import { readReports } from '../routes/track-files.js';
+import { readReports } from '../route-prediction/track-files.js';
 import { runBacktest } from './backtest.js';
 import { readRoutes, readSpots } from './input-files.js';
 import { formatPredictionRows, formatReport } from './report.js';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createReports, DOGLEG, formatMarineCadastre } from '../../test/support/routes.js';
+import { createReports, DOGLEG, formatMarineCadastre } from '../../test/support/route-prediction.js';
 import { writeTemporaryFile } from '../../test/support/temporary-files.js';
 import { getDestination } from '../common/geometry.js';
 import { DAY_MS } from '../common/units.js';

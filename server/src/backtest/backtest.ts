@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../common/units.js';
-import { createLaneTransits } from '../routes/lane-transits.js';
-import { RouteLibrary } from '../routes/route-library.js';
-import { recordTransits } from '../routes/track-files.js';
-import type { Transit } from '../routes/transit.js';
+import { createLaneTransits } from '../route-prediction/lane-transits.js';
+import { RouteLibrary } from '../route-prediction/route-library.js';
+import { recordTransits } from '../route-prediction/track-files.js';
+import type { Transit } from '../route-prediction/transit.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { type BacktestSpot, replayReports, type ReportForecast } from './replay.js';
 import { findTruePasses, getArrivalChangesMs, type LeadScore, scoreLead, type TruePass } from './scoring.js';

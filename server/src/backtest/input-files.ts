@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { describeFirstIssue, getErrorMessage } from '../common/errors.js';
 import { latitudeSchema, longitudeSchema } from '../common/schemas.js';
 import { createDecimalCellSchema, readValidRows } from '../common/table-records.js';
-import { createUntimedTransit, type Transit } from '../routes/transit.js';
+import { createUntimedTransit, type Transit } from '../route-prediction/transit.js';
 import { getVesselType, normalizeLengthM } from '../vessels/ais-values.js';
 import type { BacktestSpot } from './replay.js';
 

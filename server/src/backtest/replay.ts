@@ -1,11 +1,11 @@
 import type { Coordinate } from '../common/geometry.js';
 import { getArrivalUncertaintyMs } from '../forecast/arrival-window.js';
 import { joinTrack } from '../forecast/forecast-track.js';
-import type { RouteLibrary } from '../routes/route-library.js';
-import { FORECAST_HORIZON_MS } from '../routes/route-parameters.js';
-import { type RoutePrediction, toTrack } from '../routes/route-prediction.js';
-import { RoutePredictor } from '../routes/route-predictor.js';
-import { RECORDING_INTERVAL_MS, TransitRecorder } from '../routes/transit-recorder.js';
+import type { RouteLibrary } from '../route-prediction/route-library.js';
+import { FORECAST_HORIZON_MS } from '../route-prediction/route-parameters.js';
+import { type RoutePrediction, toTrack } from '../route-prediction/route-prediction.js';
+import { RoutePredictor } from '../route-prediction/route-predictor.js';
+import { RECORDING_INTERVAL_MS, TransitRecorder } from '../route-prediction/transit-recorder.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { RECENT_TRACK_DURATION_MS } from '../vessels/vessel-store.js';
 import { PassFinder } from '../wakes/passes.js';

@@ -1,6 +1,6 @@
 import { groupBy, minBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common/units.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import { MIN_UNDER_WAY_SPEED_KN, type Vessel } from '../vessels/vessel.js';
 import { type Pass, PassFinder } from '../wakes/passes.js';
 import type { BacktestSpot, ReportForecast, StandingPrediction } from './replay.js';

@@ -1,5 +1,5 @@
-import { ROUTE_PARAMETERS } from '../routes/route-parameters.js';
-import type { PredictedPoint } from '../routes/route-prediction.js';
+import { ROUTE_PARAMETERS } from '../route-prediction/route-parameters.js';
+import type { PredictedPoint } from '../route-prediction/route-prediction.js';
 import type { Pass } from '../wakes/passes.js';
 import { interpolate } from '../wakes/track.js';
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createReports, DOGLEG, type Leg } from '../../test/support/routes.js';
+import { createReports, DOGLEG, type Leg } from '../../test/support/route-prediction.js';
 import { getDistanceM } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
-import { type RoutePrediction, toObservedPoint, toTrack } from '../routes/route-prediction.js';
+import { type RoutePrediction, toObservedPoint, toTrack } from '../route-prediction/route-prediction.js';
 import { endRouteAtTerminal, getSailingRoute } from './ferry-routes.js';
 
 const STOP = { cog: 0, sog: 0, minutes: 10 };

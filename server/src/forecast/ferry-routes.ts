@@ -1,6 +1,10 @@
 import { clamp, minBy } from 'es-toolkit';
 import { type Coordinate, createRuler, getDistanceM } from '../common/geometry.js';
-import { type PredictedPoint, type RoutePrediction, toObservedPoint } from '../routes/route-prediction.js';
+import {
+  type PredictedPoint,
+  type RoutePrediction,
+  toObservedPoint,
+} from '../route-prediction/route-prediction.js';
 import { getProjectionFraction, interpolatePoint, type TrackPoint } from '../wakes/track.js';
 import { MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
 import { findPassageEnds } from './passages.js';

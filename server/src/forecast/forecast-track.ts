@@ -1,5 +1,9 @@
 import { SECOND_MS } from '../common/units.js';
-import { type PredictedPoint, type RoutePrediction, toObservedPoint } from '../routes/route-prediction.js';
+import {
+  type PredictedPoint,
+  type RoutePrediction,
+  toObservedPoint,
+} from '../route-prediction/route-prediction.js';
 import type { VesselDetails } from '../vessels/vessel.js';
 import type { TrackPoint } from '../wakes/track.js';
 import type { PredictionSource } from './forecast.schemas.js';

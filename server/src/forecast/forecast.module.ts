@@ -2,7 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '../accounts/accounts.module.js';
 import { FerriesModule } from '../ferries/ferries.module.js';
-import { RoutesModule } from '../routes/routes.module.js';
+import { RoutePredictionModule } from '../route-prediction/route-prediction.module.js';
 import { SpotsModule } from '../spots/spots.module.js';
 import { TidesModule } from '../tides/tides.module.js';
 import { VesselsModule } from '../vessels/vessels.module.js';
@@ -19,7 +19,7 @@ import { VesselForecaster } from './vessel-forecaster.js';
     TypeOrmModule.forFeature([StoredPassageLog]),
     AccountsModule,
     FerriesModule,
-    RoutesModule,
+    RoutePredictionModule,
     SpotsModule,
     TidesModule,
     VesselsModule,

@@ -4,7 +4,7 @@ import { forEachInSlices } from '../common/event-loop.js';
 import type { Coordinate } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
-import { FORECAST_HORIZON_MS } from '../routes/route-parameters.js';
+import { FORECAST_HORIZON_MS } from '../route-prediction/route-parameters.js';
 import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import { TidesService } from '../tides/tides.service.js';
 import { isFixExpired, type Vessel } from '../vessels/vessel.js';

@@ -1,8 +1,8 @@
 import { validate as isUuid } from 'uuid';
 import { describe, expect, it } from 'vitest';
-import { createReports, DOGLEG, type Leg } from '../../test/support/routes.js';
+import { createReports, DOGLEG, type Leg } from '../../test/support/route-prediction.js';
 import { DAY_MS, MINUTE_MS } from '../common/units.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import {
   appendPassages,
   createPinId,

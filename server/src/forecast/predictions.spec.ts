@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createReports, DOGLEG, type Leg, OFFSHORE_START } from '../../test/support/routes.js';
+import { createReports, DOGLEG, type Leg, OFFSHORE_START } from '../../test/support/route-prediction.js';
 import { type Coordinate, getDestination } from '../common/geometry.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import { DEFAULT_SPOT_FILTERS } from '../spots/spot-filters.js';
 import { PassFinder } from '../wakes/passes.js';
 import { joinTrack } from './forecast-track.js';

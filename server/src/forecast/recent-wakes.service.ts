@@ -4,7 +4,7 @@ import { forEachInSlices } from '../common/event-loop.js';
 import { createRuler, toLonLat } from '../common/geometry.js';
 import { DAY_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import { TidesService } from '../tides/tides.service.js';
 import { VesselHistory, type VesselTrack } from '../vessels/vessel-history.js';
 import { MAX_FIX_GAP_MS, MAX_WAKE_DELAY_MS, PASS_SEARCH_RADIUS_M, PassFinder } from '../wakes/passes.js';

@@ -4,7 +4,7 @@ import type { Coordinate } from '../common/geometry.js';
 import { HOUR_MS } from '../common/units.js';
 import { FerrySchedule, type Sailing } from '../ferries/ferry-schedule.js';
 import { isDockedAt } from '../ferries/sailing-matcher.js';
-import { FORECAST_HORIZON_MS } from '../routes/route-parameters.js';
+import { FORECAST_HORIZON_MS } from '../route-prediction/route-parameters.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';

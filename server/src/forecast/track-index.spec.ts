@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createReports, type Leg, OFFSHORE_START } from '../../test/support/routes.js';
+import { createReports, type Leg, OFFSHORE_START } from '../../test/support/route-prediction.js';
 import { getDestination } from '../common/geometry.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import { PassFinder } from '../wakes/passes.js';
 import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { TrackIndex } from './track-index.js';

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { findLandfall, loadLandIndex } from '../geography/land.js';
-import { RouteLibraryService } from '../routes/route-library.service.js';
-import { type RoutePrediction, toTrack } from '../routes/route-prediction.js';
-import { RoutePredictor } from '../routes/route-predictor.js';
+import { RouteLibraryService } from '../route-prediction/route-library.service.js';
+import { type RoutePrediction, toTrack } from '../route-prediction/route-prediction.js';
+import { RoutePredictor } from '../route-prediction/route-predictor.js';
 import { MIN_UNDER_WAY_SPEED_KN, type Vessel } from '../vessels/vessel.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';

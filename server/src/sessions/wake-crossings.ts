@@ -2,7 +2,7 @@ import { type Coordinate, createRuler } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import { advanceFix } from '../vessels/vessel.js';
 import { getWakeSourceLengthM, isRelevantVessel } from '../vessels/vessel-classes.js';
 import type { VesselTrack } from '../vessels/vessel-history.js';

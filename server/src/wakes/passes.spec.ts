@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createReports, DOGLEG, OFFSHORE_START } from '../../test/support/routes.js';
+import { createReports, DOGLEG, OFFSHORE_START } from '../../test/support/route-prediction.js';
 import { getDestination } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { toTrack } from '../routes/route-prediction.js';
+import { toTrack } from '../route-prediction/route-prediction.js';
 import { PassFinder } from './passes.js';
 
 const NORTHBOUND = toTrack(createReports([{ cog: 0, sog: 18, minutes: 30 }]));

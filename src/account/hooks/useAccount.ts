@@ -1,7 +1,7 @@
 import { useSnapshot } from 'valtio';
 import { requestApi, type Schemas } from '@/api/client';
 import { queryClient, queryPersister } from '@/api/query-client';
-import { type Account, clearSession, getUserId, saveSession, sessionState } from '@/api/session';
+import { type Account, clearAuthSession, getUserId, saveAuthSession, authState } from '@/api/auth-state';
 import { enqueueUpload, registerUploadKind } from '@/api/uploads/upload-queue';
 import { removeUploads } from '@/api/uploads/upload-store';
 
@@ -17,12 +17,12 @@ const deletionListeners = new Set<(userId: string) => void>();
 
 /** Returns the signed-in account, or null. */
 export function useAccount(): Account | null {
-  return useSnapshot(sessionState).session?.user ?? null;
+  return useSnapshot(authState).session?.user ?? null;
 }
 
 /** Returns whether the server signed this device out since the app started. */
 export function useIsSessionRevoked(): boolean {
-  return useSnapshot(sessionState).isRevoked;
+  return useSnapshot(authState).isRevoked;
 }
 
 export function signUp(credentials: Credentials): Promise<void> {
@@ -35,7 +35,7 @@ export function signIn(credentials: Credentials): Promise<void> {
 
 export async function signOut(): Promise<void> {
   // The server must revoke the token all the more if the secure store fails to delete it.
-  await clearSession({ isRevoked: false }).finally(() => enqueueUpload(signOutUpload, {}));
+  await clearAuthSession({ isRevoked: false }).finally(() => enqueueUpload(signOutUpload, {}));
 }
 
 /** Lets a feature delete what it keeps on the device for a deleted user. Returns the cleanup. */
@@ -52,7 +52,7 @@ export async function deleteAccount(): Promise<void> {
     .findAll({ predicate: ({ queryKey }) => queryKey.includes(userId) });
   removeUploads((upload) => upload.ownerId === userId);
   if (userId) for (const listener of deletionListeners) listener(userId);
-  await clearSession({ isRevoked: false });
+  await clearAuthSession({ isRevoked: false });
   await Promise.allSettled(userQueries.map(({ queryKey }) => queryPersister.removeQueries({ queryKey })));
 }
 
@@ -60,5 +60,5 @@ async function startSession(route: '/auth/signup' | '/auth/signin', body: Creden
   const session = await requestApi('post', route, { body, tokenKind: 'installation' });
   // The new session has replaced the old one on the server, so an unsent sign-out would end the new one.
   removeUploads((upload) => upload.kind === signOutUpload.name);
-  await saveSession(session);
+  await saveAuthSession(session);
 }

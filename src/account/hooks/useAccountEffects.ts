@@ -3,7 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { subscribeKey } from 'valtio/utils';
 import { queryClient } from '@/api/query-client';
-import { sessionState } from '@/api/session';
+import { authState } from '@/api/auth-state';
 import { startUploadRetries } from '@/api/uploads/upload-sender';
 import { useOverflowSpots } from '@/spots/hooks/useSpots';
 import { MAX_SPOT_COUNT } from '@/spots/spot';
@@ -26,7 +26,7 @@ export function useAccountEffects(): void {
   });
 
   useEffect(startUploadRetries, []);
-  useEffect(() => subscribeKey(sessionState, 'session', () => void queryClient.invalidateQueries()), []);
+  useEffect(() => subscribeKey(authState, 'session', () => void queryClient.invalidateQueries()), []);
 
   useEffect(() => {
     if (!userId) return;

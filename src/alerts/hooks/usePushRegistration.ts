@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSnapshot } from 'valtio';
 import { requestApi } from '@/api/client';
 import { queryClient } from '@/api/query-client';
-import { sessionState } from '@/api/session';
+import { authState } from '@/api/auth-state';
 import type { PushRegistration, PushService } from '@/services/push';
 import { useServices } from '@/services/services';
 import { MINUTE_MS } from '@/time/durations';
@@ -19,7 +19,7 @@ const RETRY_INTERVAL_MS = MINUTE_MS;
 export function usePushRegistration(): PushRegistration['status'] | undefined {
   const { push } = useServices();
   const { height: heightUnit } = useUnits();
-  const { installationToken } = useSnapshot(sessionState);
+  const { installationToken } = useSnapshot(authState);
   const { data, isError } = useQuery({
     queryKey: [...QUERY_KEY, installationToken, heightUnit],
     async queryFn({ signal }) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { deepClone } from 'valtio/utils';
 import { ApiError } from '@/api/api-error';
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import { flushWrites } from '@/storage/storage-writer';
 import { handlersByKind, heldUploadIds, sendUploads, type UploadContext } from './upload-sender';
 import {

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { proxy, subscribe, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
 import { type ApiError, toApiError } from '@/api/api-error';
-import { getUserId, sessionState } from '@/api/session';
+import { getUserId, authState } from '@/api/auth-state';
 import { flushWrites } from '@/storage/storage-writer';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { isAvailableTo, removeUploads, setRefusal, type Upload, uploadsState } from './upload-store';
@@ -52,7 +52,7 @@ export function startUploadRetries(): () => void {
       clearTimeout(retryTimer);
       if (failureCount > 0) retryTimer = setTimeout(sendUploads, getRetryDelayMs(failureCount));
     }),
-    subscribeKey(sessionState, 'session', () => void sendUploads()),
+    subscribeKey(authState, 'session', () => void sendUploads()),
     onlineManager.subscribe((isOnline) => isOnline && sendUploads()),
     focusManager.subscribe((isFocused) => isFocused && sendUploads()),
   ];
@@ -113,7 +113,7 @@ async function sendUpload(
   const userId = getUserId();
   const controller = new AbortController();
   // The last argument makes valtio notify synchronously, before any request can read the new token.
-  const unsubscribe = subscribe(sessionState, () => getUserId() !== userId && controller.abort(), true);
+  const unsubscribe = subscribe(authState, () => getUserId() !== userId && controller.abort(), true);
   try {
     await handler.send(payload, { id, ownerId, signal: controller.signal });
     return null;

@@ -1,6 +1,6 @@
 import { useSnapshot } from 'valtio';
 import { array, type InferType, mixed, number, object, string } from 'yup';
-import { sessionState } from '@/api/session';
+import { authState } from '@/api/auth-state';
 import { createPersistedStore } from '@/storage/persisted-store';
 
 const uploadSchema = object({
@@ -35,7 +35,7 @@ export function isAvailableTo(userId: string | null, upload: Upload): boolean {
 }
 
 export function useUploads(): Upload[] {
-  const userId = useSnapshot(sessionState).session?.user.id ?? null;
+  const userId = useSnapshot(authState).session?.user.id ?? null;
   return useSnapshot(uploadsState).uploads.filter((upload) => isAvailableTo(userId, upload));
 }
 

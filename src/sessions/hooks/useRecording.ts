@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { proxy, useSnapshot } from 'valtio';
 import { useAccount } from '@/account/hooks/useAccount';
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import type { PositionFix } from '@/services/location';
 import { queueSession } from '@/sessions/recording/queue-session';
 import { type Recording, recordingsState } from '@/sessions/recording/recording-store';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 import { subscribeToAccountDeletion } from '@/account/hooks/useAccount';
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import { uploadsState } from '@/api/uploads/upload-store';
 import {
   recordingsState,

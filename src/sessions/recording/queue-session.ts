@@ -1,4 +1,4 @@
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import { enqueueUpload } from '@/api/uploads/upload-queue';
 import type { DeviceSession } from '@/sessions/session';
 import { formatSessionTitle } from '@/sessions/session-text';

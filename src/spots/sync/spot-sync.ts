@@ -1,7 +1,7 @@
 import { isEqual, omit } from 'es-toolkit';
 import { deepClone } from 'valtio/utils';
 import { requestApi, type Schemas } from '@/api/client';
-import { getUserId } from '@/api/session';
+import { getUserId } from '@/api/auth-state';
 import { enqueueUpload, getUploads, registerUploadKind } from '@/api/uploads/upload-queue';
 import type { UploadContext } from '@/api/uploads/upload-sender';
 import type { Upload } from '@/api/uploads/upload-store';

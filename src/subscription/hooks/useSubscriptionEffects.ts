@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSnapshot } from 'valtio';
-import { sessionState } from '@/api/session';
+import { authState } from '@/api/auth-state';
 import { useServices } from '@/services/services';
 import { MINUTE_MS } from '@/time/durations';
 import { ENTITLEMENT_QUERY_KEY, setEntitlement } from './useSubscription';
@@ -10,7 +10,7 @@ const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 /** Keeps the stored entitlement current. A failed request leaves it as it is. */
 export function useSubscriptionEffects(): void {
   const { billing } = useServices();
-  const { installationToken, session } = useSnapshot(sessionState);
+  const { installationToken, session } = useSnapshot(authState);
   useQuery({
     queryKey: [...ENTITLEMENT_QUERY_KEY, session?.user.id],
     async queryFn({ signal }) {

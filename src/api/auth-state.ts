@@ -14,7 +14,7 @@ const sessionSchema = object({
   user: object({ id: string().required(), handle: string().required() }).required(),
 });
 
-interface SessionState {
+interface AuthState {
   session: AuthSession | null;
   installationToken: string | null;
   /** Whether the server ended the last session, rather than the user. */
@@ -22,33 +22,33 @@ interface SessionState {
 }
 
 /** Mirrors the secure store, which holds the user together with the token so that the two cannot disagree. */
-export const sessionState = proxy<SessionState>({ session: null, installationToken: null, isRevoked: false });
+export const authState = proxy<AuthState>({ session: null, installationToken: null, isRevoked: false });
 
 let tokenStorage: TokenStorage | undefined;
 
-export async function loadSession(storage: TokenStorage): Promise<void> {
+export async function loadAuthState(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  Object.assign(sessionState, { session: null, installationToken: null, isRevoked: false });
-  sessionState.installationToken = await storage.getToken(INSTALLATION_TOKEN_KEY);
-  sessionState.session = parseSession(await storage.getToken(SESSION_KEY));
+  Object.assign(authState, { session: null, installationToken: null, isRevoked: false });
+  authState.installationToken = await storage.getToken(INSTALLATION_TOKEN_KEY);
+  authState.session = parseSession(await storage.getToken(SESSION_KEY));
 }
 
 export function getUserId(): string | null {
-  return sessionState.session?.user.id ?? null;
+  return authState.session?.user.id ?? null;
 }
 
 export async function saveInstallationToken(token: string): Promise<void> {
   await tokenStorage?.setToken(INSTALLATION_TOKEN_KEY, token);
-  sessionState.installationToken = token;
+  authState.installationToken = token;
 }
 
-export async function saveSession(session: AuthSession): Promise<void> {
+export async function saveAuthSession(session: AuthSession): Promise<void> {
   await tokenStorage?.setToken(SESSION_KEY, JSON.stringify(session));
-  Object.assign(sessionState, { session, isRevoked: false });
+  Object.assign(authState, { session, isRevoked: false });
 }
 
-export async function clearSession({ isRevoked }: { isRevoked: boolean }): Promise<void> {
-  Object.assign(sessionState, { session: null, isRevoked });
+export async function clearAuthSession({ isRevoked }: { isRevoked: boolean }): Promise<void> {
+  Object.assign(authState, { session: null, isRevoked });
   await tokenStorage?.deleteToken(SESSION_KEY);
 }
 

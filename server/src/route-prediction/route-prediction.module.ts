@@ -10,4 +10,4 @@ import { TransitRepository } from './transit-repository.js';
   providers: [RouteLibraryService, TransitRepository],
   exports: [RouteLibraryService],
 })
-export class RoutesModule {}
+export class RoutePredictionModule {}

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createReports, DOGLEG } from '../../test/support/routes.js';
+import { createReports, DOGLEG } from '../../test/support/route-prediction.js';
 import { getDistanceM } from '../common/geometry.js';
 import { toTrack } from './route-prediction.js';
 import { recordTransits } from './track-files.js';

@@ -1,6 +1,6 @@
 import { range, uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { createReports, DOGLEG } from '../../test/support/routes.js';
+import { createReports, DOGLEG } from '../../test/support/route-prediction.js';
 import { RouteLibrary } from './route-library.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
 import { recordTransits } from './track-files.js';

@@ -6,7 +6,7 @@ import {
   type Leg,
   OFFSHORE_START,
   type VoyageOptions,
-} from '../../test/support/routes.js';
+} from '../../test/support/route-prediction.js';
 import { type Coordinate, getDestination, toLonLat } from '../common/geometry.js';
 import { DAY_MS, MINUTE_MS } from '../common/units.js';
 import type { Vessel } from '../vessels/vessel.js';
