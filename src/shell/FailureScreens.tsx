@@ -1,12 +1,14 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { logFailure } from '@/storage/failure-log';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { useTheme } from '@/ui/theme';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const theme = useTheme();
+  useEffect(() => logFailure('Render a screen', error), [error]);
   return (
     <View style={{ flex: 1, backgroundColor: theme.background }}>
       <EmptyState
@@ -15,6 +17,21 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
         title="Something went wrong"
         message="Wakefront couldn’t show this screen. Your spots and sessions are safe."
         action={{ label: 'Try again', onPress: retry }}
+      />
+    </View>
+  );
+}
+
+export function StorageFailureScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const theme = useTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: theme.background }}>
+      <EmptyState
+        icon="warning"
+        color="warning"
+        title="Can’t open your saved data"
+        message="Your spots and sessions are untouched, and Wakefront keeps trying. If this stays, free up some space or restart your phone."
+        action={{ label: 'Try again', onPress: onRetry }}
       />
     </View>
   );

@@ -12,6 +12,7 @@ import { useStackOptions } from '@/ui/useStackOptions';
 import { WelcomeScreen } from '@/welcome/components/WelcomeScreen';
 import { useWelcome } from '@/welcome/hooks/useWelcome';
 import { BackgroundEffects } from './BackgroundEffects';
+import { StorageFailureScreen } from './FailureScreens';
 import { Notices } from './Notices';
 import { useStartup } from './useStartup';
 
@@ -28,11 +29,12 @@ const NAVIGATION_THEME = {
 };
 
 export function RootLayout(): ReactElement | null {
-  const isReady = useStartup();
+  const startup = useStartup();
   const { isAcknowledged } = useWelcome();
   const { haptics } = useServices();
   const stackOptions = useStackOptions();
-  if (!isReady) return null;
+  if (startup.status === 'loading') return null;
+  if (startup.status === 'failed') return <StorageFailureScreen onRetry={startup.retry} />;
   return (
     <GestureHandlerRootView style={styles.root}>
       <QueryClientProvider client={queryClient}>

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { proxy, useSnapshot } from 'valtio';
 import { SECOND_MS } from '@/time/durations';
+import { logFailure } from './failure-log';
 
 const RETRY_DELAY_MS = 10 * SECOND_MS;
 
@@ -36,7 +37,7 @@ export function dismissFailedWrite(): void {
   statusState.isFailedWriteDismissed = true;
 }
 
-/** Writes an entry. If the device refuses, the entry stays in memory and is retried until there is room. */
+/** Writes an entry. If the write fails, the entry stays in memory and is retried until there is room. */
 export function writeEntry(key: string, text: string): void {
   pendingTextByKey.set(key, text);
   statusState.isFailedWriteDismissed = false;
@@ -57,7 +58,8 @@ async function writePendingEntries(): Promise<boolean> {
     try {
       await AsyncStorage.setItem(key, text);
       if (pendingTextByKey.get(key) === text) pendingTextByKey.delete(key);
-    } catch {
+    } catch (error) {
+      logFailure('Write to storage', error);
       hasFailedWrite = true;
     }
   }

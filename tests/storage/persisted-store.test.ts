@@ -57,6 +57,42 @@ describe('createPersistedStore', () => {
     expect(otherCounter.count).toBe(4);
   });
 
+  it.each(['getAllKeys', 'getItem'] as const)(
+    'does not overwrite an entry after %s rejects',
+    async (method) => {
+      counter.count = 3;
+      await flushWrites();
+      jest.mocked(AsyncStorage[method]).mockRejectedValueOnce(new Error('I/O error'));
+      await expect(loadStores()).rejects.toThrow('I/O error');
+
+      counter.count = 1;
+      await flushWrites();
+      await loadStores();
+      expect(counter.count).toBe(3);
+    },
+  );
+
+  it('applies each migration in order', async () => {
+    await AsyncStorage.setItem('store/migrated', '{"version":1,"state":{"total":2}}');
+    await loadStores();
+    const store = createPersistedStore({
+      key: 'migrated',
+      version: 3,
+      migrations: {
+        1: ({ total }: { total: number }) => ({ count: total }),
+        2: ({ count }: { count: number }) => ({ count: count * 10 }),
+      },
+      schema: object({ count: number().required() }),
+      initialState: { count: 0 },
+    });
+    expect(store.count).toBe(20);
+  });
+
+  it('rejects a version that has no migration', () => {
+    const options = { key: 'raised', version: 2, schema: object(), initialState: {} };
+    expect(() => createPersistedStore(options)).toThrow('Store raised has no migration from version 1');
+  });
+
   it('reports a change as unwritten while storage is full', async () => {
     const restoreStorage = fillStorage();
     counter.count = 9;
