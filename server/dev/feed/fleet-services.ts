@@ -4,6 +4,7 @@ export interface ShipClass {
   type: VesselType;
   lengthM: number;
   beamM: number;
+  draughtM: number;
   /** Multiplies the lane's usual speed. */
   speedRatio: number;
 }
@@ -16,14 +17,26 @@ export interface ShipService {
   classes: ShipClass[];
 }
 
-const LARGE_CONTAINER: ShipClass = { type: 'cargo', lengthM: 349, beamM: 46, speedRatio: 1.13 };
-const CONTAINER: ShipClass = { type: 'cargo', lengthM: 289, beamM: 36, speedRatio: 1.03 };
-const FEEDER: ShipClass = { type: 'cargo', lengthM: 212, beamM: 30, speedRatio: 0.96 };
-const CAR_CARRIER: ShipClass = { type: 'cargo', lengthM: 199, beamM: 32, speedRatio: 1 };
-const BULK_CARRIER: ShipClass = { type: 'cargo', lengthM: 229, beamM: 32, speedRatio: 0.86 };
-const CRUDE_TANKER: ShipClass = { type: 'tanker', lengthM: 250, beamM: 44, speedRatio: 0.88 };
-const PRODUCT_TANKER: ShipClass = { type: 'tanker', lengthM: 183, beamM: 32, speedRatio: 0.92 };
-const CRUISE_SHIP: ShipClass = { type: 'passenger', lengthM: 294, beamM: 34, speedRatio: 1.05 };
+const LARGE_CONTAINER: ShipClass = {
+  type: 'cargo',
+  lengthM: 349,
+  beamM: 46,
+  draughtM: 13.5,
+  speedRatio: 1.13,
+};
+const CONTAINER: ShipClass = { type: 'cargo', lengthM: 289, beamM: 36, draughtM: 12, speedRatio: 1.03 };
+const FEEDER: ShipClass = { type: 'cargo', lengthM: 212, beamM: 30, draughtM: 10, speedRatio: 0.96 };
+const CAR_CARRIER: ShipClass = { type: 'cargo', lengthM: 199, beamM: 32, draughtM: 9, speedRatio: 1 };
+const BULK_CARRIER: ShipClass = { type: 'cargo', lengthM: 229, beamM: 32, draughtM: 12.5, speedRatio: 0.86 };
+const CRUDE_TANKER: ShipClass = { type: 'tanker', lengthM: 250, beamM: 44, draughtM: 13, speedRatio: 0.88 };
+const PRODUCT_TANKER: ShipClass = {
+  type: 'tanker',
+  lengthM: 183,
+  beamM: 32,
+  draughtM: 10.5,
+  speedRatio: 0.92,
+};
+const CRUISE_SHIP: ShipClass = { type: 'passenger', lengthM: 294, beamM: 34, draughtM: 8, speedRatio: 1.05 };
 
 const LINER_MIX = [CONTAINER, CAR_CARRIER, LARGE_CONTAINER, PRODUCT_TANKER, CONTAINER, FEEDER];
 const GENERAL_MIX = [LARGE_CONTAINER, BULK_CARRIER, CRUISE_SHIP, FEEDER, CONTAINER, CRUDE_TANKER];

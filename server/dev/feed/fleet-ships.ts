@@ -40,6 +40,7 @@ export function createFleetShips(): FleetVessel[] {
       type: shipClass.type,
       lengthM: shipClass.lengthM + ((index * 7) % 13) - 6,
       beamM: shipClass.beamM,
+      draughtM: shipClass.draughtM,
     },
   }));
 }

@@ -17,7 +17,7 @@ export interface Run {
 
 /** An invented vessel that repeats its runs every `cycleMs`, so that its position depends on the time alone. */
 export interface FleetVessel {
-  details: Pick<JsonFeedRecord, 'mmsi' | 'name' | 'type' | 'lengthM' | 'beamM'>;
+  details: Pick<JsonFeedRecord, 'mmsi' | 'name' | 'type' | 'lengthM' | 'beamM' | 'draughtM'>;
   cycleMs: number;
   /** An epoch time at which a cycle starts. */
   cycleStartMs: number;

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { type Coordinate, getDestination, normalizeBearingDeg } from '../../src/common/geometry.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/common/units.js';
@@ -25,6 +26,10 @@ export const shipRequestSchema = z.object({
   type: z.enum(VESSEL_TYPES).default('cargo'),
   lengthM: z.coerce.number().nullable().default(300),
   beamM: z.coerce.number().nullable().default(42),
+  draughtM: z.coerce.number().optional(),
+  destination: z.string().optional(),
+  navigationalStatus: z.coerce.number().optional(),
+  aisShipType: z.coerce.number().optional(),
   /** Minutes of track that the ship reports for the time before its injection. */
   historyMinutes: z.coerce.number().min(0).max(1440).default(0),
   /** Each fix is this old when the feed delivers it. */
@@ -68,6 +73,7 @@ export function createInjectedShip(request: ShipRequest, defaultMmsi: number, no
         type,
         lengthM,
         beamM,
+        ...pick(ship, ['draughtM', 'destination', 'navigationalStatus', 'aisShipType']),
         sog,
         cog,
         heading: cog,

@@ -7,6 +7,9 @@ const UNAVAILABLE_SPEED_KN = 102.3;
 export const MAX_MMSI = 999_999_999;
 const MAX_LENGTH_M = 500;
 const MAX_BEAM_M = 100;
+const MAX_DRAUGHT_M = 30;
+const UNDEFINED_NAVIGATIONAL_STATUS = 15;
+const MAX_AIS_SHIP_TYPE = 99;
 const MAX_NAME_LENGTH = 60;
 const DECIMAL_COUNT = 3;
 
@@ -46,6 +49,18 @@ export function normalizeLengthM(lengthM: OptionalNumber): number | null {
 
 export function normalizeBeamM(beamM: OptionalNumber): number | null {
   return getValueBelow(beamM, MAX_BEAM_M) || null;
+}
+
+export function normalizeDraughtM(draughtM: OptionalNumber): number | null {
+  return getValueBelow(draughtM, MAX_DRAUGHT_M) || null;
+}
+
+export function normalizeNavigationalStatus(code: OptionalNumber): number | null {
+  return Number.isInteger(code) ? getValueBelow(code, UNDEFINED_NAVIGATIONAL_STATUS) : null;
+}
+
+export function normalizeAisShipType(code: OptionalNumber): number | null {
+  return Number.isInteger(code) ? getValueBelow(code, MAX_AIS_SHIP_TYPE + 1) || null : null;
 }
 
 /** Removes the "@" padding of AIS, control characters and lone surrogates, which PostgreSQL cannot store. */

@@ -4,12 +4,15 @@ import { parseDecimal } from '../common/table-records.js';
 import {
   getVesselType,
   isMmsi,
+  normalizeAisShipType,
   normalizeBeamM,
+  normalizeDraughtM,
+  normalizeNavigationalStatus,
   normalizeLengthM,
   normalizeName,
   normalizePosition,
 } from './ais-values.js';
-import type { Vessel } from './vessel.js';
+import { UNKNOWN_DETAILS, type Vessel } from './vessel.js';
 
 /** The archive renamed its columns in 2025. */
 export const COLUMN_NAMES = {
@@ -24,6 +27,8 @@ export const COLUMN_NAMES = {
   type: ['VesselType'],
   length: ['Length'],
   width: ['Width'],
+  draught: ['Draft'],
+  status: ['Status'],
 };
 export type CadastreColumn = keyof typeof COLUMN_NAMES;
 
@@ -35,6 +40,34 @@ export interface CadastreRow extends TableRow {
 const EMPTY_VALUE_PATTERN = /^(|-|#?n\/?a|nan|null|none)$/i;
 /** Files before 2021 store a course above 204.7° as a signed 12-bit count of tenths. */
 const SIGNED_COURSE_OFFSET_DEG = 409.6;
+/** Files from 2015 to 2017 give NOAA's service codes, 1001 to 1025, where others give the AIS ship type. */
+const AIS_SHIP_TYPE_BY_SERVICE_CODE: Record<number, number> = {
+  1001: 30, // Fishing vessel
+  1002: 30, // Fish processing vessel
+  1003: 70, // Freight barge
+  1004: 70, // Freight ship
+  1012: 60, // Passenger vessels and barges, inspected or not
+  1013: 60,
+  1014: 60,
+  1015: 60,
+  1016: 70, // Public freight vessel
+  1017: 80, // Public tanker
+  1019: 37, // Recreational vessel
+  1024: 80, // Tanker
+  1025: 52, // Tug
+};
+/** The same files give the navigational status as text. */
+const NAVIGATIONAL_STATUS_NAMES = [
+  'under way using engine',
+  'at anchor',
+  'not under command',
+  'restricted maneuverability',
+  'constrained by her draught',
+  'moored',
+  'aground',
+  'engaged in fishing',
+  'under way sailing',
+];
 
 /** Returns null for a row that has no valid MMSI or no position. */
 export function parseCadastreRow(row: CadastreRow): Vessel | null {
@@ -49,16 +82,27 @@ export function parseCadastreRow(row: CadastreRow): Vessel | null {
     heading: getNumber(row, 'heading'),
   });
   if (mmsi === null || !isMmsi(mmsi) || !position) return null;
+  const typeCode = getNumber(row, 'type') ?? 0;
+  const aisShipType = normalizeAisShipType(AIS_SHIP_TYPE_BY_SERVICE_CODE[typeCode] ?? typeCode);
   return {
+    ...UNKNOWN_DETAILS,
     mmsi,
     name: normalizeName(getText(row, 'name')),
-    type: getVesselType(getNumber(row, 'type') ?? 0),
+    type: getVesselType(aisShipType ?? 0),
+    aisShipType,
     lengthM: normalizeLengthM(getNumber(row, 'length')),
     beamM: normalizeBeamM(getNumber(row, 'width')),
-    antennaToBowM: null,
-    antennaToPortM: null,
+    draughtM: normalizeDraughtM(getNumber(row, 'draught')),
+    navigationalStatus: getNavigationalStatus(row),
     ...position,
   };
+}
+
+function getNavigationalStatus(row: CadastreRow): number | null {
+  const text = getText(row, 'status');
+  if (text === null) return null;
+  const nameIndex = NAVIGATIONAL_STATUS_NAMES.indexOf(text.toLowerCase());
+  return nameIndex >= 0 ? nameIndex : normalizeNavigationalStatus(parseDecimal(text));
 }
 
 function getText({ cells, columnIndexes }: CadastreRow, column: CadastreColumn): string | null {

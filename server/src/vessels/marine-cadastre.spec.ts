@@ -8,6 +8,7 @@ import { readMarineCadastre } from './marine-cadastre.js';
 const HEADER = 'MMSI,BaseDateTime,LAT,LON,SOG,COG,Heading,VesselName,VesselType,Length,Width';
 const ROW = '366000001,2027-01-10T22:02:00,47.66,-122.46,18.0,0.0,0,PACIFIC TRIAL,70,300,42';
 const CSV = `${HEADER}\n${ROW}\n`;
+const EXPECTED_VESSEL = createVessel({ aisShipType: 70 });
 
 async function readFileContent(content: string | Uint8Array, fileName = 'tracks.csv') {
   const path = await writeTemporaryFile(fileName, content);
@@ -25,18 +26,34 @@ describe('readMarineCadastre', () => {
     ['a title and empty rows', `Puget Sound\n\n${CSV},,,\n`],
     ['the column names of 2025', CSV.replace('BaseDateTime,LAT,LON', 'base_date_time,latitude,longitude')],
   ])('reads %s', async (_description, content) => {
-    expect(await readFileContent(content)).toEqual([createVessel()]);
+    expect(await readFileContent(content)).toEqual([EXPECTED_VESSEL]);
   });
 
   it('reads gzip', async () => {
-    expect(await readFileContent(gzipSync(CSV), 'tracks.csv.gz')).toEqual([createVessel()]);
+    expect(await readFileContent(gzipSync(CSV), 'tracks.csv.gz')).toEqual([EXPECTED_VESSEL]);
   });
 
   it('takes the order of day and month from a later row', async () => {
     const rows = ['10/01/2027 22:02', '13/01/2027 22:02'].map((time) =>
       ROW.replace('2027-01-10T22:02:00', time),
     );
-    expect((await readFileContent([HEADER, ...rows].join('\n')))[0]).toEqual(createVessel());
+    expect((await readFileContent([HEADER, ...rows].join('\n')))[0]).toEqual(EXPECTED_VESSEL);
+  });
+
+  it.each([
+    [1004, 'cargo'],
+    [1012, 'passenger'],
+    [1015, 'passenger'],
+    [1024, 'tanker'],
+    [1020, 'other'],
+  ])("reads NOAA's type code %i as %s", async (code, type) => {
+    expect(await readFileContent(CSV.replace(',70,', `,${code},`))).toMatchObject([{ type }]);
+  });
+
+  it.each(['5', 'moored'])('reads the draught and the status %s', async (status) => {
+    expect(await readFileContent(`${HEADER},Draft,Status\n${ROW},12.5,${status}`)).toMatchObject([
+      { draughtM: 12.5, navigationalStatus: 5 },
+    ]);
   });
 
   it('unwraps the negative course of older files', async () => {

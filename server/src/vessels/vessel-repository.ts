@@ -9,7 +9,18 @@ import type { HistoryFix, VesselChanges } from './vessel-tracker.js';
 const WRITE_BATCH_ROW_COUNT = 2000;
 
 const POSITION_FIELDS = ['mmsi', 'timeMs', 'lat', 'lon', 'sog', 'cog', 'heading'] as const;
-const DETAILS_FIELDS = ['name', 'type', 'lengthM', 'beamM', 'antennaToBowM', 'antennaToPortM'] as const;
+const DETAILS_FIELDS = [
+  'name',
+  'type',
+  'lengthM',
+  'beamM',
+  'antennaToBowM',
+  'antennaToPortM',
+  'aisShipType',
+  'draughtM',
+  'destination',
+  'navigationalStatus',
+] as const;
 
 const INSERT_FIXES_SQL = `
   INSERT INTO vessel_fixes (mmsi, time, lat, lon, sog, cog, heading)
@@ -20,19 +31,26 @@ const INSERT_FIXES_SQL = `
 
 const UPSERT_VESSELS_SQL = `
   INSERT INTO vessels (
-    mmsi, time, lat, lon, sog, cog, heading, name, type, length_m, beam_m, antenna_to_bow_m, antenna_to_port_m
+    mmsi, time, lat, lon, sog, cog, heading, name, type, length_m, beam_m, antenna_to_bow_m, antenna_to_port_m,
+    ais_ship_type, draught_m, destination, navigational_status
   )
   SELECT mmsi, to_timestamp(time_ms / 1000), lat, lon, sog, cog, heading,
-    name, type, length_m, beam_m, bow_m, port_m
+    name, type, length_m, beam_m, bow_m, port_m, ais_ship_type, draught_m, destination, navigational_status
   FROM unnest(
     $1::integer[], $2::float8[], $3::float8[], $4::float8[], $5::float8[], $6::float8[], $7::float8[],
-    $8::text[], $9::text[], $10::float8[], $11::float8[], $12::float8[], $13::float8[]
-  ) AS vessel (mmsi, time_ms, lat, lon, sog, cog, heading, name, type, length_m, beam_m, bow_m, port_m)
+    $8::text[], $9::text[], $10::float8[], $11::float8[], $12::float8[], $13::float8[],
+    $14::smallint[], $15::float8[], $16::text[], $17::smallint[]
+  ) AS vessel (
+    mmsi, time_ms, lat, lon, sog, cog, heading, name, type, length_m, beam_m, bow_m, port_m,
+    ais_ship_type, draught_m, destination, navigational_status
+  )
   ON CONFLICT (mmsi) DO UPDATE SET
     time = excluded.time, lat = excluded.lat, lon = excluded.lon, sog = excluded.sog, cog = excluded.cog,
     heading = excluded.heading, name = excluded.name, type = excluded.type, length_m = excluded.length_m,
     beam_m = excluded.beam_m, antenna_to_bow_m = excluded.antenna_to_bow_m,
-    antenna_to_port_m = excluded.antenna_to_port_m, revision = excluded.revision`;
+    antenna_to_port_m = excluded.antenna_to_port_m, ais_ship_type = excluded.ais_ship_type,
+    draught_m = excluded.draught_m, destination = excluded.destination,
+    navigational_status = excluded.navigational_status, revision = excluded.revision`;
 
 /** Carries the latest state of each vessel from the ingesting server to all servers. */
 @Injectable()

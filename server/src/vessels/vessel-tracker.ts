@@ -5,6 +5,7 @@ import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/unit
 import {
   isMoving,
   MAX_PLAUSIBLE_SPEED_KN,
+  UNKNOWN_DETAILS,
   type Vessel,
   type VesselDetails,
   type VesselFix,
@@ -22,15 +23,6 @@ const MOVING_HISTORY_INTERVAL_MS = 30 * SECOND_MS;
 const TURNING_HISTORY_INTERVAL_MS = 10 * SECOND_MS;
 const STATIONARY_HISTORY_INTERVAL_MS = 5 * MINUTE_MS;
 const MIN_TURN_DEG = 10;
-
-const UNKNOWN_DETAILS: VesselDetails = {
-  name: null,
-  type: 'other',
-  lengthM: null,
-  beamM: null,
-  antennaToBowM: null,
-  antennaToPortM: null,
-};
 
 export type ReportOutcome = 'accepted' | 'outdated' | 'jump';
 

@@ -45,6 +45,18 @@ export class VesselEntity extends PositionColumns {
   @Column('real', { name: 'antenna_to_port_m', nullable: true })
   antennaToPortM!: number | null;
 
+  @Column('smallint', { name: 'ais_ship_type', nullable: true })
+  aisShipType!: number | null;
+
+  @Column('real', { name: 'draught_m', nullable: true })
+  draughtM!: number | null;
+
+  @Column('text', { nullable: true })
+  destination!: string | null;
+
+  @Column('smallint', { name: 'navigational_status', nullable: true })
+  navigationalStatus!: number | null;
+
   /** Whether the vessel was seen to serve an imported ferry route. */
   @Column('boolean', { name: 'serves_ferry_route', default: false })
   servesFerryRoute!: boolean;

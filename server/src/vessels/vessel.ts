@@ -31,12 +31,32 @@ export interface VesselPosition extends VesselFix {
 export interface VesselDetails {
   name: string | null;
   type: VesselType;
+  /** The AIS ship type code, from 1 to 99. For example, 31 and 32 are vessels that are towing. */
+  aisShipType: number | null;
   lengthM: number | null;
   beamM: number | null;
-  /** Distance from the reported position, which is the antenna's, to the bow. Only NMEA feeds give it. */
+  /** Distance from the reported position, which is the antenna's, to the bow. Null when the feed lacks it. */
   antennaToBowM: number | null;
   antennaToPortM: number | null;
+  /** The crew enters the draught, the destination and the navigational status, so they can be outdated. */
+  draughtM: number | null;
+  destination: string | null;
+  /** The AIS code, from 0 to 14. For example, 0 is under way, 1 at anchor and 5 moored. */
+  navigationalStatus: number | null;
 }
+
+export const UNKNOWN_DETAILS: VesselDetails = {
+  name: null,
+  type: 'other',
+  aisShipType: null,
+  lengthM: null,
+  beamM: null,
+  antennaToBowM: null,
+  antennaToPortM: null,
+  draughtM: null,
+  destination: null,
+  navigationalStatus: null,
+};
 
 /** A vessel at its latest fix. An unknown value is null, never 0. */
 export interface Vessel extends VesselDetails, VesselPosition {

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { type Coordinate, getDestination } from '../../src/common/geometry.js';
 import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS } from '../../src/common/units.js';
-import type { Vessel } from '../../src/vessels/vessel.js';
+import { UNKNOWN_DETAILS, type Vessel } from '../../src/vessels/vessel.js';
 
 /** Open water inside the coverage, far from land and from every bundled lane. */
 export const OFFSHORE_START = { lat: 47.3, lon: -124.9 };
@@ -29,13 +29,12 @@ export function createReports(
   let position = start;
   return [...minuteLegs, legs.at(-1)!].map(({ cog, sog }, minute) => {
     const report: Vessel = {
+      ...UNKNOWN_DETAILS,
       mmsi: 366_000_100,
       name: 'TEST VOYAGER',
       type: 'cargo',
       lengthM: 300,
       beamM: 40,
-      antennaToBowM: null,
-      antennaToPortM: null,
       timeMs: startMs + minute * MINUTE_MS,
       lat: position.lat,
       lon: position.lon,

@@ -11,7 +11,7 @@ import {
 } from '../../src/common/units.js';
 import type { OwnSession } from '../../src/sessions/sessions.schemas.js';
 import type { BoatFix } from '../../src/sessions/track-statistics.js';
-import { advanceFix, type VesselDetails } from '../../src/vessels/vessel.js';
+import { advanceFix, UNKNOWN_DETAILS, type VesselDetails } from '../../src/vessels/vessel.js';
 import type { VesselTrack } from '../../src/vessels/vessel-history.js';
 import { VesselRepository } from '../../src/vessels/vessel-repository.js';
 import type { TrackPoint } from '../../src/wakes/track.js';
@@ -71,13 +71,12 @@ export function createShipTrack({
   const passFix = { ...passPoint, timeMs: passTimeMs, sog, cog: 0, heading: 0 };
   const fixTimesMs = range(passTimeMs - 15 * MINUTE_MS, passTimeMs + 15 * MINUTE_MS, 30 * SECOND_MS);
   return {
+    ...UNKNOWN_DETAILS,
     mmsi: SHIP_MMSI,
     name: 'PACIFIC TRIAL',
     type: 'cargo',
     lengthM: 300,
     beamM: SHIP_BEAM_M,
-    antennaToBowM: null,
-    antennaToPortM: null,
     ...details,
     fixes: fixTimesMs.map((timeMs) => ({ ...passFix, ...advanceFix(passFix, timeMs), timeMs })),
   };

@@ -1,4 +1,4 @@
-import type { Vessel } from '../../src/vessels/vessel.js';
+import { UNKNOWN_DETAILS, type Vessel } from '../../src/vessels/vessel.js';
 import type { VesselList } from '../../src/vessels/vessels.schemas.js';
 import { START_TIME_MS } from './manual-clock.js';
 import type { TestServer } from './test-server.js';
@@ -16,13 +16,12 @@ export async function listVessels(
 /** A container ship northbound off West Point, Seattle. */
 export function createVessel(overrides: Partial<Vessel> = {}): Vessel {
   return {
+    ...UNKNOWN_DETAILS,
     mmsi: 366000001,
     name: 'PACIFIC TRIAL',
     type: 'cargo',
     lengthM: 300,
     beamM: 42,
-    antennaToBowM: null,
-    antennaToPortM: null,
     timeMs: START_TIME_MS,
     lat: 47.66,
     lon: -122.46,

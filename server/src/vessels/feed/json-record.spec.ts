@@ -8,6 +8,10 @@ const RECORD = {
   type: 'cargo',
   lengthM: 300,
   beamM: 42,
+  aisShipType: 71,
+  draughtM: 12.5,
+  destination: 'SEATTLE',
+  navigationalStatus: 0,
   sog: 18,
   cog: 10,
   lat: 47.66,
@@ -19,7 +23,16 @@ describe('parseJsonRecord', () => {
   it('reads a record', () => {
     expect(parseJsonRecord(RECORD)).toEqual({
       mmsi: 366000001,
-      details: { name: 'ALDER', type: 'cargo', lengthM: 300, beamM: 42 },
+      details: {
+        name: 'ALDER',
+        type: 'cargo',
+        aisShipType: 71,
+        lengthM: 300,
+        beamM: 42,
+        draughtM: 12.5,
+        destination: 'SEATTLE',
+        navigationalStatus: 0,
+      },
       position: {
         timeMs: Date.parse('2027-01-10T22:00Z'),
         lat: 47.66,

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { describeFirstIssue } from '../../common/errors.js';
-import { isMmsi, normalizeBeamM, normalizeLengthM, normalizeName, normalizePosition } from '../ais-values.js';
+import {
+  getVesselType,
+  isMmsi,
+  normalizeAisShipType,
+  normalizeDraughtM,
+  normalizeNavigationalStatus,
+  normalizeBeamM,
+  normalizeLengthM,
+  normalizeName,
+  normalizePosition,
+} from '../ais-values.js';
 import { VESSEL_TYPES, type VesselReport } from '../vessel.js';
 
 const optionalNumberSchema = z.number().nullish();
@@ -11,6 +21,11 @@ const recordSchema = z.object({
   type: z.enum(VESSEL_TYPES).nullish().catch('other'),
   lengthM: optionalNumberSchema,
   beamM: optionalNumberSchema,
+  // Feeds use these names in other forms too, such as a status as text, which must not cost the position.
+  aisShipType: optionalNumberSchema.catch(null),
+  draughtM: optionalNumberSchema.catch(null),
+  destination: z.string().nullish().catch(null),
+  navigationalStatus: optionalNumberSchema.catch(null),
   sog: optionalNumberSchema,
   cog: optionalNumberSchema,
   heading: optionalNumberSchema,
@@ -26,13 +41,18 @@ export type JsonFeedRecord = z.infer<typeof recordSchema>;
 export function parseJsonRecord(value: unknown): VesselReport | null {
   const record = recordSchema.safeParse(value).data;
   if (!record) return null;
+  const aisShipType = normalizeAisShipType(record.aisShipType);
   return {
     mmsi: record.mmsi,
     details: {
       name: normalizeName(record.name),
-      type: record.type ?? undefined,
+      type: record.type ?? (aisShipType === null ? undefined : getVesselType(aisShipType)),
+      aisShipType,
       lengthM: normalizeLengthM(record.lengthM),
       beamM: normalizeBeamM(record.beamM),
+      draughtM: normalizeDraughtM(record.draughtM),
+      destination: normalizeName(record.destination),
+      navigationalStatus: normalizeNavigationalStatus(record.navigationalStatus),
     },
     position: normalizePosition({ ...record, timeMs: Date.parse(record.updatedAt) }),
   };
