@@ -26,6 +26,7 @@ export function createPrediction(leadMinutes = 18, overrides: Partial<Prediction
     speedKn: 18,
     source: 'route',
     state: 'upcoming',
+    isPossible: false,
     filterReason: null,
     ...overrides,
   };

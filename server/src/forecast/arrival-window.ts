@@ -14,3 +14,8 @@ export function getArrivalUncertaintyMs(points: readonly PredictedPoint[], pass:
     ROUTE_PARAMETERS.uncertainty.wakeDelayFraction * (pass.arrivalTimeMs - pass.point.timeMs)
   );
 }
+
+/** Whether a pass along `points` depends on a fork, or on a departure without a timetable. */
+export function isPassPossible(points: readonly PredictedPoint[], pass: Pass): boolean {
+  return (points[pass.endIndex]?.probability ?? 1) < ROUTE_PARAMETERS.minLikelyProbability;
+}

@@ -66,6 +66,7 @@ function predictAlongPath(position: TrackPoint, path: readonly TrackPoint[]): Ro
         lon: lon + (position.lon - start.lon) * offsetFraction,
         speedKn,
         uncertaintyMs: UNCERTAINTY_RATIO * elapsedMs,
+        probability: 1,
       };
     });
   return { source: 'route', points: [toObservedPoint(position), ...points] };

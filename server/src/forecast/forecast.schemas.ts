@@ -34,6 +34,7 @@ const predictionSchema = z
     courseDeg: z.number().describe('At the pass'),
     speedKn: z.number().describe('At the pass'),
     source: predictionSourceSchema,
+    isPossible: z.boolean().describe('The wake depends on a fork, or on a departure without a timetable'),
     state: z.enum(['upcoming', 'passed']).describe('Becomes `passed` 15 min after the arrival'),
     filterReason: filterReasonSchema.nullable().describe('The first filter that excludes the wake'),
   })

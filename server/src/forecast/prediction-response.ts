@@ -25,6 +25,7 @@ export function toPredictionResponse(prediction: Prediction, nowMs: number): Pre
     courseDeg: prediction.courseDeg,
     speedKn: prediction.speedKn,
     source: prediction.source,
+    isPossible: prediction.isPossible,
     filterReason: prediction.filterReason,
     state: nowMs >= prediction.arrivalTimeMs + PASSED_DELAY_MS ? 'passed' : 'upcoming',
   };

@@ -4,7 +4,7 @@ import { isWakeBlocked } from '../geography/land.js';
 import { getWakeSourceLengthM } from '../vessels/vessel-classes.js';
 import type { Pass } from '../wakes/passes.js';
 import { getWakeHeightM, getWakePeriodS, getWakeQuality } from '../wakes/wake-model.js';
-import { getArrivalUncertaintyMs } from './arrival-window.js';
+import { getArrivalUncertaintyMs, isPassPossible } from './arrival-window.js';
 import { type ConditionReader, type FilterTarget, getFilterReason } from './filters.js';
 import type { ForecastTrack } from './forecast-track.js';
 import type { PredictionResponse } from './forecast.schemas.js';
@@ -66,6 +66,7 @@ export function createPredictions(
         courseDeg: Math.round(pass.courseDeg) % 360,
         speedKn: round(speedKn, 1),
         source: timeMs <= track.observedUntilMs ? 'observed' : track.source,
+        isPossible: isPassPossible(track.points, pass),
         filterReason: getFilterReason(target, type, pass, conditions),
       });
     }

@@ -35,6 +35,7 @@ export function createScheduledTrack({ id, name, lengthM, path }: Sailing, delay
       lon,
       speedKn,
       uncertaintyMs: SCHEDULE_UNCERTAINTY_MS,
+      probability: 1,
     })),
     observedUntilMs: -Infinity,
     source: 'schedule',

@@ -62,7 +62,7 @@ export function findConsensus(fix: TrackPoint, continuations: Continuation[], ru
     support *= getTotalWeight(votes.map(({ continuation }) => continuation)) / voterWeight;
     if (support < parameters.minSupport) break;
 
-    previous = createPoint(center, votes, previous, fix.timeMs);
+    previous = { ...createPoint(center, votes, previous, fix.timeMs), probability: support };
     points.push(previous);
   }
   return { points, isOpenEnded: false };
@@ -101,7 +101,7 @@ function createPoint(
   votes: readonly Vote[],
   previous: PredictedPoint,
   startMs: number,
-): PredictedPoint {
+): Omit<PredictedPoint, 'probability'> {
   const untimedFraction =
     parameters.untimedTimingFraction *
     Math.exp(-(previous.timeMs - startMs) / parameters.untimedTimingDecayMs);

@@ -17,6 +17,7 @@ export function predictByDeadReckoning(fix: MovingFix, findLandfall: LandfallFin
     lon,
     speedKn: fix.speedKn,
     uncertaintyMs: ROUTE_PARAMETERS.uncertainty.deadReckoningElapsedFraction * elapsedMs,
+    probability: 1,
   });
 
   const points = [createPoint(fix, 0)];

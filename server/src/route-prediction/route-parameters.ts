@@ -90,6 +90,9 @@ export const ROUTE_PARAMETERS = {
     deadReckoningElapsedFraction: 0.25,
   },
 
+  /** A pass with a lower probability is marked as possible. */
+  minLikelyProbability: 0.8,
+
   /** A route stands while the vessel keeps within these limits of it, so that noise does not move the times. */
   hold: { maxAgeMs: 3 * MINUTE_MS, maxDistanceM: 40, maxSpeedDifferenceKn: 0.5 },
 };

@@ -10,6 +10,8 @@ export interface MovingFix extends TrackPoint {
 export interface PredictedPoint extends TrackPoint {
   /** Half the width of the time range in which the vessel is expected here. */
   uncertaintyMs: number;
+  /** Estimated probability that the vessel gets here. It falls at each fork and each departure without a timetable. */
+  probability: number;
 }
 
 export interface RoutePrediction {
@@ -31,7 +33,7 @@ export function toMovingFix({ timeMs, lat, lon, sog, cog }: VesselFix): MovingFi
 }
 
 export function toObservedPoint({ timeMs, lat, lon, speedKn }: TrackPoint): PredictedPoint {
-  return { timeMs, lat, lon, speedKn, uncertaintyMs: 0 };
+  return { timeMs, lat, lon, speedKn, uncertaintyMs: 0, probability: 1 };
 }
 
 export function getTravelTimeMs(distanceM: number, speedKn: number): number {
