@@ -19,7 +19,8 @@ describe('GET /predictions', () => {
     expect(prediction).toMatchObject({
       mmsi: ship.mmsi,
       quality: 7,
-      heightM: expect.closeTo(0.42),
+      // 0.42 m in still water. The ship stems a current of 0.3 kn.
+      heightM: expect.closeTo(0.43),
       periodS: expect.closeTo(4.9, 1),
       distanceM: 1000,
       source: 'dead-reckoning',
@@ -97,7 +98,7 @@ describe('GET /predictions', () => {
     const { server } = await startServerWithShip();
 
     expect(await getPredictions(server, { correction: 0.5 })).toMatchObject([
-      { heightM: expect.closeTo(0.21), quality: 3 },
+      { heightM: expect.closeTo(0.215), quality: 4 },
     ]);
   });
 

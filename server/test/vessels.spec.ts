@@ -35,7 +35,7 @@ describe('GET /vessels', () => {
           ...OFF_WEST_POINT,
           updatedAt: '2027-01-10T22:02:00.000Z',
           isStale: false,
-          wakeHeightM: 0.42,
+          wakeHeightM: 0.43,
           wakePeriodS: 4.9,
         },
       ],

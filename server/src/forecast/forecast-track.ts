@@ -14,7 +14,7 @@ const MIN_JOIN_MS = 20 * SECOND_MS;
 /** Everything about one vessel or sailing that does not depend on the spot. */
 export interface ForecastTrack {
   mmsi: number | null;
-  details: Pick<VesselDetails, 'name' | 'type' | 'lengthM'>;
+  details: Pick<VesselDetails, 'name' | 'type' | 'lengthM' | 'beamM' | 'draughtM'>;
   /** The observed track, for wakes that are still traveling, followed by the predicted one. */
   points: PredictedPoint[];
   observedUntilMs: number;

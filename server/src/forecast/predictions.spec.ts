@@ -31,7 +31,7 @@ describe('createPredictions', () => {
 
   it.each([
     { water: 'open water', start: OFFSHORE_START, heightM: 0.11 },
-    { water: 'Galveston Bay', start: { lat: 29.45, lon: -94.85 }, heightM: 0.245 },
+    { water: 'Galveston Bay', start: { lat: 29.45, lon: -94.85 }, heightM: 0.47 },
   ])('gives $heightM m for a 12 kn ship in $water', ({ start, heightM }) => {
     const pin = getDestination(getDestination(start, 2000, 0), 1000, 90);
 

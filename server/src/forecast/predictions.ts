@@ -1,9 +1,8 @@
 import { once, round } from 'es-toolkit';
-import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
-import { getWakeSourceLengthM } from '../vessels/vessel-classes.js';
 import type { Pass } from '../wakes/passes.js';
 import { getWakeHeightM, getWakePeriodS, getWakeQuality } from '../wakes/wake-model.js';
+import { createWakeSource } from '../wakes/wake-source.js';
 import { getArrivalUncertaintyMs, isPassPossible } from './arrival-window.js';
 import { type ConditionReader, type FilterTarget, getFilterReason } from './filters.js';
 import type { ForecastTrack } from './forecast-track.js';
@@ -37,7 +36,6 @@ export function createPredictions(
   { isPassIncluded, conditions }: PredictionOptions,
 ): Prediction[] {
   const getPinId = once(() => createPinId(target));
-  const isShallowChannel = isInShallowChannel(target);
   const predictions: Prediction[] = [];
   for (const { track, passes } of trackPasses) {
     const { name, type, lengthM } = track.details;
@@ -45,7 +43,7 @@ export function createPredictions(
       if (!isPassIncluded(pass) || isWakeBlocked(pass.point, target)) continue;
       const { timeMs, speedKn } = pass.point;
       const passageId = getPassageId(track, pass, passes);
-      const wakeSource = { lengthM: getWakeSourceLengthM(track.details), speedKn, isShallowChannel };
+      const wakeSource = createWakeSource(track.details, { ...pass.point, courseDeg: pass.courseDeg });
       const heightM = getWakeHeightM(wakeSource, pass.distanceM) * target.correction;
       const uncertaintyMs = getArrivalUncertaintyMs(track.points, pass);
       predictions.push({

@@ -28,7 +28,7 @@ export function getOverdueDelayMs(
 export function createScheduledTrack({ id, name, lengthM, path }: Sailing, delayMs: number): ForecastTrack {
   return {
     mmsi: null,
-    details: { name, type: 'ferry', lengthM },
+    details: { name, type: 'ferry', lengthM, beamM: null, draughtM: null },
     points: path.map(({ timeMs, lat, lon, speedKn }) => ({
       timeMs: timeMs + delayMs,
       lat,

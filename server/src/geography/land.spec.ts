@@ -94,7 +94,8 @@ describe('findNearestWater', () => {
 
 describe('isFarInland', () => {
   it.each([
-    ['the Cascades', 47.4, -121.4, true],
+    ['the hills east of Seattle', 47.4, -122.15, true],
+    ['the unmapped Columbia at Hood River, outside coverage', 45.72, -121.51, false],
     ['a park behind a beach', 47.66, -122.42, false],
     ['the open ocean', 47, -127, false],
     ['a bank of the Columbia at Portland', 45.645, -122.755, false],

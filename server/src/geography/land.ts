@@ -8,10 +8,9 @@ import {
   toLonLat,
 } from '../common/geometry.js';
 import { interpolate } from '../wakes/track.js';
-import { isInBox } from './boxes.js';
-import { isInShallowChannel } from './coverage.js';
+import { findCoverageRegion, isInShallowChannel } from './coverage.js';
 import { EdgeIndex } from './edge-index.js';
-import { DETAILED_SHORELINE_BOXES, getShorelinePolygons } from './shoreline-data.js';
+import { getShorelinePolygons } from './shoreline-data.js';
 
 // The shoreline is off by a few hundred meters in places, so every rule here errs toward showing the wave.
 
@@ -98,10 +97,10 @@ export function findNearestShore(coordinate: Coordinate, maxDistanceM: number): 
   return ruler.distance(point, shore) <= maxDistanceM ? toCoordinate(shore) : null;
 }
 
-/** Always false outside the detailed shoreline, where the outline is too coarse to tell. */
+/** Always false outside coverage, where the shoreline has no rivers or is too coarse to tell. */
 export function isFarInland(coordinate: Coordinate): boolean {
   return (
-    DETAILED_SHORELINE_BOXES.some((box) => isInBox(coordinate, box)) &&
+    findCoverageRegion(coordinate) !== null &&
     isOnLand(coordinate) &&
     !findNearestShore(coordinate, FAR_INLAND_DISTANCE_M)
   );

@@ -3,12 +3,12 @@ import { partition, sortBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { type Coordinate, getBearingDeg, getDestination, getDistanceM } from '../common/geometry.js';
 import { RADIANS_PER_DEGREE } from '../common/units.js';
-import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
 import { advanceFix, isMoving, type Vessel } from '../vessels/vessel.js';
-import { getWakeSourceLengthM, isRelevantVessel } from '../vessels/vessel-classes.js';
+import { isRelevantVessel } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { MIN_WAKE_SPEED_KN, type WakeSource } from '../wakes/wake-model.js';
+import { createWakeSource } from '../wakes/wake-source.js';
 import type { OnWaterTraffic } from './on-water.schemas.js';
 import { getVesselShapes } from './vessel-shapes.js';
 
@@ -26,15 +26,11 @@ function getAbeamPoint(ship: Coordinate, courseDeg: number, position: Coordinate
 
 /** Returns null unless `vessel` makes a wake that can reach `position`. */
 function findWakeSource(vessel: Vessel, position: Coordinate): WakeSource | null {
-  const { sog, cog } = vessel;
+  const { lat, lon, timeMs, sog, cog } = vessel;
   if (sog === null || cog === null || sog < MIN_WAKE_SPEED_KN) return null;
   if (!isRelevantVessel(vessel)) return null;
   if (isWakeBlocked(getAbeamPoint(vessel, cog, position), position)) return null;
-  return {
-    lengthM: getWakeSourceLengthM(vessel),
-    speedKn: sog,
-    isShallowChannel: isInShallowChannel(vessel),
-  };
+  return createWakeSource(vessel, { lat, lon, timeMs, speedKn: sog, courseDeg: cog });
 }
 
 @Injectable()

@@ -4,12 +4,13 @@ import { START_TIME_MS } from '../../test/support/manual-clock.js';
 import { createVessel } from '../../test/support/vessels.js';
 import { getDestination } from '../common/geometry.js';
 import type { Vessel, VesselFix } from '../vessels/vessel.js';
+import { createWakeSource } from '../wakes/wake-source.js';
 import { createHull, getDistanceFromHullM } from './hull.js';
 import { getVesselShapes } from './vessel-shapes.js';
 import { findZoneAt } from './zones.js';
 
 function getWake(vessel: Vessel, track: VesselFix[] = [vessel]) {
-  const source = { lengthM: vessel.lengthM!, speedKn: vessel.sog!, isShallowChannel: false };
+  const source = createWakeSource(vessel, { ...vessel, speedKn: vessel.sog!, courseDeg: null });
   return getVesselShapes(vessel, source, track).wake!;
 }
 

@@ -1,14 +1,14 @@
 import { type Coordinate, createRuler } from '../common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
 import { toTrack } from '../route-prediction/route-prediction.js';
 import { advanceFix } from '../vessels/vessel.js';
-import { getWakeSourceLengthM, isRelevantVessel } from '../vessels/vessel-classes.js';
+import { isRelevantVessel } from '../vessels/vessel-classes.js';
 import type { VesselTrack } from '../vessels/vessel-history.js';
 import { type Pass, PassFinder } from '../wakes/passes.js';
 import { interpolate, interpolatePoint, type TrackPoint } from '../wakes/track.js';
 import { getWakeHeightM, getWakeQuality } from '../wakes/wake-model.js';
+import { createWakeSource, type HullDimensions } from '../wakes/wake-source.js';
 import { MAX_TRACK_GAP_MS } from './track-statistics.js';
 
 const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
@@ -33,7 +33,6 @@ interface Sample {
 /** Returns each crossing of the wake of `ship`, in either direction, in time order. */
 export function findWakeCrossings(boatTrack: TrackPoint[], ship: VesselTrack): WakeCrossing[] {
   const [start] = boatTrack;
-  const lengthM = getWakeSourceLengthM(ship);
   if (!start || !isRelevantVessel(ship)) return [];
   const passFinder = new PassFinder(getExtrapolatedTrack(ship));
   const ruler = createRuler(start.lat);
@@ -45,7 +44,7 @@ export function findWakeCrossings(boatTrack: TrackPoint[], ship: VesselTrack): W
     if (intervalMs < SAMPLE_INTERVAL_MS && boat !== boatTrack.at(-1)) continue;
     const sample = { boat, passes: passFinder.findPasses(boat, { ruler }) };
     if (previous && intervalMs <= MAX_TRACK_GAP_MS)
-      crossings.push(...findCrossingsBetween(previous, sample, lengthM));
+      crossings.push(...findCrossingsBetween(previous, sample, ship));
     previous = sample;
   }
   return crossings;
@@ -59,7 +58,7 @@ function getExtrapolatedTrack({ fixes }: VesselTrack): TrackPoint[] {
 }
 
 /** The boat crossed a wake if the wake had yet to arrive at one sample and had arrived at the other. */
-function findCrossingsBetween(from: Sample, to: Sample, lengthM: number): WakeCrossing[] {
+function findCrossingsBetween(from: Sample, to: Sample, hull: HullDimensions): WakeCrossing[] {
   return to.passes.flatMap((pass) => {
     const earlierPass = from.passes.find(
       ({ point }) => Math.abs(point.timeMs - pass.point.timeMs) <= MAX_PASS_SHIFT_MS,
@@ -73,11 +72,7 @@ function findCrossingsBetween(from: Sample, to: Sample, lengthM: number): WakeCr
     const { lat, lon, timeMs } = interpolatePoint(from.boat, to.boat, fraction);
     const ship = interpolatePoint(earlierPass.point, pass.point, fraction);
     const heightM = getWakeHeightM(
-      {
-        lengthM,
-        speedKn: ship.speedKn,
-        isShallowChannel: isInShallowChannel(ship),
-      },
+      createWakeSource(hull, { ...ship, courseDeg: pass.courseDeg }),
       interpolate(earlierPass.distanceM, pass.distanceM, fraction),
     );
     if (getWakeQuality(heightM) === 0 || isWakeBlocked(ship, { lat, lon })) return [];

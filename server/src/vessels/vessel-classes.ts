@@ -3,8 +3,6 @@ import type { VesselDetails } from './vessel.js';
 
 /** A longer passenger vessel is a cruise ship, which uses the shipping lanes. */
 const MAX_FERRY_LENGTH_M = 200;
-/** A small length keeps the score from promising too much. */
-const ASSUMED_FERRY_LENGTH_M = 50;
 
 export type VesselKind = Pick<VesselDetails, 'type' | 'lengthM'>;
 
@@ -16,9 +14,4 @@ export function isRelevantVessel({ type, lengthM }: VesselKind): boolean {
 /** Whether the vessel is a ferry or can be one. These run between terminals, and ships between the sea and a berth. */
 export function isShuttle({ type, lengthM }: VesselKind): boolean {
   return type === 'ferry' || (type === 'passenger' && (lengthM ?? 0) <= MAX_FERRY_LENGTH_M);
-}
-
-/** Returns the length for the wake model of a relevant vessel. Only a ferry is relevant without a known one. */
-export function getWakeSourceLengthM({ lengthM }: VesselKind): number {
-  return lengthM ?? ASSUMED_FERRY_LENGTH_M;
 }

@@ -1,12 +1,15 @@
 import { round } from 'es-toolkit';
 import { roundCoordinate } from '../common/geometry.js';
 import { SECOND_MS } from '../common/units.js';
-import { isInShallowChannel } from '../geography/coverage.js';
-import { getWakeHeightM, getWakePeriodS, MIN_WAKE_SPEED_KN } from '../wakes/wake-model.js';
+import {
+  getWakeHeightM,
+  getWakePeriodS,
+  MIN_WAKE_SPEED_KN,
+  WAKE_REFERENCE_DISTANCE_M,
+} from '../wakes/wake-model.js';
+import { createWakeSource } from '../wakes/wake-source.js';
 import { isFixStale, type Vessel } from './vessel.js';
 import type { VesselResponse } from './vessels.schemas.js';
-
-const WAKE_REFERENCE_DISTANCE_M = 1000;
 
 /** Rounds each value to the precision that it has in AIS, since further digits do not compress. */
 export function toVesselResponse(vessel: Vessel, nowMs: number): VesselResponse {
@@ -32,9 +35,9 @@ export function toVesselResponse(vessel: Vessel, nowMs: number): VesselResponse 
 }
 
 function getReferenceWakeHeightM(vessel: Vessel): number | null {
-  const { lengthM, sog } = vessel;
+  const { lengthM, lat, lon, timeMs, sog, cog } = vessel;
   if (sog !== null && sog < MIN_WAKE_SPEED_KN) return 0;
   if (sog === null || lengthM === null) return null;
-  const isShallowChannel = isInShallowChannel(vessel);
-  return round(getWakeHeightM({ lengthM, speedKn: sog, isShallowChannel }, WAKE_REFERENCE_DISTANCE_M), 2);
+  const source = createWakeSource(vessel, { lat, lon, timeMs, speedKn: sog, courseDeg: cog });
+  return round(getWakeHeightM(source, WAKE_REFERENCE_DISTANCE_M), 2);
 }

@@ -3,19 +3,26 @@ import { METERS_PER_SECOND_PER_KNOT, RADIANS_PER_DEGREE } from '../common/units.
 
 const GRAVITY_M_PER_S2 = 9.81;
 /** Angle between the ship's course and the direction in which its cusp waves travel. */
-const CUSP_WAVE_ANGLE_RAD = 35 * RADIANS_PER_DEGREE;
+export const CUSP_WAVE_ANGLE_DEG = 35;
+const CUSP_WAVE_ANGLE_RAD = CUSP_WAVE_ANGLE_DEG * RADIANS_PER_DEGREE;
 
-const HEIGHT_COEFFICIENT = 9;
+const OPEN_WATER_HEIGHT_COEFFICIENT = 9;
+const CHANNEL_HEIGHT_COEFFICIENT = 0.0026;
 const MAX_FROUDE_NUMBER = 0.5;
 const MIN_DISTANCE_M = 100;
 const FULL_HEIGHT_LENGTH_M = 250;
 const FULL_HEIGHT_SPEED_KN = 17;
-const MAX_QUALITY_HEIGHT_M = 0.6;
+/** The waves at 60° to the track arrive this many times d/V after the pass, with 60% of the period. They end the set. */
+const SET_END_DELAY_FACTOR = 4;
+const MIN_SET_DURATION_S = 120;
 
+export const MAX_QUALITY_HEIGHT_M = 0.6;
 export const MAX_QUALITY = 10;
 export const MIN_WAKE_SPEED_KN = 8;
 export const MIN_RELEVANT_LENGTH_M = 100;
 export const MAX_PASS_DISTANCE_M = 5000;
+/** The distance from the track at which a vessel's own wake height is stated. */
+export const WAKE_REFERENCE_DISTANCE_M = 1000;
 
 /**
  * Angle between the track and the line that the wake has reached. The wake moves away from the track at the
@@ -25,8 +32,12 @@ export const WAKE_HALF_ANGLE_DEG = Math.atan(Math.cos(CUSP_WAVE_ANGLE_RAD) / 2) 
 
 export interface WakeSource {
   lengthM: number;
+  beamM: number;
+  draughtM: number;
+  /** Over ground. It sets the period and the times. */
   speedKn: number;
-  /** In a shallow channel a slow ship also makes a wave, so height does not fall off with speed. */
+  /** Through the water. It sets the height. */
+  waterSpeedKn: number;
   isShallowChannel: boolean;
 }
 
@@ -42,24 +53,41 @@ export function getWakeDelayS(speedKn: number, distanceM: number): number {
   return distanceM / groupSpeedMPerS;
 }
 
-/** Returns the height at `distanceM` from the track, before a spot's correction. */
-export function getWakeHeightM(
-  { lengthM, speedKn, isShallowChannel }: WakeSource,
+/** Returns the time from the ship's closest approach until the last wave of its set has covered `distanceM`. */
+export function getSetEndDelayS(
+  { lengthM, speedKn }: Pick<WakeSource, 'lengthM' | 'speedKn'>,
   distanceM: number,
 ): number {
-  const froudeNumber = (speedKn * METERS_PER_SECOND_PER_KNOT) / Math.sqrt(GRAVITY_M_PER_S2 * lengthM);
+  return Math.max(
+    (SET_END_DELAY_FACTOR * distanceM + lengthM) / (speedKn * METERS_PER_SECOND_PER_KNOT),
+    getWakeDelayS(speedKn, distanceM) + MIN_SET_DURATION_S,
+  );
+}
+
+/** Returns the height at `distanceM` from the track, before a spot's correction. */
+export function getWakeHeightM(source: WakeSource, distanceM: number): number {
+  const amplitude = source.isShallowChannel ? getChannelAmplitude(source) : getOpenWaterAmplitude(source);
+  return amplitude * Math.max(distanceM, MIN_DISTANCE_M) ** (-1 / 3);
+}
+
+/** The Kelvin wake, which grows with length and speed. */
+function getOpenWaterAmplitude({ lengthM, waterSpeedKn }: WakeSource): number {
+  const froudeNumber = (waterSpeedKn * METERS_PER_SECOND_PER_KNOT) / Math.sqrt(GRAVITY_M_PER_S2 * lengthM);
   const lengthFactor = Math.min(1, lengthM / FULL_HEIGHT_LENGTH_M);
-  const speedFactor = isShallowChannel
-    ? 1
-    : clamp((speedKn - MIN_WAKE_SPEED_KN) / (FULL_HEIGHT_SPEED_KN - MIN_WAKE_SPEED_KN), 0, 1);
+  const speedFactor = (waterSpeedKn - MIN_WAKE_SPEED_KN) / (FULL_HEIGHT_SPEED_KN - MIN_WAKE_SPEED_KN);
   return (
-    HEIGHT_COEFFICIENT *
+    OPEN_WATER_HEIGHT_COEFFICIENT *
     lengthM ** 0.33 *
     Math.min(froudeNumber, MAX_FROUDE_NUMBER) ** 1.5 *
-    Math.max(distanceM, MIN_DISTANCE_M) ** (-1 / 3) *
     lengthFactor *
-    speedFactor
+    clamp(speedFactor, 0, 1)
   );
+}
+
+/** The long wave that the hull's displacement drives over the shoals, which grows with its submerged cross-section. */
+function getChannelAmplitude({ beamM, draughtM, waterSpeedKn }: WakeSource): number {
+  const speedMPerS = waterSpeedKn * METERS_PER_SECOND_PER_KNOT;
+  return (CHANNEL_HEIGHT_COEFFICIENT * beamM * draughtM * speedMPerS ** 2) / GRAVITY_M_PER_S2;
 }
 
 export function getWakeQuality(heightM: number): number {
