@@ -3,11 +3,12 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { Adapters } from '../src/adapters.module.js';
 import { exitWithError } from '../src/common/errors.js';
 import { createApp } from '../src/create-app.js';
-import { TaskScheduler } from '../src/scheduler/task-scheduler.js';
+import { JobRunner } from '../src/scheduler/job-runner.js';
 import { type Environment, parseEnvironment, settingsSchema } from '../src/settings/settings.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { createControlServer } from './control-server.js';
 import { dropDatabase, getDatabaseName, getDevDatabaseUrl, prepareDatabase } from './database.js';
+import { JobDriver } from './job-driver.js';
 import { readDevOptions } from './options.js';
 import { createStandIns } from './stand-ins.js';
 
@@ -43,16 +44,26 @@ async function startDevServer(): Promise<void> {
     parseEnvironment(settingsSchema, environment),
     adapters,
   );
-  const scheduler = app.get(TaskScheduler);
+  const jobRunner = app.get(JobRunner);
+  const jobDriver = new JobDriver(app);
+  let drivenRunCount = 0;
 
-  async function runCycle(): Promise<void> {
-    scheduler.markStagesDue(['ingest', 'load', 'forecast', 'notify']);
-    await scheduler.runDueTasks();
+  /** A job that a timer started now would see the new time before the feed has been read. */
+  async function runWithoutTimers(run: () => Promise<void>): Promise<void> {
+    drivenRunCount += 1;
+    jobRunner.stopTimers();
+    await run();
+    drivenRunCount -= 1;
+    if (drivenRunCount === 0) jobRunner.startTimers();
+  }
+
+  function runCycle(): Promise<void> {
+    return runWithoutTimers(() => jobDriver.runCycle());
   }
 
   async function advanceClock(durationMs: number): Promise<number> {
     clock.advanceTime(durationMs);
-    await scheduler.runDueTasks();
+    await runWithoutTimers(() => jobDriver.runDueJobs());
     return clock.getTimeMs();
   }
 
@@ -70,9 +81,8 @@ async function startDevServer(): Promise<void> {
   await app.init();
   const seedLines: string[] = [];
   for (const standIn of standIns) seedLines.push(...((await standIn.seedData?.()) ?? []));
-  await scheduler.runDueTasks();
+  await advanceClock(0);
   await app.listen(options.PORT, options.DEV_API_HOST);
-  scheduler.startTimer();
 
   // Ctrl-C and the parent's own signal can both arrive, so the listeners stay registered.
   void new Promise((resolve) => {

@@ -9,6 +9,7 @@ import { createConnectionOptions } from './database/connection-options.js';
 import { FeedbackModule } from './feedback/feedback.module.js';
 import { FerriesModule } from './ferries/ferries.module.js';
 import { ForecastModule } from './forecast/forecast.module.js';
+import { ForecastCycleModule } from './forecast-cycle/forecast-cycle.module.js';
 import { GeographyModule } from './geography/geography.module.js';
 import { HealthModule } from './health/health.module.js';
 import { ErrorFilter } from './http/error.filter.js';
@@ -34,6 +35,7 @@ import { WindModule } from './wind/wind.module.js';
     FeedbackModule,
     FerriesModule,
     ForecastModule,
+    ForecastCycleModule,
     GeographyModule,
     OnWaterModule,
     PlacesModule,

@@ -3,7 +3,7 @@ import { SystemClock } from './common/clock.js';
 import { exitWithError } from './common/errors.js';
 import { createApp } from './create-app.js';
 import { assertMigrated, runWithConnection } from './database/run-with-data-source.js';
-import { TaskScheduler } from './scheduler/task-scheduler.js';
+import { JobRunner } from './scheduler/job-runner.js';
 import { parseEnvironment, settingsSchema } from './settings/settings.js';
 
 try {
@@ -16,7 +16,7 @@ try {
   });
   app.enableShutdownHooks();
   await app.listen(settings.PORT);
-  app.get(TaskScheduler).startTimer();
+  app.get(JobRunner).startJobs();
 } catch (error) {
   exitWithError(error);
 }

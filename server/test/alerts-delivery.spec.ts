@@ -101,7 +101,7 @@ describe('several servers', () => {
     await addPlan(server, caller);
 
     const { signal } = new AbortController();
-    await Promise.all([server, secondServer].map(({ app }) => app.get(AlertScheduler).runCycle(signal)));
+    await Promise.all([server, secondServer].map(({ app }) => app.get(AlertScheduler).decideAlerts(signal)));
     await server.runCycle();
     return sender.messages;
   }

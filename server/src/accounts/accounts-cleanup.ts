@@ -1,8 +1,8 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { DataSource, IsNull, LessThan, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { DAY_MS, HOUR_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { Installation } from './installation.entity.js';
 import { RateLimitCounter } from './rate-limit-counter.entity.js';
 import { User } from './user.entity.js';
@@ -13,24 +13,14 @@ export const INSTALLATION_RETENTION_MS = 400 * DAY_MS;
 
 /** Deletes users, installations and counters. Foreign keys cascade to every row that they own. */
 @Injectable()
-export class AccountsCleanup implements OnModuleInit {
+export class AccountsCleanup {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
 
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'purge-accounts',
-      stage: 'cleanup',
-      intervalMs: PURGE_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: () => this.purgeRows(),
-    });
-  }
-
-  private async purgeRows(): Promise<void> {
+  @Job({ name: 'purge-accounts', intervalMs: PURGE_INTERVAL_MS, isLeaderOnly: true })
+  async purgeRows(): Promise<void> {
     const { manager } = this.dataSource;
     const nowMs = this.clock.getTimeMs();
     await manager.delete(User, { deletedAt: Not(IsNull()) });

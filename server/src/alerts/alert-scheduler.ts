@@ -7,7 +7,7 @@ import { forEachInSlices } from '../common/event-loop.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { ForecastService } from '../forecast/forecast.service.js';
 import type { ForecastTarget } from '../forecast/predictions.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { createOwnedBySql } from '../subscription/ownership-sql.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { findDueLeadMin } from './alert-decision.js';
@@ -18,7 +18,6 @@ import { PushDelivery } from './push-delivery.js';
 import { PushQueue } from './push-queue.js';
 import { PushSender } from './push-sender.js';
 
-const ALERT_CYCLE_INTERVAL_MS = 15 * SECOND_MS;
 const DELIVERY_INTERVAL_MS = SECOND_MS;
 export const RULE_PAGE_SIZE = 4000;
 const TRANSACTION_RULE_COUNT = 500;
@@ -36,32 +35,20 @@ export class AlertScheduler implements OnModuleInit {
     private readonly queue: PushQueue,
     private readonly delivery: PushDelivery,
     private readonly dataSource: DataSource,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    const { sender } = this;
-    if (!sender) return;
-    await this.queue.startQueue();
-    // Tasks of one stage run in the order in which they register.
-    this.scheduler.registerTask({
-      name: 'decide-alerts',
-      stage: 'notify',
-      intervalMs: ALERT_CYCLE_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.runCycle(signal),
-    });
-    this.scheduler.registerTask({
-      name: 'deliver-pushes',
-      stage: 'notify',
-      intervalMs: DELIVERY_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.delivery.deliverPushes(sender, signal),
-    });
+    if (this.sender) await this.queue.startQueue();
   }
 
-  async runCycle(signal: AbortSignal): Promise<void> {
+  @Job({ name: 'deliver-pushes', intervalMs: DELIVERY_INTERVAL_MS, isLeaderOnly: true })
+  async deliverPushes(signal: AbortSignal): Promise<void> {
+    if (this.sender) await this.delivery.deliverPushes(this.sender, signal);
+  }
+
+  async decideAlerts(signal: AbortSignal): Promise<void> {
+    if (!this.sender) return;
     let rules = await this.findActiveRules(NIL_UUID);
     while (rules.length > 0 && !signal.aborted) {
       const lastSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;

@@ -1,8 +1,8 @@
-import { Inject, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { Inject, Injectable, Logger } from '@nestjs/common';
 import { DataSource, In, LessThan, LessThanOrEqual, MoreThan } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { AlertRecord } from './alert-record.entity.js';
 import { logPushFailures } from './log-push-failures.js';
 import { PendingReceipt } from './pending-receipt.entity.js';
@@ -18,37 +18,18 @@ const RECEIPT_BATCH_SIZE = 900;
 
 /** Reads push receipts, deletes the devices that they report as unregistered, and deletes old rows. */
 @Injectable()
-export class AlertsCleanup implements OnModuleInit {
+export class AlertsCleanup {
   private readonly logger = new Logger(AlertsCleanup.name);
 
   constructor(
     @Inject(PushSender) private readonly sender: PushSender | null,
     private readonly devices: PushDevicesService,
     private readonly dataSource: DataSource,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
 
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'purge-alerts',
-      stage: 'cleanup',
-      intervalMs: HOUR_MS,
-      isLeaderOnly: true,
-      run: () => this.purgeRows(),
-    });
-    const { sender } = this;
-    if (!sender) return;
-    this.scheduler.registerTask({
-      name: 'read-push-receipts',
-      stage: 'cleanup',
-      intervalMs: 5 * MINUTE_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.readReceipts(sender, signal),
-    });
-  }
-
-  private async purgeRows(): Promise<void> {
+  @Job({ name: 'purge-alerts', intervalMs: HOUR_MS, isLeaderOnly: true })
+  async purgeRows(): Promise<void> {
     const { manager } = this.dataSource;
     const nowMs = this.clock.getTimeMs();
     await manager.delete(AlertRecord, { decidedAt: LessThan(new Date(nowMs - RECORD_RETENTION_MS)) });
@@ -56,7 +37,10 @@ export class AlertsCleanup implements OnModuleInit {
   }
 
   /** A receipt that is not ready stays for the next run. */
-  private async readReceipts(sender: PushSender, signal: AbortSignal): Promise<void> {
+  @Job({ name: 'read-push-receipts', intervalMs: 5 * MINUTE_MS, isLeaderOnly: true })
+  async readReceipts(signal: AbortSignal): Promise<void> {
+    const { sender } = this;
+    if (!sender) return;
     const { manager } = this.dataSource;
     const sentAt = LessThanOrEqual(new Date(this.clock.getTimeMs() - RECEIPT_DELAY_MS));
     let lastId: string | undefined = '';

@@ -38,5 +38,6 @@ import { PushQueue } from './push-queue.js';
     PushDelivery,
     AlertsCleanup,
   ],
+  exports: [AlertScheduler],
 })
 export class AlertsModule {}

@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-/** A request waits for one slice in each of its stages. */
+/** A request waits for one slice at each of its asynchronous steps. */
 const SLICE_DURATION_MS = 2;
 
 /** Runs `handleItem` for each item, and lets waiting requests be served every few milliseconds. */
@@ -15,12 +15,4 @@ export async function forEachInSlices<Item>(
     await yieldToEventLoop();
     sliceStartMs = performance.now();
   }
-}
-
-/**
- * Lets the other requests of this event loop turn reach the same point. Under load they then run the next stage
- * back to back, with its code and data in the processor's cache. A lone request waits only microseconds.
- */
-export function waitForConcurrentRequests(): Promise<void> {
-  return yieldToEventLoop();
 }

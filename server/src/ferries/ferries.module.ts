@@ -13,6 +13,6 @@ import { TimetableStore } from './timetable-store.js';
   controllers: [FerriesController],
   // Nest initializes providers in this order, so timetables load before they are matched.
   providers: [TimetableStore, SailingTracker, FerrySchedule, FerriesService],
-  exports: [FerrySchedule],
+  exports: [FerrySchedule, SailingTracker],
 })
 export class FerriesModule {}

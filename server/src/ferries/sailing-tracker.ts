@@ -2,9 +2,8 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { In, LessThan, MoreThan, type Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../common/units.js';
-import { LeaderElection } from '../scheduler/leader-election.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { DAY_MS, HOUR_MS } from '../common/units.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselRepository } from '../vessels/vessel-repository.js';
 import { VesselStore } from '../vessels/vessel-store.js';
@@ -13,7 +12,6 @@ import { type SailingAssignment, updateAssignments } from './sailing-assignments
 import { hasCompletedCrossing, MAX_EARLINESS_MS, MAX_LATENESS_MS } from './sailing-matcher.js';
 import { TimetableStore } from './timetable-store.js';
 
-const UPDATE_INTERVAL_MS = 5 * SECOND_MS;
 /** Recent assignments tell which route a docked ferry serves. */
 const RECENT_ASSIGNMENT_AGE_MS = 6 * HOUR_MS;
 /** Older assignments only tell the usual length of a route's vessel. */
@@ -33,25 +31,9 @@ export class SailingTracker implements OnModuleInit {
     private readonly vesselStore: VesselStore,
     private readonly vesselRepository: VesselRepository,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
-    private readonly leaderElection: LeaderElection,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    this.scheduler.registerTask({
-      name: 'track-ferry-sailings',
-      stage: 'load',
-      intervalMs: UPDATE_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => this.trackSailings(),
-    });
-    this.scheduler.registerTask({
-      name: 'delete-old-sailing-assignments',
-      stage: 'cleanup',
-      intervalMs: HOUR_MS,
-      isLeaderOnly: true,
-      run: () => this.deleteOldAssignments(),
-    });
     await this.loadAssignments();
   }
 
@@ -70,12 +52,7 @@ export class SailingTracker implements OnModuleInit {
     return this.usualLengthsMByRouteId.get(routeId) ?? null;
   }
 
-  private async trackSailings(): Promise<void> {
-    if (this.leaderElection.isLeader()) await this.assignSailings();
-    await this.loadAssignments();
-  }
-
-  private async assignSailings(): Promise<void> {
+  async assignSailings(): Promise<void> {
     const nowMs = this.clock.getTimeMs();
     const ferries = this.vesselStore
       .getVessels()
@@ -102,7 +79,7 @@ export class SailingTracker implements OnModuleInit {
     if (newFerryMmsis.length > 0) await this.vesselRepository.markFerries(newFerryMmsis);
   }
 
-  private async loadAssignments(): Promise<void> {
+  async loadAssignments(): Promise<void> {
     const assignments = await this.repository.find({
       where: [
         { assignedAt: MoreThan(new Date(this.clock.getTimeMs() - RECENT_ASSIGNMENT_AGE_MS)) },
@@ -120,7 +97,8 @@ export class SailingTracker implements OnModuleInit {
     this.usualLengthsMByRouteId = new Map(usualLengths.map(({ routeId, lengthM }) => [routeId, lengthM]));
   }
 
-  private async deleteOldAssignments(): Promise<void> {
+  @Job({ name: 'delete-old-sailing-assignments', intervalMs: HOUR_MS, isLeaderOnly: true })
+  async deleteOldAssignments(): Promise<void> {
     await this.repository.delete({
       assignedAt: LessThan(new Date(this.clock.getTimeMs() - ASSIGNMENT_RETENTION_MS)),
     });

@@ -6,7 +6,7 @@ import type { Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { getErrorMessage } from '../common/errors.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import type { Settings } from '../settings/settings.js';
 import { TimetableEntity } from './ferry.entity.js';
 import { importTimetable } from './import-timetable.js';
@@ -28,24 +28,9 @@ export class TimetableStore implements OnModuleInit {
     @InjectRepository(TimetableEntity) private readonly repository: Repository<TimetableEntity>,
     private readonly config: ConfigService<Settings, true>,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    this.scheduler.registerTask({
-      name: 'refresh-ferry-timetables',
-      stage: 'ingest',
-      intervalMs: RETRY_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.refreshDueFeeds(signal),
-    });
-    this.scheduler.registerTask({
-      name: 'load-ferry-timetables',
-      stage: 'load',
-      intervalMs: LOAD_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => this.loadTimetables(),
-    });
     await this.loadTimetables();
   }
 
@@ -62,7 +47,8 @@ export class TimetableStore implements OnModuleInit {
     );
   }
 
-  private async refreshDueFeeds(signal: AbortSignal): Promise<void> {
+  @Job({ name: 'refresh-ferry-timetables', intervalMs: RETRY_INTERVAL_MS, isLeaderOnly: true })
+  async refreshDueFeeds(signal: AbortSignal): Promise<void> {
     for (const url of this.config.get('FERRY_SCHEDULE_URLS', { infer: true })) {
       const nowMs = this.clock.getTimeMs();
       if (signal.aborted || nowMs < (this.refreshTimesMsByUrl.get(url) ?? 0)) continue;
@@ -76,7 +62,8 @@ export class TimetableStore implements OnModuleInit {
     }
   }
 
-  private async loadTimetables(): Promise<void> {
+  @Job({ name: 'load-ferry-timetables', intervalMs: LOAD_INTERVAL_MS, isLeaderOnly: false })
+  async loadTimetables(): Promise<void> {
     const editions = await this.repository.find({ select: { checksum: true }, order: { agencyName: 'ASC' } });
     const calendars = new Map<string, SailingCalendar>();
     for (const { checksum } of editions) {

@@ -1,11 +1,7 @@
-import { gzipSync } from 'node:zlib';
-import { Controller, Get, Param, Query, Req, Res } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
-import type { Request, Response } from 'express';
+import { Controller, Get, Param, Query, Req } from '@nestjs/common';
+import type { Request } from 'express';
 import { TokenService } from '../accounts/token.service.js';
 import { Clock } from '../common/clock.js';
-import { waitForConcurrentRequests } from '../common/event-loop.js';
-import { FAST_GZIP_OPTIONS, sendEncodedBody } from '../http/encoded-body.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
@@ -40,26 +36,21 @@ export class ForecastController {
   ) {}
 
   @Get('predictions')
-  @ApiOkResponse({ standardSchema: predictionsResponseSchema })
+  @ResponseSchema(predictionsResponseSchema)
   async getPredictions(
     @Query({ schema: predictionsQuerySchema }) query: PredictionsQuery,
     @Req() request: Request,
-    @Res() response: Response,
-  ): Promise<void> {
+  ): Promise<PredictionsResponse> {
     const target = await this.getTarget(query, request);
-    await waitForConcurrentRequests();
     const { feedStatus, asOfMs } = this.vessels.getFeedStatus(target);
     const nowMs = this.clock.getTimeMs();
-    const body: PredictionsResponse = {
+    return {
       feedStatus,
       asOf: asOfMs === null ? null : new Date(asOfMs).toISOString(),
       predictions: this.forecast
         .getPredictions(target)
         .map((prediction) => toPredictionResponse(prediction, nowMs)),
     };
-    const json = JSON.stringify(body);
-    // For a few kilobytes, handing the work to the thread pool takes longer than doing it.
-    await sendEncodedBody(request, response, { json, gzip: gzipSync(json, FAST_GZIP_OPTIONS) });
   }
 
   @Get('predictions/recent')

@@ -26,6 +26,6 @@ import { VesselForecaster } from './vessel-forecaster.js';
   ],
   controllers: [ForecastController],
   providers: [ForecastService, PassageStore, RecentWakesService, SailingForecaster, VesselForecaster],
-  exports: [ForecastService, RecentWakesService],
+  exports: [ForecastService, PassageStore, RecentWakesService],
 })
 export class ForecastModule {}

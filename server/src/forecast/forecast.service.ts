@@ -1,11 +1,10 @@
-import { Injectable, type OnApplicationBootstrap, type OnModuleInit } from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import type { Coordinate } from '../common/geometry.js';
-import { MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { MINUTE_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { FORECAST_HORIZON_MS } from '../route-prediction/route-parameters.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import { TidesService } from '../tides/tides.service.js';
 import { isFixExpired, type Vessel } from '../vessels/vessel.js';
 import { isRelevantVessel } from '../vessels/vessel-classes.js';
@@ -16,13 +15,12 @@ import { SailingForecaster } from './sailing-forecaster.js';
 import { TrackIndex } from './track-index.js';
 import { type VesselForecast, VesselForecaster } from './vessel-forecaster.js';
 
-const REFRESH_INTERVAL_MS = SECOND_MS;
 /** A wake stays listed this long after its arrival, while the headline reads "Arriving now". */
 const ARRIVING_DURATION_MS = 2 * MINUTE_MS;
 
 /** Keeps an index of every relevant vessel's track, and reads any spot's wakes from it. */
 @Injectable()
-export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
+export class ForecastService implements OnApplicationBootstrap {
   private readonly forecasts = new Map<number, VesselForecast>();
   private index = new TrackIndex([]);
 
@@ -32,18 +30,7 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
     private readonly sailingForecaster: SailingForecaster,
     private readonly tides: TidesService,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'refresh-forecast',
-      stage: 'forecast',
-      intervalMs: REFRESH_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => this.refreshForecasts(),
-    });
-  }
 
   /** Runs before the server listens, so that a restart never answers "no ships" from an empty index. */
   onApplicationBootstrap(): Promise<void> {
@@ -76,7 +63,7 @@ export class ForecastService implements OnModuleInit, OnApplicationBootstrap {
     return route.length > 1 ? route : [];
   }
 
-  private async refreshForecasts(): Promise<void> {
+  async refreshForecasts(): Promise<void> {
     const sailings = this.sailingForecaster.createForecast(this.clock.getTimeMs());
     const changedVessels: Vessel[] = [];
     for (const vessel of this.vessels.getVessels()) {

@@ -4,14 +4,12 @@ import { chunk, isEqual } from 'es-toolkit';
 import { LessThan, MoreThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { LeaderElection } from '../scheduler/leader-election.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { StoredPassageLog } from './passage-log.entity.js';
 import type { Passage, PassageLog } from './passages.js';
 
 /** Covers the day in which a wave can be rated, and the time that its wake traveled. */
 const RETENTION_MS = 26 * HOUR_MS;
-const SYNC_INTERVAL_MS = SECOND_MS;
 /** The time of the last fix is saved this rarely; it only has to tell an hour's absence. */
 const FIX_TIME_SAVE_INTERVAL_MS = 10 * MINUTE_MS;
 /** Each load reads this far back again, for a slow commit or a leader whose clock is behind. */
@@ -29,25 +27,9 @@ export class PassageStore implements OnModuleInit {
   constructor(
     @InjectRepository(StoredPassageLog) private readonly repository: Repository<StoredPassageLog>,
     private readonly clock: Clock,
-    private readonly leaderElection: LeaderElection,
-    private readonly scheduler: TaskScheduler,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    this.scheduler.registerTask({
-      name: 'sync-passages',
-      stage: 'notify',
-      intervalMs: SYNC_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => (this.leaderElection.isLeader() ? this.saveChanges() : this.loadChanges()),
-    });
-    this.scheduler.registerTask({
-      name: 'delete-old-passages',
-      stage: 'cleanup',
-      intervalMs: HOUR_MS,
-      isLeaderOnly: false,
-      run: () => this.deleteOldLogs(),
-    });
     await this.loadChanges();
   }
 
@@ -68,7 +50,7 @@ export class PassageStore implements OnModuleInit {
     if (!isSaved) this.changedMmsis.add(mmsi);
   }
 
-  private async saveChanges(): Promise<void> {
+  async saveChanges(): Promise<void> {
     const changes = [...this.logs].filter(([mmsi]) => this.changedMmsis.has(mmsi));
     for (const batch of chunk(changes, SAVE_BATCH_ROW_COUNT)) {
       const savedAt = new Date(this.clock.getTimeMs());
@@ -88,7 +70,7 @@ export class PassageStore implements OnModuleInit {
     }
   }
 
-  private async loadChanges(): Promise<void> {
+  async loadChanges(): Promise<void> {
     const nowMs = this.clock.getTimeMs();
     const rows = await this.repository.findBy({
       savedAt: MoreThanOrEqual(new Date(this.loadedAtMs - LOAD_OVERLAP_MS)),
@@ -102,7 +84,8 @@ export class PassageStore implements OnModuleInit {
     this.loadedAtMs = nowMs;
   }
 
-  private async deleteOldLogs(): Promise<void> {
+  @Job({ name: 'delete-old-passages', intervalMs: HOUR_MS, isLeaderOnly: false })
+  async deleteOldLogs(): Promise<void> {
     const oldestKeptMs = this.clock.getTimeMs() - RETENTION_MS;
     for (const [mmsi, { lastFixTimeMs }] of this.logs) {
       if (lastFixTimeMs >= oldestKeptMs) continue;
@@ -110,7 +93,6 @@ export class PassageStore implements OnModuleInit {
       this.savedLogs.delete(mmsi);
       this.changedMmsis.delete(mmsi);
     }
-    if (this.leaderElection.isLeader())
-      await this.repository.delete({ savedAt: LessThan(new Date(oldestKeptMs)) });
+    await this.repository.delete({ savedAt: LessThan(new Date(oldestKeptMs)) });
   }
 }

@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { isEqual } from 'es-toolkit';
 import { MoreThan, Repository } from 'typeorm';
@@ -6,7 +6,7 @@ import type { Coordinate } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { isFarInland } from '../geography/land.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { getBundledPlaces } from './bundled-places.js';
 import { ImportedPlace } from './imported-place.entity.js';
 import { PlaceIndex } from './place-index.js';
@@ -18,24 +18,11 @@ const NEAREST_PLACE_DISTANCE_M = 5000;
 const LOAD_PAGE_SIZE = 1000;
 
 @Injectable()
-export class PlacesService implements OnModuleInit {
+export class PlacesService {
   private index = new PlaceIndex().addPlaces(getBundledPlaces());
   private loadedImportIds: string[] = [];
 
-  constructor(
-    @InjectRepository(ImportedPlace) private readonly importedPlaces: Repository<ImportedPlace>,
-    private readonly scheduler: TaskScheduler,
-  ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'load-imported-places',
-      stage: 'load',
-      intervalMs: MINUTE_MS,
-      isLeaderOnly: false,
-      run: () => this.loadImportedPlaces(),
-    });
-  }
+  constructor(@InjectRepository(ImportedPlace) private readonly importedPlaces: Repository<ImportedPlace>) {}
 
   searchPlaces(query: string, origin: Coordinate | null): Place[] {
     const coordinate = parseCoordinates(query);
@@ -56,7 +43,8 @@ export class PlacesService implements OnModuleInit {
     };
   }
 
-  private async loadImportedPlaces(): Promise<void> {
+  @Job({ name: 'load-imported-places', intervalMs: MINUTE_MS, isLeaderOnly: false })
+  async loadImportedPlaces(): Promise<void> {
     const rows: { import_id: string }[] = await this.importedPlaces.query(
       'SELECT DISTINCT import_id FROM imported_places ORDER BY import_id',
     );

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { MINUTE_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { createLaneTransits } from './lane-transits.js';
 import { RouteLibrary } from './route-library.js';
@@ -27,36 +27,15 @@ export class RouteLibraryService implements OnModuleInit {
     private readonly repository: TransitRepository,
     private readonly vessels: VesselStore,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    this.scheduler.registerTask({
-      name: 'record-transits',
-      stage: 'cleanup',
-      intervalMs: RECORDING_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: () => this.recordTransits(),
-    });
-    this.scheduler.registerTask({
-      name: 'load-transits',
-      stage: 'load',
-      intervalMs: LOAD_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => this.loadChanges(),
-    });
-    this.scheduler.registerTask({
-      name: 'unload-deleted-transits',
-      stage: 'cleanup',
-      intervalMs: RECORDING_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => this.unloadDeletedTransits(),
-    });
     for (const transit of createLaneTransits()) this.library.addTransit(transit);
     await this.loadChanges();
   }
 
-  private async recordTransits(): Promise<void> {
+  @Job({ name: 'record-transits', intervalMs: RECORDING_INTERVAL_MS, isLeaderOnly: true })
+  async recordTransits(): Promise<void> {
     await forEachInSlices(this.vessels.getVessels().filter(isRecordedVessel), (vessel) => {
       for (const point of toTrack(this.vessels.getRecentTrack(vessel.mmsi)))
         this.recorder.addPoint(vessel, point);
@@ -70,7 +49,8 @@ export class RouteLibraryService implements OnModuleInit {
     await this.repository.deleteOldTransits(nowMs);
   }
 
-  private async loadChanges(): Promise<void> {
+  @Job({ name: 'load-transits', intervalMs: LOAD_INTERVAL_MS, isLeaderOnly: false })
+  async loadChanges(): Promise<void> {
     for (;;) {
       const { transits, revision } = await this.repository.findChangedTransits(this.revision);
       if (transits.length === 0) return;
@@ -82,7 +62,8 @@ export class RouteLibraryService implements OnModuleInit {
     }
   }
 
-  private async unloadDeletedTransits(): Promise<void> {
+  @Job({ name: 'unload-deleted-transits', intervalMs: RECORDING_INTERVAL_MS, isLeaderOnly: false })
+  async unloadDeletedTransits(): Promise<void> {
     const deletedIds = difference([...this.loadedIds], await this.repository.findTransitIds());
     await forEachInSlices(deletedIds, (id) => {
       this.library.deleteTransit(id);

@@ -1,7 +1,12 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
+import { DiscoveryModule } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { JobRunner } from './job-runner.js';
 import { LeaderElection } from './leader-election.js';
-import { TaskScheduler } from './task-scheduler.js';
 
-@Global()
-@Module({ providers: [LeaderElection, TaskScheduler], exports: [LeaderElection, TaskScheduler] })
+@Module({
+  imports: [DiscoveryModule, ScheduleModule.forRoot()],
+  providers: [JobRunner, LeaderElection],
+  exports: [JobRunner, LeaderElection],
+})
 export class SchedulerModule {}

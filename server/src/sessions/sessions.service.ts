@@ -1,8 +1,8 @@
-import { Injectable, NotFoundException, type OnModuleInit } from '@nestjs/common';
+import { Injectable, NotFoundException } from '@nestjs/common';
 import { DataSource, LessThan, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { DAY_MS, HOUR_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { lockOwnedSession, SESSION_NOT_FOUND_MESSAGE } from './owned-session.js';
 import { Session, SessionSummary, TrackBatch, WakeMet } from './session.entity.js';
 import { toWakeResponse } from './session-log.service.js';
@@ -13,22 +13,11 @@ export const INCOMPLETE_SESSION_RETENTION_MS = 30 * DAY_MS;
 
 /** The owner's changes to a session. */
 @Injectable()
-export class SessionsService implements OnModuleInit {
+export class SessionsService {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'delete-incomplete-sessions',
-      stage: 'cleanup',
-      intervalMs: HOUR_MS,
-      isLeaderOnly: true,
-      run: () => this.deleteIncompleteSessions(),
-    });
-  }
 
   async setPublic(userId: string, id: string, isPublic: boolean): Promise<void> {
     const { affected } = await this.dataSource.manager.update(
@@ -59,7 +48,8 @@ export class SessionsService implements OnModuleInit {
     return toWakeResponse(Object.assign(wake, changes));
   }
 
-  private async deleteIncompleteSessions(): Promise<void> {
+  @Job({ name: 'delete-incomplete-sessions', intervalMs: HOUR_MS, isLeaderOnly: true })
+  async deleteIncompleteSessions(): Promise<void> {
     const cutoff = new Date(this.clock.getTimeMs() - INCOMPLETE_SESSION_RETENTION_MS);
     await this.dataSource.manager.delete(Session, { state: Not('ended'), updatedAt: LessThan(cutoff) });
   }

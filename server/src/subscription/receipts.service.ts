@@ -1,11 +1,11 @@
-import { Inject, Injectable, Logger, type OnModuleInit, ServiceUnavailableException } from '@nestjs/common';
+import { Inject, Injectable, Logger, ServiceUnavailableException } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { LessThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { getErrorMessage } from '../common/errors.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/units.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { Entitlement } from './entitlement.entity.js';
 import { ReceiptVerifier } from './receipt-verifier.js';
 
@@ -18,27 +18,14 @@ const BILLING_RETRY_MS = 60 * DAY_MS;
 
 /** Turns store receipts into entitlements, and follows renewals and refunds while the app is closed. */
 @Injectable()
-export class ReceiptsService implements OnModuleInit {
+export class ReceiptsService {
   private readonly logger = new Logger(ReceiptsService.name);
 
   constructor(
     @InjectRepository(Entitlement) private readonly entitlements: Repository<Entitlement>,
     @Inject(ReceiptVerifier) private readonly verifier: ReceiptVerifier | null,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
-
-  onModuleInit(): void {
-    const { verifier } = this;
-    if (!verifier) return;
-    this.scheduler.registerTask({
-      name: 'verify-renewals',
-      stage: 'ingest',
-      intervalMs: MINUTE_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.verifyRenewals(verifier, signal),
-    });
-  }
 
   async redeemReceipt(installationId: string, receipt: string): Promise<void> {
     if (!this.verifier) throw new ServiceUnavailableException(STORE_UNAVAILABLE_MESSAGE);
@@ -58,7 +45,10 @@ export class ReceiptsService implements OnModuleInit {
   }
 
   /** An unreachable store ends the run and leaves every entitlement as it is. */
-  private async verifyRenewals(verifier: ReceiptVerifier, signal: AbortSignal): Promise<void> {
+  @Job({ name: 'verify-renewals', intervalMs: MINUTE_MS, isLeaderOnly: true })
+  async verifyRenewals(signal: AbortSignal): Promise<void> {
+    const { verifier } = this;
+    if (!verifier) return;
     const now = new Date(this.clock.getTimeMs());
     const dueEntitlements = await this.entitlements.find({
       where: { verifyAt: LessThanOrEqual(now) },

@@ -1,32 +1,21 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { LessThan, Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { getLocalDate } from '../common/time-zones.js';
 import { DAY_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import { UsageTotal } from './usage-total.entity.js';
 import type { UsageReport } from './usage.schemas.js';
 
 export const USAGE_RETENTION_MS = 730 * DAY_MS;
 
 @Injectable()
-export class UsageService implements OnModuleInit {
+export class UsageService {
   constructor(
     @InjectRepository(UsageTotal) private readonly totals: Repository<UsageTotal>,
-    private readonly scheduler: TaskScheduler,
     private readonly clock: Clock,
   ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'purge-usage',
-      stage: 'cleanup',
-      intervalMs: DAY_MS,
-      isLeaderOnly: true,
-      run: () => this.purgeTotals(),
-    });
-  }
 
   async addCounts({ counts }: UsageReport): Promise<void> {
     // ORDER BY makes concurrent reports lock their rows in the same order, which rules out a deadlock.
@@ -39,7 +28,8 @@ export class UsageService implements OnModuleInit {
     );
   }
 
-  private async purgeTotals(): Promise<void> {
+  @Job({ name: 'purge-usage', intervalMs: DAY_MS, isLeaderOnly: true })
+  async purgeTotals(): Promise<void> {
     await this.totals.delete({
       date: LessThan(getLocalDate(this.clock.getTimeMs() - USAGE_RETENTION_MS, 'UTC')),
     });

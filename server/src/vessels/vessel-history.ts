@@ -1,10 +1,10 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { range } from 'es-toolkit';
 import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox } from '../common/geometry.js';
 import { DAY_MS, MINUTE_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import type { VesselDetails, VesselPosition } from './vessel.js';
 import { DETAILS_COLUMNS, POSITION_COLUMNS } from './vessel-sql.js';
 import type { HistoryFix } from './vessel-tracker.js';
@@ -25,22 +25,11 @@ export interface VesselTrack extends VesselDetails {
 
 /** Reads recorded fixes: one every 30 s under way, every 10 s in a turn, and every 5 min at rest. */
 @Injectable()
-export class VesselHistory implements OnModuleInit {
+export class VesselHistory {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'delete-old-vessel-history',
-      stage: 'cleanup',
-      intervalMs: CLEANUP_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: () => this.deleteOldRows(),
-    });
-  }
 
   /** Returns the fixes from `fromMs` to `toMs` inclusive that lie in `box`, grouped by vessel. */
   async findTracksInBox(fromMs: number, toMs: number, box: BoundingBox): Promise<VesselTrack[]> {
@@ -64,7 +53,8 @@ export class VesselHistory implements OnModuleInit {
     return [...tracks.values()];
   }
 
-  private async deleteOldRows(): Promise<void> {
+  @Job({ name: 'delete-old-vessel-history', intervalMs: CLEANUP_INTERVAL_MS, isLeaderOnly: true })
+  async deleteOldRows(): Promise<void> {
     const nowMs = this.clock.getTimeMs();
     await this.dataSource.query('DELETE FROM vessel_fixes WHERE time < $1', [
       new Date(nowMs - FIX_RETENTION_MS),

@@ -2,9 +2,8 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { chunk, minBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox, Coordinate } from '../common/geometry.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { HOUR_MS, MINUTE_MS } from '../common/units.js';
 import { findCoverageRegion, findCoverageRegionsInBox } from '../geography/coverage.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
 import { isFixExpired, type Vessel, type VesselFix } from './vessel.js';
 import { VesselRepository } from './vessel-repository.js';
 import { isImpossibleJump } from './vessel-tracker.js';
@@ -20,7 +19,6 @@ export interface FeedState {
 
 export const RECENT_TRACK_DURATION_MS = HOUR_MS;
 const MAX_LIVE_FEED_AGE_MS = 5 * MINUTE_MS;
-const LOAD_INTERVAL_MS = SECOND_MS;
 /** Bounds the rows of one query at start, when each vessel brings an hour of fixes. */
 const LOAD_BATCH_VESSEL_COUNT = 200;
 
@@ -35,22 +33,13 @@ export class VesselStore implements OnModuleInit {
   private readonly storedVessels = new Map<number, StoredVessel>();
   private readonly newestFixTimeMsByRegionId = new Map<string, number>();
   private revision = 0;
-  private changeCount = 0;
 
   constructor(
     private readonly repository: VesselRepository,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    this.scheduler.registerTask({
-      name: 'load-vessels',
-      stage: 'load',
-      intervalMs: LOAD_INTERVAL_MS,
-      isLeaderOnly: false,
-      run: () => this.loadChanges(),
-    });
     await this.loadChanges();
   }
 
@@ -76,11 +65,6 @@ export class VesselStore implements OnModuleInit {
     return appendFix(earlierFixes, { timeMs, lat, lon, sog, cog });
   }
 
-  /** Increases whenever a vessel is added or updated. */
-  getChangeCount(): number {
-    return this.changeCount;
-  }
-
   getFeedStatus(coordinate: Coordinate): FeedState {
     const region = findCoverageRegion(coordinate);
     return region ? this.getRegionFeedStatus(region.id) : { feedStatus: 'uncovered', asOfMs: null };
@@ -101,7 +85,7 @@ export class VesselStore implements OnModuleInit {
     return { feedStatus: isLive ? 'live' : 'delayed', asOfMs };
   }
 
-  private async loadChanges(): Promise<void> {
+  async loadChanges(): Promise<void> {
     const { vessels, revision } = await this.repository.findChangedVessels(this.revision);
     const trackStartMs = this.clock.getTimeMs() - RECENT_TRACK_DURATION_MS;
     const recentVessels = vessels.filter(({ timeMs }) => timeMs >= trackStartMs);
@@ -129,7 +113,6 @@ export class VesselStore implements OnModuleInit {
     for (const { mmsi, timeMs, lat, lon, sog, cog } of newFixes) {
       appendFix(getHistoryFixes(mmsi), { timeMs, lat, lon, sog, cog });
     }
-    this.changeCount += 1;
   }
 
   private recordRegionActivity(vessel: Vessel): void {

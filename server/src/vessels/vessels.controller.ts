@@ -1,10 +1,8 @@
-import { Controller, Get, Query, Req, Res } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
-import type { Request, Response } from 'express';
+import { Controller, Get, Query } from '@nestjs/common';
 import { type BoxQuery, boxQuerySchema } from '../common/schemas.js';
-import { sendEncodedBody } from '../http/encoded-body.js';
 import { Public } from '../http/public.decorator.js';
-import { vesselListSchema } from './vessels.schemas.js';
+import { ResponseSchema } from '../http/response-schema.decorator.js';
+import { type VesselList, vesselListSchema } from './vessels.schemas.js';
 import { VesselsService } from './vessels.service.js';
 
 @Controller('vessels')
@@ -13,12 +11,8 @@ export class VesselsController {
 
   @Get()
   @Public()
-  @ApiOkResponse({ standardSchema: vesselListSchema })
-  async listVessels(
-    @Query({ schema: boxQuerySchema }) { bbox }: BoxQuery,
-    @Req() request: Request,
-    @Res() response: Response,
-  ): Promise<void> {
-    await sendEncodedBody(request, response, this.vesselsService.getVesselListBody(bbox));
+  @ResponseSchema(vesselListSchema)
+  listVessels(@Query({ schema: boxQuerySchema }) { bbox }: BoxQuery): VesselList {
+    return this.vesselsService.listVessels(bbox);
   }
 }

@@ -12,6 +12,6 @@ import { VesselsService } from './vessels.service.js';
   imports: [TypeOrmModule.forFeature([VesselEntity, VesselFixEntity])],
   controllers: [VesselsController],
   providers: [FeedIngester, VesselHistory, VesselRepository, VesselStore, VesselsService],
-  exports: [VesselHistory, VesselRepository, VesselStore],
+  exports: [FeedIngester, VesselHistory, VesselRepository, VesselStore],
 })
 export class VesselsModule {}

@@ -1,5 +1,5 @@
 import { parse } from 'node:path';
-import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { InjectRepository } from '@nestjs/typeorm';
 import { chunk, keyBy, minBy, sortBy } from 'es-toolkit';
@@ -9,7 +9,7 @@ import { downloadBody } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
 import { type Coordinate, getDestination, getDistanceM } from '../common/geometry.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import type { Settings } from '../settings/settings.js';
 import { Buoy } from './buoy.entity.js';
 import { MAX_BUOY_DISTANCE_M } from './correction.js';
@@ -25,34 +25,14 @@ const RETENTION_MS = 7 * DAY_MS;
 const UPSERT_BATCH_SIZE = 1000;
 
 @Injectable()
-export class BuoysService implements OnModuleInit {
+export class BuoysService {
   private readonly logger = new Logger(BuoysService.name);
 
   constructor(
     @InjectRepository(Buoy) private readonly buoys: Repository<Buoy>,
     private readonly config: ConfigService<Settings, true>,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'import-buoy-readings',
-      stage: 'ingest',
-      intervalMs: IMPORT_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.importReadings(signal),
-    });
-    this.scheduler.registerTask({
-      name: 'delete-silent-buoys',
-      stage: 'cleanup',
-      intervalMs: DAY_MS,
-      isLeaderOnly: true,
-      run: async () => {
-        await this.buoys.delete({ observedAt: LessThan(new Date(this.clock.getTimeMs() - RETENTION_MS)) });
-      },
-    });
-  }
 
   /** Returns the nearest buoy in range that has a recent wind reading. */
   async findNearestBuoy(coordinate: Coordinate): Promise<Buoy | null> {
@@ -67,7 +47,13 @@ export class BuoysService implements OnModuleInit {
     return nearest && getDistanceM(coordinate, nearest) < MAX_BUOY_DISTANCE_M ? nearest : null;
   }
 
-  private async importReadings(signal: AbortSignal): Promise<void> {
+  @Job({ name: 'delete-silent-buoys', intervalMs: DAY_MS, isLeaderOnly: true })
+  async deleteSilentBuoys(): Promise<void> {
+    await this.buoys.delete({ observedAt: LessThan(new Date(this.clock.getTimeMs() - RETENTION_MS)) });
+  }
+
+  @Job({ name: 'import-buoy-readings', intervalMs: IMPORT_INTERVAL_MS, isLeaderOnly: true })
+  async importReadings(signal: AbortSignal): Promise<void> {
     const urls = this.config.get('BUOY_OBSERVATIONS_URL', { infer: true });
     const observations = (
       await Promise.all(urls.map((url) => this.downloadObservations(url, signal)))

@@ -1,4 +1,4 @@
-import { HttpStatus, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { HttpStatus, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { InjectRepository } from '@nestjs/typeorm';
 import { chunk, round } from 'es-toolkit';
@@ -9,7 +9,7 @@ import { downloadBody, HttpStatusError } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
 import type { Coordinate } from '../common/geometry.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { TaskScheduler } from '../scheduler/task-scheduler.js';
+import { Job } from '../scheduler/job.decorator.js';
 import type { Settings } from '../settings/settings.js';
 import { assignIssueTimes } from './issue-times.js';
 import { createForecastUrl, type ModelForecast, parseOpenMeteoForecast } from './open-meteo.js';
@@ -35,7 +35,7 @@ type GridPoint = Pick<WindPoint, 'id' | 'lat' | 'lon'>;
 
 /** Stores one multi-model forecast per grid point that someone has asked for. */
 @Injectable()
-export class WindPointsService implements OnModuleInit {
+export class WindPointsService {
   private readonly logger = new Logger(WindPointsService.name);
   private readonly activeDownloads = new Map<string, Promise<WindPoint | null>>();
   private readonly pointBackoffEndsMs = new LRUCache<string, number>({ max: MAX_POINT_COUNT });
@@ -45,27 +45,7 @@ export class WindPointsService implements OnModuleInit {
     @InjectRepository(WindPoint) private readonly points: Repository<WindPoint>,
     private readonly config: ConfigService<Settings, true>,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
   ) {}
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'refresh-wind-points',
-      stage: 'ingest',
-      intervalMs: MINUTE_MS,
-      isLeaderOnly: true,
-      run: (signal) => this.refreshDuePoints(signal),
-    });
-    this.scheduler.registerTask({
-      name: 'delete-unused-wind-points',
-      stage: 'cleanup',
-      intervalMs: HOUR_MS,
-      isLeaderOnly: true,
-      run: async () => {
-        await this.points.delete({ requestedAt: LessThan(this.getPastDate(RETENTION_MS)) });
-      },
-    });
-  }
 
   /** Returns the forecast for `coordinate`. Downloads it first if the point is new or the job has left it behind. */
   async getPoint(coordinate: Coordinate): Promise<WindPoint | null> {
@@ -79,7 +59,13 @@ export class WindPointsService implements OnModuleInit {
     return (await this.refreshPoint(gridPoint, stored)) ?? stored;
   }
 
-  private async refreshDuePoints(signal: AbortSignal): Promise<void> {
+  @Job({ name: 'delete-unused-wind-points', intervalMs: HOUR_MS, isLeaderOnly: true })
+  async deleteUnusedPoints(): Promise<void> {
+    await this.points.delete({ requestedAt: LessThan(this.getPastDate(RETENTION_MS)) });
+  }
+
+  @Job({ name: 'refresh-wind-points', intervalMs: MINUTE_MS, isLeaderOnly: true })
+  async refreshDuePoints(signal: AbortSignal): Promise<void> {
     const duePoints = await this.points.find({
       where: {
         attemptedAt: LessThanOrEqual(this.getPastDate(FORECAST_REFRESH_INTERVAL_MS)),

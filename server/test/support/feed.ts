@@ -5,7 +5,6 @@ import { onTestFinished } from 'vitest';
 import { FakeFeed } from '../../dev/feed/fake-feed.js';
 import type { ShipRequest } from '../../dev/feed/injected-ship.js';
 import type { RecordSource } from '../../dev/feed/record-source.js';
-import { TaskScheduler } from '../../src/scheduler/task-scheduler.js';
 import { ManualClock } from './manual-clock.js';
 import { startTestServer, type TestServerOptions } from './test-server.js';
 
@@ -33,21 +32,15 @@ export async function startTestServerWithFeed(
     environment: { VESSEL_FEED_URL: feedUrl, ...options.environment },
   });
 
-  /** Polls the feed and runs the forecast and alerts, without moving the clock. */
-  async function runCycle() {
-    server.app.get(TaskScheduler).markStagesDue(['ingest', 'load', 'forecast', 'notify']);
-    await server.advanceClock(0);
-  }
-
   /** Adds a ship, by default of 300 m at 18 kn, and returns its `mmsi`, `passTimeMs` and `arrivalTimeMs`. */
   async function injectShip(request: ShipRequest) {
     const ship = feed.injectShip(request);
-    await runCycle();
+    await server.runCycle();
     return ship;
   }
 
-  await runCycle();
-  return { ...server, feed, feedUrl, injectShip, runCycle };
+  await server.runCycle();
+  return { ...server, feed, feedUrl, injectShip };
 }
 
 export type TestServerWithFeed = Awaited<ReturnType<typeof startTestServerWithFeed>>;

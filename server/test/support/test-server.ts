@@ -3,9 +3,9 @@ import supertest from 'supertest';
 import { DataSource } from 'typeorm';
 import { inject, onTestFinished } from 'vitest';
 import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../../dev/database.js';
+import { JobDriver } from '../../dev/job-driver.js';
 import type { Adapters } from '../../src/adapters.module.js';
 import { createApp } from '../../src/create-app.js';
-import { TaskScheduler } from '../../src/scheduler/task-scheduler.js';
 import { type Environment, parseEnvironment, settingsSchema } from '../../src/settings/settings.js';
 import { ManualClock } from './manual-clock.js';
 
@@ -28,7 +28,7 @@ export async function createTestDatabase() {
   return getDatabaseUrl(name);
 }
 
-/** Starts the real application for the current test. Periodic tasks run only in `advanceClock`. */
+/** Starts the real application for the current test. Jobs run only in `advanceClock` and `runCycle`. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const databaseUrl = options.databaseUrl ?? (await createTestDatabase());
   const clock = options.clock ?? new ManualClock();
@@ -45,6 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.adapters,
   });
   await app.listen(0, '127.0.0.1');
+  const jobDriver = new JobDriver(app);
 
   let closing: Promise<void> | undefined;
   const stop = () => (closing ??= app.close());
@@ -59,8 +60,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
     stop,
     async advanceClock(durationMs: number) {
       clock.timeMs += durationMs;
-      await app.get(TaskScheduler).runDueTasks();
+      await jobDriver.runDueJobs();
     },
+    /** Reads the feed and runs the forecast and alerts, without moving the clock. */
+    runCycle: () => jobDriver.runCycle(),
   };
 }
 

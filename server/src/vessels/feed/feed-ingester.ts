@@ -1,10 +1,10 @@
-import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { Clock } from '../../common/clock.js';
-import { MINUTE_MS } from '../../common/units.js';
+import { MINUTE_MS, SECOND_MS } from '../../common/units.js';
 import { findCoverageRegion } from '../../geography/coverage.js';
-import { LeaderElection } from '../../scheduler/leader-election.js';
-import { TaskScheduler } from '../../scheduler/task-scheduler.js';
+import { IntervalTimer } from '../../scheduler/interval-timer.js';
+import { Job } from '../../scheduler/job.decorator.js';
 import type { Settings } from '../../settings/settings.js';
 import type { VesselReport } from '../vessel.js';
 import { FIX_RETENTION_MS } from '../vessel-history.js';
@@ -22,9 +22,10 @@ export type RecordCounts = Record<ReportOutcome | 'invalid' | 'uncovered', numbe
 
 /** Reads the vessel feed into the database while this server is the leader. */
 @Injectable()
-export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
+export class FeedIngester implements ReportSink, OnModuleDestroy {
   private readonly logger = new Logger(FeedIngester.name);
   private readonly source: FeedSource;
+  private readonly readTimer: IntervalTimer;
   private readonly counts: RecordCounts = { accepted: 0, outdated: 0, jump: 0, invalid: 0, uncovered: 0 };
   /** Null while another server leads, because its writes would make this state obsolete. */
   private tracker: VesselTracker | null = null;
@@ -33,30 +34,11 @@ export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
     config: ConfigService<Settings, true>,
     private readonly repository: VesselRepository,
     private readonly clock: Clock,
-    private readonly scheduler: TaskScheduler,
-    private readonly leaderElection: LeaderElection,
   ) {
     const url = new URL(config.get('VESSEL_FEED_URL', { infer: true }));
     this.source =
       url.protocol === 'tcp:' ? new NmeaFeed(url, this, clock) : new JsonFeed(url.href, this, clock);
-  }
-
-  onModuleInit(): void {
-    this.scheduler.registerTask({
-      name: 'ingest-vessel-feed',
-      stage: 'ingest',
-      intervalMs: this.source.readIntervalMs,
-      // A server that loses the lead must still run the task, to close its connection.
-      isLeaderOnly: false,
-      run: (signal) => this.ingestFeed(signal),
-    });
-    this.scheduler.registerTask({
-      name: 'log-vessel-feed-counts',
-      stage: 'cleanup',
-      intervalMs: COUNT_LOG_INTERVAL_MS,
-      isLeaderOnly: true,
-      run: () => this.logger.log(`Vessel feed records since start: ${JSON.stringify(this.counts)}`),
-    });
+    this.readTimer = new IntervalTimer(this.source.readIntervalMs);
   }
 
   onModuleDestroy(): void {
@@ -79,19 +61,33 @@ export class FeedIngester implements ReportSink, OnModuleInit, OnModuleDestroy {
     this.counts.invalid += 1;
   }
 
-  private async ingestFeed(signal: AbortSignal): Promise<void> {
-    if (!this.leaderElection.isLeader()) {
-      this.source.closeConnection();
-      this.tracker = null;
-      return;
-    }
+  @Job({ name: 'read-vessel-sources', intervalMs: SECOND_MS, isLeaderOnly: true })
+  async readSources(signal: AbortSignal): Promise<void> {
+    if (!this.readTimer.restartIfDue(this.clock.getTimeMs())) return;
     this.tracker ??= new VesselTracker((await this.repository.findChangedVessels(0)).vessels);
-    if (signal.aborted) return;
-    await this.source.readReports(signal);
-    await this.saveChanges(this.tracker);
+    if (!signal.aborted) await this.source.readReports(signal);
   }
 
-  private async saveChanges(tracker: VesselTracker): Promise<void> {
+  /** Makes the next `readSources` read every source, whatever its interval. */
+  markSourcesDue(): void {
+    this.readTimer.markDue();
+  }
+
+  stopReading(): void {
+    this.source.closeConnection();
+    this.tracker = null;
+    this.markSourcesDue();
+  }
+
+  @Job({ name: 'log-vessel-feed-counts', intervalMs: COUNT_LOG_INTERVAL_MS, isLeaderOnly: true })
+  logRecordCounts(): void {
+    this.logger.log(`Vessel feed records since start: ${JSON.stringify(this.counts)}`);
+  }
+
+  /** Writes the reports received since the last call. */
+  async saveReports(): Promise<void> {
+    const { tracker } = this;
+    if (!tracker) return;
     const changes = tracker.takeChanges();
     try {
       await this.repository.saveChanges(changes);

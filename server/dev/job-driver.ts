@@ -1,0 +1,55 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { sortBy } from 'es-toolkit';
+import { Clock } from '../src/common/clock.js';
+import { ForecastCycle } from '../src/forecast-cycle/forecast-cycle.js';
+import { type DiscoveredJob, JobRunner } from '../src/scheduler/job-runner.js';
+import { LeaderElection } from '../src/scheduler/leader-election.js';
+import { FeedIngester } from '../src/vessels/feed/feed-ingester.js';
+
+/** The jobs that supply the forecast cycle, the cycle, and the job that sends its pushes. The others run after. */
+const DATA_FLOW_JOB_NAMES = [
+  'read-vessel-sources',
+  'refresh-ferry-timetables',
+  'refresh-wind-points',
+  'import-buoy-readings',
+  'verify-renewals',
+  'load-ferry-timetables',
+  'load-imported-places',
+  'load-transits',
+  'forecast-cycle',
+  'deliver-pushes',
+];
+
+/** Runs the production jobs by the injected clock, which system timers do not follow, and waits for each. */
+export class JobDriver {
+  private readonly dueTimesMs = new Map<string, number>();
+
+  constructor(private readonly app: INestApplicationContext) {}
+
+  /** Runs each job whose interval has elapsed. */
+  async runDueJobs(): Promise<void> {
+    const runner = this.app.get(JobRunner);
+    const clock = this.app.get(Clock);
+    await this.app.get(LeaderElection).tryAcquireLock();
+    const isLeader = this.app.get(LeaderElection).isLeader();
+    for (const job of sortBy(runner.jobs, [getRunOrder])) {
+      await runner.waitForJob(job);
+      const isDue = clock.getTimeMs() >= (this.dueTimesMs.get(job.name) ?? -Infinity);
+      if (!isDue || (job.isLeaderOnly && !isLeader)) continue;
+      this.dueTimesMs.set(job.name, clock.getTimeMs() + job.intervalMs);
+      await runner.runJob(job);
+    }
+  }
+
+  /** Reads the sources, forecasts and sends alerts now, whatever their intervals. */
+  async runCycle(): Promise<void> {
+    for (const name of DATA_FLOW_JOB_NAMES) this.dueTimesMs.delete(name);
+    this.app.get(FeedIngester).markSourcesDue();
+    this.app.get(ForecastCycle).markStepsDue();
+    await this.runDueJobs();
+  }
+}
+
+function getRunOrder({ name }: DiscoveredJob): number {
+  return DATA_FLOW_JOB_NAMES.includes(name) ? DATA_FLOW_JOB_NAMES.indexOf(name) : DATA_FLOW_JOB_NAMES.length;
+}
