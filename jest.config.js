@@ -1,3 +1,6 @@
+// The phone of the tests is in Seattle, as in the end-to-end tests.
+process.env.TZ = 'America/Los_Angeles';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

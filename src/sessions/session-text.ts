@@ -1,6 +1,6 @@
 import { STAND_OFF_DISTANCE_TEXTS } from '@/safety/safety-distances';
 import { formatStopwatch, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
-import { formatClockTime, formatLocalTime, getTimeZone } from '@/time/time-zones';
+import { formatBareClockTime, formatClockTime, formatLocalTime, getTimeZone } from '@/time/time-zones';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitPreferences } from '@/units/measurements';
 import type { SessionOverview, WakeMet } from './session';
@@ -36,9 +36,9 @@ export function formatSessionDate(session: SessionOverview, nowMs: number): stri
 /** Returns "11:04 AM to 12:46 PM". */
 export function formatSessionHours(session: SessionOverview): string {
   const timeZone = getTimeZone(session);
-  return [session.startedAt, session.endedAt]
-    .map((time) => preventLineBreaks(formatClockTime(Date.parse(time), timeZone)))
-    .join(' to ');
+  const start = formatBareClockTime(Date.parse(session.startedAt), timeZone);
+  const end = formatClockTime(Date.parse(session.endedAt), timeZone);
+  return `${preventLineBreaks(start)} to ${preventLineBreaks(end)}`;
 }
 
 export function formatGpxFileName(session: SessionOverview): string {

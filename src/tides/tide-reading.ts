@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/time/durations';
-import { formatLocalTime } from '@/time/time-zones';
+import { formatClockTime } from '@/time/time-zones';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitFormat } from '@/units/measurements';
 import { type CurrentTimeline, getCurveValue, type TideExtreme, type TideTimeline } from './tide-timeline';
 
@@ -24,7 +25,7 @@ export function getTideReading({ heightsM, extremes }: TideTimeline, timeMs: num
 
 /** Returns "high at 5:18 PM", with a no-break space in the time. */
 export function describeExtreme({ isHigh, timeMs }: TideExtreme, timeZone: string): string {
-  return `${isHigh ? 'high' : 'low'} at ${formatLocalTime(timeMs, timeZone, 'h:mm\u00A0A')}`;
+  return `${isHigh ? 'high' : 'low'} at ${preventLineBreaks(formatClockTime(timeMs, timeZone))}`;
 }
 
 /** Returns "Tide 4.8 ft and rising · high at 5:18 PM". */
@@ -48,5 +49,5 @@ export function describeCurrent(
   const slackTimeMs = slackTimesMs.find((slackMs) => slackMs > timeMs && slackMs < timeMs + DAY_MS);
   return slackTimeMs === undefined
     ? flow
-    : `${flow} · slack ${formatLocalTime(slackTimeMs, timeZone, 'h:mm\u00A0A')}`;
+    : `${flow} · slack ${preventLineBreaks(formatClockTime(slackTimeMs, timeZone))}`;
 }

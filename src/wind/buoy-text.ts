@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/client';
 import { formatCompassPoint } from '@/geometry/compass';
-import { formatLocalTime } from '@/time/time-zones';
+import { formatClockHour } from '@/time/time-zones';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitFormat } from '@/units/measurements';
 import type { WindHour } from './wind-hours';
 
@@ -29,6 +30,6 @@ export function describeCorrection(
   if (!buoy || !lastHour) return UNCORRECTED_NOTE;
   const gusts = buoy.gustKn === null ? '' : `Gusts to ${formatSpeed(buoy.gustKn, 0).text}. `;
   const distance = formatDistance(buoy.distanceM).text;
-  const endTime = formatLocalTime(lastHour.timeMs, timeZone, 'h\u00A0A');
+  const endTime = preventLineBreaks(formatClockHour(lastHour.timeMs, timeZone));
   return `${gusts}The buoy is ${distance} away and corrects the models through ${endTime}. Outlined hours are uncorrected.`;
 }

@@ -1,5 +1,6 @@
 import { formatAge, HOUR_MS } from '@/time/durations';
-import { formatLocalTime } from '@/time/time-zones';
+import { formatClockHour } from '@/time/time-zones';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import type { ColorRole } from '@/ui/theme';
 import type { WindForecast, WindHour } from './wind-hours';
 
@@ -44,7 +45,7 @@ export function getWindVerdict(hours: WindHour[], timeZone: string): string | nu
   const change = later[changeIndex];
   if (!change) return later.length > 1 ? `${summary} for the next ${later.length} hours.` : `${summary}.`;
 
-  const changeTime = formatLocalTime(change.timeMs, timeZone, 'h\u00A0A');
+  const changeTime = preventLineBreaks(formatClockHour(change.timeMs, timeZone));
   if (level === LIGHT) return `${summary} until ${changeTime}.`;
   return `${summary}, ${change.speedKn > present.speedKn ? 'building' : 'easing'} at ${changeTime}.`;
 }

@@ -39,7 +39,7 @@ describe('HeadlineCard', () => {
   it('shows the time in the zone of the spot', async () => {
     installFakeApi({ 'GET /predictions': createForecastResponse() });
     renderHeadline({ lat: 49.277, lon: -123.22 });
-    expect(await screen.findByText('3:20 PM, in 18 min')).toBeOnTheScreen();
+    expect(await screen.findByText('3:20 PM PDT, in 18 min')).toBeOnTheScreen();
   });
 
   it('reads "Arriving now" from the arrival', async () => {

@@ -1,14 +1,10 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
-import type { Coordinate } from './geometry.js';
 import { DAY_MS } from './units.js';
 
 // All zone arithmetic uses moment-timezone's bundled data. Node's own data predates British Columbia's
 // permanent UTC−7 and would be an hour off there in winter.
 
-export function getTimeZone({ lat, lon }: Coordinate): string {
-  return lookUpTimeZone(lat, lon);
-}
+export { getTimeZone } from './time-zone-lookup.js';
 
 export function isTimeZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
@@ -29,8 +25,14 @@ export function parseLocalTime(date: string, time: string, timeZone: string): nu
   return moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', timeZone).valueOf();
 }
 
-export function formatClockTime(timeMs: number, timeZone: string): string {
-  return moment.tz(timeMs, timeZone).format('h:mm A');
+/** Returns "2:20 PM", or "2:20 PM CST" when clocks in `viewerTimeZone` show another time. */
+export function formatClockTime(timeMs: number, timeZone: string, viewerTimeZone = timeZone): string {
+  const time = moment.tz(timeMs, timeZone);
+  const clockTime = time.format('h:mm A');
+  if (time.utcOffset() === moment.tz(timeMs, viewerTimeZone).utcOffset()) return clockTime;
+  // The zone data calls British Columbia's permanent UTC−7 "MST". People there know it as Pacific daylight time.
+  if (timeZone === 'America/Vancouver' && time.zoneAbbr() === 'MST') return `${clockTime} PDT`;
+  return `${clockTime} ${time.zoneAbbr().replace(/^[+-]/, 'UTC$&')}`;
 }
 
 /** Adds calendar days to a YYYY-MM-DD date. */

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeStaleForecast } from '@/display/forecast-age';
@@ -10,7 +11,7 @@ import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
 import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
 import { describeLastForecast, describeWake, formatCountdown } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
-import { formatLocalTime, getTimeZone } from '@/time/time-zones';
+import { formatLocalTime, getTimeZone, getZoneLabel } from '@/time/time-zones';
 import { useUnitFormat } from '@/units/useUnits';
 import { BoardFigure, BoardTitle } from './BoardHeading';
 import { BoardNotice } from './BoardNotice';
@@ -36,7 +37,10 @@ function NextWake({
     <>
       <BoardFigure
         value={formatLocalTime(arrivalTimeMs, timeZone, 'h:mm')}
-        unit={formatLocalTime(arrivalTimeMs, timeZone, 'A')}
+        unit={compact([
+          formatLocalTime(arrivalTimeMs, timeZone, 'A'),
+          getZoneLabel(arrivalTimeMs, timeZone),
+        ]).join(' ')}
       />
       <View style={[styles.row, { gap: 16 * scale }]}>
         <View style={styles.text}>

@@ -7,7 +7,7 @@ import { ARRIVING_NOW_TEXT, describeWake, formatArrivalWindow, formatCountdown }
 import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
 import { SpotPicker } from '@/spots/components/SpotPicker';
 import type { Spot } from '@/spots/spot';
-import { formatClockTime, getTimeZone } from '@/time/time-zones';
+import { formatBareClockTime, formatClockTime, getTimeZone, getZoneLabel } from '@/time/time-zones';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
@@ -23,10 +23,26 @@ const RING_SIZE = 60;
 const MIN_REGULAR_WIDTH = 375;
 const MAX_REGULAR_COUNTDOWN_LENGTH = 'in 59 min'.length;
 
-function ArrivalTime({ clockTime, countdown }: { clockTime: string; countdown: string }): ReactElement {
+interface ArrivalTimeProps {
+  timeMs: number;
+  timeZone: string;
+  countdown: string;
+}
+
+function ArrivalTime({ timeMs, timeZone, countdown }: ArrivalTimeProps): ReactElement {
+  const zoneLabel = getZoneLabel(timeMs, timeZone);
+  const clockTime = (
+    <>
+      {formatBareClockTime(timeMs, timeZone)}
+      {zoneLabel && (
+        <Text variant="footnote" weight="semibold" color="labelSecondary">{` ${zoneLabel}`}</Text>
+      )}
+    </>
+  );
   const { width: windowWidth } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isCompact = windowWidth < MIN_REGULAR_WIDTH || countdown.length > MAX_REGULAR_COUNTDOWN_LENGTH;
+  const isCompact =
+    zoneLabel !== null || windowWidth < MIN_REGULAR_WIDTH || countdown.length > MAX_REGULAR_COUNTDOWN_LENGTH;
   const timeStyle = [styles.besideRing, isCompact && styles.compactTime];
 
   if (countdown === ARRIVING_NOW_TEXT) {
@@ -74,7 +90,7 @@ function NextWake({ spot, outlook: { nextWake, dueWakes, nowMs, isUpdating } }: 
       accessibilityHint="Opens this spot’s forecast"
       onPress={() => router.push(`/spots/${spot.id}`)}
     >
-      <ArrivalTime clockTime={clockTime} countdown={countdown} />
+      <ArrivalTime timeMs={getArrivalTimeMs(nextWake)} timeZone={timeZone} countdown={countdown} />
       <Text color="labelSecondary" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} style={styles.description}>
         {describeWake(nextWake, units)} · {isUpdating ? 'Updating…' : preventLineBreaks(timing)}
       </Text>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { isNotFoundError } from '@/api/api-error';
 import { requestApi, type Schemas } from '@/api/client';
 import { formatSessionTitle } from '@/sessions/session-text';
+import { getTimeZone } from '@/time/time-zones';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
 import { useRowLimit } from '@/ui/useRowLimit';
@@ -42,6 +43,7 @@ function PublicSummary({ session }: { session: Schemas['PublicSession'] }): Reac
               <WakeMetRow
                 key={wake.id}
                 wake={wake}
+                timeZone={getTimeZone(session)}
                 trailing={wake.verified && <RideBadge rodeIt verified />}
               />
             ))}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { OwnSession } from '@/sessions/session';
 import { downloadTrack } from '@/sessions/session-actions';
 import { formatSessionTitle } from '@/sessions/session-text';
+import { getTimeZone } from '@/time/time-zones';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
@@ -29,7 +30,7 @@ export function UploadedSummary({ session }: { session: OwnSession }): ReactElem
       >
         <ListGroup>
           {wakes.slice(0, rowLimit).map((wake) => (
-            <WakeTickRow key={wake.id} sessionId={session.id} wake={wake} />
+            <WakeTickRow key={wake.id} sessionId={session.id} wake={wake} timeZone={getTimeZone(session)} />
           ))}
           {isArchiveExpired && (
             <ListRow

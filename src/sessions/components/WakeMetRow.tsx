@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/client';
-import { formatClockTime, getTimeZone } from '@/time/time-zones';
+import { formatClockTime } from '@/time/time-zones';
 import { joinDetails } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { useIsLargeText } from '@/ui/useIsLargeText';
@@ -17,18 +17,17 @@ export const INITIAL_WAKE_ROW_COUNT = 12;
 
 interface WakeMetRowProps {
   wake: Schemas['PublicWake'] & { minDistanceFt?: number | null };
+  /** The session's zone, also for a wake that was met across a border. */
+  timeZone: string;
   trailing: ReactNode;
   note?: ReactNode;
 }
 
-export function WakeMetRow({ wake, trailing, note }: WakeMetRowProps): ReactElement {
+export function WakeMetRow({ wake, timeZone, trailing, note }: WakeMetRowProps): ReactElement {
   const { formatHeight, formatLength, formatDistance } = useUnitFormat();
   const isLargeText = useIsLargeText();
   const { minDistanceFt = null } = wake;
-  const details = [
-    formatClockTime(Date.parse(wake.time), getTimeZone(wake)),
-    formatHeight(wake.heightM).text,
-  ];
+  const details = [formatClockTime(Date.parse(wake.time), timeZone), formatHeight(wake.heightM).text];
   if (minDistanceFt !== null) {
     const minDistanceM = minDistanceFt * METERS_PER_FOOT;
     details.push(

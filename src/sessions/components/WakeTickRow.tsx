@@ -16,8 +16,14 @@ import { formatVesselName } from '@/vessels/vessel-labels';
 import { RideBadge } from './RideBadge';
 import { WakeMetRow } from './WakeMetRow';
 
+interface WakeTickRowProps {
+  sessionId: string;
+  wake: WakeMet;
+  timeZone: string;
+}
+
 /** A tick shows at once. VERIFIED shows only when the server has said so. */
-export function WakeTickRow({ sessionId, wake }: { sessionId: string; wake: WakeMet }): ReactElement {
+export function WakeTickRow({ sessionId, wake, timeZone }: WakeTickRowProps): ReactElement {
   const { haptics } = useServices();
   const { height: lengthUnit } = useUnits();
   const isSending = useIsSendingUploads();
@@ -39,6 +45,7 @@ export function WakeTickRow({ sessionId, wake }: { sessionId: string; wake: Wake
   return (
     <WakeMetRow
       wake={wake}
+      timeZone={timeZone}
       trailing={
         <Touchable
           role="checkbox"

@@ -24,6 +24,7 @@ const CREDITS_BY_TOPIC = {
       'GSHHG 2.3.7 by Paul Wessel and Walter H. F. Smith. Modified, under LGPL 3.0 or later. Other land is from Natural Earth.',
     ],
     ['Place names', 'USGS Geographic Names Information System (public domain) and GeoNames (CC BY 4.0).'],
+    ['Time zones', 'Timezone Boundary Builder, from data © OpenStreetMap contributors. ODbL.'],
     ['Typeface', 'Inter by Rasmus Andersson. SIL Open Font License.'],
   ],
 } as const;

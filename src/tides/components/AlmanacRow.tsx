@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeMoon } from '@/tides/moon';
 import type { TideDay } from '@/tides/tide-timeline';
-import { formatClockTime } from '@/time/time-zones';
+import { formatBareClockTime } from '@/time/time-zones';
 import { Icon } from '@/ui/Icon';
 import { InlineReading } from '@/ui/InlineReading';
 import { useIsLargeText } from '@/ui/useIsLargeText';
@@ -12,8 +12,8 @@ const MIN_FULL_TEXT_WIDTH = 375;
 
 /** A day's sunrise, sunset and moon. */
 export function AlmanacRow({ day, timeZone }: { day: TideDay; timeZone: string }): ReactElement {
-  const sunrise = day.sunriseMs === null ? 'None' : formatClockTime(day.sunriseMs, timeZone);
-  const sunset = day.sunsetMs === null ? 'None' : formatClockTime(day.sunsetMs, timeZone);
+  const sunrise = day.sunriseMs === null ? 'None' : formatBareClockTime(day.sunriseMs, timeZone);
+  const sunset = day.sunsetMs === null ? 'None' : formatBareClockTime(day.sunsetMs, timeZone);
   const { width, fontScale } = useWindowDimensions();
   // With large text the row wraps, which leaves room for the full text again.
   const isLargeText = useIsLargeText();

@@ -5,7 +5,7 @@ import type { TideCursor } from '@/tides/hooks/useTideCursor';
 import { describeTide, getTideReading } from '@/tides/tide-reading';
 import type { TideTimeline } from '@/tides/tide-timeline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
-import { formatLocalTime } from '@/time/time-zones';
+import { formatClockTime, formatLocalTime } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { EdgeFade } from '@/ui/EdgeFade';
 import { RADII } from '@/ui/metrics';
@@ -36,7 +36,9 @@ export function TideCursorControl({
   const timeMs = scrubbedTimeMs ?? nowMs;
   const reading = getTideReading(timeline, timeMs);
   const timeText =
-    scrubbedTimeMs === null ? 'Now' : formatLocalTime(timeMs, timeline.timeZone, 'ddd, MMM D · h:mm A');
+    scrubbedTimeMs === null
+      ? 'Now'
+      : `${formatLocalTime(timeMs, timeline.timeZone, 'ddd, MMM D')} · ${formatClockTime(timeMs, timeline.timeZone)}`;
 
   useEffect(() => {
     if (cursor.state.scrubbedTimeMs === null) cursor.followClock();
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   bubble: {
     zIndex: 1,
     minWidth: 176,
+    paddingHorizontal: 10,
     alignItems: 'center',
     paddingVertical: 3,
     borderRadius: RADII.pill,

@@ -5,7 +5,7 @@ import { PLOT_HEIGHT } from '@/tides/chart-layout';
 import { getX, getY } from '@/tides/curve-geometry';
 import { getDayExtremes } from '@/tides/tide-timeline';
 import { HOUR_MS } from '@/time/durations';
-import { formatClockTime, formatLocalTime } from '@/time/time-zones';
+import { formatBareClockTime, formatLocalTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
 import type { TideDayProps } from './TideDayPlot';
@@ -30,7 +30,7 @@ export function TideDayLabels({ timeline, day, scale }: TideDayProps): ReactElem
               {formatHeight(heightM).text}
             </Text>
             <Text color="labelSecondary" allowFontScaling={false} style={styles.text}>
-              {formatClockTime(timeMs, timeZone)}
+              {formatBareClockTime(timeMs, timeZone)}
             </Text>
           </View>
         );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDayExtremes, type TideDay, type TideTimeline } from '@/tides/tide-timeline';
-import { formatClockTime, formatLocalTime } from '@/time/time-zones';
+import { formatBareClockTime, formatLocalTime, getZoneLabel } from '@/time/time-zones';
 import { Icon } from '@/ui/Icon';
 import { ListGroup } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
@@ -22,6 +22,7 @@ export function TideTableDay({ timeline, day, isToday }: TideTableDayProps): Rea
   const { formatHeight } = useUnitFormat();
   const isLargeText = useIsLargeText();
   const { timeZone } = timeline;
+  const zoneLabel = getZoneLabel((day.startMs + day.endMs) / 2, timeZone);
   const extremes = getDayExtremes(timeline, day);
   return (
     <ListGroup>
@@ -30,7 +31,10 @@ export function TideTableDay({ timeline, day, isToday }: TideTableDayProps): Rea
           <Text variant="row" weight="bold" color={isToday ? 'accent' : 'label'}>
             {isToday ? 'Today' : formatLocalTime(day.startMs, timeZone, 'dddd')}
           </Text>
-          <Text color="labelSecondary">{formatLocalTime(day.startMs, timeZone, 'MMM D')}</Text>
+          <Text color="labelSecondary">
+            {formatLocalTime(day.startMs, timeZone, 'MMM D')}
+            {zoneLabel && ` · times in ${zoneLabel}`}
+          </Text>
         </View>
         {extremes.map(({ timeMs, heightM, isHigh }) => (
           <View key={timeMs} accessible style={styles.extreme}>
@@ -49,7 +53,7 @@ export function TideTableDay({ timeline, day, isToday }: TideTableDayProps): Rea
               {isHigh ? 'High' : 'Low'}
             </Text>
             <Text isTabular align="right" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.time}>
-              {formatClockTime(timeMs, timeZone)}
+              {formatBareClockTime(timeMs, timeZone)}
             </Text>
             <Text
               isTabular
