@@ -1,11 +1,20 @@
 import { describe, expect, it } from 'vitest';
+import { MAX_MUTED_SHIP_COUNT } from '../src/alerts/alerts.service.js';
 import { MutedShip } from '../src/alerts/muted-ship.entity.js';
-import { MAX_MUTED_SHIP_COUNT } from '../src/alerts/muted-ships.service.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { HOUR_MS } from '../src/common/units.js';
 import { Spot } from '../src/spots/spot.entity.js';
 import { type Caller, createInstallation, createSpotInput, signIn, signUp } from './support/accounts.js';
-import { addDevice, addRule, getAlerts, muteShip, putRule, snoozeSpot } from './support/alerts.js';
+import {
+  addDevice,
+  addRule,
+  getAlerts,
+  deleteRule,
+  muteShip,
+  patchRule,
+  putRule,
+  snoozeSpot,
+} from './support/alerts.js';
 import { addPlan, lapsePlan } from './support/subscription.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
@@ -30,7 +39,7 @@ describe('alert rules', () => {
     expect((await getAlerts(server, caller)).rules).toMatchObject([{ ...rule, spotId: spot.id }]);
   });
 
-  it('refuses a rule from a rider who never subscribed', async () => {
+  it('rejects a rule from a rider who never subscribed', async () => {
     const server = await startTestServer();
     await putRule(server, await createInstallation(server), createSpotInput(), { plan: 'patron' }).expect(
       402,
@@ -44,7 +53,7 @@ describe('alert rules', () => {
     expect((await getAlerts(server, caller)).rules).toHaveLength(1);
   });
 
-  it('refuses a spot outside coverage', async () => {
+  it('rejects a spot outside coverage', async () => {
     const { server, caller } = await startServerWithSubscriber();
     await putRule(server, caller, createSpotInput({ lat: 25.77, lon: -80.13 })).expect(400, {
       message: 'Ships are not tracked at this spot',
@@ -60,7 +69,7 @@ describe('alert rules', () => {
     ['quietStart', { quietStart: '24:00', quietEnd: '06:00' }],
     ['quietEnd', { quietStart: '21:00' }],
     ['timeZone', { timeZone: 'Pacific' }],
-  ])('names the field %s in its refusal of %j', async (field, overrides) => {
+  ])('names the field %s in its rejection of %j', async (field, overrides) => {
     const { server, caller } = await startServerWithSubscriber();
     const { body } = await putRule(server, caller, createSpotInput(), overrides).expect(400);
     expect(Object.keys(body.fieldErrors)).toEqual([field]);
@@ -113,6 +122,59 @@ describe('alert rules', () => {
   });
 });
 
+describe('PATCH /alerts/rules/:spotId', () => {
+  async function startServerWithTwoDevices() {
+    const server = await startTestServer();
+    const phone = await addPlan(server, await signUp(server));
+    const spot = await addRule(server, phone, { timeZone: 'America/Chicago' });
+    return { server, phone, spot, tablet: await signIn(server, { handle: phone.handle }) };
+  }
+
+  it('merges the fields that two devices changed', async () => {
+    const { server, phone, tablet, spot } = await startServerWithTwoDevices();
+    await patchRule(server, phone, spot.id, { minQuality: 8 }).expect(204);
+    await patchRule(server, tablet, spot.id, { dailyLimit: 2 }).expect(204);
+    expect((await getAlerts(server, phone)).rules).toMatchObject([
+      { minQuality: 8, dailyLimit: 2, timeZone: 'America/Chicago' },
+    ]);
+  });
+
+  it('leaves alerts off that another device turned off', async () => {
+    const { server, phone, tablet, spot } = await startServerWithTwoDevices();
+    await deleteRule(server, phone, spot.id).expect(204);
+    await patchRule(server, tablet, spot.id, { dailyLimit: 2 }).expect(204);
+    expect((await getAlerts(server, phone)).rules).toEqual([]);
+  });
+
+  it.each([{ quietStart: '21:00' }, { quietEnd: null }])(
+    'rejects half of the quiet hours: %j',
+    async (changes) => {
+      const { server, phone, spot } = await startServerWithTwoDevices();
+      await patchRule(server, phone, spot.id, changes).expect(400);
+    },
+  );
+});
+
+describe('GET /alerts', () => {
+  it("separates the installation's rules and muted ships from the user's", async () => {
+    const { server, caller } = await startServerWithSubscriber();
+    const installationSpot = await addRule(server, caller);
+    await muteShip(server, caller, 1).expect(204);
+    const user = await signUp(server, { installation: caller });
+    await addRule(server, user, {}, { lat: 48.2 });
+    await muteShip(server, user, 2).expect(204);
+    expect(await getAlerts(server, user)).toMatchObject({
+      installationSpotIds: [installationSpot.id],
+      installationMmsis: [1],
+    });
+  });
+
+  it('reports that a rider who never subscribed cannot save rules', async () => {
+    const server = await startTestServer();
+    expect((await getAlerts(server, await createInstallation(server))).canSaveRules).toBe(false);
+  });
+});
+
 describe('muted ships', () => {
   it('lists a ship once after a repeated mute', async () => {
     const { server, caller } = await startServerWithSubscriber();
@@ -130,12 +192,12 @@ describe('muted ships', () => {
     expect((await getAlerts(server, phone)).mutedShips).toEqual([]);
   });
 
-  it('refuses a mute from a rider who never subscribed', async () => {
+  it('rejects a mute from a rider who never subscribed', async () => {
     const server = await startTestServer();
     await muteShip(server, await createInstallation(server), 1).expect(402);
   });
 
-  it('refuses a mute past the limit', async () => {
+  it('rejects a mute past the limit', async () => {
     const { server, caller } = await startServerWithSubscriber();
     const { installationId } = caller;
     const ships = Array.from({ length: MAX_MUTED_SHIP_COUNT }, (_, index) => ({
@@ -157,7 +219,7 @@ describe('push devices', () => {
     ]);
   });
 
-  it('refuses a token that is not from Expo', async () => {
+  it('rejects a token that is not from Expo', async () => {
     const { server, caller } = await startServerWithSubscriber();
     await server.http
       .put('/alerts/device')

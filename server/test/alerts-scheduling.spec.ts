@@ -1,8 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../src/common/units.js';
 import { DEFAULT_SPOT_FILTERS } from '../src/spots/spot-filters.js';
-import { signIn, signUp, syncSpots } from './support/accounts.js';
-import { addDevice, addRule, getAlerts, muteShip, snoozeSpot, startAlertScenario } from './support/alerts.js';
+import { Entitlement } from '../src/subscription/entitlement.entity.js';
+import { createInstallation, signIn, signUp, syncSpots } from './support/accounts.js';
+import {
+  addDevice,
+  addRule,
+  deleteRule,
+  getAlerts,
+  muteShip,
+  OPEN_WATER,
+  putRule,
+  snoozeSpot,
+  startAlertScenario,
+} from './support/alerts.js';
 import { addPlan, lapsePlan } from './support/subscription.js';
 
 const MMSI = 366_000_001;
@@ -43,6 +54,13 @@ describe('lead times', () => {
     await injectShip(12);
     await advanceMinutes(13);
     expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 12 min') }]);
+  });
+
+  it('sends one push for a ship first seen just outside a lead', async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario({ rule: { leadMins: [10, 20] } });
+    await injectShip(10.4);
+    await advanceMinutes(3);
+    expect(sender.messages).toHaveLength(1);
   });
 
   it('does not repeat a push when the arrival drifts back across the lead', async () => {
@@ -127,6 +145,38 @@ describe('daily limit', () => {
   });
 });
 
+describe('after alerts are turned off and on without an account', () => {
+  async function startRestartedScenario(dailyLimit: number) {
+    const scenario = await startAlertScenario({ rule: { dailyLimit } });
+    const { server, caller, spot } = scenario;
+    await scenario.injectShip(15);
+    await deleteRule(server, caller, spot.id).expect(204);
+    await putRule(server, caller, spot, { dailyLimit }).expect(204);
+    return scenario;
+  }
+
+  it('does not repeat a push', async () => {
+    const { sender, advanceMinutes } = await startRestartedScenario(6);
+    await advanceMinutes(1);
+    expect(sender.messages).toHaveLength(1);
+  });
+
+  it("keeps the day's count", async () => {
+    const { sender, injectShip } = await startRestartedScenario(1);
+    await injectShip(18);
+    expect(sender.messages).toHaveLength(1);
+  });
+
+  it('sends to another rider whose spot has the same id', async () => {
+    const { server, sender, spot, advanceMinutes } = await startRestartedScenario(1);
+    const otherRider = await addPlan(server, await createInstallation(server));
+    const token = await addDevice(server, otherRider);
+    await addRule(server, otherRider, {}, { ...OPEN_WATER, id: spot.id });
+    await advanceMinutes(1);
+    expect(sender.messages[1]?.token).toBe(token);
+  });
+});
+
 describe('suppression', () => {
   it('sends nothing for a wake below the minimum quality', async () => {
     const { sender, injectShip } = await startAlertScenario({ rule: { minQuality: 8 } });
@@ -180,6 +230,14 @@ describe('suppression', () => {
     });
   });
 
+  it('sends during a store outage over the end of the period', async () => {
+    const { server, sender, injectShip } = await startAlertScenario();
+    const periodEnd = new Date(server.clock.timeMs - MINUTE_MS);
+    await server.dataSource.manager.updateAll(Entitlement, { expiresAt: periodEnd, verifyAt: periodEnd });
+    await injectShip(15);
+    expect(sender.messages).toHaveLength(1);
+  });
+
   describe('during a lapse', () => {
     async function startLapsedScenario() {
       const scenario = await startAlertScenario();
@@ -229,7 +287,7 @@ describe('accounts', () => {
   it.each([
     ['sign-out', 'post', '/auth/signout'],
     ['deletion of the account', 'delete', '/account'],
-  ] as const)('sends nothing after %s', async (_name, method, path) => {
+  ] as const)("sends nothing for the account's rule after %s", async (_name, method, path) => {
     const { server, sender, user, injectShip } = await startSignedInScenario();
     await server.http[method](path).set(user.headers).expect(204);
     await injectShip(15);
@@ -237,7 +295,28 @@ describe('accounts', () => {
   });
 });
 
+describe('after sign-out, with the rule stored again for the installation', () => {
+  it('sends a push for the next ship only', async () => {
+    const { server, sender, caller, spot, injectShip } = await startAlertScenario();
+    const user = await signUp(server, { installation: caller });
+    await syncSpots(server, user, { spots: [spot] });
+    await injectShip(15, { mmsi: MMSI });
+    await server.http.post('/auth/signout').set(user.headers).expect(204);
+    await putRule(server, caller, spot).expect(204);
+    await injectShip(18, { mmsi: MMSI + 1 });
+    expect(sender.messages.map(({ data }) => data.mmsi)).toEqual([MMSI, MMSI + 1]);
+  });
+});
+
 describe('GET /alerts', () => {
+  it("reports the day's count, which resets at midnight in the rule's zone", async () => {
+    const { server, caller, injectShip } = await startAlertScenario({ startTime: '2027-01-10T14:00-08:00' });
+    await injectShip(15);
+    expect((await getAlerts(server, caller)).rules).toMatchObject([
+      { sentToday: { count: 1, resetTime: '2027-01-11T08:00:00.000Z' } },
+    ]);
+  });
+
   it('lists the wakes that an alert announced', async () => {
     const { server, sender, caller, spot, injectShip } = await startAlertScenario({
       rule: { dailyLimit: 1 },

@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { MINUTE_MS } from '../src/common/units.js';
-import { startAlertScenario } from './support/alerts.js';
+import { expirePushJobs, startAlertScenario } from './support/alerts.js';
 import { startHttpServer } from './support/feed.js';
 import { PROCESS_TEST_TIMEOUT_MS, spawnServer, WAIT_OPTIONS } from './support/server-process.js';
 import { startTestServer } from './support/test-server.js';
@@ -35,6 +35,7 @@ it(
     await killedServer.log;
     const pushSender = new FakePushSender();
     const secondServer = await startTestServer({ databaseUrl, clock, adapters: { pushSender } });
+    await expirePushJobs(secondServer);
     await secondServer.advanceClock(MINUTE_MS);
     await secondServer.advanceClock(MINUTE_MS);
 

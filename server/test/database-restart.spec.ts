@@ -5,7 +5,7 @@ import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { MINUTE_MS } from '../src/common/units.js';
 import { Rating } from '../src/ratings/rating.entity.js';
 import { addSpot, createInstallation, signUp } from './support/accounts.js';
-import { addDevice, addRule, OPEN_WATER } from './support/alerts.js';
+import { addDevice, addRule, expirePushJobs, OPEN_WATER } from './support/alerts.js';
 import { type ShutdownMode, startDatabaseProxy } from './support/database-proxy.js';
 import { startTestServerWithFeed } from './support/feed.js';
 import { getPredictions } from './support/forecast.js';
@@ -123,6 +123,7 @@ describe.each<ShutdownMode>(['fast', 'immediate'])('a restart of PostgreSQL in %
     await server.injectShip(PASSING_SHIP);
 
     startDatabase();
+    await expirePushJobs(server);
     await server.advanceClock(MINUTE_MS);
 
     expect(await server.dataSource.query('SELECT FROM pgboss.job')).toEqual([]);

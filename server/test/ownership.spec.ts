@@ -128,6 +128,11 @@ const ROUTE_CASES: Record<string, RouteCase> = {
       putRule(scenario.server, scenario.caller, { ...scenario.spot, name: 'Mine' }, { minQuality: 10 }),
     statuses: [204, 204],
   },
+  'PATCH /alerts/rules/{spotId}': {
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'patch', `/alerts/rules/${scenario.spot.id}`, { minQuality: 10 }),
+    statuses: [404, 404],
+  },
   'DELETE /alerts/rules/{spotId}': {
     sendRequests: (scenario) => sendRequest(scenario, 'delete', `/alerts/rules/${scenario.spot.id}`),
     statuses: [204, 204],

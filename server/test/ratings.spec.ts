@@ -75,7 +75,7 @@ describe('POST /ratings', () => {
     ['an unknown spot', { spotId: crypto.randomUUID() }, 404],
     ['a score of 11', { size: 11 }, 400],
     ['a fractional score', { shape: 2.5 }, 400],
-  ])('refuses %s', async (_name, overrides, status) => {
+  ])('rejects %s', async (_name, overrides, status) => {
     const { postRating } = await startWithSpot();
 
     await postRating(overrides).expect(status);

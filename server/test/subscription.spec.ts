@@ -43,13 +43,13 @@ describe('purchases', () => {
     ['a plan', { plan: 'patron' }],
     ['a plan beside a receipt', { plan: 'patron', receipt: 'fake-receipt:basic:1' }],
     ['a receipt that the store does not know', { receipt: 'patron' }],
-  ])('refuses a client that claims %s', async (_name, body) => {
+  ])('rejects a client that claims %s', async (_name, body) => {
     const { server, caller } = await startServerWithStore();
     await postReceipt(server, caller, body).expect(400);
     expect(await getEntitlement(server, caller)).toMatchObject({ plan: 'none' });
   });
 
-  it('refuses every receipt on a server with no verifier', async () => {
+  it('rejects every receipt on a server with no verifier', async () => {
     const server = await startTestServer();
     const response = await postReceipt(server, await createInstallation(server), {
       receipt: 'fake-receipt:basic:1',
@@ -108,6 +108,27 @@ describe('renewals', () => {
     store.outcome = 'unreachable';
     await server.advanceClock(DAY_MS);
     expect(await getEntitlement(server, caller)).toMatchObject({ plan: 'supporter' });
+  });
+
+  it.each([
+    [1, 'supporter'],
+    [17, 'none'],
+  ])('gives, %i days into a store outage over the end of the period, the plan %s', async (dayCount, plan) => {
+    const { server, store, caller } = await startServerWithSubscriber();
+    const { expiresAt } = await getEntitlement(server, caller);
+    store.outcome = 'unreachable';
+    await server.advanceClock(Date.parse(expiresAt) - server.clock.timeMs + dayCount * DAY_MS);
+    expect(await getEntitlement(server, caller)).toEqual({ plan, expiresAt });
+  });
+});
+
+describe('a purchase beside a grant', () => {
+  it('gives the higher plan, although the grant lasts longer', async () => {
+    const { server, store, caller } = await startServerWithStore();
+    const user = await signUp(server, { installation: caller, handle: 'Kai' });
+    await applyGrant(server.dataSource, server.clock, { handle: 'kai', plan: 'basic', dayCount: 365 });
+    const { body } = await postReceipt(server, user, { receipt: store.createReceipt('patron') });
+    expect(body).toMatchObject({ plan: 'patron' });
   });
 });
 

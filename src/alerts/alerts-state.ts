@@ -5,7 +5,7 @@ import { type AlertRule, alertRuleSchema } from './alert-rule';
 
 export type MutedShip = Schemas['Alerts']['mutedShips'][number];
 
-interface AlertsState extends Omit<Schemas['Alerts'], 'rules'> {
+interface AlertsState extends Pick<Schemas['Alerts'], 'mutedShips' | 'alertedWakes' | 'canSendPush'> {
   rules: AlertRule[];
   /** The device's zone at the last refresh, by which a change of zone is noticed. */
   timeZone: string | null;

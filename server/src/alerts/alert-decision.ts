@@ -2,11 +2,13 @@ import { getLocalMinuteOfDay } from '../common/time-zones.js';
 import { MINUTE_MS } from '../common/units.js';
 
 export const LEAD_MINUTES = [5, 10, 20, 30, 45];
+/** An alert that was sent this little before a lead also counts as the alert of that lead. */
+const LEAD_TOLERANCE_MIN = 2;
 
 export interface AlertConditions {
   minQuality: number;
   leadMins: number[];
-  snoozeUntilMs: number | null;
+  snoozeUntil: Date | null;
   /** Wall-clock times as HH:mm in `timeZone`. Both are null when there are no quiet hours. */
   quietStart: string | null;
   quietEnd: string | null;
@@ -21,14 +23,25 @@ export interface UpcomingWake {
   quality: number;
 }
 
+export interface DecidedLead {
+  mmsi: number;
+  passageId: string;
+  leadMin: number;
+  outcome: AlertOutcome;
+  /** The countdown at the time of the decision. */
+  remainingMin: number;
+}
+
 export interface AlertHistory {
   /** Alerts sent for the spot on the current date in the rule's zone. */
   sentTodayCount: number;
   /** Leads that were already sent or suppressed for the spot. */
-  decidedLeads: { mmsi: number; passageId: string; leadMin: number }[];
+  decidedLeads: DecidedLead[];
 }
 
-export type AlertOutcome = 'sent' | 'snoozed' | 'muted' | 'quiet-hours' | 'daily-limit';
+type Suppression = 'snoozed' | 'muted' | 'quiet-hours';
+
+export type AlertOutcome = 'sent' | 'daily-limit' | Suppression;
 
 export interface AlertInput<Wake> {
   rule: AlertConditions;
@@ -36,7 +49,6 @@ export interface AlertInput<Wake> {
   wakes: Wake[];
   history: AlertHistory;
   mutedMmsis: number[];
-  isFeedLive: boolean;
 }
 
 export interface AlertDecision<Wake> {
@@ -53,14 +65,14 @@ export function decideAlerts<Wake extends UpcomingWake>(
   input: AlertInput<Wake>,
   nowMs: number,
 ): AlertDecision<Wake>[] {
-  if (!input.isFeedLive) return [];
   const decisions: AlertDecision<Wake>[] = [];
   let sentCount = input.history.sentTodayCount;
   // When the daily limit cannot cover every wake, the best one gets the alert.
   for (const wake of input.wakes.toSorted((a, b) => b.quality - a.quality)) {
     const leadMin = findDueLeadMin(input.rule, wake, nowMs);
     if (leadMin === null || isDecided(input.history, wake, leadMin)) continue;
-    const outcome = getOutcome(input, wake, sentCount, nowMs);
+    const suppression = findSuppression(input.rule, input.mutedMmsis.includes(wake.mmsi), nowMs);
+    const outcome = suppression ?? (sentCount < input.rule.dailyLimit ? 'sent' : 'daily-limit');
     if (outcome === 'sent') sentCount += 1;
     decisions.push({ wake, leadMin, outcome });
   }
@@ -77,22 +89,20 @@ export function findDueLeadMin(rule: AlertConditions, wake: UpcomingWake, nowMs:
 
 /** A decided lead covers every longer one, so an arrival that drifts later repeats nothing. */
 function isDecided({ decidedLeads }: AlertHistory, wake: UpcomingWake, leadMin: number): boolean {
-  return decidedLeads.some(
-    (decided) =>
-      decided.mmsi === wake.mmsi && decided.passageId === wake.passageId && decided.leadMin <= leadMin,
-  );
+  return decidedLeads
+    .filter(({ mmsi, passageId }) => mmsi === wake.mmsi && passageId === wake.passageId)
+    .some(
+      (decided) =>
+        decided.leadMin <= leadMin ||
+        (decided.outcome === 'sent' && decided.remainingMin <= leadMin + LEAD_TOLERANCE_MIN),
+    );
 }
 
-function getOutcome(
-  { rule, mutedMmsis }: AlertInput<UpcomingWake>,
-  wake: UpcomingWake,
-  sentCount: number,
-  nowMs: number,
-): AlertOutcome {
-  if (rule.snoozeUntilMs !== null && nowMs < rule.snoozeUntilMs) return 'snoozed';
-  if (mutedMmsis.includes(wake.mmsi)) return 'muted';
-  if (isInQuietHours(rule, nowMs)) return 'quiet-hours';
-  return sentCount < rule.dailyLimit ? 'sent' : 'daily-limit';
+/** Returns the setting that forbids a push at `nowMs`, or null. */
+export function findSuppression(rule: AlertConditions, isMuted: boolean, nowMs: number): Suppression | null {
+  if (rule.snoozeUntil !== null && nowMs < rule.snoozeUntil.getTime()) return 'snoozed';
+  if (isMuted) return 'muted';
+  return isInQuietHours(rule, nowMs) ? 'quiet-hours' : null;
 }
 
 function isInQuietHours({ quietStart, quietEnd, timeZone }: AlertConditions, nowMs: number): boolean {

@@ -5,14 +5,22 @@ import type { AlertOutcome } from './alert-decision.js';
 /** One decided lead of one wake: sent, or suppressed for the reason in `outcome`. */
 @Entity('alert_records')
 @Index(['spotId', 'mmsi', 'passageId', 'leadMin'], { unique: true })
-@Index(['spotId', 'localDate'], { where: `outcome = 'sent'` })
 export class AlertRecord {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
-  @ForeignKey(() => Spot, { onDelete: 'CASCADE' })
-  @Column({ name: 'spot_id', type: 'uuid' })
-  spotId!: string;
+  /** Null once the spot's row is deleted. The record stays, because the app can store the same spot again. */
+  @ForeignKey(() => Spot, { onDelete: 'SET NULL' })
+  @Column({ name: 'spot_id', type: 'uuid', nullable: true })
+  spotId!: string | null;
+
+  @Index()
+  @Column({ name: 'spot_client_id', type: 'uuid' })
+  spotClientId!: string;
+
+  /** The devices for which the lead was decided. */
+  @Column({ name: 'installation_ids', type: 'uuid', array: true })
+  installationIds!: string[];
 
   @Column({ type: 'integer' })
   mmsi!: number;

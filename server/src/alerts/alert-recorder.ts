@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { memoize } from 'es-toolkit';
-import { DataSource, type EntityManager } from 'typeorm';
 import { getLocalDate } from '../common/time-zones.js';
 import type { Prediction } from '../forecast/predictions.js';
-import { type AlertHistory, type AlertInput, decideAlerts } from './alert-decision.js';
+import { type AlertHistory, decideAlerts } from './alert-decision.js';
 import type { AlertRecord } from './alert-record.entity.js';
-import { type PushJobData, PushQueue } from './push-queue.js';
+import type { ActiveRuleRow } from './alert-rows.js';
+import { AlertsRepository } from './alerts.repository.js';
+import { type DatedPush, PushQueue } from './push-queue.js';
 
 export type TrackedWake = Prediction & { mmsi: number };
 
-export interface DueSpot extends Omit<AlertInput<TrackedWake>, 'history'> {
-  spotId: string;
-  /** The devices that receive the spot's alerts. */
-  installationIds: string[];
+/** A rule with the wakes that are inside one of its leads. */
+export interface DueSpot {
+  rule: ActiveRuleRow;
+  wakes: TrackedWake[];
 }
 
 type DatedSpot = DueSpot & { localDate: string };
@@ -22,46 +23,63 @@ type DatedSpot = DueSpot & { localDate: string };
 @Injectable()
 export class AlertRecorder {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly repository: AlertsRepository,
     private readonly queue: PushQueue,
   ) {}
 
-  recordAlerts(dueSpots: DueSpot[], nowMs: number): Promise<void> {
+  async recordAlerts(dueSpots: DueSpot[], nowMs: number): Promise<void> {
+    if (dueSpots.length === 0) return;
     const getDate = memoize((timeZone: string) => getLocalDate(nowMs, timeZone));
     const spots = dueSpots.map((spot) => ({ ...spot, localDate: getDate(spot.rule.timeZone) }));
-    return this.dataSource.transaction(async (manager) => {
-      // During a change of leader two servers can run a cycle. The unique index stops a repeated alert, but
-      // only this lock stops each of them from spending the last alert of the day on a different ship.
-      await manager.query(`SELECT pg_advisory_xact_lock(hashtext('wakefront.alerts'))`);
-      const histories = await findHistories(manager, spots);
-
-      const records: AlertRecord[] = [];
-      const jobs: PushJobData[] = [];
-      for (const [spot, history] of histories) {
-        for (const record of createRecords(spot, history, nowMs)) {
-          records.push(record);
-          if (record.outcome !== 'sent') continue;
-          jobs.push(
-            ...spot.installationIds.map((installationId) => ({ alertId: record.id, installationId })),
-          );
-        }
-      }
-      await insertRecords(manager, records);
-      await this.queue.addJobs(manager, jobs);
+    await this.repository.runInTransaction(async (transaction) => {
+      // During a change of leader two servers can run a cycle. The unique index prevents a repeated alert, but
+      // only this lock prevents each of them from using the last alert of the day for a different ship.
+      await transaction.lockDecisions();
+      const histories = await findHistories(transaction, spots);
+      const records = spots.flatMap((spot) => {
+        const history = histories.get(spot.rule.spotId);
+        return history ? createRecords(spot, history, nowMs) : [];
+      });
+      await transaction.insertRecords(records);
+      await this.queue.addPushes(transaction.manager, records.flatMap(createPushes));
     });
   }
 }
 
-function createRecords(spot: DatedSpot, history: AlertHistory, nowMs: number): AlertRecord[] {
-  return decideAlerts({ ...spot, history }, nowMs).map(({ wake, leadMin, outcome }) => ({
+/** Returns the histories by spot id, without the spots whose alerts were turned off during the cycle. */
+async function findHistories(
+  repository: AlertsRepository,
+  spots: DatedSpot[],
+): Promise<Map<string, AlertHistory>> {
+  const histories = await repository.findHistories(
+    spots.map(({ rule: { spotId, spotClientId, installationIds }, localDate, wakes }) => ({
+      spotId,
+      spotClientId,
+      installationIds,
+      localDate,
+      mmsis: wakes.map(({ mmsi }) => mmsi),
+    })),
+  );
+  return new Map(histories.map((history) => [history.spotId, history]));
+}
+
+function createRecords(
+  { rule, wakes, localDate }: DatedSpot,
+  history: AlertHistory,
+  nowMs: number,
+): AlertRecord[] {
+  const decisions = decideAlerts({ rule, wakes, history, mutedMmsis: rule.mutedMmsis }, nowMs);
+  return decisions.map(({ wake, leadMin, outcome }) => ({
     id: randomUUID(),
-    spotId: spot.spotId,
+    spotId: rule.spotId,
+    spotClientId: rule.spotClientId,
+    installationIds: rule.installationIds,
     mmsi: wake.mmsi,
     passageId: wake.passageId,
     leadMin,
     outcome,
     decidedAt: new Date(nowMs),
-    localDate: spot.localDate,
+    localDate,
     predictionId: wake.id,
     vesselName: wake.vesselName,
     arrivalTime: new Date(wake.arrivalTimeMs),
@@ -70,46 +88,7 @@ function createRecords(spot: DatedSpot, history: AlertHistory, nowMs: number): A
   }));
 }
 
-/** Leaves out a spot whose alerts were turned off during the cycle. */
-async function findHistories(
-  manager: EntityManager,
-  spots: DatedSpot[],
-): Promise<[DatedSpot, AlertHistory][]> {
-  const keys = spots.map(({ spotId, localDate, wakes }) => ({
-    spotId,
-    localDate,
-    mmsis: wakes.map(({ mmsi }) => mmsi),
-  }));
-  const rows = await manager.query<(AlertHistory & { spotId: string })[]>(
-    `SELECT "spotId",
-       (SELECT count(*)::integer FROM alert_records
-        WHERE spot_id = "spotId" AND local_date = "localDate" AND outcome = 'sent') AS "sentTodayCount",
-       (SELECT COALESCE(json_agg(json_build_object('mmsi', mmsi, 'passageId', passage_id, 'leadMin', lead_min)), '[]')
-        FROM alert_records WHERE spot_id = "spotId" AND mmsi = ANY(mmsis)) AS "decidedLeads"
-     FROM json_to_recordset($1) AS key ("spotId" uuid, "localDate" date, mmsis integer[])
-     JOIN alert_rules ON alert_rules.spot_id = "spotId"`,
-    [JSON.stringify(keys)],
-  );
-  const historiesBySpotId = new Map(rows.map((row) => [row.spotId, row]));
-  return spots.flatMap((spot) => {
-    const history = historiesBySpotId.get(spot.spotId);
-    return history ? [[spot, history]] : [];
-  });
-}
-
-/**
- * One JSON parameter, because `repository.insert` is limited to 65,535 parameters. The locking join skips a spot
- * that has just been deleted, whose foreign key would fail the whole batch.
- */
-async function insertRecords(manager: EntityManager, records: AlertRecord[]): Promise<void> {
-  if (records.length === 0) return;
-  await manager.query(
-    `INSERT INTO alert_records (id, spot_id, mmsi, passage_id, lead_min, outcome, decided_at, local_date,
-       prediction_id, vessel_name, arrival_time, quality, height_m)
-     SELECT record.* FROM json_to_recordset($1) AS record (id uuid, "spotId" uuid, mmsi integer, "passageId" uuid,
-       "leadMin" smallint, outcome text, "decidedAt" timestamptz, "localDate" date, "predictionId" uuid,
-       "vesselName" text, "arrivalTime" timestamptz, quality smallint, "heightM" double precision)
-     JOIN spots ON spots.id = "spotId" FOR KEY SHARE OF spots`,
-    [JSON.stringify(records)],
-  );
+function createPushes({ id, outcome, installationIds, arrivalTime }: AlertRecord): DatedPush[] {
+  if (outcome !== 'sent') return [];
+  return installationIds.map((installationId) => ({ alertId: id, installationId, arrivalTime }));
 }

@@ -1,28 +1,24 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import { chunk } from 'es-toolkit';
-import { DataSource } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { ForecastService } from '../forecast/forecast.service.js';
-import type { ForecastTarget } from '../forecast/predictions.js';
+import type { Prediction } from '../forecast/predictions.js';
 import { Job } from '../scheduler/job.decorator.js';
-import { createOwnedBySql } from '../subscription/ownership-sql.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { findDueLeadMin } from './alert-decision.js';
+import { AlertMonitor } from './alert-monitor.js';
 import { AlertRecorder, type DueSpot, type TrackedWake } from './alert-recorder.js';
-import type { AlertRule } from './alert-rule.entity.js';
-import { IS_SPOT_DEVICE_SQL, MUTED_MMSIS_SQL, RULE_COLUMNS_SQL, SPOT_OWNER_SQL } from './alert-sql.js';
+import type { ActiveRuleRow } from './alert-rows.js';
+import { AlertsRepository } from './alerts.repository.js';
 import { PushDelivery } from './push-delivery.js';
 import { PushQueue } from './push-queue.js';
 import { PushSender } from './push-sender.js';
 
 const DELIVERY_INTERVAL_MS = SECOND_MS;
-export const RULE_PAGE_SIZE = 4000;
-const TRANSACTION_RULE_COUNT = 500;
-
-type ActiveRule = AlertRule & ForecastTarget & Pick<DueSpot, 'mutedMmsis' | 'installationIds'>;
+/** Bounds the duration of one transaction, and of the parsing that blocks the event loop. */
+export const RULE_PAGE_SIZE = 1000;
 
 /** Compares every subscriber's rules with the forecast, whether or not the app is open. */
 @Injectable()
@@ -34,7 +30,8 @@ export class AlertScheduler implements OnModuleInit {
     private readonly recorder: AlertRecorder,
     private readonly queue: PushQueue,
     private readonly delivery: PushDelivery,
-    private readonly dataSource: DataSource,
+    private readonly repository: AlertsRepository,
+    private readonly monitor: AlertMonitor,
     private readonly clock: Clock,
   ) {}
 
@@ -49,71 +46,38 @@ export class AlertScheduler implements OnModuleInit {
 
   async decideAlerts(signal: AbortSignal): Promise<void> {
     if (!this.sender) return;
-    let rules = await this.findActiveRules(NIL_UUID);
-    while (rules.length > 0 && !signal.aborted) {
-      const lastSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;
-      // The database reads the next page while this process decides the current one.
-      [rules] = await Promise.all([
-        lastSpotId ? this.findActiveRules(lastSpotId) : [],
-        this.applyRules(rules),
-      ]);
+    let afterSpotId: string | undefined = NIL_UUID;
+    while (afterSpotId !== undefined && !signal.aborted) {
+      const nowMs = this.clock.getTimeMs();
+      const rules = await this.repository.findActiveRules(afterSpotId, RULE_PAGE_SIZE, new Date(nowMs));
+      await this.recorder.recordAlerts(await this.findDueSpots(rules, nowMs), nowMs);
+      afterSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;
     }
+    this.monitor.recordCycle();
   }
 
-  private async applyRules(rules: ActiveRule[]): Promise<void> {
-    // Neighboring spots read the same tracks, which then stay in the processor's cache.
-    const sortedRules = rules.toSorted((a, b) => a.lat - b.lat);
-    let dueSpots: DueSpot[] = [];
-    for (const batch of chunk(sortedRules, TRANSACTION_RULE_COUNT)) {
-      // The database records the previous batch while this process searches the current one.
-      [, dueSpots] = await Promise.all([this.recordAlerts(dueSpots), this.findDueSpots(batch)]);
-    }
-    await this.recordAlerts(dueSpots);
-  }
-
-  private async findDueSpots(rules: ActiveRule[]): Promise<DueSpot[]> {
-    const nowMs = this.clock.getTimeMs();
+  /** Omits a spot whose feed is not live, and one with no wake inside a lead. */
+  private async findDueSpots(rules: ActiveRuleRow[], nowMs: number): Promise<DueSpot[]> {
     const dueSpots: DueSpot[] = [];
     await forEachInSlices(rules, (rule) => {
-      const dueSpot = this.findDueSpot(rule, nowMs);
-      if (dueSpot) dueSpots.push(dueSpot);
+      const wakes = this.findDueWakes(rule, nowMs);
+      if (wakes.length > 0 && this.vessels.getFeedStatus(rule).feedStatus === 'live') {
+        dueSpots.push({ rule, wakes });
+      }
     });
     return dueSpots;
   }
 
-  private async recordAlerts(dueSpots: DueSpot[]): Promise<void> {
-    if (dueSpots.length > 0) await this.recorder.recordAlerts(dueSpots, this.clock.getTimeMs());
+  private findDueWakes(rule: ActiveRuleRow, nowMs: number): TrackedWake[] {
+    const untilMs = nowMs + Math.max(...rule.leadMins) * MINUTE_MS;
+    return this.forecast
+      .getPredictions(rule, { untilMs })
+      .filter(isAlertable)
+      .filter((wake) => findDueLeadMin(rule, wake, nowMs) !== null);
   }
+}
 
-  /** Leaves out the rules that a lapse has paused, and those with no device to receive a push. */
-  private findActiveRules(afterSpotId: string): Promise<ActiveRule[]> {
-    return this.dataSource.query(
-      `SELECT spot_id AS "spotId", ${RULE_COLUMNS_SQL}, lat, lon, correction, filters,
-         tide_station_id AS "tideStationId", ${MUTED_MMSIS_SQL} AS "mutedMmsis",
-         devices.ids AS "installationIds"
-       FROM alert_rules
-       JOIN spots ON spots.id = spot_id,
-       LATERAL (SELECT array_agg(installation_id) AS ids FROM push_devices WHERE ${IS_SPOT_DEVICE_SQL}) AS devices
-       WHERE spot_id > $1 AND spots.id > $1 AND devices.ids IS NOT NULL AND EXISTS (
-         SELECT FROM entitlements WHERE expires_at > $2 AND ${createOwnedBySql('entitlements', SPOT_OWNER_SQL)})
-       ORDER BY spot_id LIMIT ${RULE_PAGE_SIZE}`,
-      [afterSpotId, new Date(this.clock.getTimeMs())],
-    );
-  }
-
-  /** Returns null for a spot with no wake inside a lead, which saves reading its history. */
-  private findDueSpot(activeRule: ActiveRule, nowMs: number): DueSpot | null {
-    const { spotId, mutedMmsis, installationIds } = activeRule;
-    const { minQuality, leadMins, snoozeUntil, quietStart, quietEnd, dailyLimit, timeZone } = activeRule;
-    const snoozeUntilMs = snoozeUntil?.getTime() ?? null;
-    const rule = { minQuality, leadMins, snoozeUntilMs, quietStart, quietEnd, dailyLimit, timeZone };
-    const wakes = this.forecast
-      .getPredictions(activeRule, { untilMs: nowMs + Math.max(...leadMins) * MINUTE_MS })
-      // A sailing known only from the timetable may be canceled and cannot be muted, so it waits for its vessel.
-      .filter((wake): wake is TrackedWake => wake.mmsi !== null)
-      .filter((wake) => wake.filterReason === null && findDueLeadMin(rule, wake, nowMs) !== null);
-    if (wakes.length === 0) return null;
-    const isFeedLive = this.vessels.getFeedStatus(activeRule).feedStatus === 'live';
-    return { spotId, installationIds, rule, wakes, mutedMmsis, isFeedLive };
-  }
+/** A sailing known only from the timetable may be canceled and cannot be muted, so it needs its vessel first. */
+function isAlertable(wake: Prediction): wake is TrackedWake {
+  return wake.mmsi !== null && wake.filterReason === null;
 }

@@ -1,9 +1,8 @@
-import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Inject, Param, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Param, Patch, Put } from '@nestjs/common';
 import { CurrentPrincipal, type Principal } from '../accounts/principal.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import { RequirePlan } from '../subscription/plan.guard.js';
 import { type MmsiParams, mmsiParamsSchema } from '../vessels/vessels.schemas.js';
-import { AlertRulesService } from './alert-rules.service.js';
 import {
   type AlertsResponse,
   alertsResponseSchema,
@@ -11,6 +10,8 @@ import {
   deviceRequestSchema,
   type MuteRequest,
   muteRequestSchema,
+  type RuleChanges,
+  ruleChangesSchema,
   type RuleRequest,
   ruleRequestSchema,
   type SnoozeRequest,
@@ -18,9 +19,7 @@ import {
   type SpotParams,
   spotParamsSchema,
 } from './alerts.schemas.js';
-import { MutedShipsService } from './muted-ships.service.js';
-import { PushDevicesService } from './push-devices.service.js';
-import { PushSender } from './push-sender.js';
+import { AlertsService } from './alerts.service.js';
 
 /** A lapse pauses rules but keeps them, so a change that uploads after the lapse is still stored. */
 const CURRENT_OR_LAPSED = { graceMs: Infinity };
@@ -28,22 +27,12 @@ const CURRENT_OR_LAPSED = { graceMs: Infinity };
 /** Every change sets an absolute value, so the app's upload queue can repeat it. */
 @Controller('alerts')
 export class AlertsController {
-  constructor(
-    private readonly rules: AlertRulesService,
-    private readonly mutedShips: MutedShipsService,
-    private readonly devices: PushDevicesService,
-    @Inject(PushSender) private readonly pushSender: PushSender | null,
-  ) {}
+  constructor(private readonly alerts: AlertsService) {}
 
   @Get()
   @ResponseSchema(alertsResponseSchema)
-  async getAlerts(@CurrentPrincipal() principal: Principal): Promise<AlertsResponse> {
-    return {
-      canSendPush: this.pushSender !== null,
-      rules: await this.rules.listRules(principal),
-      mutedShips: await this.mutedShips.listShips(principal),
-      alertedWakes: await this.rules.listAlertedWakes(principal),
-    };
+  getAlerts(@CurrentPrincipal() principal: Principal): Promise<AlertsResponse> {
+    return this.alerts.getAlerts(principal);
   }
 
   @Put('rules/:spotId')
@@ -54,7 +43,17 @@ export class AlertsController {
     @Param({ schema: spotParamsSchema }) { spotId }: SpotParams,
     @Body({ schema: ruleRequestSchema }) request: RuleRequest,
   ): Promise<void> {
-    return this.rules.saveRule(principal, spotId, request);
+    return this.alerts.saveRule(principal, spotId, request);
+  }
+
+  @Patch('rules/:spotId')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  updateRule(
+    @CurrentPrincipal() principal: Principal,
+    @Param({ schema: spotParamsSchema }) { spotId }: SpotParams,
+    @Body({ schema: ruleChangesSchema }) changes: RuleChanges,
+  ): Promise<void> {
+    return this.alerts.updateRule(principal, spotId, changes);
   }
 
   @Put('rules/:spotId/snooze')
@@ -64,7 +63,7 @@ export class AlertsController {
     @Param({ schema: spotParamsSchema }) { spotId }: SpotParams,
     @Body({ schema: snoozeRequestSchema }) { snoozeUntil }: SnoozeRequest,
   ): Promise<void> {
-    return this.rules.snoozeRule(principal, spotId, snoozeUntil);
+    return this.alerts.snoozeRule(principal, spotId, snoozeUntil);
   }
 
   @Delete('rules/:spotId')
@@ -73,7 +72,7 @@ export class AlertsController {
     @CurrentPrincipal() principal: Principal,
     @Param({ schema: spotParamsSchema }) { spotId }: SpotParams,
   ): Promise<void> {
-    return this.rules.deleteRule(principal, spotId);
+    return this.alerts.deleteRule(principal, spotId);
   }
 
   @Put('muted-ships/:mmsi')
@@ -84,7 +83,7 @@ export class AlertsController {
     @Param({ schema: mmsiParamsSchema }) { mmsi }: MmsiParams,
     @Body({ schema: muteRequestSchema }) { name }: MuteRequest,
   ): Promise<void> {
-    return this.mutedShips.muteShip(principal, mmsi, name);
+    return this.alerts.muteShip(principal, mmsi, name);
   }
 
   @Delete('muted-ships/:mmsi')
@@ -93,7 +92,7 @@ export class AlertsController {
     @CurrentPrincipal() principal: Principal,
     @Param({ schema: mmsiParamsSchema }) { mmsi }: MmsiParams,
   ): Promise<void> {
-    return this.mutedShips.unmuteShip(principal, mmsi);
+    return this.alerts.unmuteShip(principal, mmsi);
   }
 
   @Put('device')
@@ -102,6 +101,6 @@ export class AlertsController {
     @CurrentPrincipal() { installationId }: Principal,
     @Body({ schema: deviceRequestSchema }) request: DeviceRequest,
   ): Promise<void> {
-    return this.devices.registerDevice(installationId, request);
+    return this.alerts.registerDevice(installationId, request);
   }
 }

@@ -24,14 +24,24 @@ const ruleFieldsSchema = z.object({
   timeZone: z.string().max(100).refine(isTimeZone, 'must be an IANA time zone'),
 });
 
+const QUIET_HOURS_ISSUE = { path: ['quietEnd'], message: 'must be set together with quietStart' };
+
+/** Both times are given, both are null, or both are omitted. */
+function hasPairedQuietHours(rule: { quietStart?: string | null; quietEnd?: string | null }): boolean {
+  return typeof rule.quietStart === typeof rule.quietEnd;
+}
+
 export const ruleRequestSchema = ruleFieldsSchema
   .extend({ spot: spotInputSchema.omit({ id: true }) })
-  .refine(({ quietStart, quietEnd }) => (quietStart === null) === (quietEnd === null), {
-    path: ['quietEnd'],
-    message: 'must be set together with quietStart',
-  })
+  .refine(hasPairedQuietHours, QUIET_HOURS_ISSUE)
   .meta({ id: 'AlertRuleRequest' });
 export type RuleRequest = z.infer<typeof ruleRequestSchema>;
+
+export const ruleChangesSchema = ruleFieldsSchema
+  .partial()
+  .refine(hasPairedQuietHours, QUIET_HOURS_ISSUE)
+  .meta({ id: 'AlertRuleChanges' });
+export type RuleChanges = z.infer<typeof ruleChangesSchema>;
 
 export const spotParamsSchema = z.object({ spotId: spotIdSchema });
 export type SpotParams = z.infer<typeof spotParamsSchema>;
@@ -48,14 +58,23 @@ export const deviceRequestSchema = z.object({
 });
 export type DeviceRequest = z.infer<typeof deviceRequestSchema>;
 
+const ruleResponseSchema = ruleFieldsSchema.extend({
+  spotId: spotIdSchema,
+  snoozeUntil: timeSchema.nullable(),
+  sentToday: z.object({ count: z.int(), resetTime: timeSchema }).describe('Counts toward `dailyLimit`'),
+});
+
 export const alertsResponseSchema = z
   .object({
     canSendPush: z.boolean().describe('False while the server has no push gateway'),
-    rules: z.array(ruleFieldsSchema.extend({ spotId: spotIdSchema, snoozeUntil: timeSchema.nullable() })),
+    canSaveRules: z.boolean().describe('False if the caller has never had a plan'),
+    rules: z.array(ruleResponseSchema),
     mutedShips: z.array(z.object({ mmsi: mmsiSchema, name: z.string().nullable() })),
     alertedWakes: z
       .array(z.object({ spotId: spotIdSchema, predictionId: z.uuid() }))
       .describe('The wakes that an alert announced in the last two days'),
+    installationSpotIds: z.array(spotIdSchema).describe('The rules that the installation owns, not the user'),
+    installationMmsis: z.array(mmsiSchema).describe('The muted ships that the installation owns'),
   })
   .meta({ id: 'Alerts' });
 export type AlertsResponse = z.infer<typeof alertsResponseSchema>;

@@ -1,5 +1,7 @@
+import { countBy } from 'es-toolkit';
+import { Expo } from 'expo-server-sdk';
 import type { Request, RequestHandler } from 'express';
-import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createExpoPushSender, ExpoPushSender } from './expo-push-sender.js';
 import type { PushMessage } from './push-sender.js';
 
@@ -34,9 +36,12 @@ function getRequests() {
   return gateway.handleRequest.mock.calls.map(([request]) => request);
 }
 
-const sender = new ExpoPushSender('secret');
+let sender: ExpoPushSender;
 
-beforeEach(() => void gateway.handleRequest.mockReset().mockImplementation(acceptMessages));
+beforeEach(() => {
+  sender = new ExpoPushSender('secret');
+  gateway.handleRequest.mockReset().mockImplementation(acceptMessages);
+});
 
 afterAll(() => gateway.server.close().closeAllConnections());
 
@@ -55,6 +60,30 @@ describe('ExpoPushSender', () => {
     expect(getRequests()[0]?.body).toMatchObject([
       { to: 'ExponentPushToken[a]', ttl: 1200, channelId: 'wakeAlert', categoryId: 'wakeAlert' },
     ]);
+  });
+
+  it('marks a message as time-sensitive', async () => {
+    await sender.sendMessages([createMessage()]);
+    expect(getRequests()[0]?.body).toMatchObject([{ interruptionLevel: 'time-sensitive' }]);
+  });
+
+  it('sends at most 600 messages a second', async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const startMs = Date.now();
+    const elapsedTimesMs: number[] = [];
+    const post = vi
+      .spyOn(Expo.prototype, 'sendPushNotificationsAsync')
+      .mockImplementation(async (messages) => {
+        elapsedTimesMs.push(...messages.map(() => Date.now() - startMs));
+        return [];
+      });
+    onTestFinished(() => post.mockRestore());
+
+    void sender.sendMessages(Array.from({ length: 1500 }, () => createMessage()));
+    await vi.runAllTimersAsync();
+
+    expect(countBy(elapsedTimesMs, (elapsedMs) => elapsedMs)).toEqual({ 0: 600, 1000: 600, 2000: 300 });
   });
 
   it('sends at most 100 messages a request', async () => {

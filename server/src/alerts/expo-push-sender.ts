@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage, type ExpoPushTicket } from 'expo-server-sdk';
+import pThrottle from 'p-throttle';
 import { Agent } from 'undici';
 import { z } from 'zod';
 import { getErrorMessage } from '../common/errors.js';
@@ -14,11 +15,13 @@ import {
 } from './push-sender.js';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** Expo's rate limit for one project. */
+const MAX_PUSHES_PER_SECOND = 600;
 
 /** The app creates an Android channel and an action category with this id. */
 const WAKE_ALERT_ID = 'wakeAlert';
 
-/** Expo refuses a whole request that mixes the tokens of several projects, and lists the tokens of each. */
+/** Expo rejects a whole request that mixes the tokens of several projects, and lists the tokens of each. */
 const mixedProjectsErrorSchema = z.object({
   code: z.literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
   details: z.record(z.string(), z.array(z.string())),
@@ -26,6 +29,12 @@ const mixedProjectsErrorSchema = z.object({
 
 export class ExpoPushSender extends PushSender {
   private readonly client: Expo;
+  private readonly postMessages = pThrottle({
+    limit: MAX_PUSHES_PER_SECOND,
+    interval: SECOND_MS,
+    strict: true,
+    weight: (messages: PushMessage[]) => messages.length,
+  })((messages: PushMessage[]) => this.client.sendPushNotificationsAsync(messages.map(toExpoMessage)));
 
   constructor(accessToken: string, timeoutMs = REQUEST_TIMEOUT_MS) {
     super();
@@ -56,7 +65,7 @@ export class ExpoPushSender extends PushSender {
 
   private async sendChunk(messages: PushMessage[]): Promise<PushTicket[]> {
     try {
-      return (await this.client.sendPushNotificationsAsync(messages.map(toExpoMessage))).map(toTicket);
+      return (await this.postMessages(messages)).map(toTicket);
     } catch (error) {
       const [projectTokens = []] = Object.values(
         mixedProjectsErrorSchema.safeParse(error).data?.details ?? {},
@@ -97,6 +106,8 @@ function toExpoMessage({ token, title, body, data, timeToLiveS }: PushMessage): 
     ttl: timeToLiveS,
     sound: 'default',
     priority: 'high',
+    // An iOS Focus delays every other level until the Focus ends.
+    interruptionLevel: 'time-sensitive',
     channelId: WAKE_ALERT_ID,
     categoryId: WAKE_ALERT_ID,
   };

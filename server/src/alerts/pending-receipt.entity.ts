@@ -13,4 +13,8 @@ export class PendingReceipt {
   @Index()
   @Column({ name: 'sent_at', type: 'timestamptz' })
   sentAt!: Date;
+
+  /** From the decision to `sentAt`. */
+  @Column({ name: 'delay_s', type: 'real', default: 0 })
+  delayS!: number;
 }

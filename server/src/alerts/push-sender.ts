@@ -15,10 +15,10 @@ export type PushFailure =
   /** The gateway is unreachable or overloaded. */
   | { status: 'unavailable'; reason: string };
 
-/** The gateway's answer to one message. */
+/** The gateway's response to one message. */
 export type PushTicket = { status: 'accepted'; receiptId: string } | PushFailure;
 
-/** The later answer of Apple's or Google's service to an accepted message. */
+/** The later response of Apple's or Google's service to an accepted message. */
 export type PushReceipt = { status: 'delivered' } | PushFailure;
 
 export abstract class PushSender {

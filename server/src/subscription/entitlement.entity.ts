@@ -28,7 +28,7 @@ export class Entitlement {
   @Column({ type: 'text', nullable: true })
   receipt!: string | null;
 
-  /** When to ask the store about the receipt again. */
+  /** When to verify the receipt with the store again. */
   @Index()
   @Column({ name: 'verify_at', type: 'timestamptz', nullable: true })
   verifyAt!: Date | null;

@@ -5,8 +5,8 @@ import { User } from '../accounts/user.entity.js';
 import { type Clock, SystemClock } from '../common/clock.js';
 import { DAY_MS } from '../common/units.js';
 import { runWithDataSource } from '../database/run-with-data-source.js';
-import { Entitlement } from './entitlement.entity.js';
 import { type Plan, PLANS } from './plans.js';
+import { SubscriptionRepository } from './subscription.repository.js';
 import { SubscriptionService } from './subscription.service.js';
 
 const DEFAULT_DAY_COUNT = 31;
@@ -42,7 +42,7 @@ export async function applyGrant(
   });
   if (!user) throw new Error(`No account has the handle "${handle}"`);
 
-  const subscriptions = new SubscriptionService(dataSource.getRepository(Entitlement), clock);
+  const subscriptions = new SubscriptionService(new SubscriptionRepository(dataSource.manager), clock);
   if (plan === 'none') {
     await subscriptions.revokeGrant(user.id);
     return `${user.handle} has no granted plan`;

@@ -31,7 +31,7 @@ class PlanGuard implements CanActivate {
 }
 
 /**
- * Answers 402 unless the caller has a plan, or had one in the last `graceMs`. The route's module must import
+ * Responds with 402 unless the caller has a plan, or had one in the last `graceMs`. The route's module must import
  * `SubscriptionModule`.
  */
 export function RequirePlan({ graceMs }: { graceMs: number }): MethodDecorator {

@@ -7,6 +7,6 @@ export interface Purchase {
 }
 
 export abstract class ReceiptVerifier {
-  /** Asks the store about a receipt. Resolves with null if it is not genuine; rejects if the store is unreachable. */
+  /** Queries the store. Resolves with null if it is not genuine; rejects if the store is unreachable. */
   abstract verifyReceipt(receipt: string): Promise<Purchase | null>;
 }

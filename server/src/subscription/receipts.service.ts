@@ -1,13 +1,14 @@
 import { Inject, Injectable, Logger, ServiceUnavailableException } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { LessThanOrEqual, Repository } from 'typeorm';
+import type { Principal } from '../accounts/principal.js';
 import { Clock } from '../common/clock.js';
 import { getErrorMessage } from '../common/errors.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/units.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { Job } from '../scheduler/job.decorator.js';
-import { Entitlement } from './entitlement.entity.js';
 import { ReceiptVerifier } from './receipt-verifier.js';
+import { SubscriptionRepository } from './subscription.repository.js';
+import type { EntitlementResponse } from './subscription.schemas.js';
+import { SubscriptionService } from './subscription.service.js';
 
 const STORE_UNAVAILABLE_MESSAGE = "Purchases can't be confirmed right now";
 const RENEWAL_BATCH_SIZE = 500;
@@ -22,12 +23,13 @@ export class ReceiptsService {
   private readonly logger = new Logger(ReceiptsService.name);
 
   constructor(
-    @InjectRepository(Entitlement) private readonly entitlements: Repository<Entitlement>,
+    private readonly repository: SubscriptionRepository,
+    private readonly subscriptions: SubscriptionService,
     @Inject(ReceiptVerifier) private readonly verifier: ReceiptVerifier | null,
     private readonly clock: Clock,
   ) {}
 
-  async redeemReceipt(installationId: string, receipt: string): Promise<void> {
+  async redeemReceipt(principal: Principal, receipt: string): Promise<EntitlementResponse> {
     if (!this.verifier) throw new ServiceUnavailableException(STORE_UNAVAILABLE_MESSAGE);
     const purchase = await this.verifier.verifyReceipt(receipt).catch((error: unknown) => {
       this.logger.warn(`Receipt verification failed: ${getErrorMessage(error)}`);
@@ -35,13 +37,10 @@ export class ReceiptsService {
     });
     if (!purchase) throw new FieldErrorException({ receipt: 'The store does not recognize this purchase' });
 
-    // Restoring an old receipt must not replace a newer purchase.
-    await this.entitlements.query(
-      `INSERT INTO entitlements (installation_id, receipt, plan, expires_at, verify_at) VALUES ($1, $2, $3, $4, $5)
-       ON CONFLICT (installation_id) DO UPDATE SET receipt = $2, plan = $3, expires_at = $4, verify_at = $5
-       WHERE entitlements.receipt = $2 OR entitlements.expires_at <= $4`,
-      [installationId, receipt, purchase.plan, purchase.expiresAt, this.getVerifyAt(purchase.expiresAt)],
-    );
+    const { installationId } = principal;
+    const verifyAt = this.getVerifyAt(purchase.expiresAt);
+    await this.repository.saveReceipt({ ...purchase, installationId, receipt, verifyAt });
+    return this.subscriptions.getEntitlement(principal);
   }
 
   /** An unreachable store ends the run and leaves every entitlement as it is. */
@@ -50,17 +49,14 @@ export class ReceiptsService {
     const { verifier } = this;
     if (!verifier) return;
     const now = new Date(this.clock.getTimeMs());
-    const dueEntitlements = await this.entitlements.find({
-      where: { verifyAt: LessThanOrEqual(now) },
-      order: { verifyAt: 'ASC' },
-      take: RENEWAL_BATCH_SIZE,
-    });
+    const dueEntitlements = await this.repository.findDueEntitlements(now, RENEWAL_BATCH_SIZE);
     for (const { id, receipt, expiresAt } of dueEntitlements) {
       signal.throwIfAborted();
       if (receipt === null) continue;
       const purchase = await verifier.verifyReceipt(receipt);
-      await this.entitlements.update(
-        { id, receipt },
+      await this.repository.updateEntitlement(
+        id,
+        receipt,
         purchase
           ? { ...purchase, verifyAt: this.getVerifyAt(purchase.expiresAt) }
           : { expiresAt: expiresAt < now ? expiresAt : now, verifyAt: null },

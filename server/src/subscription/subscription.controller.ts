@@ -27,11 +27,10 @@ export class SubscriptionController {
   @Post('receipts')
   @RateLimit({ perHour: 200 })
   @ResponseSchema(entitlementSchema)
-  async redeemReceipt(
+  redeemReceipt(
     @CurrentPrincipal() principal: Principal,
     @Body({ schema: receiptSchema }) { receipt }: ReceiptRequest,
   ): Promise<EntitlementResponse> {
-    await this.receipts.redeemReceipt(principal.installationId, receipt);
-    return this.subscriptions.getEntitlement(principal);
+    return this.receipts.redeemReceipt(principal, receipt);
   }
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import PgBoss from 'pg-boss';
 import type { ShipRequest } from '../../dev/feed/injected-ship.js';
 import { FakePushSender } from '../../dev/push/fake-push-sender.js';
 import type { AlertsResponse, RuleRequest } from '../../src/alerts/alerts.schemas.js';
@@ -29,6 +30,20 @@ export function putRule(server: TestServer, caller: Caller, spot: SpotInput, ove
       timeZone: 'America/Los_Angeles',
       ...overrides,
     });
+}
+
+export function patchRule(server: TestServer, caller: Caller, spotId: string, changes: object) {
+  return server.http.patch(`/alerts/rules/${spotId}`).set(caller.headers).send(changes);
+}
+
+export function deleteRule(server: TestServer, caller: Caller, spotId: string) {
+  return server.http.delete(`/alerts/rules/${spotId}`).set(caller.headers);
+}
+
+/** pg-boss expires a fetched job by the database's clock, which tests do not control. */
+export async function expirePushJobs({ app, dataSource }: TestServer) {
+  await dataSource.query(`UPDATE pgboss.job SET started_on = started_on - interval '1 minute'`);
+  await app.get(PgBoss).maintain();
 }
 
 export async function addRule(

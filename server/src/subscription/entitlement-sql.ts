@@ -12,3 +12,16 @@ export function createOwnedBySql(table: string, { userId, installationId }: Owne
   return `(${table}.user_id = ${userId} OR ${table}.installation_id = ANY(
     ARRAY(SELECT id FROM installations WHERE user_id = ${userId} OR id = ${installationId})))`;
 }
+
+/**
+ * When a row of `entitlements` stops counting. `verify_at` stays at or before `expires_at` until the store has
+ * responded at the end of the period. Until then the plan may have renewed, so it is kept, for up to 16 days.
+ */
+export const ENTITLEMENT_END_SQL = `CASE WHEN verify_at <= expires_at
+  THEN expires_at + interval '16 days' ELSE expires_at END`;
+
+/** Returns a condition that is true while the owner has an active plan at the time `nowSql`. */
+export function createHasPlanSql(owner: OwnerSql, nowSql: string): string {
+  return `EXISTS (SELECT FROM entitlements
+    WHERE ${ENTITLEMENT_END_SQL} > ${nowSql} AND ${createOwnedBySql('entitlements', owner)})`;
+}
