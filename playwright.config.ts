@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { HEADLESS_EXPO_ENVIRONMENT } from './dev/expo-environment';
 import { findChromium } from './dev/find-chromium';
-import { API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import { PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import type { TestOptions } from './e2e/support/fixtures';
 
-export default defineConfig({
-  // The preview is bundled with one API address, so tests take turns on it.
-  workers: 1,
+export default defineConfig<TestOptions>({
+  fullyParallel: true,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
@@ -25,13 +26,20 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 420_000, use: { deviceScaleFactor: 2 } },
+    { name: 'large-text', testDir: 'e2e/screenshots', timeout: 420_000 },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 420_000,
+      use: { deviceScaleFactor: 2, shouldWriteScreenshots: true },
+    },
   ],
   webServer: {
-    command: `npx expo start dev/browser --port ${PREVIEW_PORT}`,
+    // A development bundle has React's warnings, and reads the API address at run time.
+    command: `npx expo export --dev --no-minify --platform web && npx sirv dist --single --etag --quiet --port ${PREVIEW_PORT}`,
+    cwd: 'dev/browser',
     port: PREVIEW_PORT,
-    reuseExistingServer: !process.env.CI,
-    timeout: 180_000,
-    env: { ...HEADLESS_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
+    timeout: 900_000,
+    env: HEADLESS_EXPO_ENVIRONMENT,
   },
 });

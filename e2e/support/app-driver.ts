@@ -39,7 +39,10 @@ export class AppDriver {
   readonly consoleProblems: string[] = [];
   private readonly pendingRequests = new Set<Request>();
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    private readonly shouldWriteScreenshots: boolean,
+  ) {
     page.on('request', (request) => this.pendingRequests.add(request));
     page.on('requestfinished', (request) => this.pendingRequests.delete(request));
     page.on('requestfailed', (request) => this.pendingRequests.delete(request));
@@ -127,9 +130,12 @@ export class AppDriver {
   /** Writes screenshots/NAME.png, and NAME-VARIANT.png for each of `variants`. Clipped large text fails the test. */
   async saveScreenshot(name: string, variants: (keyof typeof SCREENSHOT_VARIANTS)[] = []) {
     const originalViewport = this.page.viewportSize()!;
-    await this.captureViewport(name);
-    if (variants.length === 0) return;
-    for (const variant of variants) {
+    if (this.shouldWriteScreenshots) await this.captureViewport(name);
+    const selectedVariants = variants.filter(
+      (variant) => this.shouldWriteScreenshots || SCREENSHOT_VARIANTS[variant].fontScale > 1,
+    );
+    if (selectedVariants.length === 0) return;
+    for (const variant of selectedVariants) {
       const { viewport, fontScale } = SCREENSHOT_VARIANTS[variant];
       await this.page.setViewportSize(viewport ?? originalViewport);
       await this.setFontScale(fontScale);
@@ -146,7 +152,7 @@ export class AppDriver {
       await this.page.waitForTimeout(ANIMATION_DURATION_MS);
       if (isIdle && this.pendingRequests.size === 0) break;
     }
-    await this.page.screenshot({ path: `screenshots/${name}.png` });
+    if (this.shouldWriteScreenshots) await this.page.screenshot({ path: `screenshots/${name}.png` });
     expect.soft(await this.page.evaluate(findClippedText), `Clipped text in ${name}.png`).toEqual([]);
   }
 }

@@ -1,20 +1,23 @@
 import { once } from 'node:events';
 import { test as base, expect } from '@playwright/test';
 import { spawnDevServer } from '../../dev/server-process';
-import { API_PORT, PREVIEW_URL } from './addresses';
+import { API_PORT, API_URL, PREVIEW_URL } from './addresses';
 import { AppDriver } from './app-driver';
 
-interface Options {
+export interface TestOptions {
   /** Starts the sample fleet, ferry timetable and test logins. */
   hasSampleData: boolean;
   startTime: string;
+  /** Without it, `saveScreenshot` only checks the large-text variants for clipped text. */
+  shouldWriteScreenshots: boolean;
 }
 
 /** Gives each test its own server and empty database, and fails it on any console error or warning of the app. */
-export const test = base.extend<Options & { app: AppDriver }>({
+export const test = base.extend<TestOptions & { app: AppDriver }>({
   hasSampleData: [false, { option: true }],
   startTime: ['2027-01-10T22:02:00Z', { option: true }],
-  async app({ page, hasSampleData, startTime }, use) {
+  shouldWriteScreenshots: [false, { option: true }],
+  async app({ page, hasSampleData, startTime, shouldWriteScreenshots }, use) {
     const server = spawnDevServer({
       PORT: String(API_PORT),
       DEV_PREVIEW_ORIGIN: PREVIEW_URL,
@@ -26,7 +29,12 @@ export const test = base.extend<Options & { app: AppDriver }>({
     if ((await server.summary) === null)
       throw new Error('The dev server did not start. Its message is above.');
 
-    const app = new AppDriver(page);
+    await page.addInitScript((env) => Object.assign(globalThis, { process: { env } }), {
+      EXPO_PUBLIC_API_URL: API_URL,
+    });
+    // The development bundle reports an error unless its hot reload sockets open.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    const app = new AppDriver(page, shouldWriteScreenshots);
     await use(app);
 
     const consoleProblems = [...app.consoleProblems];
