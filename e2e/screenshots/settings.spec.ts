@@ -56,7 +56,7 @@ test('settings, signed in', async ({ app, page }) => {
 test('feedback and uploads', async ({ app, page }) => {
   await app.setOffline(true);
   const refusedUpload = {
-    id: 'refused',
+    id: 'rejected',
     kind: 'rating',
     ownerId: null,
     key: null,

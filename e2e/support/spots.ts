@@ -9,6 +9,8 @@ export function createSpot(name: string, lat: number, lon: number, overrides: Pa
     lon,
     source: 'search',
     correction: 1,
+    arrivalOffsetMinutes: 0,
+    travelMinutes: null,
     tideStationId: null,
     filters: DEFAULT_FILTERS,
     ...overrides,

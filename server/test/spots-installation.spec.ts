@@ -1,7 +1,14 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { SpotsService } from '../src/spots/spots.service.js';
-import { addSpot, createInstallation, createSpotInput, signIn, signUp } from './support/accounts.js';
+import {
+  addSpot,
+  createInstallation,
+  createSpotInput,
+  signIn,
+  signUp,
+  syncSpots,
+} from './support/accounts.js';
 import { startTestServer } from './support/test-server.js';
 
 const createSpotInputs = (count: number) => range(count).map(() => createSpotInput());
@@ -54,7 +61,18 @@ describe('spots of a signed-out installation', () => {
     });
   });
 
-  it('refuses a thirteenth spot', async () => {
+  it("gives its row to the account's spot at the same position", async () => {
+    const { server, installation, service, spot, row } = await startWithInstallationSpot();
+    const otherDevice = await signUp(server);
+    const keptSpot = await addSpot(server, otherDevice);
+    const user = await signIn(server, { handle: otherDevice.handle, installation });
+
+    await syncSpots(server, user, { spots: [spot], mergeableIds: [spot.id] });
+
+    expect((await service.getOwnedSpot(otherDevice, keptSpot.id)).id).toBe(row.id);
+  });
+
+  it('rejects a thirteenth spot', async () => {
     const { installation, service } = await startWithInstallationSpot();
     await Promise.all(createSpotInputs(11).map((spot) => service.saveSpot(installation, spot)));
 

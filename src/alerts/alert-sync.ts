@@ -1,8 +1,8 @@
 import { isEqual, omit } from 'es-toolkit';
 import { subscribe } from 'valtio';
 import { deepClone } from 'valtio/utils';
-import { requestApi, type Schemas } from '@/api/client';
 import { getUserId } from '@/api/auth-state';
+import { requestApi, type Schemas } from '@/api/client';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { findSpot, spotsState } from '@/spots/hooks/useSpots';
 import { getDeviceTimeZone } from '@/time/time-zones';
@@ -12,7 +12,7 @@ import { alertsState, storeRule } from './alerts-state';
 /** Replaces the device's rules and muted ships with the server's, unless the device has changes that it lacks. */
 export async function refreshAlerts(signal: AbortSignal): Promise<Schemas['Alerts']> {
   const changeCount = getChangeCount();
-  const hasWaitingChange = getUploads(alertsUpload).some(({ refusal }) => !refusal);
+  const hasWaitingChange = getUploads(alertsUpload).some(({ rejection }) => !rejection);
   const alerts = await requestApi('get', '/alerts', { signal });
   if (!hasWaitingChange && changeCount === getChangeCount()) applyAlerts(alerts);
   return alerts;

@@ -3,8 +3,8 @@ import { isAxiosError } from 'axios';
 const NOT_FOUND_STATUS = 404;
 const MIN_SERVER_ERROR_STATUS = 500;
 
-/** `unreachable` is no answer or a timeout, `refused` a 4xx and `failed` a 5xx. */
-export type ApiErrorKind = 'unreachable' | 'refused' | 'failed';
+/** `unreachable` is no response or a timeout, `rejected` a 4xx and `failed` a 5xx. */
+export type ApiErrorKind = 'unreachable' | 'rejected' | 'failed';
 
 /** A failed API call. `message` is fit to show. */
 export class ApiError extends Error {
@@ -33,7 +33,7 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError('failed', 'Wakefront is having trouble. Try again in a moment.', status);
   }
   return new ApiError(
-    'refused',
+    'rejected',
     data?.message ?? 'Wakefront could not accept that.',
     status,
     data?.fieldErrors,

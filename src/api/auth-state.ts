@@ -21,7 +21,7 @@ interface AuthState {
   isRevoked: boolean;
 }
 
-/** Mirrors the secure store, which holds the user together with the token so that the two cannot disagree. */
+/** Mirrors the secure store, which contains the user together with the token so that the two cannot disagree. */
 export const authState = proxy<AuthState>({ session: null, installationToken: null, isRevoked: false });
 
 let tokenStorage: TokenStorage | undefined;

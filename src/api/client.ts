@@ -1,3 +1,4 @@
+import { logFailure } from '@/storage/failure-log';
 import { toApiError } from './api-error';
 import { sendRequest, type TokenKind } from './http-client';
 import type { components, paths } from './schema';
@@ -48,7 +49,9 @@ export async function requestApi<M extends Method, Path extends PathWith<M>>(
     const url = fillPathParameters(route, path ?? {});
     return await sendRequest({ method, url, params: query, data: body, signal }, tokenKind);
   } catch (error) {
-    throw toApiError(error);
+    const apiError = toApiError(error);
+    if (apiError.kind === 'failed') logFailure(`${method.toUpperCase()} ${route}`, error);
+    throw apiError;
   }
 }
 

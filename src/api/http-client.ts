@@ -60,7 +60,7 @@ async function createInstallationToken(): Promise<string> {
   return token;
 }
 
-/** A wrong password and a route that needs an account also answer 401, but name no `authorization` field. */
+/** A wrong password and a route that needs an account also return 401, but name no `authorization` field. */
 function isTokenError(error: unknown): boolean {
   const { status, fieldErrors } = toApiError(error);
   return status === 401 && 'authorization' in fieldErrors;

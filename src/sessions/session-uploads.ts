@@ -16,7 +16,7 @@ export const sessionUpload = registerUploadKind<DeviceSession>({
   async send({ id, chunkCount }, { ownerId, signal }) {
     const batches = chunk(await readTrack(id, chunkCount), BATCH_POINT_COUNT);
     if (batches.length === 0)
-      throw new ApiError('refused', 'The track of this session is no longer on this device.');
+      throw new ApiError('rejected', 'The track of this session is no longer on this device.');
 
     let storedBatchIndexes: number[] = [];
     for (const [batchIndex, batch] of batches.entries()) {

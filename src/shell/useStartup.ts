@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { loadAuthState } from '@/api/auth-state';
 import { connectQueriesToDevice, queryPersister } from '@/api/query-client';
 import { useServices } from '@/services/services';
+import { showSpotsOfSignedInUser } from '@/spots/sync/spot-owner';
 import { logFailure } from '@/storage/failure-log';
 import { loadStores } from '@/storage/persisted-store';
 import type { TokenStorage } from '@/storage/token-storage';
@@ -56,7 +57,9 @@ async function loadDeviceData(tokenStorage: TokenStorage): Promise<boolean> {
   const results = await Promise.allSettled([loadStores(), loadAuthState(tokenStorage)]);
   const failures = results.filter((result) => result.status === 'rejected');
   for (const { reason } of failures) logFailure('Read stored data', reason);
-  return failures.length === 0;
+  if (failures.length > 0) return false;
+  showSpotsOfSignedInUser();
+  return true;
 }
 
 /** The system font replaces one that fails to load. */

@@ -1,13 +1,28 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { boolean, type InferType, number, object, string } from 'yup';
 
 export const MAX_SPOT_COUNT = 12;
+/** In grapheme clusters, which is what a rider counts as characters. One emoji can take 15 UTF-16 code units. */
 export const MAX_SPOT_NAME_LENGTH = 40;
+const MAX_SPOT_NAME_CODE_UNIT_COUNT = 600;
+export const MAX_TRAVEL_MINUTES = 240;
+/** Two pins this close have the same forecast. The server merges them at sign-in. */
+export const SAME_POSITION_DISTANCE_M = 50;
 export const SPOT_LIMIT_MESSAGE = `Limit of ${MAX_SPOT_COUNT} spots; delete one first`;
 
 export const spotNameSchema = string()
   .trim()
   .required('Give this spot a name')
-  .max(MAX_SPOT_NAME_LENGTH, `Use ${MAX_SPOT_NAME_LENGTH} characters or fewer`);
+  .test(
+    'length',
+    `Use ${MAX_SPOT_NAME_LENGTH} characters or fewer`,
+    (name = '') =>
+      name.length <= MAX_SPOT_NAME_CODE_UNIT_COUNT && countGraphemes(name) <= MAX_SPOT_NAME_LENGTH,
+  );
+
+export function truncateSpotName(name: string): string {
+  return [...splitGraphemes(name)].slice(0, MAX_SPOT_NAME_LENGTH).join('');
+}
 
 const spotFiltersSchema = object({
   direction: string()
@@ -17,6 +32,7 @@ const spotFiltersSchema = object({
   minTideFt: number().nullable().defined(),
   maxTideFt: number().nullable().defined(),
   daylightOnly: boolean().required(),
+  minQuality: number().nullable().default(null),
 });
 
 export const spotSchema = object({
@@ -28,6 +44,10 @@ export const spotSchema = object({
     .oneOf(['search', 'pin', 'location'] as const)
     .required(),
   correction: number().positive().required(),
+  /** Added to each predicted arrival. The server learns it from ratings, like `correction`. */
+  arrivalOffsetMinutes: number().default(0),
+  /** The time that the rider needs to get there and get ready. */
+  travelMinutes: number().nullable().default(null),
   tideStationId: string().nullable().defined(),
   filters: spotFiltersSchema,
 });
@@ -42,4 +62,5 @@ export const DEFAULT_FILTERS: SpotFilters = {
   minTideFt: null,
   maxTideFt: null,
   daylightOnly: false,
+  minQuality: null,
 };

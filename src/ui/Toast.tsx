@@ -4,7 +4,7 @@ import { proxy, useSnapshot } from 'valtio';
 import { SECOND_MS } from '@/time/durations';
 import { Banner, type LabeledAction } from './Banner';
 
-const TOAST_DURATION_MS = 6 * SECOND_MS;
+export const TOAST_DURATION_MS = 6 * SECOND_MS;
 
 const toastState = proxy<{ toast: { message: string; action?: LabeledAction } | null }>({ toast: null });
 

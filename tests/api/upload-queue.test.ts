@@ -9,13 +9,14 @@ import {
   submitUpload,
 } from '@/api/uploads/upload-queue';
 import { sendUploads, startUploadRetries } from '@/api/uploads/upload-sender';
+import { readFailureLog } from '@/storage/failure-log';
 import { loadStores } from '@/storage/persisted-store';
 import { flushWrites } from '@/storage/storage-writer';
 import { KAI, NOA, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { fillStorage } from '../support/storage';
 
-const REFUSAL = new ErrorResponse(422, { message: 'Too late' });
+const REJECTION = new ErrorResponse(422, { message: 'Too late' });
 
 const postText = (text: string, signal: AbortSignal) =>
   requestApi('post', '/feedback', { body: { topic: 'general', text }, signal });
@@ -93,24 +94,24 @@ describe('the upload queue', () => {
     expect(await failFirstOfTwoUploads(new ErrorResponse(status))).toEqual([]);
   });
 
-  it.each([429, 500])('does not treat a %i as a refusal', async (status) => {
+  it.each([429, 500])('does not treat a %i as a rejection', async (status) => {
     await failFirstOfTwoUploads(new ErrorResponse(status));
 
-    expect(getUploads(noteUpload).map(({ refusal }) => refusal)).toEqual([null, null]);
+    expect(getUploads(noteUpload).map(({ rejection }) => rejection)).toEqual([null, null]);
   });
 
-  it('keeps a refused upload with its reason', async () => {
-    await failFirstOfTwoUploads(REFUSAL);
+  it('keeps a rejected upload with its reason', async () => {
+    await failFirstOfTwoUploads(REJECTION);
 
-    expect(getUploads(noteUpload)).toMatchObject([{ payload: { text: 'first' }, refusal: 'Too late' }]);
+    expect(getUploads(noteUpload)).toMatchObject([{ payload: { text: 'first' }, rejection: 'Too late' }]);
   });
 
-  it('sends the upload that follows a refused one', async () => {
-    expect(await failFirstOfTwoUploads(REFUSAL)).toEqual(['second']);
+  it('sends the upload that follows a rejected one', async () => {
+    expect(await failFirstOfTwoUploads(REJECTION)).toEqual(['second']);
   });
 
-  it('sends a refused upload again on request', async () => {
-    installServer(() => REFUSAL);
+  it('sends a rejected upload again on request', async () => {
+    installServer(() => REJECTION);
     const id = enqueueUpload(noteUpload, { text: 'note' });
     await sendUploads();
     const texts = installServer();
@@ -125,6 +126,30 @@ describe('the upload queue', () => {
     enqueueUpload(noteUpload, { text: 'new' }, { key: 'a' });
 
     expect(await deliverUploads()).toEqual(['new']);
+  });
+});
+
+describe('a handler that throws', () => {
+  const brokenUpload = registerUploadKind({
+    name: 'broken',
+    send: () => Promise.reject(new TypeError('bug')),
+  });
+
+  it('is logged', async () => {
+    enqueueUpload(brokenUpload, {});
+    await sendUploads();
+
+    expect((await readFailureLog()).at(-1)).toMatchObject({
+      operation: 'Upload broken',
+      message: 'TypeError: bug',
+    });
+  });
+
+  it('has its upload listed as rejected after three attempts', async () => {
+    enqueueUpload(brokenUpload, {});
+    for (let attempt = 0; attempt < 3; attempt++) await sendUploads();
+
+    expect(getUploads(brokenUpload)[0]?.rejection).toMatch('Something went wrong in the app');
   });
 });
 

@@ -193,7 +193,7 @@ describe('rating a wave', () => {
     expect(await screen.findByText('Saved to send later')).toBeOnTheScreen();
   });
 
-  it("shows the server's refusal", async () => {
+  it("shows the server's rejection", async () => {
     await signInTestUser();
     await openRating({ ratingResponse: new ErrorResponse(404, { message: 'This spot is no longer saved' }) });
 

@@ -1,132 +1,152 @@
 import { Injectable } from '@nestjs/common';
-import { sortBy } from 'es-toolkit';
-import { DataSource, type EntityManager, In } from 'typeorm';
-import { User } from '../accounts/user.entity.js';
-import { DeletedSpot } from './deleted-spot.entity.js';
-import { Spot } from './spot.entity.js';
+import { minBy, omit, sortBy } from 'es-toolkit';
+import type { EntityManager } from 'typeorm';
+import { getDistanceM } from '../common/geometry.js';
+import { mergeFilters } from './spot-filters.js';
+import { truncateToCodeUnits } from './spot-name.js';
+import type { Spot } from './spot.entity.js';
+import { SpotsRepository } from './spots.repository.js';
 import {
   MAX_SPOT_COUNT,
   type SpotChanges,
   type SpotInput,
   type SpotList,
   type SpotSyncResult,
+  type SpotUpdate,
 } from './spots.schemas.js';
+
+/** Two pins this close have the same forecast. */
+const SAME_POSITION_DISTANCE_M = 50;
 
 interface SignedInPrincipal {
   userId: string;
   installationId: string;
 }
 
-/** Serializes the transactions that change one user's spots, on every server. */
-export async function lockUserSpots(manager: EntityManager, userId: string): Promise<void> {
-  await manager.findOne(User, { where: { id: userId }, lock: { mode: 'for_no_key_update' } });
+/** One request's transaction. */
+interface SyncContext extends SignedInPrincipal {
+  repository: SpotsRepository;
 }
 
-/** Applies each device's changes in the order in which they arrive. Every change can be repeated. */
+/** Serializes the transactions that change one user's spots, on every server. */
+export function lockUserSpots(manager: EntityManager, userId: string): Promise<void> {
+  return new SpotsRepository(manager).lockOwner({ userId });
+}
+
+/** Applies each device's changes in the order in which they arrive. Every change is idempotent. */
 @Injectable()
 export class SpotSyncService {
-  constructor(private readonly dataSource: DataSource) {}
+  constructor(private readonly repository: SpotsRepository) {}
 
-  listSpots(userId: string): Promise<SpotList> {
-    return listSpots(this.dataSource.manager, userId);
+  async listSpots(userId: string): Promise<SpotList> {
+    return { spots: (await this.repository.listSpots({ userId })).map(toResponse) };
   }
 
-  applyChanges(principal: SignedInPrincipal, changes: SpotChanges): Promise<SpotSyncResult> {
-    const { userId, installationId } = principal;
-    const { spots = [], updates = [], deletedIds = [], orderedIds } = changes;
-    return this.dataSource.transaction(async (manager) => {
-      await lockUserSpots(manager, userId);
-
+  applyChanges({ userId, installationId }: SignedInPrincipal, changes: SpotChanges): Promise<SpotSyncResult> {
+    return this.repository.runWithOwnerLock({ userId }, async (repository) => {
+      const context = { repository, userId, installationId };
       // Deletions come first, so that one request can replace a spot in a full account.
-      await deleteSpots(manager, principal, deletedIds);
-      const overflowIds: string[] = [];
-      for (const spot of await filterUnsyncedSpots(manager, principal, spots)) {
-        if ((await addSpot(manager, principal, spot)) === 'overflow') overflowIds.push(spot.id);
-      }
-      for (const { id: clientId, ...fields } of updates) {
-        const owners = [
-          { userId, clientId },
-          { installationId, clientId },
-        ];
-        await manager.update(Spot, owners, { clientId, ...fields });
-      }
-      if (orderedIds) await reorderSpots(manager, userId, orderedIds);
+      await deleteSpots(context, changes.deletedIds ?? []);
+      await repository.deleteTombstones(userId, changes.restoredIds ?? []);
+      const outcome = await addSpots(context, changes);
+      for (const update of changes.updates ?? []) await updateSpot(context, update);
+      if (changes.orderedIds) await reorderSpots(context, changes.orderedIds);
 
-      return { ...(await listSpots(manager, userId)), overflowIds };
+      const spots = (await repository.listSpots({ userId })).map(toResponse);
+      if (!changes.supportsLongNames) for (const spot of spots) spot.name = truncateToCodeUnits(spot.name);
+      return { spots, ...outcome };
     });
   }
 }
 
-function findSpots(manager: EntityManager, userId: string): Promise<Spot[]> {
-  return manager.find(Spot, { where: { userId }, order: { order: 'ASC' } });
-}
-
-async function listSpots(manager: EntityManager, userId: string): Promise<SpotList> {
-  const spots = await findSpots(manager, userId);
-  return { spots: spots.map((spot, order) => ({ ...spot, id: spot.clientId, order })) };
+function toResponse(spot: Spot, order: number): SpotList['spots'][number] {
+  return { ...spot, id: spot.clientId, order };
 }
 
 async function deleteSpots(
-  manager: EntityManager,
-  { userId, installationId }: SignedInPrincipal,
-  clientIds: string[],
+  { repository, userId, installationId }: SyncContext,
+  ids: string[],
 ): Promise<void> {
-  if (clientIds.length === 0) return;
-  const tombstones = clientIds.map((clientId) => ({ userId, clientId }));
-  await manager.createQueryBuilder().insert().into(DeletedSpot).values(tombstones).orIgnore().execute();
-  await manager.delete(Spot, [
-    { userId, clientId: In(clientIds) },
-    { installationId, clientId: In(clientIds) },
-  ]);
+  await repository.insertTombstones(ids.map((clientId) => ({ userId, clientId, keptClientId: null })));
+  await repository.deleteSpots({ userId }, ids);
+  await repository.deleteSpots({ installationId }, ids);
 }
 
 /** A device offers all of its spots in every request, and usually the account has each of them already. */
-async function filterUnsyncedSpots(
-  manager: EntityManager,
-  { userId, installationId }: SignedInPrincipal,
-  spots: SpotInput[],
-): Promise<SpotInput[]> {
-  const rows = await manager.findBy(Spot, [{ userId }, { installationId }]);
-  return spots.filter(({ id }) => {
-    const copies = rows.filter(({ clientId }) => clientId === id);
-    return copies.length === 0 || copies.some((copy) => copy.installationId !== null);
-  });
+async function addSpots(
+  context: SyncContext,
+  { spots = [], mergeableIds = [] }: SpotChanges,
+): Promise<Omit<SpotSyncResult, 'spots'>> {
+  const { repository, userId, installationId } = context;
+  const offeredIds = spots.map(({ id }) => id);
+  const tombstones = await repository.listTombstones(userId, offeredIds);
+  const installationSpots = await repository.listSpots({ installationId });
+  let userSpots = await repository.listSpots({ userId });
+  const overflowIds: string[] = [];
+  const merges: SpotSyncResult['merges'] = [];
+
+  for (const input of spots) {
+    const tombstone = tombstones.find(({ clientId }) => clientId === input.id);
+    if (tombstone) {
+      await repository.deleteSpots({ installationId }, [input.id]);
+      if (tombstone.keptClientId) merges.push({ duplicateId: input.id, keptId: tombstone.keptClientId });
+      continue;
+    }
+
+    const installationSpot = installationSpots.find(({ clientId }) => clientId === input.id);
+    const storedSpot = userSpots.find(({ clientId }) => clientId === input.id);
+    if (storedSpot && !installationSpot) continue;
+
+    const userSpot = storedSpot ?? findSpotAtSamePosition(input, userSpots, mergeableIds);
+    if (!userSpot && userSpots.length >= MAX_SPOT_COUNT) {
+      overflowIds.push(input.id);
+      continue;
+    }
+    if (!userSpot) {
+      await repository.upsertSpot({ userId }, input, (userSpots.at(-1)?.order ?? -1) + 1);
+    } else if (!storedSpot) {
+      await repository.insertTombstones([{ userId, clientId: input.id, keptClientId: userSpot.clientId }]);
+      merges.push({ duplicateId: input.id, keptId: userSpot.clientId });
+    }
+    if (installationSpot) await moveIntoAccount(context, installationSpot);
+    userSpots = await repository.listSpots({ userId });
+  }
+  return { overflowIds, merges };
 }
 
-async function addSpot(
-  manager: EntityManager,
-  { userId, installationId }: SignedInPrincipal,
-  { id: clientId, ...fields }: SpotInput,
-): Promise<'stored' | 'deleted' | 'overflow'> {
-  if (await manager.existsBy(DeletedSpot, { userId, clientId })) {
-    await manager.delete(Spot, { installationId, clientId });
-    return 'deleted';
-  }
-
-  const userSpots = await findSpots(manager, userId);
-  const userSpot = userSpots.find((spot) => spot.clientId === clientId);
-  if (!userSpot && userSpots.length >= MAX_SPOT_COUNT) return 'overflow';
-
-  const row = userSpot ?? { ...fields, clientId, userId, order: (userSpots.at(-1)?.order ?? -1) + 1 };
-  const installationSpot = await manager.findOneBy(Spot, { installationId, clientId });
-  if (installationSpot) {
-    // The installation's row is the one kept, because the alert rule set while signed out refers to it.
-    if (userSpot) await manager.delete(Spot, userSpot.id);
-    await manager.update(Spot, installationSpot.id, {
-      ...row,
-      id: installationSpot.id,
-      installationId: null,
-    });
-  } else if (!userSpot) {
-    await manager.insert(Spot, row);
-  }
-  return 'stored';
+/** The mergeable spots of one device are not merged with each other, since the rider chose to save each. */
+function findSpotAtSamePosition(input: SpotInput, spots: Spot[], mergeableIds: string[]): Spot | undefined {
+  if (!mergeableIds.includes(input.id)) return undefined;
+  const candidates = spots.filter(
+    (spot) => !mergeableIds.includes(spot.clientId) && getDistanceM(spot, input) <= SAME_POSITION_DISTANCE_M,
+  );
+  return minBy(candidates, (spot) => getDistanceM(spot, input));
 }
 
-async function reorderSpots(manager: EntityManager, userId: string, orderedIds: string[]): Promise<void> {
+/** Keeps the installation's row with the account's values, because the alert rule set while signed out refers to it. */
+async function moveIntoAccount({ repository, userId }: SyncContext, installationSpot: Spot): Promise<void> {
+  const userSpot = await repository.findUserSpot(userId, installationSpot.clientId);
+  if (!userSpot) return;
+  await repository.deleteSpots({ userId }, [userSpot.clientId]);
+  await repository.updateSpot(installationSpot.id, omit(userSpot, ['id']));
+}
+
+async function updateSpot(
+  { repository, userId, installationId }: SyncContext,
+  { id, filters, ...fields }: SpotUpdate,
+): Promise<void> {
+  const spot =
+    (await repository.findUserSpot(userId, id)) ??
+    (await repository.findInstallationSpot(installationId, id));
+  // The edits of a merged duplicate must not replace the values of the spot that was kept.
+  if (spot?.clientId !== id) return;
+  await repository.updateSpot(spot.id, { ...fields, filters: mergeFilters(spot.filters, filters) });
+}
+
+async function reorderSpots({ repository, userId }: SyncContext, orderedIds: string[]): Promise<void> {
   const getRank = ({ clientId }: Spot): number =>
     orderedIds.includes(clientId) ? orderedIds.indexOf(clientId) : orderedIds.length;
-  for (const [order, spot] of sortBy(await findSpots(manager, userId), [getRank]).entries()) {
-    await manager.update(Spot, spot.id, { order });
+  for (const [order, spot] of sortBy(await repository.listSpots({ userId }), [getRank]).entries()) {
+    await repository.updateSpot(spot.id, { order });
   }
 }

@@ -14,7 +14,7 @@ export class Spot {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
-  /** The app's id. It is unique only per owner, because a device keeps its spots when the account changes. */
+  /** The app's id. It is unique only per owner, because an installation can have a copy of an account's spot. */
   @Column({ name: 'client_id', type: 'uuid' })
   clientId!: string;
 
@@ -46,6 +46,12 @@ export class Spot {
 
   @Column({ type: 'double precision' })
   correction!: number;
+
+  @Column({ name: 'arrival_offset_minutes', type: 'double precision', default: 0 })
+  arrivalOffsetMinutes!: number;
+
+  @Column({ name: 'travel_minutes', type: 'smallint', nullable: true })
+  travelMinutes!: number | null;
 
   @Column({ type: 'jsonb' })
   filters!: SpotFilters;

@@ -1,10 +1,8 @@
 import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { Not, Repository } from 'typeorm';
-import { Installation } from '../accounts/installation.entity.js';
 import type { Principal } from '../accounts/principal.js';
 import { SpotSyncService } from './spot-sync.service.js';
-import { Spot } from './spot.entity.js';
+import type { Spot } from './spot.entity.js';
+import { SpotsRepository } from './spots.repository.js';
 import { MAX_SPOT_COUNT, SPOT_LIMIT_MESSAGE, type SpotInput } from './spots.schemas.js';
 
 export const SPOT_NOT_FOUND_MESSAGE = 'This spot is no longer saved';
@@ -13,15 +11,15 @@ export const SPOT_NOT_FOUND_MESSAGE = 'This spot is no longer saved';
 @Injectable()
 export class SpotsService {
   constructor(
-    @InjectRepository(Spot) private readonly spots: Repository<Spot>,
+    private readonly repository: SpotsRepository,
     private readonly spotSync: SpotSyncService,
   ) {}
 
-  /** Answers 404 for a missing spot and for another caller's alike. */
+  /** Responds with 404 for a missing spot and for another caller's alike. */
   async getOwnedSpot({ userId, installationId }: Principal, clientId: string): Promise<Spot> {
     const spot =
-      (await this.spots.findOneBy({ installationId, clientId })) ??
-      (userId ? await this.spots.findOneBy({ userId, clientId }) : null);
+      (await this.repository.findInstallationSpot(installationId, clientId)) ??
+      (userId ? await this.repository.findUserSpot(userId, clientId) : null);
     if (!spot) throw new NotFoundException(SPOT_NOT_FOUND_MESSAGE);
     return spot;
   }
@@ -46,24 +44,14 @@ export class SpotsService {
 
   /** Deletes an installation's copy when its alerts go off. A user's spot stays. */
   async releaseInstallationSpot({ installationId }: Principal, clientId: string): Promise<void> {
-    await this.spots.delete({ installationId, clientId });
+    await this.repository.deleteSpots({ installationId }, [clientId]);
   }
 
-  private saveInstallationSpot(
-    installationId: string,
-    { id: clientId, ...fields }: SpotInput,
-  ): Promise<void> {
-    return this.spots.manager.transaction(async (manager) => {
-      await manager.findOne(Installation, {
-        where: { id: installationId },
-        lock: { mode: 'for_no_key_update' },
-      });
-      const otherSpotCount = await manager.countBy(Spot, { installationId, clientId: Not(clientId) });
+  private saveInstallationSpot(installationId: string, input: SpotInput): Promise<void> {
+    return this.repository.runWithOwnerLock({ installationId }, async (repository) => {
+      const otherSpotCount = await repository.countOtherSpots({ installationId }, input.id);
       if (otherSpotCount >= MAX_SPOT_COUNT) throw new ConflictException(SPOT_LIMIT_MESSAGE);
-      await manager.upsert(Spot, { ...fields, clientId, installationId, order: 0 }, [
-        'installationId',
-        'clientId',
-      ]);
+      await repository.upsertSpot({ installationId }, input, 0);
     });
   }
 }

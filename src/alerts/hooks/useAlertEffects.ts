@@ -18,7 +18,7 @@ export function useAlertEffects(): void {
   const userId = useAccount()?.id;
   const hasAnyRule = useHasAnyRule();
   const hasEverSubscribed = useSubscription().expiresAt !== null;
-  const hasWaitingChange = useUploadsOfKind(alertsUpload).some(({ refusal }) => !refusal);
+  const hasWaitingChange = useUploadsOfKind(alertsUpload).some(({ rejection }) => !rejection);
 
   usePushRegistration();
   useEffect(watchSpotChanges, []);

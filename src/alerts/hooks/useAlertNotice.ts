@@ -59,11 +59,11 @@ export function useAlertNotice(rule: AlertRule, forecastState: Forecast['state']
   const canSendPush = useCanSendPush();
   const pushStatus = usePushRegistration();
   const uploads = useUploadsOfKind(alertsUpload);
-  const refusal = uploads.find(({ key }) => key === getRuleUploadKey(rule.spotId))?.refusal;
+  const rejection = uploads.find(({ key }) => key === getRuleUploadKey(rule.spotId))?.rejection;
   const isOffline = forecastState === 'offline';
 
   if (!isSubscribed) return isLapsed ? NOTICES.lapsed : NOTICES.unsubscribed;
-  if (refusal) return { icon: 'warning', title: 'Your last change wasn’t saved', message: refusal };
+  if (rejection) return { icon: 'warning', title: 'Your last change wasn’t saved', message: rejection };
   if (rule.isEnabled && pushStatus === 'denied') {
     const action = { label: 'Open Settings', onPress: () => void dialogs.openAppSettings() };
     return { ...NOTICES.notificationsOff, action };
@@ -72,7 +72,7 @@ export function useAlertNotice(rule: AlertRule, forecastState: Forecast['state']
     const action = { label: 'Allow notifications', onPress: () => void requestPushPermission(push) };
     return { ...NOTICES.notificationsOff, action };
   }
-  if (isOffline && uploads.some((upload) => !upload.refusal)) return NOTICES.offline;
+  if (isOffline && uploads.some((upload) => !upload.rejection)) return NOTICES.offline;
   if (!rule.isEnabled) return null;
   if (!canSendPush) return NOTICES.noGateway;
   if (pushStatus === 'unavailable' && !isOffline) return NOTICES.unregistered;

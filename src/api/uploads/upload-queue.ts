@@ -3,11 +3,11 @@ import { deepClone } from 'valtio/utils';
 import { ApiError } from '@/api/api-error';
 import { getUserId } from '@/api/auth-state';
 import { flushWrites } from '@/storage/storage-writer';
-import { handlersByKind, heldUploadIds, sendUploads, type UploadContext } from './upload-sender';
+import { handlersByKind, sendUploads, type UploadContext } from './upload-sender';
 import {
   isAvailableTo,
   removeUploads,
-  setRefusal,
+  setRejection,
   type Upload,
   uploadsState,
   useUploads,
@@ -26,8 +26,8 @@ interface UploadOptions {
   label?: string;
   /** Replaces the same owner's earlier upload of this kind and key. */
   key?: string;
-  /** Keeps it unsent for this long, for an Undo button. A restart ends the hold. */
-  holdMs?: number;
+  /** The user under whose token it is sent, or null for whoever is signed in. Defaults to the current user. */
+  ownerId?: string | null;
 }
 
 /** Call it at the top level of a module that loads at startup. Uploads of an unregistered kind wait. */
@@ -40,14 +40,13 @@ export function registerUploadKind<Payload extends object>(kind: UploadKind<Payl
   return kind;
 }
 
-/** Stores a JSON payload under the current account and starts sending it. Returns the upload's id. */
+/** Stores a JSON payload and starts sending it. Returns the upload's id. */
 export function enqueueUpload<Payload extends object>(
   kind: UploadKind<Payload>,
   payload: Payload,
-  { label, key, holdMs }: UploadOptions = {},
+  { label, key, ownerId = getUserId() }: UploadOptions = {},
 ): string {
   const id = randomUUID();
-  const ownerId = getUserId();
   if (key)
     removeUploads((upload) => upload.kind === kind.name && upload.key === key && upload.ownerId === ownerId);
   uploadsState.uploads.push({
@@ -58,19 +57,15 @@ export function enqueueUpload<Payload extends object>(
     label: label ?? null,
     payload: deepClone(payload),
     createdAtMs: Date.now(),
-    refusal: null,
+    rejection: null,
   });
-  if (holdMs) {
-    heldUploadIds.add(id);
-    setTimeout(() => heldUploadIds.delete(id) && sendUploads(), holdMs);
-  }
   void sendUploads();
   return id;
 }
 
 /**
  * Enqueues a form's upload and waits for the first attempt. Rejects, leaving nothing queued, if the server
- * refuses it or if it is neither sent nor on the device, so that the form keeps what was typed.
+ * rejects it or if it is neither sent nor on the device, so that the form keeps what was typed.
  */
 export async function submitUpload<Payload extends object>(
   kind: UploadKind<Payload>,
@@ -82,15 +77,15 @@ export async function submitUpload<Payload extends object>(
   const isStored = await flushWrites();
   const upload = uploadsState.uploads.find((candidate) => candidate.id === id);
   if (!upload) return 'sent';
-  if (isStored && !upload.refusal) return 'waiting';
+  if (isStored && !upload.rejection) return 'waiting';
   discardUpload(id);
   throw new ApiError(
-    'refused',
-    upload.refusal ?? 'Not saved: storage is full. Free up some space and try again.',
+    'rejected',
+    upload.rejection ?? 'Not saved: storage is full. Free up some space and try again.',
   );
 }
 
-/** Returns the current account's unsent uploads of a kind, refused ones included, oldest first. */
+/** Returns the current account's unsent uploads of a kind, rejected ones included, oldest first. */
 export function getUploads<Payload>(kind: UploadKind<Payload>): Upload<Payload>[] {
   return filterByKind(uploadsState.uploads, kind).filter((upload) => isAvailableTo(getUserId(), upload));
 }
@@ -103,16 +98,8 @@ export function discardUpload(id: string): void {
   removeUploads((upload) => upload.id === id);
 }
 
-/** Discards an upload whose hold has not ended. Returns false if it may have reached the server. */
-export function cancelHeldUpload(id: string): boolean {
-  if (!heldUploadIds.delete(id)) return false;
-  discardUpload(id);
-  void sendUploads();
-  return true;
-}
-
 export function retryUpload(id: string): Promise<void> {
-  setRefusal(id, null);
+  setRejection(id, null);
   return sendUploads();
 }
 

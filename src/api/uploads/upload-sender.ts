@@ -1,16 +1,21 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { proxy, subscribe, useSnapshot } from 'valtio';
 import { subscribeKey } from 'valtio/utils';
-import { type ApiError, toApiError } from '@/api/api-error';
-import { getUserId, authState } from '@/api/auth-state';
+import { ApiError, toApiError } from '@/api/api-error';
+import { authState, getUserId } from '@/api/auth-state';
+import { logFailure } from '@/storage/failure-log';
 import { flushWrites } from '@/storage/storage-writer';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
-import { isAvailableTo, removeUploads, setRefusal, type Upload, uploadsState } from './upload-store';
+import { isAvailableTo, removeUploads, setRejection, type Upload, uploadsState } from './upload-store';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** Signed out, request timeout and rate limit: the same upload can succeed later. */
 const RETRYABLE_STATUSES = [401, 408, 429];
+/** An exception can be a passing storage fault. One that repeats is a bug, which no retry fixes. */
+const MAX_EXCEPTION_COUNT = 3;
+const EXCEPTION_MESSAGE =
+  'Something went wrong in the app. This is kept, so you can try again after an update.';
 
 export interface UploadContext {
   id: string;
@@ -20,14 +25,13 @@ export interface UploadContext {
 }
 
 export interface UploadHandler {
-  /** Uploads with the same ordering key are sent in order, and one that fails holds back the rest. */
+  /** Uploads with the same ordering key are sent in order, and one that fails blocks the rest. */
   orderingKey: string;
   send: (payload: unknown, context: UploadContext) => Promise<unknown>;
 }
 
 export const handlersByKind = new Map<string, UploadHandler>();
-/** Uploads that can still be undone. */
-export const heldUploadIds = new Set<string>();
+const exceptionCountByUploadId = new Map<string, number>();
 
 const senderState = proxy({ isSending: false, failureCount: 0 });
 let activeRun: Promise<void> | null = null;
@@ -37,7 +41,7 @@ export function useIsSendingUploads(): boolean {
   return useSnapshot(senderState).isSending;
 }
 
-/** Tries every waiting upload, one at a time. Resolves when each is sent, refused or left for a retry. */
+/** Tries every waiting upload, one at a time. Resolves when each is sent, rejected or left for a retry. */
 export function sendUploads(): Promise<void> {
   isRunRequested = true;
   activeRun ??= runWhileRequested();
@@ -87,8 +91,7 @@ async function sendEachUpload(): Promise<boolean> {
   for (const { id } of [...uploadsState.uploads]) {
     const upload = uploadsState.uploads.find((candidate) => candidate.id === id);
     const handler = upload && handlersByKind.get(upload.kind);
-    if (!upload || !handler || upload.refusal || !isAvailableTo(getUserId(), upload)) continue;
-    if (heldUploadIds.has(id)) blockedOrderingKeys.add(handler.orderingKey);
+    if (!upload || !handler || upload.rejection || !isAvailableTo(getUserId(), upload)) continue;
     if (blockedOrderingKeys.has(handler.orderingKey)) continue;
 
     const error = await sendUpload(upload, handler);
@@ -96,8 +99,9 @@ async function sendEachUpload(): Promise<boolean> {
       removeUploads((candidate) => candidate.id === id);
     } else if (error.kind === 'unreachable') {
       return true;
-    } else if (isFinalRefusal(error)) {
-      setRefusal(id, error.message);
+    } else if (isFinalRejection(error)) {
+      logFailure(`Upload ${upload.kind}`, `Rejected with status ${error.status}`);
+      setRejection(id, error.message);
     } else {
       blockedOrderingKeys.add(handler.orderingKey);
       hasFailure = true;
@@ -107,7 +111,7 @@ async function sendEachUpload(): Promise<boolean> {
 }
 
 async function sendUpload(
-  { id, ownerId, payload }: Upload,
+  { id, kind, ownerId, payload }: Upload,
   handler: UploadHandler,
 ): Promise<ApiError | null> {
   const userId = getUserId();
@@ -118,12 +122,18 @@ async function sendUpload(
     await handler.send(payload, { id, ownerId, signal: controller.signal });
     return null;
   } catch (error) {
-    return toApiError(error);
+    if (error instanceof ApiError) return error;
+    logFailure(`Upload ${kind}`, error);
+    const exceptionCount = (exceptionCountByUploadId.get(id) ?? 0) + 1;
+    exceptionCountByUploadId.set(id, exceptionCount);
+    return exceptionCount < MAX_EXCEPTION_COUNT
+      ? toApiError(error)
+      : new ApiError('rejected', EXCEPTION_MESSAGE);
   } finally {
     unsubscribe();
   }
 }
 
-function isFinalRefusal({ kind, status }: ApiError): boolean {
-  return kind === 'refused' && !RETRYABLE_STATUSES.some((retryableStatus) => retryableStatus === status);
+function isFinalRejection({ kind, status }: ApiError): boolean {
+  return kind === 'rejected' && !RETRYABLE_STATUSES.some((retryableStatus) => retryableStatus === status);
 }

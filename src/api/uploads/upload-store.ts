@@ -12,8 +12,8 @@ const uploadSchema = object({
   label: string().nullable().defined(),
   payload: mixed().required(),
   createdAtMs: number().required(),
-  /** The server's reason. A refused upload is not retried until the user asks. */
-  refusal: string().nullable().defined(),
+  /** The server's reason. A rejected upload is not retried until the user asks. */
+  rejection: string().nullable().defined(),
 });
 
 export type Upload<Payload = unknown> = Omit<InferType<typeof uploadSchema>, 'payload'> & {
@@ -23,7 +23,12 @@ export type Upload<Payload = unknown> = Omit<InferType<typeof uploadSchema>, 'pa
 /** Oldest first. */
 export const uploadsState = createPersistedStore<{ uploads: Upload[] }>({
   key: 'uploads',
-  version: 1,
+  version: 2,
+  migrations: {
+    1: ({ uploads }: { uploads: { refusal: string | null }[] }) => ({
+      uploads: uploads.map(({ refusal, ...upload }) => ({ ...upload, rejection: refusal })),
+    }),
+  },
   schema: object({ uploads: array(uploadSchema).required() }),
   initialState: { uploads: [] },
   hasBackup: true,
@@ -50,7 +55,7 @@ export function removeUploads(predicate: (upload: Upload) => boolean): void {
   uploadsState.uploads = uploadsState.uploads.filter((upload) => !predicate(upload));
 }
 
-export function setRefusal(id: string, refusal: string | null): void {
+export function setRejection(id: string, rejection: string | null): void {
   const upload = uploadsState.uploads.find((candidate) => candidate.id === id);
-  if (upload) upload.refusal = refusal;
+  if (upload) upload.rejection = rejection;
 }

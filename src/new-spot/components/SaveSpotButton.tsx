@@ -4,7 +4,7 @@ import type { DraftPin } from '@/new-spot/draft-pin';
 import { useServices } from '@/services/services';
 import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
 import { addSpot, useSpots } from '@/spots/hooks/useSpots';
-import { MAX_SPOT_COUNT, MAX_SPOT_NAME_LENGTH, SPOT_LIMIT_MESSAGE } from '@/spots/spot';
+import { MAX_SPOT_COUNT, SPOT_LIMIT_MESSAGE, truncateSpotName } from '@/spots/spot';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 
@@ -47,7 +47,7 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
       {step === 'naming' && (
         <SpotNameSheet
           title="Name this spot"
-          initialName={suggestedName.slice(0, MAX_SPOT_NAME_LENGTH)}
+          initialName={truncateSpotName(suggestedName)}
           onSubmit={saveSpot}
           onClose={() => setStep('previewing')}
         />

@@ -34,7 +34,7 @@ const ratingUpload = registerUploadKind<Schemas['RatingInput']>({
 /** Returns the signed-in user's ratings, including those that are waiting to upload. */
 export function useRatings(): Rating[] {
   const userId = useAccount()?.id ?? null;
-  const uploads = useUploadsOfKind(ratingUpload).filter((upload) => !upload.refusal);
+  const uploads = useUploadsOfKind(ratingUpload).filter((upload) => !upload.rejection);
   const { data = [] } = useQuery({
     queryKey: getQueryKey(userId),
     queryFn: userId

@@ -17,7 +17,7 @@ import { SummaryPage } from './SummaryPage';
 /** What the device knows of a session that has not uploaded. */
 export function DeviceSummary({ upload }: { upload: Upload<DeviceSession> }): ReactElement {
   const isSending = useIsSendingUploads();
-  const { payload: session, refusal } = upload;
+  const { payload: session, rejection } = upload;
   const { id, chunkCount } = session;
   const { data: lines = [] } = useQuery({
     queryKey: ['device-track', id, chunkCount],
@@ -30,13 +30,13 @@ export function DeviceSummary({ upload }: { upload: Upload<DeviceSession> }): Re
       <SummaryHeader session={session} />
       <ListGroup>
         <ListRow
-          icon={refusal ? 'warning' : 'upload'}
-          title={refusal ? 'Not uploaded' : 'Wakes will follow'}
-          subtitle={refusal ?? 'Saved on this device. The wakes you met appear once it uploads.'}
+          icon={rejection ? 'warning' : 'upload'}
+          title={rejection ? 'Not uploaded' : 'Wakes will follow'}
+          subtitle={rejection ?? 'Saved on this device. The wakes you met appear once it uploads.'}
         />
         <Button
           variant="plain"
-          label={refusal ? 'Try again' : 'Upload now'}
+          label={rejection ? 'Try again' : 'Upload now'}
           isLoading={isSending}
           onPress={() => retryUpload(upload.id)}
         />

@@ -50,12 +50,12 @@ export function OwnSessionList({ userId }: { userId: string }): ReactElement {
         <>
           <InterruptedRecordingCard />
           {totals && sessions.length > 0 && <LogTotals totals={totals} />}
-          {uploads.map(({ payload, refusal }) => (
+          {uploads.map(({ payload, rejection }) => (
             <SessionCard
               key={payload.id}
               session={payload}
               href={`/sessions/${payload.id}`}
-              status={<Text color="warning">{refusal ? 'Not uploaded' : 'Waiting to upload'}</Text>}
+              status={<Text color="warning">{rejection ? 'Not uploaded' : 'Waiting to upload'}</Text>}
             />
           ))}
         </>

@@ -28,7 +28,7 @@ export function WakeTickRow({ sessionId, wake, timeZone }: WakeTickRowProps): Re
   const { height: lengthUnit } = useUnits();
   const isSending = useIsSendingUploads();
   const waitingTick = useUploadsOfKind(tickUpload).find(
-    ({ payload, refusal }) => payload.wakeId === wake.id && !refusal,
+    ({ payload, rejection }) => payload.wakeId === wake.id && !rejection,
   );
   const rodeIt = waitingTick?.payload.rodeIt ?? wake.rodeIt;
   const verified = rodeIt && wake.verified;

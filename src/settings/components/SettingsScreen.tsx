@@ -19,8 +19,8 @@ import { useUnits } from '@/units/useUnits';
 import { setUsageEnabled, useIsUsageEnabled } from '@/usage/hooks/useUsage';
 
 function describeUploads(uploads: Upload[]): string {
-  const refusedCount = uploads.filter((upload) => upload.refusal).length;
-  if (refusedCount > 0) return `${refusedCount} refused`;
+  const rejectedCount = uploads.filter((upload) => upload.rejection).length;
+  if (rejectedCount > 0) return `${rejectedCount} refused`;
   return uploads.length > 0 ? `${uploads.length} waiting` : 'Up to date';
 }
 

@@ -10,13 +10,13 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { RefusedUploadCard } from './RefusedUploadCard';
+import { RejectedUploadCard } from './RejectedUploadCard';
 
 export function UploadsScreen(): ReactElement {
   const uploads = useListedUploads();
   const isSending = useIsSendingUploads();
   const nowMs = useNow(MINUTE_MS);
-  const [refusedUploads, waitingUploads] = partition(uploads, (upload) => upload.refusal !== null);
+  const [rejectedUploads, waitingUploads] = partition(uploads, (upload) => upload.rejection !== null);
 
   return (
     <Screen title="Uploads">
@@ -27,10 +27,10 @@ export function UploadsScreen(): ReactElement {
           message="What you save while offline waits here, then goes out by itself."
         />
       )}
-      {refusedUploads.length > 0 && (
+      {rejectedUploads.length > 0 && (
         <Section title="Refused">
-          {refusedUploads.map((upload) => (
-            <RefusedUploadCard key={upload.id} upload={upload} />
+          {rejectedUploads.map((upload) => (
+            <RejectedUploadCard key={upload.id} upload={upload} />
           ))}
         </Section>
       )}

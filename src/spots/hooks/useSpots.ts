@@ -1,17 +1,14 @@
-import { isEmptyObject, omit, partition } from 'es-toolkit';
+import { omit, partition } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useSnapshot } from 'valtio';
-import { cancelHeldUpload } from '@/api/uploads/upload-queue';
+import { getUserId } from '@/api/auth-state';
 import { DEFAULT_FILTERS, MAX_SPOT_COUNT, type NewSpot, type Spot } from '@/spots/spot';
+import { createSpotUpdate, type SpotEdit } from '@/spots/sync/spot-changes';
 import { enqueueSpotChanges } from '@/spots/sync/spot-sync';
-import { spotsState } from '@/spots/sync/spots-state';
-import { SECOND_MS } from '@/time/durations';
+import { listSpotsWithOverflow, spotsState } from '@/spots/sync/spots-state';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
 
 export { spotsState };
-
-/** Outlasts the toast that offers Undo. A deletion that reaches the server takes the spot's alert rule with it. */
-const UNDO_WINDOW_MS = 8 * SECOND_MS;
 
 export function useSpots(): readonly Spot[] {
   return useSnapshot(spotsState).spots;
@@ -42,47 +39,51 @@ export function addSpot(fields: NewSpot): Spot | null {
     ...fields,
     id: randomUUID(),
     correction: 1,
+    arrivalOffsetMinutes: 0,
+    travelMinutes: null,
     tideStationId: null,
     filters: { ...DEFAULT_FILTERS },
   };
   spotsState.spots.push(spot);
+  if (spotsState.ownerId && !getUserId()) spotsState.unownedIds.push(spot.id);
   selectSpot(spot.id);
   enqueueSpotChanges(`New spot ${spot.name}`, {});
   recordUsageEvent('spot_saved');
   return spot;
 }
 
+/** Sends only the fields that differ. The server computes `correction` and `arrivalOffsetMinutes` from ratings. */
 export function updateSpot(
   id: string,
-  changes: Partial<Pick<Spot, 'name' | 'correction' | 'tideStationId' | 'filters'>>,
+  changes: SpotEdit & Partial<Pick<Spot, 'correction' | 'arrivalOffsetMinutes'>>,
 ): void {
   const spot = findSpot(id);
   if (!spot) return;
-  Object.assign(spot, changes);
-  // The server computes the correction from ratings.
-  const update = omit(changes, ['correction']);
-  if (!isEmptyObject(update)) enqueueSpotChanges(`Changes to ${spot.name}`, { updates: [{ id, ...update }] });
+  const update = createSpotUpdate(spot, omit(changes, ['correction', 'arrivalOffsetMinutes']));
+  Object.assign(spot, changes, changes.filters && { filters: { ...spot.filters, ...changes.filters } });
+  if (update) enqueueSpotChanges(`Changes to ${spot.name}`, { updates: [update] });
 }
 
 export function moveSpot(fromIndex: number, toIndex: number): void {
   spotsState.spots.splice(toIndex, 0, ...spotsState.spots.splice(fromIndex, 1));
-  enqueueSpotOrder();
+  enqueueSpotChanges('Order of your spots', { orderedIds: getSpotIds() });
 }
 
-/** Deletes a spot. Returns the function that undoes it, which returns false at the limit. */
+/** Deletes a spot. Returns the function that restores it under the same id, which returns false at the limit. */
 export function deleteSpot(id: string): () => boolean {
   const index = spotsState.spots.findIndex((spot) => spot.id === id);
   const spot = spotsState.spots[index];
   if (!spot) return () => true;
+  const { ownerId } = spotsState;
   spotsState.spots.splice(index, 1);
-  const uploadId = enqueueSpotChanges(`Deleting ${spot.name}`, { deletedIds: [id] }, UNDO_WINDOW_MS);
+  enqueueSpotChanges(`Deleting ${spot.name}`, { deletedIds: [id] });
 
   return () => {
+    // The spot must not join an account that has signed in since.
+    if (spotsState.ownerId !== ownerId) return true;
     if (spotsState.spots.length >= MAX_SPOT_COUNT) return false;
-    // The server never accepts a deleted id again, so a late undo adds a copy.
-    const isIdUsable = uploadId === null || cancelHeldUpload(uploadId);
-    spotsState.spots.splice(index, 0, isIdUsable ? spot : { ...spot, id: randomUUID() });
-    enqueueSpotOrder();
+    spotsState.spots.splice(index, 0, spot);
+    enqueueSpotChanges(`Restoring ${spot.name}`, { restoredIds: [id], orderedIds: getSpotIds() });
     return true;
   };
 }
@@ -94,13 +95,13 @@ export function useOverflowSpots(): readonly Spot[] {
 
 /** Resolves an overflow: of the saved and the overflow spots, keeps `keptIds` and deletes the rest. */
 export function keepSpots(keptIds: string[]): void {
-  const [keptSpots, deletedSpots] = partition([...spotsState.spots, ...spotsState.overflowSpots], (spot) =>
+  const [keptSpots, deletedSpots] = partition(listSpotsWithOverflow(spotsState), (spot) =>
     keptIds.includes(spot.id),
   );
   Object.assign(spotsState, { spots: keptSpots, overflowSpots: [] });
   enqueueSpotChanges('Your choice of spots', { deletedIds: deletedSpots.map((spot) => spot.id) });
 }
 
-function enqueueSpotOrder(): void {
-  enqueueSpotChanges('Order of your spots', { orderedIds: spotsState.spots.map((spot) => spot.id) });
+function getSpotIds(): string[] {
+  return spotsState.spots.map((spot) => spot.id);
 }

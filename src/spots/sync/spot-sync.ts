@@ -1,56 +1,77 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEmptyObject, isEqual, omit } from 'es-toolkit';
 import { deepClone } from 'valtio/utils';
-import { requestApi, type Schemas } from '@/api/client';
 import { getUserId } from '@/api/auth-state';
+import { requestApi, type Schemas } from '@/api/client';
 import { enqueueUpload, getUploads, registerUploadKind } from '@/api/uploads/upload-queue';
 import type { UploadContext } from '@/api/uploads/upload-sender';
 import type { Upload } from '@/api/uploads/upload-store';
-import { spotsState, type SpotUpdate } from './spots-state';
-
-type SpotChanges = Omit<Schemas['SpotChanges'], 'spots'>;
+import { type Spot, spotSchema } from '@/spots/spot';
+import { combineSpotChanges } from './spot-changes';
+import { notifySpotMerge, showSpotsOfSignedInUser } from './spot-owner';
+import { listSpotsWithOverflow, type SpotChanges, spotsState } from './spots-state';
 
 export const spotsUpload = registerUploadKind<SpotChanges>({ name: 'spots', send: sendChanges });
 
-/** Queues a change that is already made on the device. Returns the upload's id, or null when signed out. */
-export function enqueueSpotChanges(label: string, changes: SpotChanges, holdMs?: number): string | null {
-  if (getUserId()) return enqueueUpload(spotsUpload, changes, { label, holdMs });
-  for (const update of changes.updates ?? []) recordSignedOutUpdate(update);
-  return null;
+/** Queues a change that is already made on the device. While signed out, it waits for the owner's sign-in. */
+export function enqueueSpotChanges(label: string, changes: SpotChanges): void {
+  if (getUserId()) {
+    enqueueUpload(spotsUpload, changes, { label });
+    return;
+  }
+  // Spots with no owner go after an account's own, whatever their order.
+  const keptChanges = spotsState.ownerId ? changes : omit(changes, ['orderedIds']);
+  if (isEmptyObject(keptChanges)) return;
+  spotsState.signedOutChanges = combineSpotChanges(deepClone(spotsState.signedOutChanges), keptChanges);
 }
 
 /** Merges the device's spots into the account and fetches the other devices' changes. */
 export function requestSpotSync(): void {
   if (!getUserId()) return;
-  const updates = spotsState.signedOutUpdates.splice(0);
-  if (updates.length > 0) enqueueUpload(spotsUpload, { updates }, { label: 'Changes to your spots' });
-  else if (getWaitingUploads().length === 0) enqueueUpload(spotsUpload, {}, { key: 'sync' });
+  const changes = deepClone(spotsState.signedOutChanges);
+  if (!isEmptyObject(changes)) {
+    enqueueUpload(spotsUpload, changes, { label: 'Changes to your spots' });
+    spotsState.signedOutChanges = {};
+  } else if (getWaitingUploads().length === 0) {
+    enqueueUpload(spotsUpload, {}, { key: 'sync' });
+  }
 }
 
-function recordSignedOutUpdate(update: SpotUpdate): void {
-  const { spots, signedOutUpdates } = spotsState;
-  const earlierUpdate = signedOutUpdates.find(({ id }) => id === update.id);
-  spotsState.signedOutUpdates = [
-    ...signedOutUpdates.filter(({ id }) => id !== update.id && spots.some((spot) => spot.id === id)),
-    { ...earlierUpdate, ...update },
-  ];
+/** Returns whether the device can have a spot that the signed-in account lacks. */
+export function hasUnsyncedSpots(): boolean {
+  return (
+    spotsState.overflowSpots.length > 0 ||
+    spotsState.mergeableIds.length > 0 ||
+    getUploads(spotsUpload).some(({ label }) => label !== null)
+  );
 }
 
 function getWaitingUploads(): Upload[] {
-  return getUploads(spotsUpload).filter((upload) => !upload.refusal);
+  return getUploads(spotsUpload).filter((upload) => !upload.rejection);
 }
 
 /**
- * Every request offers all of the device's spots, and the server adds those that it has never seen. A spot is
- * therefore missing from the answer only if it was deleted or did not fit.
+ * Every request offers all visible spots, and the server adds those that it has never seen. A spot is therefore
+ * missing from the response only if it was deleted, was merged or did not fit.
  */
 async function sendChanges(changes: SpotChanges, { id, signal }: UploadContext): Promise<void> {
-  const offeredSpots = deepClone([...spotsState.spots, ...spotsState.overflowSpots]);
-  const result = await requestApi('put', '/spots', { body: { ...changes, spots: offeredSpots }, signal });
+  showSpotsOfSignedInUser();
+  const spots = deepClone(listSpotsWithOverflow(spotsState));
+  const body = { ...changes, spots, mergeableIds: [...spotsState.mergeableIds], supportsLongNames: true };
+  const result = await requestApi('put', '/spots', { body, signal });
 
-  // The answer lacks the changes that are still waiting. The answer to the last of them has everything.
+  // The response lacks the changes that are still waiting. The response to the last of them has everything.
   if (signal.aborted || getWaitingUploads().some((upload) => upload.id !== id)) return;
+  applySyncResult(result, spots);
+}
 
-  const spots = result.spots.map((spot) => omit(spot, ['order']));
+function applySyncResult(result: Schemas['SpotSyncResult'], offeredSpots: Spot[]): void {
+  const { overflowIds, merges = [] } = result;
+  const spots = result.spots.map((spot) => spotSchema.cast(spot, { stripUnknown: true }));
   if (!isEqual(spots, deepClone(spotsState.spots))) spotsState.spots = spots;
-  spotsState.overflowSpots = offeredSpots.filter((spot) => result.overflowIds.includes(spot.id));
+  spotsState.overflowSpots = offeredSpots.filter((spot) => overflowIds.includes(spot.id));
+  spotsState.mergeableIds = spotsState.mergeableIds.filter((id) => overflowIds.includes(id));
+  for (const { duplicateId, keptId } of merges) {
+    if (spotsState.selectedSpotId === duplicateId) spotsState.selectedSpotId = keptId;
+    notifySpotMerge(duplicateId, keptId);
+  }
 }

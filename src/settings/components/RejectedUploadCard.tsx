@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
-export function RefusedUploadCard({ upload }: { upload: ListedUpload }): ReactElement {
+export function RejectedUploadCard({ upload }: { upload: ListedUpload }): ReactElement {
   const { dialogs } = useServices();
 
   async function confirmDiscard(): Promise<void> {
@@ -23,7 +23,7 @@ export function RefusedUploadCard({ upload }: { upload: ListedUpload }): ReactEl
   return (
     <Card>
       <Text variant="row">{upload.label}</Text>
-      <Text color="warning">{upload.refusal}</Text>
+      <Text color="warning">{upload.rejection}</Text>
       <View style={styles.buttons}>
         <Button isCompact variant="secondary" label="Try again" onPress={() => retryUpload(upload.id)} />
         <Button isCompact variant="plain" label="Discard" onPress={confirmDiscard} />
