@@ -6,7 +6,7 @@ import { type DiscoveredJob, JobRunner } from '../src/scheduler/job-runner.js';
 import { LeaderElection } from '../src/scheduler/leader-election.js';
 import { FeedIngester } from '../src/vessels/feed/feed-ingester.js';
 
-/** The jobs that supply the forecast cycle, the cycle, and the job that sends its pushes. The others run after. */
+/** The jobs that supply the forecast cycle, the cycle, and the jobs that use its results. The others run after. */
 const DATA_FLOW_JOB_NAMES = [
   'read-vessel-sources',
   'refresh-ferry-timetables',
@@ -17,6 +17,7 @@ const DATA_FLOW_JOB_NAMES = [
   'load-imported-places',
   'load-transits',
   'forecast-cycle',
+  'load-recent-tracks',
   'deliver-pushes',
 ];
 

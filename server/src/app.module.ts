@@ -1,17 +1,18 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
-import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
 import { AlertsModule } from './alerts/alerts.module.js';
-import { createConnectionOptions } from './database/connection-options.js';
+import { createConnectionOptions, SERVER_TIMEOUTS } from './database/connection-options.js';
 import { FeedbackModule } from './feedback/feedback.module.js';
 import { FerriesModule } from './ferries/ferries.module.js';
 import { ForecastModule } from './forecast/forecast.module.js';
 import { ForecastCycleModule } from './forecast-cycle/forecast-cycle.module.js';
 import { GeographyModule } from './geography/geography.module.js';
 import { HealthModule } from './health/health.module.js';
+import { AdmissionGuard } from './http/admission.guard.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createValidationPipe } from './http/validation.pipe.js';
 import { OnWaterModule } from './on-water/on-water.module.js';
@@ -52,6 +53,8 @@ import { WindModule } from './wind/wind.module.js';
     SchedulerModule,
   ],
   providers: [
+    // The root module's guard runs before the token guard, so a rejected request costs no query.
+    { provide: APP_GUARD, useClass: AdmissionGuard },
     { provide: APP_PIPE, useFactory: createValidationPipe },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
@@ -68,7 +71,7 @@ export class AppModule {
           load: [() => settings],
         }),
         TypeOrmModule.forRoot({
-          ...createConnectionOptions(settings.DATABASE_URL),
+          ...createConnectionOptions(settings.DATABASE_URL, SERVER_TIMEOUTS),
           autoLoadEntities: true,
           retryAttempts: 0,
         }),

@@ -59,7 +59,7 @@ export class ForecastController {
     @Query({ schema: predictionsQuerySchema }) query: PredictionsQuery,
     @Req() request: Request,
   ): Promise<RecentPredictionsResponse> {
-    const predictions = await this.recentWakes.getRecentWakes(await this.getTarget(query, request));
+    const predictions = this.recentWakes.getRecentWakes(await this.getTarget(query, request));
     const nowMs = this.clock.getTimeMs();
     return { predictions: predictions.map((prediction) => toPredictionResponse(prediction, nowMs)) };
   }

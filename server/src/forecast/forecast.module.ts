@@ -10,6 +10,7 @@ import { ForecastController } from './forecast.controller.js';
 import { ForecastService } from './forecast.service.js';
 import { StoredPassageLog } from './passage-log.entity.js';
 import { PassageStore } from './passage-store.js';
+import { RecentTrackStore } from './recent-track-store.js';
 import { RecentWakesService } from './recent-wakes.service.js';
 import { SailingForecaster } from './sailing-forecaster.js';
 import { VesselForecaster } from './vessel-forecaster.js';
@@ -25,7 +26,7 @@ import { VesselForecaster } from './vessel-forecaster.js';
     VesselsModule,
   ],
   controllers: [ForecastController],
-  providers: [ForecastService, PassageStore, RecentWakesService, SailingForecaster, VesselForecaster],
+  providers: [ForecastService, PassageStore, RecentTrackStore, RecentWakesService, SailingForecaster, VesselForecaster],
   exports: [ForecastService, PassageStore, RecentWakesService],
 })
 export class ForecastModule {}

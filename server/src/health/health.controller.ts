@@ -20,4 +20,12 @@ export class HealthController {
   checkHealth(): Promise<HealthCheckResult> {
     return this.health.check([() => this.database.pingCheck('database')]);
   }
+
+  /** For load balancers: a server without its database still forecasts from memory. */
+  @Get('live')
+  @Public()
+  @HealthCheck()
+  checkLiveness(): Promise<HealthCheckResult> {
+    return this.health.check([]);
+  }
 }

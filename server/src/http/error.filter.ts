@@ -12,7 +12,10 @@ import { FieldErrorException } from './field-error.exception.js';
 
 export const MAX_BODY_BYTES = 1_000_000;
 
-/** Answers every error as `{ message, fieldErrors? }`. */
+/** The errors of pg's pool have no code. Each of them, and each timeout of PostgreSQL, has this word in its message. */
+const TIMEOUT_PATTERN = /\btimeout\b/;
+
+/** Serializes every error as `{ message, fieldErrors? }`. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ErrorFilter.name);
@@ -28,8 +31,11 @@ export class ErrorFilter implements ExceptionFilter {
           ? `Request body exceeds ${MAX_BODY_BYTES} bytes`
           : error.message;
       response.status(status).json({ message, fieldErrors });
+    } else if (TIMEOUT_PATTERN.test(getErrorMessage(error))) {
+      this.logger.warn(getErrorMessage(error));
+      response.status(HttpStatus.SERVICE_UNAVAILABLE).json({ message: 'The server is busy. Try again shortly.' });
     } else {
-      // Only the stack is logged: a query error object also holds its parameters, which can be coordinates.
+      // Only the stack is logged: a query error object also contains its parameters, which can be coordinates.
       this.logger.error(error instanceof Error && error.stack ? error.stack : getErrorMessage(error));
       response.status(HttpStatus.INTERNAL_SERVER_ERROR).json({ message: 'Internal server error' });
     }

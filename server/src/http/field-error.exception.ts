@@ -1,6 +1,6 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 
-/** A refusal that names the fields at fault, so that the app can show each message beside its field. */
+/** A rejection that names the fields at fault, so that the app can show each message beside its field. */
 export class FieldErrorException extends HttpException {
   constructor(
     readonly fieldErrors: Record<string, string>,

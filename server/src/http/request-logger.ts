@@ -3,7 +3,7 @@ import type { Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { type HttpLogger, pinoHttp } from 'pino-http';
 
-/** Logs the route pattern of each request. The URL and headers are left out: they hold coordinates and tokens. */
+/** Logs the route pattern of each request. The URL and headers are left out: they contain coordinates and tokens. */
 export function createRequestLogger(logger: Logger): HttpLogger<Request, Response> {
   return pinoHttp<Request, Response>({
     logger,

@@ -2,8 +2,12 @@ import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import pg from 'pg';
 import { getErrorMessage } from '../common/errors.js';
+import { SECOND_MS } from '../common/units.js';
 import { CONNECT_TIMEOUT_MS } from '../database/connection-options.js';
 import type { Settings } from '../settings/settings.js';
+
+/** PostgreSQL releases the lock of a leader that has sent nothing for this long: a stopped process or a lost host. */
+const LEADER_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * Elects one leader among the servers that share a database. The leader holds a session-level advisory
@@ -41,7 +45,9 @@ export class LeaderElection implements OnApplicationShutdown {
         `SELECT $1::boolean OR pg_try_advisory_lock(hashtext('wakefront.leader')) AS "hasLock"`,
         [this.hasLock],
       );
-      this.hasLock = rows[0]?.hasLock ?? false;
+      const hasLock = rows[0]?.hasLock ?? false;
+      if (hasLock && !this.hasLock) this.logger.log('This server is now the leader');
+      this.hasLock = hasLock;
     } catch (error) {
       this.logger.warn(`Leader lock query failed: ${getErrorMessage(error)}`);
       await this.disconnect();
@@ -49,16 +55,20 @@ export class LeaderElection implements OnApplicationShutdown {
   }
 
   private async connect(): Promise<pg.Client> {
-    this.client = new pg.Client({
+    const client = new pg.Client({
       connectionString: this.config.get('DATABASE_URL', { infer: true }),
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       query_timeout: CONNECT_TIMEOUT_MS,
-      // Releases the lock of a leader whose host vanished without closing the connection.
-      options: `-c idle_session_timeout=${3 * CONNECT_TIMEOUT_MS}`,
     });
-    this.client.on('error', () => void this.disconnect());
-    await this.client.connect();
-    return this.client;
+    this.client = client;
+    client.on('error', (error) => {
+      if (this.client !== client) return;
+      this.logger.warn(`Leader lock connection lost: ${getErrorMessage(error)}`);
+      void this.disconnect();
+    });
+    await client.connect();
+    await client.query(`SET idle_session_timeout = ${LEADER_TIMEOUT_MS}`);
+    return client;
   }
 
   private async disconnect(): Promise<void> {

@@ -9,7 +9,7 @@ const TERMINATE_TIMEOUT_MS = 10_000;
 /** The shutdown modes of `pg_ctl`. */
 export type ShutdownMode = 'fast' | 'immediate';
 
-/** Returns the ErrorResponse with which PostgreSQL answers a startup message while it starts. */
+/** Returns the ErrorResponse with which PostgreSQL responds to a startup message while it starts. */
 function createStartingUpError() {
   const fields = Buffer.from('SFATAL\0C57P03\0Mthe database system is starting up\0\0');
   const header = Buffer.from('E\0\0\0\0');
@@ -28,7 +28,7 @@ export async function startDatabaseProxy(databaseUrl: string, mode: ShutdownMode
   const sockets = new Set<Socket>();
   let isStopped = false;
 
-  function refuseConnection(client: Socket) {
+  function rejectConnection(client: Socket) {
     if (mode === 'immediate') client.resetAndDestroy();
     else client.on('error', () => client.destroy()).once('data', () => client.end(createStartingUpError()));
   }
@@ -49,6 +49,11 @@ export async function startDatabaseProxy(databaseUrl: string, mode: ShutdownMode
     sockets.clear();
   }
 
+  /** Stops relaying on the open connections without closing them, as when either process is frozen. */
+  function freezeConnections() {
+    for (const socket of sockets) socket.unpipe().removeAllListeners('error').on('error', () => socket.destroy());
+  }
+
   async function terminateSessions() {
     await queryServer(
       `SELECT pg_terminate_backend(pid, ${TERMINATE_TIMEOUT_MS}) FROM pg_stat_activity WHERE datname = $1`,
@@ -62,7 +67,7 @@ export async function startDatabaseProxy(databaseUrl: string, mode: ShutdownMode
     else destroySockets();
   }
 
-  const server = createServer((client) => (isStopped ? refuseConnection(client) : relayConnection(client)));
+  const server = createServer((client) => (isStopped ? rejectConnection(client) : relayConnection(client)));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {
     destroySockets();
@@ -70,5 +75,5 @@ export async function startDatabaseProxy(databaseUrl: string, mode: ShutdownMode
   });
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { databaseUrl: proxyUrl.href, stopDatabase, startDatabase: () => void (isStopped = false) };
+  return { databaseUrl: proxyUrl.href, freezeConnections, stopDatabase, startDatabase: () => void (isStopped = false) };
 }
