@@ -45,6 +45,7 @@ const OPEN_ROUTES = [
   'POST /auth/signin',
   'POST /usage',
   'GET /health',
+  'GET /health/live',
   'GET /vessels',
   'GET /predicted-routes/{mmsi}',
   'GET /ferries',
