@@ -4,10 +4,10 @@ import { exitWithError } from './common/errors.js';
 import { createApp } from './create-app.js';
 import { assertMigrated, runWithConnection } from './database/run-with-data-source.js';
 import { JobRunner } from './scheduler/job-runner.js';
-import { parseEnvironment, settingsSchema } from './settings/settings.js';
+import { parseEnvironment, productionSettingsSchema } from './settings/settings.js';
 
 try {
-  const settings = parseEnvironment(settingsSchema, process.env);
+  const settings = parseEnvironment(productionSettingsSchema, process.env);
   await runWithConnection(assertMigrated);
   const app = await createApp(settings, {
     clock: new SystemClock(),

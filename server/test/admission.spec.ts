@@ -14,7 +14,9 @@ async function startBlockedServer(requestCount: number) {
   const release = new Promise((resolve) => controller.signal.addEventListener('abort', resolve));
   const tokens = app.get(TokenService);
   const getPrincipal = tokens.getPrincipal.bind(tokens);
-  const lookup = vi.spyOn(tokens, 'getPrincipal').mockImplementation((header) => release.then(() => getPrincipal(header)));
+  const lookup = vi
+    .spyOn(tokens, 'getPrincipal')
+    .mockImplementation((header) => release.then(() => getPrincipal(header)));
   const sendRequest = (address: string, path = '/account') => http.get(path).set('X-Forwarded-For', address);
   const responses = range(requestCount).map((index) =>
     sendRequest(`203.0.113.${Math.floor(index / MAX_CLIENT_REQUEST_COUNT)}`).then(),

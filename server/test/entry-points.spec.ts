@@ -11,6 +11,7 @@ function runEntryPoint(command: string[], databaseName: string) {
     env: {
       ...process.env,
       DATABASE_URL: getDatabaseUrl(databaseName),
+      TRUSTED_PROXY_COUNT: '0',
       VESSEL_FEED_URL: 'http://127.0.0.1:9',
     },
   });

@@ -26,7 +26,14 @@ import { VesselForecaster } from './vessel-forecaster.js';
     VesselsModule,
   ],
   controllers: [ForecastController],
-  providers: [ForecastService, PassageStore, RecentTrackStore, RecentWakesService, SailingForecaster, VesselForecaster],
+  providers: [
+    ForecastService,
+    PassageStore,
+    RecentTrackStore,
+    RecentWakesService,
+    SailingForecaster,
+    VesselForecaster,
+  ],
   exports: [ForecastService, PassageStore, RecentWakesService],
 })
 export class ForecastModule {}

@@ -58,7 +58,10 @@ export class RecentTrackStore implements OnApplicationBootstrap {
       vessels.filter((vessel) => vessel.timeMs >= startMs && this.isWakeMaker(vessel)),
       ({ mmsi }) => this.storedTracks.has(mmsi),
     );
-    const batches = [...chunk(knownVessels, KNOWN_VESSEL_BATCH_SIZE), ...chunk(newVessels, NEW_VESSEL_BATCH_SIZE)];
+    const batches = [
+      ...chunk(knownVessels, KNOWN_VESSEL_BATCH_SIZE),
+      ...chunk(newVessels, NEW_VESSEL_BATCH_SIZE),
+    ];
     for (const batch of batches) await this.loadFixes(batch, startMs);
     this.revision = revision;
 

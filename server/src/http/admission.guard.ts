@@ -29,13 +29,11 @@ interface RouteLoad {
 /** Keeps one client or one slow route from stalling the others. It limits concurrency, so an idle server rejects nothing. */
 @Injectable()
 export class AdmissionGuard implements CanActivate {
-  private readonly getRouteLoad = memoize(
-    (_handler: unknown): RouteLoad => ({
-      queue: new RouteQueue(),
-      requestCount: 0,
-      requestCountsByClient: new Map(),
-    }),
-  );
+  private readonly getRouteLoad = memoize((_handler: unknown): RouteLoad => ({
+    queue: new RouteQueue(),
+    requestCount: 0,
+    requestCountsByClient: new Map(),
+  }));
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const client = normalizeIp(context.switchToHttp().getRequest<Request>().ip ?? '');
@@ -51,7 +49,9 @@ export class AdmissionGuard implements CanActivate {
     addRequestCount(load, client, 1);
     await load.queue.waitForTurn(client);
     const releaseRequest = (): void => addRequestCount(load, client, -1);
-    finished(response, (error) => (error ? setTimeout(releaseRequest, ABORTED_REQUEST_MS).unref() : releaseRequest()));
+    finished(response, (error) =>
+      error ? setTimeout(releaseRequest, ABORTED_REQUEST_MS).unref() : releaseRequest(),
+    );
     return true;
   }
 }

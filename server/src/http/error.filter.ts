@@ -33,7 +33,9 @@ export class ErrorFilter implements ExceptionFilter {
       response.status(status).json({ message, fieldErrors });
     } else if (TIMEOUT_PATTERN.test(getErrorMessage(error))) {
       this.logger.warn(getErrorMessage(error));
-      response.status(HttpStatus.SERVICE_UNAVAILABLE).json({ message: 'The server is busy. Try again shortly.' });
+      response
+        .status(HttpStatus.SERVICE_UNAVAILABLE)
+        .json({ message: 'The server is busy. Try again shortly.' });
     } else {
       // Only the stack is logged: a query error object also contains its parameters, which can be coordinates.
       this.logger.error(error instanceof Error && error.stack ? error.stack : getErrorMessage(error));

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseEnvironment, settingsSchema } from './settings.js';
+import { parseEnvironment, productionSettingsSchema, settingsSchema } from './settings.js';
 
 const REQUIRED = { DATABASE_URL: 'postgres://localhost/wakefront', VESSEL_FEED_URL: 'tcp://localhost:10110' };
 
@@ -21,5 +21,18 @@ describe('parseEnvironment', () => {
       FERRY_SCHEDULE_URLS: 'http://localhost/a.zip, http://localhost/b.zip',
     });
     expect(settings.FERRY_SCHEDULE_URLS).toEqual(['http://localhost/a.zip', 'http://localhost/b.zip']);
+  });
+});
+
+describe('TRUSTED_PROXY_COUNT in production', () => {
+  it.each([undefined, '', 'yes'])('rejects %j with the expected value', (value) => {
+    expect(() =>
+      parseEnvironment(productionSettingsSchema, { ...REQUIRED, TRUSTED_PROXY_COUNT: value }),
+    ).toThrow('TRUSTED_PROXY_COUNT: must be the number of proxies');
+  });
+
+  it('accepts 0', () => {
+    const settings = parseEnvironment(productionSettingsSchema, { ...REQUIRED, TRUSTED_PROXY_COUNT: '0' });
+    expect(settings.TRUSTED_PROXY_COUNT).toBe(0);
   });
 });

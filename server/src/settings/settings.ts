@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const MIN_STATUS_TOKEN_LENGTH = 16;
+
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 
 const httpUrlListSchema = z
@@ -7,6 +9,11 @@ const httpUrlListSchema = z
   .transform((text) => text.split(',').map((url) => url.trim()))
   .pipe(z.array(httpUrlSchema))
   .default([]);
+
+const proxyCountSchema = z.coerce
+  .number('must be the number of proxies in front of the server, usually 1')
+  .int()
+  .min(0);
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
@@ -22,9 +29,16 @@ export const settingsSchema = databaseSettingsSchema.extend({
   BUOY_OBSERVATIONS_URL: httpUrlListSchema,
   FERRY_SCHEDULE_URLS: httpUrlListSchema,
   EXPO_ACCESS_TOKEN: z.string().optional(),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: proxyCountSchema.default(0),
+  STATUS_TOKEN: z
+    .string()
+    .min(MIN_STATUS_TOKEN_LENGTH, `must have at least ${MIN_STATUS_TOKEN_LENGTH} characters`)
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
+
+/** No proxy count is a safe default: too low makes all riders one client, and too high lets a client choose its address. */
+export const productionSettingsSchema = settingsSchema.extend({ TRUSTED_PROXY_COUNT: proxyCountSchema });
 
 export type Settings = z.infer<typeof settingsSchema>;
 

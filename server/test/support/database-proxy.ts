@@ -51,7 +51,11 @@ export async function startDatabaseProxy(databaseUrl: string, mode: ShutdownMode
 
   /** Stops relaying on the open connections without closing them, as when either process is frozen. */
   function freezeConnections() {
-    for (const socket of sockets) socket.unpipe().removeAllListeners('error').on('error', () => socket.destroy());
+    for (const socket of sockets)
+      socket
+        .unpipe()
+        .removeAllListeners('error')
+        .on('error', () => socket.destroy());
   }
 
   async function terminateSessions() {
@@ -75,5 +79,10 @@ export async function startDatabaseProxy(databaseUrl: string, mode: ShutdownMode
   });
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { databaseUrl: proxyUrl.href, freezeConnections, stopDatabase, startDatabase: () => void (isStopped = false) };
+  return {
+    databaseUrl: proxyUrl.href,
+    freezeConnections,
+    stopDatabase,
+    startDatabase: () => void (isStopped = false),
+  };
 }

@@ -26,7 +26,13 @@ export async function spawnServer({ databaseUrl }: { databaseUrl: string }, envi
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['--import', '@swc-node/register/esm-register', 'src/main.ts'], {
-    env: { DATABASE_URL: databaseUrl, PORT: String(port), VESSEL_FEED_URL: `${url}/no-feed`, ...environment },
+    env: {
+      DATABASE_URL: databaseUrl,
+      PORT: String(port),
+      TRUSTED_PROXY_COUNT: '0',
+      VESSEL_FEED_URL: `${url}/no-feed`,
+      ...environment,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const log = text(child.stdout);
