@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { createBacktestCommand } from './backtest/backtest.command.js';
 import { exitWithError } from './common/errors.js';
 import { createImportFerriesCommand } from './ferries/import-ferries.command.js';
+import { createSetFerryLengthCommand } from './ferries/set-ferry-length.command.js';
 import { createImportPlacesCommand } from './places/import-places.command.js';
 import { createImportTracksCommand } from './route-prediction/import-tracks.command.js';
 import { createGrantPlanCommand } from './subscription/grant-plan.command.js';
@@ -14,6 +15,7 @@ await new Command('wakefront')
   .description('Operator commands')
   .addCommand(createImportTracksCommand())
   .addCommand(createImportFerriesCommand())
+  .addCommand(createSetFerryLengthCommand())
   .addCommand(createImportPlacesCommand())
   .addCommand(createBacktestCommand())
   .addCommand(createBacktestWindCommand())

@@ -2,11 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../src/common/units.js';
 import type { FerryMap, FerrySailings } from '../src/ferries/ferries.schemas.js';
 import { FerrySchedule } from '../src/ferries/ferry-schedule.js';
-import { SailingAssignmentEntity, TimetableEntity } from '../src/ferries/ferry.entity.js';
+import { FerriesRepository } from '../src/ferries/ferries.repository.js';
+import { SailingAssignmentEntity } from '../src/ferries/ferry.entity.js';
 import { importTimetable } from '../src/ferries/import-timetable.js';
-import { REFRESH_INTERVAL_MS, RETRY_INTERVAL_MS } from '../src/ferries/timetable-store.js';
+import { setRouteLength } from '../src/ferries/set-ferry-length.command.js';
+import { REFRESH_INTERVAL_MS, RETRY_INTERVAL_MS, TimetableStore } from '../src/ferries/timetable-store.js';
+import { SailingForecaster } from '../src/forecast/sailing-forecaster.js';
 import { startHttpServer, startTestServerWithFeed, type TestServerWithFeed } from './support/feed.js';
-import { CALENDAR_HEADER, createGtfsZip } from './support/gtfs.js';
+import { CALENDAR_HEADER, createGtfsZip, createTwoAgencyFiles, ROUTE_GAP_FILES } from './support/gtfs.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 import { listVessels } from './support/vessels.js';
 
@@ -20,7 +23,7 @@ async function startFerryServer(zip = createGtfsZip()) {
   const scheduleUrl = `${await startHttpServer((_request, response) => response.end(publisher.zip))}/sound.zip`;
   const server = await startTestServerWithFeed({ environment: { FERRY_SCHEDULE_URLS: scheduleUrl } });
   const importFeed = () =>
-    importTimetable(server.dataSource.getRepository(TimetableEntity), scheduleUrl, server.clock.timeMs);
+    importTimetable(server.app.get(FerriesRepository), scheduleUrl, server.clock.timeMs);
   return { server, publisher, importFeed };
 }
 
@@ -93,6 +96,91 @@ describe('ferry timetables', () => {
     const calendar = [CALENDAR_HEADER, 'daily,1,1,1,1,1,1,1,20260101,20261115'];
     const { importFeed } = await startFerryServer(createGtfsZip({ 'calendar.txt': calendar }));
     expect((await importFeed()).summary).toContain('expired on 2026-11-15');
+  });
+});
+
+describe('a sailing is listed once', () => {
+  it('after a feed of two agencies reorders its routes', async () => {
+    const { server, publisher } = await startFerryServer(createGtfsZip(createTwoAgencyFiles()));
+    publisher.zip = createGtfsZip(createTwoAgencyFiles({ isBirchFirst: true }));
+    await server.advanceClock(DAY_MS);
+    expect(getSailings(server).map(({ crossing }) => crossing.agencyName)).toEqual([
+      'Alder Ferries',
+      'Birch Ferries',
+    ]);
+  });
+
+  it('after its agency is renamed', async () => {
+    const { server, publisher } = await startFerryServer();
+    publisher.zip = createGtfsZip({
+      'agency.txt': ['agency_name,agency_timezone', 'Sound Lines,America/Los_Angeles'],
+    });
+    await server.advanceClock(DAY_MS);
+    expect(getSailings(server)).toHaveLength(2);
+  });
+});
+
+describe('a route in a timetable gap', () => {
+  /** Docks at Seattle after arriving from Bremerton. */
+  async function startWithArrivedFerry() {
+    const { server } = await startFerryServer(createGtfsZip(ROUTE_GAP_FILES));
+    const ferry = { type: 'ferry' as const, lengthM: 140 };
+    const { mmsi } = await server.injectShip({ ...ferry, lat: 47.588, lon: -122.37, sog: 15, cog: 45 });
+    await server.advanceClock(4 * MINUTE_MS);
+    await server.injectShip({ ...AT_SEATTLE, ...ferry, mmsi });
+    await server.advanceClock(2 * MINUTE_MS);
+    return { server, mmsi };
+  }
+
+  it('is reported by the import', async () => {
+    const { importFeed } = await startFerryServer(createGtfsZip(ROUTE_GAP_FILES));
+    expect((await importFeed()).summary).toContain(
+      'Seattle – Bremerton: no sailing from 2027-01-10 to 2027-02-16',
+    );
+  });
+
+  it('is in the status of its timetable', async () => {
+    const { server } = await startFerryServer(createGtfsZip(ROUTE_GAP_FILES));
+    expect(server.app.get(TimetableStore).getStatus()).toMatchObject([
+      { gaps: [{ routeName: 'Seattle – Bremerton', to: '2027-02-16' }] },
+    ]);
+  });
+
+  it("gives its ferry none of another route's sailings", async () => {
+    const { server, mmsi } = await startWithArrivedFerry();
+    expect((await getFerrySailings(server, mmsi)).sailings).toEqual([]);
+  });
+
+  it('has its ferry forecast without the timetable', async () => {
+    const { server, mmsi } = await startWithArrivedFerry();
+    const { untimetabledMmsis } = server.app.get(SailingForecaster).createForecast(server.clock.timeMs);
+    expect([...untimetabledMmsis]).toEqual([mmsi]);
+  });
+});
+
+describe('a stated vessel length', () => {
+  async function startWithStatedLength() {
+    const { server } = await startFerryServer();
+    await setRouteLength(server.app.get(FerriesRepository), 'Sound Ferries/BAI/SEA', 110);
+    await server.advanceClock(MINUTE_MS);
+    return server;
+  }
+
+  it('applies to a route whose vessel has not been seen', async () => {
+    expect(getSailings(await startWithStatedLength())[0]?.lengthM).toBe(110);
+  });
+
+  it('is replaced by the length of a vessel that sails the route', async () => {
+    const server = await startWithStatedLength();
+    await departFerry(server);
+    expect(getSailings(server)[1]?.lengthM).toBe(140);
+  });
+
+  it('is rejected for an unknown route', async () => {
+    const { server } = await startFerryServer();
+    await expect(setRouteLength(server.app.get(FerriesRepository), 'Other', 110)).rejects.toThrow(
+      'No timetable has the route "Other"',
+    );
   });
 });
 
@@ -179,7 +267,7 @@ describe('GET /ferries/:mmsi/sailings', () => {
     });
   });
 
-  it('refuses a malformed MMSI', async () => {
+  it('rejects a malformed MMSI', async () => {
     await (await startTestServer()).http.get('/ferries/abc/sailings').expect(400);
   });
 });

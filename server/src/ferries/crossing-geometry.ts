@@ -9,7 +9,7 @@ import type { ScheduledSailing } from './scheduled-sailings.js';
 import type { Crossing } from './timetable.js';
 
 const PATH_STEP_MS = 30 * SECOND_MS;
-/** Feeds draw their routes roughly, and a ferry steers around traffic. */
+/** GTFS shapes are approximate, and a ferry deviates for traffic. */
 const MAX_CORRIDOR_HALF_WIDTH_M = 2000;
 const MAX_TERMINAL_RADIUS_M = 500;
 
@@ -38,7 +38,7 @@ export function isAtTerminal(
   return getDistanceM(position, crossing[end]) <= getCrossingGeometry(crossing).terminalRadiusM;
 }
 
-/** Returns where a punctual ferry is, every 30 s from departure to arrival. */
+/** Returns the position of an on-time ferry every 30 s from departure to arrival. */
 export function createSailingPath({ crossing, departureMs, arrivalMs }: ScheduledSailing): TrackPoint[] {
   const { line } = getCrossingGeometry(crossing);
   const profile = createCrossingProfile(line.lengthM, arrivalMs - departureMs);

@@ -4,7 +4,7 @@ import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/unit
 /** A timetable's crossing time includes leaving and entering the berth. */
 const MAX_MANEUVER_DURATION_MS = 5 * MINUTE_MS;
 
-/** A run that speeds up evenly, cruises, and slows down evenly. */
+/** Constant acceleration, then constant speed, then constant deceleration. */
 export interface SpeedProfile {
   lengthM: number;
   durationMs: number;
@@ -17,7 +17,7 @@ export function createCrossingProfile(lengthM: number, durationMs: number): Spee
   return { lengthM, durationMs, accelerationMs: maneuverMs, decelerationMs: maneuverMs };
 }
 
-/** Returns the distance covered and the speed after `elapsedMs`, which is clamped to the run. */
+/** Returns the distance covered and the speed after `elapsedMs`, which is clamped to `durationMs`. */
 export function getProgress(
   profile: SpeedProfile,
   elapsedMs: number,

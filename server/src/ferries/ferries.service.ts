@@ -96,8 +96,9 @@ export class FerriesService {
   private findItinerary(vessel: Vessel): Itinerary {
     const { assignedSailings, availableSailings } = this.getSnapshot();
     const assignment = this.sailingTracker.findLatestAssignment(vessel.mmsi);
-    // A tour boat that lies next to a ferry terminal makes none of its sailings.
-    if (!assignment && vessel.type !== 'ferry') return { current: null, next: null };
+    // A tour boat can be docked next to a ferry terminal.
+    const isTourBoat = !assignment && vessel.type !== 'ferry';
+    if (isTourBoat || this.sailingTracker.isOnUntimetabledRoute(vessel)) return { current: null, next: null };
     const current =
       assignedSailings.find(({ id }) => assignment?.isUnderWay && id === assignment.sailingId) ?? null;
     return {

@@ -13,13 +13,13 @@ import { TimetableStore } from './timetable-store.js';
 export interface Sailing extends ScheduledSailing {
   /** For riders, such as "Seattle to Bainbridge Island". */
   name: string;
-  /** Length of the vessel that usually sails the route. Null until one has been seen. */
+  /** Length of the vessel that usually sails the route. Null until one has been seen or the operator states it. */
   lengthM: number | null;
-  /** The live vessel that has taken the sailing over, from when it leaves the dock. */
+  /** The live vessel that is assigned to the sailing, from its departure on. */
   mmsi: number | null;
   /** Whether that vessel has yet to arrive. */
   isUnderWay: boolean;
-  /** Where a punctual ferry is, from departure to arrival. The same array on every call. */
+  /** The positions of an on-time ferry, from departure to arrival. The same array on every call. */
   path: TrackPoint[];
 }
 
@@ -54,7 +54,12 @@ export class FerrySchedule {
     });
   }
 
-  /** Before any sailing of the route has been seen, a ferry at one of its terminals stands for its vessels. */
+  /** Whether the timetable says nothing about `vessel`, because its route is in a gap. */
+  isOnUntimetabledRoute(vessel: Vessel): boolean {
+    return this.sailingTracker.isOnUntimetabledRoute(vessel);
+  }
+
+  /** A route with no observed or stated length takes that of a ferry that is docked at one of its terminals. */
   private findUsualLengthM(crossing: Crossing, ferries: Vessel[]): number | null {
     const isDocked = (ferry: Vessel): boolean =>
       isDockedAt(ferry, crossing, 'origin') || isDockedAt(ferry, crossing, 'destination');

@@ -2,13 +2,13 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import type { SailingAssignment } from './sailing-assignments.js';
 import type { Timetable } from './timetable.js';
 
-/** One row an operator. A new edition of its feed replaces the row. */
+/** One row per agency. A new edition of its feed replaces the row. */
 @Entity('ferry_timetables')
 export class TimetableEntity {
   @PrimaryColumn('text', { name: 'agency_name' })
   agencyName!: string;
 
-  /** SHA-256 of the zip. A server reloads the timetable when it changes. */
+  /** A server reloads the timetable when it changes. */
   @Column('text')
   checksum!: string;
 
@@ -36,4 +36,14 @@ export class SailingAssignmentEntity implements SailingAssignment {
 
   @Column('boolean', { name: 'is_under_way' })
   isUnderWay!: boolean;
+}
+
+/** The vessel length that the operator stated for a route, which applies until a vessel is seen on it. */
+@Entity('ferry_route_lengths')
+export class RouteLengthEntity {
+  @PrimaryColumn('text', { name: 'route_id' })
+  routeId!: string;
+
+  @Column('real', { name: 'length_m' })
+  lengthM!: number;
 }

@@ -1,30 +1,29 @@
-import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
-import { sumBy } from 'es-toolkit';
-import type { Repository } from 'typeorm';
+import { groupBy } from 'es-toolkit';
 import { downloadBody, redactUrl } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
-import { getLocalDate } from '../common/time-zones.js';
 import { MINUTE_MS } from '../common/units.js';
-import type { TimetableEntity } from './ferry.entity.js';
+import type { FerriesRepository } from './ferries.repository.js';
 import { MAX_ARCHIVE_BYTES } from './gtfs/gtfs-archive.js';
-import { parseTimetable } from './gtfs/parse-timetable.js';
-import { getLastServiceDate, getRouteId, type Timetable } from './timetable.js';
+import { type InvalidTrip, parseTimetables } from './gtfs/parse-timetable.js';
+import { SailingCalendar } from './scheduled-sailings.js';
+import { formatTimetableStatus, getTimetableStatus } from './timetable-status.js';
 
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface ImportResult {
-  /** One line that names the feed and what it holds. */
+  /** Names the feed, its agencies, their gaps and the trips that were left out. */
   summary: string;
-  isExpired: boolean;
+  /** Whether a timetable has expired or has a gap, or a trip was left out. */
+  hasWarning: boolean;
 }
 
 /**
- * Imports the GTFS zip at `source`, a path or an HTTP address, in place of its operator's earlier timetable.
- * A broken feed throws an error that names `source`, and replaces nothing.
+ * Imports the GTFS zip at `source`, a path or an HTTP address, in place of its agencies' earlier timetables.
+ * An invalid feed throws an error that names `source`, and replaces nothing.
  */
 export async function importTimetable(
-  repository: Repository<TimetableEntity>,
+  repository: FerriesRepository,
   source: string,
   nowMs: number,
   signal?: AbortSignal,
@@ -35,11 +34,19 @@ export async function importTimetable(
     const zip = isUrl
       ? await downloadBody(source, { maxBytes: MAX_ARCHIVE_BYTES, timeoutMs: DOWNLOAD_TIMEOUT_MS, signal })
       : await readArchiveFile(source);
-    const { timetable, invalidTripIds } = await parseTimetable(zip);
-    const checksum = createHash('sha256').update(zip).digest('hex');
-    await repository.upsert({ agencyName: timetable.agencyName, checksum, timetable }, ['agencyName']);
-    const { summary, isExpired } = describeTimetable(timetable, nowMs);
-    return { summary: `${sourceName}: ${summary}${describeInvalidTrips(invalidTripIds)}`, isExpired };
+    const { timetables, invalidTrips } = await parseTimetables(zip);
+    await repository.saveTimetables(timetables);
+    const reports = timetables.map((timetable) => {
+      const calendar = new SailingCalendar(timetable);
+      const status = getTimetableStatus(calendar, nowMs);
+      return { status, text: `${sourceName}: ${formatTimetableStatus(calendar, status)}` };
+    });
+    return {
+      summary: [...reports.map(({ text }) => text), ...formatInvalidTrips(invalidTrips)].join('\n'),
+      hasWarning:
+        invalidTrips.length > 0 ||
+        reports.some(({ status }) => status.expiresInS <= 0 || status.gaps.length > 0),
+    };
   } catch (error) {
     throw new Error(`${sourceName} was not imported: ${getErrorMessage(error)}`, { cause: error });
   }
@@ -51,22 +58,8 @@ async function readArchiveFile(path: string): Promise<Buffer> {
   return readFile(path);
 }
 
-function describeTimetable(timetable: Timetable, nowMs: number): ImportResult {
-  const { agencyName, timeZone, crossings, services } = timetable;
-  const routeCount = new Set(crossings.map(getRouteId)).size;
-  const departureCount = sumBy(services, ({ departures }) => departures.length);
-  const lastDate = getLastServiceDate(timetable);
-  const isExpired = lastDate === null || lastDate < getLocalDate(nowMs, timeZone);
-  const validity = isExpired
-    ? `expired${lastDate ? ` on ${lastDate}` : ''}, so it gives no sailings today`
-    : `valid until ${lastDate}`;
-  return {
-    summary: `${agencyName} (${timeZone}), routes: ${routeCount}, departures: ${departureCount}, ${validity}`,
-    isExpired,
-  };
-}
-
-function describeInvalidTrips(tripIds: string[]): string {
-  if (tripIds.length === 0) return '';
-  return `. Trips with impossible times, left out: ${tripIds.length} (first: ${tripIds[0]})`;
+function formatInvalidTrips(trips: InvalidTrip[]): string[] {
+  return Object.entries(groupBy(trips, ({ cause }) => cause)).map(
+    ([cause, group]) => `  Trips left out because of ${cause}: ${group.length} (first: ${group[0]?.id})`,
+  );
 }

@@ -6,9 +6,9 @@ import { isDockedAt } from './sailing-matcher.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
 import { getRouteId } from './timetable.js';
 
-/** A docked ferry is taken to be late for a sailing until this long after its time. */
+/** A sailing remains a docked ferry's next one until this long after its departure time. */
 export const MAX_OVERDUE_MS = 10 * MINUTE_MS;
-/** A boat that calls at several islands sails on rather than waiting this long for its own route. */
+/** The longest wait for a departure on the last route. After it, a departure on any route is selected. */
 const MAX_LAYOVER_MS = 2 * HOUR_MS;
 
 /**

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../common/units.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { type SailingAssignment, updateAssignments } from './sailing-assignments.js';
 import type { ScheduledSailing } from './scheduled-sailings.js';
-import type { Terminal } from './timetable.js';
+import type { Crossing, Terminal } from './timetable.js';
 
 const CITY: Terminal = { id: 'city', name: 'City', lat: 47.6, lon: -122.35 };
 const WEST: Terminal = { id: 'west', name: 'West', lat: 47.6, lon: -122.55 };
@@ -38,8 +38,14 @@ function assignFerries(
   ferries: ReturnType<typeof createFerry>[],
   sailings: ScheduledSailing[],
   assignments: SailingAssignment[] = [],
+  untimetabledCrossings: Crossing[] = [],
 ) {
-  return updateAssignments(assignments, ferries, sailings, ferries[0]!.vessel.timeMs);
+  return updateAssignments(
+    assignments,
+    ferries,
+    { sailings, untimetabledCrossings },
+    ferries[0]!.vessel.timeMs,
+  );
 }
 
 describe('updateAssignments', () => {
@@ -73,6 +79,31 @@ describe('updateAssignments', () => {
     const { vessel } = createFerry(15, { lon: -122.45 });
     const track = [{ ...vessel, lat: 47.8, timeMs: -30 * MINUTE_MS }, vessel];
     expect(assignFerries([{ vessel, track }], [createSailing(0)]).saved).toEqual([]);
+  });
+
+  describe('beside a route in a timetable gap', () => {
+    const untimetabledCrossings = [createSailing(0, CITY, SOUTHWEST).crossing];
+
+    it('assigns a ferry that leaves on time', () => {
+      expect(
+        assignFerries([createFerry(1)], [createSailing(0)], [], untimetabledCrossings).saved,
+      ).toHaveLength(1);
+    });
+
+    it('does not assign a ferry that fits both routes and would be 40 min late', () => {
+      expect(assignFerries([createFerry(41)], [createSailing(0)], [], untimetabledCrossings).saved).toEqual(
+        [],
+      );
+    });
+
+    it('releases the sailing when its ferry follows the route in the gap', () => {
+      const sailings = [createSailing(0)];
+      const assignments = assignFerries([createFerry(1)], sailings).saved;
+      const ferry = createFerry(15, { lat: 47.565, lon: -122.45, cog: 243 });
+      expect(assignFerries([ferry], sailings, assignments, untimetabledCrossings).releasedSailingIds).toEqual(
+        ['west 0'],
+      );
+    });
   });
 
   describe('with a ferry under way', () => {

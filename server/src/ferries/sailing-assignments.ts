@@ -2,6 +2,7 @@ import type { Vessel } from '../vessels/vessel.js';
 import {
   isDockedAt,
   locateOnCrossing,
+  type MatchCandidates,
   matchSailings,
   MAX_LATENESS_MS,
   type TrackedFerry,
@@ -9,7 +10,7 @@ import {
 import type { ScheduledSailing } from './scheduled-sailings.js';
 import { getRouteId } from './timetable.js';
 
-/** The record that a live vessel has taken a sailing over. */
+/** Links a sailing to the live vessel that makes it. */
 export interface SailingAssignment {
   sailingId: string;
   routeId: string;
@@ -22,7 +23,7 @@ export interface SailingAssignment {
 export interface AssignmentChanges {
   /** New assignments, and those that ended. */
   saved: SailingAssignment[];
-  /** Sailings whose vessel turned out to be making another. */
+  /** Sailings whose vessel now matches another sailing or an untimetabled crossing. */
   releasedSailingIds: string[];
   /** Vessels that finished their sailing at its destination. */
   arrivedMmsis: number[];
@@ -32,12 +33,12 @@ export interface AssignmentChanges {
 export function updateAssignments(
   assignments: SailingAssignment[],
   ferries: TrackedFerry[],
-  sailings: ScheduledSailing[],
+  { sailings, untimetabledCrossings }: MatchCandidates,
   nowMs: number,
 ): AssignmentChanges {
   const changes: AssignmentChanges = { saved: [], releasedSailingIds: [], arrivedMmsis: [] };
   const unmatchedFerries = new Map(ferries.map((ferry) => [ferry.vessel.mmsi, ferry]));
-  /** These stand until the vessel fits another sailing, because a ferry can leave its line for a while. */
+  /** Vessels outside their corridor. A ferry can deviate for a while, so only another match releases the sailing. */
   const unconfirmedSailingIdsByMmsi = new Map<number, string>();
 
   for (const assignment of assignments.filter(({ isUnderWay }) => isUnderWay)) {
@@ -49,6 +50,8 @@ export function updateAssignments(
       changes.saved.push({ ...assignment, isUnderWay: false });
     } else if (ferry && locateOnCrossing(ferry.vessel, sailing.crossing)) {
       unmatchedFerries.delete(assignment.mmsi);
+    } else if (ferry && untimetabledCrossings.some((crossing) => locateOnCrossing(ferry.vessel, crossing))) {
+      changes.releasedSailingIds.push(sailing.id);
     } else {
       unconfirmedSailingIdsByMmsi.set(assignment.mmsi, sailing.id);
     }
@@ -56,7 +59,10 @@ export function updateAssignments(
 
   const assignedSailingIds = new Set(assignments.map(({ sailingId }) => sailingId));
   const availableSailings = sailings.filter(({ id }) => !assignedSailingIds.has(id));
-  for (const { sailing, vessel } of matchSailings([...unmatchedFerries.values()], availableSailings)) {
+  for (const { sailing, vessel } of matchSailings([...unmatchedFerries.values()], {
+    sailings: availableSailings,
+    untimetabledCrossings,
+  })) {
     const releasedSailingId = unconfirmedSailingIdsByMmsi.get(vessel.mmsi);
     if (releasedSailingId) changes.releasedSailingIds.push(releasedSailingId);
     changes.saved.push(createAssignment(sailing, vessel));

@@ -12,8 +12,10 @@ export const MAX_LATENESS_MS = 60 * MINUTE_MS;
 export const MAX_EARLINESS_MS = 10 * MINUTE_MS;
 /** Ferries run late far more often than early. */
 const EARLINESS_COST_FACTOR = 3;
-/** The cost of being at the corridor's edge. It decides between two routes that leave a terminal together. */
+/** The cost of being at the corridor's edge. It separates two routes that leave a terminal together. */
 const CORRIDOR_EDGE_COST_MS = 20 * MINUTE_MS;
+/** A crossing in a timetable gap competes for a vessel as a sailing with this lateness would. */
+const UNTIMETABLED_COST_MS = 20 * MINUTE_MS;
 
 export interface TrackedFerry {
   vessel: Vessel;
@@ -25,25 +27,35 @@ export interface SailingMatch {
   vessel: Vessel;
 }
 
-/** Pairs ferries under way with the sailings that they are making, the best fit first. */
-export function matchSailings(ferries: TrackedFerry[], sailings: ScheduledSailing[]): SailingMatch[] {
-  const candidates = ferries.flatMap((ferry) =>
-    sailings.flatMap((sailing) => {
+export interface MatchCandidates {
+  sailings: ScheduledSailing[];
+  /** Ferries can be sailing these although the timetable lists no departure. */
+  untimetabledCrossings: Crossing[];
+}
+
+/** Pairs ferries under way with sailings, lowest cost first. A ferry that fits an untimetabled crossing better gets none. */
+export function matchSailings(
+  ferries: TrackedFerry[],
+  { sailings, untimetabledCrossings }: MatchCandidates,
+): SailingMatch[] {
+  const candidates = ferries.flatMap((ferry) => {
+    const maxCostMs = getUntimetabledCostMs(ferry.vessel, untimetabledCrossings);
+    return sailings.flatMap((sailing) => {
       const costMs = getMatchCostMs(ferry, sailing);
-      return costMs === null ? [] : { sailing, vessel: ferry.vessel, costMs };
-    }),
-  );
+      return costMs === null || costMs > maxCostMs ? [] : { sailing, vessel: ferry.vessel, costMs };
+    });
+  });
   const matches: SailingMatch[] = [];
   for (const { sailing, vessel } of sortBy(candidates, ['costMs'])) {
-    const isTaken = matches.some((match) => match.sailing === sailing || match.vessel === vessel);
-    if (!isTaken) matches.push({ sailing, vessel });
+    const isMatched = matches.some((match) => match.sailing === sailing || match.vessel === vessel);
+    if (!isMatched) matches.push({ sailing, vessel });
   }
   return matches;
 }
 
 /** Returns how far `vessel` is along `crossing` and off it, or null unless it is under way along the crossing. */
 export function locateOnCrossing(
-  vessel: Vessel,
+  vessel: VesselFix,
   crossing: Crossing,
 ): { progressRatio: number; offsetRatio: number } | null {
   const { line, corridorBox, corridorHalfWidthM } = getCrossingGeometry(crossing);
@@ -52,6 +64,21 @@ export function locateOnCrossing(
   const courseDifferenceDeg = getBearingDifferenceDeg(vessel.cog, line.getCourseDeg(distanceM));
   if (offsetM > corridorHalfWidthM || courseDifferenceDeg > MAX_COURSE_DIFFERENCE_DEG) return null;
   return { progressRatio: distanceM / line.lengthM, offsetRatio: offsetM / corridorHalfWidthM };
+}
+
+/** Whether the last fix of `track` that is under way lies on `crossing`, or the vessel has since docked at its end. */
+export function isOnCrossing(track: VesselFix[], crossing: Crossing): boolean {
+  // Courses near a berth do not follow the line.
+  const fix = track.findLast((point) => isUnderWay(point) && !isAtTerminal(point, crossing, 'destination'));
+  return fix !== undefined && locateOnCrossing(fix, crossing) !== null;
+}
+
+/** Infinite when `vessel` is on none of `crossings`. */
+function getUntimetabledCostMs(vessel: Vessel, crossings: Crossing[]): number {
+  const offsetRatios = crossings.map(
+    (crossing) => locateOnCrossing(vessel, crossing)?.offsetRatio ?? Infinity,
+  );
+  return UNTIMETABLED_COST_MS + Math.min(...offsetRatios) * CORRIDOR_EDGE_COST_MS;
 }
 
 export function isDockedAt(fix: VesselFix, crossing: Crossing, end: 'origin' | 'destination'): boolean {
@@ -76,7 +103,7 @@ function getMatchCostMs({ vessel, track }: TrackedFerry, sailing: ScheduledSaili
   const estimatedDepartureMs = vessel.timeMs - location.progressRatio * (arrivalMs - departureMs);
   const latenessMs = estimatedDepartureMs - departureMs;
   if (latenessMs > MAX_LATENESS_MS || latenessMs < -MAX_EARLINESS_MS) return null;
-  // Routes share water. A track that reaches back to the departure tells which terminal the vessel left.
+  // Corridors overlap. A track that starts before the departure identifies the origin terminal.
   const hasSeenDeparture = track.some(({ timeMs }) => timeMs < estimatedDepartureMs - MAX_EARLINESS_MS);
   if (hasSeenDeparture && !track.some((fix) => isAtTerminal(fix, crossing, 'origin'))) return null;
   const timeCostMs = latenessMs >= 0 ? latenessMs : -latenessMs * EARLINESS_COST_FACTOR;

@@ -1,32 +1,32 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { In, LessThan, MoreThan, type Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { DAY_MS, HOUR_MS } from '../common/units.js';
 import { Job } from '../scheduler/job.decorator.js';
+import type { Vessel } from '../vessels/vessel.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
 import { VesselRepository } from '../vessels/vessel-repository.js';
 import { VesselStore } from '../vessels/vessel-store.js';
-import { SailingAssignmentEntity } from './ferry.entity.js';
+import { FerriesRepository } from './ferries.repository.js';
 import { type SailingAssignment, updateAssignments } from './sailing-assignments.js';
-import { hasCompletedCrossing, MAX_EARLINESS_MS, MAX_LATENESS_MS } from './sailing-matcher.js';
+import { hasCompletedCrossing, isOnCrossing, MAX_EARLINESS_MS, MAX_LATENESS_MS } from './sailing-matcher.js';
+import type { Crossing } from './timetable.js';
 import { TimetableStore } from './timetable-store.js';
 
-/** Recent assignments tell which route a docked ferry serves. */
+/** Recent assignments identify the route that a docked ferry serves. */
 const RECENT_ASSIGNMENT_AGE_MS = 6 * HOUR_MS;
-/** Older assignments only tell the usual length of a route's vessel. */
+/** Older assignments are used only for the usual length of a route's vessel. */
 const ASSIGNMENT_RETENTION_MS = 7 * DAY_MS;
 
-/** Knows which live vessel makes which sailing. The leader decides, and every server reads the result. */
+/** Assigns live vessels to sailings on the leader, and keeps the stored assignments in memory on every server. */
 @Injectable()
 export class SailingTracker implements OnModuleInit {
   /** In the order of assignment. */
   private assignmentsBySailingId = new Map<string, SailingAssignment>();
   private usualLengthsMByRouteId = new Map<string, number>();
+  private untimetabledCrossings: Crossing[] = [];
 
   constructor(
-    @InjectRepository(SailingAssignmentEntity)
-    private readonly repository: Repository<SailingAssignmentEntity>,
+    private readonly repository: FerriesRepository,
     private readonly timetableStore: TimetableStore,
     private readonly vesselStore: VesselStore,
     private readonly vesselRepository: VesselRepository,
@@ -47,7 +47,14 @@ export class SailingTracker implements OnModuleInit {
     );
   }
 
-  /** Returns the most frequent length among the vessels that sailed the route in the last week. */
+  /** Whether `vessel` has no recent assignment, and was last under way on a route that is in a timetable gap. */
+  isOnUntimetabledRoute({ mmsi }: Vessel): boolean {
+    if (this.untimetabledCrossings.length === 0 || this.findLatestAssignment(mmsi)) return false;
+    const track = this.vesselStore.getRecentTrack(mmsi);
+    return this.untimetabledCrossings.some((crossing) => isOnCrossing(track, crossing));
+  }
+
+  /** Returns the most frequent length among the vessels that sailed the route in the last week, else the stated one. */
   getUsualLengthM(routeId: string): number | null {
     return this.usualLengthsMByRouteId.get(routeId) ?? null;
   }
@@ -59,13 +66,13 @@ export class SailingTracker implements OnModuleInit {
       .filter(isShuttle)
       .map((vessel) => ({ vessel, track: this.vesselStore.getRecentTrack(vessel.mmsi) }));
     const sailings = this.timetableStore.getSailings(nowMs - MAX_LATENESS_MS, nowMs + MAX_EARLINESS_MS);
-    const changes = updateAssignments([...this.assignmentsBySailingId.values()], ferries, sailings, nowMs);
-    if (changes.saved.length > 0) {
-      await this.repository.manager.transaction(async (manager) => {
-        await manager.delete(SailingAssignmentEntity, { sailingId: In(changes.releasedSailingIds) });
-        await manager.upsert(SailingAssignmentEntity, changes.saved, ['sailingId']);
-      });
-    }
+    const changes = updateAssignments(
+      [...this.assignmentsBySailingId.values()],
+      ferries,
+      { sailings, untimetabledCrossings: this.timetableStore.getUntimetabledCrossings(nowMs) },
+      nowMs,
+    );
+    await this.repository.saveAssignmentChanges(changes);
 
     const crossings = this.timetableStore.getCrossings();
     const newFerryMmsis = ferries
@@ -80,27 +87,17 @@ export class SailingTracker implements OnModuleInit {
   }
 
   async loadAssignments(): Promise<void> {
-    const assignments = await this.repository.find({
-      where: [
-        { assignedAt: MoreThan(new Date(this.clock.getTimeMs() - RECENT_ASSIGNMENT_AGE_MS)) },
-        { isUnderWay: true },
-      ],
-      order: { assignedAt: 'ASC' },
-    });
-    const usualLengths = await this.repository.query<{ routeId: string; lengthM: number }[]>(
-      `SELECT route_id AS "routeId", mode() WITHIN GROUP (ORDER BY length_m) AS "lengthM"
-       FROM sailing_assignments WHERE length_m IS NOT NULL GROUP BY route_id`,
-    );
+    const nowMs = this.clock.getTimeMs();
+    const assignments = await this.repository.findAssignments(nowMs - RECENT_ASSIGNMENT_AGE_MS);
     this.assignmentsBySailingId = new Map(
       assignments.map((assignment) => [assignment.sailingId, assignment]),
     );
-    this.usualLengthsMByRouteId = new Map(usualLengths.map(({ routeId, lengthM }) => [routeId, lengthM]));
+    this.usualLengthsMByRouteId = await this.repository.findLengthsMByRouteId();
+    this.untimetabledCrossings = this.timetableStore.getUntimetabledCrossings(nowMs);
   }
 
   @Job({ name: 'delete-old-sailing-assignments', intervalMs: HOUR_MS, isLeaderOnly: true })
   async deleteOldAssignments(): Promise<void> {
-    await this.repository.delete({
-      assignedAt: LessThan(new Date(this.clock.getTimeMs() - ASSIGNMENT_RETENTION_MS)),
-    });
+    await this.repository.deleteAssignmentsBefore(this.clock.getTimeMs() - ASSIGNMENT_RETENTION_MS);
   }
 }

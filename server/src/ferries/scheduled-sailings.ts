@@ -2,11 +2,13 @@ import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { getLocalDate, parseLocalTime } from '../common/time-zones.js';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../common/units.js';
-import { type Crossing, MAX_SERVICE_DAY_COUNT, type Service, type Timetable } from './timetable.js';
+import { findRouteGaps, type RouteGap } from './route-gaps.js';
+import { type Crossing, isServiceRunning, MAX_SERVICE_DAY_COUNT, type Timetable } from './timetable.js';
 
-const MAX_CACHED_DAY_COUNT = 8;
+/** The weekly forecast's days in any zone, and the earlier service days that reach into them. */
+const MAX_CACHED_DAY_COUNT = 14;
 
-/** One crossing at one time, as the timetable has it. */
+/** One timetabled departure on one crossing. */
 export interface ScheduledSailing {
   /** The same on every server and in every edition of the feed. */
   id: string;
@@ -21,8 +23,16 @@ export class SailingCalendar {
     max: MAX_CACHED_DAY_COUNT,
     memoMethod: (date) => expandServiceDay(this.timetable, date),
   });
+  private readonly gapsByDate = new LRUCache<string, RouteGap[]>({
+    max: 1,
+    memoMethod: (today) => findRouteGaps(this.timetable, today),
+  });
 
   constructor(readonly timetable: Timetable) {}
+
+  getRouteGaps(today: string): RouteGap[] {
+    return this.gapsByDate.memo(today);
+  }
 
   /** Returns the sailings that are at sea at some time from `fromMs` to `toMs`. */
   getSailings(fromMs: number, toMs: number): ScheduledSailing[] {
@@ -56,16 +66,9 @@ function expandServiceDay({ timeZone, crossings, services }: Timetable, date: st
   return sortBy(removeThroughListings(sailings), ['departureMs']);
 }
 
-function isServiceRunning({ calendar, addedDates, removedDates }: Service, date: string): boolean {
-  if (addedDates.includes(date)) return true;
-  if (!calendar || removedDates.includes(date)) return false;
-  const { startDate, endDate, weekdays } = calendar;
-  return date >= startDate && date <= endDate && weekdays.includes(new Date(date).getUTCDay());
-}
-
 /**
  * Washington State Ferries lists a boat that calls at A, B and C as the trips A–B, B–C and also A–C.
- * The third is no further boat, and would give a second wake.
+ * A–C is the same boat, and would duplicate its wake.
  */
 function removeThroughListings(sailings: ScheduledSailing[]): ScheduledSailing[] {
   const getDepartureKey = (sailing: ScheduledSailing): string =>

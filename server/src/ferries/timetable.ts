@@ -6,7 +6,7 @@ export interface Terminal extends Coordinate {
   name: string;
 }
 
-/** The way from one terminal to the next, in one direction. */
+/** The path from one terminal to the next, in one direction. */
 export interface Crossing {
   agencyName: string;
   routeName: string;
@@ -15,7 +15,7 @@ export interface Crossing {
   waypoints: LonLat[];
 }
 
-/** A departure that ends later after the start of its service day is taken for a typing error. */
+/** An arrival more than this many days after the start of its service day is invalid. */
 export const MAX_SERVICE_DAY_COUNT = 3;
 
 /** Times count seconds from the start of the service day, and can exceed 24 h. */
@@ -30,7 +30,7 @@ export interface Service {
   departures: Departure[];
 }
 
-/** The ferry part of one GTFS feed. */
+/** The ferry routes of one agency in a GTFS feed. */
 export interface Timetable {
   agencyName: string;
   timeZone: string;
@@ -41,6 +41,17 @@ export interface Timetable {
 /** Identifies the route between two terminals, in either direction and in every edition of the feed. */
 export function getRouteId({ agencyName, origin, destination }: Crossing): string {
   return [agencyName, ...[origin.id, destination.id].sort()].join('/');
+}
+
+export function getTerminalNames({ origin, destination }: Crossing): string {
+  return `${origin.name} – ${destination.name}`;
+}
+
+export function isServiceRunning({ calendar, addedDates, removedDates }: Service, date: string): boolean {
+  if (addedDates.includes(date)) return true;
+  if (!calendar || removedDates.includes(date)) return false;
+  const { startDate, endDate, weekdays } = calendar;
+  return date >= startDate && date <= endDate && weekdays.includes(new Date(date).getUTCDay());
 }
 
 /** Returns the last date with a ferry service, or null when no date has one. */

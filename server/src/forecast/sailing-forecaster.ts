@@ -21,6 +21,8 @@ export interface SailingForecast {
   sailingsByMmsi: Map<number, Sailing>;
   /** Where timetabled sailings begin or end. */
   terminals: Coordinate[];
+  /** Ferries on a route that is in a timetable gap. They are forecast as if there were no timetable. */
+  untimetabledMmsis: Set<number>;
 }
 
 /** Divides the timetable between scheduled tracks and live vessels, so that each sailing is predicted once. */
@@ -54,7 +56,10 @@ export class SailingForecaster {
       sailings.flatMap(({ crossing }) => [crossing.origin, crossing.destination]),
       ({ lat, lon }) => `${lat},${lon}`,
     );
-    return { tracks: [...tracksByKey.values()], sailingsByMmsi, terminals };
+    const untimetabledMmsis = new Set(
+      ferries.filter((ferry) => this.schedule.isOnUntimetabledRoute(ferry)).map(({ mmsi }) => mmsi),
+    );
+    return { tracks: [...tracksByKey.values()], sailingsByMmsi, terminals, untimetabledMmsis };
   }
 
   private getDelayMs({ crossing, departureMs }: Sailing, ferries: Vessel[], nowMs: number): number | null {

@@ -67,8 +67,9 @@ function applyTimetable(
   vessel: Vessel,
   position: TrackPoint,
   route: RoutePrediction | null,
-  { sailingsByMmsi, terminals }: SailingForecast,
+  { sailingsByMmsi, terminals, untimetabledMmsis }: SailingForecast,
 ): RoutePrediction | null {
+  if (untimetabledMmsis.has(vessel.mmsi)) return route;
   const sailing = sailingsByMmsi.get(vessel.mmsi);
   if (sailing) return getSailingRoute(position, route, sailing.path);
   return route && isShuttle(vessel) ? endRouteAtTerminal(route, terminals) : route;

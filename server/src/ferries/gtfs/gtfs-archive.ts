@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../common/errors.js';
 export const MAX_ARCHIVE_BYTES = 100_000_000;
 const MAX_UNPACKED_BYTES = 300_000_000;
 const MAX_ROW_BYTES = 100_000;
-/** Requests are answered between chunks. */
+/** The parser yields to the event loop between chunks. */
 const PARSE_CHUNK_BYTES = 32_768;
 
 const unzipArchive = promisify<Uint8Array, AsyncUnzipOptions, Unzipped>(unzip);

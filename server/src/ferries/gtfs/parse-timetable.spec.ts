@@ -1,10 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { CALENDAR_HEADER, createGtfsZip, STOP_TIMES_HEADER } from '../../../test/support/gtfs.js';
+import {
+  CALENDAR_HEADER,
+  createGtfsZip,
+  createTwoAgencyFiles,
+  STOP_TIMES_HEADER,
+} from '../../../test/support/gtfs.js';
 import { formatClockTime, parseLocalTime } from '../../common/time-zones.js';
 import { HOUR_MS } from '../../common/units.js';
 import { SailingCalendar } from '../scheduled-sailings.js';
-import { parseTimetable } from './parse-timetable.js';
+import { parseTimetables } from './parse-timetable.js';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const SATURDAY = '2027-01-16';
@@ -15,9 +20,9 @@ type Files = Parameters<typeof createGtfsZip>[0];
 
 /** Lists the sailings from 01:00 to 23:00 on `date` as "origin destination departure". */
 async function listSailings(files: Files, date = SATURDAY) {
-  const { timetable } = await parseTimetable(createGtfsZip(files));
+  const [timetable] = (await parseTimetables(createGtfsZip(files))).timetables;
   const fromMs = parseLocalTime(date, '01:00', TIME_ZONE);
-  return new SailingCalendar(timetable)
+  return new SailingCalendar(timetable!)
     .getSailings(fromMs, fromMs + 22 * HOUR_MS)
     .map(
       ({ crossing, departureMs }) =>
@@ -131,14 +136,16 @@ describe('sailings of a GTFS feed', () => {
   });
 });
 
-describe('parseTimetable', () => {
+describe('parseTimetables', () => {
   it('reads files in a subdirectory', async () => {
-    expect((await parseTimetable(createGtfsZip({}, 'feed/'))).timetable.agencyName).toBe('Sound Ferries');
+    expect((await parseTimetables(createGtfsZip({}, 'feed/'))).timetables[0]!.agencyName).toBe(
+      'Sound Ferries',
+    );
   });
 
   it('uses the zone of British Columbia for its terminals under a US zone', async () => {
     const stops = [STOPS_HEADER, 'SEA,Horseshoe Bay,49.375,-123.27', 'BAI,Departure Bay,49.19,-123.95'];
-    expect((await parseTimetable(createGtfsZip({ 'stops.txt': stops }))).timetable.timeZone).toBe(
+    expect((await parseTimetables(createGtfsZip({ 'stops.txt': stops }))).timetables[0]!.timeZone).toBe(
       'America/Vancouver',
     );
   });
@@ -153,17 +160,43 @@ describe('parseTimetable', () => {
     });
 
     it('reports the trip as invalid', async () => {
-      expect((await parseTimetable(zip)).invalidTripIds).toEqual(['out']);
+      expect((await parseTimetables(zip)).invalidTrips).toEqual([{ id: 'out', cause: 'impossible times' }]);
     });
 
     it('keeps the other trips', async () => {
-      expect((await parseTimetable(zip)).timetable.services).toMatchObject([
+      expect((await parseTimetables(zip)).timetables[0]!.services).toMatchObject([
         { departures: [[1, 54_000, 55_500]] },
       ]);
     });
   });
 
+  it.each<[string, string[], Files]>([
+    ['an untimed first or last stop', ['back,,15:00:00,BAI,1', 'back,,,SEA,2'], {}],
+    ['an untimed first or last stop', ['back,,,BAI,1', 'back,15:25:00,,SEA,2'], {}],
+    ['fewer than two stops', ['back,,15:00:00,BAI,1'], {}],
+    [
+      'a service_id with no calendar',
+      ['back,,15:00:00,BAI,1', 'back,15:25:00,,SEA,2'],
+      { 'trips.txt': ['route_id,service_id,trip_id', 'r1,daily,out', 'r1,summer,back'] },
+    ],
+  ])('reports a trip with %s', async (cause, rows, files) => {
+    const stopTimes = [...createStopTimes('9:00:00', '9:30:00')['stop_times.txt'], ...rows];
+    const zip = createGtfsZip({ ...files, 'stop_times.txt': stopTimes });
+    expect((await parseTimetables(zip)).invalidTrips).toEqual([{ id: 'back', cause }]);
+  });
+
+  it('puts each route under its own agency', async () => {
+    expect((await parseTimetables(createGtfsZip(createTwoAgencyFiles()))).timetables).toMatchObject([
+      { agencyName: 'Alder Ferries', crossings: [{ routeName: 'Alder route' }] },
+      { agencyName: 'Birch Ferries', crossings: [{ routeName: 'Birch route' }] },
+    ]);
+  });
+
   it.each<[string, Files]>([
+    [
+      'no row for agency_id "cedar" of route r1',
+      { ...createTwoAgencyFiles(), 'routes.txt': ['route_id,agency_id,route_type', 'r1,cedar,4'] },
+    ],
     ['stops.txt is missing', { 'stops.txt': null }],
     ['routes.txt has no ferry route', { 'routes.txt': ['route_id,route_type', 'r1,3'] }],
     ['stop_times.txt: line 2: arrival_time "noon" is invalid', createStopTimes('noon', '13:00:00')],
@@ -178,12 +211,14 @@ describe('parseTimetable', () => {
       'headway_secs "0" is invalid',
       { 'frequencies.txt': ['trip_id,start_time,end_time,headway_secs', 'out,7:00:00,8:00:00,0'] },
     ],
-  ])('refuses a feed with "%s"', async (message, files) => {
-    await expect(parseTimetable(createGtfsZip(files))).rejects.toThrow(message);
+  ])('rejects a feed with "%s"', async (message, files) => {
+    await expect(parseTimetables(createGtfsZip(files))).rejects.toThrow(message);
   });
 
-  it('refuses a file that is not a zip archive', async () => {
-    await expect(parseTimetable(Buffer.from('<html>Not found</html>'))).rejects.toThrow('not a readable zip');
+  it('rejects a file that is not a zip archive', async () => {
+    await expect(parseTimetables(Buffer.from('<html>Not found</html>'))).rejects.toThrow(
+      'not a readable zip',
+    );
   });
 
   it('reads a corrupted row or names its file', async () => {

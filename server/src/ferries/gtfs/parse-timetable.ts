@@ -1,30 +1,41 @@
 import { setImmediate } from 'node:timers/promises';
-import { chunk, range, sortBy } from 'es-toolkit';
+import { chunk, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { getTimeZone } from '../../common/time-zones.js';
 import { DAY_MS, SECOND_MS } from '../../common/units.js';
 import {
   type Crossing,
   type Departure,
   MAX_SERVICE_DAY_COUNT,
+  type Service,
   type Terminal,
   type Timetable,
 } from '../timetable.js';
-import { type FerryFeed, type FerryTrip, readFerryFeed } from './read-ferry-feed.js';
+import { type Agency, type FerryFeed, type FerryTrip, readFerryFeed } from './read-ferry-feed.js';
 import { splitShape } from './split-shape.js';
 
 const MAX_DEPARTURE_COUNT = 200_000;
-/** Requests are answered between batches. */
+/** The parser yields to the event loop between batches. */
 const BATCH_TRIP_COUNT = 1000;
 
 const US_PACIFIC_ZONE = 'America/Los_Angeles';
 const BRITISH_COLUMBIA_ZONE = 'America/Vancouver';
-/** The zone lookup is coarse near the border, so not every terminal has to agree. */
+/** An agency in British Columbia can have a terminal across the border. */
 const MIN_BRITISH_COLUMBIA_FRACTION = 0.75;
 
-export interface ParsedTimetable {
-  timetable: Timetable;
-  /** Trips with a crossing that was left out because its times are impossible. */
-  invalidTripIds: string[];
+export interface InvalidTrip {
+  id: string;
+  cause:
+    | 'impossible times'
+    | 'an untimed first or last stop'
+    | 'fewer than two stops'
+    | 'a service_id with no calendar';
+}
+
+export interface ParsedFeed {
+  /** One for each agency that has a ferry departure. */
+  timetables: Timetable[];
+  /** Trips of which at least one crossing was left out. */
+  invalidTrips: InvalidTrip[];
 }
 
 interface Call {
@@ -35,15 +46,46 @@ interface Call {
 }
 
 /** Reads the ferry routes of a GTFS zip. Throws an error that names the file and line at fault. */
-export async function parseTimetable(zip: Uint8Array): Promise<ParsedTimetable> {
+export async function parseTimetables(zip: Uint8Array): Promise<ParsedFeed> {
   const feed = await readFerryFeed(zip);
+  if (sumBy(feed.trips, countDepartures) > MAX_DEPARTURE_COUNT)
+    throw new Error(`more than ${MAX_DEPARTURE_COUNT} ferry departures`);
+
+  const parsedFeed: ParsedFeed = { timetables: [], invalidTrips: [] };
+  for (const { agency } of uniqBy(feed.trips, (trip) => trip.agency.agency_name)) {
+    const { timetable, invalidTrips } = await createTimetable(agency, feed);
+    if (timetable.services.length > 0) parsedFeed.timetables.push(timetable);
+    parsedFeed.invalidTrips = parsedFeed.invalidTrips.concat(invalidTrips);
+  }
+  if (parsedFeed.timetables.length === 0)
+    throw new Error('stop_times.txt has no ferry trip with two timed stops');
+  return parsedFeed;
+}
+
+function countDepartures({ stopTimes, frequencies }: FerryTrip): number {
+  const repetitionCount = sumBy(frequencies, ({ start_time, end_time, headway_secs }) =>
+    Math.max(0, Math.ceil((end_time - start_time) / headway_secs)),
+  );
+  return Math.max(0, stopTimes.length - 1) * Math.max(1, repetitionCount);
+}
+
+async function createTimetable(
+  agency: Agency,
+  feed: FerryFeed,
+): Promise<{ timetable: Timetable; invalidTrips: InvalidTrip[] }> {
+  const agencyTrips = feed.trips.filter((trip) => trip.agency.agency_name === agency.agency_name);
   const crossings: Crossing[] = [];
   /** Trips with the same route, shape and stops share their crossings, which are consecutive in `crossings`. */
   const firstCrossingIndexes = new Map<string, number>();
-  const invalidTripIds = new Set<string>();
-  let departureCount = 0;
+  const servicesById = new Map<string, Service>(
+    [...feed.calendarsByServiceId].map(([serviceId, calendar]) => [
+      serviceId,
+      { ...calendar, departures: [] },
+    ]),
+  );
+  const invalidTrips: InvalidTrip[] = [];
 
-  for (const trips of chunk(feed.trips, BATCH_TRIP_COUNT)) {
+  for (const trips of chunk(agencyTrips, BATCH_TRIP_COUNT)) {
     for (const trip of trips) {
       const calls = getCalls(trip, feed);
       const patternKey = [trip.routeName, trip.shapeId, ...calls.map(({ stopId }) => stopId)].join('\n');
@@ -51,32 +93,45 @@ export async function parseTimetable(zip: Uint8Array): Promise<ParsedTimetable> 
       if (!firstCrossingIndexes.has(patternKey)) crossings.push(...createCrossings(trip, calls, feed));
       firstCrossingIndexes.set(patternKey, firstCrossingIndex);
 
-      for (const departure of createDepartures(trip, calls, firstCrossingIndex)) {
-        if (hasPossibleTimes(departure)) feed.servicesById.get(trip.serviceId)?.departures.push(departure);
-        else invalidTripIds.add(trip.id);
-        departureCount += 1;
-        if (departureCount > MAX_DEPARTURE_COUNT)
-          throw new Error(`more than ${MAX_DEPARTURE_COUNT} ferry departures`);
-      }
+      const departures = createDepartures(trip, calls, firstCrossingIndex);
+      for (const departure of departures.filter(hasPossibleTimes))
+        servicesById.get(trip.serviceId)?.departures.push(departure);
+      const cause = findInvalidTripCause(trip, departures, feed);
+      if (cause) invalidTrips.push({ id: trip.id, cause });
     }
     await setImmediate();
   }
-  const services = [...feed.servicesById.values()].filter(({ departures }) => departures.length > 0);
-  if (services.length === 0) throw new Error('stop_times.txt has no ferry trip with two timed stops');
   const timetable = {
-    agencyName: feed.agency.agency_name,
-    timeZone: selectTimeZone(feed),
+    agencyName: agency.agency_name,
+    timeZone: selectTimeZone(agency, crossings),
     crossings,
-    services,
+    services: [...servicesById.values()].filter(({ departures }) => departures.length > 0),
   };
-  return { timetable, invalidTripIds: [...invalidTripIds] };
+  return { timetable, invalidTrips };
+}
+
+function findInvalidTripCause(
+  trip: FerryTrip,
+  departures: Departure[],
+  feed: FerryFeed,
+): InvalidTrip['cause'] | null {
+  if (!feed.calendarsByServiceId.has(trip.serviceId)) return 'a service_id with no calendar';
+  if (trip.stopTimes.length < 2) return 'fewer than two stops';
+  const stopTimes = sortBy(trip.stopTimes, ['stop_sequence']);
+  if (
+    [stopTimes[0], stopTimes.at(-1)].some(
+      (stop) => stop?.arrival_time === null && stop.departure_time === null,
+    )
+  )
+    return 'an untimed first or last stop';
+  return departures.every(hasPossibleTimes) ? null : 'impossible times';
 }
 
 function hasPossibleTimes([, departureS, arrivalS]: Departure): boolean {
   return arrivalS > departureS && arrivalS * SECOND_MS <= MAX_SERVICE_DAY_COUNT * DAY_MS;
 }
 
-/** A stop without times, which GTFS allows between timed ones, is passed through. */
+/** Omits stops without times, which GTFS allows between timed ones. */
 function getCalls(trip: FerryTrip, { terminalsByStopId }: FerryFeed): Call[] {
   return sortBy(trip.stopTimes, ['stop_sequence']).flatMap(({ stop_id, arrival_time, departure_time }) => {
     const terminal = terminalsByStopId.get(stop_id);
@@ -99,7 +154,7 @@ function createCrossings(trip: FerryTrip, calls: Call[], feed: FerryFeed): Cross
     calls.map(({ terminal }) => terminal),
   );
   return getCallPairs(calls).map(([{ terminal: origin }, { terminal: destination }], index) => ({
-    agencyName: feed.agency.agency_name,
+    agencyName: trip.agency.agency_name,
     routeName: trip.routeName || `${origin.name} – ${destination.name}`,
     origin,
     destination,
@@ -130,8 +185,9 @@ function createDepartures(trip: FerryTrip, calls: Call[], firstCrossingIndex: nu
  * BC Ferries declares America/Los_Angeles but publishes the clock times of British Columbia, which differ from
  * it by an hour in winter.
  */
-function selectTimeZone({ agency, terminalsByStopId }: FerryFeed): string {
-  const terminalZones = [...terminalsByStopId.values()].map(getTimeZone);
+function selectTimeZone(agency: Agency, crossings: Crossing[]): string {
+  const terminals = crossings.flatMap(({ origin, destination }) => [origin, destination]);
+  const terminalZones = uniqBy(terminals, ({ id }) => id).map((terminal) => getTimeZone(terminal));
   const fraction =
     terminalZones.filter((zone) => zone === BRITISH_COLUMBIA_ZONE).length / terminalZones.length;
   const isMislabeled =

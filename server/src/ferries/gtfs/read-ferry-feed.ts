@@ -18,8 +18,12 @@ import {
 /** GTFS's own ferry type, and the water transport and ferry types of the extended list. */
 const FERRY_ROUTE_TYPE_PATTERN = /^(4|10\d\d|1200)$/;
 
+export type Agency = RowOf<typeof AGENCIES>;
+type ServiceCalendar = Omit<Service, 'departures'>;
+
 export interface FerryTrip {
   id: string;
+  agency: Agency;
   serviceId: string;
   shapeId: string;
   routeName: string;
@@ -29,12 +33,10 @@ export interface FerryTrip {
 
 /** The rows of a GTFS feed that its ferry routes use. */
 export interface FerryFeed {
-  agency: RowOf<typeof AGENCIES>;
   trips: FerryTrip[];
   terminalsByStopId: Map<string, Terminal>;
   shapesById: Map<string, LonLat[]>;
-  /** Their departures are still empty. */
-  servicesById: Map<string, Service>;
+  calendarsByServiceId: Map<string, ServiceCalendar>;
 }
 
 export async function readFerryFeed(zip: Uint8Array): Promise<FerryFeed> {
@@ -43,31 +45,40 @@ export async function readFerryFeed(zip: Uint8Array): Promise<FerryFeed> {
     FERRY_ROUTE_TYPE_PATTERN.test(String(route_type)),
   );
   if (routes.length === 0) throw new Error('routes.txt has no ferry route (route_type 4)');
-  const agencies = await archive.readRows(AGENCIES);
-  const agency = agencies.find(({ agency_id }) => agency_id === routes[0]?.agency_id) ?? agencies[0];
-  if (!agency) throw new Error('agency.txt has no row');
-
-  const trips = await readTrips(archive, routes);
+  const trips = await readTrips(archive, routes, await archive.readRows(AGENCIES));
   return {
-    agency,
     trips,
     terminalsByStopId: await readTerminals(archive, trips),
     shapesById: await readShapes(archive, trips),
-    servicesById: await readServices(archive, trips),
+    calendarsByServiceId: await readServices(archive, trips),
   };
 }
 
-async function readTrips(archive: GtfsArchive, routes: RowOf<typeof ROUTES>[]): Promise<FerryTrip[]> {
-  const routeNames = new Map(
-    routes.map((row) => [row.route_id, row.route_long_name || row.route_short_name]),
-  );
+/** GTFS requires `agency_id` only in a feed with several agencies. */
+function getAgency(route: RowOf<typeof ROUTES>, agencies: Agency[]): Agency {
+  const agency =
+    agencies.length === 1 ? agencies[0] : agencies.find(({ agency_id }) => agency_id === route.agency_id);
+  if (!agency)
+    throw new Error(`agency.txt has no row for agency_id "${route.agency_id}" of route ${route.route_id}`);
+  return agency;
+}
+
+async function readTrips(
+  archive: GtfsArchive,
+  routes: RowOf<typeof ROUTES>[],
+  agencies: Agency[],
+): Promise<FerryTrip[]> {
+  const routesById = new Map(routes.map((route) => [route.route_id, route]));
   const trips = new Map<string, FerryTrip>();
-  for (const row of await archive.readRows(TRIPS, ({ route_id = '' }) => routeNames.has(route_id))) {
+  for (const row of await archive.readRows(TRIPS, ({ route_id = '' }) => routesById.has(route_id))) {
+    const route = routesById.get(row.route_id);
+    if (!route) continue;
     trips.set(row.trip_id, {
       id: row.trip_id,
+      agency: getAgency(route, agencies),
       serviceId: row.service_id,
       shapeId: row.shape_id,
-      routeName: routeNames.get(row.route_id) ?? '',
+      routeName: route.route_long_name || route.route_short_name,
       stopTimes: [],
       frequencies: [],
     });
@@ -106,17 +117,16 @@ async function readShapes(archive: GtfsArchive, trips: FerryTrip[]): Promise<Map
   return shapes;
 }
 
-async function readServices(archive: GtfsArchive, trips: FerryTrip[]): Promise<Map<string, Service>> {
+async function readServices(archive: GtfsArchive, trips: FerryTrip[]): Promise<Map<string, ServiceCalendar>> {
   const serviceIds = new Set(trips.map(({ serviceId }) => serviceId));
   const isFerryServiceRow = ({ service_id = '' }: { service_id?: string }): boolean =>
     serviceIds.has(service_id);
-  const services = new Map<string, Service>();
-  const getService = (serviceId: string): Service => {
+  const services = new Map<string, ServiceCalendar>();
+  const getService = (serviceId: string): ServiceCalendar => {
     const service = services.get(serviceId) ?? {
       calendar: null,
       addedDates: [],
       removedDates: [],
-      departures: [],
     };
     services.set(serviceId, service);
     return service;
