@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { METERS_PER_FOOT, MINUTE_MS } from '../src/common/units.js';
+import { DAY_MS, METERS_PER_FOOT, MINUTE_MS } from '../src/common/units.js';
 import type { TidesResponse } from '../src/tides/tides.schemas.js';
 import { TidesService } from '../src/tides/tides.service.js';
 import { startTestServer } from './support/test-server.js';
 
 const WEST_POINT = { lat: 47.662, lon: -122.44 };
 const VANCOUVER = { lat: 49.28, lon: -123.2 };
+const POINT_ATKINSON_ID = 'ticon/point_atkinson_bc-7795-can-meds';
 const OPEN_OCEAN = { lat: 40, lon: -140 };
 
 async function getTides(query: object): Promise<TidesResponse> {
@@ -33,6 +34,21 @@ describe('GET /tides', () => {
 
   it("starts at midnight in British Columbia's permanent UTC−7", async () => {
     expect((await getTides(VANCOUVER)).curve?.start).toBe('2027-01-10T07:00:00.000Z');
+  });
+
+  it("is within 0.11 m of Canada's table for Point Atkinson", async () => {
+    const { extremes } = await getTides({ stationId: POINT_ATKINSON_ID, start: '2021-07-02' });
+    const errorsM = [4.5, 2.2, 3.2, 2.5, 4.3].map((heightM, index) =>
+      Math.abs(extremes[index]!.heightFt * METERS_PER_FOOT - heightM),
+    );
+    expect(Math.max(...errorsM)).toBeLessThan(0.11);
+  });
+
+  it.each([
+    [POINT_ATKINSON_ID, 1.34],
+    ['noaa/9447130', 0],
+  ])('puts the zero of tide filters at %s %d ft above chart datum', async (stationId, expectedFt) => {
+    expect((await getTides({ stationId })).station?.filterDatumFt).toBeCloseTo(expectedFt, 1);
   });
 
   it('names the datum', async () => {
@@ -71,7 +87,7 @@ describe('GET /tides', () => {
     ['stationId=noaa/PUG1741', 404, 'stationId'],
     ['lat=47&lon=-122&start=tomorrow', 400, 'start'],
     ['lat=47&lon=-122&start=9999-12-31', 400, 'start'],
-  ])('answers ?%s with %d and names %s', async (query, status, field) => {
+  ])('responds to ?%s with %d and names %s', async (query, status, field) => {
     const { http } = await startTestServer();
     expect((await http.get(`/tides?${query}`).expect(status)).body.fieldErrors).toHaveProperty(field);
   });
@@ -85,15 +101,35 @@ describe('GET /tides/stations', () => {
   });
 });
 
-describe('TidesService.getTideHeightFt', () => {
+describe('TidesService.getTidePrediction', () => {
+  it('has a curve for a whole week', async () => {
+    const { app, clock } = await startTestServer();
+    const timeRange = { startMs: clock.timeMs, endMs: clock.timeMs + 7 * DAY_MS };
+    const tide = await app.get(TidesService).getTidePrediction(WEST_POINT, null, timeRange);
+    expect(tide?.curve.values).toHaveLength(7 * 96 + 1);
+  });
+});
+
+describe('TidesService.getFilterHeightFt', () => {
+  it('gives the height of release 1.1.0 in Canada, which stored filters refer to', async () => {
+    const { app, http } = await startTestServer();
+    const { extremes } = (
+      await http.get('/tides').query({ stationId: POINT_ATKINSON_ID, start: '2021-07-02' })
+    ).body;
+    const heightFt = app
+      .get(TidesService)
+      .getFilterHeightFt(VANCOUVER, POINT_ATKINSON_ID, Date.parse(extremes[0].time));
+    expect(heightFt! * METERS_PER_FOOT).toBeCloseTo(4.08, 1);
+  });
+
   it('agrees with getTides', async () => {
     const service = (await startTestServer()).app.get(TidesService);
-    const { time, heightFt } = service.getTides(WEST_POINT).extremes[5]!;
-    expect(service.getTideHeightFt(WEST_POINT, null, Date.parse(time))).toBeCloseTo(heightFt, 1);
+    const { time, heightFt } = (await service.getTides(WEST_POINT)).extremes[5]!;
+    expect(service.getFilterHeightFt(WEST_POINT, null, Date.parse(time))).toBeCloseTo(heightFt, 1);
   });
 
   it('is null with no station in range', async () => {
     const { app, clock } = await startTestServer();
-    expect(app.get(TidesService).getTideHeightFt(OPEN_OCEAN, null, clock.timeMs)).toBeNull();
+    expect(app.get(TidesService).getFilterHeightFt(OPEN_OCEAN, null, clock.timeMs)).toBeNull();
   });
 });

@@ -13,7 +13,7 @@ const FAILED_PIN = { lat: 21.3, lon: -157.9 };
 const OTHER_PIN = { lat: 43.4, lon: -124.3 };
 const EMPTY_FORECAST = { hourly_units: {}, hourly: { time: ['2027-01-10T00:00'], wind_speed_10m: [null] } };
 
-/** Requests `FAILED_PIN` from a source that answers with `sendFailure` once, and with a forecast afterwards. */
+/** Requests `FAILED_PIN` from a source that responds with `sendFailure` once, and with a forecast afterwards. */
 async function startServerAfterFailure(sendFailure: Responder) {
   let requestCount = 0;
   const sourceUrl = await startHttpServer((_request, response) => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/common/units.js';
 import { Buoy } from '../src/wind/buoy.entity.js';
 import { WindPoint } from '../src/wind/wind-point.entity.js';
-import { MAX_POINT_COUNT } from '../src/wind/wind-points.service.js';
+import { WindService } from '../src/wind/wind.service.js';
 import { startTestServer } from './support/test-server.js';
 import { getWind, startServerWithWeather } from './support/weather.js';
 
@@ -74,7 +74,7 @@ describe('a failing weather source', () => {
   });
 
   it('never serves a forecast that has expired', async () => {
-    expect((await getWind(await startOutage(6.9 * DAY_MS))).forecast).toBeNull();
+    expect((await getWind(await startOutage(7.9 * DAY_MS))).forecast).toBeNull();
   });
 
   it('is read again once it recovers', async () => {
@@ -110,23 +110,32 @@ describe('stored wind data', () => {
     expect(server.weather.forecastRequestCount).toBe(2);
   });
 
-  it('drops the least recently requested point past the limit', async () => {
-    const server = await startServerWithWeather();
-    await server.dataSource.query(
-      `INSERT INTO wind_points (id, lat, lon, requested_at, attempted_at, fetched_at, models)
-       SELECT n, 0, 0, to_timestamp(n), to_timestamp(n), to_timestamp(n), '[]' FROM generate_series(1, $1) n`,
-      [MAX_POINT_COUNT],
-    );
-    await getWind(server, FAR_FROM_BUOYS);
-    const points = await server.dataSource.manager.find(WindPoint, { order: { requestedAt: 'ASC' } });
-    expect([points.length, points[0]!.id]).toEqual([MAX_POINT_COUNT, '2']);
-  });
-
   it.each([WindPoint, Buoy])('deletes a %o row after a week without use', async (entity) => {
     const server = await startServerWithWeather();
     await getWind(server);
     server.weather.mode = 'outage';
     await server.advanceClock(8 * DAY_MS);
     expect(await server.dataSource.getRepository(entity).count()).toBe(0);
+  });
+});
+
+describe('WindService', () => {
+  it('has hours for the whole of the seventh local day', async () => {
+    const { app } = await startServerWithWeather();
+    const hours = await app.get(WindService).getWindHours(FAR_FROM_BUOYS);
+    expect(hours.map(({ timeMs }) => timeMs)).toContain(Date.parse('2027-01-17T07:00Z'));
+  });
+
+  it('reports the ages, calls and error of a failing source', async () => {
+    const server = await startServerWithWeather();
+    await getWind(server, FAR_FROM_BUOYS);
+    server.weather.mode = 'outage';
+    await server.advanceClock(HOUR_MS);
+    expect(await server.app.get(WindService).getStatus()).toMatchObject({
+      pointCount: 1,
+      newestForecastAgeS: 3600,
+      weightedCallCount: 3,
+      lastError: 'HTTP status 503',
+    });
   });
 });

@@ -47,6 +47,7 @@ export class FakeWeatherSource {
   getEnvironment(baseUrl: string): Environment {
     return {
       WIND_FORECAST_URL: `${baseUrl}/weather/forecast`,
+      WIND_DAILY_CALL_LIMIT: '1000000',
       BUOY_OBSERVATIONS_URL: `${baseUrl}/weather/latest_obs.txt,${baseUrl}/weather/realtime2/WPOW1.txt`,
     };
   }

@@ -21,10 +21,10 @@ export const SYNTHETIC_BUOYS: SyntheticBuoy[] = [
 
 const MODELS = [
   { id: 'ncep_hrrr_conus', speedFactor: 1.15, biasKn: 0.5, veerDeg: 0, hourCount: 48 },
-  { id: 'ncep_gfs_seamless', speedFactor: 0.8, biasKn: 3.5, veerDeg: 15, hourCount: Infinity },
+  { id: 'ncep_gfs_global', speedFactor: 0.8, biasKn: 3.5, veerDeg: 15, hourCount: Infinity },
   { id: 'ecmwf_ifs025', speedFactor: 1.05, biasKn: -0.5, veerDeg: -10, hourCount: Infinity },
 ];
-const FORECAST_HOUR_COUNT = 8 * 24;
+const FORECAST_HOUR_COUNT = 9 * 24;
 const GUST_FACTOR = 1.35;
 const READING_INTERVAL_MS = 10 * MINUTE_MS;
 const WEATHER_CYCLE_MS = 5 * DAY_MS;

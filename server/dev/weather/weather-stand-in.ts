@@ -7,8 +7,8 @@ const modeBodySchema = z.object({ mode: weatherModeSchema });
 const CONTROL_SECTION = `<h2>Weather</h2>
 <p>Invented wind models and buoy readings. Stored forecasts stay in use while the source is down.</p>
 <form action="/weather/mode">
-  <button name="mode" value="normal">Answer normally</button>
-  <button name="mode" value="outage">Answer 503</button>
+  <button name="mode" value="normal">Respond normally</button>
+  <button name="mode" value="outage">Respond 503</button>
   <button name="mode" value="hanging">Hang</button>
 </form>`;
 

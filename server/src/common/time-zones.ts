@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { DAY_MS } from './units.js';
+import { DAY_MS, MINUTE_MS } from './units.js';
 
 // All zone arithmetic uses moment-timezone's bundled data. Node's own data predates British Columbia's
 // permanent UTC−7 and would be an hour off there in winter.
@@ -22,7 +22,10 @@ export function getLocalMinuteOfDay(timeMs: number, timeZone: string): number {
 
 /** Converts a date (YYYY-MM-DD) and a wall-clock time (HH:mm) in `timeZone` to epoch milliseconds. */
 export function parseLocalTime(date: string, time: string, timeZone: string): number {
-  return moment.tz(`${date} ${time}`, 'YYYY-MM-DD HH:mm', timeZone).valueOf();
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new RangeError(`timeZone "${timeZone}" is not an IANA time zone`);
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  return wallClockMs + zone.parse(wallClockMs) * MINUTE_MS;
 }
 
 /** Returns "2:20 PM", or "2:20 PM CST" when clocks in `viewerTimeZone` show another time. */

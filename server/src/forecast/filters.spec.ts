@@ -47,7 +47,7 @@ describe('getFilterReason', () => {
     };
 
     expect(
-      getFilterReason(target, type, { courseDeg, arrivalTimeMs }, { getTideHeightFt: () => tideFt }),
+      getFilterReason(target, type, { courseDeg, arrivalTimeMs }, { getFilterHeightFt: () => tideFt }),
     ).toBe(expected);
   });
 });

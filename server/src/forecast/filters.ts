@@ -15,7 +15,7 @@ export interface FilterTarget extends Coordinate {
 }
 
 export interface ConditionReader {
-  getTideHeightFt(coordinate: Coordinate, stationId: string | null, timeMs: number): number | null;
+  getFilterHeightFt(coordinate: Coordinate, stationId: string | null, timeMs: number): number | null;
 }
 
 /** Returns the first filter of `target` that excludes the wake of `pass`, or null. */
@@ -42,6 +42,6 @@ export function getFilterReason(
 function isOutsideTideRange(target: FilterTarget, timeMs: number, conditions: ConditionReader): boolean {
   const { minTideFt, maxTideFt } = target.filters;
   if (minTideFt === null && maxTideFt === null) return false;
-  const heightFt = conditions.getTideHeightFt(target, target.tideStationId, timeMs);
+  const heightFt = conditions.getFilterHeightFt(target, target.tideStationId, timeMs);
   return heightFt !== null && (heightFt < (minTideFt ?? -Infinity) || heightFt > (maxTideFt ?? Infinity));
 }

@@ -16,7 +16,7 @@ function predictWakes(legs: Leg[], pin: Coordinate, start = OFFSHORE_START) {
   return createPredictions(
     [{ track, passes: new PassFinder(points).findPasses(pin) }],
     { ...pin, correction: 1, filters: DEFAULT_SPOT_FILTERS, tideStationId: null },
-    { isPassIncluded: () => true, conditions: { getTideHeightFt: () => null } },
+    { isPassIncluded: () => true, conditions: { getFilterHeightFt: () => null } },
   );
 }
 

@@ -26,6 +26,7 @@ export const settingsSchema = databaseSettingsSchema.extend({
     error: 'must be an http://, https:// or tcp:// address',
   }),
   WIND_FORECAST_URL: httpUrlSchema.optional(),
+  WIND_DAILY_CALL_LIMIT: z.coerce.number().int().positive().default(10_000),
   BUOY_OBSERVATIONS_URL: httpUrlListSchema,
   FERRY_SCHEDULE_URLS: httpUrlListSchema,
   EXPO_ACCESS_TOKEN: z.string().optional(),

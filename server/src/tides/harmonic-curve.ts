@@ -1,18 +1,9 @@
 import type { Station } from '@neaps/tide-database';
 import { clamp, range } from 'es-toolkit';
 import { interpolateSeries, type TimeSeries } from '../common/time-series.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
-import { createStationPredictor } from './station-predictor.js';
+import { CURVE_STEP_MS, sumConstituents, type TimeRange } from './harmonic-days.js';
 
-const CURVE_STEP_MS = 15 * MINUTE_MS;
-
-/** A diurnal station can pass more than a day without an extreme, and a curve needs one on each side. */
-const PADDING_MS = 3 * DAY_MS;
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
+export type { TimeRange };
 
 export interface CurvePoint {
   timeMs: number;
@@ -36,19 +27,7 @@ export interface HarmonicCurve {
 
 /** Sums the constituents of `station` plus `offset`, over `timeRange` and some days on each side. */
 export function predictHarmonicCurve(station: Station, offset: number, timeRange: TimeRange): HarmonicCurve {
-  const startMs = Math.floor((timeRange.startMs - PADDING_MS) / DAY_MS) * DAY_MS;
-  // One call a day keeps the library's objects short-lived. A month of them at once moves into V8's old
-  // generation, which then grows by hundreds of megabytes between collections.
-  const values = range(startMs, timeRange.endMs + PADDING_MS, DAY_MS).flatMap((dayStartMs) =>
-    createStationPredictor(station, offset, dayStartMs + (DAY_MS - CURVE_STEP_MS) / 2)
-      .getTimelinePrediction({
-        start: new Date(dayStartMs),
-        end: new Date(dayStartMs + DAY_MS - CURVE_STEP_MS),
-        timeFidelity: CURVE_STEP_MS / SECOND_MS,
-      })
-      .map(({ level }) => level),
-  );
-  const series = { startMs, stepMs: CURVE_STEP_MS, values };
+  const series = sumConstituents(station, offset, timeRange);
   return { series, extremes: findTurningPoints(series) };
 }
 

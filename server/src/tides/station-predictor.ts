@@ -6,16 +6,15 @@ import { isNoaaStation } from './stations.js';
 /** Returns a predictor for the day around `timeMs`, in the conventions of the station's source. */
 export function createStationPredictor(
   station: Station,
-  offset: number,
   timeMs: number,
 ): ReturnType<typeof createTidePredictor> {
-  if (!isNoaaStation(station)) return createTidePredictor(station.harmonic_constituents, { offset });
+  if (!isNoaaStation(station)) return createTidePredictor(station.harmonic_constituents);
   const constituents = station.harmonic_constituents.map((constituent) =>
     constituent.name === 'M1'
       ? { ...constituent, phase: constituent.phase + getM1PhaseErrorDeg(timeMs) }
       : constituent,
   );
-  return createTidePredictor(constituents, { offset, nodeCorrections: 'schureman' });
+  return createTidePredictor(constituents, { nodeCorrections: 'schureman' });
 }
 
 /**

@@ -1,10 +1,11 @@
 import { near, qualityFilter, type Station, stationsById } from '@neaps/tide-database';
-import { sortBy, sumBy } from 'es-toolkit';
+import { memoize, sortBy, sumBy } from 'es-toolkit';
 import { type Coordinate, getDistanceM } from '../common/geometry.js';
+import { getDatumOffsetM } from './chart-datum.js';
 import { getWaterDistanceM } from './water-distance.js';
 
 const MAX_TIDE_STATION_DISTANCE_KM = 80;
-/** Currents change from one headland to the next, so a station speaks only for its own channel. */
+/** Currents change from one headland to the next, so a station is valid only in its own channel. */
 const MAX_CURRENT_STATION_DISTANCE_KM = 8;
 const MAX_CANDIDATE_COUNT = 12;
 const DAILY_CONSTITUENT_NAMES = new Set(['M2', 'S2', 'K1', 'O1']);
@@ -23,12 +24,6 @@ export function getStationCoordinate({ latitude, longitude }: Station): Coordina
   return { lat: latitude, lon: longitude };
 }
 
-/** Returns the height of mean sea level, about which the constituents oscillate, above chart datum. */
-export function getDatumOffsetM({ datums, chart_datum: chartDatum }: Station): number | null {
-  const chartDatumM = chartDatum ? datums[chartDatum] : undefined;
-  return datums.MSL === undefined || chartDatumM === undefined ? null : datums.MSL - chartDatumM;
-}
-
 /** Returns the station whose constituents predict the current at `station`, which can be `station` itself. */
 export function getCurrentReference(station: Station): Station | null {
   const referenceId = station.current?.offsets?.reference;
@@ -37,16 +32,16 @@ export function getCurrentReference(station: Station): Station | null {
 }
 
 /** In the United States only NOAA's stations count: the others there are mostly river gauges with derived datums. */
-export function isUsableTideStation(station: Station): boolean {
-  return (
+export const isUsableTideStation = memoize(
+  (station: Station): boolean =>
     station.kind === 'tide' &&
     qualityFilter(station) &&
     station.license.commercial_use &&
     (station.country_code !== 'US' || isNoaaStation(station)) &&
     hasDailyTide(station) &&
-    getDatumOffsetM(station) !== null
-  );
-}
+    getDatumOffsetM(station) !== null,
+  { getCacheKey: ({ id }) => id },
+);
 
 /** False for a station without constituents, and for a lake gauge whose only cycle is the seasons. */
 function hasDailyTide(station: Station): boolean {

@@ -1,6 +1,7 @@
 import type { Station } from '@neaps/tide-database';
 import type { TimeSeries } from '../common/time-series.js';
 import { MINUTE_MS } from '../common/units.js';
+import { getDatumOffsetM } from './chart-datum.js';
 import {
   type CurveExtreme,
   isInTimeRange,
@@ -10,7 +11,6 @@ import {
   sliceCurve,
   type TimeRange,
 } from './harmonic-curve.js';
-import { getDatumOffsetM } from './stations.js';
 
 /** A smaller rise or fall is a stand of the tide, not a high and a low. */
 const MIN_RANGE_M = 0.01;

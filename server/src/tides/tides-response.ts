@@ -3,6 +3,7 @@ import { round } from 'es-toolkit';
 import { type Coordinate, getDistanceM } from '../common/geometry.js';
 import type { TimeSeries } from '../common/time-series.js';
 import { METERS_PER_FOOT, MINUTE_MS } from '../common/units.js';
+import { getFilterDatumM } from './chart-datum.js';
 import type { CurrentPrediction } from './current-prediction.js';
 import type { AlmanacDay } from './daylight.js';
 import { getStationCoordinate, isNoaaStation } from './stations.js';
@@ -30,6 +31,7 @@ export function toTideResponse(
     station: {
       ...toStationResponse(station, origin),
       datum: station.chart_datum ?? 'MSL',
+      filterDatumFt: toRoundedFeet(getFilterDatumM(station)),
       attribution: station.attribution,
     },
     curve: { ...toCurveTiming(curve), heightsFt: curve.values.map(toRoundedFeet) },

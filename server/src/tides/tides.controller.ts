@@ -20,13 +20,15 @@ export class TidesController {
 
   @Get()
   @ResponseSchema(tidesSchema)
-  getTides(@Query({ schema: tidesQuerySchema }) query: TidesQuery): TidesResponse {
+  getTides(@Query({ schema: tidesQuerySchema }) query: TidesQuery): Promise<TidesResponse> {
     return this.tidesService.getTides(query);
   }
 
   @Get('stations')
   @ResponseSchema(tideStationsSchema)
-  getNearbyStations(@Query({ schema: coordinateQuerySchema }) coordinate: Coordinate): TideStationsResponse {
+  getNearbyStations(
+    @Query({ schema: coordinateQuerySchema }) coordinate: Coordinate,
+  ): Promise<TideStationsResponse> {
     return this.tidesService.getNearbyStations(coordinate);
   }
 }

@@ -61,7 +61,16 @@ const daySchema = z
 export const tidesSchema = z
   .object({
     timeZone: z.string(),
-    station: stationSchema.extend({ datum: z.string(), attribution: z.string() }).nullable(),
+    station: stationSchema
+      .extend({
+        datum: z.string(),
+        filterDatumFt: z
+          .number()
+          .optional()
+          .describe('The height above chart datum of the zero of minTideFt and maxTideFt. Not 0 in Canada.'),
+        attribution: z.string(),
+      })
+      .nullable(),
     extremes: z.array(extremeSchema),
     curve: curveSchema.extend({ heightsFt: z.array(z.number()) }).nullable(),
     current: currentSchema.nullable(),

@@ -1,6 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Station } from '@neaps/tide-database';
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { range } from 'es-toolkit';
+import { Mutex, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
 import type { Coordinate } from '../common/geometry.js';
@@ -8,17 +9,20 @@ import { interpolateSeries, type TimeSeries } from '../common/time-series.js';
 import { addDays, getLocalDate, getTimeZone, parseLocalTime } from '../common/time-zones.js';
 import { DAY_MS, METERS_PER_FOOT } from '../common/units.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
+import { getFilterDatumM } from './chart-datum.js';
 import { predictCurrent } from './current-prediction.js';
 import { getAlmanacDay } from './daylight.js';
+import { precomputeHarmonicDays, type TimeRange } from './harmonic-days.js';
 import { PredictionCache } from './prediction-cache.js';
 import {
   findCurrentStation,
   findDefaultTideStation,
   findTideStationById,
   findTideStations,
+  getCurrentReference,
   getStationCoordinate,
 } from './stations.js';
-import { predictTide } from './tide-prediction.js';
+import { predictTide, type TidePrediction } from './tide-prediction.js';
 import { toCurrentResponse, toDayResponse, toStationResponse, toTideResponse } from './tides-response.js';
 import type { TidesQuery, TidesResponse, TideStationsResponse } from './tides.schemas.js';
 
@@ -26,8 +30,11 @@ import type { TidesQuery, TidesResponse, TideStationsResponse } from './tides.sc
 const DAY_COUNT = 31;
 const MAX_CACHED_COORDINATE_COUNT = 50_000;
 const MAX_CACHED_DAY_COUNT = 4000;
-/** A month takes about 60 KB. */
-const MAX_CACHED_MONTH_COUNT = 100;
+
+export interface StationTide extends TidePrediction {
+  /** Subtract it from a height to compare that with a spot's tide filter. */
+  filterDatumM: number;
+}
 
 @Injectable()
 export class TidesService {
@@ -35,20 +42,62 @@ export class TidesService {
     max: MAX_CACHED_COORDINATE_COUNT,
   });
   private readonly dayPredictions = new PredictionCache(predictTide, MAX_CACHED_DAY_COUNT);
-  private readonly tidePredictions = new PredictionCache(predictTide, MAX_CACHED_MONTH_COUNT);
-  private readonly currentPredictions = new PredictionCache(predictCurrent, MAX_CACHED_MONTH_COUNT);
+  /** Requests compute one at a time, so that any number of them delays other routes by one slice. */
+  private readonly requestMutex = new Mutex();
 
   constructor(private readonly clock: Clock) {}
 
-  /** Returns feet above chart datum, or `null` with no station in range. An unknown `stationId` counts as none. */
-  getTideHeightFt(coordinate: Coordinate, stationId: string | null, timeMs: number): number | null {
+  /**
+   * Returns the tide in feet above the zero of tide filters, or `null` with no station in range. An unknown
+   * `stationId` counts as none.
+   */
+  getFilterHeightFt(coordinate: Coordinate, stationId: string | null, timeMs: number): number | null {
     const station = this.selectStation(coordinate, stationId);
-    const heightM = station && interpolateSeries(this.getDayCurve(station, timeMs), timeMs);
-    return heightM === null ? null : heightM / METERS_PER_FOOT;
+    if (!station) return null;
+    const heightM = interpolateSeries(this.getDayCurve(station, timeMs), timeMs);
+    return heightM === null ? null : (heightM - getFilterDatumM(station)) / METERS_PER_FOOT;
   }
 
-  getTides(query: TidesQuery): TidesResponse {
+  /** Returns the curve and extremes in meters above chart datum, or `null` with no station in range. */
+  async getTidePrediction(
+    coordinate: Coordinate,
+    stationId: string | null,
+    timeRange: TimeRange,
+  ): Promise<StationTide | null> {
+    const station = this.selectStation(coordinate, stationId);
+    return (
+      station && {
+        ...(await predictTideInSlices(station, timeRange)),
+        filterDatumM: getFilterDatumM(station),
+      }
+    );
+  }
+
+  getTides(query: TidesQuery): Promise<TidesResponse> {
     const coordinate = getQueryCoordinate(query);
+    return this.runExclusively(() => this.computeTides(coordinate, query));
+  }
+
+  getNearbyStations(coordinate: Coordinate): Promise<TideStationsResponse> {
+    return this.runExclusively(async () => ({
+      stations: findTideStations(coordinate).map(({ station, isAcrossLand }) => ({
+        ...toStationResponse(station, coordinate),
+        isAcrossLand,
+      })),
+    }));
+  }
+
+  private async runExclusively<Result>(computeResult: () => Promise<Result>): Promise<Result> {
+    await this.requestMutex.acquire();
+    try {
+      await yieldToEventLoop();
+      return await computeResult();
+    } finally {
+      this.requestMutex.release();
+    }
+  }
+
+  private async computeTides(coordinate: Coordinate, query: TidesQuery): Promise<TidesResponse> {
     const timeZone = getTimeZone(coordinate);
     const firstDate = this.getFirstDate(query.start, timeZone);
     const timeRange = {
@@ -56,32 +105,17 @@ export class TidesService {
       endMs: parseLocalTime(addDays(firstDate, DAY_COUNT), '00:00', timeZone),
     };
     const station = this.selectStation(coordinate, query.stationId ?? null);
-    const currentStation = findCurrentStation(coordinate);
-    return {
-      timeZone,
-      ...(station
-        ? toTideResponse(station, coordinate, this.tidePredictions.getPrediction(station, timeRange))
-        : { station: null, curve: null, extremes: [] }),
-      current:
-        currentStation &&
-        toCurrentResponse(
-          currentStation,
-          coordinate,
-          this.currentPredictions.getPrediction(currentStation, timeRange),
-        ),
-      days: range(DAY_COUNT).map((dayIndex) =>
-        toDayResponse(getAlmanacDay(coordinate, addDays(firstDate, dayIndex), timeZone)),
-      ),
-    };
-  }
-
-  getNearbyStations(coordinate: Coordinate): TideStationsResponse {
-    return {
-      stations: findTideStations(coordinate).map(({ station, isAcrossLand }) => ({
-        ...toStationResponse(station, coordinate),
-        isAcrossLand,
-      })),
-    };
+    await yieldToEventLoop();
+    const tide =
+      station && toTideResponse(station, coordinate, await predictTideInSlices(station, timeRange));
+    await yieldToEventLoop();
+    const current = await computeCurrent(coordinate, timeRange);
+    await yieldToEventLoop();
+    const days = range(DAY_COUNT).map((dayIndex) =>
+      toDayResponse(getAlmanacDay(coordinate, addDays(firstDate, dayIndex), timeZone)),
+    );
+    await yieldToEventLoop();
+    return { timeZone, ...(tide ?? { station: null, curve: null, extremes: [] }), current, days };
   }
 
   private getFirstDate(start: string | undefined, timeZone: string): string {
@@ -105,6 +139,22 @@ export class TidesService {
     const startMs = Math.floor(timeMs / DAY_MS) * DAY_MS;
     return this.dayPredictions.getPrediction(station, { startMs, endMs: startMs + DAY_MS }).curve;
   }
+}
+
+async function predictTideInSlices(station: Station, timeRange: TimeRange): Promise<TidePrediction> {
+  await precomputeHarmonicDays(station, timeRange);
+  return predictTide(station, timeRange);
+}
+
+async function computeCurrent(
+  coordinate: Coordinate,
+  timeRange: TimeRange,
+): Promise<TidesResponse['current']> {
+  const station = findCurrentStation(coordinate);
+  const referenceStation = station && getCurrentReference(station);
+  if (!station || !referenceStation) return null;
+  await precomputeHarmonicDays(referenceStation, timeRange);
+  return toCurrentResponse(station, coordinate, predictCurrent(station, timeRange));
 }
 
 function getQueryCoordinate({ lat, lon, stationId }: TidesQuery): Coordinate {

@@ -2,7 +2,7 @@ import { type Coordinate, getBearingDeg, getDestination, getDistanceM } from '..
 import { RADIANS_PER_DEGREE } from '../common/units.js';
 import { findNearestWater, isOnLand, isWakeBlocked } from '../geography/land.js';
 
-/** Gauges stand on piers and pins on beaches, which the coarse shoreline maps as land. */
+/** Gauges are on piers and pins on beaches, which the coarse shoreline maps as land. */
 const MAX_SHORE_DISTANCE_M = 1000;
 /** Angles off the direct line, the shortest detour first. */
 const DETOUR_ANGLES_DEG = [0, 20, -20, 40, -40, 55, -55];

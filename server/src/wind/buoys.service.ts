@@ -1,9 +1,7 @@
 import { parse } from 'node:path';
 import { Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { InjectRepository } from '@nestjs/typeorm';
-import { chunk, keyBy, minBy, sortBy } from 'es-toolkit';
-import { Between, LessThan, MoreThan, type Repository } from 'typeorm';
+import { keyBy, minBy, sortBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { downloadBody } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
@@ -11,9 +9,10 @@ import { type Coordinate, getDestination, getDistanceM } from '../common/geometr
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { Job } from '../scheduler/job.decorator.js';
 import type { Settings } from '../settings/settings.js';
-import { Buoy } from './buoy.entity.js';
+import type { Buoy } from './buoy.entity.js';
 import { MAX_BUOY_DISTANCE_M } from './correction.js';
 import { type NdbcObservation, parseNdbcObservations } from './ndbc.js';
+import { WindRepository } from './wind.repository.js';
 
 const IMPORT_INTERVAL_MS = 10 * MINUTE_MS;
 const DOWNLOAD_TIMEOUT_MS = 10 * SECOND_MS;
@@ -22,34 +21,31 @@ const MAX_FILE_BYTES = 2_000_000;
 const MAX_READING_AGE_MS = 3 * HOUR_MS;
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 const RETENTION_MS = 7 * DAY_MS;
-const UPSERT_BATCH_SIZE = 1000;
 
 @Injectable()
 export class BuoysService {
   private readonly logger = new Logger(BuoysService.name);
 
   constructor(
-    @InjectRepository(Buoy) private readonly buoys: Repository<Buoy>,
+    private readonly repository: WindRepository,
     private readonly config: ConfigService<Settings, true>,
     private readonly clock: Clock,
   ) {}
 
   /** Returns the nearest buoy in range that has a recent wind reading. */
   async findNearestBuoy(coordinate: Coordinate): Promise<Buoy | null> {
-    const candidates = await this.buoys.findBy({
-      lat: Between(
-        getDestination(coordinate, MAX_BUOY_DISTANCE_M, 180).lat,
-        getDestination(coordinate, MAX_BUOY_DISTANCE_M, 0).lat,
-      ),
-      observedAt: MoreThan(new Date(this.clock.getTimeMs() - MAX_READING_AGE_MS)),
-    });
+    const candidates = await this.repository.findRecentBuoys(
+      getDestination(coordinate, MAX_BUOY_DISTANCE_M, 180).lat,
+      getDestination(coordinate, MAX_BUOY_DISTANCE_M, 0).lat,
+      new Date(this.clock.getTimeMs() - MAX_READING_AGE_MS),
+    );
     const nearest = minBy(candidates, (buoy) => getDistanceM(coordinate, buoy));
     return nearest && getDistanceM(coordinate, nearest) < MAX_BUOY_DISTANCE_M ? nearest : null;
   }
 
   @Job({ name: 'delete-silent-buoys', intervalMs: DAY_MS, isLeaderOnly: true })
   async deleteSilentBuoys(): Promise<void> {
-    await this.buoys.delete({ observedAt: LessThan(new Date(this.clock.getTimeMs() - RETENTION_MS)) });
+    await this.repository.deleteBuoysObservedBefore(new Date(this.clock.getTimeMs() - RETENTION_MS));
   }
 
   @Job({ name: 'import-buoy-readings', intervalMs: IMPORT_INTERVAL_MS, isLeaderOnly: true })
@@ -58,7 +54,7 @@ export class BuoysService {
     const observations = (
       await Promise.all(urls.map((url) => this.downloadObservations(url, signal)))
     ).flat();
-    const storedBuoys = new Map((await this.buoys.find()).map((buoy) => [buoy.id, buoy]));
+    const storedBuoys = new Map((await this.repository.findBuoys()).map((buoy) => [buoy.id, buoy]));
     const positions = new Map<string, Coordinate>(storedBuoys);
     for (const { stationId, position } of observations) {
       if (position) positions.set(stationId, position);
@@ -75,7 +71,7 @@ export class BuoysService {
     });
     // keyBy keeps the last reading of each buoy, which is the newest.
     const newestReadings = Object.values(keyBy(readings, ({ id }) => id));
-    for (const batch of chunk(newestReadings, UPSERT_BATCH_SIZE)) await this.buoys.upsert(batch, ['id']);
+    await this.repository.saveBuoys(newestReadings);
 
     const unlocatedIds = new Set(
       observations.map(({ stationId }) => stationId).filter((id) => !positions.has(id)),
@@ -87,7 +83,7 @@ export class BuoysService {
     }
   }
 
-  /** One failing address does not hold back the others. */
+  /** Resolves to no observations on failure, so that the other addresses are still imported. */
   private async downloadObservations(url: string, signal: AbortSignal): Promise<NdbcObservation[]> {
     const file = parse(new URL(url).pathname);
     try {

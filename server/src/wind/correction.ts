@@ -4,7 +4,8 @@ import { HOUR_MS, RADIANS_PER_DEGREE } from '../common/units.js';
 
 /** How long a model's error persists, measured by `backtest-wind`. */
 const RESIDUAL_DECAY_MS = 3 * HOUR_MS;
-export const MAX_CORRECTION_LEAD_MS = 12 * HOUR_MS;
+/** A smaller share of the residual changes nothing that a rider sees, so the hour counts as uncorrected. */
+const MIN_RESIDUAL_WEIGHT = 0.1;
 
 const FULL_WEIGHT_DISTANCE_M = 10_000;
 export const MAX_BUOY_DISTANCE_M = 40_000;
@@ -20,13 +21,20 @@ const MIN_RESULTANT_LENGTH = 0.01;
 export interface Residual {
   timeMs: number;
   speedKn: number;
+  distanceWeight: number;
+}
+
+/** Returns when the weight of `residual` decays to `MIN_RESIDUAL_WEIGHT`, or `-Infinity` if it starts below it. */
+export function getCorrectionEndMs({ timeMs, distanceWeight }: Residual): number {
+  if (distanceWeight < MIN_RESIDUAL_WEIGHT) return -Infinity;
+  return timeMs + RESIDUAL_DECAY_MS * Math.log(distanceWeight / MIN_RESIDUAL_WEIGHT);
 }
 
 /** Adds `residual`, decayed by the time between the reading and `timeMs`, to a model's speed. */
 export function correctSpeedKn(speedKn: number, timeMs: number, residual: Residual): number {
-  const leadMs = Math.abs(timeMs - residual.timeMs);
-  if (leadMs > MAX_CORRECTION_LEAD_MS) return speedKn;
-  return Math.max(0, speedKn + residual.speedKn * Math.exp(-leadMs / RESIDUAL_DECAY_MS));
+  if (timeMs > getCorrectionEndMs(residual)) return speedKn;
+  const timeWeight = Math.exp(-Math.abs(timeMs - residual.timeMs) / RESIDUAL_DECAY_MS);
+  return Math.max(0, speedKn + residual.speedKn * residual.distanceWeight * timeWeight);
 }
 
 /** Returns the share of a buoy's residual that applies `distanceM` away. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { HOUR_MS } from '../common/units.js';
+import { DAY_MS, HOUR_MS } from '../common/units.js';
 import { assignIssueTimes } from './issue-times.js';
 import type { StoredModelForecast } from './wind-point.entity.js';
 
@@ -19,5 +19,9 @@ describe('assignIssueTimes', () => {
     ['gives a changed run the current time', createModel({ speedsKn: [10, 12, 15] }), 99],
   ])('%s', (_name, forecast, expectedMs) => {
     expect(assignIssueTimes([forecast], [createModel()], 99)[0]!.issuedAtMs).toBe(expectedMs);
+  });
+
+  it('dates a replayed response by the day on which it was made', () => {
+    expect(assignIssueTimes([createModel()], [], 5 * DAY_MS)[0]!.issuedAtMs).toBe(2 * DAY_MS);
   });
 });

@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../common/units.js';
-import type { ModelForecast } from './open-meteo.js';
+import { DAY_MS, HOUR_MS } from '../common/units.js';
+import { type ModelForecast, PAST_DAY_COUNT } from './open-meteo.js';
 import type { StoredModelForecast } from './wind-point.entity.js';
 
 /** Dates each forecast by the download in which its speeds last changed, so that a stalled model shows its age. */
@@ -10,10 +10,10 @@ export function assignIssueTimes(
 ): StoredModelForecast[] {
   return forecasts.map((forecast) => {
     const previous = previousForecasts.find(({ modelId }) => modelId === forecast.modelId);
-    return {
-      ...forecast,
-      issuedAtMs: previous && isSameRun(previous, forecast) ? previous.issuedAtMs : nowMs,
-    };
+    const receivedAtMs = previous && isSameRun(previous, forecast) ? previous.issuedAtMs : nowMs;
+    // A response starts `PAST_DAY_COUNT` days before the day on which it was made, which dates a replayed one.
+    const responseDayEndMs = forecast.startMs + (PAST_DAY_COUNT + 1) * DAY_MS;
+    return { ...forecast, issuedAtMs: Math.min(receivedAtMs, responseDayEndMs) };
   });
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createForecastUrl, parseOpenMeteoForecast } from './open-meteo.js';
+import { createForecastUrl, getCallWeight, parseOpenMeteoForecast } from './open-meteo.js';
 
 function createResponse(hourly: object = {}, unit = 'kn', utcOffsetS = 0) {
   return {
@@ -63,7 +63,22 @@ describe('parseOpenMeteoForecast', () => {
   });
 });
 
+describe('getCallWeight', () => {
+  it.each([
+    ['', 1.5],
+    ['?models=a', 1],
+  ])('weighs a call with "%s" as %d', (query, expected) => {
+    expect(getCallWeight(`http://127.0.0.1/v1/forecast${query}`)).toBe(expected);
+  });
+});
+
 describe('createForecastUrl', () => {
+  it('requests the GFS that does not contain HRRR', () => {
+    expect(createForecastUrl('http://127.0.0.1/v1/forecast', { lat: 0, lon: 0 })).toContain(
+      'ncep_gfs_global',
+    );
+  });
+
   it("keeps the operator's choice of models", () => {
     const url = createForecastUrl('http://127.0.0.1/v1/forecast?models=a,b', { lat: 47.65, lon: -122.45 });
     expect(new URL(url).searchParams.get('models')).toBe('a,b');

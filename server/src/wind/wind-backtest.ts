@@ -84,7 +84,7 @@ function scoreRuns(runs: ModelRun[], observations: ArchivedObservation[]): Score
     );
     const forecastKn = run?.speedsKnByTimeMs.get(timeMs);
     if (!run || forecastKn === undefined) continue;
-    const residual = { timeMs, speedKn: readingKn - forecastKn };
+    const residual = { timeMs, speedKn: readingKn - forecastKn, distanceWeight: 1 };
 
     for (let leadHours = 1; leadHours <= MAX_LEAD_HOURS; leadHours++) {
       const validTimeMs = timeMs + leadHours * HOUR_MS;

@@ -36,8 +36,18 @@ describe('buildForecast', () => {
     expect(buildForecast(point, new Map(), 0)?.blend.speedsKn).toEqual([15, 12, 14]);
   });
 
+  it.each([
+    [1, 7],
+    [0.2, 3],
+    [0.01, 0],
+  ])('counts, at a buoy weight of %d, %d hours as corrected', (distanceWeight, expectedCount) => {
+    const residuals = new Map([['a', { timeMs: 0, speedKn: 5, distanceWeight }]]);
+    const point = createPoint(createModel({ speedsKn: Array(24).fill(10) }));
+    expect(buildForecast(point, residuals, 0)?.correctedHourCount).toBe(expectedCount);
+  });
+
   it('moves the gust with the corrected speed', () => {
-    const residuals = new Map([['a', { timeMs: 0, speedKn: 5 }]]);
+    const residuals = new Map([['a', { timeMs: 0, speedKn: 5, distanceWeight: 1 }]]);
     expect(buildForecast(createPoint(createModel({ gustsKn: [13] })), residuals, 0)?.blend.gustsKn[0]).toBe(
       18,
     );

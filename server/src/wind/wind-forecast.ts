@@ -6,8 +6,8 @@ import {
   averageDirectionsDeg,
   averageSpeedsKn,
   correctSpeedKn,
+  getCorrectionEndMs,
   getDistanceWeight,
-  MAX_CORRECTION_LEAD_MS,
   type Residual,
   toTenMeterSpeedKn,
 } from './correction.js';
@@ -27,7 +27,11 @@ export function getResiduals(
   for (const { modelId, startMs, speedsKn } of forecasts) {
     const forecastKn = interpolateSeries({ startMs, stepMs: HOUR_MS, values: speedsKn }, timeMs);
     if (forecastKn === null) continue;
-    residuals.set(modelId, { timeMs, speedKn: (observedKn - forecastKn) * getDistanceWeight(distanceM) });
+    residuals.set(modelId, {
+      timeMs,
+      speedKn: observedKn - forecastKn,
+      distanceWeight: getDistanceWeight(distanceM),
+    });
   }
   return residuals;
 }
@@ -75,7 +79,7 @@ function buildModel(
 }
 
 function correctHours(speedsKn: (number | null)[], startMs: number, residual: Residual): (number | null)[] {
-  const hourCount = Math.floor((residual.timeMs + MAX_CORRECTION_LEAD_MS - startMs) / HOUR_MS) + 1;
+  const hourCount = Math.floor((getCorrectionEndMs(residual) - startMs) / HOUR_MS) + 1;
   return speedsKn
     .slice(0, Math.max(0, hourCount))
     .map((speedKn, hourIndex) =>

@@ -19,6 +19,13 @@ export class WindPoint {
   @Column({ type: 'double precision' })
   lon!: number;
 
+  /** Whether a spot in coverage has requested it. Only such a point is refreshed in the background. */
+  @Column({ name: 'is_covered', type: 'boolean', default: true })
+  isCovered!: boolean;
+
+  @Column({ name: 'created_at', type: 'timestamptz', default: () => 'now()' })
+  createdAt!: Date;
+
   @Column({ name: 'requested_at', type: 'timestamptz' })
   requestedAt!: Date;
 

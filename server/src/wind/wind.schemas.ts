@@ -48,6 +48,19 @@ export const windSchema = z
   })
   .meta({ id: 'Wind' });
 
+export const windStatusSchema = z
+  .object({
+    isConfigured: z.boolean(),
+    pointCount: z.number(),
+    newestForecastAgeS: z.number().nullable().describe('Since the last successful download by any server'),
+    newestBuoyReadingAgeS: z.number().nullable(),
+    weightedCallCount: z.number().describe('Since midnight UTC, by all servers'),
+    dailyCallLimit: z.number(),
+    lastError: z.string().nullable().describe("Set while this server's last download has failed"),
+  })
+  .meta({ id: 'WindStatus' });
+
+export type WindStatus = z.infer<typeof windStatusSchema>;
 export type WindModelResponse = z.infer<typeof modelSchema>;
 export type WindForecastResponse = z.infer<typeof forecastSchema>;
 export type WindResponse = z.infer<typeof windSchema>;

@@ -2,24 +2,40 @@ import { Injectable } from '@nestjs/common';
 import { round } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { type Coordinate, getDistanceM } from '../common/geometry.js';
+import { getLocalDate } from '../common/time-zones.js';
+import { HOUR_MS, SECOND_MS } from '../common/units.js';
+import { findCoverageRegion } from '../geography/coverage.js';
 import { BuoysService } from './buoys.service.js';
+import { ForecastSource } from './forecast-source.js';
 import { buildForecast, getResiduals } from './wind-forecast.js';
 import { WindPointsService } from './wind-points.service.js';
-import type { WindResponse } from './wind.schemas.js';
+import { WindRepository } from './wind.repository.js';
+import type { WindResponse, WindStatus } from './wind.schemas.js';
+
+/** One hour of the mean of the models. */
+export interface WindHour {
+  timeMs: number;
+  speedKn: number;
+  gustKn: number | null;
+  directionDeg: number | null;
+}
 
 @Injectable()
 export class WindService {
   constructor(
     private readonly buoysService: BuoysService,
     private readonly windPointsService: WindPointsService,
+    private readonly source: ForecastSource,
+    private readonly repository: WindRepository,
     private readonly clock: Clock,
   ) {}
 
   async getWind(coordinate: Coordinate): Promise<WindResponse> {
+    const isCovered = findCoverageRegion(coordinate) !== null;
     const buoy = await this.buoysService.findNearestBuoy(coordinate);
     const [point, buoyPoint] = await Promise.all([
-      this.windPointsService.getPoint(coordinate),
-      buoy && this.windPointsService.getPoint(buoy),
+      this.windPointsService.getPoint(coordinate, isCovered),
+      buoy && this.windPointsService.getPoint(buoy, isCovered),
     ]);
     const nowMs = this.clock.getTimeMs();
     if (!buoy) return { forecast: point && buildForecast(point, new Map(), nowMs), buoy: null };
@@ -36,6 +52,35 @@ export class WindService {
         gustKn: buoy.gustKn === null ? null : round(buoy.gustKn, 1),
         directionDeg: buoy.directionDeg,
       },
+    };
+  }
+
+  /** Returns the hours from the present one on, for up to eight days. An hour that no model gives is left out. */
+  async getWindHours(coordinate: Coordinate): Promise<WindHour[]> {
+    const { forecast } = await this.getWind(coordinate);
+    if (!forecast) return [];
+    const startMs = Date.parse(forecast.start);
+    const { speedsKn, gustsKn, directionsDeg } = forecast.blend;
+    return speedsKn.flatMap((speedKn, index) => {
+      if (speedKn === null) return [];
+      const timeMs = startMs + index * HOUR_MS;
+      return { timeMs, speedKn, gustKn: gustsKn[index] ?? null, directionDeg: directionsDeg[index] ?? null };
+    });
+  }
+
+  async getStatus(): Promise<WindStatus> {
+    const nowMs = this.clock.getTimeMs();
+    const summary = await this.repository.getSummary(getLocalDate(nowMs, 'UTC'));
+    const getAgeS = (time: Date | null): number | null =>
+      time && Math.round((nowMs - time.getTime()) / SECOND_MS);
+    return {
+      isConfigured: this.source.baseUrl !== undefined,
+      pointCount: summary.pointCount,
+      newestForecastAgeS: getAgeS(summary.newestFetchedAt),
+      newestBuoyReadingAgeS: getAgeS(summary.newestBuoyReadingAt),
+      weightedCallCount: summary.weightedCallCount,
+      dailyCallLimit: this.source.dailyCallLimit,
+      lastError: this.source.lastError,
     };
   }
 }
