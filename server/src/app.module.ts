@@ -27,6 +27,7 @@ import { SubscriptionModule } from './subscription/subscription.module.js';
 import { TidesModule } from './tides/tides.module.js';
 import { UsageModule } from './usage/usage.module.js';
 import { VesselsModule } from './vessels/vessels.module.js';
+import { WakesModule } from './wakes/wakes.module.js';
 import { WindModule } from './wind/wind.module.js';
 
 @Module({
@@ -48,6 +49,7 @@ import { WindModule } from './wind/wind.module.js';
     TidesModule,
     UsageModule,
     VesselsModule,
+    WakesModule,
     WindModule,
     HealthModule,
     SchedulerModule,

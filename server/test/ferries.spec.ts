@@ -264,6 +264,7 @@ describe('GET /ferries/:mmsi/sailings', () => {
       agencyName: null,
       currentSailing: null,
       sailings: [],
+      passageIds: [],
     });
   });
 

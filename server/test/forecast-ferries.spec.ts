@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../src/common/units.js';
 import { startHttpServer, startTestServerWithFeed, type TestServerWithFeed } from './support/feed.js';
-import { getPredictions, getRecentPredictions } from './support/forecast.js';
+import { getForecast, getPredictions, getRecentPredictions } from './support/forecast.js';
 import { createGtfsZip } from './support/gtfs.js';
 
 /** 1 km south of the middle of the crossing. */
@@ -52,6 +52,23 @@ describe('scheduled predictions', () => {
       },
       { source: 'schedule', mmsi: null, vesselName: 'Bainbridge to Seattle', courseDeg: 90 },
     ]);
+  });
+
+  it('name their destination', async () => {
+    expect(await getPredictions(await startFerryServer(), MID_SOUND_PIN)).toMatchObject([
+      { destination: 'Bainbridge' },
+      { destination: 'Seattle' },
+    ]);
+  });
+
+  it('are found by the passage ids of the docked ferry', async () => {
+    const server = await startFerryServer();
+    await server.injectShip(DOCKED_FERRY);
+    const [outbound] = await getPredictions(server, MID_SOUND_PIN);
+
+    const { body } = await server.http.get(`/ferries/${DOCKED_FERRY.mmsi}/sailings`);
+
+    expect(body.passageIds[0]).toBe(outbound!.passageId);
   });
 
   it('are filtered with the ferries', async () => {
@@ -110,5 +127,56 @@ describe('a live ferry', () => {
     await server.advanceClock(20 * MINUTE_MS);
 
     expect(await getRecentPredictions(server, MID_SOUND_PIN)).toMatchObject([{ id: outbound!.id }]);
+  });
+});
+
+describe('pinHazard', () => {
+  it.each([
+    { position: '13 m from the ferry route', pin: { lat: 47.60512, lon: -122.475 }, pinHazard: 'ferryRoute' },
+    { position: '300 m from the ferry route', pin: { lat: 47.6077, lon: -122.475 }, pinHazard: undefined },
+    { position: 'in the shipping lane', pin: { lat: 47.662, lon: -122.469 }, pinHazard: 'lane' },
+  ])('is $pinHazard for a pin $position', async ({ pin, pinHazard }) => {
+    expect((await getForecast(await startFerryServer(), pin)).pinHazard).toBe(pinHazard);
+  });
+});
+
+describe('noWakeHint', () => {
+  async function getHint(server: TestServerWithFeed, query: typeof MID_SOUND_PIN & object) {
+    // A moving boat makes the feed live at the pin.
+    await server.injectShip({ lat: query.lat, lon: query.lon, type: 'other', lengthM: 12, beamM: 4, sog: 5 });
+    return (await getForecast(server, query)).noWakeHint;
+  }
+
+  it('is absent while a wake is due', async () => {
+    expect(await getHint(await startFerryServer(), MID_SOUND_PIN)).toBeUndefined();
+  });
+
+  it('gives the next timetabled wake beyond the forecast', async () => {
+    const server = await startFerryServer();
+    await server.advanceClock(120 * MINUTE_MS);
+
+    expect(await getHint(server, MID_SOUND_PIN)).toEqual({
+      kind: 'laterWake',
+      destination: 'Bainbridge',
+      arrivalTime: expect.stringMatching(/^2027-01-11T22:2/),
+    });
+  });
+
+  it.each([
+    { cause: 'speed', pin: { lat: 47.6065, lon: -122.3435 } },
+    { cause: 'distance', pin: { lat: 47.662, lon: -122.44 } },
+  ])('says that the next sailing makes no wake because of its $cause', async ({ cause, pin }) => {
+    expect(await getHint(await startFerryServer(), pin)).toMatchObject({
+      kind: 'ferryWithoutWake',
+      cause,
+      departureTime: new Date(DEPARTURE_MS).toISOString(),
+    });
+  });
+
+  it('counts the ships at a berth nearby', async () => {
+    const server = await startTestServerWithFeed();
+    await server.injectShip({ lat: 47.585, lon: -122.36, sog: 0 });
+
+    expect(await getHint(server, MID_SOUND_PIN)).toEqual({ kind: 'stoppedShips', shipCount: 1 });
   });
 });

@@ -47,6 +47,8 @@ const OPEN_ROUTES = [
   'GET /health',
   'GET /health/live',
   'GET /vessels',
+  'GET /vessels/{mmsi}/voyage',
+  'GET /wake-model',
   'GET /predicted-routes/{mmsi}',
   'GET /ferries',
   'GET /ferries/{mmsi}/sailings',

@@ -17,6 +17,7 @@ export const FILTER_REASON_LABELS: Record<NonNullable<Prediction['filterReason']
   ferry: 'Ferries are off',
   tide: 'Outside your tide range',
   daylight: 'After dark',
+  quality: 'Below your minimum',
 };
 
 export function formatCountdown(prediction: Prediction, nowMs: number): string {

@@ -18,6 +18,7 @@ export function createPrediction(leadMinutes = 18, overrides: Partial<Prediction
     arrivalTime: toTime(leadMinutes),
     earliestArrivalTime: toTime(leadMinutes - 1),
     latestArrivalTime: toTime(leadMinutes + 1),
+    endTime: toTime(leadMinutes + 6),
     heightM: 0.42,
     periodS: 4.9,
     quality: 7,

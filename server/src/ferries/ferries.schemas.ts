@@ -32,6 +32,9 @@ export const ferrySailingsSchema = z
     agencyName: z.string().nullable().describe('Null when the vessel fits no imported timetable'),
     currentSailing: sailingSchema.nullable(),
     sailings: z.array(sailingSchema).describe('The sailings that the vessel is likely to make next'),
+    passageIds: z
+      .array(z.uuid())
+      .describe('Of the predictions for `sailings`, which have no `mmsi` before departure'),
   })
   .meta({ id: 'FerrySailings' });
 export type FerrySailings = z.infer<typeof ferrySailingsSchema>;

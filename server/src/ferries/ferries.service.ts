@@ -4,6 +4,7 @@ import { Clock } from '../common/clock.js';
 import type { BoundingBox } from '../common/geometry.js';
 import { getTimeZone } from '../common/time-zones.js';
 import { DAY_MS, SECOND_MS } from '../common/units.js';
+import { createSailingPassageId } from '../forecast/passages.js';
 import { hasBoxOverlap, isInBox } from '../geography/boxes.js';
 import { encodePolyline } from '../geography/polyline.js';
 import type { Vessel } from '../vessels/vessel.js';
@@ -69,12 +70,12 @@ export class FerriesService {
   getFerrySailings(mmsi: number): FerrySailings {
     const vessel = this.vesselStore.getVessel(mmsi);
     const { current, next } = vessel ? this.getItinerary(vessel) : { current: null, next: null };
+    const sailings = listOnwardSailings(next, this.getSnapshot().availableSailings, LISTED_SAILING_COUNT);
     return {
       agencyName: (current ?? next)?.crossing.agencyName ?? null,
       currentSailing: current && toSailingResponse(current),
-      sailings: listOnwardSailings(next, this.getSnapshot().availableSailings, LISTED_SAILING_COUNT).map(
-        toSailingResponse,
-      ),
+      sailings: sailings.map(toSailingResponse),
+      passageIds: sailings.map(({ id }) => createSailingPassageId(id)),
     };
   }
 

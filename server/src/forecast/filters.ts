@@ -18,11 +18,16 @@ export interface ConditionReader {
   getFilterHeightFt(coordinate: Coordinate, stationId: string | null, timeMs: number): number | null;
 }
 
-/** Returns the first filter of `target` that excludes the wake of `pass`, or null. */
+export interface FilteredWake extends Pick<Pass, 'courseDeg' | 'arrivalTimeMs'> {
+  /** Absent for a ship of unknown size, which no minimum excludes. */
+  quality?: number;
+}
+
+/** Returns the first filter of `target` that excludes the wake, or null. */
 export function getFilterReason(
   target: FilterTarget,
   vesselType: VesselType,
-  { courseDeg, arrivalTimeMs }: Pick<Pass, 'courseDeg' | 'arrivalTimeMs'>,
+  { courseDeg, arrivalTimeMs, quality = Infinity }: FilteredWake,
   conditions: ConditionReader,
 ): FilterReason | null {
   const { direction, includeFerries, daylightOnly } = target.filters;
@@ -35,6 +40,7 @@ export function getFilterReason(
   if (!includeFerries && vesselType === 'ferry') return 'ferry';
   if (isOutsideTideRange(target, arrivalTimeMs, conditions)) return 'tide';
   if (daylightOnly && !isDaylight(target, arrivalTimeMs)) return 'daylight';
+  if (quality < (target.filters.minQuality ?? 0)) return 'quality';
   return null;
 }
 

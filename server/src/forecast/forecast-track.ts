@@ -15,6 +15,8 @@ const MIN_JOIN_MS = 20 * SECOND_MS;
 export interface ForecastTrack {
   mmsi: number | null;
   details: Pick<VesselDetails, 'name' | 'type' | 'lengthM' | 'beamM' | 'draughtM'>;
+  /** The timetabled sailing that one of `passages` serves. */
+  sailing?: { passageId: string; destination: string };
   /** The observed track, for wakes that are still traveling, followed by the predicted one. */
   points: PredictedPoint[];
   observedUntilMs: number;

@@ -7,9 +7,12 @@ import { SpotsModule } from '../spots/spots.module.js';
 import { TidesModule } from '../tides/tides.module.js';
 import { VesselsModule } from '../vessels/vessels.module.js';
 import { ForecastController } from './forecast.controller.js';
+import { ForecastRepository } from './forecast.repository.js';
 import { ForecastService } from './forecast.service.js';
 import { StoredPassageLog } from './passage-log.entity.js';
 import { PassageStore } from './passage-store.js';
+import { PinAdviceService } from './pin-advice.service.js';
+import { PredictionsService } from './predictions.service.js';
 import { RecentTrackStore } from './recent-track-store.js';
 import { RecentWakesService } from './recent-wakes.service.js';
 import { SailingForecaster } from './sailing-forecaster.js';
@@ -27,8 +30,11 @@ import { VesselForecaster } from './vessel-forecaster.js';
   ],
   controllers: [ForecastController],
   providers: [
+    ForecastRepository,
     ForecastService,
     PassageStore,
+    PinAdviceService,
+    PredictionsService,
     RecentTrackStore,
     RecentWakesService,
     SailingForecaster,

@@ -1,22 +1,27 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
-import type { Coordinate } from '../common/geometry.js';
-import { MINUTE_MS } from '../common/units.js';
+import { type Coordinate, createRuler } from '../common/geometry.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { FORECAST_HORIZON_MS } from '../route-prediction/route-parameters.js';
 import { TidesService } from '../tides/tides.service.js';
-import { isFixExpired, type Vessel } from '../vessels/vessel.js';
-import { isRelevantVessel } from '../vessels/vessel-classes.js';
+import { isFixExpired, isMoving, type Vessel } from '../vessels/vessel.js';
+import { isRelevantVessel, isShuttle, isUnsizedShip } from '../vessels/vessel-classes.js';
 import { RECENT_TRACK_DURATION_MS, VesselStore } from '../vessels/vessel-store.js';
+import { measureDistanceM } from '../wakes/track.js';
 import { joinTrack } from './forecast-track.js';
-import { createPredictions, type ForecastTarget, type Prediction } from './predictions.js';
+import {
+  createPredictions,
+  type ForecastTarget,
+  getArrivalOffsetMs,
+  listUnsizedShips,
+  type Prediction,
+  type PredictionOptions,
+  type UnsizedShip,
+} from './predictions.js';
 import { SailingForecaster } from './sailing-forecaster.js';
 import { TrackIndex } from './track-index.js';
 import { type VesselForecast, VesselForecaster } from './vessel-forecaster.js';
-
-/** A wake stays listed this long after its arrival, while the headline reads "Arriving now". */
-const ARRIVING_DURATION_MS = 2 * MINUTE_MS;
 
 /** Keeps an index of every relevant vessel's track, and reads any spot's wakes from it. */
 @Injectable()
@@ -32,22 +37,42 @@ export class ForecastService implements OnApplicationBootstrap {
     private readonly clock: Clock,
   ) {}
 
-  /** Runs before the server listens, so that a restart never answers "no ships" from an empty index. */
+  /** Runs before the server listens, so that a restart never reports "no ships" from an empty index. */
   onApplicationBootstrap(): Promise<void> {
     return this.refreshForecasts();
   }
 
-  /** Returns the wakes due at `target` in order of arrival. A caller that needs only the next few saves time with `untilMs`. */
-  getPredictions(target: ForecastTarget, { untilMs = Infinity }: { untilMs?: number } = {}): Prediction[] {
-    if (!findCoverageRegion(target)) return [];
+  /** Returns the wakes due or running at `target` in order of arrival. A caller that needs only the next few saves time with `untilMs`. */
+  getPredictions(target: ForecastTarget, options?: { untilMs?: number }): Prediction[] {
+    return this.getWakes(target, options).predictions;
+  }
+
+  /** As `getPredictions`, with the ships of unknown size beside them. */
+  getWakes(
+    target: ForecastTarget,
+    { untilMs = Infinity }: { untilMs?: number } = {},
+  ): { predictions: Prediction[]; unsizedShips: UnsizedShip[] } {
+    if (!findCoverageRegion(target)) return { predictions: [], unsizedShips: [] };
     const nowMs = this.clock.getTimeMs();
-    return createPredictions(this.index.findPasses(target, untilMs), target, {
+    const trackPasses = this.index.findPasses(target, untilMs - getArrivalOffsetMs(target));
+    const options: PredictionOptions = {
       conditions: this.tides,
-      isPassIncluded: ({ point, arrivalTimeMs }) =>
-        point.timeMs <= nowMs + FORECAST_HORIZON_MS &&
-        arrivalTimeMs >= nowMs - ARRIVING_DURATION_MS &&
-        arrivalTimeMs <= untilMs,
-    });
+      isPassIncluded: ({ passTimeMs, arrivalTimeMs, endTimeMs }) =>
+        passTimeMs <= nowMs + FORECAST_HORIZON_MS && endTimeMs > nowMs && arrivalTimeMs <= untilMs,
+    };
+    return {
+      predictions: createPredictions(trackPasses, target, options),
+      unsizedShips: listUnsizedShips(trackPasses, target, options),
+    };
+  }
+
+  /** Counts the large ships, and no ferries, that lie at a berth or at anchor within `radiusM` of `position`. */
+  countStoppedShips(position: Coordinate, radiusM: number): number {
+    const ruler = createRuler(position.lat);
+    return [...this.forecasts.values()].filter(
+      ({ vessel }) =>
+        !isMoving(vessel) && !isShuttle(vessel) && measureDistanceM(ruler, vessel, position) <= radiusM,
+    ).length;
   }
 
   /** Returns the path that the vessel is expected to take from its latest fix to the end of its passage. */
@@ -69,7 +94,8 @@ export class ForecastService implements OnApplicationBootstrap {
     for (const vessel of this.vessels.getVessels()) {
       const previous = this.forecasts.get(vessel.mmsi);
       const sailingId = sailings.sailingsByMmsi.get(vessel.mmsi)?.id ?? null;
-      if (sailingId === null && !isRelevantVessel(vessel)) this.forecasts.delete(vessel.mmsi);
+      const isListed = sailingId !== null || isRelevantVessel(vessel) || isUnsizedShip(vessel);
+      if (!isListed) this.forecasts.delete(vessel.mmsi);
       else if (previous?.vessel !== vessel || previous.sailingId !== sailingId) changedVessels.push(vessel);
     }
     await forEachInSlices(changedVessels, (vessel) => {

@@ -1,22 +1,20 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import { chunk, isEqual } from 'es-toolkit';
-import { LessThan, MoreThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { Job } from '../scheduler/job.decorator.js';
-import { StoredPassageLog } from './passage-log.entity.js';
+import { ForecastRepository } from './forecast.repository.js';
 import type { Passage, PassageLog } from './passages.js';
 
 /** Covers the day in which a wave can be rated, and the time that its wake traveled. */
 const RETENTION_MS = 26 * HOUR_MS;
-/** The time of the last fix is saved this rarely; it only has to tell an hour's absence. */
+/** The time of the last fix is saved at this interval, which is enough to detect an hour's absence. */
 const FIX_TIME_SAVE_INTERVAL_MS = 10 * MINUTE_MS;
 /** Each load reads this far back again, for a slow commit or a leader whose clock is behind. */
 const LOAD_OVERLAP_MS = 15 * SECOND_MS;
 const SAVE_BATCH_ROW_COUNT = 200;
 
-/** Every server derives passages from the same tracks. The leader saves them, and its version prevails. */
+/** Every server derives passages from the same tracks. The leader saves them, and the others load its version. */
 @Injectable()
 export class PassageStore implements OnModuleInit {
   private readonly logs = new Map<number, PassageLog>();
@@ -25,7 +23,7 @@ export class PassageStore implements OnModuleInit {
   private loadedAtMs = LOAD_OVERLAP_MS;
 
   constructor(
-    @InjectRepository(StoredPassageLog) private readonly repository: Repository<StoredPassageLog>,
+    private readonly repository: ForecastRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -53,16 +51,7 @@ export class PassageStore implements OnModuleInit {
   async saveChanges(): Promise<void> {
     const changes = [...this.logs].filter(([mmsi]) => this.changedMmsis.has(mmsi));
     for (const batch of chunk(changes, SAVE_BATCH_ROW_COUNT)) {
-      const savedAt = new Date(this.clock.getTimeMs());
-      await this.repository.upsert(
-        batch.map(([mmsi, log]) => ({
-          mmsi,
-          passages: log.passages,
-          lastFixTime: new Date(log.lastFixTimeMs),
-          savedAt,
-        })),
-        ['mmsi'],
-      );
+      await this.repository.savePassageLogs(batch, this.clock.getTimeMs());
       for (const [mmsi, log] of batch) {
         this.savedLogs.set(mmsi, log);
         if (this.logs.get(mmsi) === log) this.changedMmsis.delete(mmsi);
@@ -72,11 +61,8 @@ export class PassageStore implements OnModuleInit {
 
   async loadChanges(): Promise<void> {
     const nowMs = this.clock.getTimeMs();
-    const rows = await this.repository.findBy({
-      savedAt: MoreThanOrEqual(new Date(this.loadedAtMs - LOAD_OVERLAP_MS)),
-    });
-    for (const { mmsi, passages, lastFixTime } of rows) {
-      const log = { passages, lastFixTimeMs: lastFixTime.getTime() };
+    const entries = await this.repository.findPassageLogsSavedSince(this.loadedAtMs - LOAD_OVERLAP_MS);
+    for (const [mmsi, log] of entries) {
       this.logs.set(mmsi, log);
       this.savedLogs.set(mmsi, log);
       this.changedMmsis.delete(mmsi);
@@ -93,6 +79,6 @@ export class PassageStore implements OnModuleInit {
       this.savedLogs.delete(mmsi);
       this.changedMmsis.delete(mmsi);
     }
-    await this.repository.delete({ savedAt: LessThan(new Date(oldestKeptMs)) });
+    await this.repository.deletePassageLogsSavedBefore(oldestKeptMs);
   }
 }

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '../common/units.js';
 import type { TrackPoint } from '../wakes/track.js';
 
 const UUID_NAMESPACE = parseUuid('5f0c1c0e-7d0b-4b6e-9a55-0d3f6f1b8a21');
-/** Length of the first three groups of a UUID with their hyphens, which hold its first 64 bits. */
+/** Length of the first three groups of a UUID with their hyphens, which contain its first 64 bits. */
 const UUID_HALF_LENGTH = 19;
 
 // A stop counts only after a real departure, so that maneuvers at a berth start no further passages.
@@ -15,7 +15,7 @@ const REVERSAL_ANGLE_DEG = 150;
 const REVERSAL_DURATION_MS = 15 * MINUTE_MS;
 /** The bearing of a shorter segment is mostly position noise. */
 const MIN_COURSE_SEGMENT_M = 50;
-/** A vessel that returns after this long without moving in our sight is on a new passage. */
+/** A vessel that returns after this long without a moving fix is on a new passage. */
 const MAX_ABSENCE_MS = HOUR_MS;
 
 /**

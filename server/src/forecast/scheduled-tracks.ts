@@ -25,10 +25,16 @@ export function getOverdueDelayMs(
   return overdueMs <= MAX_UNSEEN_DELAY_MS ? 0 : null;
 }
 
-export function createScheduledTrack({ id, name, lengthM, path }: Sailing, delayMs: number): ForecastTrack {
+export function toTrackSailing({ id, crossing }: Sailing): ForecastTrack['sailing'] {
+  return { passageId: createSailingPassageId(id), destination: crossing.destination.name };
+}
+
+export function createScheduledTrack(sailing: Sailing, delayMs: number): ForecastTrack {
+  const { id, name, lengthM, path } = sailing;
   return {
     mmsi: null,
     details: { name, type: 'ferry', lengthM, beamM: null, draughtM: null },
+    sailing: toTrackSailing(sailing),
     points: path.map(({ timeMs, lat, lon, speedKn }) => ({
       timeMs: timeMs + delayMs,
       lat,

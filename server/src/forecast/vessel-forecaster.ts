@@ -12,6 +12,7 @@ import { type ForecastTrack, joinTrack } from './forecast-track.js';
 import { PassageStore } from './passage-store.js';
 import { appendPassages, extendPassages, identifyPassages } from './passages.js';
 import type { SailingForecast } from './sailing-forecaster.js';
+import { toTrackSailing } from './scheduled-tracks.js';
 
 export interface VesselForecast {
   vessel: Vessel;
@@ -42,7 +43,8 @@ export class VesselForecaster {
     sailings: SailingForecast,
   ): VesselForecast {
     const { mmsi } = vessel;
-    const sailingId = sailings.sailingsByMmsi.get(mmsi)?.id ?? null;
+    const sailing = sailings.sailingsByMmsi.get(mmsi);
+    const sailingId = sailing?.id ?? null;
     const observedTrack = toTrack(this.vessels.getRecentTrack(mmsi));
     const position = observedTrack.at(-1);
     if (!position || observedTrack.every(({ speedKn }) => speedKn < MIN_UNDER_WAY_SPEED_KN)) {
@@ -57,6 +59,7 @@ export class VesselForecaster {
       ...joinedTrack,
       mmsi,
       details: sailingId === null ? vessel : { ...vessel, type: 'ferry' },
+      sailing: sailing && toTrackSailing(sailing),
       passages: identifyPassages(mmsi, appendPassages(observedPassages, joinedTrack.points)),
     };
     return { vessel, sailingId, route, track };

@@ -9,7 +9,7 @@ const MIN_MOVING_SPEED_KN = 0.5;
 /** A slower vessel is moored, anchored or drifting. */
 export const MIN_UNDER_WAY_SPEED_KN = 2;
 export const MAX_PLAUSIBLE_SPEED_KN = 60;
-const MOVING_STALE_AGE_MS = 6 * MINUTE_MS;
+export const MOVING_STALE_AGE_MS = 6 * MINUTE_MS;
 const MOVING_EXPIRY_AGE_MS = 20 * MINUTE_MS;
 // A vessel at rest reports only every 3 min, and an old fix of it is still right.
 const STATIONARY_STALE_AGE_MS = 20 * MINUTE_MS;

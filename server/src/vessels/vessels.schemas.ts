@@ -18,12 +18,6 @@ const vesselSchema = z
     type: vesselTypeSchema,
     lengthM: z.number().nullable(),
     beamM: z.number().nullable(),
-    draughtM: z.number().optional().describe('As the crew entered it. Absent when unknown'),
-    destination: z.string().optional().describe('As the crew entered it. Absent when unknown'),
-    navigationalStatus: z
-      .int()
-      .optional()
-      .describe('AIS code: 0 under way, 1 at anchor, 5 moored. Absent when unknown'),
     sog: z.number().nullable().describe('Speed over ground in knots'),
     cog: z.number().nullable().describe('Course over ground in degrees true'),
     heading: z.number().nullable(),
