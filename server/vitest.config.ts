@@ -14,6 +14,15 @@ export default defineConfig({
         test: {
           name: 'database',
           include: ['test/**/*.spec.ts'],
+          exclude: ['test/operations/**'],
+          globalSetup: 'test/support/global-setup.ts',
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'operations',
+          include: ['test/operations/*.spec.ts'],
           globalSetup: 'test/support/global-setup.ts',
         },
       },

@@ -4,7 +4,7 @@ import PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import { getErrorMessage } from '../common/errors.js';
 import { MINUTE_MS } from '../common/units.js';
-import { CONNECT_TIMEOUT_MS } from '../database/connection-options.js';
+import { createPoolOptions } from '../database/connection-options.js';
 import type { QueuedPush } from './alert-rows.js';
 
 const QUEUE_NAME = 'alert-push';
@@ -31,11 +31,7 @@ export interface DatedPush extends QueuedPush {
 export type PushJob = PgBoss.Job<{ pushes: QueuedPush[] }>;
 
 export function createPgBoss(databaseUrl: string): PgBoss {
-  const poolOptions = {
-    max: 2,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: CONNECT_TIMEOUT_MS,
-  };
+  const poolOptions: object = { ...createPoolOptions(), max: 2 };
   return new PgBoss({
     ...poolOptions,
     connectionString: databaseUrl,

@@ -10,7 +10,7 @@ declare module 'vitest' {
 
 /** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase(project: TestProject) {
-  const name = `wakefront_test_template_${process.pid}`;
+  const name = `wakefront_test_template_${project.name}_${process.pid}`;
   await createDatabaseIfAbsent(name);
   // TypeORM imports migration files itself, which needs the TypeScript loader of a separate process.
   execFileSync('npm', ['run', '--silent', 'execute', '--', 'src/migrate.ts'], {

@@ -13,7 +13,7 @@ import { startTestServer, type TestServer } from './test-server.js';
 export const PROCESS_TEST_TIMEOUT_MS = 180_000;
 export const WAIT_OPTIONS = { timeout: 120_000, interval: 200 };
 
-async function findFreePort() {
+export async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
