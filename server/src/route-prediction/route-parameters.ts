@@ -44,6 +44,20 @@ export const ROUTE_PARAMETERS = {
     weightExponent: 4.5,
   },
 
+  /** A vessel on a steady course matches an untimed route only if it is on the route or converging on it. */
+  steadyCourse: {
+    /** The course is steady if the fixes of this duration lie within `toleranceDeg` of it. */
+    durationMs: 15 * MINUTE_MS,
+    toleranceDeg: 1,
+    /** Within this offset the vessel is on the route. */
+    maxOffsetM: 300,
+    maxDivergenceDeg: 4,
+    /** At a larger angle the vessel is crossing the route. */
+    maxConvergenceDeg: 10,
+    /** A converging vessel must be on the route within this distance of travel. */
+    convergenceDistanceM: 5000,
+  },
+
   continuation: {
     maxSpeedOvershootRatio: 1.08,
     maxSpeedRatio: 2,

@@ -15,6 +15,7 @@ import {
   toMovingFix,
   toObservedPoint,
 } from './route-prediction.js';
+import { hasSteadyCourse } from './steady-course.js';
 import { findMatches, type RouteSubject } from './transit-matches.js';
 
 const { hold, matching } = ROUTE_PARAMETERS;
@@ -58,7 +59,7 @@ export class RoutePredictor {
     if (!past) return null;
     const { mmsi, type, lengthM } = vessel;
     const ruler = createRuler(fix.lat);
-    const continuations = findMatches({ mmsi, type, lengthM, fix, past }, this.library).map((match) =>
+    const continuations = findMatches({ mmsi, type, lengthM, fix, past, hasSteadyCourse: hasSteadyCourse(track, fix) }, this.library).map((match) =>
       continueAlongTransit(fix, match, ruler),
     );
     const consensus = findConsensus(fix, continuations, ruler);

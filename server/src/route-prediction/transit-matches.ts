@@ -14,6 +14,7 @@ import type { PackedTrack } from './packed-track.js';
 import type { RouteLibrary, TransitVisit } from './route-library.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
 import type { MovingFix } from './route-prediction.js';
+import { isFollowingRoute } from './steady-course.js';
 import { isTimed, type Transit } from './transit.js';
 
 const { matching } = ROUTE_PARAMETERS;
@@ -28,6 +29,7 @@ export interface RouteSubject extends VesselKind {
   fix: MovingFix;
   /** Where it was a few minutes before `fix`, and how far it has run since. */
   past: { point: TrackPoint; distanceM: number };
+  hasSteadyCourse: boolean;
 }
 
 export interface TransitMatch extends TransitVisit {
@@ -91,10 +93,8 @@ function createMatch(
     return null;
 
   const offsetM = measureDistanceM(ruler, point, fix);
-  const courseDifferenceDeg = getBearingDifferenceDeg(
-    ruler.bearing(toLonLat(from), toLonLat(to)),
-    fix.courseDeg,
-  );
+  const transitCourseDeg = ruler.bearing(toLonLat(from), toLonLat(to));
+  const courseDifferenceDeg = getBearingDifferenceDeg(transitCourseDeg, fix.courseDeg);
   const logSpeedRatio = isTimed(transit) ? getLogSpeedRatio(fix, point) : 0;
   if (
     offsetM > matching.maxOffsetM ||
@@ -102,6 +102,11 @@ function createMatch(
     Math.abs(logSpeedRatio) > matching.maxLogSpeedRatio
   ) {
     return null;
+  }
+  if (subject.hasSteadyCourse && !isTimed(transit)) {
+    const bearingToTransitDeg = ruler.bearing(toLonLat(fix), toLonLat(point));
+    const isConverging = getBearingDifferenceDeg(bearingToTransitDeg, fix.courseDeg) < 90;
+    if (!isFollowingRoute({ offsetM, courseDifferenceDeg, isConverging })) return null;
   }
   const pastPoint = findEarlierPoint(transit.track, segmentIndex, point, past.distanceM, ruler);
   const pastOffsetM = pastPoint ? measureDistanceM(ruler, pastPoint, past.point) : matching.pastOffsetScaleM;
