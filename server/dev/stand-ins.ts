@@ -1,4 +1,5 @@
 import { createAccountsStandIn } from './accounts/accounts-stand-in.js';
+import { createAccuracyStandIn } from './accuracy/accuracy-stand-in.js';
 import { createBillingStandIn } from './billing/billing-stand-in.js';
 import { createFeedStandIn } from './feed/feed-stand-in.js';
 import { createPushStandIn } from './push/push-stand-in.js';
@@ -13,6 +14,7 @@ export function createStandIns(context: StandInContext): StandIn[] {
     createWeatherStandIn(context),
     createPushStandIn(context),
     createBillingStandIn(context),
+    createAccuracyStandIn(context),
     createAccountsStandIn(context),
     createSessionsStandIn(context),
   ];

@@ -3,6 +3,7 @@ import { ConfigModule } from '@nestjs/config';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from './accounts/accounts.module.js';
+import { AccuracyModule } from './accuracy/accuracy.module.js';
 import { type Adapters, AdaptersModule } from './adapters.module.js';
 import { AlertsModule } from './alerts/alerts.module.js';
 import { createConnectionOptions, SERVER_TIMEOUTS } from './database/connection-options.js';
@@ -33,6 +34,7 @@ import { WindModule } from './wind/wind.module.js';
 @Module({
   imports: [
     AccountsModule,
+    AccuracyModule,
     AlertsModule,
     FeedbackModule,
     FerriesModule,

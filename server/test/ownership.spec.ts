@@ -50,6 +50,7 @@ const OPEN_ROUTES = [
   'GET /vessels/{mmsi}/voyage',
   'GET /wake-model',
   'GET /predicted-routes/{mmsi}',
+  'GET /forecast-accuracy',
   'GET /ferries',
   'GET /ferries/{mmsi}/sailings',
   'GET /shoreline',

@@ -46,6 +46,16 @@ describe('the route library', () => {
     expect(await getPredictions(server, PIN_AFTER_TURN)).toMatchObject([{ source: 'route', courseDeg: 90 }]);
   });
 
+  it('stores the beam and draught of a transit', async () => {
+    const server = await startTestServerWithFeed();
+    await server.injectShip({ ...OFFSHORE_START, beamM: 44, draughtM: 13.5 });
+
+    await server.advanceClock(10 * MINUTE_MS);
+
+    const { transits } = await server.app.get(TransitRepository).findChangedTransits('0');
+    expect(transits).toMatchObject([{ beamM: 44, draughtM: 13.5 }]);
+  });
+
   it('uses a transit recorded from the feed after a restart', async () => {
     const firstServer = await startTestServerWithFeed();
     const { mmsi } = await firstServer.injectShip({ ...OFFSHORE_START, sog: 15 });

@@ -7,7 +7,7 @@ import { readRoutes, readSpots } from './input-files.js';
 import { formatPredictionRows, formatReport } from './report.js';
 
 interface BacktestOptions {
-  history: string;
+  history?: string;
   test: string;
   spots: string;
   routes?: string;
@@ -17,11 +17,14 @@ interface BacktestOptions {
 export function createBacktestCommand(): Command {
   return new Command('backtest')
     .description('Replay recorded traffic through the route predictor and score it beside dead reckoning.')
-    .requiredOption('--history <file>', 'Marine Cadastre CSV of transits for the route library')
+    .option('--history <file>', 'Marine Cadastre CSV for the route library; omit it to measure a new server')
     .requiredOption('--test <file>', 'Marine Cadastre CSV to replay')
     .requiredOption('--spots <file>', 'CSV with the columns name, lat, lon')
     .option('--routes <file>', 'GeoJSON LineStrings of untimed routes for the library')
-    .option('--output <file>', 'write mmsi,report_time,spot,arrival_time for every standing prediction')
+    .option(
+      '--output <file>',
+      'write mmsi,report_time,spot,arrival_time for every prediction after each report',
+    )
     .action(async (options: BacktestOptions) => {
       const spots = await readSpots(options.spots);
       const routes = options.routes ? await readRoutes(options.routes) : [];
@@ -31,7 +34,7 @@ export function createBacktestCommand(): Command {
         spots,
         routes,
         testReports,
-        historyReports: await readReports(options.history),
+        historyReports: options.history ? await readReports(options.history) : [],
       });
       console.log(formatReport(result));
       if (options.output)

@@ -1,3 +1,5 @@
+import { LEADS_MIN } from '../accuracy/accuracy-parameters.js';
+import type { AccuracyRecord } from '../accuracy/accuracy-record.js';
 import { MINUTE_MS } from '../common/units.js';
 import { createLaneTransits } from '../route-prediction/lane-transits.js';
 import { RouteLibrary } from '../route-prediction/route-library.js';
@@ -6,8 +8,6 @@ import type { Transit } from '../route-prediction/transit.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { type BacktestSpot, replayReports, type ReportForecast } from './replay.js';
 import { findTruePasses, getArrivalChangesMs, type LeadScore, scoreLead, type TruePass } from './scoring.js';
-
-export const LEADS_MIN = [10, 20, 45];
 
 export interface BacktestInput {
   /** Both lists of reports are in time order. */
@@ -26,6 +26,7 @@ export interface MethodResult {
 export interface BacktestResult {
   truePasses: TruePass[];
   forecasts: ReportForecast[];
+  record: AccuracyRecord;
   routePrediction: MethodResult;
   deadReckoning: MethodResult;
 }
@@ -41,16 +42,17 @@ export function runBacktest({ historyReports, testReports, spots, routes }: Back
   for (const transit of [...routes, ...createLaneTransits(), ...recordTransits(historyReports)]) {
     library.addTransit(transit);
   }
-  const forecasts = replayReports(testReports, spots, { library, isRecording: true });
+  const { forecasts, record } = replayReports(testReports, spots, { library, isRecording: true });
   // With a library that stays empty, the same predictor falls back to dead reckoning for every report.
-  const baselineForecasts = replayReports(testReports, spots, {
+  const baseline = replayReports(testReports, spots, {
     library: new RouteLibrary(),
     isRecording: false,
   });
   return {
     truePasses,
     forecasts,
+    record,
     routePrediction: scoreForecasts(forecasts),
-    deadReckoning: scoreForecasts(baselineForecasts),
+    deadReckoning: scoreForecasts(baseline.forecasts),
   };
 }

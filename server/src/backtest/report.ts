@@ -1,7 +1,10 @@
 import { countBy, median } from 'es-toolkit';
+import { LEADS_MIN } from '../accuracy/accuracy-parameters.js';
+import type { AccuracyRecord } from '../accuracy/accuracy-record.js';
+import { createAccuracyReport } from '../accuracy/accuracy-report.js';
 import { SECOND_MS } from '../common/units.js';
 import { isWakeBlocked } from '../geography/land.js';
-import { type BacktestResult, LEADS_MIN, type MethodResult } from './backtest.js';
+import type { BacktestResult, MethodResult } from './backtest.js';
 import type { ReportForecast } from './replay.js';
 import type { LeadScore, TruePass } from './scoring.js';
 
@@ -11,10 +14,12 @@ const FRACTION_LABELS: [keyof LeadScore, string][] = [
   ['accurateFraction', 'Within 2 min'],
   ['recall', 'Recall'],
   ['precision', 'Precision'],
+  ['possibleFraction', 'Marked as possible'],
+  ['unmarkedPrecision', 'Precision of the unmarked'],
   ['windowFraction', 'Inside the window'],
 ];
 
-export function formatReport({ truePasses, deadReckoning, routePrediction }: BacktestResult): string {
+export function formatReport({ truePasses, record, deadReckoning, routePrediction }: BacktestResult): string {
   const formatRow = (label: string, formatMethod: (method: MethodResult) => string): string =>
     label.padEnd(LABEL_WIDTH) +
     formatMethod(deadReckoning).padEnd(VALUE_WIDTH) +
@@ -35,8 +40,20 @@ export function formatReport({ truePasses, deadReckoning, routePrediction }: Bac
       ({ arrivalChangesMs }) => `${formatNumber(median(arrivalChangesMs) / SECOND_MS)} s`,
     ),
     '',
+    ...formatRecord(record),
+    '',
     ...formatLandTest(truePasses),
   ].join('\n');
+}
+
+function formatRecord(record: AccuracyRecord): string[] {
+  return [
+    'Scored at sample points in the last 7 days, as a server reports it:',
+    ...createAccuracyReport(record).map(
+      ({ regionId, leadMinutes, forecastCount, accurateFraction, windowScale }) =>
+        `  ${regionId} at ${leadMinutes} min: ${formatNumber(100 * (accurateFraction ?? NaN))}% of ${forecastCount} within 2 min, window scale ${windowScale}`,
+    ),
+  ];
 }
 
 function formatLandTest(truePasses: readonly TruePass[]): string[] {
@@ -54,7 +71,7 @@ function formatNumber(value: number): string {
   return Number.isNaN(value) ? '-' : value.toFixed(1);
 }
 
-/** Yields CSV text with a row for each prediction that stands after each report. */
+/** Yields CSV text with a row for each prediction that is current after each report. */
 export function* formatPredictionRows(forecasts: readonly ReportForecast[]): Generator<string> {
   yield 'mmsi,report_time,spot,arrival_time\n';
   for (const { report, predictions } of forecasts) {

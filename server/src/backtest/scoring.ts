@@ -1,14 +1,16 @@
 import { groupBy, minBy } from 'es-toolkit';
+import {
+  MAX_ACCURATE_ERROR_MS,
+  MAX_MATCH_ERROR_MS,
+  MAX_TRUE_ERROR_MS,
+} from '../accuracy/accuracy-parameters.js';
 import { MINUTE_MS } from '../common/units.js';
 import { toTrack } from '../route-prediction/route-prediction.js';
 import { MIN_UNDER_WAY_SPEED_KN, type Vessel } from '../vessels/vessel.js';
 import { type Pass, PassFinder } from '../wakes/passes.js';
-import type { BacktestSpot, ReportForecast, StandingPrediction } from './replay.js';
+import type { BacktestSpot, ReportForecast, IssuedPrediction } from './replay.js';
 
 const MAX_REPORT_AGE_MS = 20 * MINUTE_MS;
-const ACCURATE_ERROR_MS = 2 * MINUTE_MS;
-const RECALLED_ERROR_MS = 30 * MINUTE_MS;
-const CAME_TRUE_ERROR_MS = 10 * MINUTE_MS;
 const JITTER_LEAD_MS = 45 * MINUTE_MS;
 const SAMPLE_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -18,13 +20,21 @@ export interface TruePass {
   pass: Pass;
 }
 
-/** Each share is NaN when nothing was counted. */
+interface PredictionSample {
+  mmsi: number;
+  prediction: IssuedPrediction;
+}
+
+/** Each fraction is NaN when nothing was counted. */
 export interface LeadScore {
   passCount: number;
   accurateFraction: number;
   recall: number;
   precision: number;
-  /** Of the recalled passes that still lay ahead, the share that arrived inside the window. */
+  possibleFraction: number;
+  /** The precision of the predictions that are not marked as possible. */
+  unmarkedPrecision: number;
+  /** Of the recalled passes that had not been observed, the fraction that arrived inside the window. */
   windowFraction: number;
 }
 
@@ -54,19 +64,24 @@ export function scoreLead(
   const samples = Object.values(forecastsByMmsi).flatMap((vesselForecasts) =>
     samplePredictions(vesselForecasts, leadMs),
   );
+  const isTrueSample = ({ mmsi, prediction }: PredictionSample): boolean =>
+    (truePassesByMmsi[mmsi] ?? []).some(
+      ({ spot, pass }) =>
+        spot === prediction.spot &&
+        Math.abs(pass.arrivalTimeMs - prediction.arrivalTimeMs) <= MAX_TRUE_ERROR_MS,
+    );
   return {
     passCount: outcomes.length,
-    accurateFraction: getFraction(outcomes, ({ errorMs }) => errorMs <= ACCURATE_ERROR_MS),
-    recall: getFraction(outcomes, ({ errorMs }) => errorMs <= RECALLED_ERROR_MS),
-    precision: getFraction(samples, ({ mmsi, prediction }) =>
-      (truePassesByMmsi[mmsi] ?? []).some(
-        ({ spot, pass }) =>
-          spot === prediction.spot &&
-          Math.abs(pass.arrivalTimeMs - prediction.arrivalTimeMs) <= CAME_TRUE_ERROR_MS,
-      ),
+    accurateFraction: getFraction(outcomes, ({ errorMs }) => errorMs <= MAX_ACCURATE_ERROR_MS),
+    recall: getFraction(outcomes, ({ errorMs }) => errorMs <= MAX_MATCH_ERROR_MS),
+    precision: getFraction(samples, isTrueSample),
+    possibleFraction: getFraction(samples, ({ prediction }) => prediction.isPossible),
+    unmarkedPrecision: getFraction(
+      samples.filter(({ prediction }) => !prediction.isPossible),
+      isTrueSample,
     ),
     windowFraction: getFraction(
-      outcomes.filter(({ errorMs, uncertaintyMs }) => errorMs <= RECALLED_ERROR_MS && uncertaintyMs > 0),
+      outcomes.filter(({ errorMs, uncertaintyMs }) => errorMs <= MAX_MATCH_ERROR_MS && uncertaintyMs > 0),
       ({ errorMs, uncertaintyMs }) => errorMs <= uncertaintyMs,
     ),
   };
@@ -87,14 +102,14 @@ export function getArrivalChangesMs(forecasts: readonly ReportForecast[]): numbe
             spot,
             arrivalTimeMs,
           );
-          return errorMs <= RECALLED_ERROR_MS ? errorMs : [];
+          return errorMs <= MAX_MATCH_ERROR_MS ? errorMs : [];
         }),
     ),
   );
 }
 
 function findNearestPrediction(
-  predictions: readonly StandingPrediction[],
+  predictions: readonly IssuedPrediction[],
   spot: BacktestSpot,
   timeMs: number,
 ): { errorMs: number; uncertaintyMs: number } {
@@ -107,11 +122,8 @@ function findNearestPrediction(
   return minBy(outcomes, ({ errorMs }) => errorMs) ?? { errorMs: Infinity, uncertaintyMs: 0 };
 }
 
-/** Every 5 min, takes one vessel's standing predictions whose lead is nearer to `leadMs` than at any other sample. */
-function samplePredictions(
-  forecasts: readonly ReportForecast[],
-  leadMs: number,
-): { mmsi: number; prediction: StandingPrediction }[] {
+/** Returns one vessel's predictions that are current at the multiple of 5 min nearest to `leadMs` before their arrival. */
+function samplePredictions(forecasts: readonly ReportForecast[], leadMs: number): PredictionSample[] {
   return forecasts.flatMap(({ report, predictions }, index) =>
     predictions
       .filter(({ arrivalTimeMs }) => {

@@ -66,6 +66,7 @@ function predictAlongPath(position: TrackPoint, path: readonly TrackPoint[]): Ro
         lon: lon + (position.lon - start.lon) * offsetFraction,
         speedKn,
         uncertaintyMs: UNCERTAINTY_RATIO * elapsedMs,
+        speedSpreadFraction: 0,
         probability: 1,
       };
     });

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '../accounts/accounts.module.js';
+import { AccuracyModule } from '../accuracy/accuracy.module.js';
 import { FerriesModule } from '../ferries/ferries.module.js';
 import { RoutePredictionModule } from '../route-prediction/route-prediction.module.js';
 import { SpotsModule } from '../spots/spots.module.js';
@@ -22,6 +23,7 @@ import { VesselForecaster } from './vessel-forecaster.js';
   imports: [
     TypeOrmModule.forFeature([StoredPassageLog]),
     AccountsModule,
+    AccuracyModule,
     FerriesModule,
     RoutePredictionModule,
     SpotsModule,

@@ -1,4 +1,5 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { AccuracyService } from '../accuracy/accuracy.service.js';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { type Coordinate, createRuler } from '../common/geometry.js';
@@ -34,6 +35,7 @@ export class ForecastService implements OnApplicationBootstrap {
     private readonly vesselForecaster: VesselForecaster,
     private readonly sailingForecaster: SailingForecaster,
     private readonly tides: TidesService,
+    private readonly accuracy: AccuracyService,
     private readonly clock: Clock,
   ) {}
 
@@ -52,11 +54,13 @@ export class ForecastService implements OnApplicationBootstrap {
     target: ForecastTarget,
     { untilMs = Infinity }: { untilMs?: number } = {},
   ): { predictions: Prediction[]; unsizedShips: UnsizedShip[] } {
-    if (!findCoverageRegion(target)) return { predictions: [], unsizedShips: [] };
+    const region = findCoverageRegion(target);
+    if (!region) return { predictions: [], unsizedShips: [] };
     const nowMs = this.clock.getTimeMs();
     const trackPasses = this.index.findPasses(target, untilMs - getArrivalOffsetMs(target));
     const options: PredictionOptions = {
       conditions: this.tides,
+      windowScales: this.accuracy.getWindowScales(region.id),
       isPassIncluded: ({ passTimeMs, arrivalTimeMs, endTimeMs }) =>
         passTimeMs <= nowMs + FORECAST_HORIZON_MS && endTimeMs > nowMs && arrivalTimeMs <= untilMs,
     };
@@ -109,6 +113,7 @@ export class ForecastService implements OnApplicationBootstrap {
     this.expireForecasts();
     const vesselTracks = [...this.forecasts.values()].flatMap(({ track }) => track ?? []);
     this.index = new TrackIndex([...vesselTracks, ...sailings.tracks]);
+    this.accuracy.setTracks(vesselTracks);
   }
 
   /** A vessel that has gone silent loses its route, but the wakes that it was seen to make still arrive. */

@@ -1,7 +1,9 @@
 import { compact, once, round } from 'es-toolkit';
+import { getWindowScale, UNCALIBRATED_SCALES, type WindowScales } from '../accuracy/window-calibration.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { isWakeBlocked } from '../geography/land.js';
 import { findChannelDirection } from '../geography/lane-segments.js';
+import { getArrivalUncertaintyMs, isPassPossible } from '../route-prediction/arrival-window.js';
 import { isUnsizedShip } from '../vessels/vessel-classes.js';
 import type { Pass } from '../wakes/passes.js';
 import {
@@ -12,7 +14,6 @@ import {
   type WakeSource,
 } from '../wakes/wake-model.js';
 import { createWakeSource, estimateHull } from '../wakes/wake-source.js';
-import { getArrivalUncertaintyMs, isPassPossible } from './arrival-window.js';
 import { type ConditionReader, type FilterTarget, getFilterReason } from './filters.js';
 import type { ForecastTrack } from './forecast-track.js';
 import type { ChannelPass, PredictionResponse, UnsizedShipResponse } from './forecast.schemas.js';
@@ -56,6 +57,8 @@ export interface WakeTimes {
 export interface PredictionOptions {
   isPassIncluded: (times: WakeTimes) => boolean;
   conditions: ConditionReader;
+  /** The calibration of the target's region. */
+  windowScales?: WindowScales;
 }
 
 /** A pass whose wake reaches the target. */
@@ -135,7 +138,11 @@ function getWakeTimes(track: ForecastTrack, pass: Pass, offsetMs: number): WakeT
   };
 }
 
-function createPrediction(wake: Wake, target: ForecastTarget, { conditions }: PredictionOptions): Prediction {
+function createPrediction(
+  wake: Wake,
+  target: ForecastTarget,
+  { conditions, windowScales = UNCALIBRATED_SCALES }: PredictionOptions,
+): Prediction {
   const { track, pass, passageId, arrivalTimeMs } = wake;
   const { name, type, lengthM } = track.details;
   const { courseDeg, distanceM } = pass;
@@ -145,7 +152,12 @@ function createPrediction(wake: Wake, target: ForecastTarget, { conditions }: Pr
   const isUnsafe = isInsideStandOff(distanceM, source.beamM);
   const quality = isUnsafe ? 0 : getWakeQuality(heightM);
   const currentKn = speedKn - source.waterSpeedKn;
-  const uncertaintyMs = getArrivalUncertaintyMs(track.points, pass);
+  // The calibration is measured on live vessels, so it does not apply to a timetable.
+  const windowScale =
+    track.source === 'schedule'
+      ? 1
+      : getWindowScale(windowScales, pass.arrivalTimeMs - track.observedUntilMs);
+  const uncertaintyMs = windowScale * getArrivalUncertaintyMs(track.points, pass);
   const isObserved = timeMs <= track.observedUntilMs;
   return {
     id: wake.id,

@@ -41,6 +41,7 @@ export function createScheduledTrack(sailing: Sailing, delayMs: number): Forecas
       lon,
       speedKn,
       uncertaintyMs: SCHEDULE_UNCERTAINTY_MS,
+      speedSpreadFraction: 0,
       probability: 1,
     })),
     observedUntilMs: -Infinity,

@@ -74,6 +74,8 @@ function applyTimetable(
 ): RoutePrediction | null {
   if (untimetabledMmsis.has(vessel.mmsi)) return route;
   const sailing = sailingsByMmsi.get(vessel.mmsi);
-  if (sailing) return getSailingRoute(position, route, sailing.path);
-  return route && isShuttle(vessel) ? endRouteAtTerminal(route, terminals) : route;
+  if (!sailing) return route && isShuttle(vessel) ? endRouteAtTerminal(route, terminals) : route;
+  const crossing = getSailingRoute(position, route, sailing.path);
+  // The ferry has departed and the timetable gives its destination, so no fork or departure remains.
+  return crossing && { ...crossing, points: crossing.points.map((point) => ({ ...point, probability: 1 })) };
 }

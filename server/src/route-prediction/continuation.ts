@@ -15,22 +15,22 @@ const BERTHING_SPEED_KN = 2 * MIN_UNDER_WAY_SPEED_KN;
 // A vessel that takes longer for one step has reached a berth or terminal.
 const MAX_SHIP_STEP_MS = 20 * MINUTE_MS;
 const MAX_FERRY_STEP_MS = 3 * MINUTE_MS;
-/** A slow continuation has to reach as far as the consensus does. */
+/** Extends each continuation, so that a slow one covers the whole distance of the merged route. */
 const DURATION_MARGIN_RATIO = 1.3;
 
-/** What a vessel would do if it followed one transit. */
+/** The vessel's future track if it follows one transit. */
 export interface Continuation {
   /** One point for each step of distance after the fix. */
   points: TrackPoint[];
   weight: number;
-  /** That of the match. */
+  /** Logarithm of the vessel's speed divided by the transit's, at the fix. */
   logSpeedRatio: number;
   isTimed: boolean;
-  /** Whether the voyage ends at the last point. If not, only the record ends, which says nothing about the vessel. */
+  /** True if the vessel berthed or anchored at the last point, false if only the recording ends there. */
   endsVoyage: boolean;
 }
 
-/** Follows the matched transit, starting with the vessel's own speed and offset and fading to those of the transit. */
+/** Follows the matched transit, starting with the vessel's own speed and offset and decaying to those of the transit. */
 export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler: CheapRuler): Continuation {
   const { transit, point: start, weight, logSpeedRatio } = match;
   const continuation: Continuation = {
@@ -52,15 +52,15 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
     let speedKn = fix.speedKn;
     if (continuation.isTimed) {
       const stepMs = sample.timeMs - previous.timeMs;
-      // A ship's departure from a berth or anchorage follows no pattern.
+      // Past transits do not predict when a ship leaves a berth or anchorage.
       if (stepMs > MAX_SHIP_STEP_MS && !isShuttle(transit)) return { ...continuation, endsVoyage: true };
-      // A ferry's speed on one crossing says little about its stop, or about the next crossing.
+      // A ferry's speed ratio does not apply to its stop or to the next crossing.
       if (stepMs > MAX_FERRY_STEP_MS && isShuttle(transit)) startSpeedRatio = 1;
       const speedRatio = getSpeedRatio(startSpeedRatio, elapsedMs, fix.speedKn / sample.speedKn);
       elapsedMs += stepMs / speedRatio;
       speedKn = sample.speedKn * speedRatio;
     } else {
-      // An untimed route that doubles back has stopped there for an unknown time.
+      // A reversal in an untimed route is a stop of unknown duration.
       if (
         beforePrevious !== start &&
         measureDistanceM(ruler, beforePrevious, sample) < ROUTE_PARAMETERS.stepM
@@ -88,11 +88,11 @@ export function continueAlongTransit(fix: TrackPoint, match: TransitMatch, ruler
 }
 
 /**
- * Returns the vessel's speed as a multiple of the transit's. It stays near the range between the transit's speed
- * and the vessel's present one (`presentRatio`), or a transit that was still accelerating would be exaggerated.
+ * Returns the vessel's speed as a multiple of the transit's. It is clamped near the range from 1 to `presentRatio`,
+ * the vessel's present speed, so that the acceleration of a transit is not multiplied by `startRatio`.
  */
 function getSpeedRatio(startRatio: number, elapsedMs: number, presentRatio: number): number {
-  // A speed in slow water, such as near a berth, says less about the speed in fast water.
+  // A ratio measured at low speed, such as near a berth, applies only in part at a higher speed.
   const fraction =
     Math.min(1, presentRatio) *
     getRemainingFraction(elapsedMs, parameters.speedDecayMs, parameters.lastingSpeedFraction);
@@ -108,7 +108,7 @@ function getRemainingFraction(elapsedMs: number, decayMs: number, lastingFractio
   return interpolate(lastingFraction, 1, Math.exp(-elapsedMs / decayMs));
 }
 
-/** An untimed ferry route is one crossing, which does not tell whether the ferry sails again. */
+/** An untimed ferry route is one crossing, so its end does not imply the end of the voyage. */
 function endsVoyage(transit: Transit): boolean {
   const { track } = transit;
   return isTimed(transit)

@@ -10,9 +10,9 @@ export const ROUTE_PARAMETERS = {
   stepM: 500,
 
   matching: {
-    /** A vessel must have been seen for this long before it counts as following a route. */
+    /** A vessel needs a track of this duration before it is matched. */
     minPastMs: 3 * MINUTE_MS,
-    /** How far back its track is compared with a transit. */
+    /** The duration of its track that is compared with a transit. */
     pastMs: 8 * MINUTE_MS,
     visitsPerBucket: 100,
     timedCount: 20,
@@ -34,10 +34,10 @@ export const ROUTE_PARAMETERS = {
     otherVesselCost: 4,
     otherTypeCost: 1,
     untimedCost: 6,
-    /** A transit of the last few hours met the same current, wind and traffic. An older one approaches this cost. */
+    /** Age cost rises toward this limit, because a recent transit had the same current, wind and traffic. */
     maxAgeCost: 6,
     ageDecayMs: 3 * HOUR_MS,
-    /** Sparse fixes cut corners and blur the speed. */
+    /** Interpolation between sparse fixes misses turns and changes of speed. */
     costPerFixIntervalMin: 0.3,
     /** The weight of a match is (1 + cost / costScale) to the power of minus `weightExponent`. */
     costScale: 2,
@@ -62,7 +62,7 @@ export const ROUTE_PARAMETERS = {
     maxSpeedOvershootRatio: 1.08,
     maxSpeedRatio: 2,
     speedDecayMs: 30 * MINUTE_MS,
-    /** The share of the speed difference that never decays, because a fast ship stays somewhat fast. */
+    /** The fraction of the speed difference that never decays, because part of it is a property of the ship. */
     lastingSpeedFraction: 0.35,
     offsetDecayMs: 6 * MINUTE_MS,
     lastingOffsetFraction: 0.1,
@@ -72,41 +72,60 @@ export const ROUTE_PARAMETERS = {
     /** A continuation farther than this from the route has branched off. The radius grows along the route. */
     radiusM: 1500,
     radiusGrowthRatio: 0.03,
-    /** The route ends where less than this share of the weight still follows it. */
+    /** The route ends where less than this fraction of the weight follows it. */
     minSupport: 0.4,
-    /** With this share of the weight at wake speed, only that share sets time and speed. */
+    /** If this fraction of the weight is at wake speed, slower continuations do not affect time and speed. */
     minWakeFraction: 0.5,
-    /** Untimed routes vote for the present speed, which soon says less than timed transits do. */
+    /** Weight of an untimed route in the time. It decays, because such a route assumes the present speed. */
     untimedTimingFraction: 0.5,
     untimedTimingDecayMs: 30 * MINUTE_MS,
-    /** The time is the mean of the votes between these quantiles. Delays skew the votes, so their mode is early. */
+    /** The time is the mean between these quantiles. Their center is below 0.5, because delays skew the times. */
     fromTimeQuantile: 0.31,
     toTimeQuantile: 0.61,
   },
 
   speedRegression: {
-    /** Where the log speed ratios of the votes spread by less than this, their slope is mostly noise and shrinks. */
+    /** Ridge penalty: shrinks the slope where the standard deviation of the log speed ratios is below this. */
     minSpread: 0.04,
-    /** A vote counts as at most this share away from the mean time, so that one long stop does not set the slope. */
+    /** Each time is clamped to this fraction of the mean, so that one long stop does not set the slope. */
     maxDeviationFraction: 0.2,
     /** Limits the relative change of time for each relative change of speed. */
     maxSlope: 0.5,
   },
 
-  /** Terms of the arrival window's half width, fitted so that it holds about 80% of arrivals. */
+  /** Terms of the arrival window's half width, fitted by quantile regression to contain 80% of arrivals. */
   uncertainty: {
-    timeSpreadFactor: 1.1,
-    offsetSpreadFactor: 0.7,
-    elapsedFraction: 0.02,
-    singleVoteElapsedFraction: 0.24,
-    /** An error in the speed at the pass changes the time that the wake travels. */
-    wakeDelayFraction: 0.04,
-    deadReckoningElapsedFraction: 0.25,
+    timeSpreadFactor: 1.15,
+    offsetSpreadFactor: 0.67,
+    elapsedFraction: 0.01,
+    untimedElapsedFraction: 0.055,
+    /** A ferry can turn or dock between two fixes, so it has larger terms than a ship. */
+    ship: {
+      smallSampleElapsedFraction: 0.165,
+      fixIntervalFraction: 0.135,
+      deadReckoningElapsedFraction: 0.28,
+    },
+    ferry: { smallSampleElapsedFraction: 0.34, fixIntervalFraction: 0.4, deadReckoningElapsedFraction: 0.7 },
+    /** An error in the speed at the pass changes the wake's travel time by the same fraction. */
+    wakeDelayFraction: 0.005,
+    speedSpreadFactor: 0.92,
   },
 
-  /** A pass with a lower probability is marked as possible. */
-  minLikelyProbability: 0.8,
+  deadReckoning: {
+    speedSpreadFraction: 0.3,
+    /** Any turn is a fork that dead reckoning cannot see. Its wakes are marked as possible from about 25 min ahead. */
+    probabilityDecayMs: 90 * MINUTE_MS,
+  },
 
-  /** A route stands while the vessel keeps within these limits of it, so that noise does not move the times. */
-  hold: { maxAgeMs: 3 * MINUTE_MS, maxDistanceM: 40, maxSpeedDifferenceKn: 0.5 },
+  probability: {
+    /** A pass with a lower probability is marked as possible. */
+    minUnmarked: 0.75,
+    /** The time of a departure without a timetable varies by 10 min or more. */
+    afterStop: 0.6,
+    maxStoppedSpeedKn: 4,
+    maxCrossingMs: 35 * MINUTE_MS,
+  },
+
+  /** The previous route is reused while the vessel is within these limits of it, so that noise changes no time. */
+  reuse: { maxAgeMs: 3 * MINUTE_MS, maxDistanceM: 40, maxSpeedDifferenceKn: 0.5 },
 };

@@ -10,7 +10,9 @@ export interface MovingFix extends TrackPoint {
 export interface PredictedPoint extends TrackPoint {
   /** Half the width of the time range in which the vessel is expected here. */
   uncertaintyMs: number;
-  /** Estimated probability that the vessel gets here. It falls at each fork and each departure without a timetable. */
+  /** The standard deviation of `speedKn`, as a fraction of it. */
+  speedSpreadFraction: number;
+  /** Estimated probability that the vessel makes a wake here. It falls at a fork and after a stop. */
   probability: number;
 }
 
@@ -20,7 +22,7 @@ export interface RoutePrediction {
   points: PredictedPoint[];
 }
 
-/** Leaves out the fixes whose speed is unknown. */
+/** Omits the fixes whose speed is unknown. */
 export function toTrack(fixes: readonly VesselFix[]): TrackPoint[] {
   return fixes.flatMap(({ timeMs, lat, lon, sog }) =>
     sog === null ? [] : [{ timeMs, lat, lon, speedKn: sog }],
@@ -33,7 +35,7 @@ export function toMovingFix({ timeMs, lat, lon, sog, cog }: VesselFix): MovingFi
 }
 
 export function toObservedPoint({ timeMs, lat, lon, speedKn }: TrackPoint): PredictedPoint {
-  return { timeMs, lat, lon, speedKn, uncertaintyMs: 0, probability: 1 };
+  return { timeMs, lat, lon, speedKn, uncertaintyMs: 0, speedSpreadFraction: 0, probability: 1 };
 }
 
 export function getTravelTimeMs(distanceM: number, speedKn: number): number {

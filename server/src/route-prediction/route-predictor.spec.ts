@@ -11,6 +11,7 @@ import { type Coordinate, getDestination, toLonLat } from '../common/geometry.js
 import { DAY_MS, MINUTE_MS } from '../common/units.js';
 import type { Vessel } from '../vessels/vessel.js';
 import { PassFinder } from '../wakes/passes.js';
+import { getArrivalUncertaintyMs, isPassPossible } from './arrival-window.js';
 import { RouteLibrary } from './route-library.js';
 import { type RoutePrediction, toTrack } from './route-prediction.js';
 import { RoutePredictor } from './route-predictor.js';
@@ -18,7 +19,7 @@ import { recordTransits } from './track-files.js';
 import { createUntimedTransit, type Transit } from './transit.js';
 
 const VOYAGE = createReports(DOGLEG);
-/** Beside the second leg, and out of reach of a ship that holds its first course. */
+/** Beside the second leg, and out of reach of a ship that keeps its first course. */
 const SPOT_AFTER_TURN = getDestination(VOYAGE[40]!, 1000, 0);
 const WESTWARD_DOGLEG = [DOGLEG[0]!, { ...DOGLEG[1]!, cog: 270 }];
 const FERRY = { type: 'ferry', lengthM: 120 } as const;
@@ -55,6 +56,14 @@ function getPassMinutes(route: RoutePrediction, spot: Coordinate = SPOT_AFTER_TU
   return new PassFinder(route.points)
     .findPasses(spot)
     .map(({ point }) => Math.round(point.timeMs / MINUTE_MS));
+}
+
+function getPossibleFlags({ points }: RoutePrediction, spot: Coordinate = SPOT_AFTER_TURN) {
+  return new PassFinder(points).findPasses(spot).map((pass) => isPassPossible(points, pass));
+}
+
+function getUncertaintyMs({ points }: RoutePrediction, spot: Coordinate = SPOT_AFTER_TURN) {
+  return getArrivalUncertaintyMs(points, new PassFinder(points).findPasses(spot)[0]!);
 }
 
 describe('RoutePredictor', () => {
@@ -122,11 +131,45 @@ describe('RoutePredictor', () => {
   });
 
   it('has more uncertainty where past transits differed', () => {
-    const getUncertaintyMs = (speedsKn: number[]) =>
+    const getPointUncertaintyMs = (speedsKn: number[]) =>
       predictRoute(recordVoyages(speedsKn.map((sog) => [DOGLEG[0]!, { cog: 90, sog, minutes: 60 }])))
         .points[35]!.uncertaintyMs;
 
-    expect(getUncertaintyMs([10, 15, 20])).toBeGreaterThan(1.5 * getUncertaintyMs([15, 15, 15]));
+    expect(getPointUncertaintyMs([10, 15, 20])).toBeGreaterThan(1.5 * getPointUncertaintyMs([15, 15, 15]));
+  });
+
+  it('has more uncertainty for a ship with sparse fixes', () => {
+    const transits = recordVoyages([DOGLEG]);
+
+    const sparseRoute = predictRoute(transits, [VOYAGE[0]!, VOYAGE[12]!]);
+
+    expect(getUncertaintyMs(sparseRoute)).toBeGreaterThan(
+      getUncertaintyMs(predictRoute(transits, VOYAGE.slice(0, 13))) + MINUTE_MS,
+    );
+  });
+
+  it('does not mark a pass that every transit made as possible', () => {
+    expect(getPossibleFlags(predictRoute(recordVoyages([DOGLEG, DOGLEG])))).toEqual([false]);
+  });
+
+  it.each([
+    { name: 'beyond a fork', spot: SPOT_AFTER_TURN, expected: true },
+    { name: 'before a fork', spot: getDestination(VOYAGE[12]!, 500, 270), expected: false },
+  ])('gives isPossible $expected for a pass $name', ({ spot, expected }) => {
+    const route = predictRoute(recordVoyages([WESTWARD_DOGLEG, DOGLEG, DOGLEG]));
+
+    expect(getPossibleFlags(route, spot)).toEqual([expected]);
+  });
+
+  it.each([
+    { minutes: 15, expected: false },
+    { minutes: 45, expected: true },
+  ])('gives isPossible $expected for a dead-reckoned pass in $minutes min', ({ minutes, expected }) => {
+    const reports = createReports([{ cog: 0, sog: 15, minutes }]);
+
+    const route = predictRoute([], reports.slice(0, 1));
+
+    expect(getPossibleFlags(route, getDestination(reports.at(-1)!, 1000, 90))).toEqual([expected]);
   });
 
   it.each([
@@ -207,6 +250,16 @@ describe('RoutePredictor for a ferry', () => {
     expect(getPassMinutes(route, midwaySpot)).toEqual([10, 45]);
   });
 
+  it('marks only the crossing after the stop as possible', () => {
+    const route = predictRoute(transits, createReports(ROUND_TRIP, FERRY).slice(0, 6));
+
+    expect(getPossibleFlags(route, midwaySpot)).toEqual([false, true]);
+  });
+
+  it('marks the next crossing of a docked ferry as possible', () => {
+    expect(getPossibleFlags(predictRouteAfterStop(5), midwaySpot)).toEqual([true]);
+  });
+
   it('keeps the return crossing while the ferry is docked', () => {
     expect(getPassMinutes(predictRouteAfterStop(5), midwaySpot)).toEqual([45]);
   });
@@ -217,5 +270,35 @@ describe('RoutePredictor for a ferry', () => {
 
   it('gives no route for a ferry that has been docked for 50 min', () => {
     expect(predictRouteAfterStop(50)).toBeNull();
+  });
+});
+
+describe('RoutePredictor for a ship on a steady course near a lane', () => {
+  const lane = createUntimedTransit(
+    'lane',
+    [getDestination(OFFSHORE_START, 5000, 180), getDestination(OFFSHORE_START, 30_000, 0)].map(toLonLat),
+    VOYAGE[0]!,
+  );
+  /** `offsetM` is the ship's first position east of the northbound lane. */
+  const getSource = (offsetM: number, legs: Leg[]) =>
+    predictRoute([lane], createReports(legs, { start: getDestination(OFFSHORE_START, offsetM, 90) })).source;
+
+  it.each([
+    { name: 'on it', offsetM: 100, cog: 0, expected: 'route' },
+    { name: 'converging on it', offsetM: 900, cog: 353, expected: 'route' },
+    { name: 'parallel to it', offsetM: 700, cog: 0, expected: 'dead-reckoning' },
+    { name: 'diverging from it', offsetM: -200, cog: 9, expected: 'dead-reckoning' },
+    { name: 'crossing it', offsetM: 1500, cog: 330, expected: 'dead-reckoning' },
+  ])('uses $expected for a ship $name', ({ offsetM, cog, expected }) => {
+    expect(getSource(offsetM, [{ cog, sog: 15, minutes: 5 }])).toBe(expected);
+  });
+
+  it('follows the lane once a ship beside it changes course', () => {
+    const legs = [
+      { cog: 20, sog: 15, minutes: 3 },
+      { cog: 0, sog: 15, minutes: 3 },
+    ];
+
+    expect(getSource(200, legs)).toBe('route');
   });
 });

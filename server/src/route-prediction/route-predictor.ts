@@ -6,6 +6,7 @@ import { getPointAtTime, type TrackPoint } from '../wakes/track.js';
 import { findConsensus } from './consensus.js';
 import { continueAlongTransit } from './continuation.js';
 import { type LandfallFinder, predictByDeadReckoning } from './dead-reckoning.js';
+import { limitProbabilityAfterStop } from './departures.js';
 import type { RouteLibrary } from './route-library.js';
 import { ROUTE_PARAMETERS } from './route-parameters.js';
 import {
@@ -17,14 +18,15 @@ import {
 } from './route-prediction.js';
 import { hasSteadyCourse } from './steady-course.js';
 import { findMatches, type RouteSubject } from './transit-matches.js';
+import { getVesselUncertainty, type VesselUncertainty } from './uncertainty.js';
 
-const { hold, matching } = ROUTE_PARAMETERS;
+const { reuse, matching } = ROUTE_PARAMETERS;
 /** Within this distance of its route, a ferry that is docking or docked is still on it. */
 const TERMINAL_RADIUS_M = 700;
 /** A ferry needs at least this long to leave that radius. */
 const MIN_DEPARTURE_MS = 2 * MINUTE_MS;
 const MIN_STOP_STEP_MS = 5 * MINUTE_MS;
-/** A ferry that has been stopped for longer has tied up. */
+/** A ferry that has been stopped for longer is assumed to be out of service. */
 const MAX_TURNAROUND_MS = 45 * MINUTE_MS;
 /** A ferry that is slower, and matches no transit, is maneuvering at a terminal. */
 const MAX_MANEUVERING_SPEED_KN = 8;
@@ -42,12 +44,12 @@ export class RoutePredictor {
     previous: RoutePrediction | null,
   ): RoutePrediction | null {
     const fix = toMovingFix(vessel);
-    if (fix && previous && isStillValid(previous, fix)) return previous;
-    return (
+    if (fix && previous && canReuseRoute(previous, fix)) return previous;
+    const route =
       (fix && this.predictFromLibrary(vessel, fix, track)) ??
       (previous && isTurningAround(vessel, track) ? resumeAfterTurnaround(previous, track) : null) ??
-      (fix && predictByDeadReckoning(fix, this.findLandfall))
-    );
+      (fix && predictByDeadReckoning(fix, getVesselUncertainty(vessel, track), this.findLandfall));
+    return route && limitProbabilityAfterStop(route, vessel);
   }
 
   private predictFromLibrary(
@@ -55,32 +57,48 @@ export class RoutePredictor {
     fix: MovingFix,
     track: readonly TrackPoint[],
   ): RoutePrediction | null {
-    const past = findPast(track, fix);
+    const past = findPastPosition(track, fix);
     if (!past) return null;
     const { mmsi, type, lengthM } = vessel;
     const ruler = createRuler(fix.lat);
-    const continuations = findMatches({ mmsi, type, lengthM, fix, past, hasSteadyCourse: hasSteadyCourse(track, fix) }, this.library).map((match) =>
+    const subject = { mmsi, type, lengthM, fix, past, hasSteadyCourse: hasSteadyCourse(track, fix) };
+    const continuations = findMatches(subject, this.library).map((match) =>
       continueAlongTransit(fix, match, ruler),
     );
-    const consensus = findConsensus(fix, continuations, ruler);
+    const uncertainty = getVesselUncertainty(vessel, track);
+    const consensus = findConsensus({ fix, uncertainty }, continuations, ruler);
     const points = isShuttle(vessel) ? markStops(consensus.points) : consensus.points;
     const [secondLast, last] = points.slice(-2);
     if (!secondLast || !last) return null;
     return {
       source: 'route',
-      points: consensus.isOpenEnded ? [...points, ...this.extendRoute(secondLast, last)] : points,
+      points: consensus.isOpenEnded
+        ? [...points, ...this.extendRoute(secondLast, last, uncertainty)]
+        : points,
     };
   }
 
-  private extendRoute(secondLast: PredictedPoint, last: PredictedPoint): PredictedPoint[] {
+  private extendRoute(
+    secondLast: PredictedPoint,
+    last: PredictedPoint,
+    uncertainty: VesselUncertainty,
+  ): PredictedPoint[] {
     if (last.speedKn < MIN_UNDER_WAY_SPEED_KN) return [];
-    return predictByDeadReckoning({ ...last, courseDeg: getBearingDeg(secondLast, last) }, this.findLandfall)
+    return predictByDeadReckoning(
+      { ...last, courseDeg: getBearingDeg(secondLast, last) },
+      uncertainty,
+      this.findLandfall,
+    )
       .points.slice(1)
-      .map((point) => ({ ...point, uncertaintyMs: point.uncertaintyMs + last.uncertaintyMs }));
+      .map((point) => ({
+        ...point,
+        uncertaintyMs: point.uncertaintyMs + last.uncertaintyMs,
+        probability: point.probability * last.probability,
+      }));
   }
 }
 
-/** A stop at a terminal falls between two points, and shows only as a step that takes long. */
+/** Sets the speed to 0 after a step of `MIN_STOP_STEP_MS` or more, because a stop lies between its points. */
 function markStops(points: PredictedPoint[]): PredictedPoint[] {
   return points.map((point, index) => {
     const stepMs = point.timeMs - (points[index - 1] ?? point).timeMs;
@@ -88,20 +106,20 @@ function markStops(points: PredictedPoint[]): PredictedPoint[] {
   });
 }
 
-function isStillValid({ points }: RoutePrediction, fix: MovingFix): boolean {
+function canReuseRoute({ points }: RoutePrediction, fix: MovingFix): boolean {
   const [start] = points;
   const expected = getPointAtTime(points, fix.timeMs);
   return (
     start !== undefined &&
     expected !== null &&
-    fix.timeMs - start.timeMs < hold.maxAgeMs &&
-    getDistanceM(expected, fix) < hold.maxDistanceM &&
-    Math.abs(expected.speedKn - fix.speedKn) < hold.maxSpeedDifferenceKn
+    fix.timeMs - start.timeMs < reuse.maxAgeMs &&
+    getDistanceM(expected, fix) < reuse.maxDistanceM &&
+    Math.abs(expected.speedKn - fix.speedKn) < reuse.maxSpeedDifferenceKn
   );
 }
 
-/** Returns null for a vessel that has not been seen for long enough. */
-function findPast(track: readonly TrackPoint[], fix: MovingFix): RouteSubject['past'] | null {
+/** Returns null when `track` is shorter than `minPastMs`. */
+function findPastPosition(track: readonly TrackPoint[], fix: MovingFix): RouteSubject['past'] | null {
   let point: TrackPoint = fix;
   let distanceM = 0;
   for (const earlier of track.toReversed()) {
@@ -123,7 +141,7 @@ function isTurningAround(vessel: Vessel, track: readonly TrackPoint[]): boolean 
   );
 }
 
-/** Keeps the next crossing of a ferry at a terminal, and delays it for as long as the ferry stays. */
+/** Returns the next crossing of the previous route, delayed until the ferry can have left the terminal. */
 function resumeAfterTurnaround(
   { source, points }: RoutePrediction,
   track: readonly TrackPoint[],

@@ -4,17 +4,16 @@ import { getWeightedMean, type WeightedValue } from './weighted-statistics.js';
 
 const { speedRegression: parameters } = ROUTE_PARAMETERS;
 
-/** One continuation's vote at one step. `value` is the time since the fix, in ms. */
+/** One continuation's time and speed at one step. `value` is the time since the fix, in ms. */
 export interface Timing extends WeightedValue {
   speedKn: number;
-  /** Of the vessel's speed to the transit's at the fix. */
+  /** Logarithm of the vessel's speed divided by the transit's, at the fix. */
   logSpeedRatio: number;
 }
 
 /**
- * How long a difference in speed lasts depends on the water, but a continuation assumes one decay everywhere. This
- * fits the remaining trend of time against `logSpeedRatio` by ridge regression, and moves each time to where a
- * transit at the vessel's own speed would have it.
+ * Fits time against `logSpeedRatio` by ridge regression, and adjusts each time to a ratio of 1. This corrects for
+ * waterways where a speed difference decays faster or slower than `speedDecayMs`.
  */
 export function removeSpeedTrend(timings: readonly Timing[]): Timing[] {
   const meanLogRatio = getWeightedMean(timings, ({ logSpeedRatio }) => logSpeedRatio);

@@ -21,7 +21,8 @@ export interface RouteAlignment {
 /** Whether the recent fixes of `track` lie on the line of the course of `fix`. */
 export function hasSteadyCourse(track: readonly TrackPoint[], fix: MovingFix): boolean {
   const earlierFixes = track.filter(
-    (point) => fix.timeMs - point.timeMs <= parameters.durationMs && getDistanceM(point, fix) >= MIN_BASELINE_M,
+    (point) =>
+      fix.timeMs - point.timeMs <= parameters.durationMs && getDistanceM(point, fix) >= MIN_BASELINE_M,
   );
   return (
     earlierFixes.length >= MIN_EARLIER_FIX_COUNT &&
@@ -33,7 +34,11 @@ export function hasSteadyCourse(track: readonly TrackPoint[], fix: MovingFix): b
 
 /** Whether a vessel on a steady course is following the route, as opposed to crossing it or running beside it. */
 export function isFollowingRoute({ offsetM, courseDifferenceDeg, isConverging }: RouteAlignment): boolean {
-  if (!isConverging) return offsetM <= parameters.maxOffsetM && courseDifferenceDeg <= parameters.maxDivergenceDeg;
-  const offsetReductionM = parameters.convergenceDistanceM * Math.sin(courseDifferenceDeg * RADIANS_PER_DEGREE);
-  return offsetM - offsetReductionM <= parameters.maxOffsetM && courseDifferenceDeg <= parameters.maxConvergenceDeg;
+  if (!isConverging)
+    return offsetM <= parameters.maxOffsetM && courseDifferenceDeg <= parameters.maxDivergenceDeg;
+  const offsetReductionM =
+    parameters.convergenceDistanceM * Math.sin(courseDifferenceDeg * RADIANS_PER_DEGREE);
+  return (
+    offsetM - offsetReductionM <= parameters.maxOffsetM && courseDifferenceDeg <= parameters.maxConvergenceDeg
+  );
 }

@@ -22,7 +22,7 @@ export async function readReports(
   return reports.sort((a, b) => a.timeMs - b.timeMs);
 }
 
-/** Cuts reports, which are in time order, into transits. Returns the oldest first. */
+/** Splits reports, which are in time order, into transits. Returns the oldest first. */
 export function recordTransits(reports: readonly Vessel[]): RecordedTransit[] {
   const recorder = new TransitRecorder();
   for (const report of reports) {

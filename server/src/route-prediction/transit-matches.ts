@@ -20,14 +20,14 @@ import { isTimed, type Transit } from './transit.js';
 const { matching } = ROUTE_PARAMETERS;
 /** A vessel's own transit this close to now is the one that it is still making. */
 const OWN_TRANSIT_MIN_AGE_MS = 10 * MINUTE_MS;
-/** Keeps a transit that differs greatly in length or acceleration alone from counting for nothing. */
+/** Limits the length and acceleration costs, so that neither alone excludes a transit. */
 const MAX_DIFFERENCE_COST = 9;
 
 /** The vessel whose route is predicted. */
 export interface RouteSubject extends VesselKind {
   mmsi: number;
   fix: MovingFix;
-  /** Where it was a few minutes before `fix`, and how far it has run since. */
+  /** Its position a few minutes before `fix`, and the distance traveled since. */
   past: { point: TrackPoint; distanceM: number };
   hasSteadyCourse: boolean;
 }
@@ -35,7 +35,7 @@ export interface RouteSubject extends VesselKind {
 export interface TransitMatch extends TransitVisit {
   /** The point of the transit that lies abeam of the subject. */
   point: TrackPoint;
-  /** Of the subject's speed to the transit's at `point`. 0 for an untimed route. */
+  /** Logarithm of the subject's speed divided by the transit's at `point`. 0 for an untimed route. */
   logSpeedRatio: number;
   weight: number;
 }
@@ -132,7 +132,7 @@ function createMatch(
   };
 }
 
-/** The added speed keeps the ratio of two slow vessels from exaggerating their difference. */
+/** Adds `MIN_UNDER_WAY_SPEED_KN` to both speeds, which bounds the ratio of two speeds near 0. */
 function getLogSpeedRatio(point: TrackPoint, reference: TrackPoint): number {
   return Math.log((point.speedKn + MIN_UNDER_WAY_SPEED_KN) / (reference.speedKn + MIN_UNDER_WAY_SPEED_KN));
 }
@@ -160,7 +160,7 @@ function getVesselCost(subject: RouteSubject, transit: Transit): number {
   return matching.otherVesselCost + lengthCost + (transit.type === subject.type ? 0 : matching.otherTypeCost);
 }
 
-/** Walks `distanceM` back along `track` from `start`. Returns null when the track begins sooner. */
+/** Returns the point of `track` that lies `distanceM` before `start`, or null if the track is too short. */
 function findEarlierPoint(
   track: PackedTrack,
   segmentIndex: number,

@@ -9,17 +9,17 @@ import { PackedTrack } from './packed-track.js';
 import type { RecordedTransit } from './transit.js';
 
 const MIN_POINT_INTERVAL_MS = 55 * SECOND_MS;
-/** A shorter stop stays inside the transit, so that it also tells when a ferry leaves again. */
+/** A shorter stop stays inside the transit, so that the transit includes a ferry's next departure. */
 const MAX_STOP_DURATION_MS = HOUR_MS;
 const MAX_TRANSIT_DURATION_MS = 12 * HOUR_MS;
 /** A vessel that is this close to its previous fix has waited there, however long the gap. */
 const MAX_STOP_DRIFT_M = 500;
 const MIN_TRANSIT_LENGTH_M = 1500;
 
-/** How often a recorder's owner passes its changes on to the library. */
+/** The interval at which changed transits are added to the library. */
 export const RECORDING_INTERVAL_MS = 10 * MINUTE_MS;
 
-type RecordedVessel = VesselKind & { mmsi: number };
+type RecordedVessel = Omit<RecordedTransit, 'id' | 'track'>;
 
 interface Recording {
   vessel: RecordedVessel;
@@ -29,13 +29,13 @@ interface Recording {
   distanceM: number;
 }
 
-/** Tugs, yachts and fishing boats go where no vessel with a rideable wake does. */
+/** Excludes tugs, yachts and fishing boats, whose routes do not predict those of ships and ferries. */
 export function isRecordedVessel({ type, lengthM }: VesselKind): boolean {
   if (type === 'ferry' || type === 'passenger') return true;
   return lengthM === null ? type !== 'other' : lengthM >= MIN_RELEVANT_LENGTH_M;
 }
 
-/** Cuts each vessel's fixes into transits. One in progress is offered too, and again under the same id as it grows. */
+/** Splits each vessel's fixes into transits. A transit in progress is returned with the same id each time it grows. */
 export class TransitRecorder {
   private readonly recordings = new Map<number, Recording>();
   private readonly changedRecordings = new Set<Recording>();
@@ -77,7 +77,7 @@ export class TransitRecorder {
     return transits;
   }
 
-  /** Forgets the vessels whose transit can no longer continue at `nowMs`. */
+  /** Deletes the state of vessels whose transit can no longer continue at `nowMs`. */
   deleteIdleVessels(nowMs: number): void {
     for (const [mmsi, { lastPoint }] of this.recordings) {
       if (nowMs - lastPoint.timeMs > 2 * MAX_STOP_DURATION_MS) this.recordings.delete(mmsi);
@@ -104,6 +104,8 @@ function toTransit({ vessel, points }: Recording): RecordedTransit {
     mmsi: vessel.mmsi,
     type: vessel.type,
     lengthM: vessel.lengthM,
+    beamM: vessel.beamM,
+    draughtM: vessel.draughtM,
     track,
   };
 }

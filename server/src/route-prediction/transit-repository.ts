@@ -7,7 +7,7 @@ import { StoredTransit } from './transit.entity.js';
 import type { RecordedTransit } from './transit.js';
 
 export const TRANSIT_RETENTION_MS = 30 * DAY_MS;
-/** 32 MB of points. Past it the oldest transits go, which costs little: a day of history gives most of the gain. */
+/** 32 MB of points. Deleting the oldest transits costs little accuracy, because matching favors recent ones. */
 export const MAX_LIBRARY_POINT_COUNT = 2_000_000;
 const BATCH_TRANSIT_COUNT = 100;
 
@@ -18,20 +18,22 @@ export class TransitRepository {
   /** Saves all of `transits` or none. */
   saveTransits(transits: readonly RecordedTransit[], nowMs: number): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      // Writers take turns, so that no reader passes a revision that has yet to be committed.
+      // Serializes writers, so that revisions commit in ascending order and a reader skips none.
       await manager.query('LOCK TABLE transits IN SHARE ROW EXCLUSIVE MODE');
       const [latest] = await manager.find(StoredTransit, {
         select: { revision: true },
         order: { revision: 'DESC' },
         take: 1,
       });
-      // Starting from the clock keeps revisions rising after the table has been emptied.
+      // `nowMs` as a lower bound keeps revisions ascending after the table has been emptied.
       const firstRevision = Math.max(Number(latest?.revision ?? 0) + 1, Math.floor(nowMs));
-      const rows = transits.map(({ id, mmsi, type, lengthM, track }, index) => ({
+      const rows = transits.map(({ id, mmsi, type, lengthM, beamM, draughtM, track }, index) => ({
         id,
         mmsi,
         type,
         lengthM,
+        beamM,
+        draughtM,
         startTime: new Date(track.startMs),
         points: Buffer.from(track.bytes),
         savedAt: new Date(nowMs),
@@ -50,12 +52,14 @@ export class TransitRepository {
       take: BATCH_TRANSIT_COUNT,
     });
     return {
-      transits: rows.map(({ id, mmsi, type, lengthM, startTime, points }) => ({
+      transits: rows.map(({ id, mmsi, type, lengthM, beamM, draughtM, startTime, points }) => ({
         id,
         mmsi,
         type,
         lengthM,
-        // The copy frees the driver's shared buffer.
+        beamM,
+        draughtM,
+        // Copied, because `points` is a view that would retain the driver's whole buffer.
         track: new PackedTrack(startTime.getTime(), Uint8Array.from(points)),
       })),
       revision: rows.at(-1)?.revision ?? revision,
@@ -63,11 +67,11 @@ export class TransitRepository {
   }
 
   async findTransitIds(): Promise<string[]> {
-    const rows = await this.dataSource.query<{ id: string }[]>('SELECT id FROM transits');
+    const rows = await this.dataSource.manager.find(StoredTransit, { select: { id: true } });
     return rows.map(({ id }) => id);
   }
 
-  /** Deletes the transits past the age limit, and the oldest ones past the size limit. Returns how many. */
+  /** Deletes the transits past the age limit, and the oldest ones past the size limit. Returns their count. */
   async deleteOldTransits(nowMs: number, maxPointCount = MAX_LIBRARY_POINT_COUNT): Promise<number> {
     const [, deletedCount] = await this.dataSource.query<[unknown, number]>(
       `DELETE FROM transits WHERE saved_at < $1 OR id IN (

@@ -16,6 +16,12 @@ export class StoredTransit {
   @Column({ name: 'length_m', type: 'double precision', nullable: true })
   lengthM!: number | null;
 
+  @Column({ name: 'beam_m', type: 'double precision', nullable: true })
+  beamM!: number | null;
+
+  @Column({ name: 'draught_m', type: 'double precision', nullable: true })
+  draughtM!: number | null;
+
   @Column({ name: 'start_time', type: 'timestamptz' })
   startTime!: Date;
 

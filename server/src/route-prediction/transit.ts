@@ -12,6 +12,9 @@ export interface Transit extends VesselKind {
 
 export interface RecordedTransit extends Transit {
   mmsi: number;
+  beamM: number | null;
+  /** As last reported during the transit. */
+  draughtM: number | null;
 }
 
 export function isTimed({ mmsi }: Transit): boolean {
