@@ -37,6 +37,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    // Lets a wake alert through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,

@@ -31,6 +31,7 @@ export const test = base.extend<TestOptions & { app: AppDriver }>({
 
     await page.addInitScript((env) => Object.assign(globalThis, { process: { env } }), {
       EXPO_PUBLIC_API_URL: API_URL,
+      EXPO_PUBLIC_TERMS_URL: `${PREVIEW_URL}/terms`,
     });
     // The development bundle reports an error unless its hot reload sockets open.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});

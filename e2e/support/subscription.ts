@@ -17,7 +17,7 @@ export async function waitForUploads({ page }: AppDriver, paths: string[], actio
     page.waitForResponse(
       (response) =>
         response.url().startsWith(API_URL + path) &&
-        ['PUT', 'DELETE'].includes(response.request().method()) &&
+        ['PUT', 'PATCH', 'DELETE'].includes(response.request().method()) &&
         response.ok(),
     ),
   );

@@ -25,10 +25,16 @@ describe('lead times', () => {
     await advanceMinutes(25);
     expect(sender.messages).toMatchObject([
       {
-        title: '2:24 PM, in 20 min · Race Rocks',
+        title: '3:24 PM PDT, in 20 min · Race Rocks',
         body: 'Quality 7 wake, about 1.4 ft, from Pacific Trial',
       },
     ]);
+  });
+
+  it("shifts the time by the spot's arrival offset", async () => {
+    const { sender, injectShip } = await startAlertScenario({ spot: { arrivalOffsetMinutes: 4 } });
+    await injectShip(15);
+    expect(sender.messages).toMatchObject([{ title: expect.stringContaining('in 19 min') }]);
   });
 
   it('identifies the spot by its client-generated id', async () => {
@@ -88,6 +94,37 @@ describe('lead times', () => {
     await injectShip(0, { ...ferry, cog: 270, distanceM: -500, passInMinutes, arrivalInMinutes: undefined });
     await advanceMinutes(15);
     expect(sender.messages).toMatchObject([{ data: { mmsi: MMSI } }, { data: { mmsi: MMSI } }]);
+  });
+});
+
+describe('leads that count from the time to leave', () => {
+  const rule = { countsFromLeaveTime: true, leadMins: [10] };
+
+  it('sends one push, a lead before the travel time and the arrival window', async () => {
+    const { sender, injectShip, advanceMinutes } = await startAlertScenario({
+      rule,
+      spot: { travelMinutes: 15 },
+    });
+    await injectShip(35);
+    await advanceMinutes(30);
+    expect(sender.messages).toMatchObject([
+      {
+        title: expect.stringMatching(/^Leave by 3:1\d PM PDT, in (9|10) min · Race Rocks$/),
+        body: expect.stringMatching(/^Quality 7 wake at 3:37 PM/),
+      },
+    ]);
+  });
+
+  it('sends nothing for a wake that the rider cannot reach', async () => {
+    const { sender, injectShip } = await startAlertScenario({ rule, spot: { travelMinutes: 15 } });
+    await injectShip(9);
+    expect(sender.messages).toEqual([]);
+  });
+
+  it('counts from the arrival at a spot with no travel time', async () => {
+    const { sender, injectShip } = await startAlertScenario({ rule });
+    await injectShip(9);
+    expect(sender.messages).toMatchObject([{ title: '3:11 PM PDT, in 9 min · Race Rocks' }]);
   });
 });
 
@@ -181,6 +218,15 @@ describe('suppression', () => {
   it('sends nothing for a wake below the minimum quality', async () => {
     const { sender, injectShip } = await startAlertScenario({ rule: { minQuality: 8 } });
     await injectShip(15);
+    expect(sender.messages).toEqual([]);
+  });
+
+  it.each([
+    ['an unsafe pass', { distanceM: 50 }],
+    ['a ship of unknown size', { lengthM: null }],
+  ])('sends nothing for %s', async (_name, ship) => {
+    const { sender, injectShip } = await startAlertScenario({ rule: { minQuality: 1 } });
+    await injectShip(15, ship);
     expect(sender.messages).toEqual([]);
   });
 

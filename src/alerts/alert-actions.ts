@@ -6,10 +6,10 @@ import { findSpot, selectSpot } from '@/spots/hooks/useSpots';
 import { HOUR_MS } from '@/time/durations';
 import { showToast } from '@/ui/Toast';
 import { formatVesselName } from '@/vessels/vessel-labels';
+import { setShipMuted, snoozeSpot } from './alert-changes';
 import { getSnoozeEndMs } from './alert-rule';
 import { formatSnoozeEnd } from './alert-text';
 import { findRule } from './alerts-state';
-import { setShipMuted, snoozeSpot } from './hooks/useAlerts';
 
 const SNOOZE_DURATION_MS = 3 * HOUR_MS;
 
@@ -35,13 +35,23 @@ function openSpot({ spotId }: AlertData): void {
 }
 
 function snoozeAlertedSpot({ spotId }: AlertData): void {
+  const spot = findSpot(spotId);
+  if (!spot) {
+    showToast('Nothing to snooze: that spot is no longer saved.');
+    return;
+  }
   const nowMs = Date.now();
   const rule = findRule(spotId);
   const previousEndMs = rule ? getSnoozeEndMs(rule, nowMs) : null;
   // The button on an old notification must not shorten a longer snooze.
   const endMs = Math.max(nowMs + SNOOZE_DURATION_MS, previousEndMs ?? 0);
   snoozeSpot(spotId, endMs);
-  showToast(`${findSpot(spotId)?.name ?? 'Spot'} snoozed until ${formatSnoozeEnd(endMs, nowMs)}`, {
+  // The snooze is sent all the same, because another device may have turned alerts on since the last refresh.
+  if (rule?.isEnabled === false) {
+    showToast(`Alerts for ${spot.name} are off.`);
+    return;
+  }
+  showToast(`${spot.name} snoozed until ${formatSnoozeEnd(endMs, nowMs)}`, {
     label: 'Undo',
     onPress: () => snoozeSpot(spotId, previousEndMs),
   });

@@ -1,54 +1,98 @@
-import { isEqual, omit } from 'es-toolkit';
-import { subscribe } from 'valtio';
-import { deepClone } from 'valtio/utils';
 import { getUserId } from '@/api/auth-state';
 import { requestApi, type Schemas } from '@/api/client';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { findSpot, spotsState } from '@/spots/hooks/useSpots';
 import { getDeviceTimeZone } from '@/time/time-zones';
-import { alertsUpload, enqueueRule, getChangeCount } from './alert-uploads';
-import { alertsState, storeRule } from './alerts-state';
+import { updateRule } from './alert-changes';
+import {
+  alertsUpload,
+  enqueueMute,
+  enqueueRule,
+  getChangeCount,
+  getRuleUploadKey,
+  getShipUploadKey,
+  isUploadRejected,
+} from './alert-uploads';
+import { alertsState, findRule, isShipShown, storeRule } from './alerts-state';
 
-/** Replaces the device's rules and muted ships with the server's, unless the device has changes that it lacks. */
-export async function refreshAlerts(signal: AbortSignal): Promise<Schemas['Alerts']> {
+type Alerts = Schemas['Alerts'];
+
+/**
+ * Reconciles the device with the server. While signed out, the installation stores a copy of what the device
+ * shows, so that alerts continue. That copy is deleted when an account signs in.
+ */
+export async function refreshAlerts(signal: AbortSignal): Promise<Alerts> {
+  const userId = getUserId();
   const changeCount = getChangeCount();
   const hasWaitingChange = getUploads(alertsUpload).some(({ rejection }) => !rejection);
   const alerts = await requestApi('get', '/alerts', { signal });
-  if (!hasWaitingChange && changeCount === getChangeCount()) applyAlerts(alerts);
+  if (hasWaitingChange || changeCount !== getChangeCount() || userId !== getUserId()) return alerts;
+
+  deleteHiddenSettings(alerts);
+  if (userId) moveMutedShipsToAccount(alerts, userId);
+  else if (alerts.canSaveRules) copySettingsToInstallation(alerts);
+
+  // Any change queued above outdates the response, and causes another refresh once it is sent.
+  if (changeCount === getChangeCount() && (userId || alerts.canSaveRules)) storeAlerts(alerts, userId);
   return alerts;
 }
 
-function applyAlerts({ rules, ...lists }: Schemas['Alerts']): void {
-  Object.assign(alertsState, deepClone(lists));
-  for (const rule of alertsState.rules) {
-    // The rule of a deleted spot stays as it was, so that Undo brings its alerts back.
-    if (findSpot(rule.spotId)) rule.isEnabled = false;
+/** Deletes the installation's copy of another account's settings, and the rules of spots that a reinstall lost. */
+function deleteHiddenSettings({ installationSpotIds, installationMmsis }: Alerts): void {
+  for (const spotId of installationSpotIds) {
+    const isOverflowSpot = spotsState.overflowSpots.some(({ id }) => id === spotId);
+    if (!findSpot(spotId) && !isOverflowSpot) enqueueRule(spotId, null);
   }
-  for (const rule of rules) storeRule({ ...deepClone(omit(rule, ['timeZone'])), isEnabled: true });
-
-  const timeZone = getDeviceTimeZone();
-  const hasZoneChanged = alertsState.timeZone !== null && alertsState.timeZone !== timeZone;
-  alertsState.timeZone = timeZone;
-  for (const { spotId } of rules) {
-    // The token outlives a reinstall on iOS, so the server can hold the rule of a spot that no device has.
-    const shouldUpload = findSpot(spotId) ? hasZoneChanged : getUserId() === null;
-    if (shouldUpload) enqueueRule(spotId);
+  for (const ship of alertsState.mutedShips) {
+    if (installationMmsis.includes(ship.mmsi) && !isShipShown(ship, spotsState.ownerId)) {
+      enqueueMute(ship, false, null);
+    }
   }
 }
 
-/**
- * Without an account there is no spot sync, and the server has a spot only as part of its rule. This sends the
- * rule again when its spot is edited, deleted or restored. Returns the cleanup.
- */
-export function watchSpotChanges(): () => void {
-  alertsState.rules = alertsState.rules.filter(({ spotId }) => findSpot(spotId));
-  let previousSpots = deepClone(spotsState.spots);
-  return subscribe(spotsState, () => {
-    const changedRules = alertsState.rules.filter(({ spotId, isEnabled }) => {
-      const previousSpot = previousSpots.find(({ id }) => id === spotId);
-      return isEnabled && !isEqual(previousSpot, deepClone(findSpot(spotId)));
-    });
-    previousSpots = deepClone(spotsState.spots);
-    if (getUserId() === null) for (const { spotId } of changedRules) enqueueRule(spotId);
+/** Only a ship with no owner joins the account. */
+function moveMutedShipsToAccount({ mutedShips, installationMmsis }: Alerts, userId: string): void {
+  for (const ship of mutedShips.filter(({ mmsi }) => installationMmsis.includes(mmsi))) {
+    const ownerId = alertsState.mutedShips.find(({ mmsi }) => mmsi === ship.mmsi)?.ownerId;
+    if (!ownerId) enqueueMute(ship, true, userId);
+    enqueueMute(ship, false, null);
+  }
+}
+
+function copySettingsToInstallation({ installationSpotIds, installationMmsis }: Alerts): void {
+  for (const { id } of spotsState.spots) {
+    const isMissing = findRule(id)?.isEnabled && !installationSpotIds.includes(id);
+    if (isMissing && !isUploadRejected(getRuleUploadKey(id))) enqueueRule(id, null);
+  }
+  for (const ship of alertsState.mutedShips) {
+    const isMissing = isShipShown(ship, spotsState.ownerId) && !installationMmsis.includes(ship.mmsi);
+    if (isMissing && !isUploadRejected(getShipUploadKey(ship.mmsi))) enqueueMute(ship, true, null);
+  }
+}
+
+function storeAlerts({ rules, mutedShips, alertedWakes, canSendPush }: Alerts, userId: string | null): void {
+  const getOwnerId = (mmsi: number): string | null =>
+    userId ?? alertsState.mutedShips.find((ship) => ship.mmsi === mmsi)?.ownerId ?? null;
+  Object.assign(alertsState, {
+    canSendPush,
+    alertedWakes: alertedWakes.map((wake) => ({ ...wake })),
+    mutedShips: mutedShips.map((ship) => ({ ...ship, ownerId: getOwnerId(ship.mmsi) })),
   });
+  for (const rule of alertsState.rules) {
+    // The rule of a deleted or hidden spot is unchanged, so that its alerts return with the spot.
+    if (findSpot(rule.spotId)) rule.isEnabled = false;
+  }
+  for (const rule of rules) storeRule(rule.spotId, { ...rule, isEnabled: true });
+  updateTimeZones(rules);
+}
+
+/** A rule follows a device that leaves the rule's zone. A device that was in another zone does not move it. */
+function updateTimeZones(rules: Alerts['rules']): void {
+  const previousTimeZone = alertsState.timeZone;
+  const timeZone = getDeviceTimeZone();
+  alertsState.timeZone = timeZone;
+  if (timeZone === previousTimeZone) return;
+  for (const rule of rules) {
+    if (rule.timeZone === previousTimeZone) updateRule(rule.spotId, { timeZone });
+  }
 }

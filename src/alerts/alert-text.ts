@@ -10,6 +10,12 @@ export function formatQuietHours({ quietStart, quietEnd }: AlertRule): string {
   return `${formatTimeOfDay(quietStart)} to ${formatTimeOfDay(quietEnd)}`;
 }
 
+export function describeQuietHoursZone({ timeZone }: AlertRule): string {
+  if (timeZone === null || timeZone === getDeviceTimeZone()) return 'Uses this phone’s time zone.';
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return `Set in ${city} time. A change here uses this phone’s time zone.`;
+}
+
 export function formatSnoozeEnd(endMs: number, nowMs: number): string {
   return formatDayAndTime(endMs, getDeviceTimeZone(), nowMs);
 }

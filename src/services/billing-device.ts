@@ -1,14 +1,10 @@
 import { requestApi } from '@/api/client';
 import type { BillingService } from './billing';
 
-function rejectAsUnreachable(): Promise<never> {
-  return Promise.reject(new Error('The store is unreachable: this build has no billing library'));
-}
-
-/** Sells nothing. A plan that the operator granted still reaches the app, through the server. */
+/** Sells nothing, because the build has no billing library. A plan that the operator granted comes from the server. */
 export const deviceBilling: BillingService = {
-  getPlans: rejectAsUnreachable,
-  purchasePlan: rejectAsUnreachable,
-  restorePurchases: rejectAsUnreachable,
+  getPlans: () => Promise.resolve([]),
+  purchasePlan: (planId) => Promise.reject(new Error(`The plan ${planId} is not on sale in this build`)),
+  restorePurchases: () => Promise.resolve(null),
   getEntitlement: () => requestApi('get', '/subscription'),
 };

@@ -13,11 +13,13 @@ export interface Entitlement {
   expiresAt: string | null;
 }
 
-/** Each call rejects if the store or the server is unreachable. The server decides every entitlement. */
+/** The store issues receipts, and the server decides the entitlement. A call rejects if its service is unreachable. */
 export interface BillingService {
+  /** Resolves with an empty list if no plan is on sale. */
   getPlans: () => Promise<StorePlan[]>;
-  /** Resolves with null if the rider cancels. */
-  purchasePlan: (planId: PlanId) => Promise<Entitlement | null>;
-  restorePurchases: () => Promise<Entitlement>;
+  /** Resolves with the store's receipt, or with null if the rider cancels. */
+  purchasePlan: (planId: PlanId) => Promise<string | null>;
+  /** Resolves with the store account's latest receipt, or with null if it has none. */
+  restorePurchases: () => Promise<string | null>;
   getEntitlement: () => Promise<Entitlement>;
 }

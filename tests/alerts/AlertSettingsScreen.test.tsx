@@ -1,7 +1,9 @@
+import { router, Stack } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { setAlertsEnabled, setQuietHours } from '@/alerts/alert-changes';
 import { findRule } from '@/alerts/alerts-state';
 import { AlertSettingsScreen } from '@/alerts/components/AlertSettingsScreen';
-import { updateRule } from '@/alerts/hooks/useAlerts';
+import { usePendingAlerts } from '@/alerts/hooks/useAlertSwitch';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import type { Entitlement } from '@/services/billing';
 import type { PushService } from '@/services/push';
@@ -25,6 +27,11 @@ interface Options {
   ruleResponse?: object;
 }
 
+function Layout() {
+  usePendingAlerts();
+  return <Stack />;
+}
+
 async function renderSettings({
   entitlement = ACTIVE_ENTITLEMENT,
   ruleResponse = {},
@@ -33,13 +40,14 @@ async function renderSettings({
   const spotId = addTestSpot().id;
   const requests = installFakeApi({
     'GET /predictions': createForecastResponse([], options.feedStatus),
+    'POST /installations': { token: 'installation-token' },
     'PUT /alerts/device': {},
     [`PUT /alerts/rules/${spotId}`]: ruleResponse,
   });
   setEntitlement(entitlement);
-  if (options.isEnabled) updateRule(spotId, { isEnabled: true });
+  if (options.isEnabled) setAlertsEnabled(spotId, true);
   const { services } = renderScreens(
-    { 'alerts/[spotId]': AlertSettingsScreen, paywall: () => null },
+    { _layout: Layout, 'alerts/[spotId]': AlertSettingsScreen, paywall: () => null },
     `/alerts/${spotId}`,
     { push: createTestPush(options.push) },
   );
@@ -55,7 +63,7 @@ async function turnOnAlerts() {
 describe('Alert settings', () => {
   it('asks for no permission before alerts are turned on', async () => {
     const { services } = await renderSettings();
-    await screen.findByText('about 1.0 ft');
+    await screen.findByText('Minimum quality');
     expect(services.push.registerDevice).not.toHaveBeenCalled();
   });
 
@@ -88,6 +96,31 @@ describe('Alert settings', () => {
     expect(screen).toHavePathname('/paywall');
   });
 
+  it('turns alerts on after the rider has paid', async () => {
+    const { spotId } = await renderSettings({ entitlement: NO_ENTITLEMENT });
+    await turnOnAlerts();
+    await act(async () => setEntitlement(ACTIVE_ENTITLEMENT));
+    expect(findRule(spotId)?.isEnabled).toBe(true);
+  });
+
+  it('leaves alerts off at a later purchase, if the rider closed the paywall', async () => {
+    const { spotId } = await renderSettings({ entitlement: NO_ENTITLEMENT });
+    await turnOnAlerts();
+    await act(async () => router.back());
+    await act(async () => setEntitlement(ACTIVE_ENTITLEMENT));
+    expect(findRule(spotId)).toBeUndefined();
+  });
+
+  it('restores custom quiet hours when they are switched on again', async () => {
+    const { spotId } = await renderSettings({ isEnabled: true });
+    await act(async () => setQuietHours(spotId, { quietStart: '23:00', quietEnd: '05:00' }));
+    fireEvent.press(screen.getByText('Quiet hours'));
+    for (const isOn of [false, true]) {
+      await act(async () => fireEvent(screen.getByLabelText('Silence alerts each day'), 'valueChange', isOn));
+    }
+    expect(findRule(spotId)).toMatchObject({ quietStart: '23:00', quietEnd: '05:00' });
+  });
+
   it('keeps the last lead selected', async () => {
     const { spotId } = await renderSettings({ isEnabled: true });
     fireEvent.press(await screen.findByLabelText('20 minutes before'));
@@ -96,6 +129,10 @@ describe('Alert settings', () => {
 
   it.each<[string, Options]>([
     ['Alerts are paused', { entitlement: LAPSED_ENTITLEMENT }],
+    [
+      'This phone has no plan. Subscribe, or sign in to the account that has one.',
+      { entitlement: NO_ENTITLEMENT },
+    ],
     ['Ship feed delayed', { feedStatus: 'delayed' }],
     ['No ships are tracked here', { feedStatus: 'uncovered' }],
     [

@@ -12,8 +12,8 @@ export function createTestBilling(overrides: Partial<BillingService> = {}): Bill
       { id: 'supporter' as const, localizedPrice: '5,99 €' },
       { id: 'patron' as const, localizedPrice: '11,99 €' },
     ]),
-    purchasePlan: jest.fn(async (plan) => ({ ...ACTIVE_ENTITLEMENT, plan })),
-    restorePurchases: jest.fn(async () => NO_ENTITLEMENT),
+    purchasePlan: jest.fn(async (plan) => `receipt:${plan}`),
+    restorePurchases: jest.fn(async () => null),
     getEntitlement: jest.fn(async () => NO_ENTITLEMENT),
     ...overrides,
   };

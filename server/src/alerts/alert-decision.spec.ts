@@ -31,6 +31,7 @@ function createWake(remainingMin: number, overrides: Partial<UpcomingWake> = {})
     mmsi: 1,
     passageId: 'a',
     arrivalTimeMs: NOW_MS + remainingMin * MINUTE_MS,
+    leaveTimeMs: null,
     quality: 7,
     ...overrides,
   };
@@ -63,6 +64,7 @@ describe('decideAlerts', () => {
 
   it.each([
     ['before the lead', { wakes: [createWake(20.1)] }],
+    ['after the time to leave', { wakes: [createWake(20, { leaveTimeMs: NOW_MS })] }],
     ['at arrival', { wakes: [createWake(0)] }],
     ['below the minimum quality', { wakes: [createWake(20, { quality: 4 })] }],
     ['for a lead that was already decided', { history: createHistory(20) }],

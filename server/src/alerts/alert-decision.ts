@@ -20,6 +20,8 @@ export interface UpcomingWake {
   mmsi: number;
   passageId: string;
   arrivalTimeMs: number;
+  /** When set, the leads count back from this time instead of the arrival. */
+  leaveTimeMs: number | null;
   quality: number;
 }
 
@@ -81,7 +83,7 @@ export function decideAlerts<Wake extends UpcomingWake>(
 
 /** Returns the shortest lead that the wake is inside, or null if it is too small, too far off or past. */
 export function findDueLeadMin(rule: AlertConditions, wake: UpcomingWake, nowMs: number): number | null {
-  const remainingMs = wake.arrivalTimeMs - nowMs;
+  const remainingMs = (wake.leaveTimeMs ?? wake.arrivalTimeMs) - nowMs;
   if (wake.quality < rule.minQuality || remainingMs <= 0) return null;
   const reachedLeadMins = rule.leadMins.filter((leadMin) => remainingMs <= leadMin * MINUTE_MS);
   return reachedLeadMins.length > 0 ? Math.min(...reachedLeadMins) : null;

@@ -15,6 +15,8 @@ function createMessage(overrides: Partial<AlertDelivery> = {}) {
     mmsi: 366000001,
     vesselName: 'NORTHERN AURORA',
     arrivalTime: new Date('2027-01-10T22:20:00Z'),
+    leaveTime: null,
+    timeZone: 'America/Los_Angeles',
     quality: 7,
     heightM: 0.42,
     ...overrides,
@@ -27,13 +29,20 @@ describe('createAlertMessage', () => {
     expect(createMessage().title).toBe('2:20 PM, in 20 min · West Point');
   });
 
+  it('counts down to the time to leave, if there is one', () => {
+    expect(createMessage({ leaveTime: new Date('2027-01-10T22:05:00Z') })).toMatchObject({
+      title: 'Leave by 2:05 PM, in 5 min · West Point',
+      body: 'Quality 7 wake at 2:20 PM, about 1.4 ft, from Northern Aurora',
+    });
+  });
+
   it('describes the wake in the body', () => {
     expect(createMessage().body).toBe('Quality 7 wake, about 1.4 ft, from Northern Aurora');
   });
 
   it.each([
-    ['Galveston', 29.33, -94.73, '4:20 PM'],
-    ['Vancouver', 49.3, -123.15, '3:20 PM'],
+    ['Galveston', 29.33, -94.73, '4:20 PM CST'],
+    ['Vancouver', 49.3, -123.15, '3:20 PM PDT'],
   ])('gives the time in the zone of a spot in %s', (_name, lat, lon, clockTime) => {
     expect(createMessage({ lat, lon }).title).toContain(clockTime);
   });

@@ -22,22 +22,28 @@ export interface AlertDelivery {
   mmsi: number;
   vesselName: string | null;
   arrivalTime: Date;
+  leaveTime: Date | null;
+  /** The rule's zone. A clock time names the spot's zone if that differs. */
+  timeZone: string;
   quality: number;
   heightM: number;
 }
 
 /** Counts the minutes from `nowMs`, so that a late or retried alert still tells the true time. */
 export function createAlertMessage(delivery: AlertDelivery, nowMs: number): PushMessage {
-  const { token, spotId, spotName, predictionId, mmsi, arrivalTime, quality } = delivery;
-  const remainingMs = arrivalTime.getTime() - nowMs;
+  const { token, spotId, spotName, predictionId, mmsi, arrivalTime, leaveTime, quality } = delivery;
+  const remainingMs = (leaveTime ?? arrivalTime).getTime() - nowMs;
   const remainingMin = Math.max(1, Math.round(remainingMs / MINUTE_MS));
-  const clockTime = formatClockTime(arrivalTime.getTime(), getTimeZone(delivery));
+  const formatTime = (time: Date): string =>
+    formatClockTime(time.getTime(), getTimeZone(delivery), delivery.timeZone);
+  const headline = leaveTime ? `Leave by ${formatTime(leaveTime)}` : formatTime(arrivalTime);
+  const wake = leaveTime ? `wake at ${formatTime(arrivalTime)}` : 'wake';
   const vesselName = delivery.vesselName ? formatVesselName(delivery.vesselName) : null;
   return {
     token,
     // The time comes first because a lock screen truncates a long title.
-    title: `${clockTime}, in ${remainingMin} min · ${spotName}`,
-    body: `Quality ${quality} wake, about ${formatHeight(delivery)}, from ${vesselName ?? 'an unnamed ship'}`,
+    title: `${headline}, in ${remainingMin} min · ${spotName}`,
+    body: `Quality ${quality} ${wake}, about ${formatHeight(delivery)}, from ${vesselName ?? 'an unnamed ship'}`,
     data: {
       kind: 'wake-alert',
       spotId,

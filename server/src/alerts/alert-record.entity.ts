@@ -51,6 +51,10 @@ export class AlertRecord {
   @Column({ name: 'arrival_time', type: 'timestamptz' })
   arrivalTime!: Date;
 
+  /** Null unless the lead counted from the time to leave. */
+  @Column({ name: 'leave_time', type: 'timestamptz', nullable: true })
+  leaveTime!: Date | null;
+
   @Column({ type: 'smallint' })
   quality!: number;
 

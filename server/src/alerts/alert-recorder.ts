@@ -9,7 +9,7 @@ import type { ActiveRuleRow } from './alert-rows.js';
 import { AlertsRepository } from './alerts.repository.js';
 import { type DatedPush, PushQueue } from './push-queue.js';
 
-export type TrackedWake = Prediction & { mmsi: number };
+export type TrackedWake = Prediction & { mmsi: number; leaveTimeMs: number | null };
 
 /** A rule with the wakes that are inside one of its leads. */
 export interface DueSpot {
@@ -83,6 +83,7 @@ function createRecords(
     predictionId: wake.id,
     vesselName: wake.vesselName,
     arrivalTime: new Date(wake.arrivalTimeMs),
+    leaveTime: wake.leaveTimeMs === null ? null : new Date(wake.leaveTimeMs),
     quality: wake.quality,
     heightM: wake.heightM,
   }));

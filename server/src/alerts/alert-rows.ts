@@ -5,6 +5,7 @@ import type { AlertDelivery } from './alert-message.js';
 export interface RuleRow extends AlertConditions {
   spotId: string;
   spotClientId: string;
+  countsFromLeaveTime: boolean;
 }
 
 export interface OwnedRuleRow extends RuleRow {
@@ -13,6 +14,7 @@ export interface OwnedRuleRow extends RuleRow {
 }
 
 export interface ActiveRuleRow extends RuleRow, ForecastTarget {
+  travelMinutes: number | null;
   mutedMmsis: number[];
   /** The devices that receive the spot's alerts. */
   installationIds: string[];

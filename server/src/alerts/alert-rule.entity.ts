@@ -14,6 +14,10 @@ export class AlertRule {
   @Column({ name: 'lead_mins', type: 'smallint', array: true })
   leadMins!: number[];
 
+  /** Has no effect while the spot has no `travelMinutes`. */
+  @Column({ name: 'counts_from_leave_time', type: 'boolean', default: false })
+  countsFromLeaveTime!: boolean;
+
   @Column({ name: 'snooze_until', type: 'timestamptz', nullable: true })
   snoozeUntil!: Date | null;
 
@@ -27,7 +31,7 @@ export class AlertRule {
   @Column({ name: 'daily_limit', type: 'smallint' })
   dailyLimit!: number;
 
-  /** The device's IANA zone. */
+  /** The IANA zone of the quiet hours and of the daily limit. */
   @Column({ name: 'time_zone', type: 'text' })
   timeZone!: string;
 }

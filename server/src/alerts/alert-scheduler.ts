@@ -69,15 +69,21 @@ export class AlertScheduler implements OnModuleInit {
   }
 
   private findDueWakes(rule: ActiveRuleRow, nowMs: number): TrackedWake[] {
-    const untilMs = nowMs + Math.max(...rule.leadMins) * MINUTE_MS;
+    const travelMs = rule.countsFromLeaveTime && rule.travelMinutes ? rule.travelMinutes * MINUTE_MS : null;
+    // The time to leave counts from the start of the arrival window, whose width has no fixed limit.
+    const untilMs = travelMs === null ? nowMs + Math.max(...rule.leadMins) * MINUTE_MS : Infinity;
     return this.forecast
       .getPredictions(rule, { untilMs })
       .filter(isAlertable)
+      .map((wake) => ({
+        ...wake,
+        leaveTimeMs: travelMs === null ? null : wake.earliestArrivalTimeMs - travelMs,
+      }))
       .filter((wake) => findDueLeadMin(rule, wake, nowMs) !== null);
   }
 }
 
 /** A sailing known only from the timetable may be canceled and cannot be muted, so it needs its vessel first. */
-function isAlertable(wake: Prediction): wake is TrackedWake {
+function isAlertable(wake: Prediction): wake is Prediction & { mmsi: number } {
   return wake.mmsi !== null && wake.filterReason === null;
 }

@@ -21,7 +21,8 @@ const CONDITION_COLUMNS_SQL = `min_quality AS "minQuality", lead_mins AS "leadMi
   snooze_until AS "snoozeUntil", quiet_start AS "quietStart", quiet_end AS "quietEnd",
   daily_limit AS "dailyLimit", time_zone AS "timeZone"`;
 
-const RULE_COLUMNS_SQL = `spots.id AS "spotId", spots.client_id AS "spotClientId", ${CONDITION_COLUMNS_SQL}`;
+const RULE_COLUMNS_SQL = `spots.id AS "spotId", spots.client_id AS "spotClientId",
+  counts_from_leave_time AS "countsFromLeaveTime", ${CONDITION_COLUMNS_SQL}`;
 
 /** A spot that did not fit into a full account stays with its installation, although a user is signed in there. */
 const SPOT_OWNER_SQL = {
@@ -59,6 +60,7 @@ export class AlertsRepository {
   findActiveRules(afterSpotId: string, limit: number, now: Date): Promise<ActiveRuleRow[]> {
     return this.manager.query(
       `SELECT ${RULE_COLUMNS_SQL}, lat, lon, correction, filters, tide_station_id AS "tideStationId",
+         travel_minutes AS "travelMinutes", arrival_offset_minutes AS "arrivalOffsetMinutes",
          ${MUTED_MMSIS_SQL} AS "mutedMmsis", devices.ids AS "installationIds"
        FROM alert_rules
        JOIN spots ON spots.id = spot_id,
@@ -69,7 +71,7 @@ export class AlertsRepository {
     );
   }
 
-  async saveRule(rule: Omit<AlertRule, 'snoozeUntil'>): Promise<void> {
+  async saveRule(rule: Partial<AlertRule> & Pick<AlertRule, 'spotId'>): Promise<void> {
     await this.manager.upsert(AlertRule, rule, ['spotId']);
   }
 
@@ -146,7 +148,8 @@ export class AlertsRepository {
        LATERAL (
          SELECT count(*) FILTER (WHERE outcome = 'sent' AND local_date = "localDate")::integer AS "sentTodayCount",
            COALESCE(json_agg(json_build_object('mmsi', mmsi, 'passageId', passage_id, 'leadMin', lead_min,
-             'outcome', outcome, 'remainingMin', extract(epoch FROM arrival_time - decided_at) / 60))
+             'outcome', outcome,
+             'remainingMin', extract(epoch FROM COALESCE(leave_time, arrival_time) - decided_at) / 60))
              FILTER (WHERE mmsi = ANY(mmsis)), '[]') AS "decidedLeads"
          FROM alert_records
          WHERE spot_id = "spotId" OR (spot_client_id = "spotClientId" AND installation_ids && "installationIds")
@@ -163,11 +166,11 @@ export class AlertsRepository {
     if (records.length === 0) return;
     await this.manager.query(
       `INSERT INTO alert_records (id, spot_id, spot_client_id, installation_ids, mmsi, passage_id, lead_min, outcome,
-         decided_at, local_date, prediction_id, vessel_name, arrival_time, quality, height_m)
+         decided_at, local_date, prediction_id, vessel_name, arrival_time, leave_time, quality, height_m)
        SELECT record.* FROM json_to_recordset($1) AS record (id uuid, "spotId" uuid, "spotClientId" uuid,
          "installationIds" uuid[], mmsi integer, "passageId" uuid, "leadMin" smallint, outcome text,
          "decidedAt" timestamptz, "localDate" date, "predictionId" uuid, "vesselName" text,
-         "arrivalTime" timestamptz, quality smallint, "heightM" double precision)
+         "arrivalTime" timestamptz, "leaveTime" timestamptz, quality smallint, "heightM" double precision)
        JOIN spots ON spots.id = "spotId" FOR KEY SHARE OF spots`,
       [JSON.stringify(records)],
     );
@@ -194,7 +197,8 @@ export class AlertsRepository {
     return this.manager.query(
       `SELECT push.*, token, height_unit AS "heightUnit", spots.client_id AS "spotId", spots.name AS "spotName",
          lat, lon, prediction_id AS "predictionId", mmsi, vessel_name AS "vesselName",
-         arrival_time AS "arrivalTime", quality, height_m AS "heightM", decided_at AS "decidedAt",
+         arrival_time AS "arrivalTime", leave_time AS "leaveTime", quality, height_m AS "heightM",
+         decided_at AS "decidedAt",
          ${CONDITION_COLUMNS_SQL}, ${MUTED_MMSIS_SQL} AS "mutedMmsis"
        FROM unnest($1::uuid[], $2::uuid[]) AS push ("alertId", "installationId")
        JOIN alert_records ON alert_records.id = "alertId"

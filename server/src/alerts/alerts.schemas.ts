@@ -18,6 +18,10 @@ const leadSchema = z
 const ruleFieldsSchema = z.object({
   minQuality: z.int().min(1).max(MAX_QUALITY),
   leadMins: z.array(leadSchema).min(1).max(LEAD_MINUTES.length),
+  countsFromLeaveTime: z
+    .boolean()
+    .optional()
+    .describe("Leads count back from the earliest arrival minus the spot's `travelMinutes`"),
   quietStart: clockTimeSchema.nullable(),
   quietEnd: clockTimeSchema.nullable().describe('Can be before `quietStart`, to cross midnight'),
   dailyLimit: z.int().min(1).max(MAX_DAILY_LIMIT),

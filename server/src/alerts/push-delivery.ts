@@ -104,10 +104,11 @@ function isUnavailable({ ticket }: SendResult): boolean {
   return ticket?.status === 'unavailable';
 }
 
-/** A retry can come after the arrival, in quiet hours, or after the rider has snoozed the spot or muted the ship. */
+/** A retry can come too late, in quiet hours, or after the rider has snoozed the spot or muted the ship. */
 function isDeliverable(delivery: DeliveryRow, nowMs: number): boolean {
   const isMuted = delivery.mutedMmsis.includes(delivery.mmsi);
-  return delivery.arrivalTime.getTime() > nowMs && findSuppression(delivery, isMuted, nowMs) === null;
+  const deadline = delivery.leaveTime ?? delivery.arrivalTime;
+  return deadline.getTime() > nowMs && findSuppression(delivery, isMuted, nowMs) === null;
 }
 
 function toReceipt({ delivery, ticket }: SendResult, sentAt: Date): PendingReceipt | null {

@@ -31,9 +31,11 @@ export interface DatedPush extends QueuedPush {
 export type PushJob = PgBoss.Job<{ pushes: QueuedPush[] }>;
 
 export function createPgBoss(databaseUrl: string): PgBoss {
-  const poolOptions: object = { ...createPoolOptions(), max: 2 };
+  // pg-boss passes these on to its `pg` pool, although its types omit them.
+  const poolOptions: object = createPoolOptions();
   return new PgBoss({
     ...poolOptions,
+    max: 2,
     connectionString: databaseUrl,
     schedule: false,
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_S,

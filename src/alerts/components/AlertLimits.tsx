@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { updateRule } from '@/alerts/alert-changes';
 import { type AlertRule, getSnoozeEndMs, MAX_DAILY_LIMIT } from '@/alerts/alert-rule';
 import { formatQuietHours, formatSnoozeEnd } from '@/alerts/alert-text';
-import { updateRule } from '@/alerts/hooks/useAlerts';
 import { MINUTE_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { ListGroup } from '@/ui/ListGroup';
@@ -11,7 +11,7 @@ import { QuietHoursSheet } from './QuietHoursSheet';
 import { SnoozeSheet } from './SnoozeSheet';
 import { Stepper } from './Stepper';
 
-/** The settings that hold alerts back: quiet hours, daily limit and snooze. */
+/** The settings that suppress alerts: quiet hours, daily limit and snooze. */
 export function AlertLimits({ rule }: { rule: AlertRule }): ReactElement {
   const nowMs = useNow(MINUTE_MS);
   const isNarrow = useIsNarrow();

@@ -1,45 +1,32 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { updateRule } from '@/alerts/alert-changes';
 import { describeFilters } from '@/alerts/alert-text';
 import { useAlertNotice } from '@/alerts/hooks/useAlertNotice';
-import { updateRule, useAlertRule } from '@/alerts/hooks/useAlerts';
-import { requestPushPermission } from '@/alerts/hooks/usePushRegistration';
+import { useAlertRule } from '@/alerts/hooks/useAlerts';
+import { useAlertSwitch } from '@/alerts/hooks/useAlertSwitch';
 import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
-import { useServices } from '@/services/services';
 import type { Spot } from '@/spots/spot';
-import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useUnitFormat } from '@/units/useUnits';
-import { recordUsageEvent } from '@/usage/hooks/useUsage';
 import { AlertLimits } from './AlertLimits';
 import { LeadPicker } from './LeadPicker';
+import { isCountingFromLeaveTime, LeaveTimeSwitch } from './LeaveTimeSwitch';
 import { MutedShipList } from './MutedShipList';
 import { NoticeCard } from './NoticeCard';
 import { QualityPicker } from './QualityPicker';
 
 export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
-  const { push } = useServices();
   const units = useUnitFormat();
-  const { isSubscribed } = useSubscription();
   const rule = useAlertRule(spot.id);
   const forecastState = usePredictions(spot).state;
   const notice = useAlertNotice(rule, forecastState);
-
-  function setEnabled(isEnabled: boolean): void {
-    if (isEnabled && !isSubscribed) {
-      router.push('/paywall');
-      return;
-    }
-    updateRule(spot.id, { isEnabled });
-    if (!isEnabled) return;
-    recordUsageEvent('alerts_enabled');
-    void requestPushPermission(push);
-  }
+  const setEnabled = useAlertSwitch(spot.id);
 
   if (forecastState === 'uncovered') {
     return (
@@ -79,9 +66,12 @@ export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
           onChange={(minQuality) => updateRule(spot.id, { minQuality })}
         />
       </Section>
-      <Section title="Tell me before it arrives">
+      <Section
+        title={isCountingFromLeaveTime(rule, spot) ? 'Tell me before I leave' : 'Tell me before it arrives'}
+      >
         <LeadPicker leadMins={rule.leadMins} onChange={(leadMins) => updateRule(spot.id, { leadMins })} />
       </Section>
+      <LeaveTimeSwitch rule={rule} spot={spot} />
       <AlertLimits rule={rule} />
       <ListGroup>
         <ListRow

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { setShipMuted } from '@/alerts/alert-changes';
 import type { MutedShip } from '@/alerts/alerts-state';
-import { setShipMuted, useMutedShips } from '@/alerts/hooks/useAlerts';
+import { useMutedShips } from '@/alerts/hooks/useAlerts';
 import { useServices } from '@/services/services';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { Button } from '@/ui/Button';

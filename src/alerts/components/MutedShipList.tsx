@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { setShipMuted, useMutedShips } from '@/alerts/hooks/useAlerts';
+import { setShipMuted } from '@/alerts/alert-changes';
+import { useMutedShips } from '@/alerts/hooks/useAlerts';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { snoozeSpot } from '@/alerts/alert-changes';
 import { type AlertRule, getSnoozeEndMs } from '@/alerts/alert-rule';
 import { formatSnoozeEnd } from '@/alerts/alert-text';
-import { snoozeSpot } from '@/alerts/hooks/useAlerts';
 import { getNextOccurrenceMs } from '@/alerts/snooze-time';
 import { useServices } from '@/services/services';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/time/durations';

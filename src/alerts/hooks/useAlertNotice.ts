@@ -1,12 +1,17 @@
 import { router } from 'expo-router';
 import type { AlertRule } from '@/alerts/alert-rule';
+import { isDailyLimitReached } from '@/alerts/alert-status';
 import { alertsUpload, getRuleUploadKey } from '@/alerts/alert-uploads';
 import type { Notice } from '@/alerts/components/NoticeCard';
 import { useUploadsOfKind } from '@/api/uploads/upload-queue';
 import type { Forecast } from '@/forecast/outlook';
 import { useServices } from '@/services/services';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
+import { useHasWaitingReceipt } from '@/subscription/receipt-upload';
+import { MINUTE_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
 import { useCanSendPush } from './useAlerts';
+import { openPaywallForSpot } from './useAlertSwitch';
 import { requestPushPermission, usePushRegistration } from './usePushRegistration';
 
 const openPaywall = (): void => router.push('/paywall');
@@ -17,7 +22,23 @@ const NOTICES = {
     color: 'accent',
     title: 'Get a push before each good wake',
     message: 'Alerts come with any plan. You don’t need an account.',
+  },
+  noPlan: {
+    icon: 'bellOff',
+    title: 'Alerts are paused',
+    message: 'This phone has no plan. Subscribe, or sign in to the account that has one.',
     action: { label: 'See plans', onPress: openPaywall },
+  },
+  waitingReceipt: {
+    icon: 'clock',
+    color: 'accent',
+    title: 'Confirming your purchase',
+    message: 'Alerts start as soon as Wakefront can confirm it.',
+  },
+  dailyLimit: {
+    icon: 'bellOff',
+    title: 'Daily limit reached',
+    message: 'Alerts resume at midnight, or when you raise the limit.',
   },
   lapsed: {
     icon: 'bellOff',
@@ -59,10 +80,18 @@ export function useAlertNotice(rule: AlertRule, forecastState: Forecast['state']
   const canSendPush = useCanSendPush();
   const pushStatus = usePushRegistration();
   const uploads = useUploadsOfKind(alertsUpload);
-  const rejection = uploads.find(({ key }) => key === getRuleUploadKey(rule.spotId))?.rejection;
+  const hasWaitingReceipt = useHasWaitingReceipt();
+  const nowMs = useNow(MINUTE_MS);
+  const ruleUploads = uploads.filter(({ key }) => key?.startsWith(getRuleUploadKey(rule.spotId)));
+  const rejection = ruleUploads.at(-1)?.rejection;
   const isOffline = forecastState === 'offline';
 
-  if (!isSubscribed) return isLapsed ? NOTICES.lapsed : NOTICES.unsubscribed;
+  if (!isSubscribed && hasWaitingReceipt) return NOTICES.waitingReceipt;
+  if (isLapsed) return NOTICES.lapsed;
+  if (!isSubscribed) {
+    const action = { label: 'See plans', onPress: () => openPaywallForSpot(rule.spotId) };
+    return rule.isEnabled ? NOTICES.noPlan : { ...NOTICES.unsubscribed, action };
+  }
   if (rejection) return { icon: 'warning', title: 'Your last change wasn’t saved', message: rejection };
   if (rule.isEnabled && pushStatus === 'denied') {
     const action = { label: 'Open Settings', onPress: () => void dialogs.openAppSettings() };
@@ -76,5 +105,6 @@ export function useAlertNotice(rule: AlertRule, forecastState: Forecast['state']
   if (!rule.isEnabled) return null;
   if (!canSendPush) return NOTICES.noGateway;
   if (pushStatus === 'unavailable' && !isOffline) return NOTICES.unregistered;
+  if (isDailyLimitReached(rule, nowMs)) return NOTICES.dailyLimit;
   return forecastState === 'delayed' ? NOTICES.delayed : null;
 }

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSnapshot } from 'valtio';
+import { authState } from '@/api/auth-state';
 import { requestApi } from '@/api/client';
 import { queryClient } from '@/api/query-client';
-import { authState } from '@/api/auth-state';
 import type { PushRegistration, PushService } from '@/services/push';
 import { useServices } from '@/services/services';
 import { MINUTE_MS } from '@/time/durations';
@@ -33,12 +33,13 @@ export function usePushRegistration(): PushRegistration['status'] | undefined {
       return registration.status;
     },
     enabled: useHasAnyRule(),
+    refetchOnMount: false,
     refetchInterval: ({ state }) => (state.error || state.data === 'unavailable' ? RETRY_INTERVAL_MS : false),
   });
   return isError ? 'unavailable' : data;
 }
 
-/** Shows the system's prompt if it can still be shown, then registers with the answer. */
+/** Shows the system's prompt if it can still be shown, then registers with the result. */
 export async function requestPushPermission(push: PushService): Promise<void> {
   await push.registerDevice({ shouldPrompt: true });
   await queryClient.cancelQueries({ queryKey: QUERY_KEY });

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeFilters } from '@/alerts/alert-text';
-import { useHasAlerts } from '@/alerts/hooks/useAlerts';
+import { useAlertStatus } from '@/alerts/hooks/useAlertStatus';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
 import { MissingSpotState } from '@/spots/components/MissingSpotState';
@@ -35,7 +35,7 @@ export function SpotDetailScreen(): ReactElement {
 }
 
 function SpotDetail({ spot }: { spot: Spot }): ReactElement {
-  const hasAlerts = useHasAlerts(spot.id);
+  const alertStatus = useAlertStatus(spot.id);
   const units = useUnitFormat();
   const isLargeText = useIsLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -84,7 +84,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
             <RecentWaves spot={spot} />
             <Section title="This spot">
               <ListGroup>
-                <ListRow icon="bell" title="Alerts" value={hasAlerts ? 'On' : 'Off'} onPress={openAlerts} />
+                <ListRow icon="bell" title="Alerts" value={alertStatus.label} onPress={openAlerts} />
                 <ListRow
                   icon="filter"
                   title="Filters"

@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import { useHasAlerts } from '@/alerts/hooks/useAlerts';
+import { useAlertStatus } from '@/alerts/hooks/useAlertStatus';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
 import { type OutlookResult, useOutlook } from '@/forecast/hooks/usePredictions';
 import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
@@ -30,7 +30,7 @@ const THUMBNAIL_SIZE = 76;
 export function SpotCard({ spot, onOpenMenu }: { spot: Spot; onOpenMenu: () => void }): ReactElement {
   const { haptics } = useServices();
   const outlook = useOutlook(spot, { isPolling: useIsFocused() });
-  const hasAlerts = useHasAlerts(spot.id);
+  const hasAlerts = useAlertStatus(spot.id).isActive;
   const isLargeText = useIsLargeText();
   const startDrag = useReorderableDrag();
   return (

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlanId } from '@/services/billing';
-import { useServices } from '@/services/services';
+import { usePlans } from '@/subscription/hooks/usePlans';
 import { usePurchase } from '@/subscription/hooks/usePurchase';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { Button } from '@/ui/Button';
@@ -15,13 +14,14 @@ import { Text } from '@/ui/Text';
 import { usePageStyle } from '@/ui/usePageStyle';
 import { WakeIllustration } from '@/ui/WakeIllustration';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
+import { LegalLinks } from './LegalLinks';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseNoticeBanner } from './PurchaseNoticeBanner';
 
 /** The picture takes the height that the offer leaves, within these limits. */
 const ILLUSTRATION_HEIGHTS = { min: 72, max: 260 };
-const OFFER_HEIGHT = 610;
+const OFFER_HEIGHT = 655;
 
 const RENEWAL_TERMS =
   'Charged to your store account, and renews each month unless you cancel in the store at least 24 hours before it renews. Alerts work only where ships are tracked.';
@@ -31,7 +31,6 @@ function closePaywall(): void {
 }
 
 export function PaywallScreen(): ReactElement {
-  const { billing } = useServices();
   const insets = useSafeAreaInsets();
   const pageStyle = usePageStyle();
   const spareHeight = useWindowDimensions().height - insets.top - insets.bottom - OFFER_HEIGHT;
@@ -39,9 +38,10 @@ export function PaywallScreen(): ReactElement {
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>(
     currentPlan === 'none' ? 'basic' : currentPlan,
   );
-  const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
-  const { submitRequest, pendingRequest, notice } = usePurchase(closePaywall);
-  const hasOffer = plansQuery.isPending || plansQuery.data !== undefined;
+  const plansQuery = usePlans();
+  const { submitRequest, pendingRequest, hasWaitingReceipt, notice } = usePurchase(closePaywall);
+  const isOnSale = plansQuery.data?.length !== 0;
+  const hasOffer = isOnSale && !plansQuery.isLoadingError;
   useEffect(() => recordUsageEvent('paywall_opened'), []);
 
   return (
@@ -68,23 +68,31 @@ export function PaywallScreen(): ReactElement {
             <Button
               label={isSubscribed ? 'Change plan' : 'Subscribe'}
               isLoading={pendingRequest !== null && pendingRequest !== 'restore'}
-              disabled={!plansQuery.data || pendingRequest !== null || selectedPlanId === currentPlan}
+              disabled={
+                !plansQuery.data ||
+                pendingRequest !== null ||
+                hasWaitingReceipt ||
+                selectedPlanId === currentPlan
+              }
               onPress={() => submitRequest(selectedPlanId)}
             />
           )}
-          <Button
-            variant="plain"
-            label="Restore"
-            isLoading={pendingRequest === 'restore'}
-            disabled={pendingRequest !== null}
-            onPress={() => submitRequest('restore')}
-          />
+          {isOnSale && (
+            <Button
+              variant="plain"
+              label="Restore"
+              isLoading={pendingRequest === 'restore'}
+              disabled={pendingRequest !== null}
+              onPress={() => submitRequest('restore')}
+            />
+          )}
         </View>
         {hasOffer && (
           <Text variant="footnote" color="labelSecondary" align="center" style={styles.terms}>
             {RENEWAL_TERMS}
           </Text>
         )}
+        <LegalLinks />
       </ScrollView>
       <View style={[styles.close, { top: insets.top + 8, left: insets.left + PAGE_MARGIN }]}>
         <RoundButton variant="floating" icon="close" label="Close" onPress={closePaywall} />

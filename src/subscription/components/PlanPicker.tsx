@@ -30,13 +30,28 @@ export function PlanPicker({ plansQuery, selectedPlanId, onSelect }: PlanPickerP
   }
   if (!plansQuery.data) {
     return (
-      <Card style={styles.error}>
+      <Card style={styles.notice}>
         <EmptyState
           icon="offline"
           color="warning"
           title="Can’t reach the store"
           message={`Plans and prices aren’t available right now.${isSubscribed ? ' Your plan is still active.' : ''}`}
           action={{ label: 'Retry', onPress: () => void plansQuery.refetch() }}
+        />
+      </Card>
+    );
+  }
+  if (plansQuery.data.length === 0) {
+    return (
+      <Card style={styles.notice}>
+        <EmptyState
+          icon="clock"
+          title="Plans are not on sale yet"
+          message={
+            isSubscribed
+              ? 'The plan that you have stays active.'
+              : 'The chart, spots, tides, wind and ratings are free.'
+          }
         />
       </Card>
     );
@@ -58,5 +73,5 @@ export function PlanPicker({ plansQuery, selectedPlanId, onSelect }: PlanPickerP
 
 const styles = StyleSheet.create({
   list: { gap: 8 },
-  error: { padding: 0 },
+  notice: { padding: 0 },
 });

@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useAccount } from '@/account/hooks/useAccount';
+import { usePlans } from '@/subscription/hooks/usePlans';
 import { usePurchase } from '@/subscription/hooks/usePurchase';
 import { type Subscription, useSubscription } from '@/subscription/hooks/useSubscription';
 import { formatExpiryDate, getPlanLabel } from '@/subscription/subscription-text';
+import { MINUTE_MS } from '@/time/durations';
+import { useNow } from '@/time/useNow';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
@@ -33,7 +36,7 @@ interface Status {
   actionLabel: string;
 }
 
-function getStatus(subscription: Subscription): Status {
+function getStatus(subscription: Subscription, nowMs: number): Status {
   const { isSubscribed, expiresAt } = subscription;
   if (expiresAt === null) {
     return {
@@ -53,11 +56,15 @@ function getStatus(subscription: Subscription): Status {
       actionLabel: 'Renew',
     };
   }
+  const period =
+    Date.parse(expiresAt) > nowMs
+      ? `Runs through ${formatExpiryDate(expiresAt)}`
+      : 'Waiting to confirm the renewal';
   return {
     caption: 'Active',
     color: 'accent',
     title: `${getPlanLabel(subscription)} plan`,
-    message: `Runs through ${formatExpiryDate(expiresAt)}. Thank you for keeping the ship feed going.`,
+    message: `${period}. Thank you for keeping the ship feed going.`,
     actionLabel: 'Change plan',
   };
 }
@@ -66,7 +73,8 @@ export function SubscriptionScreen(): ReactElement {
   const account = useAccount();
   const subscription = useSubscription();
   const { submitRequest, pendingRequest, notice } = usePurchase();
-  const { caption, color, title, message, actionLabel } = getStatus(subscription);
+  const { caption, color, title, message, actionLabel } = getStatus(subscription, useNow(MINUTE_MS));
+  const isOnSale = usePlans().data?.length !== 0;
   const openPaywall = (): void => router.push('/paywall');
   return (
     <Screen title="Subscription">
@@ -81,30 +89,36 @@ export function SubscriptionScreen(): ReactElement {
           <Text color="labelSecondary">{message}</Text>
         </View>
         <PlanBenefits />
-        <Button
-          variant={subscription.isSubscribed ? 'secondary' : 'primary'}
-          label={actionLabel}
-          onPress={openPaywall}
-        />
-      </Card>
-      <Section footer={account ? SIGNED_IN_FOOTER : SIGNED_OUT_FOOTER}>
-        <ListGroup>
-          <ListRow
-            icon="refresh"
-            title={pendingRequest ? 'Restoring…' : 'Restore purchases'}
-            trailing={null}
-            disabled={pendingRequest !== null}
-            onPress={() => submitRequest('restore')}
+        {isOnSale ? (
+          <Button
+            variant={subscription.isSubscribed ? 'secondary' : 'primary'}
+            label={actionLabel}
+            onPress={openPaywall}
           />
-          {subscription.expiresAt !== null && (
+        ) : (
+          <Text color="labelSecondary">Plans are not on sale yet.</Text>
+        )}
+      </Card>
+      {isOnSale && (
+        <Section footer={account ? SIGNED_IN_FOOTER : SIGNED_OUT_FOOTER}>
+          <ListGroup>
             <ListRow
-              icon="settings"
-              title="Manage or cancel in the store"
-              onPress={() => void Linking.openURL(STORE_SUBSCRIPTIONS_URL)}
+              icon="refresh"
+              title={pendingRequest ? 'Restoring…' : 'Restore purchases'}
+              trailing={null}
+              disabled={pendingRequest !== null}
+              onPress={() => submitRequest('restore')}
             />
-          )}
-        </ListGroup>
-      </Section>
+            {subscription.expiresAt !== null && (
+              <ListRow
+                icon="settings"
+                title="Manage or cancel in the store"
+                onPress={() => void Linking.openURL(STORE_SUBSCRIPTIONS_URL)}
+              />
+            )}
+          </ListGroup>
+        </Section>
+      )}
       {notice && <PurchaseNoticeBanner {...notice} />}
     </Screen>
   );

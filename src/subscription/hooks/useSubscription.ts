@@ -5,7 +5,7 @@ import { createPersistedStore } from '@/storage/persisted-store';
 
 export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 
-/** The server's last answer. It holds past `expiresAt`, because an unreachable server may hide a renewal. */
+/** The server's last response. It applies past `expiresAt`, because an unreachable server may hide a renewal. */
 const entitlementState = createPersistedStore<Entitlement>({
   key: 'entitlement',
   version: 1,
@@ -26,6 +26,10 @@ export interface Subscription extends Entitlement {
 export function useSubscription(): Subscription {
   const { plan, expiresAt } = useSnapshot(entitlementState);
   return { plan, expiresAt, isSubscribed: plan !== 'none', isLapsed: plan === 'none' && expiresAt !== null };
+}
+
+export function hasActivePlan(): boolean {
+  return entitlementState.plan !== 'none';
 }
 
 export function setEntitlement({ plan, expiresAt }: Entitlement): void {

@@ -18,7 +18,7 @@ export function useSubscriptionEffects(): void {
       if (!signal.aborted) setEntitlement(entitlement);
       return entitlement;
     },
-    // A device with no token has no plan, and asking would create an installation for nothing.
+    // A device with no token has no plan, and a request would create an installation for nothing.
     enabled: installationToken !== null || session !== null,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
