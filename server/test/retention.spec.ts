@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { FakeWeatherSource } from '../dev/weather/fake-weather-source.js';
 import { DAY_MS, MINUTE_MS } from '../src/common/units.js';
+import { createOutcomes, storeOutcomes } from './support/accuracy.js';
 import { OPEN_WATER } from './support/alerts.js';
 import { startHttpServer, startTestServerWithFeed } from './support/feed.js';
 import { createGtfsZip } from './support/gtfs.js';
@@ -12,7 +13,7 @@ import { createAnonymousOwner } from './support/owned-data.js';
 import type { TestServer } from './support/test-server.js';
 
 /** The operator replaces these by importing again, and a user stays until the account is deleted. */
-const PERMANENT_TABLES = ['ferry_timetables', 'imported_places', 'users'];
+const PERMANENT_TABLES = ['ferry_route_lengths', 'ferry_timetables', 'imported_places', 'users'];
 const LONGEST_RETENTION_MS = 730 * DAY_MS;
 const DEPARTING_FERRY = {
   lat: 47.605,
@@ -50,6 +51,7 @@ async function startPopulatedServer() {
     adapters: { pushSender: new FakePushSender() },
   });
   await createAnonymousOwner(server);
+  await storeOutcomes(server, createOutcomes(1));
   await server.http.get('/wind').query(OPEN_WATER).expect(200);
   await server.http
     .post('/usage')

@@ -18,13 +18,11 @@ const UNCOVERED_REGION_ID = 'uncovered';
 /** An immutable snapshot of the last `RECORD_DAY_COUNT` days of scores, and the window scales fitted to them. */
 export class AccuracyRecord {
   readonly totals: readonly AccuracyTotals[];
-  /** The first UTC date that the record includes. */
-  readonly startDate: string;
   private readonly scalesByRegionId = new Map<string, WindowScales>();
 
   constructor(totals: readonly AccuracyTotals[], nowMs: number) {
-    this.startDate = formatUtcDate(nowMs - (RECORD_DAY_COUNT - 1) * DAY_MS);
-    this.totals = totals.filter(({ date }) => date >= this.startDate);
+    const startDate = getStartDate(nowMs);
+    this.totals = totals.filter(({ date }) => date >= startDate);
     for (const regionId of new Set(this.totals.map((row) => row.regionId))) {
       const scales = LEADS_MIN.map((leadMin) => {
         const { insideCountsByScale, passCount } = this.getCounts(regionId, leadMin);
@@ -64,6 +62,11 @@ export class AccuracyRecord {
 
 export function getRegionId(coordinate: Coordinate): string {
   return findCoverageRegion(coordinate)?.id ?? UNCOVERED_REGION_ID;
+}
+
+/** Returns the first UTC date that a record includes at `nowMs`. */
+export function getStartDate(nowMs: number): string {
+  return formatUtcDate(nowMs - (RECORD_DAY_COUNT - 1) * DAY_MS);
 }
 
 export function formatUtcDate(timeMs: number): string {

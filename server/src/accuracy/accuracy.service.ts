@@ -2,10 +2,11 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import type { Coordinate } from '../common/geometry.js';
+import { DAY_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { Job } from '../scheduler/job.decorator.js';
 import { SCORING_INTERVAL_MS } from './accuracy-parameters.js';
-import { AccuracyRecord, formatUtcDate } from './accuracy-record.js';
+import { AccuracyRecord, formatUtcDate, getStartDate } from './accuracy-record.js';
 import { createAccuracyReport, createLocalAccuracy } from './accuracy-report.js';
 import { AccuracyRepository } from './accuracy-repository.js';
 import type { AccuracyReport, LocalAccuracyResponse } from './accuracy.schemas.js';
@@ -64,7 +65,11 @@ export class AccuracyService implements OnModuleInit {
     const record = this.record.addOutcomes(outcomes, nowMs);
     const today = formatUtcDate(nowMs);
     await this.repository.saveTotals(record.totals.filter(({ date }) => date === today));
-    await this.repository.deleteTotalsBefore(record.startDate);
+  }
+
+  @Job({ name: 'purge-accuracy', intervalMs: DAY_MS, isLeaderOnly: true })
+  purgeTotals(): Promise<void> {
+    return this.repository.deleteTotalsBefore(getStartDate(this.clock.getTimeMs()));
   }
 
   @Job({ name: 'load-accuracy', intervalMs: SCORING_INTERVAL_MS, isLeaderOnly: false })

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
+import { useAccuracyNote } from '@/accuracy/useAccuracyNote';
 import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import { StaleForecastBanner } from '@/forecast/components/StaleForecastBanner';
 import { WakeRow } from '@/forecast/components/WakeRow';
@@ -23,6 +24,7 @@ const COLLAPSED_WAKE_COUNT = 4;
 
 export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
   const forecast = usePredictions(spot);
+  const accuracyNote = useAccuracyNote(spot);
   const outlook = useOutlook(spot);
   const getTideHeightM = useTideHeightAt(spot);
   const units = useUnitFormat();
@@ -58,7 +60,7 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
       )}
       <NextWakeCard outlook={outlook} timeZone={timeZone} />
       {dueWakes.length > 0 && (
-        <Section title={isCurrent ? 'Coming up' : 'Last forecast'}>
+        <Section title={isCurrent ? 'Coming up' : 'Last forecast'} footer={accuracyNote}>
           <ListGroup>
             {shownWakes.map((prediction) => (
               <WakeRow
