@@ -96,6 +96,16 @@ test('dragging the curve crosses into the next day', async ({ app, page }) => {
   await expect(curve).toHaveAttribute('aria-valuetext', /^Mon, Jan 11/);
 });
 
+test('a curve left scrubbed for four days returns to the present', async ({ app, page }) => {
+  await app.open('/conditions', { spots: [WEST_POINT] });
+  const curve = page.getByRole('slider', { name: 'Tide curve' });
+  await curve.click({ position: { x: 300, y: 80 } });
+  await expect(curve).toHaveAttribute('aria-valuetext', /^Sun, Jan 10/);
+  await app.advanceClock(4 * DAY_MS);
+  await expect(curve).toHaveAttribute('aria-valuetext', /^Now\. Tide/);
+  await expect(page.getByText('Fri 15')).toBeAttached();
+});
+
 test('a chosen tide station persists across a restart', async ({ app, page }) => {
   await app.open('/conditions', { spots: [WEST_POINT] });
   await page.getByRole('button', { name: /Meadow Point.*Tide station/ }).click();

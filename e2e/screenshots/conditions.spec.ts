@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { HOUR_MS } from '../../src/time/durations';
+import { DAY_MS, HOUR_MS } from '../../src/time/durations';
 import { expect, test } from '../support/fixtures';
 import { createSpot, WEST_POINT } from '../support/spots';
 
@@ -12,7 +12,7 @@ async function scrollToText(page: Page, text: string | RegExp) {
 }
 
 test('tide and wind', async ({ app, page }) => {
-  for (const arrivalInMinutes of [35, 70]) {
+  for (const arrivalInMinutes of [35, 50, 65, 120]) {
     await app.postControl('/feed/ships', {
       lat: WEST_POINT.lat,
       lon: WEST_POINT.lon,
@@ -27,8 +27,10 @@ test('tide and wind', async ({ app, page }) => {
   await expect(page.getByText(/^Now · /)).toBeVisible();
   await app.saveScreenshot('conditions', ['small', 'tablet', 'small-large-text', 'tall-large-text']);
 
-  await page.getByRole('radio', { name: 'Expert' }).click();
   await page.getByRole('slider', { name: 'Tide curve' }).click({ position: { x: 340, y: 80 } });
+  await expect(page.getByText(/^Mon, Jan 11 · \d+ AM$/)).toBeVisible();
+  await app.saveScreenshot('conditions-scrubbed-beginner');
+  await page.getByRole('radio', { name: 'Expert' }).click();
   await app.saveScreenshot('conditions-scrubbed', ['small', 'tall-large-text']);
   await scrollToText(page, /^Wind: Open-Meteo/);
   await app.saveScreenshot('conditions-expert', ['small']);
@@ -50,6 +52,10 @@ test('tide and wind', async ({ app, page }) => {
   await page.goto('/conditions');
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await app.saveScreenshot('conditions-offline', ['large-text']);
+  await page.clock.setSystemTime((await app.getServerTimeMs()) + 10 * DAY_MS);
+  await page.goto('/tide-table');
+  await expect(page.getByText(/^Saved tides cover/)).toBeVisible();
+  await app.saveScreenshot('tide-table-offline', ['small-large-text']);
 });
 
 test('other coasts', async ({ app, page }) => {
@@ -65,6 +71,27 @@ test('other coasts', async ({ app, page }) => {
   await page.getByRole('radio', { name: OPEN_OCEAN.name }).click();
   await expect(page.getByText('No tide station nearby')).toBeVisible();
   await app.saveScreenshot('conditions-no-station');
+});
+
+test('a spot in another time zone', async ({ app, page }) => {
+  const spot = createSpot('Bolivar Roads', 29.35, -94.75);
+  await app.postControl('/feed/ships', {
+    lat: spot.lat,
+    lon: spot.lon,
+    distanceM: 500,
+    cog: 290,
+    sog: 16,
+    arrivalInMinutes: 75,
+  });
+  await app.open('/', { spots: [spot] });
+  await expect(page.getByTestId('headline')).toContainText(/CST, in/);
+  await app.saveScreenshot('chart-other-zone', ['small']);
+  await page.goto(`/spots/${spot.id}`);
+  await expect(page.getByText('Next wake')).toBeVisible();
+  await app.saveScreenshot('spot-detail-other-zone', ['small']);
+  await page.goto('/tide-table');
+  await expect(page.getByText(/times in CST/).first()).toBeVisible();
+  await app.saveScreenshot('tide-table-other-zone', ['small']);
 });
 
 test('loading', async ({ app, page }) => {

@@ -103,10 +103,15 @@ export function getCurveValue({ startMs, stepMs, values }: Curve, timeMs: number
   return previous + (next - previous) * (position - Math.floor(position));
 }
 
-/** Returns the index of the day that holds `timeMs`, or of the nearest day. */
+/** Returns the index of the day that contains `timeMs`, or of the nearest day. */
 export function getDayIndex({ days }: TideTimeline, timeMs: number): number {
   const dayIndex = days.findIndex(({ endMs }) => timeMs < endMs);
   return dayIndex === -1 ? days.length - 1 : dayIndex;
+}
+
+/** Returns the start of the day that `getDayIndex` finds, or 0 with no timeline. */
+export function getDayStartMs(timeline: TideTimeline | null, timeMs: number): number {
+  return timeline?.days[getDayIndex(timeline, timeMs)]?.startMs ?? 0;
 }
 
 export function getDayExtremes({ extremes }: TideTimeline, { startMs, endMs }: TideDay): TideExtreme[] {

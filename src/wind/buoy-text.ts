@@ -31,5 +31,5 @@ export function describeCorrection(
   const gusts = buoy.gustKn === null ? '' : `Gusts to ${formatSpeed(buoy.gustKn, 0).text}. `;
   const distance = formatDistance(buoy.distanceM).text;
   const endTime = preventLineBreaks(formatClockHour(lastHour.timeMs, timeZone));
-  return `${gusts}The buoy is ${distance} away and corrects the models through ${endTime}. Outlined hours are uncorrected.`;
+  return `${gusts}The buoy is ${distance} away and corrects the models through ${endTime}. Later hours are outlined, and uncorrected.`;
 }

@@ -17,9 +17,8 @@ export interface WindRow {
 /** Lists the rows of the expert table. `hasDetails` adds each model's corrected speed, gusts and direction. */
 export function createWindRows(forecast: WindForecast, isCorrected: boolean, hasDetails: boolean): WindRow[] {
   const { blend, models } = forecast;
-  const blendLabel = isCorrected ? 'Corrected' : 'Average';
   return [
-    { key: 'blend', kind: 'blend', label: blendLabel, fullLabel: 'Wind', values: blend.speedsKn },
+    { key: 'blend', kind: 'blend', label: 'Average', fullLabel: 'Wind', values: blend.speedsKn },
     ...createDetailRows('Wind', blend, []),
     ...models.flatMap((model): WindRow[] => [
       { key: model.id, kind: 'model', label: model.name, fullLabel: model.name, values: model.speedsKn },

@@ -7,7 +7,9 @@ import type { WindForecast, WindHour } from './wind-hours';
 export const VERDICT_HOUR_COUNT = 12;
 
 /** The server refreshes a forecast hourly, so an older one means an outage or an offline device. */
-const MAX_FRESH_AGE_MS = 3 * HOUR_MS;
+const MAX_FRESH_DOWNLOAD_AGE_MS = 3 * HOUR_MS;
+/** Every model has a new run at least twice a day, so an older newest run means a stalled source. */
+const MAX_FRESH_RUN_AGE_MS = 13 * HOUR_MS;
 
 export interface WindLevel {
   rank: number;
@@ -51,7 +53,8 @@ export function getWindVerdict(hours: WindHour[], timeZone: string): string | nu
 }
 
 /** Returns "Forecast from 5 h ago" for an old forecast, else `null`. */
-export function describeForecastAge({ fetchedAt }: WindForecast, nowMs: number): string | null {
-  const ageMs = nowMs - Date.parse(fetchedAt);
-  return ageMs > MAX_FRESH_AGE_MS ? `Forecast from ${formatAge(ageMs)}` : null;
+export function describeForecastAge({ fetchedAt, models }: WindForecast, nowMs: number): string | null {
+  const runAgeMs = nowMs - Math.max(...models.map(({ issuedAt }) => Date.parse(issuedAt)));
+  const isOld = runAgeMs > MAX_FRESH_RUN_AGE_MS || nowMs - Date.parse(fetchedAt) > MAX_FRESH_DOWNLOAD_AGE_MS;
+  return isOld ? `Forecast from ${formatAge(runAgeMs)}` : null;
 }

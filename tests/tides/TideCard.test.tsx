@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { TideCard } from '@/tides/components/TideCard';
+import { useTideCursor } from '@/tides/hooks/useTideCursor';
 import { toTideTimeline } from '@/tides/tide-timeline';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { CONDITIONS_TIME_MS, createTides } from '../support/conditions';
@@ -38,9 +39,13 @@ function advanceTime(durationMs = SECOND_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+function CardWithCursor({ spot, timeline }) {
+  return <TideCard spot={spot} timeline={timeline} cursor={useTideCursor(timeline)} />;
+}
+
 async function renderCard(tides = createTides()) {
   const { services } = renderWithServices(
-    <TideCard spot={addTestSpot()} timeline={toTideTimeline(tides)!} />,
+    <CardWithCursor spot={addTestSpot()} timeline={toTideTimeline(tides)!} />,
   );
   fireEvent(screen.getByTestId('tide-chart'), 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } });
   await advanceTime();

@@ -8,6 +8,7 @@ import { useAlertSwitch } from '@/alerts/hooks/useAlertSwitch';
 import { openCoverageRequest } from '@/feedback/open-coverage-request';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
 import type { Spot } from '@/spots/spot';
+import { useChartDatumFilters } from '@/tides/hooks/useChartDatumFilters';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -23,6 +24,7 @@ import { QualityPicker } from './QualityPicker';
 
 export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
   const units = useUnitFormat();
+  const filters = useChartDatumFilters(spot);
   const rule = useAlertRule(spot.id);
   const forecastState = usePredictions(spot).state;
   const notice = useAlertNotice(rule, forecastState);
@@ -76,7 +78,7 @@ export function AlertSettings({ spot }: { spot: Spot }): ReactElement {
       <ListGroup>
         <ListRow
           title="Spot filters"
-          subtitle={describeFilters(spot.filters, units)}
+          subtitle={describeFilters(filters, units)}
           onPress={() => router.push(`/filters/${spot.id}`)}
         />
       </ListGroup>

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { updateSpot } from '@/spots/hooks/useSpots';
 import { DEFAULT_FILTERS, type Spot, type SpotFilters } from '@/spots/spot';
+import { useChartDatumFilters, useFilterDatumFt } from '@/tides/hooks/useChartDatumFilters';
 import { useTideDescription } from '@/tides/hooks/useTides';
+import { shiftTideLimits } from '@/tides/tide-filter';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
@@ -14,6 +16,8 @@ import { TideRangeEditor } from './TideRangeEditor';
 
 export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
   const { filters } = spot;
+  const { minTideFt, maxTideFt } = useChartDatumFilters(spot);
+  const filterDatumFt = useFilterDatumFt(spot);
   const tideDescription = useTideDescription(spot);
   const updateFilters = (changes: Partial<SpotFilters>): void =>
     updateSpot(spot.id, { filters: { ...filters, ...changes } });
@@ -42,9 +46,9 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
       </ListGroup>
       <Section title="Tide when the wake arrives" footer={tideDescription ?? undefined}>
         <TideRangeEditor
-          minTideFt={filters.minTideFt}
-          maxTideFt={filters.maxTideFt}
-          onChange={updateFilters}
+          minTideFt={minTideFt}
+          maxTideFt={maxTideFt}
+          onChange={(limits) => updateFilters(shiftTideLimits(limits, -filterDatumFt))}
         />
       </Section>
       {!isEqual({ ...filters }, DEFAULT_FILTERS) && (

@@ -36,7 +36,10 @@ export function useConditionsEffects(): void {
 async function deleteUnusedResponses(spots: readonly Spot[]): Promise<void> {
   await deleteCachedResponses(
     TIDES_QUERY_NAME,
-    spots.map((spot) => createTidesQuery(spot).queryKey),
+    // The nearest station's tide is the fallback while a chosen station's cannot be downloaded.
+    spots
+      .flatMap((spot) => [spot, { ...spot, tideStationId: null }])
+      .map((target) => createTidesQuery(target).queryKey),
   );
   await deleteCachedResponses(
     WIND_QUERY_NAME,

@@ -11,6 +11,7 @@ import { deleteSpotWithUndo } from '@/spots/delete-with-undo';
 import { selectSpot, updateSpot, useSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { TideTile } from '@/tides/components/TideTile';
+import { useChartDatumFilters } from '@/tides/hooks/useChartDatumFilters';
 import { Columns } from '@/ui/Columns';
 import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
@@ -37,6 +38,7 @@ export function SpotDetailScreen(): ReactElement {
 function SpotDetail({ spot }: { spot: Spot }): ReactElement {
   const alertStatus = useAlertStatus(spot.id);
   const units = useUnitFormat();
+  const filters = useChartDatumFilters(spot);
   const isLargeText = useIsLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
   const openAlerts = (): void => router.push(`/alerts/${spot.id}`);
@@ -88,7 +90,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
                 <ListRow
                   icon="filter"
                   title="Filters"
-                  value={describeFilters(spot.filters, units)}
+                  value={describeFilters(filters, units)}
                   onPress={() => router.push(`/filters/${spot.id}`)}
                 />
                 <ListRow icon="chart" title="Show on the chart" onPress={showOnChart} />

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { formatCompassPoint } from '@/geometry/compass';
+import { updateSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { useTides } from '@/tides/hooks/useTides';
 import { describeDatum } from '@/tides/station-text';
@@ -13,9 +14,24 @@ import { StationPicker } from './StationPicker';
 
 /** Names the stations behind a spot's tide and current, and opens the choice of tide station. */
 export function StationSection({ spot }: { spot: Spot }): ReactElement | null {
-  const { timeline } = useTides(spot);
+  const { timeline, error } = useTides(spot);
   const { formatDistance } = useUnitFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // A station that was chosen on another device can arrive without its tide.
+  if (timeline === undefined && error && spot.tideStationId !== null) {
+    return (
+      <Section title="Stations">
+        <ListGroup>
+          <ListRow
+            icon="tide"
+            title="Use the nearest tide station"
+            subtitle="The chosen station’s tide isn’t saved on this device."
+            onPress={() => updateSpot(spot.id, { tideStationId: null })}
+          />
+        </ListGroup>
+      </Section>
+    );
+  }
   if (!timeline) return null;
 
   const { station, current } = timeline;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import type { Spot } from '@/spots/spot';
-import { type TideCursor, useTideCursor } from '@/tides/hooks/useTideCursor';
-import type { TideTimeline } from '@/tides/tide-timeline';
+import type { TideCursor } from '@/tides/hooks/useTideCursor';
+import { getDayIndex, type TideTimeline } from '@/tides/tide-timeline';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { AlmanacRow } from './AlmanacRow';
@@ -12,8 +12,13 @@ import { TideChart } from './TideChart';
 import { TideLegend } from './TideLegend';
 import { TideReadout } from './TideReadout';
 
-export function TideCard({ spot, timeline }: { spot: Spot; timeline: TideTimeline }): ReactElement {
-  const cursor = useTideCursor(timeline);
+interface TideCardProps {
+  spot: Spot;
+  timeline: TideTimeline;
+  cursor: TideCursor;
+}
+
+export function TideCard({ spot, timeline, cursor }: TideCardProps): ReactElement {
   return (
     <ListGroup>
       <View>
@@ -36,7 +41,7 @@ function CursorAlmanac({
   timeline: TideTimeline;
   cursor: TideCursor;
 }): ReactElement | null {
-  const day = timeline.days[useSnapshot(cursor.state).dayIndex];
+  const day = timeline.days[getDayIndex(timeline, useSnapshot(cursor.state).dayStartMs)];
   return day ? <AlmanacRow day={day} timeZone={timeline.timeZone} /> : null;
 }
 

@@ -9,7 +9,6 @@ import { getX, getY } from '@/tides/curve-geometry';
 import type { TideCursor } from '@/tides/hooks/useTideCursor';
 import { getCurveValue, type TideTimeline } from '@/tides/tide-timeline';
 import { MINUTE_MS } from '@/time/durations';
-import { EdgeFade } from '@/ui/EdgeFade';
 import { applyOpacity, useTheme } from '@/ui/theme';
 import { TideCursorControl } from './TideCursorControl';
 import { TideDays } from './TideDays';
@@ -81,11 +80,9 @@ export function TideChart({ spot, timeline, cursor }: TideChartProps): ReactElem
           <View aria-hidden style={styles.plot}>
             <View style={[styles.cursorLine, { backgroundColor: applyOpacity(theme.label, 0.3) }]} />
             <Animated.View style={[styles.strip, { width: getX(scale, timeline.endMs) }, stripStyle]}>
-              <TideDays timeline={timeline} scale={scale} cursor={cursor} />
+              <TideDays timeline={timeline} scale={scale} cursor={cursor} width={width} />
               <TideMarks spot={spot} timeline={timeline} scale={scale} />
             </Animated.View>
-            <EdgeFade side="left" style={[styles.fade, { left: 0 }]} />
-            <EdgeFade side="right" style={[styles.fade, { right: 0 }]} />
             <Animated.View
               style={[
                 styles.knob,
@@ -105,7 +102,6 @@ const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, overflow: 'hidden' },
   plot: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
   strip: { position: 'absolute', left: 0, height: CHART_HEIGHT },
-  fade: { position: 'absolute', width: 32, height: CHART_HEIGHT },
   cursorLine: { width: 1, height: PLOT_HEIGHT },
   knob: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import type { CurveScale } from '@/tides/curve-geometry';
 import type { TideCursor } from '@/tides/hooks/useTideCursor';
-import type { TideTimeline } from '@/tides/tide-timeline';
+import { getDayIndex, type TideTimeline } from '@/tides/tide-timeline';
 import { TideDayLabels } from './TideDayLabels';
 import { TideDayPlot } from './TideDayPlot';
 
@@ -13,11 +13,14 @@ interface TideDaysProps {
   timeline: TideTimeline;
   scale: CurveScale;
   cursor: TideCursor;
+  /** Of the chart, in points. */
+  width: number;
 }
 
 /** Mounts the days around the cursor. */
-export function TideDays({ timeline, scale, cursor }: TideDaysProps): ReactElement {
-  const { dayIndex } = useSnapshot(cursor.state);
+export function TideDays({ timeline, scale, cursor, width }: TideDaysProps): ReactElement {
+  const dayIndex = getDayIndex(timeline, useSnapshot(cursor.state).dayStartMs);
+  const viewport = { positionMin: cursor.positionMin, width };
   const days = timeline.days.filter((_, index) => Math.abs(index - dayIndex) <= MOUNTED_NEIGHBOR_COUNT);
   return (
     <>
@@ -25,7 +28,7 @@ export function TideDays({ timeline, scale, cursor }: TideDaysProps): ReactEleme
         <TideDayPlot key={day.startMs} timeline={timeline} day={day} scale={scale} />
       ))}
       {days.map((day) => (
-        <TideDayLabels key={day.startMs} timeline={timeline} day={day} scale={scale} />
+        <TideDayLabels key={day.startMs} viewport={viewport} timeline={timeline} day={day} scale={scale} />
       ))}
     </>
   );

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs, getDueWakes } from '@/forecast/prediction';
-import { getQualityLevel } from '@/forecast/quality';
 import type { Spot } from '@/spots/spot';
 import { type CurveScale, getX, getY } from '@/tides/curve-geometry';
 import { getCurveValue, type TideTimeline } from '@/tides/tide-timeline';
+import { selectMarkedWakes } from '@/tides/wake-marks';
 import { MINUTE_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { useTheme } from '@/ui/theme';
 
 const DOT_SIZE = 10;
+const MIN_DOT_SPACING = DOT_SIZE + 2;
 const POINTER_SIZE = 5;
 
 interface TideMarksProps {
@@ -19,21 +20,21 @@ interface TideMarksProps {
   scale: CurveScale;
 }
 
-/** Marks the present, and each wake that is due at the spot, on the curve. */
+/** Marks the present, and the wakes that are due at the spot, on the curve. */
 export function TideMarks({ spot, timeline, scale }: TideMarksProps): ReactElement {
   const theme = useTheme();
   const nowMs = useNow(MINUTE_MS);
   const { predictions } = usePredictions(spot);
+  const wakes = selectMarkedWakes(getDueWakes(predictions, nowMs), MIN_DOT_SPACING / scale.pointsPerMs);
   return (
     <>
       <View
         style={[styles.nowPointer, { left: getX(scale, nowMs) - POINTER_SIZE, borderTopColor: theme.accent }]}
       />
-      {getDueWakes(predictions, nowMs).map((wake) => {
+      {wakes.map((wake) => {
         const timeMs = getArrivalTimeMs(wake);
         const heightM = getCurveValue(timeline.heightsM, timeMs);
         if (heightM === null) return null;
-        const color = wake.filterReason ? 'inactiveVessel' : getQualityLevel(wake.quality).color;
         const position = {
           left: getX(scale, timeMs) - DOT_SIZE / 2,
           top: getY(scale, heightM) - DOT_SIZE / 2,
@@ -41,7 +42,7 @@ export function TideMarks({ spot, timeline, scale }: TideMarksProps): ReactEleme
         return (
           <View
             key={wake.id}
-            style={[styles.dot, position, { backgroundColor: theme[color], borderColor: theme.background }]}
+            style={[styles.dot, position, { backgroundColor: theme.accent, borderColor: theme.background }]}
           />
         );
       })}

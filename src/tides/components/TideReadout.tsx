@@ -77,7 +77,7 @@ export function TideReadout({ spot, timeline, cursor }: TideReadoutProps): React
 function findWakeAt(wakes: Prediction[], timeMs: number): Prediction | undefined {
   const getGapMs = (wake: Prediction): number => Math.abs(getArrivalTimeMs(wake) - timeMs);
   return minBy(
-    wakes.filter((wake) => getGapMs(wake) <= WAKE_SNAP_MS),
+    wakes.filter((wake) => wake.filterReason === null && getGapMs(wake) <= WAKE_SNAP_MS),
     getGapMs,
   );
 }

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelectedSpot } from '@/spots/hooks/useSpots';
 import { describeDatum } from '@/tides/station-text';
 import { getDayIndex } from '@/tides/tide-timeline';
+import { Banner } from '@/ui/Banner';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useRowLimit } from '@/ui/useRowLimit';
-import { TideGate } from './TideGate';
+import { formatCount } from '@/units/counts';
+import { TideLoader } from './TideLoader';
 import { TideTableSkeleton } from './TideSkeletons';
 import { TideTableDay } from './TideTableDay';
 
@@ -21,9 +23,10 @@ export function TideTableScreen(): ReactElement {
   if (!spot) return <Redirect href="/conditions" />;
   return (
     <Screen title="Tide table">
-      <TideGate spot={spot} skeleton={<TideTableSkeleton />}>
+      <TideLoader spot={spot} skeleton={<TideTableSkeleton />}>
         {(timeline, nowMs) => {
           const todayIndex = getDayIndex(timeline, nowMs);
+          const remainingDays = timeline.days.slice(todayIndex);
           return (
             <>
               <View style={styles.header}>
@@ -32,13 +35,19 @@ export function TideTableScreen(): ReactElement {
                   {timeline.station.name} station · heights above {describeDatum(timeline.station.datum)}
                 </Text>
               </View>
-              {timeline.days.slice(todayIndex, todayIndex + dayCount).map((day, index) => (
+              {remainingDays.length < DAY_COUNT && (
+                <Banner
+                  icon="offline"
+                  message={`Saved tides cover ${formatCount(remainingDays.length, 'day')}. Go online for all ${DAY_COUNT}.`}
+                />
+              )}
+              {remainingDays.slice(0, dayCount).map((day, index) => (
                 <TideTableDay key={day.startMs} timeline={timeline} day={day} isToday={index === 0} />
               ))}
             </>
           );
         }}
-      </TideGate>
+      </TideLoader>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { type SharedValue, useAnimatedReaction, useSharedValue, withTiming } fro
 import { scheduleOnRN } from 'react-native-worklets';
 import { proxy } from 'valtio';
 import { useServices } from '@/services/services';
-import { getDayIndex, type TideTimeline } from '@/tides/tide-timeline';
+import { getDayStartMs, type TideTimeline } from '@/tides/tide-timeline';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 /** About one point of the curve. */
@@ -14,7 +14,10 @@ const GLIDE_DURATION_MS = 350;
 export interface TideCursorState {
   /** `null` while the cursor follows the clock. */
   scrubbedTimeMs: number | null;
-  dayIndex: number;
+  /** `scrubbedTimeMs` to the nearest hour, for components that need no finer step. */
+  readonly scrubbedHourMs: number | null;
+  /** A time and not an index, which a refresh of the timeline would shift. */
+  dayStartMs: number;
 }
 
 export interface TideCursor {
@@ -29,23 +32,32 @@ export interface TideCursor {
   followClock: () => void;
 }
 
-/** The time under the tide chart's cursor. The caller does not re-render when it moves. */
-export function useTideCursor(timeline: TideTimeline): TideCursor {
+/**
+ * The time under the tide chart's cursor, which the wind follows. The caller does not re-render when it moves.
+ * `timeline` is `null` for a spot with no tide.
+ */
+export function useTideCursor(timeline: TideTimeline | null): TideCursor {
   const { haptics } = useServices();
   const [initialTimeMs] = useState(Date.now);
   const positionMin = useSharedValue(initialTimeMs / MINUTE_MS);
   const [state] = useState(() =>
-    proxy<TideCursorState>({ scrubbedTimeMs: null, dayIndex: getDayIndex(timeline, initialTimeMs) }),
+    proxy<TideCursorState>({
+      scrubbedTimeMs: null,
+      get scrubbedHourMs() {
+        return this.scrubbedTimeMs === null ? null : Math.round(this.scrubbedTimeMs / HOUR_MS) * HOUR_MS;
+      },
+      dayStartMs: getDayStartMs(timeline, initialTimeMs),
+    }),
   );
 
   function handleStep(exactPositionMin: number): void {
     const timeMs = Math.round(exactPositionMin / SCRUB_STEP_MIN) * SCRUB_STEP_MIN * MINUTE_MS;
     const previousTimeMs = state.scrubbedTimeMs;
-    updateState(state, { dayIndex: getDayIndex(timeline, timeMs) });
+    updateState(state, { dayStartMs: getDayStartMs(timeline, timeMs) });
     // After a jump the state already has the exact time, which the rounded step must not replace.
     if (previousTimeMs === null || previousTimeMs / MINUTE_MS === exactPositionMin) return;
     updateState(state, { scrubbedTimeMs: timeMs });
-    if (timeline.extremes.some((extreme) => extreme.timeMs > timeMs !== extreme.timeMs > previousTimeMs)) {
+    if (timeline?.extremes.some((extreme) => extreme.timeMs > timeMs !== extreme.timeMs > previousTimeMs)) {
       haptics.playEffect('impact');
     } else if (Math.floor(timeMs / HOUR_MS) !== Math.floor(previousTimeMs / HOUR_MS)) {
       haptics.playEffect('selection');
@@ -59,16 +71,21 @@ export function useTideCursor(timeline: TideTimeline): TideCursor {
     },
   );
 
-  // A refresh moves the first day on, which can leave the cursor before it and shifts every day's index.
+  // A refresh moves the first day on. A cursor that was left on an earlier day returns to the present.
   useEffect(() => {
-    const timeMs = Math.max(timeline.startMs, positionMin.get() * MINUTE_MS);
+    const isExpired = timeline && (state.scrubbedTimeMs ?? Infinity) < timeline.startMs;
+    const scrubbedTimeMs = isExpired ? null : state.scrubbedTimeMs;
+    const timeMs = scrubbedTimeMs ?? Date.now();
+    updateState(state, { scrubbedTimeMs, dayStartMs: getDayStartMs(timeline, timeMs) });
     positionMin.set(timeMs / MINUTE_MS);
-    updateState(state, { dayIndex: getDayIndex(timeline, timeMs) });
   }, [timeline, positionMin, state]);
 
+  function clampToTimeline(timeMs: number): number {
+    return timeline ? clamp(timeMs, timeline.startMs, timeline.endMs) : timeMs;
+  }
+
   function animatePosition(timeMs: number): void {
-    const boundedTimeMs = clamp(timeMs, timeline.startMs, timeline.endMs);
-    positionMin.set(withTiming(boundedTimeMs / MINUTE_MS, { duration: GLIDE_DURATION_MS }));
+    positionMin.set(withTiming(clampToTimeline(timeMs) / MINUTE_MS, { duration: GLIDE_DURATION_MS }));
   }
 
   function startScrubbing(): void {
@@ -80,7 +97,7 @@ export function useTideCursor(timeline: TideTimeline): TideCursor {
     state,
     startScrubbing,
     jumpTo(timeMs) {
-      const boundedTimeMs = clamp(timeMs, timeline.startMs, timeline.endMs);
+      const boundedTimeMs = clampToTimeline(timeMs);
       updateState(state, { scrubbedTimeMs: boundedTimeMs });
       positionMin.set(boundedTimeMs / MINUTE_MS);
     },
@@ -96,6 +113,9 @@ export function useTideCursor(timeline: TideTimeline): TideCursor {
 }
 
 /** React Compiler forbids assigning to a hook's value inside a component, but a valtio proxy exists to be assigned to. */
-function updateState(state: TideCursorState, changes: Partial<TideCursorState>): void {
+function updateState(
+  state: TideCursorState,
+  changes: Partial<Omit<TideCursorState, 'scrubbedHourMs'>>,
+): void {
   Object.assign(state, changes);
 }

@@ -28,13 +28,13 @@ export function createTidesQuery({ lat, lon, tideStationId }: TideTarget): UseQu
 }
 
 export interface TidesResult {
-  /** `undefined` until there is an answer, `null` when no station is in range. */
+  /** `undefined` until there is a response, `null` when no station is in range. */
   timeline: TideTimeline | null | undefined;
   error: unknown;
   refetch: () => void;
 }
 
-/** Returns a spot's tide from the device or the server. It holds no clock. */
+/** Returns a spot's tide from the device or the server. It does not follow the clock. */
 export function useTides(spot: TideTarget): TidesResult {
   const { data, error, refetch } = useQuery({ ...createTidesQuery(spot), select: toTideTimeline });
   return { timeline: data, error, refetch: () => void refetch() };

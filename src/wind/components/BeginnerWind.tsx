@@ -5,7 +5,6 @@ import { formatLocalTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
-import { UNCORRECTED_NOTE } from '@/wind/buoy-text';
 import type { WindHour } from '@/wind/wind-hours';
 import { getWindLevel, getWindVerdict, VERDICT_HOUR_COUNT } from '@/wind/wind-verdict';
 import { WindArrow } from './WindArrow';
@@ -16,38 +15,47 @@ const MIN_FULL_SCALE_KN = 18;
 const HOURS_PER_LABEL = 3;
 
 interface BeginnerWindProps {
-  present: WindHour;
+  firstHour: WindHour;
   hours: WindHour[];
+  /** Names `firstHour` when it is not the present. */
+  caption: string | null;
   timeZone: string;
 }
 
-/** The wind now, what it means for the wave, and the next hours as bars. */
-export function BeginnerWind({ present, hours, timeZone }: BeginnerWindProps): ReactElement {
+/** The wind in `firstHour`, what it means for the wave, and the next hours as bars. */
+export function BeginnerWind({ firstHour, hours, caption, timeZone }: BeginnerWindProps): ReactElement {
   const theme = useTheme();
   const { formatSpeed } = useUnitFormat();
-  const { color } = getWindLevel(present.speedKn);
+  const { color } = getWindLevel(firstHour.speedKn);
   const nextHours = hours.slice(0, VERDICT_HOUR_COUNT);
   const fullScaleKn = Math.max(MIN_FULL_SCALE_KN, ...nextHours.map(({ speedKn }) => speedKn));
+  const formatHour = (timeMs: number, index: number): string =>
+    index === 0 && !caption ? 'Now' : formatLocalTime(timeMs, timeZone, 'h A');
   const hourlySpeeds = nextHours.map(
-    ({ timeMs, speedKn }) => `${formatLocalTime(timeMs, timeZone, 'h A')} ${formatSpeed(speedKn, 0).text}`,
+    ({ timeMs, speedKn }, index) => `${formatHour(timeMs, index)} ${formatSpeed(speedKn, 0).text}`,
   );
   return (
     <>
       <View accessible style={styles.headline}>
         <View style={styles.text}>
+          {caption && (
+            <Text weight="semibold" color="labelSecondary">
+              {caption}
+            </Text>
+          )}
           <Text variant="hero" isTabular>
-            {formatSpeed(present.speedKn, 0).text}
-            {present.directionDeg !== null && (
-              <Text variant="row" color={color}>{` from ${formatCompassPoint(present.directionDeg)}`}</Text>
+            {formatSpeed(firstHour.speedKn, 0).text}
+            {firstHour.directionDeg !== null && (
+              <Text variant="row" color={color}>{` from ${formatCompassPoint(firstHour.directionDeg)}`}</Text>
             )}
           </Text>
           <Text variant="row" weight="regular">
             {getWindVerdict(hours, timeZone)}
           </Text>
         </View>
-        {present.directionDeg !== null && (
+        {firstHour.directionDeg !== null && (
           <View style={[styles.halo, { backgroundColor: applyOpacity(theme[color], 0.15) }]}>
-            <WindArrow directionDeg={present.directionDeg} size={24} color={color} />
+            <WindArrow directionDeg={firstHour.directionDeg} size={24} color={color} />
           </View>
         )}
       </View>
@@ -67,17 +75,11 @@ export function BeginnerWind({ present, hours, timeZone }: BeginnerWindProps): R
               ]}
             />
             <Text color="labelTertiary" allowFontScaling={false} style={[styles.figure, styles.time]}>
-              {index % HOURS_PER_LABEL === 0 &&
-                (index === 0 ? 'Now' : formatLocalTime(timeMs, timeZone, 'h A'))}
+              {index % HOURS_PER_LABEL === 0 && formatHour(timeMs, index)}
             </Text>
           </View>
         ))}
       </View>
-      {!present.isCorrected && (
-        <Text variant="footnote" color="labelTertiary">
-          {UNCORRECTED_NOTE}
-        </Text>
-      )}
     </>
   );
 }

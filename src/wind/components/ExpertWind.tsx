@@ -7,25 +7,39 @@ import { joinDetails } from '@/ui/line-breaks';
 import { Text } from '@/ui/Text';
 import { useUnitFormat } from '@/units/useUnits';
 import { describeBuoyReading, describeCorrection } from '@/wind/buoy-text';
-import type { WindForecast, WindHour } from '@/wind/wind-hours';
+import type { WindCursor, WindForecast, WindHour } from '@/wind/wind-hours';
 import { WindTable } from './WindTable';
 
 interface ExpertWindProps {
   forecast: WindForecast;
   buoy: Schemas['BuoyReading'] | null;
   hours: WindHour[];
+  cursor: WindCursor;
   timeZone: string;
   nowMs: number;
 }
 
-export function ExpertWind({ forecast, buoy, hours, timeZone, nowMs }: ExpertWindProps): ReactElement {
+export function ExpertWind({
+  forecast,
+  buoy,
+  hours,
+  cursor,
+  timeZone,
+  nowMs,
+}: ExpertWindProps): ReactElement {
   const format = useUnitFormat();
   const [hasDetails, setHasDetails] = useState(false);
   const formatTime = (time: string): string => formatDayAndTime(Date.parse(time), timeZone, nowMs);
   const issueTimes = forecast.models.map(({ name, issuedAt }) => `${name} ${formatTime(issuedAt)}`);
   return (
     <>
-      <WindTable forecast={forecast} hours={hours} hasDetails={hasDetails} timeZone={timeZone} />
+      <WindTable
+        forecast={forecast}
+        hours={hours}
+        cursor={cursor}
+        hasDetails={hasDetails}
+        timeZone={timeZone}
+      />
       <View style={styles.notes}>
         {buoy && (
           <Text color="labelSecondary">{describeBuoyReading(buoy, formatTime(buoy.time), format)}</Text>

@@ -9,20 +9,19 @@ import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { useWind } from '@/wind/hooks/useWind';
 import { setWindView, useWindView } from '@/wind/hooks/useWindView';
-import { BeginnerWind } from './BeginnerWind';
-import { ExpertWind } from './ExpertWind';
+import type { WindCursor } from '@/wind/wind-hours';
+import { WindCardBody } from './WindCardBody';
 
 const VIEW_OPTIONS = [
   { value: 'beginner', label: 'Beginner' },
   { value: 'expert', label: 'Expert' },
 ] as const;
 
-export function WindCard({ spot }: { spot: Coordinate }): ReactElement {
+export function WindCard({ spot, cursor }: { spot: Coordinate; cursor: WindCursor }): ReactElement {
   const { wind, hours, ageNote, problem, timeZone, nowMs, error, refetch } = useWind(spot);
   const view = useWindView();
-  const [present] = hours;
 
-  if (wind?.forecast && present) {
+  if (wind?.forecast && hours.length > 0) {
     return (
       <Card style={styles.card}>
         <SegmentedControl label="Wind view" options={VIEW_OPTIONS} value={view} onChange={setWindView} />
@@ -31,17 +30,14 @@ export function WindCard({ spot }: { spot: Coordinate }): ReactElement {
             {ageNote}
           </Text>
         )}
-        {view === 'beginner' ? (
-          <BeginnerWind present={present} hours={hours} timeZone={timeZone} />
-        ) : (
-          <ExpertWind
-            forecast={wind.forecast}
-            buoy={wind.buoy}
-            hours={hours}
-            timeZone={timeZone}
-            nowMs={nowMs}
-          />
-        )}
+        <WindCardBody
+          forecast={wind.forecast}
+          buoy={wind.buoy}
+          hours={hours}
+          cursor={cursor}
+          timeZone={timeZone}
+          nowMs={nowMs}
+        />
       </Card>
     );
   }

@@ -4,13 +4,14 @@ import { formatCompassPoint } from '@/geometry/compass';
 import { formatLocalTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { applyOpacity, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 import { useUnitFormat } from '@/units/useUnits';
 import type { WindHour } from '@/wind/wind-hours';
 import type { WindRow, WindRowKind } from '@/wind/wind-table-rows';
 import { getWindLevel } from '@/wind/wind-verdict';
 import { WindArrow } from './WindArrow';
 
-export const COLUMN_WIDTH = 40;
+export const COLUMN_WIDTH = 44;
 export const HEADER_HEIGHT = 24;
 export const ROW_HEIGHTS: Record<WindRowKind, number> = { blend: 32, model: 32, speed: 22, direction: 26 };
 /** The cells have a fixed size. A screen reader gets each column as one sentence. */
@@ -23,10 +24,21 @@ interface WindColumnProps {
   isFirst: boolean;
   /** Whether the table has corrected hours, from which this one must be told apart. */
   hasCorrection: boolean;
+  isSelected: boolean;
+  onPress: () => void;
 }
 
 /** One hour of the expert table. */
-export function WindColumn({ hour, rows, timeZone, isFirst, hasCorrection }: WindColumnProps): ReactElement {
+export function WindColumn({
+  hour,
+  rows,
+  timeZone,
+  isFirst,
+  hasCorrection,
+  isSelected,
+  onPress,
+}: WindColumnProps): ReactElement {
+  const theme = useTheme();
   const { formatSpeed } = useUnitFormat();
   const localHour = Number(formatLocalTime(hour.timeMs, timeZone, 'H'));
   const isMidnight = localHour === 0;
@@ -39,12 +51,17 @@ export function WindColumn({ hour, rows, timeZone, isFirst, hasCorrection }: Win
   });
   const title = `${formatLocalTime(hour.timeMs, timeZone, 'dddd h A')}, ${hour.isCorrected ? 'corrected' : 'uncorrected'}`;
   return (
-    <View accessible aria-label={`${title}: ${readings.join(', ')}`} style={styles.column}>
+    <Touchable
+      aria-label={`${title}: ${readings.join(', ')}`}
+      accessibilityHint="Moves the tide and wind to this hour"
+      onPress={onPress}
+      style={[styles.column, isSelected && { backgroundColor: applyOpacity(theme.label, 0.14) }]}
+    >
       <Text
         variant="footnote"
         align="center"
-        color={isMidnight ? 'label' : 'labelTertiary'}
-        weight={isMidnight ? 'semibold' : 'regular'}
+        color={isMidnight || isSelected ? 'label' : 'labelTertiary'}
+        weight={isMidnight || isSelected ? 'semibold' : 'regular'}
         allowFontScaling={false}
         numberOfLines={1}
         style={styles.header}
@@ -56,7 +73,7 @@ export function WindColumn({ hour, rows, timeZone, isFirst, hasCorrection }: Win
           <WindCell kind={kind} value={values[hour.index] ?? null} isOutlined={isOutlined} />
         </View>
       ))}
-    </View>
+    </Touchable>
   );
 }
 
@@ -101,8 +118,8 @@ function WindCell({ kind, value, isOutlined }: WindCellProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { width: COLUMN_WIDTH },
-  header: { height: HEADER_HEIGHT, fontSize: 12 },
+  column: { width: COLUMN_WIDTH, borderRadius: 9 },
+  header: { height: HEADER_HEIGHT, lineHeight: HEADER_HEIGHT, fontSize: 12 },
   slot: { alignItems: 'center', justifyContent: 'center' },
   cell: {
     width: COLUMN_WIDTH - 3,

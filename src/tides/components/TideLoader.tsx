@@ -7,14 +7,14 @@ import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';
 
-interface TideGateProps {
+interface TideLoaderProps {
   spot: Spot;
   skeleton: ReactElement;
   children: (timeline: TideTimeline, nowMs: number) => ReactElement;
 }
 
 /** Renders `children` when the spot's tide covers the present, and otherwise says why it does not. */
-export function TideGate({ spot, skeleton, children }: TideGateProps): ReactElement {
+export function TideLoader({ spot, skeleton, children }: TideLoaderProps): ReactElement {
   const { timeline, reading, nowMs, error, refetch } = usePresentTide(spot);
   if (timeline && reading) return children(timeline, nowMs);
   if (timeline === null) {
