@@ -68,7 +68,7 @@ describe('the Tide & Wind tab', () => {
     installFakeApi();
     updateSpot(addTestSpot().id, { tideStationId: 'noaa/9' });
     renderScreens({ index: ConditionsScreen });
-    fireEvent.press(await screen.findByRole('button', { name: /Use the nearest tide station/ }));
+    await fireEventAsync.press(await screen.findByRole('button', { name: /Use the nearest tide station/ }));
     expect(spotsState.spots[0]?.tideStationId).toBeNull();
   });
 
