@@ -1,10 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Station } from '@neaps/tide-database';
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { Mutex, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
 import type { Coordinate } from '../common/geometry.js';
+import { SerialQueue } from '../common/serial-queue.js';
 import { interpolateSeries, type TimeSeries } from '../common/time-series.js';
 import { addDays, getLocalDate, getTimeZone, parseLocalTime } from '../common/time-zones.js';
 import { DAY_MS, METERS_PER_FOOT } from '../common/units.js';
@@ -42,8 +43,7 @@ export class TidesService {
     max: MAX_CACHED_COORDINATE_COUNT,
   });
   private readonly dayPredictions = new PredictionCache(predictTide, MAX_CACHED_DAY_COUNT);
-  /** Requests compute one at a time, so that any number of them delays other routes by one slice. */
-  private readonly requestMutex = new Mutex();
+  private readonly requestQueue = new SerialQueue();
 
   constructor(private readonly clock: Clock) {}
 
@@ -75,26 +75,16 @@ export class TidesService {
 
   getTides(query: TidesQuery): Promise<TidesResponse> {
     const coordinate = getQueryCoordinate(query);
-    return this.runExclusively(() => this.computeTides(coordinate, query));
+    return this.requestQueue.runTask(() => this.computeTides(coordinate, query));
   }
 
   getNearbyStations(coordinate: Coordinate): Promise<TideStationsResponse> {
-    return this.runExclusively(async () => ({
+    return this.requestQueue.runTask(() => ({
       stations: findTideStations(coordinate).map(({ station, isAcrossLand }) => ({
         ...toStationResponse(station, coordinate),
         isAcrossLand,
       })),
     }));
-  }
-
-  private async runExclusively<Result>(computeResult: () => Promise<Result>): Promise<Result> {
-    await this.requestMutex.acquire();
-    try {
-      await yieldToEventLoop();
-      return await computeResult();
-    } finally {
-      this.requestMutex.release();
-    }
   }
 
   private async computeTides(coordinate: Coordinate, query: TidesQuery): Promise<TidesResponse> {

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
 import type { Coordinate } from '../common/geometry.js';
 import { getLocalDate } from '../common/time-zones.js';
@@ -18,11 +19,16 @@ const REFRESH_INTERVAL_MS = HOUR_MS;
 const ACTIVE_PERIOD_MS = 2 * DAY_MS;
 const RETENTION_MS = 7 * DAY_MS;
 const MAX_POINT_COUNT_PER_RUN = 40;
+/** How long a server can miss another server's refresh. */
+const CACHE_DURATION_MS = MINUTE_MS;
+/** A point takes about 60 KB in memory. */
+const MAX_CACHED_POINT_COUNT = 300;
 
 /** Stores one multi-model forecast per grid point that someone has requested. */
 @Injectable()
 export class WindPointsService {
   private readonly activeDownloads = new Map<string, Promise<WindPoint | null>>();
+  private readonly cachedPoints = new LRUCache<string, { point: WindPoint; expiryTimeMs: number }>({ max: MAX_CACHED_POINT_COUNT });
 
   constructor(
     private readonly repository: WindRepository,
@@ -36,7 +42,7 @@ export class WindPointsService {
    */
   async getPoint(coordinate: Coordinate, isCovered: boolean): Promise<WindPoint | null> {
     const gridPoint = toGridPoint(coordinate);
-    const stored = await this.repository.findPoint(gridPoint.id);
+    const stored = await this.findPoint(gridPoint.id);
     if (stored) await this.recordRequest(stored, isCovered);
     if (stored && stored.attemptedAt > this.getPastDate(2 * REFRESH_INTERVAL_MS)) return stored;
 
@@ -72,11 +78,25 @@ export class WindPointsService {
     }
   }
 
+  private async findPoint(id: string): Promise<WindPoint | null> {
+    const nowMs = this.clock.getTimeMs();
+    const cached = this.cachedPoints.get(id);
+    if (cached && nowMs < cached.expiryTimeMs) return cached.point;
+    const point = await this.repository.findPoint(id);
+    if (point) this.cachedPoints.set(id, { point, expiryTimeMs: nowMs + CACHE_DURATION_MS });
+    return point;
+  }
+
+  private async updatePoint(id: string, changes: Partial<WindPoint>): Promise<void> {
+    await this.repository.updatePoint(id, changes);
+    this.cachedPoints.delete(id);
+  }
+
   /** Writes at most once an hour for a point, unless the point enters coverage. */
   private async recordRequest(point: WindPoint, isCovered: boolean): Promise<void> {
     const isEnteringCoverage = isCovered && !point.isCovered;
     if (!isEnteringCoverage && point.requestedAt >= this.getPastDate(HOUR_MS)) return;
-    await this.repository.updatePoint(point.id, {
+    await this.updatePoint(point.id, {
       requestedAt: new Date(this.clock.getTimeMs()),
       isCovered: isCovered || point.isCovered,
     });
@@ -116,7 +136,7 @@ export class WindPointsService {
             fetchedAt: now,
             models: assignIssueTimes(forecasts, point.models, now.getTime()),
           };
-    await this.repository.updatePoint(point.id, changes);
+    await this.updatePoint(point.id, changes);
     return { ...point, ...changes };
   }
 

@@ -2,12 +2,15 @@ import { Injectable } from '@nestjs/common';
 import { round } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { type Coordinate, getDistanceM } from '../common/geometry.js';
+import { SerialQueue } from '../common/serial-queue.js';
 import { getLocalDate } from '../common/time-zones.js';
 import { HOUR_MS, SECOND_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { BuoysService } from './buoys.service.js';
+import type { Buoy } from './buoy.entity.js';
 import { ForecastSource } from './forecast-source.js';
 import { buildForecast, getResiduals } from './wind-forecast.js';
+import type { WindPoint } from './wind-point.entity.js';
 import { WindPointsService } from './wind-points.service.js';
 import { WindRepository } from './wind.repository.js';
 import type { WindResponse, WindStatus } from './wind.schemas.js';
@@ -22,6 +25,8 @@ export interface WindHour {
 
 @Injectable()
 export class WindService {
+  private readonly responseQueue = new SerialQueue();
+
   constructor(
     private readonly buoysService: BuoysService,
     private readonly windPointsService: WindPointsService,
@@ -37,22 +42,7 @@ export class WindService {
       this.windPointsService.getPoint(coordinate, isCovered),
       buoy && this.windPointsService.getPoint(buoy, isCovered),
     ]);
-    const nowMs = this.clock.getTimeMs();
-    if (!buoy) return { forecast: point && buildForecast(point, new Map(), nowMs), buoy: null };
-
-    const distanceM = getDistanceM(coordinate, buoy);
-    const residuals = getResiduals(buoy, buoyPoint?.models ?? [], distanceM);
-    return {
-      forecast: point && buildForecast(point, residuals, nowMs),
-      buoy: {
-        id: buoy.id,
-        distanceM: Math.round(distanceM),
-        time: buoy.observedAt.toISOString(),
-        speedKn: round(buoy.speedKn, 1),
-        gustKn: buoy.gustKn === null ? null : round(buoy.gustKn, 1),
-        directionDeg: buoy.directionDeg,
-      },
-    };
+    return this.responseQueue.runTask(() => buildResponse(coordinate, { point, buoy, buoyPoint }, this.clock.getTimeMs()));
   }
 
   /** Returns the hours from the present one on, for up to eight days. An hour that no model gives is left out. */
@@ -84,3 +74,29 @@ export class WindService {
     };
   }
 }
+
+interface WindSources {
+  point: WindPoint | null;
+  buoy: Buoy | null;
+  /** The forecast for the buoy's own position. */
+  buoyPoint: WindPoint | null;
+}
+
+function buildResponse(coordinate: Coordinate, { point, buoy, buoyPoint }: WindSources, nowMs: number): WindResponse {
+    if (!buoy) return { forecast: point && buildForecast(point, new Map(), nowMs), buoy: null };
+
+    const distanceM = getDistanceM(coordinate, buoy);
+    const residuals = getResiduals(buoy, buoyPoint?.models ?? [], distanceM);
+    return {
+      forecast: point && buildForecast(point, residuals, nowMs),
+      buoy: {
+        id: buoy.id,
+        distanceM: Math.round(distanceM),
+        time: buoy.observedAt.toISOString(),
+        speedKn: round(buoy.speedKn, 1),
+        gustKn: buoy.gustKn === null ? null : round(buoy.gustKn, 1),
+        directionDeg: buoy.directionDeg,
+      },
+    };
+  }
+
