@@ -75,7 +75,7 @@ describe('the Tide & Wind tab', () => {
   it('says how many days an old saved table has left', async () => {
     openScreen({}, 10 * DAY_MS);
     fireEvent.press(await screen.findByRole('button', { name: '30 days of highs and lows' }));
-    expect(await screen.findByText('Saved tides cover 21 days. Go online for all 30.')).toBeOnTheScreen();
+    expect(await screen.findByText('Only 21 days saved for offline use')).toBeOnTheScreen();
   });
 
   it.each([

@@ -28,7 +28,9 @@ const MAX_CACHED_POINT_COUNT = 300;
 @Injectable()
 export class WindPointsService {
   private readonly activeDownloads = new Map<string, Promise<WindPoint | null>>();
-  private readonly cachedPoints = new LRUCache<string, { point: WindPoint; expiryTimeMs: number }>({ max: MAX_CACHED_POINT_COUNT });
+  private readonly cachedPoints = new LRUCache<string, { point: WindPoint; expiryTimeMs: number }>({
+    max: MAX_CACHED_POINT_COUNT,
+  });
 
   constructor(
     private readonly repository: WindRepository,

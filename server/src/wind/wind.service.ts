@@ -42,7 +42,9 @@ export class WindService {
       this.windPointsService.getPoint(coordinate, isCovered),
       buoy && this.windPointsService.getPoint(buoy, isCovered),
     ]);
-    return this.responseQueue.runTask(() => buildResponse(coordinate, { point, buoy, buoyPoint }, this.clock.getTimeMs()));
+    return this.responseQueue.runTask(() =>
+      buildResponse(coordinate, { point, buoy, buoyPoint }, this.clock.getTimeMs()),
+    );
   }
 
   /** Returns the hours from the present one on, for up to eight days. An hour that no model gives is left out. */
@@ -82,21 +84,24 @@ interface WindSources {
   buoyPoint: WindPoint | null;
 }
 
-function buildResponse(coordinate: Coordinate, { point, buoy, buoyPoint }: WindSources, nowMs: number): WindResponse {
-    if (!buoy) return { forecast: point && buildForecast(point, new Map(), nowMs), buoy: null };
+function buildResponse(
+  coordinate: Coordinate,
+  { point, buoy, buoyPoint }: WindSources,
+  nowMs: number,
+): WindResponse {
+  if (!buoy) return { forecast: point && buildForecast(point, new Map(), nowMs), buoy: null };
 
-    const distanceM = getDistanceM(coordinate, buoy);
-    const residuals = getResiduals(buoy, buoyPoint?.models ?? [], distanceM);
-    return {
-      forecast: point && buildForecast(point, residuals, nowMs),
-      buoy: {
-        id: buoy.id,
-        distanceM: Math.round(distanceM),
-        time: buoy.observedAt.toISOString(),
-        speedKn: round(buoy.speedKn, 1),
-        gustKn: buoy.gustKn === null ? null : round(buoy.gustKn, 1),
-        directionDeg: buoy.directionDeg,
-      },
-    };
-  }
-
+  const distanceM = getDistanceM(coordinate, buoy);
+  const residuals = getResiduals(buoy, buoyPoint?.models ?? [], distanceM);
+  return {
+    forecast: point && buildForecast(point, residuals, nowMs),
+    buoy: {
+      id: buoy.id,
+      distanceM: Math.round(distanceM),
+      time: buoy.observedAt.toISOString(),
+      speedKn: round(buoy.speedKn, 1),
+      gustKn: buoy.gustKn === null ? null : round(buoy.gustKn, 1),
+      directionDeg: buoy.directionDeg,
+    },
+  };
+}

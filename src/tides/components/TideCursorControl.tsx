@@ -7,7 +7,7 @@ import type { TideTimeline } from '@/tides/tide-timeline';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/durations';
 import { formatClockTime, formatLocalTime } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
-import { EdgeFade } from '@/ui/EdgeFade';
+import { useCardColor } from '@/ui/Card';
 import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -30,6 +30,7 @@ export function TideCursorControl({
   cursor: TideCursor;
 }): ReactElement {
   const theme = useTheme();
+  const cardColor = useCardColor();
   const format = useUnitFormat();
   const { scrubbedTimeMs } = useSnapshot(cursor.state);
   const nowMs = useNow(MINUTE_MS);
@@ -67,14 +68,12 @@ export function TideCursorControl({
       style={[StyleSheet.absoluteFill, styles.control]}
     >
       {scrubbedTimeMs !== null && (
-        <View style={styles.axisOverlay}>
-          <EdgeFade side="right" style={styles.fade} />
+        <View style={[styles.axisOverlay, { backgroundColor: cardColor }]}>
           <View style={[styles.bubble, { backgroundColor: theme.label }]}>
             <Text variant="footnote" weight="bold" color="background" isTabular allowFontScaling={false}>
               {timeText}
             </Text>
           </View>
-          <EdgeFade side="left" style={styles.fade} />
         </View>
       )}
     </View>
@@ -83,11 +82,9 @@ export function TideCursorControl({
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', justifyContent: 'flex-end' },
-  axisOverlay: { flexDirection: 'row', alignItems: 'center', marginBottom: 1 },
-  // Each fade reaches under the bubble's rounded end.
-  fade: { width: 48, height: 18, marginHorizontal: -8 },
+  // Covers the whole axis, whose labels the bubble would otherwise cut.
+  axisOverlay: { alignSelf: 'stretch', alignItems: 'center', marginBottom: 1 },
   bubble: {
-    zIndex: 1,
     minWidth: 176,
     paddingHorizontal: 10,
     alignItems: 'center',

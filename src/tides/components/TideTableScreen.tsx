@@ -38,7 +38,7 @@ export function TideTableScreen(): ReactElement {
               {remainingDays.length < DAY_COUNT && (
                 <Banner
                   icon="offline"
-                  message={`Saved tides cover ${formatCount(remainingDays.length, 'day')}. Go online for all ${DAY_COUNT}.`}
+                  message={`Only ${formatCount(remainingDays.length, 'day')} saved for offline use`}
                 />
               )}
               {remainingDays.slice(0, dayCount).map((day, index) => (
