@@ -1,4 +1,4 @@
-import { NO_WAKE_HEADLINES } from '../../src/forecast/outlook';
+import { NO_WAKE_HEADLINES } from '../../src/forecast/outlook-text';
 import { expect, test } from '../support/fixtures';
 import {
   ALKI_BEACH,
@@ -33,7 +33,7 @@ test.describe('with traffic', () => {
 
     await app.setOffline(true);
     await page.reload();
-    await expect(page.getByText(/^Last forecast: /).first()).toBeVisible();
+    await expect(page.getByText(/^Forecast from /).first()).toBeVisible();
     await app.saveScreenshot('spots-offline');
   });
 
@@ -53,7 +53,7 @@ test.describe('with traffic', () => {
 
     await app.setOffline(true);
     await page.goto(`/spots/${WEST_POINT.id}`);
-    await expect(page.getByText('Last forecast', { exact: true })).toBeVisible();
+    await expect(page.getByText(/^Forecast from /)).toBeVisible();
     await app.saveScreenshot('spot-detail-offline');
   });
 

@@ -1,19 +1,17 @@
-import type { NoWakeReason } from '@/forecast/outlook';
+import type { ForecastState, Outlook } from '@/forecast/outlook';
+import { describeStaleness } from '@/forecast/outlook-text';
 import { formatAge } from '@/time/durations';
 
-const FAULT_LABELS: Partial<Record<NoWakeReason, string>> = {
+const FAULT_LABELS: Partial<Record<ForecastState, string>> = {
   offline: 'Offline',
   error: 'Trying again',
   delayed: 'Ship feed delayed',
 };
 
-/** Returns "Offline · updated 12 min ago", or null while the forecast is current. `asOf` is the time of the newest ship fix. */
-export function describeStaleForecast(
-  reason: NoWakeReason,
-  asOf: string | null,
-  nowMs: number,
-): string | null {
-  const label = FAULT_LABELS[reason];
-  if (!label) return null;
-  return asOf ? `${label} · updated ${formatAge(nowMs - Date.parse(asOf))}` : label;
+/** Returns "Offline · updated 12 min ago", or null while the forecast and its ship's fix are fresh. */
+export function describeStaleForecast(outlook: Outlook): string | null {
+  const { state, asOfMs, nowMs } = outlook;
+  const label = FAULT_LABELS[state];
+  if (!label) return describeStaleness(outlook);
+  return asOfMs === null ? label : `${label} · updated ${formatAge(nowMs - asOfMs)}`;
 }

@@ -1,14 +1,24 @@
-import { maxBy } from 'es-toolkit';
-import { countClockMinutes, formatDuration, MINUTE_MS } from '@/time/durations';
+import { compact, maxBy } from 'es-toolkit';
+import { countClockMinutes, formatAge, formatDuration, MINUTE_MS } from '@/time/durations';
 import { formatClockTime, formatLocalTime } from '@/time/time-zones';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import { formatCount } from '@/units/counts';
 import type { UnitFormat } from '@/units/measurements';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import { findNextWake, getArrivalTimeMs, type Prediction } from './prediction';
+import {
+  getArrivalTimeMs,
+  getEndTimeMs,
+  getReadyTimeMs,
+  isRideable,
+  type Prediction,
+  type UnsizedShip,
+} from './prediction';
 
 /** A wider arrival window reads better as two clock times. */
 const MAX_TOLERANCE_MINUTES = 5;
+
+const COMPASS_DIRECTION_LABELS = ['Northbound', 'Eastbound', 'Southbound', 'Westbound'];
+const CHANNEL_DIRECTION_LABELS = { inbound: 'Inbound', outbound: 'Outbound' };
 
 export const ARRIVING_NOW_TEXT = 'Arriving now';
 
@@ -20,7 +30,7 @@ export const FILTER_REASON_LABELS: Record<NonNullable<Prediction['filterReason']
   quality: 'Below your minimum',
 };
 
-export function formatCountdown(prediction: Prediction, nowMs: number): string {
+export function formatCountdown(prediction: Prediction | UnsizedShip, nowMs: number): string {
   const arrivalTimeMs = getArrivalTimeMs(prediction);
   if (nowMs >= arrivalTimeMs) return ARRIVING_NOW_TEXT;
   const minuteCount = countClockMinutes(nowMs, arrivalTimeMs);
@@ -37,36 +47,55 @@ export function formatArrivalWindow(prediction: Prediction, timeZone: string): s
   return `${formatLocalTime(earliestMs, timeZone, 'h:mm')}–${formatClockTime(latestMs, timeZone)}`;
 }
 
-/** Returns "1.4 ft at 5 s". */
-export function formatWakeSize({ heightM, periodS }: Prediction, units: UnitFormat): string {
-  return `${units.formatHeight(heightM).text} at ${Math.round(periodS)} s`;
+/** Returns "about 1.4 ft". */
+export function formatWakeHeight({ heightM }: Prediction, units: UnitFormat): string {
+  return `about ${units.formatHeight(heightM).text}`;
 }
 
-export function formatShipName({ vesselName, vesselType }: Prediction): string {
-  return formatVesselName(vesselName, vesselType);
+/** Returns "lasts 6 min". */
+export function formatSetDuration(prediction: Prediction): string {
+  return `lasts ${formatDuration(getEndTimeMs(prediction) - getArrivalTimeMs(prediction))}`;
 }
 
-/** Returns "Pacific Meridian · 1.4 ft at 5 s", led by "Scheduled" for a sailing that has not departed. */
+/** Returns "Inbound" or "Outbound" along a channel, and elsewhere a direction such as "Southbound". */
+export function formatDirection({ courseDeg, channel }: Pick<Prediction, 'courseDeg' | 'channel'>): string {
+  if (channel?.direction) return CHANNEL_DIRECTION_LABELS[channel.direction];
+  return COMPASS_DIRECTION_LABELS[Math.round(courseDeg / 90) % COMPASS_DIRECTION_LABELS.length] ?? '';
+}
+
+/** Returns the ship's name, or "Ferry to Kingston" for a timetabled sailing. */
+export function formatShipName(wake: Pick<Prediction, 'vesselName' | 'vesselType' | 'destination'>): string {
+  return wake.destination
+    ? `Ferry to ${wake.destination}`
+    : formatVesselName(wake.vesselName, wake.vesselType);
+}
+
+/** Returns "Pacific Meridian · about 1.4 ft", led by "Possible" or "Scheduled" where that applies. */
 export function describeWake(prediction: Prediction, units: UnitFormat): string {
-  const description = `${formatShipName(prediction)} · ${preventLineBreaks(formatWakeSize(prediction, units))}`;
-  return prediction.source === 'schedule' ? `Scheduled · ${description}` : description;
+  return compact([
+    prediction.isPossible && 'Possible',
+    prediction.source === 'schedule' && 'Scheduled',
+    formatShipName(prediction),
+    preventLineBreaks(formatWakeHeight(prediction, units)),
+  ]).join(' · ');
 }
 
-/** Returns "Last forecast: Pacific Meridian at 2:20 PM", or null when no wake of `predictions` is due. */
-export function describeLastForecast(
-  predictions: readonly Prediction[],
-  nowMs: number,
-  timeZone: string,
-): string | null {
-  const wake = findNextWake(predictions, nowMs);
-  if (!wake) return null;
-  const clockTime = formatClockTime(getArrivalTimeMs(wake), timeZone);
-  return `Last forecast: ${formatShipName(wake)} at ${preventLineBreaks(clockTime)}`;
+/** Returns "Be ready from 8:52 AM" until the wake arrives in a channel, else null. */
+export function describeReadyTime(prediction: Prediction, nowMs: number, timeZone: string): string | null {
+  const readyTimeMs = getReadyTimeMs(prediction);
+  if (readyTimeMs === null || nowMs >= getArrivalTimeMs(prediction)) return null;
+  return `Be ready from ${preventLineBreaks(formatClockTime(readyTimeMs, timeZone))}`;
+}
+
+/** Returns "Ship last heard 15 min ago" for a wake predicted from a stale fix, else null. */
+export function describeSilence({ lastSeenTime }: Prediction, nowMs: number): string | null {
+  if (!lastSeenTime) return null;
+  return `Ship last heard ${preventLineBreaks(formatAge(nowMs - Date.parse(lastSeenTime)))}`;
 }
 
 /** Returns what the three-hour strip shows, for a screen reader. */
 export function describeWakeStrip(predictions: readonly Prediction[], timeZone: string): string {
-  const wakes = predictions.filter(({ filterReason }) => filterReason === null);
+  const wakes = predictions.filter(isRideable);
   const summary = `${formatCount(wakes.length, 'wake')} in the next 3 hours`;
   const bestWake = maxBy(wakes, ({ quality }) => quality);
   if (!bestWake || wakes.length === 1) return summary;

@@ -2,12 +2,12 @@ import { clamp } from 'es-toolkit';
 import { createCenteredRect, getEnclosingRect, rotatePoint } from '@/map/rects';
 import type { Rect, Size } from '@/services/map';
 import { getHeadingDeg, hasWake, type Vessel } from './vessel';
-import { WAKE_SPREAD } from './wake-shape';
+import { getWakeSpread, type WakeModel } from './wake-shape';
 
 const MIN_HULL_LENGTH_PT = 11;
 const MAX_SYMBOLIC_HULL_LENGTH_PT = 34;
 const SYMBOLIC_METERS_PER_POINT = 15;
-/** Android holds each marker as a bitmap. */
+/** Android stores each marker as a bitmap. */
 const MAX_HULL_LENGTH_PT = 240;
 const MIN_HULL_WIDTH_PT = 6;
 const MAX_SYMBOLIC_HULL_WIDTH_PT = 11;
@@ -55,11 +55,16 @@ export function getHullFrame(vessel: Vessel, metersPerPoint: number): Rect {
  * Returns how far the drawn wake trails before it fades: farther for a higher wake, far enough to be seen at
  * `minReachM` from the track, and 0 when too small to see.
  */
-export function getWakeLengthPt(vessel: Vessel, metersPerPoint: number, minReachM = 0): number {
+export function getWakeLengthPt(
+  model: WakeModel,
+  vessel: Vessel,
+  metersPerPoint: number,
+  minReachM = 0,
+): number {
   if (!hasWake(vessel)) return 0;
   const lengthM = Math.max(
     MIN_WAKE_LENGTH_M + WAKE_LENGTH_PER_HEIGHT * (vessel.wakeHeightM ?? 0),
-    minReachM / WAKE_SPREAD / VISIBLE_WAKE_SHARE,
+    minReachM / getWakeSpread(model) / VISIBLE_WAKE_SHARE,
   );
   const lengthPt = lengthM / metersPerPoint;
   return lengthPt < MIN_WAKE_LENGTH_PT ? 0 : Math.round(Math.min(MAX_WAKE_LENGTH_PT, lengthPt));

@@ -9,7 +9,7 @@ export type Vessel = Schemas['Vessel'];
 export type VesselType = Vessel['type'];
 
 /** A moored ship's GPS noise reads as a few tenths of a knot. */
-const MIN_UNDER_WAY_SPEED_KN = 0.5;
+const MIN_MOVING_SPEED_KN = 0.5;
 /** The age at which the server marks a moving ship's fix stale. Past it a straight line is a poor guess. */
 const MAX_DEAD_RECKONING_MS = 6 * MINUTE_MS;
 
@@ -22,7 +22,7 @@ export const VESSEL_COLORS: Record<VesselType, ColorRole> = {
 };
 
 export function isUnderWay({ sog }: Vessel): boolean {
-  return sog !== null && sog >= MIN_UNDER_WAY_SPEED_KN;
+  return sog !== null && sog >= MIN_MOVING_SPEED_KN;
 }
 
 export function hasWake({ wakeHeightM, cog }: Vessel): boolean {

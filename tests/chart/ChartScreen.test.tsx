@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { Profiler } from 'react';
 import NativeMapView, { MapMarker, MapPolyline } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ClipPath, Path } from 'react-native-svg';
+import { ClipPath, Path, Text as SvgText } from 'react-native-svg';
 import { ChartScreen } from '@/chart/components/ChartScreen';
 import { writeMapCache } from '@/map/map-cache';
 import type { MarkerProps } from '@/services/map';
@@ -14,9 +14,9 @@ import { deviceMap } from '@/services/map-device';
 import type { Services } from '@/services/services';
 import { selectSpot } from '@/spots/hooks/useSpots';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
-import { advanceTime, createVessel, createVesselsResponse, layOutMap } from '../support/chart';
-import { ErrorResponse, installFakeApi } from '../support/fake-api';
-import { createForecastResponse, NOW_MS } from '../support/predictions';
+import { advanceTime, createVessel, createVesselsResponse, layOutMap, WAKE_MODEL } from '../support/chart';
+import { ErrorResponse, hangRequest, installFakeApi } from '../support/fake-api';
+import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
 import { renderScreens } from '../support/render';
 import { addTestSpot } from '../support/spots';
 
@@ -26,7 +26,11 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(),
 }));
 
-const LIVE_ROUTES = { 'GET /vessels': createVesselsResponse(), 'GET /predictions': createForecastResponse() };
+const LIVE_ROUTES = {
+  'GET /vessels': createVesselsResponse(),
+  'GET /predictions': createForecastResponse(),
+  'GET /wake-model': WAKE_MODEL,
+};
 const SHIP_LABEL = 'Pacific Meridian. Cargo, 18.0 kn, heading south';
 const renderNothing = () => null;
 
@@ -151,6 +155,19 @@ describe('with a spot', () => {
       expect(screen).toHavePathname('/feedback');
     });
 
+    it.each([
+      ['just outside coverage', {}, 'live'],
+      ['far outside coverage', {}, 'uncovered'],
+      ['on water that no receiver hears', { isNeverHeard: true }, 'live'],
+    ])('requests coverage at the position of a spot %s', async (_name, fields, viewStatus) => {
+      await openChart({
+        'GET /vessels': createVesselsResponse([], viewStatus),
+        'GET /predictions': { ...createForecastResponse([], 'uncovered'), ...fields },
+      });
+      fireEvent.press(screen.getByRole('button', { name: 'Request it' }));
+      expect(screen).toHavePathnameWithParams('/feedback?lat=47.6620&lon=-122.4375');
+    });
+
     it('offers one Retry when the forecast fails too', async () => {
       await openChart({ 'GET /vessels': new ErrorResponse(500), 'GET /predictions': new ErrorResponse(500) });
       await advanceTime(5 * SECOND_MS);
@@ -166,6 +183,31 @@ describe('with a spot', () => {
       fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
       await advanceTime();
       expect(screen.getByRole('button', { name: SHIP_LABEL })).toBeOnTheScreen();
+    });
+  });
+
+  describe('while requests hang', () => {
+    async function hangRequestsFor(durationMs: number) {
+      const predictions = [createPrediction(1, { quality: 3 }), createPrediction(30, { quality: 9 })];
+      await openChart({ ...LIVE_ROUTES, 'GET /predictions': createForecastResponse(predictions) });
+      installFakeApi({ 'GET /vessels': hangRequest, 'GET /predictions': hangRequest });
+      jest.setSystemTime(NOW_MS + durationMs);
+      await advanceTime(6 * SECOND_MS);
+    }
+
+    it('gives the age of the forecast', async () => {
+      await hangRequestsFor(4 * MINUTE_MS);
+      expect(screen.getByText('Forecast from 4 min ago')).toBeOnTheScreen();
+    });
+
+    it('gives the time of the ships', async () => {
+      await hangRequestsFor(4 * MINUTE_MS);
+      expect(screen.getByText('Updating · ships as of 2:02 PM')).toBeOnTheScreen();
+    });
+
+    it('advances the pin to the quality of the headline', async () => {
+      await hangRequestsFor(4 * MINUTE_MS);
+      expect(screen.UNSAFE_getByType(SvgText).props.children).toBe('9');
     });
   });
 

@@ -7,7 +7,7 @@ import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { advanceTime } from '../support/chart';
 import { createTides, createWind } from '../support/conditions';
-import { installFakeApi } from '../support/fake-api';
+import { hangRequest, installFakeApi } from '../support/fake-api';
 import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
 import { renderScreens } from '../support/render';
 import { addTestSpot } from '../support/spots';
@@ -98,10 +98,25 @@ describe('with a spot', () => {
     expect(screen.getByText('Offline · updated 3 min ago')).toBeOnTheScreen();
   });
 
-  it('shows the last forecast when offline', async () => {
+  it('keeps counting down when offline', async () => {
     await launchApp('/display');
     installFakeApi();
     await advanceTime(3 * MINUTE_MS);
+    expect(screen.getByText('in 15 min')).toBeOnTheScreen();
+  });
+
+  it('shows the age of the forecast while requests hang', async () => {
+    await launchApp('/display');
+    installFakeApi({ 'GET /predictions': hangRequest });
+    await advanceTime(3 * MINUTE_MS + 5000);
+    expect(screen.getByText('Forecast from 3 min ago')).toBeOnTheScreen();
+  });
+
+  it('shows the last forecast after 15 min offline', async () => {
+    await launchApp('/display');
+    installFakeApi();
+    jest.setSystemTime(Date.now() + 15 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
     expect(screen.getByText('Last forecast: Pacific Meridian at 2:20 PM')).toBeOnTheScreen();
   });
 

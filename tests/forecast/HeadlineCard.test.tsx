@@ -5,7 +5,7 @@ import { queryClient } from '@/api/query-client';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import type { NewSpot } from '@/spots/spot';
 import { installFakeApi } from '../support/fake-api';
-import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
+import { createForecastResponse, createPrediction, createUnsizedShip, NOW_MS } from '../support/predictions';
 import { renderWithServices } from '../support/render';
 import { addTestSpot } from '../support/spots';
 
@@ -54,6 +54,59 @@ describe('HeadlineCard', () => {
     });
     renderHeadline();
     expect(await screen.findByText(/^Scheduled/)).toBeOnTheScreen();
+  });
+
+  it('marks a wake that depends on a fork', async () => {
+    installFakeApi({
+      'GET /predictions': createForecastResponse([createPrediction(18, { isPossible: true })]),
+    });
+    renderHeadline();
+    expect(await screen.findByText(/^Possible · Pacific Meridian/)).toBeOnTheScreen();
+  });
+
+  it('marks the wake of a silent ship', async () => {
+    const prediction = createPrediction(18, { lastSeenTime: '2027-01-10T21:47:00Z' });
+    installFakeApi({ 'GET /predictions': createForecastResponse([prediction]) });
+    renderHeadline();
+    expect(await screen.findByText('Ship last heard 15 min ago')).toBeOnTheScreen();
+  });
+
+  it('names a ship of unknown size when no other is due', async () => {
+    installFakeApi({
+      'GET /predictions': { ...createForecastResponse([]), unsizedShips: [createUnsizedShip()] },
+    });
+    renderHeadline();
+    expect(await screen.findByText('Ocean Grace at 2:12 PM')).toBeOnTheScreen();
+  });
+
+  it('says that the water has never been heard', async () => {
+    installFakeApi({
+      'GET /predictions': { ...createForecastResponse([], 'uncovered'), isNeverHeard: true },
+    });
+    renderHeadline();
+    expect(await screen.findByText('We can’t hear ships here yet')).toBeOnTheScreen();
+  });
+
+  const ferry = {
+    kind: 'ferryWithoutWake',
+    destination: 'Swartz Bay',
+    departureTime: '2027-01-10T22:42:00Z',
+  };
+  it.each([
+    [
+      { kind: 'laterWake', destination: 'Kingston', arrivalTime: '2027-01-11T13:40:00Z' },
+      'Next timetabled wake: tomorrow at 5:40 AM, ferry to Kingston.',
+    ],
+    [
+      { ...ferry, cause: 'speed', distanceM: 400 },
+      'The 2:42 PM ferry to Swartz Bay is too slow here to make a wake.',
+    ],
+    [{ ...ferry, cause: 'distance', distanceM: 5556 }, /passes 3.\d\s\w+ off, just out of range/],
+    [{ kind: 'stoppedShips', shipCount: 2 }, /2 ships at a berth or anchored nearby/],
+  ])('explains "No ships due" from the hint %j', async (noWakeHint, expectedText) => {
+    installFakeApi({ 'GET /predictions': { ...createForecastResponse([]), noWakeHint } });
+    renderHeadline();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('has its own headline when the server is unreachable', async () => {

@@ -9,7 +9,7 @@ it.each([
 ] as const)(
   'describes the state %s with receivedTimeMs %d as "%s"',
   (state, receivedTimeMs, expectedText) => {
-    const forecast = { state, receivedTimeMs, predictions: [] };
+    const forecast = { state, receivedTimeMs };
     render(<StaleForecastBanner forecast={forecast} timeZone="America/Los_Angeles" nowMs={NOW_MS} />);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },

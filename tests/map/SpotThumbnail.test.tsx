@@ -5,7 +5,7 @@ import { SpotThumbnail } from '@/map/components/SpotThumbnail';
 import { writeMapArea } from '@/map/map-cache';
 import { darkTheme } from '@/ui/theme';
 import { advanceTime } from '../support/chart';
-import { installFakeApi } from '../support/fake-api';
+import { hangRequest, installFakeApi } from '../support/fake-api';
 import { renderWithServices } from '../support/render';
 
 const WEST_POINT = { lat: 47.662, lon: -122.4375 };
@@ -33,6 +33,16 @@ it('draws the stored land of a wider view when offline', async () => {
   renderWithServices(<SpotThumbnail coordinate={WEST_POINT} size={76} />);
 
   await waitFor(() => expect(screen.UNSAFE_getAllByType(Path).at(-1)?.props.fill).toBe(darkTheme.land));
+});
+
+it('draws the stored land while the request hangs', async () => {
+  await writeMapArea('shoreline', [-123, 47, -122, 48], { polygons: [[ISLAND]] });
+  jest.useFakeTimers();
+  installFakeApi({ 'GET /shoreline': hangRequest });
+  renderWithServices(<SpotThumbnail coordinate={WEST_POINT} size={76} />);
+
+  await advanceTime(1000);
+  expect(screen.UNSAFE_getAllByType(Path).at(-1)?.props.fill).toBe(darkTheme.land);
 });
 
 it('still marks the spot without a shoreline', async () => {

@@ -21,14 +21,15 @@ function renderNewSpot({
   url = '/new-spot',
   isFarInland = false,
   predictions = [] as Prediction[],
+  feedStatus = 'live',
   services = {} as Partial<Services>,
 } = {}) {
   installFakeApi({
     'GET /places': { places: [GOLDEN_GARDENS] },
     'GET /places/nearest': { place: GOLDEN_GARDENS, isFarInland, isCovered: true },
-    'GET /predictions': createForecastResponse(predictions),
+    'GET /predictions': createForecastResponse(predictions, feedStatus),
   });
-  return renderScreens({ index: () => null, 'new-spot': NewSpotScreen }, url, services);
+  return renderScreens({ index: () => null, feedback: () => null, 'new-spot': NewSpotScreen }, url, services);
 }
 
 function createLocation(permission: 'denied' | 'undetermined') {
@@ -125,4 +126,10 @@ describe('NewSpotScreen', () => {
     await saveDroppedPinAs(name);
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
+});
+
+it('requests coverage for a pin outside it', async () => {
+  renderNewSpot({ url: '/new-spot?lat=45.72&lon=-121.51', feedStatus: 'uncovered' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Request it' }));
+  expect(screen).toHavePathnameWithParams('/feedback?lat=45.7200&lon=-121.5100');
 });

@@ -73,7 +73,48 @@ it('counts the riders', async () => {
   expect(screen.getByText(/\b14\b/)).toBeOnTheScreen();
 });
 
+it('shows the forecast wake of a ship that is too slow for one now', async () => {
+  addTestSpot();
+  await openShipCard({ sog: 7.9, wakeHeightM: 0, wakePeriodS: null });
+  expect(screen.getByText('1.4 ft')).toBeOnTheScreen();
+});
+
+it('shows no wake for a slow ship with none forecast', async () => {
+  await openShipCard({ sog: 7.9, wakeHeightM: 0, wakePeriodS: null });
+  expect(screen.getByText('None')).toBeOnTheScreen();
+});
+
+it.each([
+  [{ draughtM: 12.5, load: 'loaded' }, '41 ft · Loaded'],
+  [{ draughtM: 12.2, isDraughtEstimated: true }, 'Estimated from its size'],
+  [{ destination: 'KRPUS>USSEA' }, 'Seattle'],
+  [{ destination: 'CHERRY POINT' }, 'Cherry Point'],
+  [{ destination: 'MX ZLO' }, 'MX ZLO'],
+])('shows the voyage %j as "%s"', async (fields, expectedText) => {
+  const voyage = { draughtM: null, isDraughtEstimated: false, load: null, destination: null, ...fields };
+  installFakeApi({ 'GET /vessels/366000001/voyage': voyage });
+  await openShipCard();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('arrivals', () => {
+  it('lists the wake of the next sailing of a docked ferry', async () => {
+    addTestSpot();
+    const prediction = createPrediction(18, { mmsi: null, source: 'schedule' });
+    const sailings = {
+      agencyName: null,
+      currentSailing: null,
+      sailings: [],
+      passageIds: [prediction.passageId],
+    };
+    installFakeApi({
+      'GET /predictions': createForecastResponse([prediction]),
+      'GET /ferries/366000001/sailings': sailings,
+    });
+    await openShipCard({ type: 'ferry', sog: 0, wakeHeightM: 0 });
+    expect(screen.getByText('2:20 PM')).toBeOnTheScreen();
+  });
+
   it('lists the saved spots by arrival time', async () => {
     addTestSpot({ name: 'Alki Beach', lat: 47.5775 });
     addTestSpot({ name: 'West Point' });

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { createShipModel, type ShipModel } from '@/ship-card/model/ship-model';
 import { createWaterMesh } from '@/ship-card/model/water-mesh';
+import { WAKE_MODEL } from '../support/chart';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 40 };
 const VESSEL_TYPES = ['cargo', 'tanker', 'ferry', 'passenger', 'other'] as const;
@@ -62,7 +63,7 @@ it.each([
 });
 
 it('adds the wake to the water only for a ship that makes one', () => {
-  expect(createWaterMesh(0.14, true).vertices.length).toBeGreaterThan(
-    createWaterMesh(0.14, false).vertices.length,
+  expect(createWaterMesh(0.14, WAKE_MODEL).vertices.length).toBeGreaterThan(
+    createWaterMesh(0.14, null).vertices.length,
   );
 });

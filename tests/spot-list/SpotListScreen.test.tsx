@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SpotListScreen } from '@/spot-list/components/SpotListScreen';
 import { spotsState } from '@/spots/hooks/useSpots';
+import { MINUTE_MS } from '@/time/durations';
 import { Toast } from '@/ui/Toast';
-import { ErrorResponse, installFakeApi } from '../support/fake-api';
+import { advanceTime } from '../support/chart';
+import { ErrorResponse, hangRequest, installFakeApi } from '../support/fake-api';
 import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
 import { renderScreens } from '../support/render';
 import { addTestSpot } from '../support/spots';
@@ -35,6 +37,15 @@ function renderList(routes: Parameters<typeof installFakeApi>[0]) {
 }
 
 describe('SpotListScreen', () => {
+  it('marks a forecast of 34 min while requests hang', async () => {
+    renderList({ 'GET /predictions': createForecastResponse([createPrediction(50)]) });
+    await screen.findByText('in 50 min');
+    installFakeApi({ 'GET /predictions': hangRequest });
+    jest.setSystemTime(NOW_MS + 34 * MINUTE_MS);
+    await advanceTime(6000);
+    expect(screen.getByText('Forecast from 34 min ago')).toBeOnTheScreen();
+  });
+
   it('reports that the device is offline', async () => {
     renderList({});
     expect(await screen.findByText('Offline')).toBeOnTheScreen();

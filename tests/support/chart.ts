@@ -2,6 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Vessel } from '@/vessels/vessel';
 import { NOW_MS } from './predictions';
 
+export const WAKE_MODEL = {
+  halfAngleDeg: 22.27,
+  crestAngleDeg: 55,
+  referenceDistanceM: 1000,
+  maxQualityHeightM: 0.6,
+};
 export const CHART_SIZE = { width: 390, height: 790 };
 
 /** Returns a 300 m cargo ship at 18 kn, heading south in the channel off West Point, with a fix from `NOW_MS`. */

@@ -3,6 +3,9 @@ import { httpClient } from '@/api/http-client';
 
 type Handler = (request: InternalAxiosRequestConfig) => unknown;
 
+/** A handler for a request that never settles. */
+export const hangRequest = () => new Promise(() => undefined);
+
 /** Return one from a handler to answer with an error status. */
 export class ErrorResponse {
   constructor(

@@ -1,4 +1,4 @@
-import type { Prediction } from '@/forecast/prediction';
+import type { Prediction, UnsizedShip } from '@/forecast/prediction';
 import { MINUTE_MS } from '@/time/durations';
 
 /** 2:02 PM in Seattle. */
@@ -31,6 +31,12 @@ export function createPrediction(leadMinutes = 18, overrides: Partial<Prediction
     filterReason: null,
     ...overrides,
   };
+}
+
+export function createUnsizedShip(leadMinutes = 10): UnsizedShip {
+  const { id, arrivalTime, distanceM, courseDeg } = createPrediction(leadMinutes);
+  const ship = { mmsi: 366000009, vesselName: 'OCEAN GRACE', vesselType: 'cargo' } as const;
+  return { id, arrivalTime, distanceM, courseDeg, ...ship, filterReason: null };
 }
 
 export function createForecastResponse(

@@ -4,8 +4,8 @@ import { createUnitFormat } from '@/units/measurements';
 import { getHeadingDeg, getVesselCoordinate } from '@/vessels/vessel';
 import { describeVessel, formatTypeAndSpeed, formatVesselName } from '@/vessels/vessel-labels';
 import { getHullSize, getWakeLengthPt } from '@/vessels/vessel-symbol';
-import { createWakeShape, WAKE_SPREAD } from '@/vessels/wake-shape';
-import { createVessel } from '../support/chart';
+import { createWakeShape, getWakeSpread } from '@/vessels/wake-shape';
+import { createVessel, WAKE_MODEL } from '../support/chart';
 import { NOW_MS } from '../support/predictions';
 
 const unitFormat = createUnitFormat({ height: 'ft', speed: 'kn', distance: 'nm' });
@@ -53,20 +53,22 @@ describe('hull symbol', () => {
 describe('wake', () => {
   it('is 1 km wide of the track 264 s behind an 18 kn ship, as the model has it', () => {
     const distanceAsternM = 264 * 9.26;
-    expect(Math.abs(createWakeShape(distanceAsternM, 0).starboardTip.x - 1000)).toBeLessThan(3);
+    expect(Math.abs(createWakeShape(WAKE_MODEL, distanceAsternM, 0).starboardTip.x - 1000)).toBeLessThan(3);
   });
 
   it('keeps every crest inside the V', () => {
-    const crestEnds = createWakeShape(100, 11).crests.map(({ to }) => to);
-    expect(crestEnds.filter(({ x, y }) => Math.abs(x) > y * WAKE_SPREAD)).toEqual([]);
+    const crestEnds = createWakeShape(WAKE_MODEL, 100, 11).crests.map(({ to }) => to);
+    expect(crestEnds.filter(({ x, y }) => Math.abs(x) > y * getWakeSpread(WAKE_MODEL))).toEqual([]);
   });
 
   it('is not drawn for a ship too slow to make one', () => {
-    expect(getWakeLengthPt(createVessel({ sog: 6, wakeHeightM: 0 }), 50)).toBe(0);
+    expect(getWakeLengthPt(WAKE_MODEL, createVessel({ sog: 6, wakeHeightM: 0 }), 50)).toBe(0);
   });
 
   it('is drawn long enough to reach a distant spot', () => {
-    expect(getWakeLengthPt(createVessel(), 50, 3000) * 50 * WAKE_SPREAD).toBeGreaterThan(3000);
+    expect(
+      getWakeLengthPt(WAKE_MODEL, createVessel(), 50, 3000) * 50 * getWakeSpread(WAKE_MODEL),
+    ).toBeGreaterThan(3000);
   });
 });
 

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Chart } from '@/chart/hooks/useChart';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
-import { usePredictions } from '@/forecast/hooks/usePredictions';
 import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
 import type { Insets } from '@/map/projection';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
@@ -47,7 +46,6 @@ export function ChartCards({
   onRectChange,
 }: ChartCardsProps): ReactElement {
   const safeArea = useSafeAreaInsets();
-  const forecast = usePredictions(spot);
   const [contentHeight, setContentHeight] = useState(0);
   const maxHeight = viewport ? getHeightAboveControls(viewport) - safeArea.top : undefined;
   const isOverflowing = maxHeight !== undefined && contentHeight > maxHeight;
@@ -68,13 +66,7 @@ export function ChartCards({
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {spot ? <SpotHeadline spot={spot} /> : <FirstRunCard />}
-        {viewport && (
-          <TrafficBanner
-            traffic={traffic}
-            coordinate={viewport.center}
-            hasRetry={forecast.state !== 'error'}
-          />
-        )}
+        {viewport && <TrafficBanner traffic={traffic} spot={spot} viewCenter={viewport.center} />}
         <InterruptedRecordingCard />
         <RatingPromptCard />
       </ScrollView>

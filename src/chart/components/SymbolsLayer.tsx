@@ -11,6 +11,7 @@ import { getMetersPerPoint, getViewportBounds, type Viewport } from '@/map/proje
 import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
 import { VesselMarker } from '@/vessels/components/VesselMarker';
+import { useWakeModel } from '@/vessels/hooks/useWakeModel';
 import { PinMarker } from './PinMarker';
 
 export interface SymbolsProps {
@@ -49,6 +50,7 @@ export function SymbolsLayer({
   const unitFormat = useUnitFormat();
   const nextSailings = useNextSailings(dataBounds, chart.isActive);
   const shoreline = useShoreline(getViewportBounds(viewport));
+  const wakeModel = useWakeModel();
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
   const featuredMmsis = [selectedMmsi, headlineMmsi];
@@ -83,6 +85,7 @@ export function SymbolsLayer({
           key={vessel.mmsi}
           motion={{ vessel, timeMs, metersPerPoint, isGliding: canGlide && !vessel.isStale }}
           shoreline={shoreline}
+          wakeModel={wakeModel}
           zoom={zoom}
           isGrayed={!isCurrent || vessel.isStale}
           headlinePassDistanceM={vessel.mmsi === headlineMmsi ? headlinePassDistanceM : null}

@@ -1,63 +1,62 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { openCoverageRequest } from '@/feedback/open-coverage-request';
+import { usePredictions } from '@/forecast/hooks/usePredictions';
 import type { Coordinate } from '@/geometry/coordinates';
+import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { Banner } from '@/ui/Banner';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import type { Traffic } from '@/vessels/hooks/useTraffic';
+import { CoverageBanner, lacksCoverage } from './CoverageBanner';
 
 interface TrafficBannerProps {
   traffic: Traffic;
-  /** The water that the status is about, which gives the time zone and the location of a coverage request. */
-  coordinate: Coordinate;
-  /** False while the card above has a Retry button of its own. */
-  hasRetry: boolean;
+  spot: Spot | undefined;
+  viewCenter: Coordinate;
 }
 
-function getBannerProps(
-  { traffic: { status, asOfMs, retry }, coordinate, hasRetry }: TrafficBannerProps,
-  nowMs: number,
-): ComponentProps<typeof Banner> | null {
+/** Says why the selected spot or the ships in view are not live. The spot comes first. It is absent when both are. */
+export function TrafficBanner({ traffic, spot, viewCenter }: TrafficBannerProps): ReactElement | null {
+  const nowMs = useNow(MINUTE_MS);
+  const forecast = usePredictions(spot);
+  const { status, asOfMs, retry } = traffic;
   const asOf =
-    asOfMs === null
-      ? null
-      : `as of ${preventLineBreaks(formatDayAndTime(asOfMs, getTimeZone(coordinate), nowMs))}`;
-  switch (status) {
-    case 'live':
-    case 'loading':
-      return null;
-    case 'delayed':
-      return { icon: 'clock', message: 'Ship feed delayed' };
-    case 'offline':
-      return { icon: 'offline', message: asOf ? `Offline · ships ${asOf}` : 'Offline' };
-    case 'failed':
-      return {
-        icon: 'warning',
-        message: asOf ? `Server trouble · ${asOf}` : 'Server trouble',
-        action: hasRetry ? { label: 'Retry', onPress: retry } : undefined,
-      };
-    case 'uncovered':
-      return {
-        icon: 'globe',
-        color: 'label',
-        message: 'Outside ship coverage',
-        action: { label: 'Request it', onPress: () => openCoverageRequest(coordinate) },
-      };
-  }
-}
+    asOfMs && `as of ${preventLineBreaks(formatDayAndTime(asOfMs, getTimeZone(viewCenter), nowMs))}`;
 
-/** Says why the ships on the chart are not live. It is absent when they are. */
-export function TrafficBanner(props: TrafficBannerProps): ReactElement | null {
-  const bannerProps = getBannerProps(props, useNow(MINUTE_MS));
-  if (!bannerProps) return null;
+  function renderBanner(): ReactElement | null {
+    if (status === 'offline') {
+      return <Banner icon="offline" message={asOf ? `Offline · ships ${asOf}` : 'Offline'} />;
+    }
+    if (status === 'failed') {
+      // A headline that failed to load has a Retry button of its own.
+      const action = forecast.state === 'error' ? undefined : { label: 'Retry', onPress: retry };
+      return (
+        <Banner
+          icon="warning"
+          message={asOf ? `Server trouble · ${asOf}` : 'Server trouble'}
+          action={action}
+        />
+      );
+    }
+    if (spot && lacksCoverage(forecast.state))
+      return <CoverageBanner state={forecast.state} coordinate={spot} />;
+    if (status === 'outdated' && asOf) return <Banner icon="clock" message={`Updating · ships ${asOf}`} />;
+    if (lacksCoverage(status)) return <CoverageBanner state={status} coordinate={viewCenter} />;
+    if (status === 'delayed' || forecast.state === 'delayed')
+      return <Banner icon="clock" message="Ship feed delayed" />;
+    return null;
+  }
+
+  const banner = renderBanner();
   return (
-    <Animated.View entering={FadeInUp} style={styles.container}>
-      <Banner {...bannerProps} />
-    </Animated.View>
+    banner && (
+      <Animated.View entering={FadeInUp} style={styles.container}>
+        {banner}
+      </Animated.View>
+    )
   );
 }
 

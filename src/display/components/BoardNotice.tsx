@@ -4,7 +4,7 @@ import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { Skeleton } from '@/ui/Skeleton';
 import { BoardText } from './BoardText';
 
-/** Takes the place of a board's figure: a skeleton while `message` is null, else why there is no figure. */
+/** Replaces a board's figure: a skeleton while `message` is null, else why there is no figure. */
 export function BoardNotice({ message }: { message: string | null }): ReactElement {
   const { scale } = useBoardLayout();
   const spacing = { paddingVertical: 20 * scale, gap: 20 * scale };

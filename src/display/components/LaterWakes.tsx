@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
-import { getArrivalTimeMs } from '@/forecast/prediction';
+import { getArrivalTimeMs, isRideable } from '@/forecast/prediction';
 import { describeQuality, getQualityLevel } from '@/forecast/quality';
 import { formatShipName } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
@@ -17,9 +17,7 @@ export function LaterWakes({ spot, fallback }: { spot: Spot; fallback: ReactElem
   const { scale } = useBoardLayout();
   const { nextWake, dueWakes } = useOutlook(spot);
   if (!nextWake) return fallback;
-  const laterWakes = dueWakes
-    .filter((wake) => wake !== nextWake && wake.filterReason === null)
-    .slice(0, MAX_ROW_COUNT);
+  const laterWakes = dueWakes.filter((wake) => wake !== nextWake && isRideable(wake)).slice(0, MAX_ROW_COUNT);
 
   return (
     <Card
@@ -44,6 +42,7 @@ export function LaterWakes({ spot, fallback }: { spot: Spot; fallback: ReactElem
             {formatClockTime(getArrivalTimeMs(wake), getTimeZone(spot))}
           </BoardText>
           <BoardText size={28} color="labelSecondary" numberOfLines={1} style={styles.name}>
+            {wake.isPossible && 'Possible · '}
             {formatShipName(wake)}
           </BoardText>
           <BoardText

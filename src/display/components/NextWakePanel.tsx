@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +5,10 @@ import { describeStaleForecast } from '@/display/forecast-age';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import { QualityRing } from '@/forecast/components/QualityRing';
 import { WakeStrip } from '@/forecast/components/WakeStrip';
-import { getPredictionsQueryOptions, useOutlook } from '@/forecast/hooks/usePredictions';
-import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
+import { useOutlook } from '@/forecast/hooks/usePredictions';
+import { explainNoWake, NO_WAKE_HEADLINES } from '@/forecast/outlook-text';
 import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
-import { describeLastForecast, describeWake, formatCountdown } from '@/forecast/wake-text';
+import { describeReadyTime, describeWake, formatCountdown } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import { formatLocalTime, getTimeZone, getZoneLabel } from '@/time/time-zones';
 import { useUnitFormat } from '@/units/useUnits';
@@ -48,7 +47,7 @@ function NextWake({
             {formatCountdown(wake, nowMs)}
           </BoardText>
           <BoardText size={26} color="labelSecondary" numberOfLines={2}>
-            {describeWake(wake, unitFormat)}
+            {compact([describeWake(wake, unitFormat), describeReadyTime(wake, nowMs, timeZone)]).join(' · ')}
           </BoardText>
         </View>
         <QualityRing quality={wake.quality} size={RING_SIZE * scale} />
@@ -60,12 +59,13 @@ function NextWake({
 /** When the next wake arrives. It counts down on the device between forecasts. */
 export function NextWakePanel({ spot }: { spot: Spot }): ReactElement {
   const { scale } = useBoardLayout();
-  const { nextWake, reason, dueWakes, nowMs } = useOutlook(spot);
-  const asOf = useQuery(getPredictionsQueryOptions(spot)).data?.asOf ?? null;
-  const staleNote = reason && describeStaleForecast(reason, asOf, nowMs);
+  const unitFormat = useUnitFormat();
+  const outlook = useOutlook(spot);
+  const { nextWake, reason, dueWakes, nowMs } = outlook;
+  const staleNote = describeStaleForecast(outlook);
   const timeZone = getTimeZone(spot);
-  const lastForecast = reason && describeLastForecast(dueWakes, nowMs, timeZone);
-  const isLive = !reason || reason === 'noShips' || reason === 'allFiltered';
+  const explanation = reason && explainNoWake(outlook, timeZone, unitFormat);
+  const hasStrip = !reason || (outlook.state === 'live' && reason !== 'outdated');
 
   return (
     <View testID="next-wake">
@@ -75,13 +75,13 @@ export function NextWakePanel({ spot }: { spot: Spot }): ReactElement {
       ) : (
         <BoardNotice message={reason === 'loading' ? null : NO_WAKE_HEADLINES[reason]} />
       )}
-      {lastForecast && (
+      {explanation && (
         <BoardText size={30} color="labelSecondary" numberOfLines={2}>
-          {lastForecast}
+          {explanation}
         </BoardText>
       )}
       {staleNote && <DataAgeNote message={staleNote} />}
-      {isLive && (
+      {hasStrip && (
         <View style={{ marginTop: 28 * scale }}>
           <WakeStrip
             predictions={dueWakes}

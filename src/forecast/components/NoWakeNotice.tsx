@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toApiError } from '@/api/api-error';
 import type { OutlookResult } from '@/forecast/hooks/usePredictions';
-import { NO_WAKE_HEADLINES, type NoWakeReason } from '@/forecast/outlook';
-import { describeLastForecast } from '@/forecast/wake-text';
+import type { NoWakeReason } from '@/forecast/outlook';
+import { describeStaleness, explainNoWake, NO_WAKE_HEADLINES } from '@/forecast/outlook-text';
 import { Button } from '@/ui/Button';
 import { RADII } from '@/ui/metrics';
 import { Skeleton } from '@/ui/Skeleton';
 import { MAX_FONT_SCALES, Text } from '@/ui/Text';
+import { useUnitFormat } from '@/units/useUnits';
+import { StalenessNote } from './StalenessNote';
 
 const SKELETON_RING_SIZE = 56;
 
@@ -20,14 +22,15 @@ interface NoWakeNoticeProps {
   maxFontScale?: number;
 }
 
-/** Takes the place of the next wake's time, and says why there is none. */
+/** Replaces the next wake's time, and says why there is none. */
 export function NoWakeNotice({
   outlook,
   timeZone,
   detail,
   maxFontScale = MAX_FONT_SCALES.body,
 }: NoWakeNoticeProps): ReactElement {
-  const { reason, dueWakes, nowMs, error, refetch } = outlook;
+  const units = useUnitFormat();
+  const { reason, error, refetch } = outlook;
   if (reason === 'loading') {
     return (
       <View accessible role="progressbar" aria-label={NO_WAKE_HEADLINES.loading} style={styles.skeleton}>
@@ -44,7 +47,7 @@ export function NoWakeNotice({
   }
 
   const lines = [
-    describeLastForecast(dueWakes, nowMs, timeZone),
+    explainNoWake(outlook, timeZone, units),
     reason === 'error' ? toApiError(error).message : detail,
   ];
   return (
@@ -57,6 +60,7 @@ export function NoWakeNotice({
           {line}
         </Text>
       ))}
+      <StalenessNote message={describeStaleness(outlook)} maxFontScale={maxFontScale} />
       {reason === 'error' && (
         <Button
           isCompact

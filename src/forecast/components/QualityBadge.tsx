@@ -5,6 +5,7 @@ import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { applyOpacity, useTheme } from '@/ui/theme';
 
+export const BADGE_SIZE = 44;
 /** The largest scale at which "10" fits the default badge. */
 const MAX_FONT_SCALE = 1.35;
 
@@ -14,7 +15,7 @@ interface QualityBadgeProps {
   isDimmed?: boolean;
 }
 
-export function QualityBadge({ quality, size = 44, isDimmed }: QualityBadgeProps): ReactElement {
+export function QualityBadge({ quality, size = BADGE_SIZE, isDimmed }: QualityBadgeProps): ReactElement {
   const theme = useTheme();
   const color = isDimmed ? 'labelSecondary' : getQualityLevel(quality).color;
   const backgroundColor = applyOpacity(theme[color], isDimmed ? 0.06 : 0.15);

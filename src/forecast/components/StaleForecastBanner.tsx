@@ -5,7 +5,7 @@ import { Banner } from '@/ui/Banner';
 import { preventLineBreaks } from '@/ui/line-breaks';
 
 interface StaleForecastBannerProps {
-  forecast: Forecast;
+  forecast: Pick<Forecast, 'state' | 'receivedTimeMs'>;
   timeZone: string;
   nowMs: number;
 }

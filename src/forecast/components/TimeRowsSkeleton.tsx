@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/ui/ListGroup';
 import { Skeleton } from '@/ui/Skeleton';
 
-/** Stands in for rows of two lines with a time on the right, such as arrivals or sailings. */
+/** The placeholder for rows of two lines with a time on the right, such as arrivals or sailings. */
 export function TimeRowsSkeleton({ label, rowCount }: { label: string; rowCount: number }): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={label}>

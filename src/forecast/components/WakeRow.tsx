@@ -1,75 +1,75 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
-import { FILTER_REASON_LABELS, formatCountdown, formatShipName, formatWakeSize } from '@/forecast/wake-text';
+import { getArrivalTimeMs, isRideable, type Prediction, type UnsizedShip } from '@/forecast/prediction';
+import { getWakeRowText } from '@/forecast/wake-row-text';
+import { formatShipName } from '@/forecast/wake-text';
 import { formatClockTime } from '@/time/time-zones';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
-import { QualityBadge } from './QualityBadge';
+import { WakeBadge } from './WakeBadge';
+
+const COURSE_ARROWS = ['↑', '↗\uFE0E', '→', '↘\uFE0E', '↓', '↙\uFE0E', '←', '↖\uFE0E'];
 
 interface WakeRowProps {
-  prediction: Prediction;
+  wake: Prediction | UnsizedShip;
   nowMs: number;
   timeZone: string;
-  /** Defaults to the ship's name. */
-  title?: string;
-  /** Defaults to the wake's height and period. */
-  subtitle?: string;
-  /** A third line, across the row. */
-  note?: string;
-  onPress?: () => void;
+  /** Makes the row about a spot: its name, the distance of the pass and a countdown replace the ship's details. */
+  spotName?: string;
+  accessibilityHint?: string;
+  onPress: () => void;
 }
 
 export function WakeRow({
-  prediction,
+  wake,
   nowMs,
   timeZone,
-  title,
-  subtitle,
-  note,
+  spotName,
+  accessibilityHint,
   onPress,
 }: WakeRowProps): ReactElement {
   const units = useUnitFormat();
   const isLargeText = useIsLargeText();
-  const { filterReason, quality, source } = prediction;
-  const color = filterReason ? 'labelSecondary' : 'label';
-  const notes = [
-    filterReason && FILTER_REASON_LABELS[filterReason],
-    source === 'schedule' && 'Scheduled',
-    note,
-  ].filter(Boolean);
-  const rowStyle = [styles.row, isLargeText && styles.stackedRow];
+  const { subtitle, timing, note, isRunning } = getWakeRowText(wake, nowMs, timeZone, units, spotName);
+  const color = isRideable(wake) ? 'label' : 'labelSecondary';
+  const arrow = COURSE_ARROWS[Math.round(wake.courseDeg / 45) % COURSE_ARROWS.length];
+  const hasArrow = !isRunning && !wake.isUnsafe && spotName === undefined;
+
   const titleText = (
-    <Text variant="row" color={color} numberOfLines={isLargeText ? undefined : 1} style={styles.leading}>
-      {title ?? formatShipName(prediction)}
+    <Text variant="row" color={color} numberOfLines={isLargeText ? undefined : 2} style={styles.leading}>
+      {spotName ?? formatShipName(wake)}
     </Text>
   );
   const timeText = (
     <Text variant="row" color={color} isTabular style={styles.trailing}>
-      {formatClockTime(getArrivalTimeMs(prediction), timeZone)}
+      {formatClockTime(getArrivalTimeMs(wake), timeZone)}
     </Text>
   );
   const subtitleText = (
-    <Text color="labelSecondary" style={styles.leading}>
-      {subtitle ?? formatWakeSize(prediction, units)}
+    <Text color={wake.isUnsafe ? 'danger' : 'labelSecondary'} style={styles.leading}>
+      {hasArrow ? `${arrow}\u00A0${subtitle}` : subtitle}
     </Text>
   );
-  const countdownText = (
-    <Text color="labelSecondary" style={styles.trailing}>
-      {formatCountdown(prediction, nowMs)}
+  const timingText = (
+    <Text color={isRunning && isRideable(wake) ? 'accent' : 'labelSecondary'} style={styles.trailing}>
+      {timing}
     </Text>
   );
-  const content = (
-    <>
-      <QualityBadge quality={quality} isDimmed={filterReason !== null} />
+  return (
+    <Touchable
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      style={[styles.row, isLargeText && styles.stackedRow]}
+    >
+      <WakeBadge wake={wake} />
       <View style={styles.lines}>
         {isLargeText ? (
           <>
             {titleText}
             {timeText}
-            {countdownText}
+            {timingText}
             {subtitleText}
           </>
         ) : (
@@ -80,34 +80,25 @@ export function WakeRow({
             </View>
             <View style={styles.line}>
               {subtitleText}
-              {countdownText}
+              {timingText}
             </View>
           </>
         )}
-        {notes.length > 0 && (
-          <Text variant="footnote" color="labelSecondary">
-            {notes.join(' · ')}
+        {note !== '' && (
+          <Text variant="footnote" weight="semibold" color="labelSecondary">
+            {note}
           </Text>
         )}
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={onPress} style={rowStyle}>
-      {content}
     </Touchable>
-  ) : (
-    <View accessible style={rowStyle}>
-      {content}
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   stackedRow: { alignItems: 'flex-start' },
   lines: { flex: 1 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
   leading: { flexShrink: 1 },
   trailing: { flexShrink: 0 },
 });

@@ -18,7 +18,7 @@ const LABEL_WIDTH = 44;
 const MAX_LABEL_FONT_SCALE = 1.3;
 /** An earlier hour label would touch "Now". */
 const FIRST_LABEL_LEAD_MS = 32 * MINUTE_MS;
-/** A later hour label would cross the right edge, so it is held back by up to this long. */
+/** A later hour label would cross the right edge, so it moves left by up to this long. */
 const LAST_LABEL_MARGIN_MS = 10 * MINUTE_MS;
 
 interface WakeStripProps {
@@ -79,21 +79,24 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
   return (
     <View accessible role="img" aria-label={describeWakeStrip(predictions, timeZone)}>
       <View style={{ height: MAX_BAR_HEIGHT * scale, marginRight: BAR_WIDTH * scale }}>
-        {layOutBars(predictions, nowMs).map(({ prediction: { id, quality, filterReason }, fraction }) => (
-          <View
-            key={id}
-            style={[
-              styles.bar,
-              filterReason && styles.filtered,
-              {
-                left: toPercentage(fraction),
-                width: BAR_WIDTH * scale,
-                height: getBarHeight(quality) * scale,
-                backgroundColor: theme[getQualityLevel(quality).color],
-              },
-            ]}
-          />
-        ))}
+        {layOutBars(predictions, nowMs).map(
+          ({ prediction: { id, quality, filterReason, isPossible }, fraction }) => (
+            <View
+              key={id}
+              style={[
+                styles.bar,
+                isPossible && styles.possible,
+                filterReason && styles.filtered,
+                {
+                  left: toPercentage(fraction),
+                  width: BAR_WIDTH * scale,
+                  height: getBarHeight(quality) * scale,
+                  backgroundColor: theme[getQualityLevel(quality).color],
+                },
+              ]}
+            />
+          ),
+        )}
       </View>
       <StripAxis nowMs={nowMs} timeZone={timeZone} scale={scale} />
     </View>
@@ -102,6 +105,7 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', bottom: 0, borderRadius: MAX_BAR_HEIGHT },
+  possible: { opacity: 0.6 },
   filtered: { opacity: 0.3 },
   axis: { borderTopWidth: 1, paddingTop: 4 },
   hour: { position: 'absolute', top: 4 },

@@ -5,9 +5,9 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestApi } from '@/api/client';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
+import { isRideable } from '@/forecast/prediction';
 import { formatCoordinate } from '@/geometry/coordinates';
 import type { DraftPin } from '@/new-spot/draft-pin';
-import { getTimeZone } from '@/time/time-zones';
 import { Banner } from '@/ui/Banner';
 import { CardColorContext } from '@/ui/Card';
 import { preventLineBreaks } from '@/ui/line-breaks';
@@ -37,7 +37,7 @@ export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: numbe
 
   const nearestName = surroundings?.place?.name;
   const isFarInland = surroundings?.isFarInland ?? false;
-  const wakeCount = outlook.nextWake ? outlook.dueWakes.length : 0;
+  const wakeCount = outlook.nextWake ? outlook.dueWakes.filter(isRideable).length : 0;
   const details = [pin.description ?? formatCoordinate(pin)];
   if (wakeCount > 0)
     details.push(`${preventLineBreaks(formatCount(wakeCount, 'wake'))} in the next\u00A03\u00A0h`);
@@ -76,7 +76,7 @@ export function PinPreview({ pin, maxHeight }: { pin: DraftPin; maxHeight: numbe
           {isFarInland ? (
             <Banner icon="warning" message="Move the pin to the water" />
           ) : (
-            <PreviewWakes outlook={outlook} timeZone={getTimeZone(pin)} />
+            <PreviewWakes outlook={outlook} pin={pin} />
           )}
         </CardColorContext>
       </ScrollView>

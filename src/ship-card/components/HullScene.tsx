@@ -3,21 +3,23 @@ import { memo, type ReactElement } from 'react';
 import { createShipModel, type ShipShape } from '@/ship-card/model/ship-model';
 import { createWaterMesh } from '@/ship-card/model/water-mesh';
 import { useTheme } from '@/ui/theme';
+import type { WakeModel } from '@/vessels/wake-shape';
 
-// Nothing is imported from `three` itself: the bundle would then hold it twice.
+// Nothing is imported from `three` itself: the bundle would then contain it twice.
 const DOUBLE_SIDE = 2;
 const CAMERA = { position: [0, 0.82, 2.2], fov: 14, near: 0.1, far: 10 } as const;
 /** The widest ship, in lengths, that fits at full size. Height follows beam, so a stubbier one is drawn smaller. */
 const MAX_BEAM_RATIO = 0.19;
 
 interface ShipProps extends ShipShape {
-  hasWake: boolean;
+  /** Null for a ship with no wake. */
+  wakeModel: WakeModel | null;
 }
 
-const Ship = memo(function Ship({ hasWake, ...shape }: ShipProps): ReactElement {
+const Ship = memo(function Ship({ wakeModel, ...shape }: ShipProps): ReactElement {
   const theme = useTheme();
   const { lengthM, beamM, surfaces, blocks } = createShipModel(shape);
-  const water = createWaterMesh(beamM / lengthM, hasWake);
+  const water = createWaterMesh(beamM / lengthM, wakeModel);
   return (
     <group scale={Math.min(1, (MAX_BEAM_RATIO * lengthM) / beamM) ** 0.7}>
       <group scale={1 / lengthM}>

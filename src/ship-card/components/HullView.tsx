@@ -6,6 +6,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { useWakeModel } from '@/vessels/hooks/useWakeModel';
 import { hasWake, type Vessel } from '@/vessels/vessel';
 
 const HullScene = lazy(() => import('./HullScene'));
@@ -23,6 +24,7 @@ const TURN_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The ship in 3D on the water, turned by dragging. */
 export function HullView({ vessel }: { vessel: Vessel }): ReactElement {
   const theme = useTheme();
+  const wakeModel = useWakeModel();
   const [yawRad, setYawRad] = useState(INITIAL_YAW_RAD);
   const turnShip = (angleRad: number): void => setYawRad((currentRad) => currentRad + angleRad);
   const drag = Gesture.Pan()
@@ -68,7 +70,7 @@ export function HullView({ vessel }: { vessel: Vessel }): ReactElement {
                 type={vessel.type}
                 lengthM={vessel.lengthM}
                 beamM={vessel.beamM}
-                hasWake={hasWake(vessel)}
+                wakeModel={hasWake(vessel) ? wakeModel : null}
                 yawRad={yawRad}
               />
               {hint && (

@@ -1,17 +1,17 @@
+import { maxBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { StalenessNote } from '@/forecast/components/StalenessNote';
 import { TimeRowsSkeleton } from '@/forecast/components/TimeRowsSkeleton';
 import { WakeRow } from '@/forecast/components/WakeRow';
+import { describeForecastAge } from '@/forecast/outlook-text';
 import { useShipArrivals } from '@/ship-card/hooks/useShipArrivals';
-import { useSpots } from '@/spots/hooks/useSpots';
 import { getTimeZone } from '@/time/time-zones';
-import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { preventLineBreaks } from '@/ui/line-breaks';
 import { ListGroup } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
-import { useUnitFormat } from '@/units/useUnits';
+import type { Vessel } from '@/vessels/vessel';
 
 const EMPTY_MESSAGES = {
   noSpots: 'Save a spot to see when this ship’s wake gets there.',
@@ -20,23 +20,24 @@ const EMPTY_MESSAGES = {
 };
 
 interface ShipArrivalListProps {
-  mmsi: number;
+  vessel: Vessel;
   onSpotPress: (spotId: string) => void;
   onFindSpotPress: () => void;
 }
 
-export function ShipArrivalList({ mmsi, onSpotPress, onFindSpotPress }: ShipArrivalListProps): ReactElement {
-  const spots = useSpots();
-  const nowMs = useNow(COUNTDOWN_INTERVAL_MS);
-  const { formatHeight, formatDistance } = useUnitFormat();
-  const { state, arrivals } = useShipArrivals(mmsi, spots, nowMs);
+export function ShipArrivalList({
+  vessel,
+  onSpotPress,
+  onFindSpotPress,
+}: ShipArrivalListProps): ReactElement {
+  const { state, arrivals } = useShipArrivals(vessel);
 
   if (arrivals.length === 0) {
     if (state === 'loading') return <TimeRowsSkeleton label="Loading arrival times" rowCount={1} />;
     return (
       <Card>
-        <Text color="labelSecondary">{EMPTY_MESSAGES[spots.length === 0 ? 'noSpots' : state]}</Text>
-        {spots.length === 0 && (
+        <Text color="labelSecondary">{EMPTY_MESSAGES[state]}</Text>
+        {state === 'noSpots' && (
           <Button
             isCompact
             icon="search"
@@ -49,20 +50,23 @@ export function ShipArrivalList({ mmsi, onSpotPress, onFindSpotPress }: ShipArri
     );
   }
 
+  const oldest = maxBy(arrivals, ({ outlook }) => outlook.staleAgeMs ?? -1);
   return (
-    <ListGroup>
-      {arrivals.map(({ spot, prediction }) => (
-        <WakeRow
-          key={`${spot.id}/${prediction.id}`}
-          prediction={prediction}
-          nowMs={nowMs}
-          timeZone={getTimeZone(spot)}
-          title={spot.name}
-          subtitle={`${formatHeight(prediction.heightM).text} · ${preventLineBreaks(`${formatDistance(prediction.distanceM).text} off`)}`}
-          onPress={() => onSpotPress(spot.id)}
-        />
-      ))}
-    </ListGroup>
+    <>
+      <StalenessNote message={oldest ? describeForecastAge(oldest.outlook) : null} />
+      <ListGroup>
+        {arrivals.map(({ spot, outlook, wake }) => (
+          <WakeRow
+            key={`${spot.id}/${wake.id}`}
+            wake={wake}
+            nowMs={outlook.nowMs}
+            timeZone={getTimeZone(spot)}
+            spotName={spot.name}
+            onPress={() => onSpotPress(spot.id)}
+          />
+        ))}
+      </ListGroup>
+    </>
   );
 }
 

@@ -12,6 +12,7 @@ import { HullView } from './HullView';
 import { ShipArrivalList } from './ShipArrivalList';
 import { ShipStats } from './ShipStats';
 import { ShipStatusLine } from './ShipStatusLine';
+import { ShipVoyage } from './ShipVoyage';
 
 /** Leaves the ship visible on the chart above the card. */
 const BACKDROP_OPACITY = 0.1;
@@ -46,11 +47,12 @@ export function ShipCard({ vessel, isGrayed, onClose }: ShipCardProps): ReactEle
       <ShipStats vessel={vessel} />
       <RiddenBy mmsi={vessel.mmsi} />
       <ShipArrivalList
-        mmsi={vessel.mmsi}
+        vessel={vessel}
         onSpotPress={(spotId) => openScreen(`/spots/${spotId}`)}
         onFindSpotPress={() => openScreen('/new-spot')}
       />
       {vessel.type === 'ferry' && <FerrySailings mmsi={vessel.mmsi} />}
+      <ShipVoyage mmsi={vessel.mmsi} />
       <MuteShipButton mmsi={vessel.mmsi} name={vessel.name} />
     </Sheet>
   );

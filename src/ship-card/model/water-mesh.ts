@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import type { Point } from '@/services/map';
-import { createWakeShape, type Segment } from '@/vessels/wake-shape';
+import { createWakeShape, type Segment, type WakeModel } from '@/vessels/wake-shape';
 
 const CREST_COUNT = 16;
 const ARM_PIECE_COUNT = 12;
@@ -48,8 +48,8 @@ function createStrip({ from, to }: Segment, width: number): Point[] {
   return [fromLeft, toLeft, toRight, fromLeft, toRight, fromRight];
 }
 
-function createWakeVertices(beamRatio: number): WaterVertex[] {
-  const { portTip, starboardTip, crests } = createWakeShape(WAKE_LENGTH, CREST_COUNT);
+function createWakeVertices(beamRatio: number, wakeModel: WakeModel): WaterVertex[] {
+  const { portTip, starboardTip, crests } = createWakeShape(wakeModel, WAKE_LENGTH, CREST_COUNT);
   const arms = [portTip, starboardTip].map((to) => ({ from: { x: 0, y: 0 }, to }));
   const washStreaks = WASH_STREAK_OFFSETS.map((offset) => ({
     from: { x: offset * beamRatio, y: 0.9 },
@@ -75,9 +75,12 @@ function createRippleVertices(): WaterVertex[] {
   });
 }
 
-/** Builds the ripples and the wake around a ship one unit long whose beam is `beamRatio`. */
-export function createWaterMesh(beamRatio: number, hasWake: boolean): WaterMesh {
-  const vertices = [...createRippleVertices(), ...(hasWake ? createWakeVertices(beamRatio) : [])];
+/** Builds the ripples and the wake around a ship one unit long whose beam is `beamRatio`. A null `wakeModel` gives no wake. */
+export function createWaterMesh(beamRatio: number, wakeModel: WakeModel | null): WaterMesh {
+  const vertices = [
+    ...createRippleVertices(),
+    ...(wakeModel ? createWakeVertices(beamRatio, wakeModel) : []),
+  ];
   return {
     vertices: new Float32Array(vertices.flatMap(({ x, y }) => [WAKE_APEX_X - y, 0, x])),
     colors: new Float32Array(vertices.flatMap(({ opacity }) => [1, 1, 1, opacity])),

@@ -1,65 +1,60 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ArrivalTime } from '@/forecast/components/ArrivalTime';
+import { NextWakeDetails } from '@/forecast/components/NextWakeDetails';
 import { NoWakeNotice } from '@/forecast/components/NoWakeNotice';
 import { QualityRing } from '@/forecast/components/QualityRing';
 import { WakeStrip } from '@/forecast/components/WakeStrip';
 import type { OutlookResult } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs } from '@/forecast/prediction';
-import { formatArrivalWindow, formatCountdown } from '@/forecast/wake-text';
-import { formatClockTime } from '@/time/time-zones';
+import { formatCountdown } from '@/forecast/wake-text';
+import type { Spot } from '@/spots/spot';
+import { getTimeZone } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
+import { SpotMap } from './SpotMap';
 
-export function NextWakeCard({
-  outlook,
-  timeZone,
-}: {
-  outlook: OutlookResult;
-  timeZone: string;
-}): ReactElement {
+const RING_SIZE = 56;
+
+export function NextWakeCard({ spot, outlook }: { spot: Spot; outlook: OutlookResult }): ReactElement {
+  const timeZone = getTimeZone(spot);
   const caption = (
     <Text variant="caption" color="labelSecondary">
       Next wake
     </Text>
   );
-  if (!outlook.nextWake) {
-    return (
-      <Card>
-        {caption}
-        <NoWakeNotice outlook={outlook} timeZone={timeZone} />
-      </Card>
-    );
-  }
-
-  const { nextWake, dueWakes, nowMs, isUpdating } = outlook;
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
-        <View accessible style={styles.text}>
-          {caption}
-          <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
-            {formatClockTime(getArrivalTimeMs(nextWake), timeZone)}
-          </Text>
-          <View style={styles.countdown}>
-            <Text variant="row" weight="bold" color="accent">
-              {formatCountdown(nextWake, nowMs)}
-            </Text>
-            <Text variant="row" weight="regular" color="labelSecondary">
-              {isUpdating ? 'Updating…' : formatArrivalWindow(nextWake, timeZone)}
-            </Text>
+      <SpotMap spot={spot} wake={outlook.nextWake} />
+      {outlook.nextWake ? (
+        <View style={styles.content}>
+          <View style={styles.summary}>
+            <View accessible style={styles.time}>
+              {caption}
+              <ArrivalTime
+                timeMs={getArrivalTimeMs(outlook.nextWake)}
+                timeZone={timeZone}
+                countdown={formatCountdown(outlook.nextWake, outlook.nowMs)}
+              />
+            </View>
+            <QualityRing quality={outlook.nextWake.quality} size={RING_SIZE} />
           </View>
+          <NextWakeDetails outlook={outlook} timeZone={timeZone} />
+          <WakeStrip predictions={outlook.dueWakes} nowMs={outlook.nowMs} timeZone={timeZone} />
         </View>
-        <QualityRing quality={nextWake.quality} size={80} />
-      </View>
-      <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
+      ) : (
+        <View style={styles.content}>
+          {caption}
+          <NoWakeNotice outlook={outlook} timeZone={timeZone} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingBottom: 12 },
+  card: { padding: 0 },
+  content: { paddingHorizontal: 16, paddingVertical: 12 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  text: { flex: 1 },
-  time: { fontSize: 38, lineHeight: 48 },
-  countdown: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  time: { flex: 1 },
 });

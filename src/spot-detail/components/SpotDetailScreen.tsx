@@ -5,6 +5,7 @@ import { describeFilters } from '@/alerts/alert-text';
 import { useAlertStatus } from '@/alerts/hooks/useAlertStatus';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
+import { showSpotOnChart } from '@/spot-detail/show-on-chart';
 import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
 import { deleteSpotWithUndo } from '@/spots/delete-with-undo';
@@ -42,12 +43,6 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
   const isLargeText = useIsLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
   const openAlerts = (): void => router.push(`/alerts/${spot.id}`);
-
-  function showOnChart(): void {
-    selectSpot(spot.id);
-    router.dismissAll();
-    router.navigate('/');
-  }
 
   function openConditions(): void {
     selectSpot(spot.id);
@@ -93,7 +88,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
                   value={describeFilters(filters, units)}
                   onPress={() => router.push(`/filters/${spot.id}`)}
                 />
-                <ListRow icon="chart" title="Show on the chart" onPress={showOnChart} />
+                <ListRow icon="chart" title="Show on the chart" onPress={() => showSpotOnChart(spot.id)} />
                 <ListRow icon="edit" title="Rename" trailing={null} onPress={() => setIsRenaming(true)} />
                 <ListRow isDestructive icon="delete" title="Delete spot" onPress={deleteSpot} />
               </ListGroup>

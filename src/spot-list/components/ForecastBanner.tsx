@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StaleForecastBanner } from '@/forecast/components/StaleForecastBanner';
-import { toPredictionsQuery, usePredictionsOfTargets } from '@/forecast/hooks/usePredictions';
+import { usePredictionsOfTargets } from '@/forecast/hooks/usePredictions';
 import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
 import { getTimeZone } from '@/time/time-zones';
@@ -14,11 +13,10 @@ import { Banner } from '@/ui/Banner';
 /** Says why the first spot without a current forecast has none. */
 export function ForecastBanner({ spots }: { spots: readonly Spot[] }): ReactElement | null {
   const queryClient = useQueryClient();
-  const distinctSpots = uniqBy(spots, (spot) => JSON.stringify(toPredictionsQuery(spot)));
-  const forecasts = usePredictionsOfTargets(distinctSpots, { isPolling: useIsFocused() });
+  const forecasts = usePredictionsOfTargets(spots, { isPolling: useIsFocused() });
   const nowMs = useNow(MINUTE_MS);
   const staleIndex = forecasts.findIndex(({ state }) => ['offline', 'delayed', 'error'].includes(state));
-  const [spot, forecast] = [distinctSpots[staleIndex], forecasts[staleIndex]];
+  const [spot, forecast] = [spots[staleIndex], forecasts[staleIndex]];
   if (!spot || !forecast) return null;
 
   const retryAction = { label: 'Retry', onPress: () => void queryClient.refetchQueries({ type: 'active' }) };

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useAlertStatus } from '@/alerts/hooks/useAlertStatus';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
+import { StalenessNote } from '@/forecast/components/StalenessNote';
 import { type OutlookResult, useOutlook } from '@/forecast/hooks/usePredictions';
-import { NO_WAKE_HEADLINES } from '@/forecast/outlook';
+import { describeStaleness, NO_WAKE_HEADLINES } from '@/forecast/outlook-text';
 import { findNextWake, getArrivalTimeMs } from '@/forecast/prediction';
 import { formatCountdown } from '@/forecast/wake-text';
 import { SpotThumbnail } from '@/map/components/SpotThumbnail';
@@ -62,6 +63,7 @@ export function SpotCard({ spot, onOpenMenu }: { spot: Spot; onOpenMenu: () => v
           </View>
           {outlook.nextWake && <QualityBadge quality={outlook.nextWake.quality} size={48} />}
         </View>
+        <StalenessNote message={describeStaleness(outlook)} />
         <View style={styles.conditions}>
           <TideSummary spot={spot} />
           <WindSummary spot={spot} />
@@ -88,7 +90,10 @@ function NextWakeLines({ outlook, timeZone }: { outlook: OutlookResult; timeZone
       </View>
     );
   }
-  const lastKnownWake = outlook.nextWake ? undefined : findNextWake(outlook.dueWakes, outlook.nowMs);
+  const lastKnownWake =
+    outlook.nextWake || outlook.reason === 'unheard'
+      ? undefined
+      : findNextWake(outlook.dueWakes, outlook.nowMs);
   if (lastKnownWake) {
     return (
       <Text color="labelSecondary">
@@ -100,7 +105,10 @@ function NextWakeLines({ outlook, timeZone }: { outlook: OutlookResult; timeZone
   return (
     <>
       <Text variant="heading">{formatClockTime(getArrivalTimeMs(outlook.nextWake), timeZone)}</Text>
-      <Text color="accent">{formatCountdown(outlook.nextWake, outlook.nowMs)}</Text>
+      <Text color="accent">
+        {formatCountdown(outlook.nextWake, outlook.nowMs)}
+        {outlook.nextWake.isPossible && <Text color="labelSecondary"> · Possible</Text>}
+      </Text>
     </>
   );
 }

@@ -16,7 +16,7 @@ interface HullSymbolProps {
 }
 
 /** Returns a hull around the origin, with its bow toward negative y. */
-function createHullPath({ width, height }: Size): string {
+export function createHullPath({ width, height }: Size): string {
   const side = width / 2;
   const end = height / 2;
   const bowLength = Math.min(height * 0.55, width * 1.35);

@@ -12,6 +12,7 @@ import { useUnitFormat } from '@/units/useUnits';
 import { getHeadingDeg, isUnderWay, VESSEL_COLORS } from '@/vessels/vessel';
 import { describeVessel, formatVesselName } from '@/vessels/vessel-labels';
 import { getHullFrame, getHullSize, getWakeLengthPt } from '@/vessels/vessel-symbol';
+import type { WakeModel } from '@/vessels/wake-shape';
 import { GlidingMarker, type VesselMotion } from './GlidingMarker';
 import { HullSymbol } from './HullSymbol';
 import { WakeMarker } from './WakeMarker';
@@ -23,6 +24,7 @@ interface VesselMarkerProps {
   motion: VesselMotion;
   /** The land that the wake ends at. */
   shoreline: ShorelinePath | null;
+  wakeModel: WakeModel | null;
   zoom: number;
   isGrayed: boolean;
   /** Null for every ship but the one whose wake is the headline. */
@@ -35,6 +37,7 @@ interface VesselMarkerProps {
 function VesselMarkerContent({
   motion,
   shoreline,
+  wakeModel,
   zoom,
   isGrayed,
   headlinePassDistanceM,
@@ -51,15 +54,19 @@ function VesselMarkerContent({
   const hullSize = getHullSize(vessel, metersPerPoint);
   const touchSize = Math.max(MIN_TOUCH_SIZE, Math.ceil(hullSize.height) + HULL_MARGIN_PT);
   const touchFrame = createCenteredRect(touchSize, touchSize);
-  const wakeLengthPt = isGrayed ? 0 : getWakeLengthPt(vessel, metersPerPoint, headlinePassDistanceM ?? 0);
+  const wakeLengthPt =
+    isGrayed || !wakeModel
+      ? 0
+      : getWakeLengthPt(wakeModel, vessel, metersPerPoint, headlinePassDistanceM ?? 0);
   const description = `${formatVesselName(vessel.name, vessel.type)}. ${describeVessel(vessel, unitFormat)}`;
   const handlePress = onPress && (() => onPress(vessel.mmsi));
 
   return (
     <>
-      {wakeLengthPt > 0 && (
+      {wakeModel && wakeLengthPt > 0 && (
         <WakeMarker
           motion={motion}
+          model={wakeModel}
           lengthPt={wakeLengthPt}
           shoreline={shoreline}
           zoom={zoom}

@@ -5,7 +5,7 @@ import { MARKER_Z_INDEXES } from '@/map/marker-layers';
 import { getEnclosingRect, padRect, rotatePoint, toViewBox } from '@/map/rects';
 import { createWaterPath, type ShorelinePath } from '@/map/shoreline-path';
 import { getVesselCoordinate } from '@/vessels/vessel';
-import { createWakeShape } from '@/vessels/wake-shape';
+import { createWakeShape, type WakeModel } from '@/vessels/wake-shape';
 import { GlidingMarker, type VesselMotion } from './GlidingMarker';
 
 const CREST_SPACING_PT = 9;
@@ -14,6 +14,7 @@ const ARM_WIDTH_PT = 1.6;
 
 interface WakeMarkerProps {
   motion: VesselMotion;
+  model: WakeModel;
   lengthPt: number;
   color: string;
   shoreline: ShorelinePath | null;
@@ -21,13 +22,20 @@ interface WakeMarkerProps {
 }
 
 /** The V that a ship trails, from its position and along its course. It is clipped to the water. */
-export function WakeMarker({ motion, lengthPt, color, shoreline, zoom }: WakeMarkerProps): ReactElement {
+export function WakeMarker({
+  motion,
+  model,
+  lengthPt,
+  color,
+  shoreline,
+  zoom,
+}: WakeMarkerProps): ReactElement {
   const gradientId = useId();
   const clipId = useId();
   const paint = `url(#${gradientId})`;
   const courseDeg = motion.vessel.cog ?? 0;
   const crestCount = clamp(Math.round(lengthPt / CREST_SPACING_PT), 1, MAX_CREST_COUNT);
-  const { portTip, starboardTip, crests } = createWakeShape(lengthPt, crestCount);
+  const { portTip, starboardTip, crests } = createWakeShape(model, lengthPt, crestCount);
   const corners = [{ x: 0, y: 0 }, portTip, starboardTip].map((corner) => rotatePoint(corner, courseDeg));
   const frame = padRect(getEnclosingRect(corners), 2);
   // The clip glides with the ship, so it is off by at most the distance of one poll interval.

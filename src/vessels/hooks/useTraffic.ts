@@ -5,10 +5,12 @@ import { queryClient } from '@/api/query-client';
 import { readMapCache, writeMapCache } from '@/map/map-cache';
 import type { BoundingBox } from '@/services/map';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
+import { COUNTDOWN_INTERVAL_MS, useClockValue } from '@/time/useNow';
+import { type FeedState, getFeedState } from '@/vessels/feed-state';
 import type { Vessel } from '@/vessels/vessel';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
-/** An answer older than this, as after time in the background, is drawn grayed until the next one. */
+/** A response older than this, as after time in the background, is drawn grayed until the next one. */
 const CURRENT_AGE_MS = 90 * SECOND_MS;
 const SNAPSHOT_CACHE_KEY = 'vessels';
 const SNAPSHOT_QUERY_KEY = ['last-vessels'];
@@ -22,9 +24,10 @@ interface Snapshot extends Readonly<Schemas['VesselList']> {
 type PollResult = { snapshot: Snapshot; failure: null } | { snapshot: null; failure: 'offline' | 'failed' };
 
 export interface Traffic {
-  status: Snapshot['feedStatus'] | 'loading' | 'offline' | 'failed';
+  /** `outdated` is an old response while the next request is pending. */
+  status: FeedState | 'loading' | 'outdated' | 'offline' | 'failed';
   vessels: readonly Vessel[];
-  /** False when `vessels` are the last ones seen, which the chart grays and holds still. */
+  /** False when `vessels` are the last ones seen, which the chart grays and does not move. */
   isCurrent: boolean;
   receivedAtMs: number;
   /** Time of the newest fix. */
@@ -52,14 +55,14 @@ async function pollVessels(bbox: string): Promise<PollResult> {
       bbox,
       receivedAtMs: Date.now(),
     };
-    if (snapshot.feedStatus !== 'uncovered') saveSnapshot(snapshot);
+    if (getFeedState(snapshot) !== 'uncovered') saveSnapshot(snapshot);
     return { snapshot, failure: null };
   } catch (error) {
     return { snapshot: null, failure: isOfflineError(error) ? 'offline' : 'failed' };
   }
 }
 
-/** Polls the ships in `bounds` while `isActive` and the app is in the foreground. Without an answer it gives the last ships seen. */
+/** Polls the ships in `bounds` while `isActive` and the app is in the foreground. Without a response it gives the last ships seen. */
 export function useTraffic(bounds: BoundingBox | null, isActive: boolean): Traffic {
   const bbox = bounds?.join(',') ?? '';
   const poll = useQuery({
@@ -81,10 +84,15 @@ export function useTraffic(bounds: BoundingBox | null, isActive: boolean): Traff
     staleTime: Infinity,
   });
 
-  const current = poll.isStale && !poll.isPlaceholderData ? null : poll.data?.snapshot;
+  const latest = poll.data?.snapshot ?? lastSeen.data;
+  const isOutdated = useClockValue(
+    COUNTDOWN_INTERVAL_MS,
+    (nowMs) => nowMs - (latest?.receivedAtMs ?? nowMs) > CURRENT_AGE_MS,
+  );
+  const current = isOutdated ? null : poll.data?.snapshot;
   const snapshot = current ?? lastSeen.data;
   return {
-    status: current?.feedStatus ?? poll.data?.failure ?? 'loading',
+    status: current ? getFeedState(current) : (poll.data?.failure ?? (isOutdated ? 'outdated' : 'loading')),
     vessels: snapshot?.vessels ?? NO_VESSELS,
     isCurrent: Boolean(current),
     receivedAtMs: snapshot?.receivedAtMs ?? 0,
