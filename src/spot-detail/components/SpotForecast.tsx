@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAccuracyNote } from '@/accuracy/useAccuracyNote';
 import { CoverageBanner } from '@/chart/components/CoverageBanner';
 import { PinHazardBanner } from '@/forecast/components/PinHazardBanner';
 import { StaleForecastBanner } from '@/forecast/components/StaleForecastBanner';
@@ -15,6 +16,7 @@ const COLLAPSED_WAKE_COUNT = 4;
 
 export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
   const forecast = usePredictions(spot);
+  const accuracyNote = useAccuracyNote(spot);
   const outlook = useOutlook(spot);
   const getTideHeightM = useTideHeightAt(spot);
   const timeZone = getTimeZone(spot);
@@ -27,7 +29,10 @@ export function SpotForecast({ spot }: { spot: Spot }): ReactElement {
       <PinHazardBanner outlook={outlook} />
       <NextWakeCard spot={spot} outlook={outlook} />
       {listedWakes.length + unsizedShips.length > 0 && (
-        <Section title={isCurrent || state === 'unheard' ? 'Coming up' : 'Last forecast'}>
+        <Section
+          title={isCurrent || state === 'unheard' ? 'Coming up' : 'Last forecast'}
+          footer={accuracyNote}
+        >
           <WakeList
             outlook={outlook}
             timeZone={timeZone}
