@@ -81,7 +81,10 @@ test('the user chooses when the merged spots exceed twelve', async ({ app, page 
 test.describe('a revoked session', () => {
   test.beforeEach(async ({ app, page }) => {
     await createSignedInAccount(page);
-    await page.request.delete(`${API_URL}/account`, { headers: await signInOtherDevice(page) });
+    await page.request.put(`${API_URL}/account/password`, {
+      headers: await signInOtherDevice(page),
+      data: { currentPassword: PASSWORD, newPassword: 'another password' },
+    });
     await app.open('/spots', { spots: [WEST_POINT] });
   });
 
@@ -94,6 +97,42 @@ test.describe('a revoked session', () => {
 
     await expect(page.getByText('West Point')).toBeVisible();
   });
+});
+
+test('a deletion whose response is lost is reported as done', async ({ app, page }) => {
+  const { headers } = await createSignedInAccount(page);
+  await app.open('/settings/account', { spots: [WEST_POINT] });
+  await expect.poll(() => getAccountSpotNames(page, headers)).toEqual(['West Point']);
+  await page.request.delete(`${API_URL}/account`, { headers });
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+
+  await expect(page.getByText('Account deleted')).toBeVisible();
+});
+
+test('two accounts on one device each keep their own spots', async ({ app, page }) => {
+  const kai = await createSignedInAccount(page);
+  const noa = await page.request.post(`${API_URL}/auth/signup`, { data: { handle: 'noa', password: PASSWORD } });
+  const noaHeaders = { authorization: `Bearer ${(await noa.json()).token}` };
+  await page.request.put(`${API_URL}/spots`, { headers: noaHeaders, data: { spots: [ALKI_BEACH] } });
+  await app.open('/settings', { spots: [WEST_POINT] });
+  await expect.poll(() => getAccountSpotNames(page, kai.headers)).toEqual(['West Point']);
+
+  for (const [handle, spotName, hiddenName] of [
+    ['noa', 'Alki Beach', 'West Point'],
+    ['kai', 'West Point', 'Alki Beach'],
+  ] as const) {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: /^Account / }).click();
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await submitSignIn(page, handle);
+    await page.getByRole('tab', { name: 'Spots' }).click();
+    await expect(page.getByText(spotName)).toBeVisible();
+    await expect(page.getByText(hiddenName)).toBeHidden();
+  }
+
+  expect(await getAccountSpotNames(page, noaHeaders)).toEqual(['Alki Beach']);
 });
 
 test('feedback written offline is sent after a restart', async ({ app, page }) => {

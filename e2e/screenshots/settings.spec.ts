@@ -8,7 +8,7 @@ test('settings, signed out', async ({ app, page }) => {
   await expect(page.getByText('Up to date')).toBeVisible();
   await app.saveScreenshot('settings-signed-out', ['small', 'tablet', 'tall-large-text', 'small-large-text']);
 
-  for (const name of ['Uploads', 'Units', 'Safety', 'Privacy', 'Data credits']) {
+  for (const name of ['Uploads', 'Units', 'Safety', 'Privacy', 'Data credits', 'Problem log']) {
     await page.getByRole('button', { name }).click();
     await app.saveScreenshot(`settings-${name.toLowerCase().replace(' ', '-')}`, ['large-text']);
     await page.goBack();
@@ -39,14 +39,21 @@ test('settings, signed in', async ({ app, page }) => {
   await page.goBack();
   await page.getByRole('button', { name: 'Account kai' }).click();
   await app.saveScreenshot('account', ['small', 'large-text']);
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await page.getByLabel('Current password', { exact: true }).fill('not my password');
+  await page.getByLabel('New password', { exact: true }).fill('a new password');
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await expect(page.getByText('Wrong password')).toBeVisible();
+  await app.saveScreenshot('change-password', ['small', 'large-text']);
+  await page.goBack();
 
   await app.setOffline(true);
   page.once('dialog', (dialog) => dialog.accept());
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await expect(page.getByText(/^Not deleted/)).toBeVisible();
+  await expect(page.getByText(/^Deletion not confirmed/)).toBeVisible();
   await app.saveScreenshot('account-offline');
 
-  await page.request.delete(`${API_URL}/account`, { headers });
+  await page.request.post(`${API_URL}/auth/signout`, { headers });
   await app.setOffline(false);
   await page.goto('/settings');
   await expect(page.getByText('You were signed out')).toBeVisible();
@@ -55,8 +62,8 @@ test('settings, signed in', async ({ app, page }) => {
 
 test('feedback and uploads', async ({ app, page }) => {
   await app.setOffline(true);
-  const refusedUpload = {
-    id: 'rejected',
+  const rejectedUpload = {
+    id: 'rating',
     kind: 'rating',
     ownerId: null,
     key: null,
@@ -67,7 +74,7 @@ test('feedback and uploads', async ({ app, page }) => {
   };
   await app.open('/feedback?lat=21.274&lon=-157.828', {
     spots: [WEST_POINT],
-    stores: { uploads: { uploads: [refusedUpload] } },
+    stores: { uploads: { uploads: [rejectedUpload] } },
   });
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
   await app.saveScreenshot('feedback-coverage', ['large-text']);
@@ -84,6 +91,32 @@ test('feedback and uploads', async ({ app, page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Uploads' }).click();
   await app.saveScreenshot('uploads-waiting-and-refused', ['large-text']);
+});
+
+test('storage that cannot be read at start', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === 'store/units' && !getItem.call(this, 'is-repaired')) throw new Error('disk I/O error');
+      return getItem.call(this, key);
+    };
+    localStorage.setItem('store/units', '');
+  });
+  await app.seedStores([WEST_POINT]);
+  await page.goto('/settings/problem-log');
+  await expect(page.getByText('Can’t open your saved data')).toBeVisible();
+  await app.saveScreenshot('storage-unreadable', ['small-large-text']);
+
+  await page.evaluate(() => localStorage.setItem('is-repaired', 'true'));
+  await expect(page.getByText('Read stored data')).toBeVisible();
+  await app.saveScreenshot('problem-log', ['large-text']);
+});
+
+test('saving a spot twice', async ({ app, page }) => {
+  const spot = { ...WEST_POINT, name: 'West Point, by the lighthouse at low tide'.slice(0, 40) };
+  await app.open(`/new-spot?lat=${spot.lat}&lon=${spot.lon}`, { spots: [spot] });
+  await expect(page.getByText(/^Already saved as/)).toBeVisible();
+  await app.saveScreenshot('new-spot-already-saved', ['small', 'large-text']);
 });
 
 test('feedback without the location permission', async ({ app, page, context }) => {

@@ -14,7 +14,7 @@ describe('sign-up', () => {
     await server.http.get('/account').set(headers).expect(200, { id: userId, handle: 'Kai' });
   });
 
-  it('refuses a handle that differs only in case', async () => {
+  it('rejects a handle that differs only in case', async () => {
     const server = await startTestServer();
     await signUp(server, { handle: 'Kai' });
 
@@ -40,6 +40,35 @@ describe('sign-up', () => {
       .send({ handle: 'kai', password: PASSWORD, ...overrides });
 
     expect(Object.keys(body.fieldErrors)).toEqual([field]);
+  });
+
+  describe('repeated after a lost response', () => {
+    async function repeatSignUp(password: string, isSignedOut = false) {
+      const server = await startTestServer();
+      const installation = await createInstallation(server);
+      const { handle, userId } = await signUp(server, { installation });
+      if (isSignedOut) await server.http.post('/auth/signout').set(installation.headers);
+      const { body } = await server.http.post('/auth/signup').set(installation.headers).send({ handle, password });
+      return { userId, body };
+    }
+
+    it('signs in to the account that it created', async () => {
+      const { userId, body } = await repeatSignUp(PASSWORD);
+
+      expect(body.user.id).toBe(userId);
+    });
+
+    it('says that the account exists when the password differs', async () => {
+      const { body } = await repeatSignUp('another password');
+
+      expect(body.fieldErrors.password).toMatch('You already created this account');
+    });
+
+    it('tests no password once the installation has signed out', async () => {
+      const { body } = await repeatSignUp(PASSWORD, true);
+
+      expect(body.fieldErrors).toEqual({ handle: 'That handle is taken' });
+    });
   });
 
   it('stores the password as an Argon2id hash', async () => {
@@ -70,7 +99,7 @@ describe('sign-in', () => {
     expect((await signIn(server, { handle: ' KAI ' })).userId).toBe(userId);
   });
 
-  it('answers an unknown handle and a wrong password identically', async () => {
+  it('responds to an unknown handle and a wrong password identically', async () => {
     const server = await startTestServer();
     await signUp(server, { handle: 'kai' });
 
@@ -130,6 +159,64 @@ describe('sign-out', () => {
   });
 });
 
+describe('changing the password', () => {
+  const NEW_PASSWORD = 'a new password';
+
+  async function changePassword(overrides = {}) {
+    const server = await startTestServer();
+    const phone = await signUp(server);
+    const tablet = await signIn(server, { handle: phone.handle });
+    const sendChange = () =>
+      server.http
+        .put('/account/password')
+        .set(phone.headers)
+        .send({ currentPassword: PASSWORD, newPassword: NEW_PASSWORD, ...overrides });
+    return { server, phone, tablet, sendChange, response: await sendChange() };
+  }
+
+  it.each([
+    [NEW_PASSWORD, 200],
+    [PASSWORD, 401],
+  ])('gives a sign-in with "%s" status %i', async (password, status) => {
+    const { server, phone } = await changePassword();
+
+    await server.http.post('/auth/signin').send({ handle: phone.handle, password }).expect(status);
+  });
+
+  it('signs out the other devices', async () => {
+    const { server, tablet } = await changePassword();
+
+    await server.http.get('/account').set(tablet.headers).expect(401);
+  });
+
+  it('keeps this device signed in', async () => {
+    const { server, phone } = await changePassword();
+
+    await server.http.get('/account').set(phone.headers).expect(200);
+  });
+
+  it('succeeds again when it is repeated after a lost response', async () => {
+    await (await changePassword()).sendChange().expect(204);
+  });
+
+  it.each([
+    [{ currentPassword: 'wrong' }, 403, { currentPassword: 'Wrong password' }],
+    [{ newPassword: 'short' }, 400, { newPassword: 'Use at least 8 characters' }],
+  ])('rejects %j', async (overrides, status, fieldErrors) => {
+    expect((await changePassword(overrides)).response).toMatchObject({ status, body: { fieldErrors } });
+  });
+});
+
+describe('account status', () => {
+  it('does not report a signed-out account as deleted', async () => {
+    const server = await startTestServer();
+    const { userId, headers } = await signUp(server);
+    await server.http.post('/auth/signout').set(headers);
+
+    await server.http.get(`/accounts/${userId}/status`).expect(200, { isDeleted: false });
+  });
+});
+
 describe('account deletion', () => {
   async function startWithDeletedAccount() {
     const server = await startTestServer();
@@ -149,6 +236,12 @@ describe('account deletion', () => {
     const { server, tablet } = await startWithDeletedAccount();
 
     await server.http.get('/spots').set(tablet.headers).expect(401);
+  });
+
+  it('is reported in the status of the account', async () => {
+    const { server, tablet } = await startWithDeletedAccount();
+
+    await server.http.get(`/accounts/${tablet.userId}/status`).expect(200, { isDeleted: true });
   });
 
   it('frees the handle for a new account', async () => {

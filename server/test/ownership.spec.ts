@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { FakeStore } from '../dev/billing/fake-store.js';
-import { type Caller, createInstallation, signUp } from './support/accounts.js';
+import { type Caller, createInstallation, PASSWORD, signUp } from './support/accounts.js';
 import { muteShip, putRule, snoozeSpot } from './support/alerts.js';
 import { ManualClock } from './support/manual-clock.js';
 import {
@@ -72,6 +72,15 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /account': {
     sendRequests: (scenario) => sendRequest(scenario, 'get', '/account'),
     statuses: [200, 401],
+  },
+  'GET /accounts/{id}/status': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', `/accounts/${scenario.owner.userId}/status`),
+    statuses: [200, 200],
+  },
+  'PUT /account/password': {
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'put', '/account/password', { currentPassword: PASSWORD, newPassword: 'another one' }),
+    statuses: [204, 401],
   },
   'DELETE /account': {
     sendRequests: (scenario) => sendRequest(scenario, 'delete', '/account'),

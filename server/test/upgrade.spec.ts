@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../dev/database.js';
+import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { PASSWORD } from './support/accounts.js';
 import { ManualClock } from './support/manual-clock.js';
 import { startTestServer } from './support/test-server.js';
@@ -32,7 +33,8 @@ async function startUpgradedServer() {
   const name = `${TEMPLATE_NAME}_copy`;
   await createDatabaseIfAbsent(name, TEMPLATE_NAME);
   onTestFinished(() => dropDatabase(name));
-  return startTestServer({ databaseUrl: getDatabaseUrl(name), clock: new ManualClock(timeMs) });
+  const adapters = { pushSender: new FakePushSender() };
+  return startTestServer({ databaseUrl: getDatabaseUrl(name), clock: new ManualClock(timeMs), adapters });
 }
 
 describe('a database of release 1.1.0', () => {

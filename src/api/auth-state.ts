@@ -17,18 +17,18 @@ const sessionSchema = object({
 interface AuthState {
   session: AuthSession | null;
   installationToken: string | null;
-  /** Whether the server ended the last session, rather than the user. */
-  isRevoked: boolean;
+  /** The user of the last session, if the server ended it. */
+  revokedUserId: string | null;
 }
 
 /** Mirrors the secure store, which contains the user together with the token so that the two cannot disagree. */
-export const authState = proxy<AuthState>({ session: null, installationToken: null, isRevoked: false });
+export const authState = proxy<AuthState>({ session: null, installationToken: null, revokedUserId: null });
 
 let tokenStorage: TokenStorage | undefined;
 
 export async function loadAuthState(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  Object.assign(authState, { session: null, installationToken: null, isRevoked: false });
+  Object.assign(authState, { session: null, installationToken: null, revokedUserId: null });
   authState.installationToken = await storage.getToken(INSTALLATION_TOKEN_KEY);
   authState.session = parseSession(await storage.getToken(SESSION_KEY));
 }
@@ -44,11 +44,11 @@ export async function saveInstallationToken(token: string): Promise<void> {
 
 export async function saveAuthSession(session: AuthSession): Promise<void> {
   await tokenStorage?.setToken(SESSION_KEY, JSON.stringify(session));
-  Object.assign(authState, { session, isRevoked: false });
+  Object.assign(authState, { session, revokedUserId: null });
 }
 
 export async function clearAuthSession({ isRevoked }: { isRevoked: boolean }): Promise<void> {
-  Object.assign(authState, { session: null, isRevoked });
+  Object.assign(authState, { session: null, revokedUserId: isRevoked ? getUserId() : null });
   await tokenStorage?.deleteToken(SESSION_KEY);
 }
 

@@ -50,6 +50,14 @@ export async function deleteCachedResponses(queryName: string, keptKeys: QueryKe
   if (unusedKeys.length > 0) await AsyncStorage.multiRemove(unusedKeys);
 }
 
+/** Deletes the responses whose query key contains `userId`, in memory and on the device. */
+export async function deleteUserResponses(userId: string): Promise<void> {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(userId) });
+  const storageKeys = await AsyncStorage.getAllKeys();
+  const userKeys = storageKeys.filter((key) => key.startsWith(CACHE_KEY_PREFIX) && key.includes(userId));
+  if (userKeys.length > 0) await AsyncStorage.multiRemove(userKeys);
+}
+
 /** Stops polling in the background, and refetches on return and on reconnection. Returns the cleanup. */
 export function connectQueriesToDevice(): () => void {
   const subscriptions = [

@@ -2,6 +2,7 @@ import { useAccountEffects } from '@/account/hooks/useAccountEffects';
 import { useAlertEffects } from '@/alerts/hooks/useAlertEffects';
 import { useConditionsEffects } from '@/conditions/hooks/useConditionsEffects';
 import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
+import { useFeedbackEffects } from '@/feedback/hooks/useFeedback';
 import { useForecastEffects } from '@/forecast/hooks/useForecastEffects';
 import { useRatingEffects } from '@/ratings/hooks/useRatingEffects';
 import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
@@ -14,6 +15,7 @@ export function BackgroundEffects(): null {
   useAlertEffects();
   useConditionsEffects();
   useDisplayEffects();
+  useFeedbackEffects();
   useForecastEffects();
   useRatingEffects();
   useSessionEffects();

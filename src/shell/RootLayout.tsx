@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/api/query-client';
 import { useServices } from '@/services/services';
 import { SelectionFeedbackContext } from '@/ui/Choice';
+import { TapShield } from '@/ui/TapShield';
 import { darkTheme } from '@/ui/theme';
 import { useStackOptions } from '@/ui/useStackOptions';
 import { WelcomeScreen } from '@/welcome/components/WelcomeScreen';
@@ -49,6 +50,7 @@ export function RootLayout(): ReactElement | null {
             <WelcomeScreen />
           )}
           <Notices />
+          <TapShield />
         </ThemeProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { boolean, type InferType, number, object, string } from 'yup';
+import { type Coordinate, getDistanceM } from '@/geometry/coordinates';
 
 export const MAX_SPOT_COUNT = 12;
 /** In grapheme clusters, which is what a rider counts as characters. One emoji can take 15 UTF-16 code units. */
@@ -7,7 +8,7 @@ export const MAX_SPOT_NAME_LENGTH = 40;
 const MAX_SPOT_NAME_CODE_UNIT_COUNT = 600;
 export const MAX_TRAVEL_MINUTES = 240;
 /** Two pins this close have the same forecast. The server merges them at sign-in. */
-export const SAME_POSITION_DISTANCE_M = 50;
+const SAME_POSITION_DISTANCE_M = 50;
 export const SPOT_LIMIT_MESSAGE = `Limit of ${MAX_SPOT_COUNT} spots; delete one first`;
 
 export const spotNameSchema = string()
@@ -64,3 +65,7 @@ export const DEFAULT_FILTERS: SpotFilters = {
   daylightOnly: false,
   minQuality: null,
 };
+
+export function findSpotAtPosition(spots: readonly Spot[], position: Coordinate): Spot | undefined {
+  return spots.find((spot) => getDistanceM(spot, position) <= SAME_POSITION_DISTANCE_M);
+}

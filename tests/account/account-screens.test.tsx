@@ -2,13 +2,15 @@ import { fireEventAsync } from '@testing-library/react-native';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccountCard } from '@/account/components/AccountCard';
 import { AccountScreen } from '@/account/components/AccountScreen';
+import { ChangePasswordScreen } from '@/account/components/ChangePasswordScreen';
 import { SignUpScreen } from '@/account/components/SignUpScreen';
-import { getUserId } from '@/api/auth-state';
+import { getUserId, loadAuthState } from '@/api/auth-state';
 import { KAI, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderScreens } from '../support/render';
+import { createTestServices } from '../support/services';
 
-const ROUTES = { settings: AccountCard, 'sign-up': SignUpScreen, account: AccountScreen };
+const ROUTES = { settings: AccountCard, 'sign-up': SignUpScreen, account: AccountScreen, password: ChangePasswordScreen };
 
 async function submitSignUp(response: object, { handle = 'kai', password = 'ride-the-wake' } = {}) {
   installFakeApi({ 'POST /installations': { token: 'installation-token' }, 'POST /auth/signup': response });
@@ -29,7 +31,7 @@ describe('sign-up', () => {
     [{ handle: 'ab' }, 'Use 3 to 20 characters'],
     [{ handle: 'two words' }, 'Use only letters, digits, dots, dashes and underscores'],
     [{ password: 'short' }, 'Use at least 8 characters'],
-  ])('refuses %j', async (values, message) => {
+  ])('rejects %j', async (values, message) => {
     await submitSignUp({}, values);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -65,9 +67,49 @@ describe('the account screen', () => {
     await waitFor(() => expect(getUserId()).toBeNull());
   });
 
-  it('says that an offline deletion did not happen', async () => {
+  it('says that a deletion with no response is not confirmed', async () => {
     await pressOffline('Delete account');
 
-    expect(await screen.findByText(/^Not deleted/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Deletion not confirmed/)).toBeOnTheScreen();
+  });
+});
+
+describe('changing the password', () => {
+  async function submitChange(response: object, newPassword = 'a new password') {
+    await signInTestUser();
+    installFakeApi({ 'PUT /account/password': response });
+    renderScreens(ROUTES, '/password');
+    await fireEventAsync.changeText(screen.getByLabelText('Current password'), 'ride-the-wake');
+    await fireEventAsync.changeText(screen.getByLabelText('New password'), newPassword);
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Change password' }));
+  }
+
+  it('leaves the screen, still signed in', async () => {
+    await submitChange({});
+
+    expect(await screen.findByRole('button', { name: 'Account kai' })).toBeOnTheScreen();
+  });
+
+  it('shows a wrong current password beside its field', async () => {
+    await submitChange(new ErrorResponse(403, { fieldErrors: { currentPassword: 'Wrong password' } }));
+
+    expect(await screen.findByText('Wrong password')).toBeOnTheScreen();
+  });
+
+  it('rejects the current password as the new one', async () => {
+    await submitChange({}, 'ride-the-wake');
+
+    expect(await screen.findByText('Choose a different password')).toBeOnTheScreen();
+  });
+});
+
+describe('a phone restored from a backup, which has no token', () => {
+  it("says that it is signed out of its spots' account", async () => {
+    await signInTestUser();
+    await loadAuthState(createTestServices().tokenStorage);
+
+    renderScreens(ROUTES, '/settings');
+
+    expect(await screen.findByText('You’re signed out')).toBeOnTheScreen();
   });
 });

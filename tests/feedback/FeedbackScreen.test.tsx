@@ -1,7 +1,9 @@
+import { fireEventAsync } from '@testing-library/react-native';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { FeedbackScreen } from '@/feedback/components/FeedbackScreen';
-import { signInTestUser } from '../support/account';
-import { installFakeApi } from '../support/fake-api';
+import { getFeedbackDraft } from '@/feedback/feedback-draft';
+import { KAI, NOA, signInTestUser } from '../support/account';
+import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderScreens } from '../support/render';
 import { createTestServices } from '../support/services';
 
@@ -31,7 +33,7 @@ describe('FeedbackScreen', () => {
   it.each([
     ['blank text', ' ', 'Write a few words first'],
     ['1,001 characters', 'x'.repeat(1001), 'Use 1,000 characters or fewer'],
-  ])('refuses %s', async (_name, text, message) => {
+  ])('rejects %s', async (_name, text, message) => {
     sendText(text);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -54,6 +56,49 @@ describe('FeedbackScreen', () => {
     renderScreens(ROUTES, '/feedback');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  async function typeDraft(text: string, url = '/feedback') {
+    renderScreens(ROUTES, url);
+    await fireEventAsync.changeText(screen.getByLabelText('Message'), text);
+    screen.unmount();
+  }
+
+  it('keeps the topic and location of a reopened coverage request', async () => {
+    await typeDraft('Waikiki', '/feedback?lat=21.274&lon=-157.828');
+
+    expect(getFeedbackDraft()).toEqual({ topic: 'coverage', text: 'Waikiki', location: { lat: 21.274, lon: -157.828 } });
+  });
+
+  it("does not show one user's draft to another", async () => {
+    await signInTestUser(KAI);
+    await typeDraft('My secret spot');
+    await signInTestUser(NOA);
+
+    renderScreens(ROUTES, '/feedback');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('has no draft left while a message is being sent', async () => {
+    let draftText: string | undefined;
+    installFakeApi({ 'POST /feedback': () => ({ text: (draftText = getFeedbackDraft().text) }) });
+    await signInTestUser();
+
+    sendText('Hello');
+    await screen.findByText('Thanks, we got it');
+
+    expect(draftText).toBe('');
+  });
+
+  it('keeps the draft of a message that the server rejects', async () => {
+    installFakeApi({ 'POST /feedback': new ErrorResponse(400, { message: 'Too long' }) });
+    await signInTestUser();
+
+    sendText('Hello');
+    await screen.findByText('Too long');
+
+    expect(getFeedbackDraft().text).toBe('Hello');
   });
 
   it('gives guidance when location is denied', async () => {

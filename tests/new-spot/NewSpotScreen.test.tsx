@@ -7,6 +7,7 @@ import { installFakeApi } from '../support/fake-api';
 import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
 import { renderScreens } from '../support/render';
 import { createTestServices } from '../support/services';
+import { addTestSpot } from '../support/spots';
 
 const GOLDEN_GARDENS = {
   name: 'Golden Gardens',
@@ -107,6 +108,12 @@ describe('NewSpotScreen', () => {
     renderNewSpot({ url: DROPPED_PIN_URL, isFarInland: true });
     await screen.findByText('Move the pin to the water');
     expect(screen.getByRole('button', { name: 'Save spot' })).toBeDisabled();
+  });
+
+  it('warns that a pin is already saved', async () => {
+    addTestSpot({ name: 'North end', lat: 47.6902, lon: -122.41 });
+    renderNewSpot({ url: DROPPED_PIN_URL });
+    expect(await screen.findByText('Already saved as North end')).toBeOnTheScreen();
   });
 
   it('saves a trimmed name', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { deleteAccount } from '@/account/hooks/useAccount';
+import { deleteAccount } from '@/account/account-deletion';
 import { interruptRecording, recordFix, startRecording } from '@/sessions/hooks/useRecording';
 import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
 import { signInTestUser } from '../support/account';

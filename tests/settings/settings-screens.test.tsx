@@ -1,10 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { enqueueUpload } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import { feedbackUpload } from '@/feedback/hooks/useFeedback';
+import { FailureLogScreen } from '@/settings/components/FailureLogScreen';
 import { SettingsScreen } from '@/settings/components/SettingsScreen';
 import { UnitsScreen } from '@/settings/components/UnitsScreen';
 import { UploadsScreen } from '@/settings/components/UploadsScreen';
+import { logFailure } from '@/storage/failure-log';
 import { signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderScreens } from '../support/render';
@@ -30,13 +32,26 @@ describe('Settings', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  it('discards a refused upload', async () => {
+  it('discards a rejected upload', async () => {
     await enqueueFeedback(new ErrorResponse(422));
     renderScreens(ROUTES, '/uploads');
 
     fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
     expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+
+  it('shares the failure log', async () => {
+    logFailure('Upload rating', 'Rejected with status 422');
+    const { services } = renderScreens({ index: FailureLogScreen });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Share log' }));
+
+    await waitFor(() =>
+      expect(services.sharing.shareFile).toHaveBeenCalledWith(
+        expect.objectContaining({ content: expect.stringContaining('Upload rating') }),
+      ),
+    );
   });
 
   it('changes a unit', async () => {

@@ -5,7 +5,7 @@ import { loadAuthState } from '@/api/auth-state';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import { uploadsState } from '@/api/uploads/upload-store';
 import { useBoard } from '@/display/hooks/useDisplay';
-import { getFeedbackDraft } from '@/feedback/hooks/useFeedback';
+import { getFeedbackDraft } from '@/feedback/feedback-draft';
 import { usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 import { useAreRemindersEnabled, usePrompts } from '@/ratings/hooks/usePrompts';
 import { recordingsState } from '@/sessions/recording/recording-store';

@@ -1,11 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, IsNull, LessThan, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { DAY_MS, HOUR_MS } from '../common/units.js';
 import { Job } from '../scheduler/job.decorator.js';
-import { Installation } from './installation.entity.js';
-import { RateLimitCounter } from './rate-limit-counter.entity.js';
-import { User } from './user.entity.js';
+import { AccountsRepository } from './accounts.repository.js';
 
 export const PURGE_INTERVAL_MS = HOUR_MS;
 /** Over a year, so that a rider who returns each season stays signed in. */
@@ -15,16 +12,15 @@ export const INSTALLATION_RETENTION_MS = 400 * DAY_MS;
 @Injectable()
 export class AccountsCleanup {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly repository: AccountsRepository,
     private readonly clock: Clock,
   ) {}
 
   @Job({ name: 'purge-accounts', intervalMs: PURGE_INTERVAL_MS, isLeaderOnly: true })
   async purgeRows(): Promise<void> {
-    const { manager } = this.dataSource;
     const nowMs = this.clock.getTimeMs();
-    await manager.delete(User, { deletedAt: Not(IsNull()) });
-    await manager.delete(Installation, { lastSeenAt: LessThan(new Date(nowMs - INSTALLATION_RETENTION_MS)) });
-    await manager.delete(RateLimitCounter, { expiresAt: LessThan(new Date(nowMs)) });
+    await this.repository.deleteMarkedUsers();
+    await this.repository.deleteInstallationsSeenBefore(new Date(nowMs - INSTALLATION_RETENTION_MS));
+    await this.repository.deleteCountersExpiredBefore(new Date(nowMs));
   }
 }

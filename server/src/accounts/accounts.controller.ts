@@ -1,15 +1,20 @@
-import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Req } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Param, Post, Put, Req } from '@nestjs/common';
 import type { Request } from 'express';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import {
   type Account,
+  accountIdSchema,
   accountSchema,
+  type AccountStatus,
+  accountStatusSchema,
   type AuthSession,
   authSessionSchema,
   type Credentials,
   type InstallationToken,
   installationTokenSchema,
+  type PasswordChange,
+  passwordChangeSchema,
   signInSchema,
   signUpSchema,
 } from './accounts.schemas.js';
@@ -59,7 +64,27 @@ export class AccountsController {
   @Get('account')
   @ResponseSchema(accountSchema)
   getAccount(@CurrentUserId() userId: string): Promise<Account> {
-    return this.accounts.getAccount(userId);
+    return this.accounts.getUser(userId);
+  }
+
+  /** Tells a device whose session has ended whether the account was deleted. Only its devices know the id. */
+  @Get('accounts/:id/status')
+  @Public()
+  @RateLimit({ perHour: 300 })
+  @ResponseSchema(accountStatusSchema)
+  getAccountStatus(@Param('id', { schema: accountIdSchema }) id: string): Promise<AccountStatus> {
+    return this.accounts.getAccountStatus(id);
+  }
+
+  @Put('account/password')
+  @RateLimit({ perHour: 20 })
+  @HttpCode(HttpStatus.NO_CONTENT)
+  changePassword(
+    @CurrentUserId() userId: string,
+    @CurrentPrincipal() { installationId }: Principal,
+    @Body({ schema: passwordChangeSchema }) change: PasswordChange,
+  ): Promise<void> {
+    return this.accounts.changePassword(userId, installationId, change);
   }
 
   @Delete('account')

@@ -6,6 +6,7 @@ import { DataSource } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { AccountsCleanup } from './accounts-cleanup.js';
 import { AccountsController } from './accounts.controller.js';
+import { AccountsRepository } from './accounts.repository.js';
 import { AccountsService } from './accounts.service.js';
 import { Installation } from './installation.entity.js';
 import { RateLimitCounter } from './rate-limit-counter.entity.js';
@@ -20,7 +21,7 @@ import { User } from './user.entity.js';
     ThrottlerModule.forRootAsync({ inject: [DataSource, Clock], useFactory: createThrottlerOptions }),
   ],
   controllers: [AccountsController],
-  providers: [AccountsService, AccountsCleanup, TokenService, { provide: APP_GUARD, useClass: TokenGuard }],
+  providers: [AccountsRepository, AccountsService, AccountsCleanup, TokenService, { provide: APP_GUARD, useClass: TokenGuard }],
   exports: [AccountsService, TokenService],
 })
 export class AccountsModule {}

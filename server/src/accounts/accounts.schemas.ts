@@ -23,11 +23,20 @@ export const signUpSchema = z
   })
   .meta({ id: 'SignUp' });
 
-/** Looser than sign-up, so that any wrong handle or password gets the same answer. */
+/** Looser than sign-up, so that any wrong handle or password gets the same response. */
 export const signInSchema = z
   .object({ handle: createTextSchema(200), password: z.string().max(1000) })
   .meta({ id: 'Credentials' });
 export type Credentials = z.infer<typeof signInSchema>;
+
+export const passwordChangeSchema = z
+  .object({ currentPassword: signInSchema.shape.password, newPassword: signUpSchema.shape.password })
+  .meta({ id: 'PasswordChange' });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const accountIdSchema = z.uuid();
+export const accountStatusSchema = z.object({ isDeleted: z.boolean() });
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
 
 export const accountSchema = z.object({ id: z.uuid(), handle: z.string() }).meta({ id: 'Account' });
 export type Account = z.infer<typeof accountSchema>;

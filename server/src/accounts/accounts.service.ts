@@ -1,35 +1,45 @@
 import { randomUUID } from 'node:crypto';
-import { HttpStatus, Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { hash, verify } from '@node-rs/argon2';
+import { HttpStatus, Injectable, UnauthorizedException } from '@nestjs/common';
 import { once } from 'es-toolkit';
-import { IsNull, Repository } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
-import { type Account, type AuthSession, type Credentials, normalizeHandle } from './accounts.schemas.js';
+import { AccountsRepository } from './accounts.repository.js';
+import { type Account, type AccountStatus, type AuthSession, type Credentials, normalizeHandle, type PasswordChange } from './accounts.schemas.js';
+import { hashPassword, verifyPassword } from './passwords.js';
 import { TokenService } from './token.service.js';
-import { User } from './user.entity.js';
+import type { User } from './user.entity.js';
 
 /** Verified in place of a missing user's hash, so that an unknown handle takes as long as a wrong password. */
-const getDummyHash = once(() => hash(randomUUID()));
+const getDummyHash = once(() => hashPassword(randomUUID()));
 
 @Injectable()
 export class AccountsService {
   constructor(
-    @InjectRepository(User) private readonly users: Repository<User>,
+    private readonly repository: AccountsRepository,
     private readonly tokens: TokenService,
     private readonly clock: Clock,
   ) {}
 
+  /** A retry after a lost response finds its own account on the installation, and signs in to it. */
   async signUp(credentials: Credentials, authorization?: string): Promise<AuthSession> {
     const installationId = await this.findInstallationId(authorization);
-    return this.startSession(await this.createUser(credentials), installationId);
+    const user = await this.findUser(credentials.handle);
+    if (!user || !installationId || !(await this.repository.hasSession(installationId, user.id))) {
+      return this.startSession(await this.createUser(credentials), installationId);
+    }
+    if (!(await verifyPassword(user.passwordHash, credentials.password))) {
+      throw new FieldErrorException(
+        { password: 'You already created this account. Use the password you chose then.' },
+        HttpStatus.CONFLICT,
+      );
+    }
+    return this.startSession(user, installationId);
   }
 
   async signIn({ handle, password }: Credentials, authorization?: string): Promise<AuthSession> {
     const installationId = await this.findInstallationId(authorization);
     const user = await this.findUser(handle);
-    const isMatch = await verify(user?.passwordHash ?? (await getDummyHash()), normalizePassword(password));
+    const isMatch = await verifyPassword(user?.passwordHash ?? (await getDummyHash()), password);
     if (!user || !isMatch) {
       throw new FieldErrorException({ password: 'Wrong handle or password' }, HttpStatus.UNAUTHORIZED);
     }
@@ -37,31 +47,46 @@ export class AccountsService {
   }
 
   async createUser({ handle, password }: Credentials): Promise<Account> {
-    const [user] = await this.users.query<Account[]>(
-      `INSERT INTO users (handle, normalized_handle, password_hash, created_at) VALUES ($1, $2, $3, $4)
-       ON CONFLICT DO NOTHING RETURNING id, handle`,
-      [
-        handle,
-        normalizeHandle(handle),
-        await hash(normalizePassword(password)),
-        new Date(this.clock.getTimeMs()),
-      ],
-    );
-    if (!user) throw new FieldErrorException({ handle: 'That handle is taken' }, HttpStatus.CONFLICT);
-    return user;
+    const account = await this.repository.insertUser({
+      handle,
+      normalizedHandle: normalizeHandle(handle),
+      passwordHash: await hashPassword(password),
+      createdAt: new Date(this.clock.getTimeMs()),
+    });
+    if (!account) throw new FieldErrorException({ handle: 'That handle is taken' }, HttpStatus.CONFLICT);
+    return account;
   }
 
   findUser(handle: string): Promise<User | null> {
-    return this.users.findOneBy({ normalizedHandle: normalizeHandle(handle), deletedAt: IsNull() });
+    return this.repository.findUser({ normalizedHandle: normalizeHandle(handle) });
   }
 
-  getAccount(userId: string): Promise<Account> {
-    return this.users.findOneByOrFail({ id: userId });
+  async getUser(id: string): Promise<User> {
+    const user = await this.repository.findUser({ id });
+    if (!user) throw new UnauthorizedException('This account was deleted');
+    return user;
+  }
+
+  /** A purged user is indistinguishable from one that never existed. */
+  async getAccountStatus(id: string): Promise<AccountStatus> {
+    return { isDeleted: (await this.repository.findUser({ id })) === null };
+  }
+
+  /** Signs out the user's other installations. */
+  async changePassword(userId: string, installationId: string, change: PasswordChange): Promise<void> {
+    const { passwordHash } = await this.getUser(userId);
+    // A retry after a lost response finds the new password in place.
+    const isAllowed =
+      (await verifyPassword(passwordHash, change.currentPassword)) ||
+      (await verifyPassword(passwordHash, change.newPassword));
+    // A 401 would sign the app out.
+    if (!isAllowed) throw new FieldErrorException({ currentPassword: 'Wrong password' }, HttpStatus.FORBIDDEN);
+    await this.repository.replacePassword(userId, await hashPassword(change.newPassword), installationId);
   }
 
   /** The first update alone invalidates the user's tokens. `AccountsCleanup` deletes the rows later. */
   async deleteAccount(userId: string): Promise<void> {
-    await this.users.update(userId, { deletedAt: new Date(this.clock.getTimeMs()) });
+    await this.repository.markUserDeleted(userId, new Date(this.clock.getTimeMs()));
     await this.tokens.revokeSessions({ userId });
   }
 
@@ -73,9 +98,4 @@ export class AccountsService {
     installationId ??= (await this.tokens.createInstallation()).installationId;
     return { token: await this.tokens.createSession(installationId, id), user: { id, handle } };
   }
-}
-
-/** Keyboards differ in whether they send an accented letter as one code point or two. */
-function normalizePassword(password: string): string {
-  return password.normalize('NFKC');
 }

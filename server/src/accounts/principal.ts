@@ -19,7 +19,7 @@ export const CurrentPrincipal = createParamDecorator((_data: unknown, context) =
   getRequestPrincipal(context),
 );
 
-/** Answers 401 to an anonymous token. */
+/** Responds with 401 to an anonymous token. */
 export const CurrentUserId = createParamDecorator((_data: unknown, context) => {
   const { userId } = getRequestPrincipal(context);
   if (!userId) throw new UnauthorizedException('Sign in to do this');

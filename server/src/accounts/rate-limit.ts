@@ -3,6 +3,7 @@ import { SkipThrottle, Throttle, ThrottlerGuard, type ThrottlerModuleOptions } f
 import type { DataSource } from 'typeorm';
 import type { Clock } from '../common/clock.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { AccountsRepository } from './accounts.repository.js';
 import { RateLimitStorage } from './rate-limit-storage.js';
 import { getSignInTracker } from './sign-in-tracker.js';
 
@@ -26,8 +27,9 @@ export function RateLimit({ perHour, isLimitedByHandle = false }: RateLimitOptio
 }
 
 export function createThrottlerOptions(dataSource: DataSource, clock: Clock): ThrottlerModuleOptions {
+  const repository = new AccountsRepository(dataSource.manager);
   return {
-    storage: new RateLimitStorage(dataSource, clock),
+    storage: new RateLimitStorage(repository, clock),
     throttlers: [
       // RateLimit replaces this limit on every route that it guards.
       { name: 'default', ttl: HOUR_MS, limit: 0 },
@@ -38,7 +40,7 @@ export function createThrottlerOptions(dataSource: DataSource, clock: Clock): Th
         // Guards run before validation, so the body can have any shape.
         getTracker: ({ body, headers }) =>
           getSignInTracker(
-            dataSource,
+            repository,
             typeof body?.handle === 'string' ? body.handle : '',
             headers.authorization,
           ),

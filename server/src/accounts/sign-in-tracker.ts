@@ -1,4 +1,4 @@
-import type { DataSource } from 'typeorm';
+import type { AccountsRepository } from './accounts.repository.js';
 import { normalizeHandle } from './accounts.schemas.js';
 import { hashToken, parseBearerToken } from './tokens.js';
 
@@ -8,33 +8,14 @@ import { hashToken, parseBearerToken } from './tokens.js';
  * clients share the counter of the handle.
  */
 export async function getSignInTracker(
-  dataSource: DataSource,
+  repository: AccountsRepository,
   handle: string,
   authorization: string | undefined,
 ): Promise<string> {
   const normalizedHandle = normalizeHandle(handle);
   const token = parseBearerToken(authorization);
-  const installation = token ? await findInstallation(dataSource, token) : undefined;
-  return installation?.lastHandle === normalizedHandle
-    ? `installation:${installation.id}`
+  const lastSignIn = token ? await repository.findLastSignIn(hashToken(token)) : undefined;
+  return lastSignIn?.normalizedHandle === normalizedHandle
+    ? `installation:${lastSignIn.installationId}`
     : `handle:${normalizedHandle}`;
-}
-
-interface KnownInstallation {
-  id: string;
-  lastHandle: string;
-}
-
-/** Ignores a deleted user, whose handle can belong to a new account. */
-async function findInstallation(
-  dataSource: DataSource,
-  token: string,
-): Promise<KnownInstallation | undefined> {
-  const [installation] = await dataSource.query<KnownInstallation[]>(
-    `SELECT installations.id, normalized_handle AS "lastHandle"
-     FROM installations JOIN users ON users.id = last_user_id AND deleted_at IS NULL
-     WHERE token_hash = $1`,
-    [hashToken(token)],
-  );
-  return installation;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useIsSessionRevoked } from '@/account/hooks/useAccount';
+import { useHasSpotOwner } from '@/spots/hooks/useSpots';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -13,6 +14,9 @@ import { AccountSummary } from './AccountSummary';
 export function AccountCard(): ReactElement {
   const account = useAccount();
   const isRevoked = useIsSessionRevoked();
+  // Also true on a phone restored from a backup, which has the spots and no token.
+  const hasSpotOwner = useHasSpotOwner();
+  const signedOutTitle = isRevoked ? 'You were signed out' : 'You’re signed out';
 
   if (account) {
     return (
@@ -26,9 +30,9 @@ export function AccountCard(): ReactElement {
   }
   return (
     <Card style={styles.invitation}>
-      <Text variant="heading">{isRevoked ? 'You were signed out' : 'Keep track of your rides'}</Text>
+      <Text variant="heading">{hasSpotOwner ? signedOutTitle : 'Keep track of your rides'}</Text>
       <Text color="labelSecondary">
-        {isRevoked
+        {hasSpotOwner
           ? 'Your spots are still on this device. Sign in to sync them again.'
           : 'An account is optional. It lets you rate waves, record sessions and sync your spots.'}
       </Text>

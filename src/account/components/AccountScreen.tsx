@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { deleteAccount, signOut, useAccount } from '@/account/hooks/useAccount';
-import { toApiError } from '@/api/api-error';
+import { deleteAccount, describeDeletionFailure } from '@/account/account-deletion';
+import { signOut, signOutAndRemoveSpots, useAccount } from '@/account/hooks/useAccount';
 import { useListedUploads } from '@/api/uploads/upload-store';
 import { useServices } from '@/services/services';
 import { Banner } from '@/ui/Banner';
@@ -13,12 +13,14 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
+import { SwitchRow } from '@/ui/SwitchRow';
 import { useTheme } from '@/ui/theme';
-import { showToast } from '@/ui/Toast';
 import { AccountSummary } from './AccountSummary';
 
 const DELETION_MESSAGE =
   'This removes your handle, sessions, ratings and synced spots for good. Spots stay on this device. It does not cancel a subscription: do that in your app store.';
+const KEPT_SPOTS_MESSAGE = 'Your spots stay on this device, and are hidden when someone else signs in.';
+const REMOVED_SPOTS_MESSAGE = 'Your spots stay in your account, and come back when you sign in.';
 
 export function AccountScreen(): ReactElement {
   const theme = useTheme();
@@ -26,7 +28,8 @@ export function AccountScreen(): ReactElement {
   const account = useAccount();
   const isFocused = useIsFocused();
   const hasUnsentChanges = useListedUploads().some((upload) => upload.ownerId !== null);
-  const deletion = useMutation({ mutationFn: deleteAccount, onSuccess: () => showToast('Account deleted') });
+  const deletion = useMutation({ mutationFn: deleteAccount });
+  const [shouldRemoveSpots, setShouldRemoveSpots] = useState(false);
 
   useEffect(() => {
     if (!account && isFocused) leaveScreen('/settings');
@@ -40,7 +43,7 @@ export function AccountScreen(): ReactElement {
         : 'There is no password reset, so be sure you know your password.',
       confirmLabel: 'Sign out',
     });
-    if (isConfirmed) await signOut();
+    if (isConfirmed) await (shouldRemoveSpots ? signOutAndRemoveSpots() : signOut());
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -65,8 +68,17 @@ export function AccountScreen(): ReactElement {
           />
         </Card>
       )}
-      <Section footer="Your spots stay on this device.">
+      <ListGroup>
+        <ListRow icon="lock" title="Change password" onPress={() => router.push('/settings/password')} />
+      </ListGroup>
+      <Section title="Signing out" footer={shouldRemoveSpots ? REMOVED_SPOTS_MESSAGE : KEPT_SPOTS_MESSAGE}>
         <ListGroup>
+          <SwitchRow
+            icon="pin"
+            title="Remove my spots from this device"
+            value={shouldRemoveSpots}
+            onValueChange={setShouldRemoveSpots}
+          />
           <ListRow icon="signOut" title="Sign out" trailing={null} onPress={confirmSignOut} />
         </ListGroup>
       </Section>
@@ -82,7 +94,7 @@ export function AccountScreen(): ReactElement {
           />
         </ListGroup>
         {deletion.error && (
-          <Banner icon="warning" message={`Not deleted. ${toApiError(deletion.error).message}`} />
+          <Banner icon="warning" message={describeDeletionFailure(deletion.error)} />
         )}
       </Section>
     </Screen>

@@ -9,8 +9,8 @@ import { useServices } from '@/services/services';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { leaveScreen } from '@/ui/leave-screen';
-import { RoundButton } from '@/ui/RoundButton';
 import { TextField } from '@/ui/TextField';
+import { PasswordField } from './PasswordField';
 
 const HANDLE_HINT = 'Other riders see it only on sessions you make public.';
 const PASSWORD_HINT = 'At least 8 characters. We don’t ask for your email, so there is no password reset.';
@@ -18,7 +18,6 @@ const PASSWORD_HINT = 'At least 8 characters. We don’t ask for your email, so 
 export function CredentialsForm({ isNewAccount }: { isNewAccount: boolean }): ReactElement {
   const { haptics } = useServices();
   const passwordRef = useRef<TextInput>(null);
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [formError, setFormError] = useState<string | null>(null);
   const isSignedIn = useAccount() !== null;
   const isFocused = useIsFocused();
@@ -64,29 +63,16 @@ export function CredentialsForm({ isNewAccount }: { isNewAccount: boolean }): Re
         onChangeText={form.handleChange('handle')}
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
-      <TextField
+      <PasswordField
         ref={passwordRef}
         label="Password"
         value={form.values.password}
         error={errors.password}
         hint={isNewAccount ? PASSWORD_HINT : undefined}
-        secureTextEntry={!isPasswordVisible}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete={isNewAccount ? 'new-password' : 'current-password'}
-        passwordRules="minlength: 8; maxlength: 128;"
+        isNew={isNewAccount}
         returnKeyType="go"
         onChangeText={form.handleChange('password')}
         onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
-        trailing={
-          <RoundButton
-            variant="plain"
-            icon={isPasswordVisible ? 'eyeOff' : 'eye'}
-            iconColor="labelSecondary"
-            label={isPasswordVisible ? 'Hide password' : 'Show password'}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
       />
       {formError && <Banner icon="warning" message={formError} />}
       <Button

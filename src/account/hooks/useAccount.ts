@@ -1,9 +1,15 @@
 import { useSnapshot } from 'valtio';
+import { deletionCheckUpload } from '@/account/account-deletion';
+import { type Account, authState, clearAuthSession, getUserId, saveAuthSession } from '@/api/auth-state';
 import { requestApi, type Schemas } from '@/api/client';
-import { queryClient, queryPersister } from '@/api/query-client';
-import { type Account, clearAuthSession, getUserId, saveAuthSession, authState } from '@/api/auth-state';
-import { enqueueUpload, registerUploadKind } from '@/api/uploads/upload-queue';
+import { deleteUserResponses } from '@/api/query-client';
+import { enqueueUpload, registerUploadKind, useUploadsOfKind } from '@/api/uploads/upload-queue';
 import { removeUploads } from '@/api/uploads/upload-store';
+import { clearVisibleSpots, hideOwnedSpots } from '@/spots/sync/spot-owner';
+import { hasUnsyncedSpots } from '@/spots/sync/spot-sync';
+import { logFailure } from '@/storage/failure-log';
+
+export { subscribeToAccountDeletion } from '@/account/account-deletion';
 
 export type Credentials = Schemas['Credentials'];
 
@@ -13,16 +19,15 @@ const signOutUpload = registerUploadKind({
   send: (_payload, { signal }) => requestApi('post', '/auth/signout', { tokenKind: 'installation', signal }),
 });
 
-const deletionListeners = new Set<(userId: string) => void>();
-
 /** Returns the signed-in account, or null. */
 export function useAccount(): Account | null {
   return useSnapshot(authState).session?.user ?? null;
 }
 
-/** Returns whether the server signed this device out since the app started. */
+/** Returns whether the server signed this device out since the app started, and the account still exists. */
 export function useIsSessionRevoked(): boolean {
-  return useSnapshot(authState).isRevoked;
+  const isChecking = useUploadsOfKind(deletionCheckUpload).some(({ rejection }) => !rejection);
+  return useSnapshot(authState).revokedUserId !== null && !isChecking;
 }
 
 export function signUp(credentials: Credentials): Promise<void> {
@@ -38,22 +43,20 @@ export async function signOut(): Promise<void> {
   await clearAuthSession({ isRevoked: false }).finally(() => enqueueUpload(signOutUpload, {}));
 }
 
-/** Lets a feature delete what it keeps on the device for a deleted user. Returns the cleanup. */
-export function subscribeToAccountDeletion(listener: (userId: string) => void): () => void {
-  deletionListeners.add(listener);
-  return () => deletionListeners.delete(listener);
+/** Signs out and takes the account's spots off the device. If any has not synced, they are kept hidden instead. */
+export async function signOutAndRemoveSpots(): Promise<void> {
+  const userId = getUserId();
+  if (!userId) return;
+  const removeSpots = hasUnsyncedSpots() ? hideOwnedSpots : clearVisibleSpots;
+  const signingOut = signOut();
+  // In the same tick as the sign-out, so that no effect sees these spots on a signed-out device.
+  removeSpots();
+  await signingOut;
+  await deleteUserResponses(userId).catch((error) => logFailure('Delete stored responses', error));
 }
 
-export async function deleteAccount(): Promise<void> {
-  const userId = getUserId();
-  await requestApi('delete', '/account');
-  const userQueries = queryClient
-    .getQueryCache()
-    .findAll({ predicate: ({ queryKey }) => queryKey.includes(userId) });
-  removeUploads((upload) => upload.ownerId === userId);
-  if (userId) for (const listener of deletionListeners) listener(userId);
-  await clearAuthSession({ isRevoked: false });
-  await Promise.allSettled(userQueries.map(({ queryKey }) => queryPersister.removeQueries({ queryKey })));
+export async function changePassword(body: Schemas['PasswordChange']): Promise<void> {
+  await requestApi('put', '/account/password', { body });
 }
 
 async function startSession(route: '/auth/signup' | '/auth/signin', body: Credentials): Promise<void> {

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { subscribeKey } from 'valtio/utils';
+import { startDeletionChecks } from '@/account/account-deletion';
 import { queryClient } from '@/api/query-client';
 import { authState } from '@/api/auth-state';
 import { startUploadRetries } from '@/api/uploads/upload-sender';
@@ -25,6 +26,7 @@ export function useAccountEffects(): void {
     if (pathname !== '/settings') showToast(message, action);
   });
 
+  useEffect(startDeletionChecks, []);
   useEffect(startUploadRetries, []);
   useEffect(() => subscribeKey(authState, 'session', () => void queryClient.invalidateQueries()), []);
 

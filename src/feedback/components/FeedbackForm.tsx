@@ -1,14 +1,9 @@
 import { useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toApiError } from '@/api/api-error';
-import {
-  feedbackFormSchema,
-  getFeedbackDraft,
-  MAX_FEEDBACK_LENGTH,
-  saveFeedbackDraft,
-  submitFeedback,
-} from '@/feedback/hooks/useFeedback';
+import { type FeedbackDraft, getFeedbackDraft, saveFeedbackDraft } from '@/feedback/feedback-draft';
+import { feedbackFormSchema, MAX_FEEDBACK_LENGTH, submitFeedback } from '@/feedback/hooks/useFeedback';
 import type { Coordinate } from '@/geometry/coordinates';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -26,12 +21,6 @@ const PLACEHOLDERS = {
   coverage: 'Where do you ride? Which ships pass?',
 };
 
-interface FeedbackValues {
-  topic: (typeof TOPICS)[number]['value'];
-  text: string;
-  location: Coordinate | null;
-}
-
 interface FeedbackFormProps {
   /** A place outside coverage, which makes the message a coverage request. */
   initialLocation: Coordinate | null;
@@ -40,16 +29,16 @@ interface FeedbackFormProps {
 
 export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps): ReactElement {
   const { haptics } = useServices();
-  const form = useFormik<FeedbackValues>({
-    initialValues: {
-      topic: initialLocation ? 'coverage' : 'general',
-      text: getFeedbackDraft(),
-      location: initialLocation,
-    },
+  const [initialValues] = useState<FeedbackDraft>(() => ({
+    ...getFeedbackDraft(),
+    ...(initialLocation && { topic: 'coverage', location: initialLocation }),
+  }));
+  const form = useFormik({
+    initialValues,
     validationSchema: feedbackFormSchema,
-    async onSubmit({ topic, text, location }, { setFieldError }) {
+    async onSubmit(draft, { setFieldError }) {
       try {
-        onSubmitted(await submitFeedback({ topic, text, ...location }));
+        onSubmitted(await submitFeedback(draft));
         haptics.playEffect('success');
       } catch (error) {
         haptics.playEffect('warning');
@@ -60,13 +49,20 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
   const { topic, text, location } = form.values;
   const isErrorShown = form.submitCount > 0 || text.length > MAX_FEEDBACK_LENGTH;
 
+  function changeDraft(changes: Partial<FeedbackDraft>): void {
+    if (form.isSubmitting) return;
+    const draft = { ...form.values, ...changes };
+    saveFeedbackDraft(draft);
+    void form.setValues(draft);
+  }
+
   return (
     <>
       <SegmentedControl
         label="Topic"
         options={TOPICS}
         value={topic}
-        onChange={(value) => form.setFieldValue('topic', value)}
+        onChange={(value) => changeDraft({ topic: value })}
       />
       <TextField
         multiline
@@ -75,12 +71,10 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
         value={text}
         error={isErrorShown ? form.errors.text : undefined}
         hint={`${text.length} of 1,000 characters`}
-        onChangeText={(value) => {
-          saveFeedbackDraft(value);
-          void form.setFieldValue('text', value);
-        }}
+        editable={!form.isSubmitting}
+        onChangeText={(value) => changeDraft({ text: value })}
       />
-      <LocationField value={location} onChange={(value) => form.setFieldValue('location', value)} />
+      <LocationField value={location} onChange={(value) => changeDraft({ location: value && { lat: value.lat, lon: value.lon } })} />
       <Button label="Send" isLoading={form.isSubmitting} style={styles.submit} onPress={form.submitForm} />
     </>
   );

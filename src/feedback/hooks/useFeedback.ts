@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { object, string } from 'yup';
+import { subscribeToAccountDeletion } from '@/account/account-deletion';
+import { getUserId } from '@/api/auth-state';
 import { requestApi, type Schemas } from '@/api/client';
 import { registerUploadKind, submitUpload } from '@/api/uploads/upload-queue';
-import { createPersistedStore } from '@/storage/persisted-store';
+import { clearFeedbackDraft, deleteDraftOf, type FeedbackDraft, saveFeedbackDraft } from '@/feedback/feedback-draft';
 
 export const MAX_FEEDBACK_LENGTH = 1000;
 
@@ -15,14 +18,6 @@ export const feedbackFormSchema = object({
 
 type Feedback = Schemas['FeedbackInput'];
 
-/** What is typed and not yet sent, so that leaving the form loses nothing. */
-const draftState = createPersistedStore({
-  key: 'feedback-draft',
-  version: 1,
-  schema: object({ text: string().defined() }),
-  initialState: { text: '' },
-});
-
 export const feedbackUpload = registerUploadKind<Feedback>({
   name: 'feedback',
   // Feedback written while signed out stays anonymous, whoever is signed in when it is sent.
@@ -30,17 +25,23 @@ export const feedbackUpload = registerUploadKind<Feedback>({
     requestApi('post', '/feedback', { body, signal, tokenKind: ownerId ? 'current' : 'installation' }),
 });
 
-export function getFeedbackDraft(): string {
-  return draftState.text;
+/** The draft moves to the queue before the request, so that closing the app meanwhile leaves one copy. */
+export async function submitFeedback(draft: FeedbackDraft): Promise<'sent' | 'waiting'> {
+  const { topic, text, location } = draft;
+  const label = topic === 'coverage' ? 'Coverage request' : 'Feedback';
+  const userId = getUserId();
+  const body = { id: randomUUID(), topic, text, lat: location?.lat, lon: location?.lon };
+  const submission = submitUpload(feedbackUpload, body, { label });
+  clearFeedbackDraft();
+  try {
+    return await submission;
+  } catch (error) {
+    if (getUserId() === userId) saveFeedbackDraft(draft);
+    throw error;
+  }
 }
 
-export function saveFeedbackDraft(text: string): void {
-  draftState.text = text;
-}
-
-export async function submitFeedback(feedback: Omit<Feedback, 'id'>): Promise<'sent' | 'waiting'> {
-  const label = feedback.topic === 'coverage' ? 'Coverage request' : 'Feedback';
-  const outcome = await submitUpload(feedbackUpload, { ...feedback, id: randomUUID() }, { label });
-  saveFeedbackDraft('');
-  return outcome;
+/** Running this at start also registers `feedbackUpload`, whose screen loads only when it is opened. */
+export function useFeedbackEffects(): void {
+  useEffect(() => subscribeToAccountDeletion(deleteDraftOf), []);
 }

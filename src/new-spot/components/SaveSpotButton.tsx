@@ -4,7 +4,7 @@ import type { DraftPin } from '@/new-spot/draft-pin';
 import { useServices } from '@/services/services';
 import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
 import { addSpot, useSpots } from '@/spots/hooks/useSpots';
-import { MAX_SPOT_COUNT, SPOT_LIMIT_MESSAGE, truncateSpotName } from '@/spots/spot';
+import { findSpotAtPosition, MAX_SPOT_COUNT, SPOT_LIMIT_MESSAGE, truncateSpotName } from '@/spots/spot';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 
@@ -16,7 +16,9 @@ interface SaveSpotButtonProps {
 
 export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonProps): ReactElement {
   const { haptics } = useServices();
-  const isAtLimit = useSpots().length >= MAX_SPOT_COUNT;
+  const spots = useSpots();
+  const isAtLimit = spots.length >= MAX_SPOT_COUNT;
+  const savedSpot = findSpotAtPosition(spots, pin);
   const [step, setStep] = useState<'previewing' | 'naming' | 'blocked'>('previewing');
 
   function startSaving(): void {
@@ -43,7 +45,14 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
   }
   return (
     <>
-      <Button label="Save spot" disabled={disabled} onPress={startSaving} />
+      {savedSpot && (
+        <Banner
+          icon="pin"
+          message={`Already saved as ${savedSpot.name}`}
+          action={{ label: 'Open', onPress: () => router.dismissTo(`/spots/${savedSpot.id}`) }}
+        />
+      )}
+      <Button label={savedSpot ? 'Save again' : 'Save spot'} variant={savedSpot ? 'secondary' : 'primary'} disabled={disabled} onPress={startSaving} />
       {step === 'naming' && (
         <SpotNameSheet
           title="Name this spot"

@@ -21,6 +21,11 @@ export function PrivacyScreen(): ReactElement {
           title="Location only when you ask"
           subtitle="It’s read when you tap a location button, and while on-water mode is open."
         />
+        <ListRow
+          icon="upload"
+          title="Part of your phone’s backup"
+          subtitle="If your phone makes backups, they include your spots, settings and unsent sessions. You sign in again on a new phone."
+        />
       </ListGroup>
       <Section title="What our server keeps">
         <ListGroup>

@@ -80,6 +80,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow icon="safety" title="Safety" onPress={() => router.push('/settings/safety')} />
           <ListRow icon="privacy" title="Privacy" onPress={() => router.push('/settings/privacy')} />
           <ListRow icon="credits" title="Data credits" onPress={() => router.push('/settings/credits')} />
+          <ListRow icon="list" title="Problem log" onPress={() => router.push('/settings/problem-log')} />
         </ListGroup>
       </Section>
       <Text variant="footnote" color="labelTertiary" align="center">

@@ -1,9 +1,10 @@
 import { useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { object } from 'yup';
 import { spotNameSchema } from '@/spots/spot';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
+import { ignoreSecondTap } from '@/ui/TapShield';
 import { TextField } from '@/ui/TextField';
 
 const validationSchema = object({ name: spotNameSchema });
@@ -17,12 +18,16 @@ interface SpotNameSheetProps {
 }
 
 export function SpotNameSheet({ title, initialName, onSubmit, onClose }: SpotNameSheetProps): ReactElement {
+  const isSavedRef = useRef(false);
   const form = useFormik({
     initialValues: { name: initialName },
     validationSchema,
     onSubmit: ({ name }, { setFieldError, setSubmitting }) => {
+      // Validation is asynchronous, so two taps can both get here before the button is disabled.
+      if (isSavedRef.current) return;
       const message = onSubmit(name.trim());
-      if (!message) return;
+      isSavedRef.current = !message;
+      if (!message) return ignoreSecondTap();
       setFieldError('name', message);
       setSubmitting(false);
     },

@@ -24,6 +24,11 @@ export function useSelectedSpot(): Spot | undefined {
   return spots.find((spot) => spot.id === selectedSpotId) ?? spots[0];
 }
 
+/** Returns whether the visible spots belong to an account, which can be signed out. */
+export function useHasSpotOwner(): boolean {
+  return useSnapshot(spotsState).ownerId !== null;
+}
+
 export function findSpot(id: string): Spot | undefined {
   return spotsState.spots.find((spot) => spot.id === id);
 }

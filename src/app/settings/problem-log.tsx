@@ -1,0 +1,1 @@
+export { FailureLogScreen as default } from '@/settings/components/FailureLogScreen';
