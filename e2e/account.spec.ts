@@ -112,7 +112,9 @@ test('a deletion whose response is lost is reported as done', async ({ app, page
 
 test('two accounts on one device each keep their own spots', async ({ app, page }) => {
   const kai = await createSignedInAccount(page);
-  const noa = await page.request.post(`${API_URL}/auth/signup`, { data: { handle: 'noa', password: PASSWORD } });
+  const noa = await page.request.post(`${API_URL}/auth/signup`, {
+    data: { handle: 'noa', password: PASSWORD },
+  });
   const noaHeaders = { authorization: `Bearer ${(await noa.json()).token}` };
   await page.request.put(`${API_URL}/spots`, { headers: noaHeaders, data: { spots: [ALKI_BEACH] } });
   await app.open('/settings', { spots: [WEST_POINT] });

@@ -48,7 +48,10 @@ describe('sign-up', () => {
       const installation = await createInstallation(server);
       const { handle, userId } = await signUp(server, { installation });
       if (isSignedOut) await server.http.post('/auth/signout').set(installation.headers);
-      const { body } = await server.http.post('/auth/signup').set(installation.headers).send({ handle, password });
+      const { body } = await server.http
+        .post('/auth/signup')
+        .set(installation.headers)
+        .send({ handle, password });
       return { userId, body };
     }
 

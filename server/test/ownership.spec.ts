@@ -79,7 +79,10 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   },
   'PUT /account/password': {
     sendRequests: (scenario) =>
-      sendRequest(scenario, 'put', '/account/password', { currentPassword: PASSWORD, newPassword: 'another one' }),
+      sendRequest(scenario, 'put', '/account/password', {
+        currentPassword: PASSWORD,
+        newPassword: 'another one',
+      }),
     statuses: [204, 401],
   },
   'DELETE /account': {

@@ -10,7 +10,12 @@ import { ErrorResponse, installFakeApi } from '../support/fake-api';
 import { renderScreens } from '../support/render';
 import { createTestServices } from '../support/services';
 
-const ROUTES = { settings: AccountCard, 'sign-up': SignUpScreen, account: AccountScreen, password: ChangePasswordScreen };
+const ROUTES = {
+  settings: AccountCard,
+  'sign-up': SignUpScreen,
+  account: AccountScreen,
+  password: ChangePasswordScreen,
+};
 
 async function submitSignUp(response: object, { handle = 'kai', password = 'ride-the-wake' } = {}) {
   installFakeApi({ 'POST /installations': { token: 'installation-token' }, 'POST /auth/signup': response });

@@ -67,7 +67,11 @@ describe('FeedbackScreen', () => {
   it('keeps the topic and location of a reopened coverage request', async () => {
     await typeDraft('Waikiki', '/feedback?lat=21.274&lon=-157.828');
 
-    expect(getFeedbackDraft()).toEqual({ topic: 'coverage', text: 'Waikiki', location: { lat: 21.274, lon: -157.828 } });
+    expect(getFeedbackDraft()).toEqual({
+      topic: 'coverage',
+      text: 'Waikiki',
+      location: { lat: 21.274, lon: -157.828 },
+    });
   });
 
   it("does not show one user's draft to another", async () => {

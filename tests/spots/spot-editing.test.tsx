@@ -41,7 +41,9 @@ describe('a spot name', () => {
 
   it('is saved once on a double tap', async () => {
     const onSubmit = jest.fn();
-    renderWithServices(<SpotNameSheet title="Name" initialName="Alki" onSubmit={onSubmit} onClose={jest.fn()} />);
+    renderWithServices(
+      <SpotNameSheet title="Name" initialName="Alki" onSubmit={onSubmit} onClose={jest.fn()} />,
+    );
     const button = await screen.findByRole('button', { name: 'Save' });
 
     await act(async () => {

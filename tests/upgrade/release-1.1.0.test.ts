@@ -113,6 +113,8 @@ describe('the queue of release 1.1.0', () => {
   it('is followed by the edit made while signed out', async () => {
     const requests = await sendQueuedUploads();
 
-    expect(requests.flatMap(({ body }) => body?.updates ?? []).at(-1)).toMatchObject({ name: 'West Point light' });
+    expect(requests.flatMap(({ body }) => body?.updates ?? []).at(-1)).toMatchObject({
+      name: 'West Point light',
+    });
   });
 });

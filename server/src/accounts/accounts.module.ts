@@ -21,7 +21,13 @@ import { User } from './user.entity.js';
     ThrottlerModule.forRootAsync({ inject: [DataSource, Clock], useFactory: createThrottlerOptions }),
   ],
   controllers: [AccountsController],
-  providers: [AccountsRepository, AccountsService, AccountsCleanup, TokenService, { provide: APP_GUARD, useClass: TokenGuard }],
+  providers: [
+    AccountsRepository,
+    AccountsService,
+    AccountsCleanup,
+    TokenService,
+    { provide: APP_GUARD, useClass: TokenGuard },
+  ],
   exports: [AccountsService, TokenService],
 })
 export class AccountsModule {}

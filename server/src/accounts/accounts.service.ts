@@ -4,7 +4,14 @@ import { once } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { AccountsRepository } from './accounts.repository.js';
-import { type Account, type AccountStatus, type AuthSession, type Credentials, normalizeHandle, type PasswordChange } from './accounts.schemas.js';
+import {
+  type Account,
+  type AccountStatus,
+  type AuthSession,
+  type Credentials,
+  normalizeHandle,
+  type PasswordChange,
+} from './accounts.schemas.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { TokenService } from './token.service.js';
 import type { User } from './user.entity.js';
@@ -80,7 +87,8 @@ export class AccountsService {
       (await verifyPassword(passwordHash, change.currentPassword)) ||
       (await verifyPassword(passwordHash, change.newPassword));
     // A 401 would sign the app out.
-    if (!isAllowed) throw new FieldErrorException({ currentPassword: 'Wrong password' }, HttpStatus.FORBIDDEN);
+    if (!isAllowed)
+      throw new FieldErrorException({ currentPassword: 'Wrong password' }, HttpStatus.FORBIDDEN);
     await this.repository.replacePassword(userId, await hashPassword(change.newPassword), installationId);
   }
 

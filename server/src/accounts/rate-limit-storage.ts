@@ -12,7 +12,11 @@ export class RateLimitStorage implements ThrottlerStorage {
 
   async increment(key: string, windowMs: number, limit: number): ReturnType<ThrottlerStorage['increment']> {
     const nowMs = this.clock.getTimeMs();
-    const { requestCount, expiresAt } = await this.repository.incrementCounter(key, new Date(nowMs), new Date(nowMs + windowMs));
+    const { requestCount, expiresAt } = await this.repository.incrementCounter(
+      key,
+      new Date(nowMs),
+      new Date(nowMs + windowMs),
+    );
     const remainingS = Math.ceil((expiresAt.getTime() - nowMs) / SECOND_MS);
     return {
       totalHits: requestCount,

@@ -21,6 +21,8 @@ export class UsageService {
 
   @Job({ name: 'purge-usage', intervalMs: DAY_MS, isLeaderOnly: true })
   async purgeTotals(): Promise<void> {
-    await this.repository.deleteTotalsBefore(getLocalDate(this.clock.getTimeMs() - USAGE_RETENTION_MS, 'UTC'));
+    await this.repository.deleteTotalsBefore(
+      getLocalDate(this.clock.getTimeMs() - USAGE_RETENTION_MS, 'UTC'),
+    );
   }
 }

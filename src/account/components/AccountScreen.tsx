@@ -93,9 +93,7 @@ export function AccountScreen(): ReactElement {
             onPress={confirmDeletion}
           />
         </ListGroup>
-        {deletion.error && (
-          <Banner icon="warning" message={describeDeletionFailure(deletion.error)} />
-        )}
+        {deletion.error && <Banner icon="warning" message={describeDeletionFailure(deletion.error)} />}
       </Section>
     </Screen>
   );

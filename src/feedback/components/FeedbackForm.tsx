@@ -74,7 +74,10 @@ export function FeedbackForm({ initialLocation, onSubmitted }: FeedbackFormProps
         editable={!form.isSubmitting}
         onChangeText={(value) => changeDraft({ text: value })}
       />
-      <LocationField value={location} onChange={(value) => changeDraft({ location: value && { lat: value.lat, lon: value.lon } })} />
+      <LocationField
+        value={location}
+        onChange={(value) => changeDraft({ location: value && { lat: value.lat, lon: value.lon } })}
+      />
       <Button label="Send" isLoading={form.isSubmitting} style={styles.submit} onPress={form.submitForm} />
     </>
   );

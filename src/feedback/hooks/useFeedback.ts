@@ -5,7 +5,12 @@ import { subscribeToAccountDeletion } from '@/account/account-deletion';
 import { getUserId } from '@/api/auth-state';
 import { requestApi, type Schemas } from '@/api/client';
 import { registerUploadKind, submitUpload } from '@/api/uploads/upload-queue';
-import { clearFeedbackDraft, deleteDraftOf, type FeedbackDraft, saveFeedbackDraft } from '@/feedback/feedback-draft';
+import {
+  clearFeedbackDraft,
+  deleteDraftOf,
+  type FeedbackDraft,
+  saveFeedbackDraft,
+} from '@/feedback/feedback-draft';
 
 export const MAX_FEEDBACK_LENGTH = 1000;
 

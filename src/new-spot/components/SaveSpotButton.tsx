@@ -52,7 +52,12 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
           action={{ label: 'Open', onPress: () => router.dismissTo(`/spots/${savedSpot.id}`) }}
         />
       )}
-      <Button label={savedSpot ? 'Save again' : 'Save spot'} variant={savedSpot ? 'secondary' : 'primary'} disabled={disabled} onPress={startSaving} />
+      <Button
+        label={savedSpot ? 'Save again' : 'Save spot'}
+        variant={savedSpot ? 'secondary' : 'primary'}
+        disabled={disabled}
+        onPress={startSaving}
+      />
       {step === 'naming' && (
         <SpotNameSheet
           title="Name this spot"
