@@ -33,12 +33,15 @@ export class JobDriver {
     const clock = this.app.get(Clock);
     await this.app.get(LeaderElection).tryAcquireLock();
     const isLeader = this.app.get(LeaderElection).isLeader();
+    // A poll that a timer started has read the feed at an earlier time.
+    await this.app.get(FeedIngester).waitForPolls();
     for (const job of sortBy(runner.jobs, [getRunOrder])) {
       await runner.waitForJob(job);
       const isDue = clock.getTimeMs() >= (this.dueTimesMs.get(job.name) ?? -Infinity);
       if (!isDue || (job.isLeaderOnly && !isLeader)) continue;
       this.dueTimesMs.set(job.name, clock.getTimeMs() + job.intervalMs);
       await runner.runJob(job);
+      if (job.name === 'read-vessel-sources') await this.app.get(FeedIngester).waitForPolls();
     }
   }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { parseEnvironment } from '../src/settings/settings.js';
+import { receiverListSchema } from './feed/fake-receivers.js';
 
 const optionsSchema = z.object({
   PORT: z.coerce.number().int().default(3000),
@@ -9,6 +10,7 @@ const optionsSchema = z.object({
   /** Names a database that is created empty at start and dropped at exit, in place of the dev database. */
   DEV_TEMPORARY_DATABASE: z.string().optional(),
   DEV_START_TIME: z.iso.datetime().optional(),
+  DEV_FEED: receiverListSchema.prefault('http'),
   DEV_SAMPLE_DATA: z.stringbool().default(true),
 });
 

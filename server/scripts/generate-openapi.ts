@@ -6,7 +6,10 @@ import { SystemClock } from '../src/common/clock.js';
 import { settingsSchema } from '../src/settings/settings.js';
 
 // Preview mode reads the controllers' metadata and instantiates nothing, so it needs no database.
-const settings = settingsSchema.parse({ DATABASE_URL: 'postgres://unused', VESSEL_FEED_URL: 'tcp://unused' });
+const settings = settingsSchema.parse({
+  DATABASE_URL: 'postgres://unused',
+  VESSEL_FEED_URL: 'tcp://unused:1',
+});
 const appModule = AppModule.register(settings, {
   clock: new SystemClock(),
   pushSender: null,

@@ -6,6 +6,7 @@ import { createSetFerryLengthCommand } from './ferries/set-ferry-length.command.
 import { createImportPlacesCommand } from './places/import-places.command.js';
 import { createImportTracksCommand } from './route-prediction/import-tracks.command.js';
 import { createGrantPlanCommand } from './subscription/grant-plan.command.js';
+import { createCheckFeedCommand } from './vessels/feed/check-feed.command.js';
 import { createBacktestWindCommand } from './wind/backtest-wind.command.js';
 
 // npm runs scripts in the package directory. File arguments are relative to where the operator typed the command.
@@ -13,6 +14,7 @@ process.chdir(process.env.INIT_CWD ?? '.');
 
 await new Command('wakefront')
   .description('Operator commands')
+  .addCommand(createCheckFeedCommand())
   .addCommand(createImportTracksCommand())
   .addCommand(createImportFerriesCommand())
   .addCommand(createSetFerryLengthCommand())

@@ -47,6 +47,7 @@ const OPEN_ROUTES = [
   'GET /health',
   'GET /health/live',
   'GET /vessels',
+  'GET /vessels/feed',
   'GET /vessels/{mmsi}/voyage',
   'GET /wake-model',
   'GET /predicted-routes/{mmsi}',

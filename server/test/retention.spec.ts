@@ -12,8 +12,18 @@ import { ManualClock } from './support/manual-clock.js';
 import { createAnonymousOwner } from './support/owned-data.js';
 import type { TestServer } from './support/test-server.js';
 
-/** The operator replaces these by importing again, and a user stays until the account is deleted. */
-const PERMANENT_TABLES = ['ferry_route_lengths', 'ferry_timetables', 'imported_places', 'users'];
+/**
+ * The operator replaces the imported tables by importing again, and a user stays until the account is deleted. The
+ * reception tables keep one row, and one for each configured source.
+ */
+const PERMANENT_TABLES = [
+  'feed_sources',
+  'reception_recording',
+  'ferry_route_lengths',
+  'ferry_timetables',
+  'imported_places',
+  'users',
+];
 const LONGEST_RETENTION_MS = 730 * DAY_MS;
 const DEPARTING_FERRY = {
   lat: 47.605,

@@ -58,8 +58,10 @@ describe('GET /vessels', () => {
     expect((await listVessels(server)).vessels).toHaveLength(1);
   });
 
-  it.each(['gzip', 'identity'])('answers in the encoding %s', async (encoding) => {
+  it.each(['gzip', 'identity'])('responds in the encoding %s', async (encoding) => {
     const server = await startTestServerWithFeed();
+    range(5).forEach(() => server.feed.injectShip({ lat: 29.35, lon: -94.75 }));
+    await server.runCycle();
     const response = await server.http
       .get('/vessels')
       .query({ bbox: GALVESTON_BOX })
@@ -79,7 +81,7 @@ describe('GET /vessels', () => {
     expect([mmsis.length, mmsis.includes(mmsi)]).toEqual([MAX_LISTED_VESSEL_COUNT, false]);
   });
 
-  it('refuses a malformed box', async () => {
+  it('rejects a malformed box', async () => {
     const server = await startTestServer();
     const response = await server.http.get('/vessels?bbox=1,2,3').expect(400);
     expect(response.body.message).toContain('bbox');

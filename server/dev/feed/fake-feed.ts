@@ -3,16 +3,17 @@ import type { Coordinate } from '../../src/common/geometry.js';
 import { SECOND_MS } from '../../src/common/units.js';
 import { findCoverageRegion } from '../../src/geography/coverage.js';
 import type { JsonFeedRecord } from '../../src/vessels/feed/json-record.js';
-import { getAnchoredBoatRecords } from './anchored-boats.js';
+import { Buoys } from './buoys.js';
 import { createInjectedShip, type InjectedShip, type ShipRequest } from './injected-ship.js';
 import type { RecordSource } from './record-source.js';
 
 const FIRST_INJECTED_MMSI = 999_000_001;
 const INJECTED_MMSI_COUNT = 90_000;
 
-/** The state of the fake JSON vessel feed. */
+/** The state of the fake vessel feed. */
 export class FakeFeed {
   private readonly injectedShips = new Map<number, InjectedShip>();
+  private readonly buoys = new Buoys();
   private nextMmsi: number;
   private lastPollTimeMs = 0;
   private isSilenced: (position: Coordinate) => boolean = () => false;
@@ -26,10 +27,11 @@ export class FakeFeed {
     this.nextMmsi = FIRST_INJECTED_MMSI + (Math.floor(clock.getTimeMs() / SECOND_MS) % INJECTED_MMSI_COUNT);
   }
 
-  /** A second request with the same `mmsi` replaces the ship. */
+  /** Makes the water at the requested point heard. A second request with the same `mmsi` replaces the ship. */
   injectShip(request: ShipRequest): InjectedShip {
     const ship = createInjectedShip(request, this.nextMmsi++, this.clock.getTimeMs());
     this.injectedShips.set(ship.mmsi, ship);
+    this.buoys.addBuoy(request);
     return ship;
   }
 
@@ -54,7 +56,7 @@ export class FakeFeed {
     const toMs = this.clock.getTimeMs();
     this.lastPollTimeMs = toMs;
     const shipSources = Array.from(this.injectedShips.values(), (ship) => ship.getRecords);
-    return [getAnchoredBoatRecords, this.getTrafficRecords, ...shipSources]
+    return [this.buoys.getRecords, this.getTrafficRecords, ...shipSources]
       .flatMap((getRecords) => getRecords(fromMs, toMs))
       .filter(({ lat, lon }) => lat === null || lon === null || !this.isSilenced({ lat, lon }));
   }

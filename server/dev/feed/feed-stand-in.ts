@@ -1,8 +1,10 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { COVERAGE_REGIONS } from '../../src/geography/coverage.js';
+import { readDevOptions } from '../options.js';
 import type { StandIn, StandInContext } from '../stand-in.js';
 import { FakeFeed } from './fake-feed.js';
+import { FakeReceivers } from './fake-receivers.js';
 import { FEED_CONTROL_SECTION } from './feed-control-section.js';
 import { createFerryTimetableZip } from './ferry-timetable.js';
 import { getFleetRecords } from './fleet.js';
@@ -17,10 +19,11 @@ const replaySchema = z.object({ path: z.string().min(1), skipMinutes: z.coerce.n
 export function createFeedStandIn({ clock, controlUrl, hasSampleData, runCycle }: StandInContext): StandIn {
   const feed = new FakeFeed(clock, hasSampleData ? getFleetRecords : undefined);
   const { getTrafficRecords } = feed;
+  const receivers = new FakeReceivers(readDevOptions().DEV_FEED, feed, clock, controlUrl);
   const router = Router();
 
-  router.get('/feed/vessels', (_request, response) => {
-    response.json(feed.takeRecords());
+  router.get('/feed/vessels', (request, response) => {
+    response.json(receivers.takePolledRecords(Number(request.query.receiver ?? 0)));
   });
   router.get('/feed/ferries.zip', (_request, response) => {
     response.type('zip').send(createFerryTimetableZip());
@@ -63,9 +66,11 @@ export function createFeedStandIn({ clock, controlUrl, hasSampleData, runCycle }
   return {
     router,
     environment: {
-      VESSEL_FEED_URL: `${controlUrl}/feed/vessels`,
+      VESSEL_FEED_URL: receivers.listUrls().join(),
+      VESSEL_FEED_CREDIT: 'Invented ships from the development feed.',
       FERRY_SCHEDULE_URLS: hasSampleData ? `${controlUrl}/feed/ferries.zip` : undefined,
     },
     controlSection: FEED_CONTROL_SECTION,
+    seedData: () => receivers.startStreams(),
   };
 }

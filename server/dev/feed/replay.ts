@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { minBy, sortBy } from 'es-toolkit';
 import { MINUTE_MS } from '../../src/common/units.js';
+import { getStationKind } from '../../src/vessels/ais-values.js';
 import type { JsonFeedRecord } from '../../src/vessels/feed/json-record.js';
 import { NmeaDecoder } from '../../src/vessels/feed/nmea-decoder.js';
 import { readMarineCadastre } from '../../src/vessels/marine-cadastre.js';
@@ -24,7 +25,7 @@ export interface Replay {
 export async function loadReplay(path: string, skipMinutes: number, nowMs: number): Promise<Replay> {
   const vessels = /\.csv(\.gz)?$/i.test(path) ? await readCsvVessels(path) : await readNmeaVessels(path);
   const firstTimeMs = minBy(vessels, ({ timeMs }) => timeMs)?.timeMs;
-  if (firstTimeMs === undefined) throw new Error(`${path} holds no vessel position`);
+  if (firstTimeMs === undefined) throw new Error(`${path} contains no vessel position`);
   const shiftMs = nowMs - firstTimeMs - skipMinutes * MINUTE_MS;
   const sortedVessels = sortBy(vessels, ['timeMs']);
   let sentUntilMs = -Infinity;
@@ -56,15 +57,15 @@ async function readNmeaVessels(path: string): Promise<Vessel[]> {
   let lineTimeMs = 0;
   for await (const line of createInterface(createReadStream(path))) {
     const result = decoder.decodeLine(line, lineTimeMs);
-    if (typeof result === 'string') continue;
+    if (typeof result === 'string' || getStationKind(result.mmsi) !== 'vessel') continue;
     reports.push(result);
     lineTimeMs = (result.position?.timeMs ?? lineTimeMs) + UNTIMED_LINE_INTERVAL_MS;
   }
   // Details are applied first, as a server that had been running for a while would know them.
   const tracker = new VesselTracker();
   for (const { mmsi, details } of reports) tracker.applyReport({ mmsi, details });
-  return reports.flatMap(({ mmsi, position }) => {
-    tracker.applyReport({ mmsi, position });
+  return reports.flatMap((report) => {
+    tracker.applyReport(report);
     return tracker.takeChanges().vessels;
   });
 }

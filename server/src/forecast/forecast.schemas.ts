@@ -12,7 +12,7 @@ import {
   tideFilterFtSchema,
 } from '../spots/spot-filters.js';
 import { arrivalOffsetSchema, correctionSchema } from '../spots/spots.schemas.js';
-import { feedStatusSchema, vesselTypeSchema } from '../vessels/vessels.schemas.js';
+import { feedStatusSchema, isNeverHeardSchema, vesselTypeSchema } from '../vessels/vessels.schemas.js';
 
 const filterReasonSchema = z.enum(['direction', 'ferry', 'tide', 'daylight', 'quality']);
 export type FilterReason = z.infer<typeof filterReasonSchema>;
@@ -105,7 +105,8 @@ export type PinHazard = z.infer<typeof pinHazardSchema>;
 export const predictionsResponseSchema = z
   .object({
     feedStatus: feedStatusSchema,
-    asOf: timeSchema.nullable().describe('Time of the newest vessel update in the region of the pin'),
+    isNeverHeard: isNeverHeardSchema,
+    asOf: timeSchema.nullable().describe('When the water around the pin was last heard'),
     predictions: z.array(predictionSchema),
     unsizedShips: z
       .array(unsizedShipSchema)

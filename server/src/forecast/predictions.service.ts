@@ -29,12 +29,13 @@ export class PredictionsService {
     authorization: string | undefined,
   ): Promise<PredictionsResponse> {
     const target = await this.resolveTarget(query, authorization);
-    const { feedStatus, asOfMs } = this.vessels.getFeedStatus(target);
+    const { feedStatus, asOfMs, isNeverHeard } = this.vessels.getFeedStatus(target);
     const { predictions, unsizedShips } = this.forecast.getWakes(target);
     const nowMs = this.clock.getTimeMs();
     const isWakeDue = predictions.some(({ arrivalTimeMs }) => arrivalTimeMs > nowMs);
     return {
       feedStatus,
+      isNeverHeard: isNeverHeard || undefined,
       asOf: asOfMs === null ? null : new Date(asOfMs).toISOString(),
       predictions: predictions.map((prediction) => toPredictionResponse(prediction, nowMs)),
       unsizedShips: unsizedShips.length > 0 ? unsizedShips.map(toUnsizedShipResponse) : undefined,

@@ -43,8 +43,10 @@ export class OnWaterService {
   /** Returns every hull near `position`, whatever its size or speed, with the shapes around it. */
   getTraffic(position: Coordinate): OnWaterTraffic {
     const nowMs = this.clock.getTimeMs();
+    const { feedStatus, isNeverHeard } = this.vesselStore.getFeedStatus(position);
     return {
-      feedStatus: this.vesselStore.getFeedStatus(position).feedStatus,
+      feedStatus,
+      isNeverHeard: isNeverHeard || undefined,
       serverTime: new Date(nowMs).toISOString(),
       vessels: this.findNearbyVessels(position, nowMs).map((vessel) =>
         getVesselShapes(

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sourceListSchema } from '../vessels/feed/source-settings.js';
 
 const MIN_STATUS_TOKEN_LENGTH = 16;
 
@@ -21,10 +22,8 @@ export const databaseSettingsSchema = z.object({
 
 export const settingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  VESSEL_FEED_URL: z.url({
-    protocol: /^(https?|tcp)$/,
-    error: 'must be an http://, https:// or tcp:// address',
-  }),
+  VESSEL_FEED_URL: sourceListSchema,
+  VESSEL_FEED_CREDIT: z.string().trim().max(500).optional(),
   WIND_FORECAST_URL: httpUrlSchema.optional(),
   WIND_DAILY_CALL_LIMIT: z.coerce.number().int().positive().default(10_000),
   BUOY_OBSERVATIONS_URL: httpUrlListSchema,

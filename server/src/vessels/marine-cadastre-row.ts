@@ -12,6 +12,7 @@ import {
   normalizeName,
   normalizePosition,
 } from './ais-values.js';
+import { removeImplausibleValues } from './plausible-values.js';
 import { UNKNOWN_DETAILS, type Vessel } from './vessel.js';
 
 /** The archive renamed its columns in 2025. */
@@ -29,6 +30,7 @@ export const COLUMN_NAMES = {
   width: ['Width'],
   draught: ['Draft'],
   status: ['Status'],
+  transceiverClass: ['TransceiverClass', 'Transceiver'],
 };
 export type CadastreColumn = keyof typeof COLUMN_NAMES;
 
@@ -84,7 +86,7 @@ export function parseCadastreRow(row: CadastreRow): Vessel | null {
   if (mmsi === null || !isMmsi(mmsi) || !position) return null;
   const typeCode = getNumber(row, 'type') ?? 0;
   const aisShipType = normalizeAisShipType(AIS_SHIP_TYPE_BY_SERVICE_CODE[typeCode] ?? typeCode);
-  return {
+  const vessel = {
     ...UNKNOWN_DETAILS,
     mmsi,
     name: normalizeName(getText(row, 'name')),
@@ -96,6 +98,7 @@ export function parseCadastreRow(row: CadastreRow): Vessel | null {
     navigationalStatus: getNavigationalStatus(row),
     ...position,
   };
+  return removeImplausibleValues(vessel, getText(row, 'transceiverClass') === 'B');
 }
 
 function getNavigationalStatus(row: CadastreRow): number | null {

@@ -1,12 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { DataSource } from 'typeorm';
-import type { Vessel } from './vessel.js';
+import type { BoundingBox } from '../common/geometry.js';
+import type { Vessel, VesselDetails } from './vessel.js';
 import { DETAILS_COLUMNS, POSITION_COLUMNS, toColumnArrays } from './vessel-sql.js';
 import type { HistoryFix, VesselChanges } from './vessel-tracker.js';
 
 /** The driver serializes a query's parameters in one turn of the event loop. */
 const WRITE_BATCH_ROW_COUNT = 2000;
+/** Keeps each statement well inside the statement timeout. */
+const DELETE_BATCH_ROW_COUNT = 20_000;
+/** As in the index `vessel_fixes_by_area`, which a query uses only if it names the latitude bands. */
+const BANDS_PER_DEGREE = 10;
 
 const POSITION_FIELDS = ['mmsi', 'timeMs', 'lat', 'lon', 'sog', 'cog', 'heading'] as const;
 const DETAILS_FIELDS = [
@@ -52,7 +57,7 @@ const UPSERT_VESSELS_SQL = `
     draught_m = excluded.draught_m, destination = excluded.destination,
     navigational_status = excluded.navigational_status, revision = excluded.revision`;
 
-/** Carries the latest state of each vessel from the ingesting server to all servers. */
+/** Stores the fixes, and carries the latest state of each vessel from the leader to all servers. */
 @Injectable()
 export class VesselRepository {
   constructor(private readonly dataSource: DataSource) {}
@@ -92,6 +97,41 @@ export class VesselRepository {
        ) AS fix`,
       [cursors.map(({ mmsi }) => mmsi), cursors.map(({ afterMs }) => afterMs)],
     );
+  }
+
+  /** Returns the fixes from `fromMs` to `toMs` inclusive that lie in `box`, in time order. */
+  findFixesInBox(fromMs: number, toMs: number, box: BoundingBox): Promise<HistoryFix[]> {
+    const [, south, , north] = box;
+    const bands = range(Math.floor(south * BANDS_PER_DEGREE), Math.floor(north * BANDS_PER_DEGREE) + 1);
+    return this.dataSource.query(
+      `SELECT mmsi, ${POSITION_COLUMNS} FROM vessel_fixes
+       WHERE floor(lat * ${BANDS_PER_DEGREE}) = ANY($1) AND time BETWEEN $2 AND $3
+         AND lon >= $4 AND lat >= $5 AND lon <= $6 AND lat <= $7
+       ORDER BY time`,
+      [bands, new Date(fromMs), new Date(toMs), ...box],
+    );
+  }
+
+  findDetails(mmsis: number[]): Promise<(VesselDetails & { mmsi: number })[]> {
+    return this.dataSource.query(
+      `SELECT mmsi, ${DETAILS_COLUMNS} FROM vessels WHERE mmsi = ANY($1) ORDER BY mmsi`,
+      [mmsis],
+    );
+  }
+
+  async deleteFixesBefore(timeMs: number): Promise<void> {
+    let deletedCount: number;
+    do {
+      [, deletedCount] = await this.dataSource.query<[unknown[], number]>(
+        `DELETE FROM vessel_fixes
+         WHERE ctid = ANY(ARRAY(SELECT ctid FROM vessel_fixes WHERE time < $1 LIMIT ${DELETE_BATCH_ROW_COUNT}))`,
+        [new Date(timeMs)],
+      );
+    } while (deletedCount === DELETE_BATCH_ROW_COUNT);
+  }
+
+  async deleteVesselsBefore(timeMs: number): Promise<void> {
+    await this.dataSource.query('DELETE FROM vessels WHERE time < $1', [new Date(timeMs)]);
   }
 
   /** The servers read the new type with each vessel's next report. */

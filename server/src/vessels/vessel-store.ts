@@ -1,24 +1,15 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { chunk, minBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox, Coordinate } from '../common/geometry.js';
-import { HOUR_MS, MINUTE_MS } from '../common/units.js';
-import { findCoverageRegion, findCoverageRegionsInBox } from '../geography/coverage.js';
+import { HOUR_MS } from '../common/units.js';
+import type { FeedState } from '../reception/reception.js';
+import { ReceptionStore } from '../reception/reception-store.js';
+import { isImpossibleJump } from './tracking/track-speed.js';
 import { isFixExpired, type Vessel, type VesselFix } from './vessel.js';
 import { VesselRepository } from './vessel-repository.js';
-import { isImpossibleJump } from './vessel-tracker.js';
-
-export const FEED_STATUSES = ['live', 'delayed', 'uncovered'] as const;
-export type FeedStatus = (typeof FEED_STATUSES)[number];
-
-export interface FeedState {
-  feedStatus: FeedStatus;
-  /** Time of the region's newest fix. Null outside coverage, and before the region's first fix. */
-  asOfMs: number | null;
-}
 
 export const RECENT_TRACK_DURATION_MS = HOUR_MS;
-const MAX_LIVE_FEED_AGE_MS = 5 * MINUTE_MS;
 /** Bounds the rows of one query at start, when each vessel brings an hour of fixes. */
 const LOAD_BATCH_VESSEL_COUNT = 200;
 
@@ -31,11 +22,11 @@ interface StoredVessel {
 @Injectable()
 export class VesselStore implements OnModuleInit {
   private readonly storedVessels = new Map<number, StoredVessel>();
-  private readonly newestFixTimeMsByRegionId = new Map<string, number>();
   private revision = 0;
 
   constructor(
     private readonly repository: VesselRepository,
+    private readonly reception: ReceptionStore,
     private readonly clock: Clock,
   ) {}
 
@@ -56,7 +47,7 @@ export class VesselStore implements OnModuleInit {
     return vessel && !isFixExpired(vessel, this.clock.getTimeMs()) ? vessel : null;
   }
 
-  /** Returns the last hour's fixes in time order, ending with the latest. It holds no impossible jump. */
+  /** Returns the last hour's fixes in time order, ending with the latest. It contains no impossible jump. */
   getRecentTrack(mmsi: number): VesselFix[] {
     const stored = this.storedVessels.get(mmsi);
     if (!stored) return [];
@@ -65,24 +56,13 @@ export class VesselStore implements OnModuleInit {
     return appendFix(earlierFixes, { timeMs, lat, lon, sog, cog });
   }
 
+  /** Returns whether the vessels around `coordinate` are being heard. */
   getFeedStatus(coordinate: Coordinate): FeedState {
-    const region = findCoverageRegion(coordinate);
-    return region ? this.getRegionFeedStatus(region.id) : { feedStatus: 'uncovered', asOfMs: null };
+    return this.reception.getFeedStatus(coordinate);
   }
 
-  /** Reports the region at the center of `box`, or else the most delayed region that `box` touches. */
   getBoxFeedStatus(box: BoundingBox): FeedState {
-    const [west, south, east, north] = box;
-    const centerState = this.getFeedStatus({ lat: (south + north) / 2, lon: (west + east) / 2 });
-    if (centerState.feedStatus !== 'uncovered') return centerState;
-    const states = findCoverageRegionsInBox(box).map(({ id }) => this.getRegionFeedStatus(id));
-    return minBy(states, ({ asOfMs }) => asOfMs ?? 0) ?? centerState;
-  }
-
-  private getRegionFeedStatus(regionId: string): FeedState {
-    const asOfMs = this.newestFixTimeMsByRegionId.get(regionId) ?? null;
-    const isLive = asOfMs !== null && this.clock.getTimeMs() - asOfMs <= MAX_LIVE_FEED_AGE_MS;
-    return { feedStatus: isLive ? 'live' : 'delayed', asOfMs };
+    return this.reception.getBoxFeedStatus(box);
   }
 
   async loadChanges(): Promise<void> {
@@ -91,7 +71,7 @@ export class VesselStore implements OnModuleInit {
     const recentVessels = vessels.filter(({ timeMs }) => timeMs >= trackStartMs);
     for (const batch of chunk(recentVessels, LOAD_BATCH_VESSEL_COUNT))
       await this.loadTracks(batch, trackStartMs);
-    for (const vessel of vessels) this.recordRegionActivity(vessel);
+    await this.reception.loadChanges(vessels);
     for (const [mmsi, { vessel }] of this.storedVessels) {
       if (vessel.timeMs < trackStartMs) this.storedVessels.delete(mmsi);
     }
@@ -113,13 +93,6 @@ export class VesselStore implements OnModuleInit {
     for (const { mmsi, timeMs, lat, lon, sog, cog } of newFixes) {
       appendFix(getHistoryFixes(mmsi), { timeMs, lat, lon, sog, cog });
     }
-  }
-
-  private recordRegionActivity(vessel: Vessel): void {
-    const region = findCoverageRegion(vessel);
-    if (!region) return;
-    const newestTimeMs = this.newestFixTimeMsByRegionId.get(region.id) ?? 0;
-    this.newestFixTimeMsByRegionId.set(region.id, Math.max(newestTimeMs, vessel.timeMs));
   }
 }
 

@@ -66,12 +66,21 @@ export interface Vessel extends VesselDetails, VesselPosition {
 /** One message from a feed. AIS sends details and positions in separate messages. */
 export interface VesselReport {
   mmsi: number;
-  details?: Partial<VesselDetails>;
+  details?: Partial<Omit<VesselDetails, 'navigationalStatus'>>;
   position?: VesselPosition;
+  /** The second of the minute at which the transmitter took `position`. */
+  utcSecond?: number;
+  /** Null when the transmitter states that it has none. */
+  navigationalStatus?: number | null;
+  isClassB?: boolean;
 }
 
 export function isMoving({ sog }: VesselFix): boolean {
   return sog === null || sog >= MIN_MOVING_SPEED_KN;
+}
+
+export function isUnderWay({ sog }: VesselFix): boolean {
+  return sog !== null && sog >= MIN_UNDER_WAY_SPEED_KN;
 }
 
 /** Whether the chart draws the vessel grayed. */

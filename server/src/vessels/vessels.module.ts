@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { ReceptionModule } from '../reception/reception.module.js';
 import { FeedIngester } from './feed/feed-ingester.js';
 import { VesselEntity, VesselFixEntity } from './vessel.entity.js';
 import { VesselHistory } from './vessel-history.js';
@@ -9,9 +10,9 @@ import { VesselsController } from './vessels.controller.js';
 import { VesselsService } from './vessels.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([VesselEntity, VesselFixEntity])],
+  imports: [ReceptionModule, TypeOrmModule.forFeature([VesselEntity, VesselFixEntity])],
   controllers: [VesselsController],
   providers: [FeedIngester, VesselHistory, VesselRepository, VesselStore, VesselsService],
-  exports: [FeedIngester, VesselHistory, VesselRepository, VesselStore],
+  exports: [FeedIngester, ReceptionModule, VesselHistory, VesselRepository, VesselStore],
 })
 export class VesselsModule {}

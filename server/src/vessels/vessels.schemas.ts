@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { createQueryNumberSchema, latitudeSchema, longitudeSchema, timeSchema } from '../common/schemas.js';
+import { FEED_STATUSES } from '../reception/reception.js';
 import { MAX_MMSI } from './ais-values.js';
 import { VESSEL_TYPES } from './vessel.js';
-import { FEED_STATUSES } from './vessel-store.js';
 
 export const feedStatusSchema = z.enum(FEED_STATUSES).meta({ id: 'FeedStatus' });
+export const isNeverHeardSchema = z
+  .boolean()
+  .optional()
+  .describe('True when feedStatus is uncovered only because no receiver has heard this water');
 export const vesselTypeSchema = z.enum(VESSEL_TYPES).meta({ id: 'VesselType' });
 
 export const mmsiSchema = z.int().min(1).max(MAX_MMSI);
@@ -34,8 +38,14 @@ export type VesselResponse = z.infer<typeof vesselSchema>;
 export const vesselListSchema = z
   .object({
     feedStatus: feedStatusSchema,
-    asOf: timeSchema.nullable().describe("Time of the region's newest fix"),
+    isNeverHeard: isNeverHeardSchema,
+    asOf: timeSchema.nullable().describe('When this water was last heard'),
     vessels: z.array(vesselSchema),
   })
   .meta({ id: 'VesselList' });
 export type VesselList = z.infer<typeof vesselListSchema>;
+
+export const vesselFeedSchema = z
+  .object({ credit: z.string().nullable().describe("The operator's credit line for the vessel sources") })
+  .meta({ id: 'VesselFeed' });
+export type VesselFeed = z.infer<typeof vesselFeedSchema>;

@@ -16,7 +16,7 @@ export async function startHttpServer(listener: RequestListener) {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-/** Starts the application on a fake feed that is live in every region and by default has no ship under way. */
+/** Starts the application on a fake feed that is live along the bundled lanes and by default has no ship under way. */
 export async function startTestServerWithFeed(
   options: TestServerOptions = {},
   getTrafficRecords?: RecordSource,

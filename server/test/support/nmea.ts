@@ -1,35 +1,22 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer, type Socket } from 'node:net';
-import ggencoder from 'ggencoder';
-import { onTestFinished } from 'vitest';
+import { encodeNmea } from '../../dev/feed/ais-encoder.js';
+import { SECOND_MS } from '../../src/common/units.js';
+import type { JsonFeedRecord } from '../../src/vessels/feed/json-record.js';
+import { advanceFix } from '../../src/vessels/vessel.js';
+import { START_TIME_MS } from './manual-clock.js';
+import { createVessel } from './vessels.js';
 
-/** Completes `body`, the text between "!" and "*", with its checksum. */
-export function createSentence(body: string) {
-  const checksum = Buffer.from(body).reduce((sum, byte) => sum ^ byte, 0);
-  return `!${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}`;
+export { createSentence, encodeNmea } from '../../dev/feed/ais-encoder.js';
+
+/** Returns the record of the vessel of `createVessel`, after `elapsedS` on its course from the start time. */
+export function createRecord(
+  elapsedS = 0,
+  overrides: Parameters<typeof createVessel>[0] = {},
+): JsonFeedRecord {
+  const vessel = createVessel(overrides);
+  const timeMs = START_TIME_MS + elapsedS * SECOND_MS;
+  return { ...vessel, ...advanceFix(vessel, timeMs), updatedAt: new Date(timeMs).toISOString() };
 }
 
-/** Encodes an AIS message with ggencoder's field names. The default is a position report in Puget Sound. */
-export function encodeSentence(fields: Record<string, string | number> = {}) {
-  const position = { aistype: 1, mmsi: 366000001, lat: 47.66, lon: -122.46, sog: 18, cog: 10, hdg: 11 };
-  return new ggencoder.AisEncode({ ...position, ...fields }).nmea;
-}
-
-/** Starts a TCP server that plays an AIS receiver until the current test ends. */
-export async function startNmeaServer() {
-  const sockets: Socket[] = [];
-  const server = createServer((socket) => sockets.push(socket.on('error', () => {}).resume()));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    for (const socket of sockets) socket.destroy();
-    server.close();
-  });
-  return {
-    url: `tcp://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    /** Returns the connection with this index, counted from 0, once it has been made. */
-    async waitForConnection(index = 0) {
-      while (!sockets[index]) await once(server, 'connection');
-      return sockets[index];
-    },
-  };
+export function encodeSentence(record = createRecord()) {
+  return encodeNmea(record, 'position').join();
 }

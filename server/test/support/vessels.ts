@@ -5,7 +5,7 @@ import type { TestServer } from './test-server.js';
 
 export const OFF_WEST_POINT = { lat: 47.66, lon: -122.46 };
 
-/** Returns the answer of `GET /vessels`, by default for the waters off Seattle. */
+/** Returns the response of `GET /vessels`, by default for the waters off Seattle. */
 export async function listVessels(
   { http }: Pick<TestServer, 'http'>,
   bbox = '-122.6,47.55,-122.3,47.8',

@@ -2,98 +2,103 @@ import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { Clock } from '../../common/clock.js';
 import { MINUTE_MS, SECOND_MS } from '../../common/units.js';
-import { findCoverageRegion } from '../../geography/coverage.js';
-import { IntervalTimer } from '../../scheduler/interval-timer.js';
+import type { SourceHealth } from '../../reception/feed-status.schemas.js';
+import { ReceptionRepository } from '../../reception/reception-repository.js';
 import { Job } from '../../scheduler/job.decorator.js';
 import type { Settings } from '../../settings/settings.js';
-import type { VesselReport } from '../vessel.js';
-import { FIX_RETENTION_MS } from '../vessel-history.js';
 import { VesselRepository } from '../vessel-repository.js';
-import { type ReportOutcome, VesselTracker } from '../vessel-tracker.js';
-import type { FeedSource, ReportSink } from './feed-source.js';
-import { JsonFeed } from './json-feed.js';
-import { NmeaFeed } from './nmea-feed.js';
+import { VesselTracker } from '../vessel-tracker.js';
+import { FeedSource } from './feed-source.js';
+import { listSourceProblems } from './source-problems.js';
 
-/** A fix dated later than this would outrank the true fixes that follow it. */
-const MAX_CLOCK_SKEW_MS = MINUTE_MS;
-const COUNT_LOG_INTERVAL_MS = 5 * MINUTE_MS;
-
-export type RecordCounts = Record<ReportOutcome | 'invalid' | 'uncovered', number>;
-
-/** Reads the vessel feed into the database while this server is the leader. */
+/** Reads every source of the vessel feed into the database while this server is the leader. */
 @Injectable()
-export class FeedIngester implements ReportSink, OnModuleDestroy {
+export class FeedIngester implements OnModuleDestroy {
   private readonly logger = new Logger(FeedIngester.name);
-  private readonly source: FeedSource;
-  private readonly readTimer: IntervalTimer;
-  private readonly counts: RecordCounts = { accepted: 0, outdated: 0, jump: 0, invalid: 0, uncovered: 0 };
   /** Null while another server leads, because its writes would make this state obsolete. */
   private tracker: VesselTracker | null = null;
+  private sources: FeedSource[] = [];
 
   constructor(
-    config: ConfigService<Settings, true>,
-    private readonly repository: VesselRepository,
+    private readonly config: ConfigService<Settings, true>,
+    private readonly vesselRepository: VesselRepository,
+    private readonly receptionRepository: ReceptionRepository,
     private readonly clock: Clock,
-  ) {
-    const url = new URL(config.get('VESSEL_FEED_URL', { infer: true }));
-    this.source =
-      url.protocol === 'tcp:' ? new NmeaFeed(url, this, clock) : new JsonFeed(url.href, this, clock);
-    this.readTimer = new IntervalTimer(this.source.readIntervalMs);
-  }
+  ) {}
 
   onModuleDestroy(): void {
-    this.source.closeConnection();
+    this.stopReading();
   }
 
-  getRecordCounts(): RecordCounts {
-    return { ...this.counts };
-  }
-
-  addReport(report: VesselReport): void {
-    const { position } = report;
-    const ageMs = position ? this.clock.getTimeMs() - position.timeMs : 0;
-    if (ageMs < -MAX_CLOCK_SKEW_MS || ageMs > FIX_RETENTION_MS) this.counts.invalid += 1;
-    else if (position && !findCoverageRegion(position)) this.counts.uncovered += 1;
-    else if (this.tracker) this.counts[this.tracker.applyReport(report)] += 1;
-  }
-
-  countInvalidRecord(): void {
-    this.counts.invalid += 1;
-  }
-
+  /** Does not wait for a poll, so that a slow source delays no other. */
   @Job({ name: 'read-vessel-sources', intervalMs: SECOND_MS, isLeaderOnly: true })
   async readSources(signal: AbortSignal): Promise<void> {
-    if (!this.readTimer.restartIfDue(this.clock.getTimeMs())) return;
-    this.tracker ??= new VesselTracker((await this.repository.findChangedVessels(0)).vessels);
-    if (!signal.aborted) await this.source.readReports(signal);
+    if (!this.tracker) await this.createSources();
+    if (signal.aborted) return;
+    for (const { reader } of this.sources) reader.startReading();
   }
 
-  /** Makes the next `readSources` read every source, whatever its interval. */
+  /** Makes the next `readSources` poll every source, whatever its interval. */
   markSourcesDue(): void {
-    this.readTimer.markDue();
+    for (const { reader } of this.sources) reader.markDue();
+  }
+
+  async waitForPolls(): Promise<void> {
+    await Promise.all(this.sources.map(({ reader }) => reader.waitForPoll()));
   }
 
   stopReading(): void {
-    this.source.closeConnection();
+    for (const { reader } of this.sources) reader.stopReading();
+    this.sources = [];
     this.tracker = null;
-    this.markSourcesDue();
   }
 
-  @Job({ name: 'log-vessel-feed-counts', intervalMs: COUNT_LOG_INTERVAL_MS, isLeaderOnly: true })
-  logRecordCounts(): void {
-    this.logger.log(`Vessel feed records since start: ${JSON.stringify(this.counts)}`);
+  /** Returns the current state of the sources that this server reads. */
+  getSourceHealths(): SourceHealth[] {
+    return this.sources.map((source) => source.getHealth());
   }
 
-  /** Writes the reports received since the last call. */
+  /** Writes the reports received since the last call. Vessels come first, so that no water is live without its ships. */
   async saveReports(): Promise<void> {
-    const { tracker } = this;
+    const { tracker, sources } = this;
     if (!tracker) return;
+    const updates = sources.map((source) => ({
+      source,
+      update: { name: source.name, health: source.getHealth(), ...source.reception.takeChanges() },
+    }));
     const changes = tracker.takeChanges();
     try {
-      await this.repository.saveChanges(changes);
+      await this.vesselRepository.saveChanges(changes);
+      for (const { update } of updates)
+        await this.receptionRepository.saveSource(update, this.clock.getTimeMs());
     } catch (error) {
       tracker.restoreChanges(changes);
+      for (const { source, update } of updates) source.reception.restoreCells(update.cells);
       throw error;
     }
+  }
+
+  @Job({ name: 'log-vessel-source-problems', intervalMs: MINUTE_MS, isLeaderOnly: true })
+  logProblems(): void {
+    for (const source of this.sources) {
+      const health = source.getHealth();
+      // A failed connection is logged when it fails.
+      if (!health.isConnected) continue;
+      for (const problem of listSourceProblems(health))
+        this.logger.warn(`Vessel source ${source.name}: ${problem}`);
+    }
+  }
+
+  private async createSources(): Promise<void> {
+    const sourceSettings = this.config.get('VESSEL_FEED_URL', { infer: true });
+    if (sourceSettings[0]) await this.receptionRepository.assignMigratedCells(sourceSettings[0].name);
+    const tracker = new VesselTracker((await this.vesselRepository.findChangedVessels(0)).vessels);
+    this.tracker = tracker;
+    this.sources = sourceSettings.map(
+      (settings) =>
+        new FeedSource(settings, tracker, this.clock, (reason) =>
+          this.logger.warn(`Vessel source ${settings.name} failed: ${reason}`),
+        ),
+    );
   }
 }

@@ -31,8 +31,8 @@ describe('parseJsonRecord', () => {
         beamM: 42,
         draughtM: 12.5,
         destination: 'SEATTLE',
-        navigationalStatus: 0,
       },
+      navigationalStatus: 0,
       position: {
         timeMs: Date.parse('2027-01-10T22:00Z'),
         lat: 47.66,
@@ -70,7 +70,7 @@ describe('parseJsonRecord', () => {
   });
 
   it.each([{ mmsi: 2 ** 31 }, { mmsi: undefined }, { lat: 'north' }, { updatedAt: 'yesterday' }])(
-    'refuses %o',
+    'rejects %o',
     (fields) => {
       expect(parseJsonRecord({ ...RECORD, ...fields })).toBeNull();
     },

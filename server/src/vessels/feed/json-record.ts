@@ -1,3 +1,4 @@
+import { isNil } from 'es-toolkit';
 import { z } from 'zod';
 import { describeFirstIssue } from '../../common/errors.js';
 import {
@@ -52,8 +53,10 @@ export function parseJsonRecord(value: unknown): VesselReport | null {
       beamM: normalizeBeamM(record.beamM),
       draughtM: normalizeDraughtM(record.draughtM),
       destination: normalizeName(record.destination),
-      navigationalStatus: normalizeNavigationalStatus(record.navigationalStatus),
     },
+    navigationalStatus: isNil(record.navigationalStatus)
+      ? undefined
+      : normalizeNavigationalStatus(record.navigationalStatus),
     position: normalizePosition({ ...record, timeMs: Date.parse(record.updatedAt) }),
   };
 }
