@@ -115,6 +115,19 @@ const ROUTE_CASES: Record<string, RouteCase> = {
     sendRequests: (scenario) => sendRequest(scenario, 'get', '/ratings'),
     statuses: [200, 401],
   },
+  'GET /ratings/patterns': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', '/ratings/patterns'),
+    statuses: [200, 401],
+  },
+  'POST /ratings/resets': {
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', '/ratings/resets', {
+        spotId: scenario.spot.id,
+        field: 'correction',
+        createdAt: scenario.owner.rating.createdAt,
+      }),
+    statuses: [404, 401],
+  },
   'POST /ratings': {
     sendRequests: (scenario) =>
       sendRequest(scenario, 'post', '/ratings', { ...scenario.owner.rating, spotId: scenario.spot.id }),

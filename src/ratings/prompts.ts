@@ -55,12 +55,13 @@ export function pickPromptedPredictions(
   nowMs: number,
 ): Prediction[] {
   const hasFerryPrompt = prompts.some((prompt) => prompt.spotId === spotId && prompt.isFerry);
-  const ships = predictions.filter(({ vesselType }) => vesselType !== 'ferry');
-  const candidates = [findNextWake(ships, nowMs), findNextWake(hasFerryPrompt ? ships : predictions, nowMs)];
+  const safeWakes = predictions.filter(({ isUnsafe }) => !isUnsafe);
+  const ships = safeWakes.filter(({ vesselType }) => vesselType !== 'ferry');
+  const candidates = [findNextWake(ships, nowMs), findNextWake(hasFerryPrompt ? ships : safeWakes, nowMs)];
   return predictions.filter((prediction) => candidates.includes(prediction));
 }
 
-/** Drops expired prompts, those of deleted spots, and unarrived ones of a spot that is no longer selected. */
+/** Drops expired prompts, those of spots that are not in `spotIds`, and unarrived ones of a spot that is no longer selected. */
 export function prunePrompts(
   prompts: readonly Prompt[],
   { spotIds, selectedSpotId }: { spotIds: string[]; selectedSpotId: string | undefined },

@@ -1,6 +1,7 @@
-import { boolean, type InferType, number, object, string } from 'yup';
+import { boolean, type InferType, mixed, number, object, string } from 'yup';
+import type { Schemas } from '@/api/client';
 import type { Prediction } from '@/forecast/prediction';
-import { formatShipName } from '@/forecast/wake-text';
+import { formatDirection, formatShipName } from '@/forecast/wake-text';
 import { DAY_MS, MINUTE_MS } from '@/time/durations';
 
 export const PROMPT_DELAY_MS = 15 * MINUTE_MS;
@@ -15,20 +16,27 @@ export const waveSchema = object({
   arrivalTimeMs: number().required(),
   heightM: number().required(),
   predictedQuality: number().required(),
+  /** Such as "Southbound". Null, like `pass`, in a prompt that an earlier version stored. */
+  direction: string().nullable().default(null),
+  /** Sent with the rating unchanged. The server validates it. */
+  pass: mixed<NonNullable<Schemas['RatingInput']['pass']>>().nullable().default(null),
 });
 export type Wave = InferType<typeof waveSchema>;
 
 export type WaveState = 'upcoming' | 'passed' | 'rated' | 'expired';
 
 export function toWave(spotId: string, prediction: Prediction): Wave {
+  const { passTime, distanceM, courseDeg, speedKn, vesselType } = prediction;
   return {
     predictionId: prediction.id,
     spotId,
     vesselName: formatShipName(prediction),
-    isFerry: prediction.vesselType === 'ferry',
+    isFerry: vesselType === 'ferry',
     arrivalTimeMs: Date.parse(prediction.arrivalTime),
     heightM: prediction.heightM,
     predictedQuality: prediction.quality,
+    direction: formatDirection(prediction),
+    pass: { time: passTime, distanceM, courseDeg, speedKn, vesselType },
   };
 }
 

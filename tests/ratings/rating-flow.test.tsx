@@ -1,15 +1,20 @@
 import { fireEventAsync } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { useEffect } from 'react';
 import { SignInScreen } from '@/account/components/SignInScreen';
 import { queryClient } from '@/api/query-client';
 import type { Prediction } from '@/forecast/prediction';
 import { RateWaveScreen } from '@/ratings/components/RateWaveScreen';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
+import { movePrompts } from '@/ratings/hooks/usePrompts';
 import { type AlertedWake, usePromptTracking } from '@/ratings/hooks/usePromptTracking';
 import { useReminders } from '@/ratings/hooks/useReminders';
 import { spotsState } from '@/spots/hooks/useSpots';
+import type { Spot } from '@/spots/spot';
+import { subscribeToSpotMerge } from '@/spots/sync/spot-owner';
+import { requestSpotSync } from '@/spots/sync/spot-sync';
 import { MINUTE_MS } from '@/time/durations';
 import { KAI, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
@@ -26,19 +31,24 @@ interface Options {
   isAlerted?: boolean;
   /** Null leaves the route unreachable. */
   ratingResponse?: ErrorResponse | null;
+  /** The response to the spot sync, given the spot that the device offered. */
+  syncSpots?: (spot: Spot) => object;
 }
 
 /** Renders a spot whose next wave arrives in 18 min. */
-async function renderSpot({ recent = [], isAlerted, ratingResponse }: Options = {}) {
+async function renderSpot({ recent = [], isAlerted, ratingResponse, syncSpots }: Options = {}) {
   const spot = addTestSpot();
   const server = { predictions: [createPrediction(18)], ratings: [] as object[] };
-  const saveRating = ({ data }: { data?: string }) =>
-    (server.ratings[0] = { ...JSON.parse(data!), previousCorrection: 1, correction: 1.1 });
-  installFakeApi({
+  function saveRating({ data }: { data?: string }) {
+    const rating = JSON.parse(data!);
+    server.ratings[0] = { ...rating, previousCorrection: 1, correction: 1.1 };
+    return { ...server.ratings[0], tuning: { correction: 1.1, arrivalOffsetMinutes: rating.lateMinutes ?? 0 } };
+  }
+  const requests = installFakeApi({
     'GET /predictions': () => createForecastResponse(server.predictions),
     'GET /predictions/recent': { predictions: recent },
     'GET /ratings': () => ({ ratings: [...server.ratings] }),
-    'PUT /spots': () => ({
+    'PUT /spots': () => syncSpots?.(spot) ?? ({
       spots: [{ ...spot, correction: server.ratings.length ? 1.1 : 1 }],
       overflowIds: [],
     }),
@@ -53,6 +63,7 @@ async function renderSpot({ recent = [], isAlerted, ratingResponse }: Options = 
   function SpotScreen() {
     usePromptTracking(alertedWakes);
     useReminders();
+    useEffect(() => subscribeToSpotMerge(movePrompts), []);
     return (
       <>
         <RatingPromptCard />
@@ -67,7 +78,7 @@ async function renderSpot({ recent = [], isAlerted, ratingResponse }: Options = 
   );
   jest.setSystemTime(NOW_MS);
   await advanceMinutes(0.5);
-  return { server, push };
+  return { server, push, requests };
 }
 
 /** Jumps over all but the last poll interval, so that a long wait runs one poll. */
@@ -209,6 +220,105 @@ describe('rating a wave', () => {
     await pressButton('Submit rating');
     await pressButton('Done');
 
-    expect(await screen.findByText('6.3')).toBeOnTheScreen();
+    expect(await screen.findByText('7.7')).toBeOnTheScreen();
+  });
+});
+
+describe('the sliders', () => {
+  it('start at the forecast of an untuned spot', async () => {
+    await signInTestUser();
+    const { server } = await renderSpot({ recent: [createPrediction(-40)] });
+
+    await pressButton('Rate Pacific Meridian');
+    await pressButton('Submit rating');
+
+    await waitFor(() => expect(server.ratings).toMatchObject([{ size: 7, shape: 7, length: 7 }]));
+  });
+});
+
+describe('the timing of the first wave', () => {
+  async function rateWithButtons(labels: string[]) {
+    await signInTestUser();
+    const { server } = await openRating();
+    for (const label of [...labels, 'Submit rating']) await pressButton(label);
+    await screen.findByText('Thanks for rating');
+    return server.ratings[0] as { lateMinutes?: number; pass: object };
+  }
+
+  const LATER = 'Raise the minutes late';
+  const EARLIER = 'Lower the minutes late';
+
+  it.each([
+    [[], undefined],
+    [[LATER], 0],
+    [[LATER, LATER, LATER], 2],
+    [[EARLIER, EARLIER], -1],
+    [[LATER, 'Clear the timing'], undefined],
+  ])('after %j is sent as %s', async (labels, lateMinutes) => {
+    expect((await rateWithButtons(labels)).lateMinutes).toBe(lateMinutes);
+  });
+
+  it("is sent with the ship's pass", async () => {
+    expect((await rateWithButtons([LATER])).pass).toMatchObject({ courseDeg: 180, speedKn: 18, vesselType: 'cargo' });
+  });
+
+  it("shifts the spot's times", async () => {
+    await rateWithButtons([LATER, LATER]);
+
+    expect(spotsState.spots[0]?.arrivalOffsetMinutes).toBe(1);
+  });
+});
+
+describe('after a rating', () => {
+  it('asks for past waves with the correction that they had', async () => {
+    await signInTestUser();
+    const { requests } = await openRating();
+    await pressButton('Submit rating');
+    await pressButton('Done');
+
+    await advanceMinutes(3);
+    await act(() => queryClient.refetchQueries());
+
+    expect(requests.findLast(({ url }) => url === '/predictions/recent')?.params).toMatchObject({
+      pastCorrections: expect.stringMatching(/^\d+:1$/),
+    });
+  });
+});
+
+describe('signing in from a rating', () => {
+  const ACCOUNT_SPOT_ID = '33333333-3333-4333-8333-333333333333';
+
+  async function signInFromRating(syncSpots: Options['syncSpots']) {
+    const result = await openRating({ syncSpots });
+    await act(async () => {
+      await signInTestUser();
+      requestSpotSync();
+      await jest.advanceTimersByTimeAsync(100);
+    });
+    return result;
+  }
+
+  it("rates the account's spot at the same position, with the same scores", async () => {
+    const { server } = await signInFromRating((spot) => ({
+      spots: [{ ...spot, id: ACCOUNT_SPOT_ID, correction: 0.5 }],
+      overflowIds: [],
+      merges: [{ duplicateId: spot.id, keptId: ACCOUNT_SPOT_ID }],
+    }));
+
+    await pressButton('Submit rating');
+
+    await waitFor(() => expect(server.ratings).toMatchObject([{ spotId: ACCOUNT_SPOT_ID, size: 9, shape: 7 }]));
+  });
+
+  describe('to a full account', () => {
+    beforeEach(() => signInFromRating((spot) => ({ spots: [], overflowIds: [spot.id] })));
+
+    it('says that the account is full', () => {
+      expect(screen.getByText(/^Your account already has 12 spots/)).toBeOnTheScreen();
+    });
+
+    it('keeps the scores', () => {
+      expect(screen.getByLabelText('Size')).toHaveProp('value', 9);
+    });
   });
 });

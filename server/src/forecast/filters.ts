@@ -31,17 +31,16 @@ export function getFilterReason(
   conditions: ConditionReader,
 ): FilterReason | null {
   const { direction, includeFerries, daylightOnly } = target.filters;
-  if (
-    direction !== 'any' &&
-    getBearingDifferenceDeg(courseDeg, DIRECTION_BEARINGS_DEG[direction]) > DIRECTION_TOLERANCE_DEG
-  ) {
-    return 'direction';
-  }
+  if (!isInDirection(courseDeg, direction)) return 'direction';
   if (!includeFerries && vesselType === 'ferry') return 'ferry';
   if (isOutsideTideRange(target, arrivalTimeMs, conditions)) return 'tide';
   if (daylightOnly && !isDaylight(target, arrivalTimeMs)) return 'daylight';
   if (quality < (target.filters.minQuality ?? 0)) return 'quality';
   return null;
+}
+
+export function isInDirection(courseDeg: number, direction: SpotFilters['direction']): boolean {
+  return direction === 'any' || getBearingDifferenceDeg(courseDeg, DIRECTION_BEARINGS_DEG[direction]) <= DIRECTION_TOLERANCE_DEG;
 }
 
 /** An unknown tide excludes nothing. */

@@ -10,6 +10,8 @@ import {
   predictionsQuerySchema,
   type PredictionsResponse,
   predictionsResponseSchema,
+  type RecentPredictionsQuery,
+  recentPredictionsQuerySchema,
   type RecentPredictionsResponse,
   recentPredictionsResponseSchema,
 } from './forecast.schemas.js';
@@ -36,7 +38,7 @@ export class ForecastController {
   @Get('predictions/recent')
   @ResponseSchema(recentPredictionsResponseSchema)
   getRecentPredictions(
-    @Query({ schema: predictionsQuerySchema }) query: PredictionsQuery,
+    @Query({ schema: recentPredictionsQuerySchema }) query: RecentPredictionsQuery,
     @Req() request: Request,
   ): Promise<RecentPredictionsResponse> {
     return this.predictions.getRecentWakes(query, request.headers.authorization);

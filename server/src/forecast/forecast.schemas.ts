@@ -13,6 +13,7 @@ import {
 } from '../spots/spot-filters.js';
 import { arrivalOffsetSchema, correctionSchema } from '../spots/spots.schemas.js';
 import { feedStatusSchema, isNeverHeardSchema, vesselTypeSchema } from '../vessels/vessels.schemas.js';
+import { pastCorrectionsSchema } from './past-corrections.js';
 
 const filterReasonSchema = z.enum(['direction', 'ferry', 'tide', 'daylight', 'quality']);
 export type FilterReason = z.infer<typeof filterReasonSchema>;
@@ -150,6 +151,9 @@ export const predictionsQuerySchema = z
     message: 'must not be below minTideFt',
   });
 export type PredictionsQuery = z.infer<typeof predictionsQuerySchema>;
+
+export const recentPredictionsQuerySchema = predictionsQuerySchema.safeExtend({ pastCorrections: pastCorrectionsSchema.optional() });
+export type RecentPredictionsQuery = z.infer<typeof recentPredictionsQuerySchema>;
 
 export const predictedRouteResponseSchema = z
   .object({ points: z.array(coordinateSchema).describe('Empty for a vessel that has no forecast') })

@@ -4,8 +4,9 @@ import { Clock } from '../common/clock.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { SpotsService } from '../spots/spots.service.js';
 import { VesselStore } from '../vessels/vessel-store.js';
-import type { PredictionsQuery, PredictionsResponse, RecentPredictionsResponse } from './forecast.schemas.js';
+import type { PredictionsQuery, PredictionsResponse, RecentPredictionsQuery, RecentPredictionsResponse } from './forecast.schemas.js';
 import { ForecastService } from './forecast.service.js';
+import { applyPastCorrections } from './past-corrections.js';
 import { PinAdviceService } from './pin-advice.service.js';
 import { toPredictionResponse, toUnsizedShipResponse } from './prediction-response.js';
 import type { ForecastTarget } from './predictions.js';
@@ -45,10 +46,12 @@ export class PredictionsService {
   }
 
   async getRecentWakes(
-    query: PredictionsQuery,
+    query: RecentPredictionsQuery,
     authorization: string | undefined,
   ): Promise<RecentPredictionsResponse> {
-    const predictions = this.recentWakes.getRecentWakes(await this.resolveTarget(query, authorization));
+    const target = await this.resolveTarget(query, authorization);
+    const wakes = this.recentWakes.getRecentWakes(target);
+    const predictions = applyPastCorrections(wakes, target.correction, query.pastCorrections ?? []);
     const nowMs = this.clock.getTimeMs();
     return { predictions: predictions.map((prediction) => toPredictionResponse(prediction, nowMs)) };
   }

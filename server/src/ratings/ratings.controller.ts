@@ -3,12 +3,18 @@ import { CurrentUserId } from '../accounts/principal.js';
 import { RateLimit } from '../accounts/rate-limit.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import {
+  type PatternList,
+  patternListSchema,
   type RatingInput,
   ratingInputSchema,
   type RatingList,
   ratingListSchema,
-  type RatingResponse,
-  ratingSchema,
+  type RatingResult,
+  ratingResultSchema,
+  type ResetRequest,
+  resetRequestSchema,
+  type SpotTuning,
+  spotTuningSchema,
 } from './ratings.schemas.js';
 import { RatingsService } from './ratings.service.js';
 
@@ -22,13 +28,29 @@ export class RatingsController {
     return this.ratings.listRatings(userId);
   }
 
+  @Get('patterns')
+  @ResponseSchema(patternListSchema)
+  listPatterns(@CurrentUserId() userId: string): Promise<PatternList> {
+    return this.ratings.listPatterns(userId);
+  }
+
   @Post()
   @RateLimit({ perHour: 300 })
-  @ResponseSchema(ratingSchema, HttpStatus.CREATED)
+  @ResponseSchema(ratingResultSchema, HttpStatus.CREATED)
   createRating(
     @CurrentUserId() userId: string,
     @Body({ schema: ratingInputSchema }) input: RatingInput,
-  ): Promise<RatingResponse> {
+  ): Promise<RatingResult> {
     return this.ratings.createRating(userId, input);
+  }
+
+  @Post('resets')
+  @RateLimit({ perHour: 300 })
+  @ResponseSchema(spotTuningSchema)
+  resetTuning(
+    @CurrentUserId() userId: string,
+    @Body({ schema: resetRequestSchema }) request: ResetRequest,
+  ): Promise<SpotTuning> {
+    return this.ratings.resetTuning(userId, request);
   }
 }

@@ -28,11 +28,6 @@ interface SyncContext extends SignedInPrincipal {
   repository: SpotsRepository;
 }
 
-/** Serializes the transactions that change one user's spots, on every server. */
-export function lockUserSpots(manager: EntityManager, userId: string): Promise<void> {
-  return new SpotsRepository(manager).lockOwner({ userId });
-}
-
 /** Applies each device's changes in the order in which they arrive. Every change is idempotent. */
 @Injectable()
 export class SpotSyncService {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '../../src/common/units.js';
+import { MINUTE_MS, SECOND_MS } from '../../src/common/units.js';
 import type { RatingInput } from '../../src/ratings/ratings.schemas.js';
 import { START_TIME_MS } from './manual-clock.js';
 
@@ -17,4 +17,10 @@ export function createRatingInput(spotId: string, overrides: Partial<RatingInput
     createdAt: new Date(START_TIME_MS).toISOString(),
     ...overrides,
   };
+}
+
+/** A cargo ship at 18 kn and 1 km, whose wake takes 264 s, for a rating whose wave arrived at `arrivalTime`. */
+export function createPass(courseDeg = 180, arrivalTime = createRatingInput('').arrivalTime): RatingInput['pass'] {
+  const time = new Date(Date.parse(arrivalTime) - 264 * SECOND_MS).toISOString();
+  return { time, distanceM: 1000, speedKn: 18, courseDeg, vesselType: 'cargo' };
 }

@@ -15,6 +15,8 @@ interface StepperProps {
   label: string;
   value: number;
   valueText: string;
+  /** The least width of `valueText`. */
+  valueWidth?: number;
   min: number;
   max: number;
   step?: number;
@@ -25,6 +27,7 @@ export function Stepper({
   label,
   value,
   valueText,
+  valueWidth = 28,
   min,
   max,
   step = 1,
@@ -53,7 +56,7 @@ export function Stepper({
         align="center"
         isTabular
         maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-        style={styles.value}
+        style={{ minWidth: valueWidth }}
       >
         {valueText}
       </Text>
@@ -72,5 +75,4 @@ export function Stepper({
 const styles = StyleSheet.create({
   // The buttons are taller than a row's text, and would otherwise make this row taller than its neighbors.
   stepper: { marginVertical: -4, flexDirection: 'row', alignItems: 'center', borderRadius: RADII.pill },
-  value: { minWidth: 28 },
 });

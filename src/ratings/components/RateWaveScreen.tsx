@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePrompts } from '@/ratings/hooks/usePrompts';
 import { getWaveState } from '@/ratings/wave';
-import { useSpot } from '@/spots/hooks/useSpots';
+import { useOverflowSpots, useSpot } from '@/spots/hooks/useSpots';
+import { isSpotOnDevice } from '@/spots/sync/spot-owner';
 import { SECOND_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
 import { EmptyState } from '@/ui/EmptyState';
@@ -17,9 +18,20 @@ export function RateWaveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const nowMs = useNow(CHECK_INTERVAL_MS);
   const wave = usePrompts().find((prompt) => prompt.predictionId === id);
-  const spot = useSpot(wave?.spotId);
+  const overflowSpot = useOverflowSpots().find((candidate) => candidate.id === wave?.spotId);
+  const spot = useSpot(wave?.spotId) ?? overflowSpot;
 
   function renderContent(): ReactElement {
+    if (wave && !spot && isSpotOnDevice(wave.spotId)) {
+      return (
+        <EmptyState
+          icon="lock"
+          title="This spot is another account’s"
+          message="Sign in to the account that saved it to rate this wave."
+          action={CLOSE_ACTION}
+        />
+      );
+    }
     if (!wave || !spot || getWaveState(wave, nowMs) === 'expired') {
       return (
         <EmptyState
@@ -40,7 +52,7 @@ export function RateWaveScreen(): ReactElement {
         />
       );
     }
-    return <RatingForm wave={wave} spot={spot} nowMs={nowMs} />;
+    return <RatingForm wave={wave} spot={spot} isAccountFull={overflowSpot !== undefined} nowMs={nowMs} />;
   }
 
   return <Screen title="Rate wave">{renderContent()}</Screen>;

@@ -4,8 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { useAccount } from '@/account/hooks/useAccount';
 import { toApiError } from '@/api/api-error';
 import { dismissPromptsUntil } from '@/ratings/hooks/usePrompts';
-import { submitRating, useRatings } from '@/ratings/hooks/useRatings';
-import { SCORE_SCALES, type Scores } from '@/ratings/rating-text';
+import { useRatings } from '@/ratings/hooks/useRatings';
+import { SCORE_SCALES } from '@/ratings/rating-text';
+import { ACCOUNT_FULL_MESSAGE, submitRating } from '@/ratings/rating-uploads';
+import { getNeutralScores, type Scores } from '@/ratings/scores';
 import type { Wave } from '@/ratings/wave';
 import { useServices } from '@/services/services';
 import type { Spot } from '@/spots/spot';
@@ -14,26 +16,28 @@ import { Button } from '@/ui/Button';
 import { leaveScreen } from '@/ui/leave-screen';
 import { ListGroup } from '@/ui/ListGroup';
 import { Section } from '@/ui/Section';
+import { ForecastRow } from './ForecastRow';
 import { RatingResult } from './RatingResult';
 import { ScoreSlider } from './ScoreSlider';
-import { WaveRow } from './WaveRow';
-
-/** The middle of the scale, not the forecast, which would bias the rating toward it. */
-const INITIAL_SCORES: Scores = { size: 5, shape: 5, length: 5 };
+import { TimingRow } from './TimingRow';
 
 interface RatingFormProps {
   wave: Wave;
   spot: Spot;
+  /** Whether `spot` did not fit in the account at sign-in. */
+  isAccountFull: boolean;
   nowMs: number;
 }
 
-export function RatingForm({ wave, spot, nowMs }: RatingFormProps): ReactElement {
+export function RatingForm({ wave, spot, isAccountFull, nowMs }: RatingFormProps): ReactElement {
   const { haptics } = useServices();
   const account = useAccount();
   const rating = useRatings().find(({ predictionId }) => predictionId === wave.predictionId);
-  const [scores, setScores] = useState(INITIAL_SCORES);
+  const [chosenScores, setChosenScores] = useState<Scores | null>(null);
+  const [lateMinutes, setLateMinutes] = useState<number | null>(null);
+  const scores = chosenScores ?? getNeutralScores(wave.predictedQuality, spot.correction);
   const submission = useMutation({
-    mutationFn: () => submitRating(wave, spot.name, scores),
+    mutationFn: () => submitRating(wave, spot.name, { ...scores, lateMinutes }),
     onSuccess: () => haptics.playEffect('success'),
     onError: () => haptics.playEffect('warning'),
   });
@@ -43,33 +47,48 @@ export function RatingForm({ wave, spot, nowMs }: RatingFormProps): ReactElement
     leaveScreen('/');
   }
 
+  function renderAction(): ReactElement {
+    if (!account) return <Button label="Sign in to rate" onPress={() => router.push('/sign-in')} />;
+    if (isAccountFull) {
+      return (
+        <>
+          <Banner icon="info" message={ACCOUNT_FULL_MESSAGE} />
+          <Button label="Choose spots to keep" onPress={() => router.push('/settings/choose-spots')} />
+        </>
+      );
+    }
+    const errorMessage = submission.error && toApiError(submission.error).message;
+    return (
+      <>
+        {errorMessage && errorMessage !== ACCOUNT_FULL_MESSAGE && <Banner icon="warning" message={errorMessage} />}
+        <Button label="Submit rating" isLoading={submission.isPending} onPress={() => submission.mutate()} />
+      </>
+    );
+  }
+
   // A rating is in the upload queue from the start of its submission, before it is known to be accepted.
   if (rating && !submission.isPending) return <RatingResult rating={rating} spot={spot} />;
   return (
     <>
       <Section title={`Forecast for ${spot.name}`}>
         <ListGroup>
-          <WaveRow wave={wave} spot={spot} nowMs={nowMs} />
+          <ForecastRow wave={wave} spot={spot} nowMs={nowMs} />
         </ListGroup>
       </Section>
-      <Section title="How was it?" footer="Each rating tunes the forecast for this spot.">
+      <Section footer="Each rating tunes the forecast for this spot.">
         <ListGroup>
           {SCORE_SCALES.map(({ key, ...labels }) => (
             <ScoreSlider
               key={key}
               {...labels}
               value={scores[key]}
-              onChange={(value) => setScores((current) => ({ ...current, [key]: value }))}
+              onChange={(value) => setChosenScores((current) => ({ ...(current ?? scores), [key]: value }))}
             />
           ))}
+          {wave.pass && <TimingRow lateMinutes={lateMinutes} onChange={setLateMinutes} />}
         </ListGroup>
       </Section>
-      {submission.error && <Banner icon="warning" message={toApiError(submission.error).message} />}
-      {account ? (
-        <Button label="Submit rating" isLoading={submission.isPending} onPress={() => submission.mutate()} />
-      ) : (
-        <Button label="Sign in to rate" onPress={() => router.push('/sign-in')} />
-      )}
+      {renderAction()}
       <Button variant="plain" label="I didn’t see this one" onPress={dismissPrompt} />
     </>
   );

@@ -6,7 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { dismissPromptsUntil, usePrompts } from '@/ratings/hooks/usePrompts';
 import { useRatings } from '@/ratings/hooks/useRatings';
 import { getWaveState } from '@/ratings/wave';
-import { useSpot } from '@/spots/hooks/useSpots';
+import { useSpots } from '@/spots/hooks/useSpots';
 import { SECOND_MS } from '@/time/durations';
 import { formatDayAndTime, getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
@@ -23,14 +23,15 @@ export function RatingPromptCard({ spotId }: { spotId?: string }): ReactElement 
   const isLargeText = useIsLargeText();
   const nowMs = useNow(CHECK_INTERVAL_MS);
   const ratedIds = useRatings().map((rating) => rating.predictionId);
+  const spots = useSpots().filter(({ id }) => !spotId || id === spotId);
   const duePrompts = usePrompts().filter(
     (prompt) =>
       !prompt.isDismissed &&
-      (!spotId || prompt.spotId === spotId) &&
+      spots.some(({ id }) => id === prompt.spotId) &&
       getWaveState(prompt, nowMs, ratedIds.includes(prompt.predictionId)) === 'passed',
   );
   const prompt = maxBy(duePrompts, ({ arrivalTimeMs }) => arrivalTimeMs);
-  const spot = useSpot(prompt?.spotId);
+  const spot = spots.find(({ id }) => id === prompt?.spotId);
   if (!prompt || !spot) return null;
 
   return (

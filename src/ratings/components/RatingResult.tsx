@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { QualityBadge } from '@/forecast/components/QualityBadge';
 import type { Rating } from '@/ratings/hooks/useRatings';
-import { describeCorrectionChange, SCORE_SCALES } from '@/ratings/rating-text';
+import { describeArrivalOffset, describeCorrectionChange, SCORE_SCALES } from '@/ratings/rating-text';
 import type { Spot } from '@/spots/spot';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -16,13 +16,15 @@ import { ReminderSwitch } from './ReminderSwitch';
 
 export function RatingResult({ rating, spot }: { rating: Rating; spot: Spot }): ReactElement {
   const isLargeText = useIsLargeText();
+  const offset = describeArrivalOffset(spot.arrivalOffsetMinutes);
+  const timingText = offset ? ` Times here are ${offset} than standard.` : '';
   return (
     <Animated.View entering={FadeIn} style={styles.page}>
       {'correction' in rating ? (
         <EmptyState
           icon="checkCircle"
           title="Thanks for rating"
-          message={describeCorrectionChange(spot.name, rating)}
+          message={describeCorrectionChange(spot.name, rating) + timingText}
         />
       ) : (
         <EmptyState

@@ -62,7 +62,7 @@ export function RecentWaves({ spot }: { spot: Spot }): ReactElement {
   const unratedRows = predictions.flatMap((prediction) => {
     const wave = toWave(spot.id, prediction);
     const isRated = ratings.some((rating) => rating.predictionId === prediction.id);
-    if (isRated || getWaveState(wave, nowMs) === 'expired') return [];
+    if (isRated || prediction.isUnsafe || getWaveState(wave, nowMs) === 'expired') return [];
     const trailing = (
       <Button
         isCompact

@@ -66,7 +66,7 @@ export function ScoreSlider({ label, minLabel, maxLabel, value, onChange }: Scor
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: 16, paddingVertical: 14 },
+  container: { paddingHorizontal: 16, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   slider: { height: MIN_TOUCH_SIZE },
 });

@@ -10,7 +10,7 @@ import { useIsLargeText } from '@/ui/useIsLargeText';
 import { useUnitFormat } from '@/units/useUnits';
 
 interface WaveRowProps {
-  wave: Omit<Wave, 'isFerry'>;
+  wave: Pick<Wave, 'vesselName' | 'arrivalTimeMs' | 'heightM' | 'predictedQuality'>;
   spot: Spot;
   nowMs: number;
   trailing?: ReactNode;

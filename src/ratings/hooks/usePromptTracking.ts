@@ -6,6 +6,7 @@ import { toPredictionsQuery, usePredictions } from '@/forecast/hooks/usePredicti
 import { addPrompts, pickPromptedPredictions, prunePrompts, updatePrompts } from '@/ratings/prompts';
 import { useSelectedSpot, useSpots } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
+import { isSpotOnDevice } from '@/spots/sync/spot-owner';
 import { MINUTE_MS } from '@/time/durations';
 import { changePrompts, usePrompts } from './usePrompts';
 import { fetchRecentWaves } from './useRecentWaves';
@@ -27,8 +28,11 @@ export function usePromptTracking(alertedWakes: readonly AlertedWake[]): void {
 
   useEffect(() => {
     const nowMs = Date.now();
-    const spotIds = spots.map(({ id }) => id);
-    changePrompts((current) => prunePrompts(current, { spotIds, selectedSpotId }, nowMs));
+    changePrompts((current) => {
+      // A spot that does not fit in the account is not listed, but its wave may be in the middle of a rating.
+      const spotIds = current.map(({ spotId }) => spotId).filter(isSpotOnDevice);
+      return prunePrompts(current, { spotIds, selectedSpotId }, nowMs);
+    });
     if (!selectedSpotId || state !== 'live') return;
     const forecast = { spotId: selectedSpotId, predictions };
     changePrompts((current) => {

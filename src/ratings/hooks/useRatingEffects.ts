@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useAlertedWakes } from '@/alerts/hooks/useAlerts';
 import { spotsState } from '@/spots/hooks/useSpots';
+import { subscribeToSpotMerge } from '@/spots/sync/spot-owner';
+import { movePrompts } from './usePrompts';
 import { usePromptTracking } from './usePromptTracking';
 import { deleteUnusedRecentWaves } from './useRecentWaves';
 import { useReminders } from './useReminders';
@@ -8,5 +10,6 @@ import { useReminders } from './useReminders';
 export function useRatingEffects(): void {
   usePromptTracking(useAlertedWakes());
   useReminders();
+  useEffect(() => subscribeToSpotMerge(movePrompts), []);
   useEffect(() => void deleteUnusedRecentWaves(spotsState.spots), []);
 }

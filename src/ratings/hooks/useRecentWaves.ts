@@ -4,14 +4,22 @@ import { deleteCachedResponses, queryPersister } from '@/api/query-client';
 import { toPredictionsQuery } from '@/forecast/hooks/usePredictions';
 import type { Prediction } from '@/forecast/prediction';
 import type { Spot } from '@/spots/spot';
-import { MINUTE_MS } from '@/time/durations';
+import { DAY_MS, MINUTE_MS } from '@/time/durations';
+import { loadAppliedRatings } from './useRatings';
 
 const QUERY_NAME = 'recent-waves';
 const POLL_INTERVAL_MS = 2 * MINUTE_MS;
+/** The server's limit. */
+const MAX_PAST_CORRECTION_COUNT = 100;
 
+/** Each wave has the height of the correction that the spot had at its arrival, so a rating rescales none. */
 export async function fetchRecentWaves(spot: Spot, signal: AbortSignal): Promise<Prediction[]> {
-  return (await requestApi('get', '/predictions/recent', { query: toPredictionsQuery(spot), signal }))
-    .predictions;
+  const pastCorrections = (await loadAppliedRatings())
+    .filter(({ spotId, createdAt }) => spotId === spot.id && Date.now() - Date.parse(createdAt) < DAY_MS)
+    .slice(0, MAX_PAST_CORRECTION_COUNT)
+    .map(({ createdAt, previousCorrection }) => `${Date.parse(createdAt)}:${previousCorrection}`);
+  const query = { ...toPredictionsQuery(spot), pastCorrections: pastCorrections.join() || undefined };
+  return (await requestApi('get', '/predictions/recent', { query, signal })).predictions;
 }
 
 /** Polls the waves that reached a spot in the last 24 h, newest first. */

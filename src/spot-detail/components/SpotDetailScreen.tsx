@@ -5,6 +5,7 @@ import { describeFilters } from '@/alerts/alert-text';
 import { useAlertStatus } from '@/alerts/hooks/useAlertStatus';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
+import { SpotTuning } from '@/ratings/components/SpotTuning';
 import { showSpotOnChart } from '@/spot-detail/show-on-chart';
 import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
@@ -79,6 +80,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
               <WindTile spot={spot} />
             </Touchable>
             <RecentWaves spot={spot} />
+            <SpotTuning spot={spot} />
             <Section title="This spot">
               <ListGroup>
                 <ListRow icon="bell" title="Alerts" value={alertStatus.label} onPress={openAlerts} />
