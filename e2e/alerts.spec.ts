@@ -1,3 +1,5 @@
+import { createSignedInAccount, PASSWORD, signOut, submitSignIn } from './support/account';
+import { API_URL } from './support/addresses';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { createSpot, WEST_POINT } from './support/spots';
@@ -137,5 +139,42 @@ test.describe('a rule whose plan has lapsed', () => {
     await expect(page.getByRole('switch', { name: 'Alerts' })).toBeChecked();
     await app.advanceClock(MINUTE_MS);
     await expect(getNotification(app)).toContainText('Pacific Trial');
+  });
+});
+
+test('paying from the Alerts switch turns alerts on, although the first upload of the receipt fails', async ({ app, page }) => {
+  await app.open(`/alerts/${WEST_POINT.id}`, { spots: [WEST_POINT] });
+  await page.route('**/subscription/receipts', (route) => route.abort());
+  await page.getByRole('switch', { name: 'Alerts' }).click();
+  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await expect(page.getByText('The store has your purchase')).toBeVisible();
+
+  await page.unroute('**/subscription/receipts');
+  await waitForUploads(app, ['/alerts/rules', '/alerts/device'], () => page.goto(`/alerts/${WEST_POINT.id}`));
+
+  await injectWake(app, WEST_POINT, 19);
+  await expect(getNotification(app)).toContainText('Pacific Trial');
+});
+
+test.describe('after a subscriber signs out', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await createSignedInAccount(page);
+    await openWithAlertsOn(app, WEST_POINT);
+    await page.goto('/settings/account');
+    await waitForUploads(app, ['/alerts/rules'], () => signOut(page));
+  });
+
+  test('alerts continue on the device', async ({ app }) => {
+    await injectWake(app, WEST_POINT, 19);
+    expect(await getDeliveredPushes(app)).toHaveLength(1);
+  });
+
+  test('they end when another account signs in', async ({ app, page }) => {
+    await page.request.post(`${API_URL}/auth/signup`, { data: { handle: 'noa', password: PASSWORD } });
+    await page.goto('/sign-in');
+    await waitForUploads(app, ['/alerts/rules'], () => submitSignIn(page, 'noa'));
+
+    await injectWake(app, WEST_POINT, 19);
+    expect(await getDeliveredPushes(app)).toEqual([]);
   });
 });

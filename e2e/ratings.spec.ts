@@ -2,7 +2,7 @@ import { createSignedInAccount } from './support/account';
 import { API_URL } from './support/addresses';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import { advanceMinutes, injectShipAtWestPoint, setScore } from './support/ratings';
+import { advanceMinutes, injectShipAtWestPoint, setLateMinutes, setScore } from './support/ratings';
 import { WEST_POINT } from './support/spots';
 
 async function openChartWithShip(app: AppDriver) {
@@ -46,4 +46,22 @@ test('a reminder opens the rating', async ({ app, page }) => {
   await page.getByText('How was the wave at West Point?').click();
 
   await expect(page.getByRole('button', { name: 'Sign in to rate' })).toBeVisible();
+});
+
+test('a wave that came 4 min late shifts the next forecast until the times are reset', async ({ app, page }) => {
+  await createSignedInAccount(page);
+  await openChartWithShip(app);
+  await advanceMinutes(app, 22);
+  await page.getByRole('button', { name: 'Rate', exact: true }).click();
+  await setLateMinutes(page, 4);
+  await page.getByRole('button', { name: 'Submit rating' }).click();
+  await expect(page.getByText('Times here are 4 min later than standard.')).toBeVisible();
+
+  await injectShipAtWestPoint(app, 10.5, 'NORTHERN AURORA');
+  await page.goto(`/spots/${WEST_POINT.id}`);
+  await expect(page.getByText(/in\s1[45]\smin/).last()).toBeVisible();
+
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.getByRole('button', { name: 'Reset times' }).click();
+  await expect(page.getByText(/in\s1[01]\smin/).last()).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { createSpot, UNCOVERED_SPOT, WEST_POINT } from '../support/spots';
-import { injectWake, openWithAlertsOn, subscribe } from '../support/subscription';
+import { injectWake, openWithAlertsOn } from '../support/subscription';
 
 test('paywall and subscription', async ({ app, page }) => {
   await app.open('/settings/subscription');
@@ -21,7 +21,19 @@ test('paywall and subscription', async ({ app, page }) => {
   await app.saveScreenshot('paywall-unreachable');
 
   await app.postControl('/billing/outcome', { outcome: 'succeed' });
-  await subscribe(app, '/settings/subscription');
+  await page.route('**/dev/store/plans', (route) => route.fulfill({ json: [] }), { times: 1 });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Plans are not on sale yet').last()).toBeVisible();
+  await app.saveScreenshot('paywall-not-on-sale', ['small-large-text']);
+
+  await page.route('**/subscription/receipts', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await expect(page.getByText('The store has your purchase')).toBeVisible();
+  await app.saveScreenshot('paywall-waiting');
+
+  await page.unroute('**/subscription/receipts');
+  await page.goto('/settings/subscription');
   await expect(page.getByText('Basic plan')).toBeVisible();
   await app.saveScreenshot('subscription-active');
 
@@ -40,7 +52,7 @@ test('paywall and subscription', async ({ app, page }) => {
 });
 
 test('alert settings of a subscriber', async ({ app, page }) => {
-  await openWithAlertsOn(app, WEST_POINT);
+  await openWithAlertsOn(app, { ...WEST_POINT, travelMinutes: 25 });
   await injectWake(app, WEST_POINT, 19, { name: 'GULF SPIRIT' });
   await expect(page.getByRole('button', { name: 'Mute ship' })).toBeVisible();
   await app.saveScreenshot('alerts-notification');

@@ -39,3 +39,10 @@ export async function setScore(page: Page, label: string, score: number) {
     await expect(slider).toHaveAttribute('aria-valuenow', String(score), { timeout: 2000 });
   }).toPass({ timeout: 30_000 });
 }
+
+export async function setLateMinutes(page: Page, lateMinutes: number) {
+  // The first press gives "On time".
+  for (let press = 0; press <= lateMinutes; press++) {
+    await page.getByRole('button', { name: 'Raise the minutes late' }).click();
+  }
+}
