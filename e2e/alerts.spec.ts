@@ -1,4 +1,4 @@
-import { createSignedInAccount, PASSWORD, signOut, submitSignIn } from './support/account';
+import { createSignedInAccount, PASSWORD, submitSignIn } from './support/account';
 import { API_URL } from './support/addresses';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
@@ -142,7 +142,10 @@ test.describe('a rule whose plan has lapsed', () => {
   });
 });
 
-test('paying from the Alerts switch turns alerts on, although the first upload of the receipt fails', async ({ app, page }) => {
+test('paying from the Alerts switch turns alerts on, although the first upload of the receipt fails', async ({
+  app,
+  page,
+}) => {
   await app.open(`/alerts/${WEST_POINT.id}`, { spots: [WEST_POINT] });
   await page.route('**/subscription/receipts', (route) => route.abort());
   await page.getByRole('switch', { name: 'Alerts' }).click();
@@ -161,7 +164,10 @@ test.describe('after a subscriber signs out', () => {
     await createSignedInAccount(page);
     await openWithAlertsOn(app, WEST_POINT);
     await page.goto('/settings/account');
-    await waitForUploads(app, ['/alerts/rules'], () => signOut(page));
+    page.once('dialog', (dialog) => dialog.accept());
+    await waitForUploads(app, ['/alerts/rules'], () =>
+      page.getByRole('button', { name: 'Sign out' }).click(),
+    );
   });
 
   test('alerts continue on the device', async ({ app }) => {

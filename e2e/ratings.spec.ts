@@ -48,7 +48,10 @@ test('a reminder opens the rating', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Sign in to rate' })).toBeVisible();
 });
 
-test('a wave that came 4 min late shifts the next forecast until the times are reset', async ({ app, page }) => {
+test('a wave that came 4 min late shifts the next forecast until the times are reset', async ({
+  app,
+  page,
+}) => {
   await createSignedInAccount(page);
   await openChartWithShip(app);
   await advanceMinutes(app, 22);

@@ -3,7 +3,13 @@ import { createSignedInAccount, createTwelveSpots, PASSWORD, submitSignIn } from
 import { API_URL } from '../support/addresses';
 import { VIEWPORTS } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
-import { advanceMinutes, injectShipAtWestPoint, MINUTE_MS, setLateMinutes, setScore } from '../support/ratings';
+import {
+  advanceMinutes,
+  injectShipAtWestPoint,
+  MINUTE_MS,
+  setLateMinutes,
+  setScore,
+} from '../support/ratings';
 import { ALKI_BEACH, WEST_POINT } from '../support/spots';
 
 test('rating a wave', async ({ app, page }) => {
@@ -87,7 +93,13 @@ test('what a spot has learned', async ({ app, page }) => {
       shape: score,
       length: score,
       lateMinutes: 4,
-      pass: { time: passTime, distanceM: 1000, courseDeg: isSouthbound ? 180 : 0, speedKn: 18, vesselType: 'cargo' },
+      pass: {
+        time: passTime,
+        distanceM: 1000,
+        courseDeg: isSouthbound ? 180 : 0,
+        speedKn: 18,
+        vesselType: 'cargo',
+      },
     };
     await expect(await page.request.post(`${API_URL}/ratings`, { headers, data })).toBeOK();
   }

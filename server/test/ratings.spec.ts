@@ -23,8 +23,13 @@ async function startWithSpot() {
     getCorrection: async () => (await syncSpots(server, user)).spots[0]?.correction,
     getOffsetMinutes: async () => (await syncSpots(server, user)).spots[0]?.arrivalOffsetMinutes,
     postReset: (field: TuningField, ageMs = 0) =>
-      server.http.post('/ratings/resets').set(user.headers).send({ spotId: spot.id, field, createdAt: getPastTime(ageMs) }).expect(200),
-    getPatterns: async () => (await server.http.get('/ratings/patterns').set(user.headers).expect(200)).body.patterns,
+      server.http
+        .post('/ratings/resets')
+        .set(user.headers)
+        .send({ spotId: spot.id, field, createdAt: getPastTime(ageMs) })
+        .expect(200),
+    getPatterns: async () =>
+      (await server.http.get('/ratings/patterns').set(user.headers).expect(200)).body.patterns,
   };
 }
 
@@ -212,6 +217,9 @@ describe('GET /predictions/recent after a rating', () => {
   it('rejects malformed past corrections', async () => {
     const server = await startTestServer();
 
-    await server.http.get('/predictions/recent').query({ ...PIN, pastCorrections: 'now:9' }).expect(400);
+    await server.http
+      .get('/predictions/recent')
+      .query({ ...PIN, pastCorrections: 'now:9' })
+      .expect(400);
   });
 });

@@ -41,6 +41,7 @@ async function renderSettings({
   const requests = installFakeApi({
     'GET /predictions': createForecastResponse([], options.feedStatus),
     'POST /installations': { token: 'installation-token' },
+    'GET /wake-model': { maxQualityHeightM: 1.22 },
     'PUT /alerts/device': {},
     [`PUT /alerts/rules/${spotId}`]: ruleResponse,
   });
@@ -61,6 +62,11 @@ async function turnOnAlerts() {
 }
 
 describe('Alert settings', () => {
+  it("takes the minimum quality's height from the server's wake model", async () => {
+    await renderSettings();
+    expect(await screen.findByText('about 2.0 ft')).toBeOnTheScreen();
+  });
+
   it('asks for no permission before alerts are turned on', async () => {
     const { services } = await renderSettings();
     await screen.findByText('Minimum quality');

@@ -80,7 +80,9 @@ describe('SpotTuning', () => {
   it('says what works here', async () => {
     await renderTuning({}, { hasPattern: true });
     expect(
-      await screen.findByText('Southbound ships with the tide under 5.0 ft: you rated those 7.4, and the rest 3.1.'),
+      await screen.findByText(
+        'Southbound ships with the tide under 5.0 ft: you rated those 7.4, and the rest 3.1.',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -42,16 +42,20 @@ async function renderSpot({ recent = [], isAlerted, ratingResponse, syncSpots }:
   function saveRating({ data }: { data?: string }) {
     const rating = JSON.parse(data!);
     server.ratings[0] = { ...rating, previousCorrection: 1, correction: 1.1 };
-    return { ...server.ratings[0], tuning: { correction: 1.1, arrivalOffsetMinutes: rating.lateMinutes ?? 0 } };
+    return {
+      ...server.ratings[0],
+      tuning: { correction: 1.1, arrivalOffsetMinutes: rating.lateMinutes ?? 0 },
+    };
   }
   const requests = installFakeApi({
     'GET /predictions': () => createForecastResponse(server.predictions),
     'GET /predictions/recent': { predictions: recent },
     'GET /ratings': () => ({ ratings: [...server.ratings] }),
-    'PUT /spots': () => syncSpots?.(spot) ?? ({
-      spots: [{ ...spot, correction: server.ratings.length ? 1.1 : 1 }],
-      overflowIds: [],
-    }),
+    'PUT /spots': () =>
+      syncSpots?.(spot) ?? {
+        spots: [{ ...spot, correction: server.ratings.length ? 1.1 : 1 }],
+        overflowIds: [],
+      },
     'POST /installations': { token: 'installation-token' },
     'POST /auth/signin': { token: 'kai-token', user: KAI },
     ...(ratingResponse !== null && { 'POST /ratings': ratingResponse ?? saveRating }),
@@ -259,7 +263,11 @@ describe('the timing of the first wave', () => {
   });
 
   it("is sent with the ship's pass", async () => {
-    expect((await rateWithButtons([LATER])).pass).toMatchObject({ courseDeg: 180, speedKn: 18, vesselType: 'cargo' });
+    expect((await rateWithButtons([LATER])).pass).toMatchObject({
+      courseDeg: 180,
+      speedKn: 18,
+      vesselType: 'cargo',
+    });
   });
 
   it("shifts the spot's times", async () => {
@@ -307,7 +315,9 @@ describe('signing in from a rating', () => {
 
     await pressButton('Submit rating');
 
-    await waitFor(() => expect(server.ratings).toMatchObject([{ spotId: ACCOUNT_SPOT_ID, size: 9, shape: 7 }]));
+    await waitFor(() =>
+      expect(server.ratings).toMatchObject([{ spotId: ACCOUNT_SPOT_ID, size: 9, shape: 7 }]),
+    );
   });
 
   describe('to a full account', () => {

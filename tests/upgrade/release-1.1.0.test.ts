@@ -40,7 +40,7 @@ async function sendQueuedUploads() {
   const requests = installFakeApi({
     ...Object.fromEntries(uploads.map(({ method, url }) => [`${method.toUpperCase()} ${url}`, {}])),
     'PUT /spots': ({ data }) => ({ spots: JSON.parse(data).spots, overflowIds: [], merges: [] }),
-    'POST /ratings': ({ data }) => ({ ...JSON.parse(data), correction: 1.1 }),
+    'POST /ratings': ({ data }) => ({ ...JSON.parse(data), tuning: { correction: 1.1 } }),
     'POST /sessions': { storedBatchIndexes: [] },
   });
   await openDevice(device.tokens);

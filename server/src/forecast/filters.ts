@@ -40,7 +40,10 @@ export function getFilterReason(
 }
 
 export function isInDirection(courseDeg: number, direction: SpotFilters['direction']): boolean {
-  return direction === 'any' || getBearingDifferenceDeg(courseDeg, DIRECTION_BEARINGS_DEG[direction]) <= DIRECTION_TOLERANCE_DEG;
+  return (
+    direction === 'any' ||
+    getBearingDifferenceDeg(courseDeg, DIRECTION_BEARINGS_DEG[direction]) <= DIRECTION_TOLERANCE_DEG
+  );
 }
 
 /** An unknown tide excludes nothing. */

@@ -152,7 +152,9 @@ export const predictionsQuerySchema = z
   });
 export type PredictionsQuery = z.infer<typeof predictionsQuerySchema>;
 
-export const recentPredictionsQuerySchema = predictionsQuerySchema.safeExtend({ pastCorrections: pastCorrectionsSchema.optional() });
+export const recentPredictionsQuerySchema = predictionsQuerySchema.safeExtend({
+  pastCorrections: pastCorrectionsSchema.optional(),
+});
 export type RecentPredictionsQuery = z.infer<typeof recentPredictionsQuerySchema>;
 
 export const predictedRouteResponseSchema = z

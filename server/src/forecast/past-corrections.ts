@@ -31,6 +31,10 @@ export function applyPastCorrections(
     const past = sortedCorrections.find(({ untilMs }) => prediction.arrivalTimeMs <= untilMs);
     if (!past) return prediction;
     const heightM = (prediction.heightM / currentCorrection) * past.correction;
-    return { ...prediction, heightM: round(heightM, 3), quality: prediction.isUnsafe ? 0 : getWakeQuality(heightM) };
+    return {
+      ...prediction,
+      heightM: round(heightM, 3),
+      quality: prediction.isUnsafe ? 0 : getWakeQuality(heightM),
+    };
   });
 }

@@ -4,7 +4,12 @@ import { Clock } from '../common/clock.js';
 import { FieldErrorException } from '../http/field-error.exception.js';
 import { SpotsService } from '../spots/spots.service.js';
 import { VesselStore } from '../vessels/vessel-store.js';
-import type { PredictionsQuery, PredictionsResponse, RecentPredictionsQuery, RecentPredictionsResponse } from './forecast.schemas.js';
+import type {
+  PredictionsQuery,
+  PredictionsResponse,
+  RecentPredictionsQuery,
+  RecentPredictionsResponse,
+} from './forecast.schemas.js';
 import { ForecastService } from './forecast.service.js';
 import { applyPastCorrections } from './past-corrections.js';
 import { PinAdviceService } from './pin-advice.service.js';

@@ -7,11 +7,14 @@ describe('getObservedOffsetMinutes', () => {
     [0, 4, 4],
     [4, 0, 4],
     [4, -6, -2],
-  ])('with an offset of %i min shown and a wave %i min late gives %i', (shownMinutes, lateMinutes, expected) => {
-    const arrivalTimeMs = 264 * SECOND_MS + shownMinutes * MINUTE_MS;
-    const wave = { passTimeMs: 0, speedKn: 18, distanceM: 1000, arrivalTimeMs, lateMinutes };
-    expect(getObservedOffsetMinutes(wave)).toBe(expected);
-  });
+  ])(
+    'with an offset of %i min shown and a wave %i min late gives %i',
+    (shownMinutes, lateMinutes, expected) => {
+      const arrivalTimeMs = 264 * SECOND_MS + shownMinutes * MINUTE_MS;
+      const wave = { passTimeMs: 0, speedKn: 18, distanceM: 1000, arrivalTimeMs, lateMinutes };
+      expect(getObservedOffsetMinutes(wave)).toBe(expected);
+    },
+  );
 });
 
 describe('getArrivalOffsetMinutes', () => {

@@ -72,7 +72,8 @@ function createSplits(waves: ScoredWave[]): Split[] {
 
 function createCandidateFilters(waves: ScoredWave[]): PatternFilters[] {
   const tidesFt = waves.flatMap(({ tideFt }) => tideFt ?? []);
-  const limitsFt = tidesFt.length > 0 ? range(Math.ceil(Math.min(...tidesFt)), Math.ceil(Math.max(...tidesFt))) : [];
+  const limitsFt =
+    tidesFt.length > 0 ? range(Math.ceil(Math.min(...tidesFt)), Math.ceil(Math.max(...tidesFt))) : [];
   // Of the limits that give the same split, the first is kept, which is the one that excludes the least.
   const tideRanges = [
     { minTideFt: null, maxTideFt: null },
@@ -87,16 +88,21 @@ function createCandidateFilters(waves: ScoredWave[]): PatternFilters[] {
 }
 
 function countConditions({ direction, includeFerries, minTideFt, maxTideFt }: PatternFilters): number {
-  return [direction !== 'any', !includeFerries, minTideFt !== null, maxTideFt !== null].filter(Boolean).length;
+  return [direction !== 'any', !includeFerries, minTideFt !== null, maxTideFt !== null].filter(Boolean)
+    .length;
 }
 
 export function isMatch({ courseDeg, vesselType, tideFt }: ScoredWave, filters: PatternFilters): boolean {
   const { direction, includeFerries, minTideFt, maxTideFt } = filters;
-  const isInTideRange = tideFt === null || (tideFt >= (minTideFt ?? -Infinity) && tideFt <= (maxTideFt ?? Infinity));
+  const isInTideRange =
+    tideFt === null || (tideFt >= (minTideFt ?? -Infinity) && tideFt <= (maxTideFt ?? Infinity));
   return isInDirection(courseDeg, direction) && (includeFerries || vesselType !== 'ferry') && isInTideRange;
 }
 
 function splitScores(waves: ScoredWave[], { matches }: Split): [matching: number[], other: number[]] {
   const scores = waves.map(({ score }) => score);
-  return [scores.filter((_score, index) => matches[index]), scores.filter((_score, index) => !matches[index])];
+  return [
+    scores.filter((_score, index) => matches[index]),
+    scores.filter((_score, index) => !matches[index]),
+  ];
 }

@@ -46,7 +46,11 @@ export class RatingsRepository {
     });
   }
 
-  async findLatestObservedOffsets({ userId, spotId }: SpotKey, after: Date, limit: number): Promise<number[]> {
+  async findLatestObservedOffsets(
+    { userId, spotId }: SpotKey,
+    after: Date,
+    limit: number,
+  ): Promise<number[]> {
     const ratings = await this.manager.find(Rating, {
       where: { userId, spotId, createdAt: MoreThan(after), observedOffsetMinutes: Not(IsNull()) },
       order: { arrivalTime: 'DESC' },

@@ -58,7 +58,9 @@ export const spotTuningSchema = z
 export type SpotTuning = z.infer<typeof spotTuningSchema>;
 export type TuningField = keyof SpotTuning;
 
-export const ratingResultSchema = ratingSchema.extend({ tuning: spotTuningSchema }).meta({ id: 'RatingResult' });
+export const ratingResultSchema = ratingSchema
+  .extend({ tuning: spotTuningSchema })
+  .meta({ id: 'RatingResult' });
 export type RatingResult = z.infer<typeof ratingResultSchema>;
 
 export const ratingListSchema = z.object({ ratings: z.array(ratingSchema).describe('Newest wave first') });
@@ -88,5 +90,7 @@ const patternSchema = z
   })
   .meta({ id: 'RatingPattern' });
 
-export const patternListSchema = z.object({ patterns: z.array(patternSchema).describe('At most one per spot') });
+export const patternListSchema = z.object({
+  patterns: z.array(patternSchema).describe('At most one per spot'),
+});
 export type PatternList = z.infer<typeof patternListSchema>;

@@ -62,7 +62,9 @@ export class RatingsService {
       assertWithinRatingWindow(rating);
       const correction = await saveInTimeOrder(ratings, spot, rating);
       const isTimed = rating.observedOffsetMinutes !== null;
-      const arrivalOffsetMinutes = isTimed ? await recomputeArrivalOffset(ratings, rating) : spot.arrivalOffsetMinutes;
+      const arrivalOffsetMinutes = isTimed
+        ? await recomputeArrivalOffset(ratings, rating)
+        : spot.arrivalOffsetMinutes;
       const tuning = { correction, arrivalOffsetMinutes };
       await spots.updateSpot(spot.id, tuning);
       return { ...toResponse(rating), tuning };
@@ -75,7 +77,8 @@ export class RatingsService {
       const spot = await getUserSpot(spots, userId, spotId);
       const key = { userId, spotId: spot.clientId };
       const resetAt = this.parsePastTime(createdAt);
-      if (resetAt > (await ratings.findResetTime(key, field))) await ratings.saveReset({ ...key, field, resetAt });
+      if (resetAt > (await ratings.findResetTime(key, field)))
+        await ratings.saveReset({ ...key, field, resetAt });
       const recomputeValue = field === 'correction' ? recomputeCorrection : recomputeArrivalOffset;
       const changes = { [field]: await recomputeValue(ratings, key) };
       await spots.updateSpot(spot.id, changes);

@@ -33,7 +33,9 @@ export async function recomputeCorrection(repository: RatingsRepository, key: Sp
 /** Returns the arrival offset that the ratings since its last reset give. */
 export async function recomputeArrivalOffset(repository: RatingsRepository, key: SpotKey): Promise<number> {
   const resetAt = await repository.findResetTime(key, 'arrivalOffsetMinutes');
-  return getArrivalOffsetMinutes(await repository.findLatestObservedOffsets(key, resetAt, TIMED_RATING_COUNT));
+  return getArrivalOffsetMinutes(
+    await repository.findLatestObservedOffsets(key, resetAt, TIMED_RATING_COUNT),
+  );
 }
 
 async function replayRatings(

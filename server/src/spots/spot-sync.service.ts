@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { minBy, omit, sortBy } from 'es-toolkit';
-import type { EntityManager } from 'typeorm';
 import { getDistanceM } from '../common/geometry.js';
 import { mergeFilters } from './spot-filters.js';
 import { truncateToCodeUnits } from './spot-name.js';

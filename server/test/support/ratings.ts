@@ -20,7 +20,10 @@ export function createRatingInput(spotId: string, overrides: Partial<RatingInput
 }
 
 /** A cargo ship at 18 kn and 1 km, whose wake takes 264 s, for a rating whose wave arrived at `arrivalTime`. */
-export function createPass(courseDeg = 180, arrivalTime = createRatingInput('').arrivalTime): RatingInput['pass'] {
+export function createPass(
+  courseDeg = 180,
+  arrivalTime = createRatingInput('').arrivalTime,
+): RatingInput['pass'] {
   const time = new Date(Date.parse(arrivalTime) - 264 * SECOND_MS).toISOString();
   return { time, distanceM: 1000, speedKn: 18, courseDeg, vesselType: 'cargo' };
 }

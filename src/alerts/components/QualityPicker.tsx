@@ -7,9 +7,8 @@ import { Choice } from '@/ui/Choice';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
+import { useWakeModel } from '@/vessels/hooks/useWakeModel';
 
-/** The height that the server scores as `MAX_QUALITY`. Quality is linear below it. */
-const MAX_QUALITY_HEIGHT_M = 0.6;
 const MIN_BAR_HEIGHT = 14;
 const BAR_HEIGHT_STEP = 3.4;
 
@@ -21,6 +20,7 @@ interface QualityPickerProps {
 export function QualityPicker({ value, onChange }: QualityPickerProps): ReactElement {
   const theme = useTheme();
   const units = useUnitFormat();
+  const wakeModel = useWakeModel();
   const level = getQualityLevel(value);
   return (
     <Card style={styles.card}>
@@ -32,9 +32,11 @@ export function QualityPicker({ value, onChange }: QualityPickerProps): ReactEle
           </Text>
           {value < MAX_QUALITY ? ' or better' : ' only'}
         </Text>
-        <Text color="labelSecondary">
-          about {units.formatHeight((value / MAX_QUALITY) * MAX_QUALITY_HEIGHT_M).text}
-        </Text>
+        {wakeModel && (
+          <Text color="labelSecondary">
+            about {units.formatHeight((value / MAX_QUALITY) * wakeModel.maxQualityHeightM).text}
+          </Text>
+        )}
       </View>
       <View role="radiogroup" aria-label="Minimum quality" style={styles.bars}>
         {range(1, MAX_QUALITY + 1).map((quality) => (

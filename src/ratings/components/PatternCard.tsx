@@ -15,7 +15,13 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { useUnitFormat } from '@/units/useUnits';
 
-export function PatternCard({ pattern, spot }: { pattern: Schemas['RatingPattern']; spot: Spot }): ReactElement {
+export function PatternCard({
+  pattern,
+  spot,
+}: {
+  pattern: Schemas['RatingPattern'];
+  spot: Spot;
+}): ReactElement {
   const units = useUnitFormat();
   const filterDatumFt = useFilterDatumFt(spot);
   const spotFilters = pick(spot.filters, ['direction', 'includeFerries', 'minTideFt', 'maxTideFt']);

@@ -60,7 +60,9 @@ export function RatingForm({ wave, spot, isAccountFull, nowMs }: RatingFormProps
     const errorMessage = submission.error && toApiError(submission.error).message;
     return (
       <>
-        {errorMessage && errorMessage !== ACCOUNT_FULL_MESSAGE && <Banner icon="warning" message={errorMessage} />}
+        {errorMessage && errorMessage !== ACCOUNT_FULL_MESSAGE && (
+          <Banner icon="warning" message={errorMessage} />
+        )}
         <Button label="Submit rating" isLoading={submission.isPending} onPress={() => submission.mutate()} />
       </>
     );

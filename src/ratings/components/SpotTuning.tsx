@@ -22,8 +22,12 @@ export function SpotTuning({ spot }: { spot: Spot }): ReactElement | null {
       {pattern && <PatternCard pattern={pattern} spot={spot} />}
       {(correctionText || offsetText) && (
         <ListGroup>
-          {offsetText && <TuningRow spot={spot} field="arrivalOffsetMinutes" title="Times" text={offsetText} />}
-          {correctionText && <TuningRow spot={spot} field="correction" title="Heights" text={correctionText} />}
+          {offsetText && (
+            <TuningRow spot={spot} field="arrivalOffsetMinutes" title="Times" text={offsetText} />
+          )}
+          {correctionText && (
+            <TuningRow spot={spot} field="correction" title="Heights" text={correctionText} />
+          )}
         </ListGroup>
       )}
     </Section>
