@@ -7,6 +7,7 @@ import { getUploads } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import {
   endRecording,
+  getRecordingFault,
   interruptRecording,
   MAX_RECORDING_DURATION_MS,
   recordFix,
@@ -260,5 +261,32 @@ describe('the upload', () => {
     await runEffects();
 
     expect(await getTrackEntries()).toHaveLength(1);
+  });
+});
+
+describe('the fault of a recording', () => {
+  beforeEach(() => startRecording());
+
+  it('is storage-full when a fix cannot be written', async () => {
+    const freeStorage = fillStorage();
+    recordFix(createFixes(1)[0]);
+    await jest.advanceTimersByTimeAsync(0);
+    freeStorage();
+    expect(getRecordingFault()).toBe('storage-full');
+  });
+
+  it('is time-limit after 12 hours', async () => {
+    jest.setSystemTime(START_TIME_MS + MAX_RECORDING_DURATION_MS + 1);
+    recordFix(createFixes(1)[0]);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getRecordingFault()).toBe('time-limit');
+  });
+
+  it('is cleared by the next recording', async () => {
+    jest.setSystemTime(START_TIME_MS + MAX_RECORDING_DURATION_MS + 1);
+    recordFix(createFixes(1)[0]);
+    await jest.advanceTimersByTimeAsync(0);
+    startRecording();
+    expect(getRecordingFault()).toBeNull();
   });
 });

@@ -6,6 +6,7 @@ import type { PositionFix } from '@/services/location';
 import { queueSession } from '@/sessions/recording/queue-session';
 import { type Recording, recordingsState } from '@/sessions/recording/recording-store';
 import { type TrackPoint, writeChunk } from '@/sessions/recording/track-storage';
+import { flushWrites } from '@/storage/storage-writer';
 import { HOUR_MS, MINUTE_MS } from '@/time/durations';
 
 export const MAX_RECORDING_DURATION_MS = 12 * HOUR_MS;
@@ -21,6 +22,9 @@ export type RecordingState =
   /** `interrupted` is a recording that the app was closed on. It can be resumed or ended. */
   | { status: 'recording' | 'interrupted'; startedAtMs: number };
 
+/** `storage-full`: the latest fixes are only in memory. `time-limit`: the recording ended by itself. */
+export type RecordingFault = 'storage-full' | 'time-limit';
+
 interface ActivityState {
   runningId: string | null;
   /** Recordings on their way to the upload queue. */
@@ -31,6 +35,7 @@ interface ActivityState {
 const activityState = proxy<ActivityState>({ runningId: null, endingIds: [] });
 let openChunk: TrackPoint[] = [];
 let lastFixTimeMs = -Infinity;
+let fault: RecordingFault | null = null;
 
 export function useRecording(): RecordingState {
   const userId = useAccount()?.id ?? null;
@@ -53,6 +58,7 @@ export function startRecording(): boolean {
   }
   openChunk = [];
   lastFixTimeMs = -Infinity;
+  fault = null;
   activityState.runningId = recording.id;
   return true;
 }
@@ -68,11 +74,20 @@ export function recordFix(fix: PositionFix): void {
   openChunk.push(fix.speedKn === 0 && fix.courseDeg === 0 ? { ...fix, speedKn: null } : fix);
   lastFixTimeMs = fix.timeMs;
   writeChunk(recording.id, recording.chunkCount - 1, openChunk);
+  void flushWrites().then((isWritten) => {
+    if (activityState.runningId === recording.id) fault = isWritten ? null : 'storage-full';
+  });
+}
+
+/** On-water mode reads this on each update, also while the phone is locked and nothing renders. */
+export function getRecordingFault(): RecordingFault | null {
+  return fault;
 }
 
 /** Stops taking fixes and leaves the recording to be resumed or ended. */
 export function interruptRecording(): void {
   activityState.runningId = null;
+  fault = null;
 }
 
 /** Ends the recording. Resolves to the session's id, or to null if there is no session to show. */
@@ -90,7 +105,10 @@ export async function endRecording(): Promise<string | null> {
 
 function endExpiredRecording(): void {
   const recording = getRecording();
-  if (recording && Date.now() - recording.startedAtMs > MAX_RECORDING_DURATION_MS) void endRecording();
+  if (!recording || Date.now() - recording.startedAtMs <= MAX_RECORDING_DURATION_MS) return;
+  const wasRunning = recording.id === activityState.runningId;
+  void endRecording();
+  if (wasRunning) fault = 'time-limit';
 }
 
 function getRecording(): Recording | undefined {
