@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 import { sumBy } from 'es-toolkit';
-import type { Schemas } from '@/api/client';
 import { clearAuthSession } from '@/api/auth-state';
+import type { Schemas } from '@/api/client';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import {
