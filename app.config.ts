@@ -1,11 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 const APP_IDENTIFIER = 'app.wakefront.mobile';
 const BACKGROUND_COLOR = '#06111C';
 const ACCENT_COLOR = '#3DDBD0';
 /** Android's default of 6 MB is full after a few long recordings that wait for upload. iOS has no limit. */
 const ANDROID_STORAGE_LIMIT_MB = 200;
+/** A change of network at sea, of text size or of language, or a connected controller. */
+const ANDROID_CONFIG_CHANGES = ['mcc', 'mnc', 'fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection', 'navigation'];
 
 const COLLECTED_DATA = [
   { type: 'UserID', isLinked: true, purpose: 'AppFunctionality' },
@@ -83,23 +85,38 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Wakefront uses your location to drop a pin where you stand, and in on-water mode to show your boat and warn you near ships.',
+          'Wakefront uses your location to drop a pin where you stand, and in on-water mode to show your boat and warn you near ships, also while your phone is locked.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
-export default withGradleProperties(config, (gradleConfig) => {
-  gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradleConfig.modResults,
-    'AsyncStorage_db_size_in_MB',
-    String(ANDROID_STORAGE_LIMIT_MB),
-  );
-  return gradleConfig;
-});
+const withStorageLimit: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_STORAGE_LIMIT_MB),
+    );
+    return gradleConfig;
+  });
+
+/** Android recreates an activity on any change that it does not declare, which ends a ride and the speech engine. */
+const withHandledConfigChanges: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
+    const declaredChanges = attributes['android:configChanges']?.split('|') ?? [];
+    attributes['android:configChanges'] = [...new Set([...declaredChanges, ...ANDROID_CONFIG_CHANGES])].join('|');
+    return manifestConfig;
+  });
+
+export default withHandledConfigChanges(withStorageLimit(config));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { App } from '@/App';
 import { type Services, ServicesContext } from '@/services/services';
-import { BoatControls } from './fakes/boat';
+import { BoatControls, LockScreen } from './fakes/boat';
 import { PushPreview } from './fakes/push';
 
 /** The app, with the stand-ins' own controls drawn over it. */
@@ -11,6 +11,7 @@ export function DevApp({ services }: { services: Services }): ReactElement {
       <App services={services} />
       <ServicesContext value={services}>
         <BoatControls />
+        <LockScreen />
         <PushPreview />
       </ServicesContext>
     </>

@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+import { ALARM_TONE_ASSETS } from '@/services/alarm';
 import { deviceLocation } from '@/services/location';
 import type { Services } from '@/services/services';
 import { deviceSpeech } from '@/services/speech';
@@ -8,7 +10,13 @@ import { fakePush } from '../fakes/push';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { browserMap } from './map';
 
-export const browserServices: Services = {
+export const browserServices: Services = addSimulatedBoat({
+  alarm: {
+    // A browser rejects playback on a page that has not been clicked.
+    playTone: (level) => void new Audio(Asset.fromModule(ALARM_TONE_ASSETS[level]).uri).play().catch(() => undefined),
+    playVibration: () => undefined,
+    stopAlarm: () => undefined,
+  },
   billing: fakeBilling,
   dialogs: {
     requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
@@ -16,7 +24,7 @@ export const browserServices: Services = {
   },
   geocoder: fakeGeocoder,
   haptics: { playEffect: () => undefined },
-  location: addSimulatedBoat(deviceLocation),
+  location: deviceLocation,
   map: browserMap,
   push: fakePush,
   sharing: {
@@ -27,11 +35,11 @@ export const browserServices: Services = {
       link.click();
     },
   },
-  speech: deviceSpeech,
+  speech: { ...deviceSpeech, checkEngine: async () => true },
   TimePicker: BrowserTimePicker,
   tokenStorage: {
     getToken: async (key) => localStorage.getItem(`token/${key}`),
     setToken: async (key, token) => localStorage.setItem(`token/${key}`, token),
     deleteToken: async (key) => localStorage.removeItem(`token/${key}`),
   },
-};
+});

@@ -5,11 +5,10 @@ import { fakeBilling } from '../fakes/billing';
 import { addSimulatedBoat } from '../fakes/boat';
 import { fakePush } from '../fakes/push';
 
-const services = {
+const services = addSimulatedBoat({
   ...deviceServices,
   billing: fakeBilling,
   push: fakePush,
-  location: addSimulatedBoat(deviceServices.location),
-};
+});
 
 registerRootComponent(() => <DevApp services={services} />);

@@ -4,7 +4,9 @@ import type { Point, Size } from '@/services/map';
 import { addVectors, type Vector, ZERO_VECTOR } from './geometry/vectors';
 
 /** How far the boat may leave the middle of the clear area, as a share of that area's size. */
-const MAX_BOAT_SHIFT = 0.28;
+const MAX_BOAT_SHIFT = 0.36;
+/** Room between a target and the edge of the clear area. */
+const TARGET_PADDING_PT = 28;
 
 /** The part of the screen that no panel covers, in points. */
 export interface Area {
@@ -29,20 +31,31 @@ function toScreenOffset({ metersPerPoint, upBearingDeg }: ViewScale, vector: Vec
   return { x: rightM / metersPerPoint, y: -upM / metersPerPoint };
 }
 
-/** Centers the view between the boat and `focus`, as far as the boat stays well inside the clear area. */
-export function createPlotterView(
-  options: Omit<PlotterView, 'boatPoint'>,
-  focus: Vector | null,
-): PlotterView {
+/**
+ * Returns the boat's coordinate on one axis of the screen. Each offset in turn narrows the permitted interval
+ * to keep its target between `start` and `end`, as far as the earlier ones allow.
+ */
+function getBoatCoordinate(start: number, end: number, targetOffsets: number[]): number {
+  const maxShift = Math.max(0, end - start) * MAX_BOAT_SHIFT;
+  let min = (start + end) / 2 - maxShift;
+  let max = (start + end) / 2 + maxShift;
+  for (const offset of targetOffsets) {
+    min = clamp(start + TARGET_PADDING_PT - offset, min, max);
+    max = clamp(end - TARGET_PADDING_PT - offset, min, max);
+  }
+  return (min + max) / 2;
+}
+
+/** Positions the boat so that `targets`, most important first, lie in the clear area. */
+export function createPlotterView(options: Omit<PlotterView, 'boatPoint'>, targets: Vector[]): PlotterView {
   const { left, top, right, bottom } = options.clearArea;
-  const focusOffset = toScreenOffset(options, focus ?? ZERO_VECTOR);
-  const placeBoat = (start: number, end: number, offset: number): number => {
-    const maxShift = Math.max(0, end - start) * MAX_BOAT_SHIFT;
-    return (start + end) / 2 - clamp(offset / 2, -maxShift, maxShift);
-  };
+  const offsets = targets.map((target) => toScreenOffset(options, target));
   return {
     ...options,
-    boatPoint: { x: placeBoat(left, right, focusOffset.x), y: placeBoat(top, bottom, focusOffset.y) },
+    boatPoint: {
+      x: getBoatCoordinate(left, right, offsets.map(({ x }) => x)),
+      y: getBoatCoordinate(top, bottom, offsets.map(({ y }) => y)),
+    },
   };
 }
 
@@ -82,4 +95,16 @@ export function findEdgePoint(
     x: boatPoint.x + (point.x - boatPoint.x) * share,
     y: boatPoint.y + (point.y - boatPoint.y) * share,
   };
+}
+
+/** Returns a point for each of `anchors`, moved sideways in steps until it is clear of the boat and the earlier ones. */
+export function separateMarkers({ boatPoint, clearArea }: PlotterView, anchors: Point[], spacingPt: number): { anchor: Point; point: Point }[] {
+  const takenPoints = [boatPoint];
+  const stepPt = boatPoint.x > (clearArea.left + clearArea.right) / 2 ? -spacingPt : spacingPt;
+  return anchors.map((anchor) => {
+    const point = { ...anchor };
+    while (takenPoints.some(({ x, y }) => Math.hypot(point.x - x, point.y - y) < spacingPt - 1)) point.x += stepPt;
+    takenPoints.push(point);
+    return { anchor, point };
+  });
 }

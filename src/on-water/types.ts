@@ -4,6 +4,7 @@ import type { Vector } from './geometry/vectors';
 
 // The API's vectors have exactly two items, which the generated `number[]` does not say.
 type OnWaterWakeResponse = Schemas['OnWaterWake'];
+type WarningZoneResponse = Schemas['WarningZone'];
 type OnWaterVesselResponse = Schemas['OnWaterVessel'];
 
 export interface OnWaterWake extends OnWaterWakeResponse {
@@ -11,16 +12,23 @@ export interface OnWaterWake extends OnWaterWakeResponse {
   waitBands: Vector[][];
 }
 
+export interface WarningZone extends WarningZoneResponse {
+  polygon: Vector[];
+}
+
+export type ZoneKind = WarningZone['kind'];
+
 export interface OnWaterVessel extends OnWaterVesselResponse {
   velocityMPerS: Vector;
   hullOutline: Vector[];
   standOffZone: Vector[];
   bowZone: Vector[] | null;
   zoneOutline: Vector[];
+  warningZones: WarningZone[];
   wake: OnWaterWake | null;
 }
 
-/** The last answer from the server. */
+/** The last response from the server. */
 export interface Traffic {
   feedStatus: Schemas['FeedStatus'];
   vessels: OnWaterVessel[];

@@ -1,4 +1,5 @@
 import { deviceTokenStorage } from '@/storage/token-storage';
+import { deviceAlarm } from './alarm-device';
 import { deviceBilling } from './billing-device';
 import { deviceDialogs } from './dialogs';
 import { deviceGeocoder } from './geocoder';
@@ -10,8 +11,10 @@ import type { Services } from './services';
 import { deviceSharing } from './sharing';
 import { deviceSpeech } from './speech';
 import { DeviceTimePicker } from './time-picker-device';
+import { deviceTracking } from './tracking-device';
 
 export const deviceServices: Services = {
+  alarm: deviceAlarm,
   billing: deviceBilling,
   dialogs: deviceDialogs,
   geocoder: deviceGeocoder,
@@ -23,4 +26,5 @@ export const deviceServices: Services = {
   speech: deviceSpeech,
   TimePicker: DeviceTimePicker,
   tokenStorage: deviceTokenStorage,
+  tracking: deviceTracking,
 };

@@ -11,7 +11,8 @@ import {
 
 /** The server addresses this Android channel and this action category. */
 const WAKE_ALERT_ID = 'wakeAlert';
-const REMINDER_CHANNEL_ID = 'reminder';
+const REMINDER_CHANNEL = { id: 'reminder', name: 'Rating reminders', importance: Notifications.AndroidImportance.DEFAULT };
+const URGENT_CHANNEL = { id: 'onWater', name: 'On-water warnings', importance: Notifications.AndroidImportance.HIGH };
 
 export function createDevicePushService(): PushService {
   // Without a handler, a notification that arrives while the app is open is dropped.
@@ -28,7 +29,7 @@ export function createDevicePushService(): PushService {
     checkPermission,
     registerDevice,
     scheduleNotification,
-    cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    cancelNotification,
     onAction,
   };
 }
@@ -67,21 +68,24 @@ async function registerDevice(options: { shouldPrompt: boolean }): Promise<PushR
   }
 }
 
-async function scheduleNotification({ id, title, body, data, timeMs }: LocalNotification): Promise<void> {
+async function scheduleNotification({ id, title, body, data, timeMs, isUrgent }: LocalNotification): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
-  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-    name: 'Rating reminders',
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  const { id: channelId, ...channel } = isUrgent ? URGENT_CHANNEL : REMINDER_CHANNEL;
+  await Notifications.setNotificationChannelAsync(channelId, channel);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data },
+    content: { title, body, data, ...(isUrgent && { sound: true }) },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: timeMs,
-      channelId: REMINDER_CHANNEL_ID,
+      channelId,
     },
   });
+}
+
+async function cancelNotification(id: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.dismissNotificationAsync(id);
 }
 
 function onAction(listener: (action: NotificationAction) => void): () => void {

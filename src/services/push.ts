@@ -19,6 +19,8 @@ export interface LocalNotification {
   body: string;
   data: Record<string, unknown>;
   timeMs: number;
+  /** Shows as a banner, with sound. */
+  isUrgent?: boolean;
 }
 
 /** `undetermined`: a prompt is still possible. */
@@ -36,6 +38,7 @@ export interface PushService {
   registerDevice: (options: { shouldPrompt: boolean }) => Promise<PushRegistration>;
   /** Never prompts. Without permission the notification is not shown. */
   scheduleNotification: (notification: LocalNotification) => Promise<void>;
+  /** Also removes the notification if it is already shown. */
   cancelNotification: (id: string) => Promise<void>;
   /**
    * Calls `listener` for each action, starting with the one that launched the app. The same action can be

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { TokenStorage } from '@/storage/token-storage';
+import type { AlarmService } from './alarm';
 import type { BillingService } from './billing';
 import type { DialogService } from './dialogs';
 import type { GeocoderService } from './geocoder';
@@ -10,9 +11,11 @@ import type { PushService } from './push';
 import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { TimePickerComponent } from './time-picker';
+import type { TrackingService } from './tracking';
 
 /** Everything that needs a phone or a store. The entry point hands these in. */
 export interface Services {
+  alarm: AlarmService;
   billing: BillingService;
   dialogs: DialogService;
   geocoder: GeocoderService;
@@ -24,6 +27,7 @@ export interface Services {
   speech: SpeechService;
   TimePicker: TimePickerComponent;
   tokenStorage: TokenStorage;
+  tracking: TrackingService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

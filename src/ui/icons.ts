@@ -57,6 +57,7 @@ export const ICONS = {
   ship: ['ferry.fill', 'directions_boat'],
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
   snooze: ['moon.zzz', 'snooze'],
+  speaker: ['speaker.wave.3.fill', 'volume_up'],
   star: ['star.fill', 'star'],
   stop: ['stop.circle.fill', 'stop_circle'],
   sun: ['sun.max.fill', 'light_mode'],

@@ -30,6 +30,10 @@ export function useUnitFormat(): UnitFormat {
   return createUnitFormat({ height, speed, distance });
 }
 
+export function getUnitFormat(): UnitFormat {
+  return createUnitFormat(unitsState);
+}
+
 export function setUnits(changes: Partial<UnitPreferences>): void {
   Object.assign(unitsState, changes);
 }

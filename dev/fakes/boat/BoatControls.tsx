@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
-import { nightTheme } from '@/on-water/night-theme';
+import { RIDE_THEMES } from '@/on-water/ride-themes';
 import { Button } from '@/ui/Button';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { RoundButton } from '@/ui/RoundButton';
 import { Text } from '@/ui/Text';
-import { darkTheme, ThemeContext } from '@/ui/theme';
+import { ThemeContext } from '@/ui/theme';
+import { setPhoneLocked } from './phone-lock';
 import { startScriptedRide } from './scripted-ride';
 import { boatState, steerBoat } from './simulated-boat';
 import { boatPanelState } from './simulated-location';
@@ -41,10 +42,11 @@ function BoatPanel({ onClose }: { onClose: () => void }): ReactElement {
       <View style={styles.row}>
         <View style={styles.fill}>
           <Text variant="caption" color="labelSecondary">
-            Simulated boat
+            Dev boat
           </Text>
           <Text variant="row" isTabular>{`${courseDeg}° · ${speedKn} kn`}</Text>
         </View>
+        <RoundButton icon="lock" label="Lock the phone" onPress={() => setPhoneLocked(true)} />
         <RoundButton icon="chevronDown" label="Hide boat controls" onPress={onClose} />
       </View>
       <View style={styles.row}>
@@ -68,13 +70,13 @@ function BoatPanel({ onClose }: { onClose: () => void }): ReactElement {
 
 /** The helm of the simulated boat, shown while on-water mode watches it. */
 export function BoatControls(): ReactElement | null {
-  const { watcherCount } = useSnapshot(boatState);
+  const { isTracked } = useSnapshot(boatState);
   const { isHidden } = useSnapshot(boatPanelState);
-  const { isNight } = usePlotterSettings();
+  const { themeName } = usePlotterSettings();
   const [isOpen, setIsOpen] = useState(true);
-  if (watcherCount === 0 || isHidden) return null;
+  if (!isTracked || isHidden) return null;
   return (
-    <ThemeContext value={isNight ? nightTheme : darkTheme}>
+    <ThemeContext value={RIDE_THEMES[themeName]}>
       <View style={styles.anchor}>
         {isOpen ? (
           <BoatPanel onClose={() => setIsOpen(false)} />
@@ -93,7 +95,7 @@ export function BoatControls(): ReactElement | null {
 
 const styles = StyleSheet.create({
   // Above the readouts, and far from the warnings.
-  anchor: { position: 'absolute', left: 12, bottom: 200 },
+  anchor: { position: 'absolute', left: 12, bottom: 280 },
   panel: { width: 222, padding: 10, gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1, paddingLeft: 6 },

@@ -1,2 +1,3 @@
 export { BoatControls } from './BoatControls';
+export { LockScreen } from './LockScreen';
 export { addSimulatedBoat } from './simulated-location';

@@ -1,8 +1,10 @@
 import { proxy } from 'valtio';
 import { type Coordinate, getDestination } from '@/geometry/coordinates';
 import type { PositionFix } from '@/services/location';
+import type { FixListener } from '@/services/tracking';
 import { SECOND_MS } from '@/time/durations';
 import { METERS_PER_SECOND_PER_KNOT } from '@/units/conversions';
+import { setSystemInterval } from './phone-lock';
 
 const FIX_ACCURACY_M = 5;
 
@@ -27,10 +29,11 @@ export const boatState = proxy({
   courseDeg: 270,
   speedKn: 0,
   hasSignal: true,
-  watcherCount: 0,
+  isTracked: false,
 });
 
-const listeners = new Set<(fix: PositionFix) => void>();
+let fixListener: FixListener | null = null;
+let timer: ReturnType<typeof setInterval> | undefined;
 let simulatedUntilMs = 0;
 let remainingLegs: Leg[] = [];
 
@@ -44,16 +47,18 @@ function followScript(): void {
 
 /** Moves the boat in steps of 1 s up to the present. A test that jumps the clock still gets every fix. */
 function simulateUntilNow(): void {
-  while (listeners.size > 0 && simulatedUntilMs + SECOND_MS <= Date.now()) {
+  if (!fixListener) return;
+  const fixes: PositionFix[] = [];
+  while (simulatedUntilMs + SECOND_MS <= Date.now()) {
     simulatedUntilMs += SECOND_MS;
     followScript();
     const { courseDeg, speedKn } = boatState;
     const position = getDestination(boatState, speedKn * METERS_PER_SECOND_PER_KNOT, courseDeg);
     Object.assign(boatState, position);
     if (!boatState.hasSignal) continue;
-    const fix = { ...position, timeMs: simulatedUntilMs, courseDeg, speedKn, accuracyM: FIX_ACCURACY_M };
-    for (const listener of listeners) listener(fix);
+    fixes.push({ ...position, timeMs: simulatedUntilMs, courseDeg, speedKn, accuracyM: FIX_ACCURACY_M });
   }
+  if (fixes.length > 0) fixListener(fixes);
 }
 
 /** Changes the boat from now on, and takes the helm from any script. */
@@ -68,14 +73,11 @@ export function startScript(start: Coordinate, legs: Leg[]): void {
   remainingLegs = legs.map((leg) => ({ ...leg }));
 }
 
-/** The boat moves only while it is watched. Returns the function that ends the watch. */
-export function watchBoat(onFix: (fix: PositionFix) => void): () => void {
-  if (listeners.size === 0) simulatedUntilMs = Date.now() - SECOND_MS;
-  boatState.watcherCount = listeners.add(onFix).size;
-  const timer = setInterval(simulateUntilNow, SECOND_MS / 4);
-  return () => {
-    clearInterval(timer);
-    listeners.delete(onFix);
-    boatState.watcherCount = listeners.size;
-  };
+/** The boat moves only while it has a listener. */
+export function setFixListener(listener: FixListener | null): void {
+  if (!fixListener) simulatedUntilMs = Date.now() - SECOND_MS;
+  fixListener = listener;
+  boatState.isTracked = listener !== null;
+  clearInterval(timer);
+  if (listener) timer = setSystemInterval(simulateUntilNow, SECOND_MS / 4);
 }

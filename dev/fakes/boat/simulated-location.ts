@@ -1,16 +1,19 @@
 import { proxy } from 'valtio';
-import type { LocationService, PermissionStatus } from '@/services/location';
-import { steerBoat, watchBoat } from './simulated-boat';
+import type { PermissionStatus } from '@/services/location';
+import type { Services } from '@/services/services';
+import { installLockableTimers, recordOutput, setPhoneLocked } from './phone-lock';
+import { setFixListener, steerBoat } from './simulated-boat';
 
 export const boatPanelState = proxy({ isHidden: false });
 
 let permission: PermissionStatus = 'undetermined';
-let permissionAnswer: PermissionStatus = 'granted';
+let promptResult: PermissionStatus = 'granted';
 
 /** What end-to-end tests and the browser's console reach as `simulatedBoat`. */
 const boatRemote = {
   steerBoat,
-  denyPermission: () => void (permissionAnswer = 'denied'),
+  setPhoneLocked,
+  denyPermission: () => void (promptResult = 'denied'),
   hidePanel: () => void (boatPanelState.isHidden = true),
 };
 
@@ -21,17 +24,39 @@ function isPermissionSimulated(): boolean {
   return globalThis.location?.pathname === '/on-water';
 }
 
-/** Replaces the position stream of `location` with the simulated boat. Single readings stay real. */
-export function addSimulatedBoat(location: LocationService): LocationService {
+/** Replaces tracking with the simulated boat, whose phone can be locked. Single position readings stay real. */
+export function addSimulatedBoat(services: Omit<Services, 'tracking'>): Services {
+  const { alarm, location, speech } = services;
   Object.assign(globalThis, { simulatedBoat: boatRemote });
+  installLockableTimers();
   return {
-    ...location,
-    getPermission: async () => (isPermissionSimulated() ? permission : location.getPermission()),
-    async requestPermission() {
-      if (!isPermissionSimulated()) return location.requestPermission();
-      permission = permissionAnswer;
-      return permission;
+    ...services,
+    alarm: {
+      ...alarm,
+      playTone(level) {
+        recordOutput(`Alarm tone: ${level}`);
+        alarm.playTone(level);
+      },
     },
-    watchPosition: async (onFix) => watchBoat(onFix),
+    location: {
+      ...location,
+      getPermission: async () => (isPermissionSimulated() ? permission : location.getPermission()),
+      async requestPermission() {
+        if (!isPermissionSimulated()) return location.requestPermission();
+        permission = promptResult;
+        return permission;
+      },
+    },
+    speech: {
+      ...speech,
+      speakText(text) {
+        recordOutput(`“${text}”`);
+        speech.speakText(text);
+      },
+    },
+    tracking: {
+      startTracking: async (listener) => setFixListener(listener),
+      stopTracking: async () => setFixListener(null),
+    },
   };
 }

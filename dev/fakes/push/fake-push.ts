@@ -49,7 +49,10 @@ export const fakePush: PushService = {
     removeScheduled(notification.id);
     fakePushState.scheduled.push(notification);
   },
-  cancelNotification: async (id) => removeScheduled(id),
+  async cancelNotification(id) {
+    removeScheduled(id);
+    dismissNotification(id);
+  },
   onAction(listener) {
     listeners.add(listener);
     if (fakePushState.launchAction) listener(deepClone(fakePushState.launchAction));

@@ -17,6 +17,12 @@ const ASSUMED_LENGTHS_M: Record<VesselType, number> = {
   other: 60,
 };
 
+const MAX_SMALL_HULL_LENGTH_M = 50;
+/** By AIS ship type. Type 31 tows up to 200 m astern, and type 32 further. */
+const ASSUMED_TOW_LENGTHS_M: Partial<Record<number, number>> = { 31: 200, 32: 700 };
+/** Search aircraft (111), distress beacons (970, 972, 974) and aids to navigation (99). */
+const NON_HULL_MMSI_PATTERN = /^(111\d{6}|97[024]\d{6}|99\d{7})$/;
+
 export type HullReport = Omit<Vessel, 'mmsi' | 'name' | 'timeMs'>;
 
 export interface Hull {
@@ -26,6 +32,16 @@ export interface Hull {
   speedKn: number;
   /** Direction of the leading end. Null if the hull may point anywhere. */
   bowBearingDeg: number | null;
+  /** Under 50 m and reported at rest. Such a hull has no bow zone. */
+  isSmallAtRest: boolean;
+  /** How far astern a tow may reach. 0 unless the vessel is towing and not at rest. */
+  towLengthM: number;
+  /** False if the antenna's position is unknown. `center` can then be anywhere on the real hull. */
+  isCenterKnown: boolean;
+}
+
+export function isHullMmsi(mmsi: number): boolean {
+  return !NON_HULL_MMSI_PATTERN.test(String(mmsi));
 }
 
 function getBowBearingDeg({ sog, cog, heading }: HullReport): number | null {
@@ -38,8 +54,15 @@ function getBowBearingDeg({ sog, cog, heading }: HullReport): number | null {
 export function createHull(report: HullReport): Hull {
   const lengthM = report.lengthM ?? ASSUMED_LENGTHS_M[report.type];
   const beamM = report.beamM ?? lengthM / ASSUMED_LENGTH_TO_BEAM_RATIO;
-  const speedKn = report.sog ?? 0;
   const bowBearingDeg = getBowBearingDeg(report);
+  const isAtRest = report.sog !== null && report.sog < MIN_RELIABLE_COURSE_SPEED_KN;
+  const state = {
+    speedKn: report.sog ?? 0,
+    bowBearingDeg,
+    isSmallAtRest: isAtRest && lengthM < MAX_SMALL_HULL_LENGTH_M,
+    towLengthM: isAtRest ? 0 : (ASSUMED_TOW_LENGTHS_M[report.aisShipType ?? 0] ?? 0),
+    isCenterKnown: report.antennaToBowM !== null,
+  };
   // A vessel reports the position of its antenna, which on a tanker is near the stern.
   const antenna = { lat: report.lat, lon: report.lon };
   const forwardM = report.antennaToBowM === null ? 0 : report.antennaToBowM - lengthM / 2;
@@ -51,21 +74,25 @@ export function createHull(report: HullReport): Hull {
       center: antenna,
       lengthM: lengthM + 2 * Math.abs(forwardM),
       beamM: beamM + 2 * Math.abs(starboardM),
-      speedKn,
-      bowBearingDeg,
+      ...state,
     };
   }
   const headingDeg = report.heading ?? bowBearingDeg;
   const center = getDestination(getDestination(antenna, forwardM, headingDeg), starboardM, headingDeg + 90);
-  return { center, lengthM, beamM, speedKn, bowBearingDeg };
+  return { center, lengthM, beamM, ...state };
 }
 
-/** Returns the radius of the circle that holds the hull at any heading. */
+/** Whether the vessel is small enough to be a rider's own boat. */
+export function isSmallCraft({ type, lengthM }: HullReport): boolean {
+  return lengthM === null ? type === 'other' : lengthM < MAX_SMALL_HULL_LENGTH_M;
+}
+
+/** Returns the radius of the circle that contains the hull at any heading. */
 export function getHullRadiusM({ lengthM, beamM }: Hull): number {
   return Math.hypot(lengthM, beamM) / 2;
 }
 
-/** Measures to the length × beam rectangle, which holds any real hull. Returns 0 inside it. */
+/** Measures to the length × beam rectangle, which contains any real hull. Returns 0 inside it. */
 export function getDistanceFromHullM(hull: Hull, position: Coordinate): number {
   const offset = getOffset(hull.center, position);
   if (hull.bowBearingDeg === null) return Math.max(0, Math.hypot(...offset) - getHullRadiusM(hull));

@@ -3,17 +3,20 @@ import { partition, sortBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { type Coordinate, getBearingDeg, getDestination, getDistanceM } from '../common/geometry.js';
 import { RADIANS_PER_DEGREE } from '../common/units.js';
-import { isWakeBlocked } from '../geography/land.js';
+import { findLandfall, isWakeBlocked } from '../geography/land.js';
 import { advanceFix, isMoving, type Vessel } from '../vessels/vessel.js';
 import { isRelevantVessel } from '../vessels/vessel-classes.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { MIN_WAKE_SPEED_KN, type WakeSource } from '../wakes/wake-model.js';
 import { createWakeSource } from '../wakes/wake-source.js';
+import { isHullMmsi } from './hull.js';
 import type { OnWaterTraffic } from './on-water.schemas.js';
 import { getVesselShapes } from './vessel-shapes.js';
 
 /** Covers ten minutes of a fast ship's approach, so that warnings outlast a gap in the network. */
 const MOVING_VESSEL_RANGE_M = 12_000;
+/** When a wake arrives 5 km from the track, its ship is already 13 km away. */
+const WAKE_SOURCE_RANGE_M = 20_000;
 const STATIONARY_VESSEL_RANGE_M = 5_000;
 /** Bounds the response beside a large marina. The farthest are left out, and never a moving vessel. */
 export const MAX_STATIONARY_VESSEL_COUNT = 60;
@@ -29,8 +32,17 @@ function findWakeSource(vessel: Vessel, position: Coordinate): WakeSource | null
   const { lat, lon, timeMs, sog, cog } = vessel;
   if (sog === null || cog === null || sog < MIN_WAKE_SPEED_KN) return null;
   if (!isRelevantVessel(vessel)) return null;
-  if (isWakeBlocked(getAbeamPoint(vessel, cog, position), position)) return null;
+  const abeamPoint = getAbeamPoint(vessel, cog, position);
+  if (isWakeBlocked(abeamPoint, position)) return null;
+  // A ship whose straight course meets land first will turn or stop before it passes.
+  if (findLandfall(vessel, abeamPoint)) return null;
   return createWakeSource(vessel, { lat, lon, timeMs, speedKn: sog, courseDeg: cog });
+}
+
+function getRangeM(vessel: Vessel): number {
+  if (!isMoving(vessel)) return STATIONARY_VESSEL_RANGE_M;
+  const hasWake = isRelevantVessel(vessel) && (vessel.sog ?? 0) >= MIN_WAKE_SPEED_KN;
+  return hasWake ? WAKE_SOURCE_RANGE_M : MOVING_VESSEL_RANGE_M;
 }
 
 @Injectable()
@@ -62,10 +74,7 @@ export class OnWaterService {
     const nearby = this.vesselStore
       .getVessels()
       .map((vessel) => ({ vessel, distanceM: getDistanceM(position, advanceFix(vessel, nowMs)) }))
-      .filter(
-        ({ vessel, distanceM }) =>
-          distanceM <= (isMoving(vessel) ? MOVING_VESSEL_RANGE_M : STATIONARY_VESSEL_RANGE_M),
-      );
+      .filter(({ vessel, distanceM }) => distanceM <= getRangeM(vessel) && isHullMmsi(vessel.mmsi));
     const [moving, stationary] = partition(sortBy(nearby, ['distanceM']), ({ vessel }) => isMoving(vessel));
     return [...moving, ...stationary.slice(0, MAX_STATIONARY_VESSEL_COUNT)].map(({ vessel }) => vessel);
   }

@@ -17,6 +17,10 @@ const onWaterWakeSchema = z
   })
   .meta({ id: 'OnWaterWake' });
 
+const warningZoneSchema = z
+  .object({ kind: z.enum(['stand-off', 'bow', 'tow']), polygon: shapeSchema })
+  .meta({ id: 'WarningZone' });
+
 export const onWaterVesselSchema = z
   .object({
     mmsi: z.number().int(),
@@ -30,11 +34,14 @@ export const onWaterVesselSchema = z
     hullOutline: shapeSchema,
     standOffZone: shapeSchema.describe('Convex'),
     bowZone: shapeSchema.nullable().describe('Convex'),
-    zoneOutline: shapeSchema.describe('Boundary of both zones together'),
+    zoneOutline: shapeSchema.describe('Boundary of all zones together'),
+    warningZones: z.array(warningZoneSchema).describe('Every zone, convex, and enlarged when the position of the antenna on the hull is unknown'),
+    isSmallCraft: z.boolean().describe('Under 50 m, so it can be the boat of the rider'),
     securityRadiusM: z.number().nullable(),
     wake: onWaterWakeSchema.nullable(),
   })
   .meta({ id: 'OnWaterVessel' });
 
+export type WarningZone = z.infer<typeof warningZoneSchema>;
 export type OnWaterWake = z.infer<typeof onWaterWakeSchema>;
 export type OnWaterVessel = z.infer<typeof onWaterVesselSchema>;

@@ -36,10 +36,18 @@ describe('wake', () => {
 
   it('is 0.42 m high 1 km from the track of a 300 m ship at 18 kn', () => {
     const { heightsM } = getWake(createVessel());
-    expect(heightsM[(heightsM.length - 1) / 2]).toBeCloseTo(0.42, 2);
+    expect(heightsM[(heightsM.length - 1) / 5]).toBeCloseTo(0.42, 2);
   });
 
-  it('has no start while the ship holds its course', () => {
+  it('ends 5 km from the track', () => {
+    expect(Math.abs(getWake(createVessel()).lineEnds[0]![0])).toBeCloseTo(5000, 0);
+  });
+
+  it('has no wait band behind a tow', () => {
+    expect(getWake(createVessel({ aisShipType: 32 })).waitBands).toEqual([]);
+  });
+
+  it('has no start while the ship keeps its course', () => {
     const track = [createVessel({ timeMs: START_TIME_MS - 60_000, cog: 355 }), createVessel()];
     expect(getWake(createVessel(), track).formedSince).toBeNull();
   });

@@ -2,10 +2,11 @@ import { round } from 'es-toolkit';
 import { METERS_PER_SECOND_PER_KNOT } from '../common/units.js';
 import type { Vessel, VesselFix } from '../vessels/vessel.js';
 import type { WakeSource } from '../wakes/wake-model.js';
-import { createHull, getHullOutline, getHullRadiusM } from './hull.js';
+import { createHull, getHullOutline, getHullRadiusM, isSmallCraft } from './hull.js';
 import { getOffsetAtBearing, roundShape } from './offsets.js';
 import type { OnWaterVessel } from './vessel-shapes.schemas.js';
 import { getWakeShapes } from './wake-shapes.js';
+import { getWarningZones } from './warning-zones.js';
 import { getSecurityRadiusM, getZoneShapes, STAND_OFF_DISTANCE_M } from './zones.js';
 
 /** Returns everything that the app draws and intersects for `vessel`. `wakeSource` is null if it has no wake. */
@@ -17,7 +18,8 @@ export function getVesselShapes(
   const hull = createHull(vessel);
   const zones = getZoneShapes(hull);
   const securityRadiusM = getSecurityRadiusM(hull, vessel.type);
-  const keepOutRadiusM = securityRadiusM ?? getHullRadiusM(hull) + STAND_OFF_DISTANCE_M;
+  const standOffRadiusM = getHullRadiusM(hull) * (hull.isCenterKnown ? 1 : 2) + STAND_OFF_DISTANCE_M;
+  const keepOutRadiusM = Math.max(securityRadiusM ?? 0, standOffRadiusM);
   const courseDeg = vessel.cog ?? vessel.heading;
   const [eastMPerS, northMPerS] =
     courseDeg === null ? [0, 0] : getOffsetAtBearing(courseDeg, hull.speedKn * METERS_PER_SECOND_PER_KNOT);
@@ -33,10 +35,12 @@ export function getVesselShapes(
     standOffZone: roundShape(zones.standOff),
     bowZone: zones.bow && roundShape(zones.bow),
     zoneOutline: roundShape(zones.outline),
+    warningZones: getWarningZones(hull),
+    isSmallCraft: isSmallCraft(vessel),
     securityRadiusM: securityRadiusM && Math.ceil(securityRadiusM),
     wake:
       wakeSource && courseDeg !== null
-        ? getWakeShapes({ source: wakeSource, courseDeg, keepOutRadiusM, track })
+        ? getWakeShapes({ source: wakeSource, courseDeg, keepOutRadiusM, track, isTowing: hull.towLengthM > 0 })
         : null,
   };
 }

@@ -5,6 +5,7 @@ import type { VesselFix } from '../vessels/vessel.js';
 import {
   getWakeDelayS,
   getWakeHeightM,
+  MAX_PASS_DISTANCE_M,
   MIN_WAKE_SPEED_KN,
   WAKE_HALF_ANGLE_DEG,
   type WakeSource,
@@ -12,10 +13,8 @@ import {
 import { getOffsetAtBearing, type Offset, roundShape } from './offsets.js';
 import type { OnWaterWake } from './vessel-shapes.schemas.js';
 
-/** The lines end this far from the track, about 9 minutes behind a ship at 18 kn. */
-const MAX_TRACK_DISTANCE_M = 2000;
 const HEIGHT_STEP_M = 50;
-const LINE_LENGTH_M = MAX_TRACK_DISTANCE_M / Math.sin(WAKE_HALF_ANGLE_DEG * RADIANS_PER_DEGREE);
+const WAKE_LINE_LENGTH_M = MAX_PASS_DISTANCE_M / Math.sin(WAKE_HALF_ANGLE_DEG * RADIANS_PER_DEGREE);
 const WAIT_BAND_LENGTH_M = 500;
 const WAIT_BAND_WIDTH_DEG = 7;
 /** Room between the wait band and whatever it must stay out of. */
@@ -25,10 +24,12 @@ const MAX_STEADY_TURN_DEG = 20;
 export interface WakeShapeOptions {
   source: WakeSource;
   courseDeg: number;
-  /** Radius around the center of the hull that holds its stand-off zone and its security ring. */
+  /** Radius around the center of the hull that contains its stand-off zone and its security ring. */
   keepOutRadiusM: number;
   /** Oldest first. */
   track: VesselFix[];
+  /** A tow can swing out to either side, so there is no place to wait behind it. */
+  isTowing: boolean;
 }
 
 /** Returns the time of the first fix after the last one on another course or too slow to make a wake. */
@@ -51,21 +52,21 @@ function getWaitBand(outerBearingDeg: number, innerBearingDeg: number, startM: n
   ]);
 }
 
-/** Returns the wake of a ship that holds its course and speed, which moves with the ship as one shape. */
-export function getWakeShapes({ source, courseDeg, keepOutRadiusM, track }: WakeShapeOptions): OnWaterWake {
+/** Returns the wake of a ship that keeps its course and speed, which moves with the ship as one shape. */
+export function getWakeShapes({ source, courseDeg, keepOutRadiusM, track, isTowing }: WakeShapeOptions): OnWaterWake {
   const asternDeg = courseDeg + 180;
   const sides = [1, -1];
   const steadySinceMs = findSteadySinceMs(track, courseDeg);
   return {
     lineEnds: roundShape(
-      sides.map((side) => getOffsetAtBearing(asternDeg + side * WAKE_HALF_ANGLE_DEG, LINE_LENGTH_M)),
+      sides.map((side) => getOffsetAtBearing(asternDeg + side * WAKE_HALF_ANGLE_DEG, WAKE_LINE_LENGTH_M)),
     ),
-    heightsM: range(0, MAX_TRACK_DISTANCE_M + 1, HEIGHT_STEP_M).map((distanceM) =>
+    heightsM: range(0, MAX_PASS_DISTANCE_M + 1, HEIGHT_STEP_M).map((distanceM) =>
       round(getWakeHeightM(source, distanceM), 3),
     ),
-    durationS: round(getWakeDelayS(source.speedKn, MAX_TRACK_DISTANCE_M), 1),
+    durationS: round(getWakeDelayS(source.speedKn, MAX_PASS_DISTANCE_M), 1),
     formedSince: steadySinceMs === null ? null : new Date(steadySinceMs).toISOString(),
-    waitBands: sides.map((side) =>
+    waitBands: (isTowing ? [] : sides).map((side) =>
       getWaitBand(
         asternDeg + side * WAKE_HALF_ANGLE_DEG,
         asternDeg + side * (WAKE_HALF_ANGLE_DEG - WAIT_BAND_WIDTH_DEG),

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { pointInPolygon, polygonArea, polygonHull } from 'geometric';
 import { describe, expect, it } from 'vitest';
 import { getDestination } from '../common/geometry.js';
-import { createHull, getDistanceFromHullM, type HullReport } from './hull.js';
+import { createHull, getDistanceFromHullM, type HullReport, isHullMmsi } from './hull.js';
 import { getOffset } from './offsets.js';
+import { getWarningZones } from './warning-zones.js';
 import { findZoneAt, getSecurityRadiusM, getZoneShapes, STAND_OFF_DISTANCE_M } from './zones.js';
 
 const CENTER = { lat: 47.66, lon: -122.46 };
@@ -35,6 +36,7 @@ const hullArbitrary = fc
     sog: fc.option(fc.integer({ min: 0, max: 40 })),
     cog: fc.option(fc.integer({ min: 0, max: 359 })),
     heading: fc.option(fc.integer({ min: 0, max: 359 })),
+    aisShipType: fc.constantFrom(null, 31, 32),
   })
   .map(createTestHull);
 
@@ -90,6 +92,26 @@ describe('findZoneAt', () => {
     expect(findZoneAt(createTestHull({ sog: 0 }), getPosition(0, 150 + 499))).toBe('bow');
   });
 
+  it.each([
+    ['at rest', 0, null],
+    ['under way', 5, 'bow'],
+    ['of unreported speed', null, 'bow'],
+  ])('classifies a point 450 m ahead of a 9 m boat %s', (_name, sog, expected) => {
+    const hull = createTestHull({ type: 'other', lengthM: 9, beamM: 3, sog });
+    expect(findZoneAt(hull, getPosition(0, 450))).toBe(expected);
+  });
+
+  it.each([
+    [31, 6, 280, 'stand-off'],
+    [31, 6, 330, null],
+    [32, 6, 780, 'stand-off'],
+    [32, 0, 280, null],
+    [52, 6, 280, null],
+  ])('astern of a tug of type %d at %d kn, classifies a point at %d m', (aisShipType, sog, asternM, expected) => {
+    const hull = createTestHull({ type: 'other', lengthM: 30, beamM: 10, aisShipType, sog });
+    expect(findZoneAt(hull, getPosition(0, -asternM))).toBe(expected);
+  });
+
   it('puts the bow zone at the leading end of a double-ended ferry', () => {
     expect(findZoneAt(createTestHull({ cog: 180, heading: 0 }), getPosition(0, -500))).toBe('bow');
   });
@@ -113,8 +135,8 @@ describe('getZoneShapes', () => {
   it('returns convex zones', () => {
     fc.assert(
       fc.property(hullArbitrary, (hull) => {
-        const { standOff, bow } = getZoneShapes(hull);
-        for (const zone of bow ? [standOff, bow] : [standOff]) {
+        const { standOff, bow, tow } = getZoneShapes(hull);
+        for (const zone of [standOff, bow ?? standOff, tow ?? standOff]) {
           expect(polygonArea(zone)).toBeCloseTo(polygonArea(polygonHull(zone)!), 3);
         }
       }),
@@ -145,4 +167,53 @@ describe('getSecurityRadiusM', () => {
   it('gives a cargo ship no ring', () => {
     expect(getSecurityRadiusM(createTestHull(), 'cargo')).toBeNull();
   });
+});
+
+describe('getWarningZones', () => {
+  function isWarned(overrides: Partial<HullReport>, eastM: number, northM: number) {
+    const hull = createTestHull(overrides);
+    const offset = getOffset(hull.center, getPosition(eastM, northM));
+    return getWarningZones(hull).some(({ polygon }) => pointInPolygon(offset, polygon));
+  }
+
+  it.each([
+    ['unknown', null, true],
+    ['known', 150, false],
+  ])('with the antenna %s, classifies a point 230 m astern of the hull', (_name, antennaToBowM, expected) => {
+    expect(isWarned({ antennaToBowM }, 0, -150 - 230)).toBe(expected);
+  });
+
+  it('adds only half the beam to either side', () => {
+    expect(isWarned({}, 20 + 20 + 95, -200)).toBe(false);
+  });
+
+  it('contains the real zones wherever the antenna is', () => {
+    const caseArbitrary = fc.record({
+      antennaToBowM: fc.integer({ min: 1, max: 299 }),
+      antennaToPortM: fc.integer({ min: 1, max: 39 }),
+      heading: fc.option(fc.integer({ min: 0, max: 359 })),
+      eastM: fc.integer({ min: -500, max: 500 }),
+      northM: fc.integer({ min: -500, max: 500 }),
+    });
+    fc.assert(
+      fc.property(caseArbitrary, ({ eastM, northM, heading, ...antenna }) => {
+        const motion = { sog: 0, cog: null, heading };
+        fc.pre(findZoneAt(createTestHull({ ...motion, ...antenna }), getPosition(eastM, northM)) !== null);
+        expect(isWarned(motion, eastM, northM)).toBe(true);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+it.each([
+  [366_999_712, true],
+  [1_193_046, true],
+  [111_366_501, false],
+  [970_123_456, false],
+  [972_123_456, false],
+  [974_123_456, false],
+  [993_661_234, false],
+])('isHullMmsi(%d) is %s', (mmsi, expected) => {
+  expect(isHullMmsi(mmsi)).toBe(expected);
 });

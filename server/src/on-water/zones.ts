@@ -17,12 +17,14 @@ const ARC_STEP_DEG = 15;
 
 export type ZoneKind = 'stand-off' | 'bow';
 
-/** Clockwise polygons. Both zones are convex, which the app's intersection test relies on. */
+/** Clockwise polygons. Each zone is convex, which the app's intersection test relies on. */
 export interface ZoneShapes {
   standOff: Offset[];
-  /** Null for a stopped hull that may point anywhere. */
+  /** Null for a stopped hull that is small or may point anywhere. */
   bow: Offset[] | null;
-  /** The boundary of the two zones together, to draw. */
+  /** The stand-off zone extended astern over a tow. Null without one. */
+  tow: Offset[] | null;
+  /** The boundary of all zones together, to draw. */
   outline: Offset[];
 }
 
@@ -50,36 +52,48 @@ function getNorthboundBowZone(hull: Hull): Offset[] {
   return [[-halfWidthM, bowM], ...farEnd, [halfWidthM, bowM]];
 }
 
-/** A hull that may point anywhere gets the circles that hold its zones at every heading. */
+/** A hull that may point anywhere gets the circles that contain its zones at every heading. */
 function getCircularZoneShapes(hull: Hull): ZoneShapes {
   const getCircle = (clearanceM: number): Offset[] =>
     getEnclosingArc([0, 0], getHullRadiusM(hull) + clearanceM, 0, 360);
   const standOff = getCircle(STAND_OFF_DISTANCE_M);
   const bow = hull.speedKn >= MIN_RELIABLE_COURSE_SPEED_KN ? getCircle(getBowZoneLengthM(hull)) : null;
-  return { standOff, bow, outline: bow ?? standOff };
+  const tow = hull.towLengthM > 0 ? getCircle(hull.towLengthM + STAND_OFF_DISTANCE_M) : null;
+  const isTowOutermost = hull.towLengthM + STAND_OFF_DISTANCE_M > getBowZoneLengthM(hull);
+  return { standOff, bow, tow, outline: (isTowOutermost ? tow : bow) ?? tow ?? standOff };
+}
+
+/** Heading north: the rounded end of a stand-off zone whose stern is `asternM` behind the center of the hull. */
+function getNorthboundSternArcs({ beamM }: Hull, asternM: number): Offset[] {
+  return [
+    ...getEnclosingArc([beamM / 2, -asternM], STAND_OFF_DISTANCE_M, 90, 180),
+    ...getEnclosingArc([-beamM / 2, -asternM], STAND_OFF_DISTANCE_M, 180, 270),
+  ];
 }
 
 export function getZoneShapes(hull: Hull): ZoneShapes {
-  if (hull.bowBearingDeg === null) return getCircularZoneShapes(hull);
-  const halfBeamM = hull.beamM / 2;
-  const halfLengthM = hull.lengthM / 2;
-  const sternArcs = [
-    ...getEnclosingArc([halfBeamM, -halfLengthM], STAND_OFF_DISTANCE_M, 90, 180),
-    ...getEnclosingArc([-halfBeamM, -halfLengthM], STAND_OFF_DISTANCE_M, 180, 270),
-  ];
-  const bowZone = getNorthboundBowZone(hull);
+  const { bowBearingDeg, lengthM, towLengthM, isSmallAtRest } = hull;
+  if (bowBearingDeg === null) return getCircularZoneShapes(hull);
+  const sternArcs = getNorthboundSternArcs(hull, lengthM / 2);
+  const bowArcs = rotateToHeading(sternArcs, 180);
+  const towEndArcs = getNorthboundSternArcs(hull, lengthM / 2 + towLengthM);
+  const towStartArcs = rotateToHeading(getNorthboundSternArcs(hull, -lengthM / 2), 180);
+  const bowZone = isSmallAtRest ? null : getNorthboundBowZone(hull);
   return {
-    standOff: rotateToHeading([...rotateToHeading(sternArcs, 180), ...sternArcs], hull.bowBearingDeg),
-    bow: rotateToHeading(bowZone, hull.bowBearingDeg),
-    outline: rotateToHeading([...bowZone, ...sternArcs], hull.bowBearingDeg),
+    standOff: rotateToHeading([...bowArcs, ...sternArcs], bowBearingDeg),
+    bow: bowZone && rotateToHeading(bowZone, bowBearingDeg),
+    tow: towLengthM > 0 ? rotateToHeading([...towStartArcs, ...towEndArcs], bowBearingDeg) : null,
+    outline: rotateToHeading([...(bowZone ?? bowArcs), ...towEndArcs], bowBearingDeg),
   };
 }
 
-/** Returns the zone that holds `position`, with no margin. Where both do, that is the stand-off zone. */
+/** Returns the zone that contains `position`, with no margin. The zone of a tow counts as the stand-off zone. */
 export function findZoneAt(hull: Hull, position: Coordinate): ZoneKind | null {
   if (getDistanceFromHullM(hull, position) <= STAND_OFF_DISTANCE_M) return 'stand-off';
-  const { bow } = getZoneShapes(hull);
-  return bow && pointInPolygon(getOffset(hull.center, position), bow) ? 'bow' : null;
+  const { bow, tow } = getZoneShapes(hull);
+  const offset = getOffset(hull.center, position);
+  if (tow && pointInPolygon(offset, tow)) return 'stand-off';
+  return bow && pointInPolygon(offset, bow) ? 'bow' : null;
 }
 
 /** Returns the radius that keeps 500 yd from every part of the hull, for types that can have a legal zone. */

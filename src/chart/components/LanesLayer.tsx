@@ -1,8 +1,6 @@
 import { clamp, isEqual } from 'es-toolkit';
 import { Fragment, memo, type ReactElement } from 'react';
-import { requestApi } from '@/api/client';
-import { useMapData } from '@/map/hooks/useMapData';
-import { decodePolyline } from '@/map/polyline';
+import { useLanes } from '@/map/hooks/useLanes';
 import type { BoundingBox } from '@/services/map';
 import { useServices } from '@/services/services';
 import { applyOpacity, useTheme } from '@/ui/theme';
@@ -20,12 +18,7 @@ function LanesLayerContent({
 }): ReactElement {
   const theme = useTheme();
   const { Polyline } = useServices().map;
-  const lanes = useMapData(
-    'lanes',
-    bounds,
-    (bbox) => requestApi('get', '/lanes', { query: { bbox } }),
-    (response) => response.lanes.map(({ id, polyline }) => ({ id, coordinates: decodePolyline(polyline) })),
-  );
+  const lanes = useLanes(bounds);
   const bandWidthPt = clamp(Math.round(LANE_WIDTH_M / metersPerPoint), 1, MAX_LANE_WIDTH_PT);
 
   return (

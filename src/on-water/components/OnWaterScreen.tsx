@@ -1,42 +1,44 @@
 import { Stack, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
-import { nightTheme } from '@/on-water/night-theme';
+import { RIDE_THEMES } from '@/on-water/ride-themes';
 import { interruptRecording } from '@/sessions/hooks/useRecording';
-import { darkTheme, ThemeContext } from '@/ui/theme';
+import { ThemeContext } from '@/ui/theme';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
-import { GatePage } from './GatePage';
+import { SetupPage } from './SetupPage';
 import { HiddenSystemBars } from './HiddenSystemBars';
-import { RideGates } from './RideGates';
+import { SetupSteps } from './SetupSteps';
 import { RideScreen } from './RideScreen';
 
 export function OnWaterScreen(): ReactElement {
-  const { isNight } = usePlotterSettings();
+  const { themeName } = usePlotterSettings();
   const isFocused = useIsFocused();
-  // The gates are not consulted again once the ride has started, so a lapse cannot lock the mode in the middle.
+  // The setup steps are not checked again once the ride has started, so a lapse cannot lock the mode in the middle.
   const [isRiding, setIsRiding] = useState(false);
-  const theme = isNight ? nightTheme : darkTheme;
+  const theme = RIDE_THEMES[themeName];
+  const isNight = themeName === 'night';
 
   // A track is recorded only while this screen is open. Leaving it another way than End keeps what there is.
   useEffect(() => interruptRecording, []);
 
-  function startRide(): void {
-    recordUsageEvent('on_water_started');
-    setIsRiding(true);
-  }
+  useEffect(() => {
+    if (isRiding) recordUsageEvent('on_water_started');
+  }, [isRiding]);
 
   return (
     <ThemeContext value={theme}>
       <Stack.Screen options={{ gestureEnabled: !isRiding, autoHideHomeIndicator: isNight }} />
       {isNight && isFocused && <HiddenSystemBars />}
+      {themeName === 'sun' && isFocused && <StatusBar style="dark" />}
       <View style={[styles.fill, { backgroundColor: theme.background }]}>
         {isRiding ? (
           <RideScreen />
         ) : (
-          <GatePage>
-            <RideGates onPassed={startRide} />
-          </GatePage>
+          <SetupPage>
+            <SetupSteps onComplete={() => setIsRiding(true)} />
+          </SetupPage>
         )}
       </View>
     </ThemeContext>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Contact } from '@/on-water/geometry/contacts';
+import { findOwnBoatCandidate } from '@/on-water/own-boat-candidate';
 import type { RideState } from '@/on-water/ride/ride-monitor';
-import { isPositionLost } from '@/on-water/warnings/hold-warnings';
+import { getNearestShip } from '@/on-water/traffic-snapshot';
+import { getWarningKey, isPositionLost } from '@/on-water/warnings/active-warnings';
 import { formatDuration, SECOND_MS } from '@/time/durations';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { joinDetails } from '@/ui/line-breaks';
@@ -11,13 +13,12 @@ import { METERS_PER_NAUTICAL_MILE } from '@/units/conversions';
 import type { UnitFormat } from '@/units/measurements';
 import { useUnitFormat } from '@/units/useUnits';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
-import { DataWarningBanner, MergedDataWarningBanner, ZoneWarningBanner } from './WarningBanner';
+import { OwnBoatPrompt } from './OwnBoatPrompt';
+import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE, MIN_TALL_SCREEN_HEIGHT } from './ride-metrics';
+import { CautionBanner, MergedCautionBanner, ZoneWarningBanner } from './WarningBanner';
 
 /** An older fix has its age shown in minutes. */
 const MAX_AGE_IN_SECONDS_S = 100;
-/** On a shorter screen, a banner for each data warning would cover the boat and push the controls off. */
-const MIN_HEIGHT_FOR_SEPARATE_BANNERS = 700;
 
 interface Headline {
   title: string;
@@ -39,26 +40,30 @@ function describeContact({ vessel, distanceM, fixAgeS }: Contact, format: UnitFo
   };
 }
 
-function getHeadline({ situation, hasTraffic, warnings }: RideState, format: UnitFormat): Headline | null {
+function getHeadline({ snapshot, hasTraffic, warnings }: RideState, format: UnitFormat): Headline | null {
   if (isPositionLost(warnings)) return null;
-  if (situation?.featuredContact) return describeContact(situation.featuredContact, format);
-  // Without sound data, an empty plotter must not read as empty water.
+  const nearestShip = snapshot && getNearestShip(snapshot);
+  if (nearestShip) return describeContact(nearestShip, format);
+  // Without current data, an empty plotter must not read as empty water.
   if (warnings.dataWarnings.length > 0) return null;
-  if (!situation)
+  if (!snapshot)
     return { title: 'Finding your position…', detail: 'No warnings yet. Keep Precise Location on.' };
   if (!hasTraffic) return { title: 'Looking for ships…', detail: 'No warnings until they load' };
   return { title: 'No tracked ships nearby', detail: 'Keep a lookout: not every boat shows' };
 }
 
-/** The top of the screen: the zone warning or else the featured ship, then every data warning. */
+/** The top of the screen: the zone warning or else the nearest ship, then every other warning. */
 export function RideStatus({ ride }: { ride: RideState }): ReactElement {
   const headline = getHeadline(ride, useUnitFormat());
-  const { zoneWarning, otherShipCount, dataWarnings } = ride.warnings;
-  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_SEPARATE_BANNERS;
-  const shouldMergeBanners = isShort && dataWarnings.length > 1;
+  const { zoneWarning, dataWarnings, cautions } = ride.warnings;
+  const isShort = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT;
+  const otherWarnings = [...dataWarnings, ...cautions];
+  const shouldMergeBanners = otherWarnings.length > (isShort ? 1 : 2);
+  const ownBoatCandidate = findOwnBoatCandidate(ride);
   return (
     <View style={styles.stack}>
-      {zoneWarning && <ZoneWarningBanner warning={zoneWarning} otherShipCount={otherShipCount} />}
+      {zoneWarning && <ZoneWarningBanner warning={zoneWarning} warnings={ride.warnings} />}
+      {ownBoatCandidate && <OwnBoatPrompt vessel={ownBoatCandidate} />}
       {!zoneWarning && headline && (
         <FloatingSurface accessible style={styles.card}>
           <Text
@@ -76,9 +81,9 @@ export function RideStatus({ ride }: { ride: RideState }): ReactElement {
         </FloatingSurface>
       )}
       {shouldMergeBanners ? (
-        <MergedDataWarningBanner warnings={dataWarnings} />
+        <MergedCautionBanner warnings={otherWarnings} />
       ) : (
-        dataWarnings.map((warning) => <DataWarningBanner key={warning.kind} warning={warning} />)
+        otherWarnings.map((warning) => <CautionBanner key={getWarningKey(warning)} warning={warning} />)
       )}
     </View>
   );

@@ -1,11 +1,9 @@
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DataWarning, ZoneWarning } from '@/on-water/warnings/find-warnings';
-import {
-  DATA_WARNING_TEXTS,
-  getZoneWarningDetail,
-  getZoneWarningTitle,
-} from '@/on-water/warnings/warning-text';
+import type { VisibleWarnings } from '@/on-water/warnings/active-warnings';
+import type { Caution, DataWarning, ZoneWarning } from '@/on-water/warnings/find-warnings';
+import { getWarningText, getZoneWarningText } from '@/on-water/warnings/warning-text';
 import { Icon } from '@/ui/Icon';
 import type { IconName } from '@/ui/icons';
 import { joinDetails } from '@/ui/line-breaks';
@@ -15,22 +13,26 @@ import { useTheme } from '@/ui/theme';
 import { useIsNarrow } from '@/ui/useIsNarrow';
 import { HEADLINE_MIN_HEIGHT, MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
-const DATA_WARNING_ICONS: Record<DataWarning['kind'], IconName> = {
+const CAUTION_ICONS: Record<(DataWarning | Caution)['kind'], IconName> = {
   'gps-lost': 'locationOff',
   offline: 'offline',
   'feed-delayed': 'clock',
   uncovered: 'ship',
   'old-fix': 'clock',
+  'security-ring': 'shield',
+  'storage-full': 'log',
+  'time-limit': 'stop',
 };
 
 interface ZoneWarningBannerProps {
   warning: ZoneWarning;
-  otherShipCount: number;
+  warnings: VisibleWarnings;
 }
 
-export function ZoneWarningBanner({ warning, otherShipCount }: ZoneWarningBannerProps): ReactElement {
+export function ZoneWarningBanner({ warning, warnings }: ZoneWarningBannerProps): ReactElement {
   const theme = useTheme();
   const isNarrow = useIsNarrow();
+  const { title, detail } = getZoneWarningText(warning, warnings);
   return (
     <View
       accessible
@@ -40,7 +42,7 @@ export function ZoneWarningBanner({ warning, otherShipCount }: ZoneWarningBanner
       <Icon name="warning" size={34} color="onDanger" />
       <View style={styles.text}>
         <Text variant="heading" color="onDanger" isTabular maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
-          {getZoneWarningTitle(warning)}
+          {title}
         </Text>
         <Text
           variant={isNarrow ? 'body' : 'row'}
@@ -48,19 +50,19 @@ export function ZoneWarningBanner({ warning, otherShipCount }: ZoneWarningBanner
           color="onDanger"
           maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}
         >
-          {getZoneWarningDetail(warning, otherShipCount)}
+          {detail}
         </Text>
       </View>
     </View>
   );
 }
 
-export function DataWarningBanner({ warning }: { warning: DataWarning }): ReactElement {
+export function CautionBanner({ warning }: { warning: DataWarning | Caution }): ReactElement {
   const theme = useTheme();
-  const { title, detail } = DATA_WARNING_TEXTS[warning.kind];
+  const { title, detail } = getWarningText(warning);
   return (
     <View accessible role="alert" style={[styles.banner, styles.data, { backgroundColor: theme.warning }]}>
-      <Icon name={DATA_WARNING_ICONS[warning.kind]} size={26} color="onAccent" />
+      <Icon name={CAUTION_ICONS[warning.kind]} size={26} color="onAccent" />
       <View style={styles.text}>
         <Text variant="row" weight="bold" color="onAccent" maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE}>
           {title}
@@ -73,14 +75,14 @@ export function DataWarningBanner({ warning }: { warning: DataWarning }): ReactE
   );
 }
 
-/** Lists the titles of several data warnings in the height of one banner. */
-export function MergedDataWarningBanner({ warnings }: { warnings: DataWarning[] }): ReactElement {
+/** Lists the titles of several warnings in the height of one banner. */
+export function MergedCautionBanner({ warnings }: { warnings: (DataWarning | Caution)[] }): ReactElement {
   const theme = useTheme();
   return (
     <View accessible role="alert" style={[styles.banner, styles.data, { backgroundColor: theme.warning }]}>
       <Icon name="warning" size={26} color="onAccent" />
       <Text weight="bold" color="onAccent" maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE} style={styles.text}>
-        {joinDetails(warnings.map(({ kind }) => DATA_WARNING_TEXTS[kind].title))}
+        {joinDetails(uniq(warnings.map((warning) => getWarningText(warning).title)))}
       </Text>
     </View>
   );

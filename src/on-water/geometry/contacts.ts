@@ -1,17 +1,15 @@
 import type { Coordinate } from '@/geometry/coordinates';
-import type { OnWaterVessel } from '@/on-water/types';
+import type { OnWaterVessel, ZoneKind } from '@/on-water/types';
 import { SECOND_MS } from '@/time/durations';
 import { advancePosition, getVectorLength, subtractVectors, type Vector, ZERO_VECTOR } from './vectors';
-import { findWakeCrossings, getFormedFraction, WAKE_HORIZON_S, type WakeCrossing } from './wake-crossings';
+import { findFirstWakeCrossing, getFormedFraction, type WakeCrossing } from './wake-crossings';
 import { findEntryTimeS, getDistanceToPolygonM, type RelativeTrack } from './zone-entry';
 
-/** Half as long again as the 60 s of warning that a rider is owed. */
+/** 1.5 times the required 60 s of warning. */
 export const WARNING_HORIZON_S = 90;
 const MIN_MOVING_SPEED_KN = 0.5;
 const MARGIN_GROWTH_M_PER_S = 0.5;
 const MAX_MARGIN_M = 150;
-
-export type ZoneKind = 'stand-off' | 'bow';
 
 export interface ZoneEntry {
   zone: ZoneKind;
@@ -28,6 +26,7 @@ export interface Contact {
   marginM: number;
   /** From the boat to the hull. */
   distanceM: number;
+  /** On the present course, up to `Observer.horizonS` ahead. */
   zoneEntries: ZoneEntry[];
   wakeFormedFraction: number;
   wakeCrossing: WakeCrossing | null;
@@ -38,11 +37,8 @@ export interface Observer {
   project: (coordinate: Coordinate) => Vector;
   velocity: Vector;
   serverTimeMs: number;
-}
-
-export function getZones({ standOffZone, bowZone }: OnWaterVessel): [ZoneKind, Vector[]][] {
-  const zones: [ZoneKind, Vector[]][] = [['stand-off', standOffZone]];
-  return bowZone ? [...zones, ['bow', bowZone]] : zones;
+  /** How far ahead the tracks are intersected. */
+  horizonS: number;
 }
 
 /** An unreported speed counts as moving. */
@@ -55,16 +51,18 @@ export function hasUncertainPosition({ vessel, marginM }: Contact): boolean {
   return mayBeMoving(vessel) && marginM === MAX_MARGIN_M;
 }
 
-/** Returns the radius around the center of the hull that holds its zones, their margin and its ring. */
+/** Returns the radius around the center of the hull that contains its zones, their margin and its ring. */
 export function getReachM({ vessel, marginM }: Contact): number {
-  return Math.max(vessel.securityRadiusM ?? 0, ...vessel.zoneOutline.map(getVectorLength)) + marginM;
+  const vertices = vessel.warningZones.flatMap(({ polygon }) => polygon);
+  return Math.max(vessel.securityRadiusM ?? 0, ...vertices.map(getVectorLength)) + marginM;
 }
 
 function getAgeS(time: string, nowMs: number): number {
   return Math.max(0, nowMs - Date.parse(time)) / SECOND_MS;
 }
 
-export function createContact(vessel: OnWaterVessel, { project, velocity, serverTimeMs }: Observer): Contact {
+export function createContact(vessel: OnWaterVessel, observer: Observer): Contact {
+  const { project, velocity, serverTimeMs, horizonS } = observer;
   const fixAgeS = getAgeS(vessel.updatedAt, serverTimeMs);
   const marginM = Math.min(MAX_MARGIN_M, fixAgeS * MARGIN_GROWTH_M_PER_S);
   const position = advancePosition(project(vessel), vessel.velocityMPerS, fixAgeS);
@@ -72,17 +70,13 @@ export function createContact(vessel: OnWaterVessel, { project, velocity, server
     position: subtractVectors(ZERO_VECTOR, position),
     velocity: subtractVectors(velocity, vessel.velocityMPerS),
   };
-  const zoneEntries = getZones(vessel).flatMap(([zone, polygon]) => {
-    const timeS = findEntryTimeS(polygon, track, marginM, WAKE_HORIZON_S);
-    return timeS === null ? [] : [{ zone, timeS }];
+  const zoneEntries = vessel.warningZones.flatMap(({ kind, polygon }) => {
+    const timeS = findEntryTimeS(polygon, track, marginM, horizonS);
+    return timeS === null ? [] : [{ zone: kind, timeS }];
   });
 
   const { wake } = vessel;
   const steadyS = wake?.formedSince ? getAgeS(wake.formedSince, serverTimeMs) : Infinity;
-  // A crossing that lies in or beyond a zone is never offered as a wave to ride.
-  const wakeCrossing = (wake ? findWakeCrossings(wake, track, steadyS) : []).find((crossing) =>
-    zoneEntries.every((entry) => entry.timeS > crossing.timeS),
-  );
 
   return {
     vessel,
@@ -90,8 +84,8 @@ export function createContact(vessel: OnWaterVessel, { project, velocity, server
     fixAgeS,
     marginM,
     distanceM: getDistanceToPolygonM(vessel.hullOutline, track.position),
-    zoneEntries: zoneEntries.filter(({ timeS }) => timeS <= WARNING_HORIZON_S),
+    zoneEntries,
     wakeFormedFraction: wake ? getFormedFraction(wake, steadyS) : 0,
-    wakeCrossing: wakeCrossing ?? null,
+    wakeCrossing: wake && findFirstWakeCrossing(wake, track, steadyS, horizonS),
   };
 }

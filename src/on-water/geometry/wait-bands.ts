@@ -1,4 +1,4 @@
-import { type Contact, getReachM, getZones, hasUncertainPosition } from './contacts';
+import { type Contact, getReachM, hasUncertainPosition } from './contacts';
 import { addVectors, getVectorLength, subtractVectors, type Vector, ZERO_VECTOR } from './vectors';
 import { findEntryTimeS, getDistanceToPolygonM } from './zone-entry';
 
@@ -12,7 +12,7 @@ function isBandClearOf(band: Vector[], contact: Contact): boolean {
   return corners.every((corner, index) => {
     // An edge is tested as a track that takes 1 s.
     const edge = { position: corner, velocity: subtractVectors(corners.at(index - 1) ?? corner, corner) };
-    return getZones(vessel).every(([, zone]) => findEntryTimeS(zone, edge, marginM, 1) === null);
+    return vessel.warningZones.every(({ polygon }) => findEntryTimeS(polygon, edge, marginM, 1) === null);
   });
 }
 

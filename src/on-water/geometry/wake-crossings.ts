@@ -1,9 +1,8 @@
+import { minBy } from 'es-toolkit';
 import { lineIntersection } from 'geometric';
 import type { OnWaterWake } from '@/on-water/types';
 import { advancePosition, getVectorLength, subtractVectors, ZERO_VECTOR } from './vectors';
 import type { RelativeTrack } from './zone-entry';
-
-export const WAKE_HORIZON_S = 600;
 
 export interface WakeCrossing {
   timeS: number;
@@ -21,12 +20,12 @@ function interpolateHeightM(heightsM: number[], fraction: number): number {
   return lowerM + (upperM - lowerM) * (position % 1);
 }
 
-/** Returns where `track` crosses the wake's lines, soonest first. `steadyS` is the ship's time on its course. */
-export function findWakeCrossings(wake: OnWaterWake, track: RelativeTrack, steadyS: number): WakeCrossing[] {
+/** Returns where `track` first crosses one of the wake's lines. `steadyS` is the ship's time on its course. */
+export function findFirstWakeCrossing(wake: OnWaterWake, track: RelativeTrack, steadyS: number, horizonS: number): WakeCrossing | null {
   const speedMPerS = getVectorLength(track.velocity);
-  if (speedMPerS === 0) return [];
-  const trackEnd = advancePosition(track.position, track.velocity, WAKE_HORIZON_S);
-  return wake.lineEnds
+  if (speedMPerS === 0) return null;
+  const trackEnd = advancePosition(track.position, track.velocity, horizonS);
+  const crossings = wake.lineEnds
     .flatMap((lineEnd) => {
       const offset = lineIntersection([track.position, trackEnd], [ZERO_VECTOR, lineEnd]);
       if (!offset) return [];
@@ -34,6 +33,6 @@ export function findWakeCrossings(wake: OnWaterWake, track: RelativeTrack, stead
       const fraction = getVectorLength(offset) / getVectorLength(lineEnd);
       if (fraction > getFormedFraction(wake, steadyS + timeS)) return [];
       return [{ timeS, heightM: interpolateHeightM(wake.heightsM, fraction) }];
-    })
-    .sort((first, second) => first.timeS - second.timeS);
+    });
+  return minBy(crossings, ({ timeS }) => timeS) ?? null;
 }

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 import type { PermissionStatus } from '@/services/location';
 import { useServices } from '@/services/services';
+import { logFailure } from '@/storage/failure-log';
+import { useAppResumeEffect } from './useAppResumeEffect';
 
 interface LocationPermission {
   /** Null while it is being read. */
@@ -14,18 +15,11 @@ export function useLocationPermission(): LocationPermission {
   const { location } = useServices();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  useEffect(() => {
-    const readPermission = (): void =>
-      void location.getPermission().then(setStatus, () => setStatus('denied'));
-    readPermission();
-    const subscription = AppState.addEventListener('change', (appStatus) => {
-      if (appStatus === 'active') readPermission();
-    });
-    return () => subscription.remove();
-  }, [location]);
+  function handleFailure(error: unknown): void {
+    logFailure('Read location permission', error);
+    setStatus('denied');
+  }
 
-  return {
-    status,
-    requestPermission: () => void location.requestPermission().then(setStatus, () => setStatus('denied')),
-  };
+  useAppResumeEffect(() => void location.getPermission().then(setStatus, handleFailure));
+  return { status, requestPermission: () => void location.requestPermission().then(setStatus, handleFailure) };
 }

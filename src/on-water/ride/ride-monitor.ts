@@ -1,100 +1,149 @@
-import { computeSituation, type Situation } from '@/on-water/situation';
+import { getElapsedMs } from '@/on-water/elapsed-time';
+import { isCountdownSpoken } from '@/on-water/hooks/usePlotterSettings';
+import { computeTrafficSnapshot, type TrafficSnapshot } from '@/on-water/traffic-snapshot';
 import type { BoatFix, Traffic } from '@/on-water/types';
-import { createAnnouncer } from '@/on-water/warnings/announcer';
-import { findWarnings } from '@/on-water/warnings/find-warnings';
+import { SpokenCountdown } from '@/on-water/wake-countdown';
 import {
-  type HeldWarning,
-  holdWarnings,
+  type ActiveWarning,
+  isPositionLost,
+  NO_WARNINGS,
   selectVisibleWarnings,
+  updateActiveWarnings,
   type VisibleWarnings,
-} from '@/on-water/warnings/hold-warnings';
+} from '@/on-water/warnings/active-warnings';
+import { Announcer } from '@/on-water/warnings/announcer';
+import { findWarnings } from '@/on-water/warnings/find-warnings';
+import { getOwnBoatMmsi } from '@/safety/own-boat';
 import type { PositionFix } from '@/services/location';
 import type { Services } from '@/services/services';
+import { getRecordingFault, recordFix } from '@/sessions/hooks/useRecording';
+import { logFailure } from '@/storage/failure-log';
 import { SECOND_MS } from '@/time/durations';
+import { getUnitFormat } from '@/units/useUnits';
 import { mergeBoatFix } from './boat-fix';
-import { fetchTraffic } from './fetch-traffic';
-import { startPositionWatch } from './position-watch';
+import { StopNotification } from './stop-notification';
+import { TrafficPoller } from './traffic-poller';
 
-const UPDATE_INTERVAL_MS = SECOND_MS;
-const TRAFFIC_INTERVAL_MS = 5 * SECOND_MS;
+const TIMER_INTERVAL_MS = SECOND_MS;
+/** The timer makes an update only when no fix has arrived for this long. */
+const MAX_FIX_INTERVAL_MS = 1.5 * SECOND_MS;
+const RESUBSCRIBE_INTERVAL_MS = 10 * SECOND_MS;
 
 export interface RideState {
   /** Null until the first GPS fix. */
-  situation: Situation | null;
+  snapshot: TrafficSnapshot | null;
   hasTraffic: boolean;
   warnings: VisibleWarnings;
 }
 
-export interface RideListeners {
-  onUpdate: (state: RideState) => void;
-  /** Receives every fix as the device reports it. */
-  onFix: (fix: PositionFix) => void;
-}
+export const INITIAL_RIDE_STATE: RideState = { snapshot: null, hasTraffic: false, warnings: NO_WARNINGS };
 
-/** Follows the boat and the ships, and warns. It runs on its own timers, apart from rendering. */
+/**
+ * Follows the boat and the ships, warns and records. Each fix drives an update, because Android stops timers
+ * while the phone is locked. The timer only covers for missing fixes.
+ */
 export class RideMonitor {
   private readonly startedAtMs = Date.now();
-  private readonly abortController = new AbortController();
-  private readonly announceWarnings;
-  private readonly stopPositionWatch;
-  private readonly timers;
+  private readonly poller = new TrafficPoller(() => this.updateState());
+  private readonly countdown = new SpokenCountdown();
+  private readonly announcer;
+  private readonly stopNotification;
+  private readonly timer;
+  private state = INITIAL_RIDE_STATE;
+  private activeWarnings: ActiveWarning[] = [];
   private fix: BoatFix | null = null;
-  private traffic: Traffic | null = null;
-  private isRequestingTraffic = false;
-  private hasTrafficRequestFailed = false;
-  private heldWarnings: HeldWarning[] = [];
+  private fixReceivedAtMs = this.startedAtMs;
+  private subscribedAtMs = this.startedAtMs;
 
   constructor(
-    private readonly services: Pick<Services, 'haptics' | 'location' | 'speech'>,
-    private readonly listeners: RideListeners,
+    private readonly services: Pick<Services, 'alarm' | 'push' | 'speech' | 'tracking'>,
+    private readonly onUpdate: (state: RideState) => void,
   ) {
-    this.announceWarnings = createAnnouncer(services);
-    this.stopPositionWatch = startPositionWatch(services.location, (fix) => this.receiveFix(fix));
-    this.timers = [
-      setInterval(() => this.updateState(), UPDATE_INTERVAL_MS),
-      setInterval(() => void this.refreshTraffic(), TRAFFIC_INTERVAL_MS),
-    ];
+    this.announcer = new Announcer(services);
+    this.stopNotification = new StopNotification(services.push);
+    this.stopNotification.postponeNotification(this.startedAtMs);
+    this.subscribeToFixes({ shouldPrompt: true });
+    this.timer = setInterval(() => this.handleTimer(), TIMER_INTERVAL_MS);
   }
 
+  /** Stops all work. The notification that warnings have stopped stays scheduled. */
   stopMonitoring(): void {
-    this.abortController.abort();
-    this.timers.forEach((timer) => clearInterval(timer));
-    this.stopPositionWatch();
-    this.services.speech.stopSpeaking();
+    const { alarm, speech, tracking } = this.services;
+    clearInterval(this.timer);
+    this.poller.stopPolling();
+    tracking.stopTracking().catch((error) => logFailure('Stop tracking', error));
+    speech.stopSpeaking();
+    alarm.stopAlarm();
   }
 
-  private receiveFix(fix: PositionFix): void {
-    const hadFix = this.fix !== null;
-    this.fix = mergeBoatFix(this.fix, fix, Date.now());
-    if (!hadFix) void this.refreshTraffic();
-    this.listeners.onFix(fix);
+  /** Stops at the rider's request, which needs no notification. */
+  endRide(): void {
+    this.stopNotification.cancelNotification();
+    this.stopMonitoring();
   }
 
-  private async refreshTraffic(): Promise<void> {
-    if (!this.fix || this.isRequestingTraffic) return;
-    this.isRequestingTraffic = true;
-    const hadTraffic = this.traffic !== null;
-    try {
-      this.traffic = await fetchTraffic(this.fix, this.abortController.signal);
-    } catch {
-      // The last ships stay and are advanced. Their age raises the warning.
-      this.hasTrafficRequestFailed = true;
-    } finally {
-      this.isRequestingTraffic = false;
+  private subscribeToFixes(options: { shouldPrompt: boolean }): void {
+    this.subscribedAtMs = Date.now();
+    // A failure shows as a lack of fixes, which raises the GPS warning and the next attempt.
+    this.services.tracking
+      .startTracking((fixes) => this.receiveFixes(fixes), options)
+      .catch((error) => logFailure('Start tracking', error));
+  }
+
+  private receiveFixes(fixes: PositionFix[]): void {
+    const nowMs = Date.now();
+    const previousFix = this.fix;
+    this.fixReceivedAtMs = nowMs;
+    for (const fix of fixes) this.fix = mergeBoatFix(this.fix, fix, nowMs);
+    if (this.fix !== previousFix) this.stopNotification.postponeNotification(nowMs);
+    this.updateState();
+    fixes.forEach(recordFix);
+  }
+
+  private handleTimer(): void {
+    const nowMs = Date.now();
+    if (getElapsedMs(this.fixReceivedAtMs, nowMs) >= MAX_FIX_INTERVAL_MS) this.updateState();
+    if (nowMs - Math.max(this.fixReceivedAtMs, this.subscribedAtMs) >= RESUBSCRIBE_INTERVAL_MS) {
+      this.subscribeToFixes({ shouldPrompt: false });
     }
-    // The first ships and their warnings do not wait for the next tick.
-    if (!hadTraffic && this.traffic) this.updateState();
+  }
+
+  private getOtherTraffic(): Traffic | null {
+    const { traffic } = this.poller;
+    const ownMmsi = getOwnBoatMmsi();
+    return traffic && { ...traffic, vessels: traffic.vessels.filter(({ mmsi }) => mmsi !== ownMmsi) };
   }
 
   private updateState(): void {
-    const { fix, traffic, hasTrafficRequestFailed, startedAtMs } = this;
+    const { fix, startedAtMs } = this;
     const nowMs = Date.now();
-    const situation = fix && computeSituation(fix, traffic, nowMs);
-    const contacts = situation?.contacts ?? [];
-    const current = findWarnings({ fix, traffic, hasTrafficRequestFailed, contacts, startedAtMs, nowMs });
-    this.heldWarnings = holdWarnings(this.heldWarnings, current, nowMs);
-    const warnings = selectVisibleWarnings(this.heldWarnings);
-    this.listeners.onUpdate({ situation, hasTraffic: traffic !== null, warnings });
-    this.announceWarnings(warnings, nowMs);
+    const traffic = this.getOtherTraffic();
+    const snapshot = fix && computeTrafficSnapshot(fix, traffic, nowMs, this.state.snapshot);
+    const currentWarnings = findWarnings({
+      fix,
+      traffic,
+      hasTrafficRequestFailed: this.poller.hasRequestFailed,
+      contacts: snapshot?.contacts ?? [],
+      recordingFault: getRecordingFault(),
+      startedAtMs,
+      nowMs,
+    });
+    const times = { nowMs, fixTimeMs: fix?.timeMs ?? nowMs };
+    this.activeWarnings = updateActiveWarnings(this.activeWarnings, currentWarnings, times).filter(({ warning }) => !('vessel' in warning && warning.vessel.mmsi === getOwnBoatMmsi()));
+    const warnings = selectVisibleWarnings(this.activeWarnings);
+    this.state = { snapshot, hasTraffic: traffic !== null, warnings };
+
+    this.announcer.announceWarnings(warnings, nowMs);
+    this.speakCountdown(nowMs);
+    this.onUpdate(this.state);
+    if (fix) void this.poller.pollIfDue(fix, nowMs);
+  }
+
+  private speakCountdown(nowMs: number): void {
+    const { snapshot, warnings } = this.state;
+    if (!snapshot || !isCountdownSpoken()) return;
+    if (warnings.zoneWarning || isPositionLost(warnings) || this.announcer.isAnnouncing(nowMs)) return;
+    const sentence = this.countdown.takeSentence(snapshot.wakeMeetings, getUnitFormat());
+    if (sentence) this.services.speech.speakText(sentence);
   }
 }

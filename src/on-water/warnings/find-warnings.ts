@@ -1,6 +1,8 @@
-import { type Contact, hasUncertainPosition, type ZoneKind } from '@/on-water/geometry/contacts';
+import { type Contact, hasUncertainPosition, WARNING_HORIZON_S } from '@/on-water/geometry/contacts';
+import { getVectorLength } from '@/on-water/geometry/vectors';
 import { GPS_TIMEOUT_MS } from '@/on-water/ride/boat-fix';
-import type { BoatFix, OnWaterVessel, Traffic } from '@/on-water/types';
+import type { BoatFix, OnWaterVessel, Traffic, ZoneKind } from '@/on-water/types';
+import type { RecordingFault } from '@/sessions/hooks/useRecording';
 
 /** Time for a first fix from a cold receiver. */
 const FIRST_FIX_TIMEOUT_MS = 20_000;
@@ -21,13 +23,17 @@ export interface DataWarning {
   kind: 'gps-lost' | 'offline' | 'feed-delayed' | 'uncovered' | 'old-fix';
 }
 
-export type Warning = ZoneWarning | DataWarning;
+/** Announced once, however long its cause lasts. */
+export type Caution = { kind: 'security-ring'; vessel: OnWaterVessel } | { kind: RecordingFault };
+
+export type Warning = ZoneWarning | DataWarning | Caution;
 
 export interface WarningInput {
   fix: BoatFix | null;
   traffic: Traffic | null;
   hasTrafficRequestFailed: boolean;
   contacts: Contact[];
+  recordingFault: RecordingFault | null;
   /** When the plotter opened. */
   startedAtMs: number;
   nowMs: number;
@@ -54,11 +60,18 @@ function findTrafficFault({
   return contacts.some(hasOldFix) ? 'old-fix' : null;
 }
 
-/** Returns every warning whose condition holds at `nowMs`, in no particular order. */
+function findShipWarnings({ vessel, position, zoneEntries }: Contact): Warning[] {
+  const warnings = zoneEntries
+    .filter(({ timeS }) => timeS <= WARNING_HORIZON_S)
+    .map(({ zone, timeS }): Warning => ({ kind: 'zone', vessel, zone, entryTimeS: timeS }));
+  const isInRing = vessel.securityRadiusM !== null && getVectorLength(position) <= vessel.securityRadiusM;
+  return isInRing ? [...warnings, { kind: 'security-ring', vessel }] : warnings;
+}
+
+/** Returns every warning whose condition is true at `nowMs`, in no particular order. */
 export function findWarnings(input: WarningInput): Warning[] {
-  const warnings = input.contacts.flatMap(({ vessel, zoneEntries }) =>
-    zoneEntries.map(({ zone, timeS }): Warning => ({ kind: 'zone', vessel, zone, entryTimeS: timeS })),
-  );
+  const warnings = input.contacts.flatMap(findShipWarnings);
+  if (input.recordingFault) warnings.push({ kind: input.recordingFault });
   if (isGpsLost(input)) warnings.push({ kind: 'gps-lost' });
   const trafficFault = findTrafficFault(input);
   if (trafficFault) warnings.push({ kind: trafficFault });

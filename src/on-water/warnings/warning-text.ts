@@ -1,44 +1,66 @@
-import type { ZoneKind } from '@/on-water/geometry/contacts';
+import type { ZoneKind } from '@/on-water/types';
 import { formatCount } from '@/units/counts';
 import { formatVesselName } from '@/vessels/vessel-labels';
-import type { DataWarning, ZoneWarning } from './find-warnings';
-import type { VisibleWarnings } from './hold-warnings';
+import { isPositionLost, type VisibleWarnings } from './active-warnings';
+import type { Caution, DataWarning, ZoneWarning } from './find-warnings';
 
-const ZONE_NAMES: Record<ZoneKind, string> = { bow: 'Bow zone', 'stand-off': 'Stand-off zone' };
+export interface WarningText {
+  title: string;
+  detail: string;
+}
+
+const ZONE_NAMES: Record<ZoneKind, string> = { bow: 'Bow zone', 'stand-off': 'Stand-off zone', tow: 'Tow zone' };
 const INSIDE_TITLES: Record<ZoneKind, string> = {
   bow: 'In the bow zone',
   'stand-off': 'Too close to a hull',
+  tow: 'Too close to a tow',
 };
 
-export const DATA_WARNING_TEXTS: Record<DataWarning['kind'], { title: string; detail: string }> = {
-  'gps-lost': { title: 'GPS lost', detail: 'Your position is unknown' },
-  offline: { title: 'No connection', detail: 'Ships are not updating' },
-  'feed-delayed': { title: 'Ship feed delayed', detail: 'Ships may be missing' },
-  uncovered: { title: 'No ship tracking here', detail: 'You get no ship warnings' },
-  'old-fix': { title: 'Old ship position', detail: 'A ship may not be where shown' },
-};
+export function getWarningText(warning: DataWarning | Caution): WarningText {
+  switch (warning.kind) {
+    case 'gps-lost':
+      return { title: 'GPS lost', detail: 'Your position is unknown' };
+    case 'offline':
+      return { title: 'No connection', detail: 'Ships are not updating' };
+    case 'feed-delayed':
+      return { title: 'Ship feed delayed', detail: 'Ships may be missing' };
+    case 'uncovered':
+      return { title: 'We can’t hear ships here', detail: 'You get no ship warnings' };
+    case 'old-fix':
+      return { title: 'Old ship position', detail: 'A ship may not be where shown' };
+    case 'security-ring':
+      return { title: 'Inside a security ring', detail: formatVesselName(warning.vessel.name, warning.vessel.type) };
+    case 'storage-full':
+      return { title: 'Storage is full', detail: 'Your track is not being saved' };
+    case 'time-limit':
+      return { title: 'Recording ended at 12 hours', detail: 'It’s in your Log. Warnings stay on.' };
+  }
+}
 
-/** Rounds down, so that the countdown never promises time that is not there. */
+/** Rounds down, so that the countdown never overstates the time left. */
 function getCountdownS({ entryTimeS }: ZoneWarning): number {
   return Math.max(1, Math.floor(entryTimeS));
 }
 
-export function getZoneWarningTitle(warning: ZoneWarning): string {
-  if (warning.entryTimeS === 0) return INSIDE_TITLES[warning.zone];
-  return `${ZONE_NAMES[warning.zone]} in ${getCountdownS(warning)} s`;
+export function getZoneWarningText(warning: ZoneWarning, warnings: VisibleWarnings): WarningText {
+  const { vessel, zone, entryTimeS } = warning;
+  const others = warnings.otherShipCount > 0 ? ` and ${warnings.otherShipCount} more` : '';
+  const ships = formatVesselName(vessel.name, vessel.type) + others;
+  if (entryTimeS === 0) return { title: INSIDE_TITLES[zone], detail: `${ships} · move away now` };
+  // Without a position the time to the zone is unknown.
+  const time = isPositionLost(warnings) ? 'nearby' : `in ${getCountdownS(warning)} s`;
+  return { title: `${ZONE_NAMES[zone]} ${time}`, detail: `${ships} · keep clear` };
 }
 
-export function getZoneWarningDetail({ vessel, entryTimeS }: ZoneWarning, otherShipCount: number): string {
-  const others = otherShipCount > 0 ? ` and ${otherShipCount} more` : '';
-  return `${formatVesselName(vessel.name, vessel.type)}${others} · ${entryTimeS === 0 ? 'move away now' : 'keep clear'}`;
-}
-
-function getSpokenZoneWarning(warning: ZoneWarning): string {
+function getSpokenZoneWarning(warning: ZoneWarning, warnings: VisibleWarnings): string {
   if (warning.entryTimeS === 0) return `${INSIDE_TITLES[warning.zone]}. Move away now.`;
-  return `${ZONE_NAMES[warning.zone]} in ${formatCount(getCountdownS(warning), 'second')}. Keep clear.`;
+  const time = isPositionLost(warnings) ? 'nearby' : `in ${formatCount(getCountdownS(warning), 'second')}`;
+  return `${ZONE_NAMES[warning.zone]} ${time}. Keep clear.`;
 }
 
-export function getSpokenWarnings({ zoneWarning, dataWarnings }: VisibleWarnings): string {
-  const dataSentences = dataWarnings.map(({ kind }) => `${DATA_WARNING_TEXTS[kind].title}.`);
-  return [zoneWarning ? getSpokenZoneWarning(zoneWarning) : 'Warning.', ...dataSentences].join(' ');
+/** Returns the zone warning, every data warning and `cautions` as sentences. Empty if there are none. */
+export function getSpokenWarnings(warnings: VisibleWarnings, cautions: Caution[]): string {
+  const { zoneWarning, dataWarnings } = warnings;
+  const sentences = new Set([...dataWarnings, ...cautions].map((warning) => `${getWarningText(warning).title}.`));
+  return [...(zoneWarning ? [getSpokenZoneWarning(zoneWarning, warnings)] : []), ...sentences].join(' ');
 }

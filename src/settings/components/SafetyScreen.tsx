@@ -25,8 +25,8 @@ export function SafetyScreen(): ReactElement {
             subtitle="Positions arrive late, and many boats send none. Keep your own lookout."
           />
           <ListRow
-            title="A wake can be twice the forecast"
-            subtitle="It can also pull the water out first, then surge up the beach. Keep children and gear well above the waterline."
+            title="A wake can be much bigger than forecast"
+            subtitle="Heights are estimates, before the wave breaks. A wake can also pull the water out first, then surge up the beach. Keep children and gear well above the waterline."
           />
           <ListRow
             title="Alerts can be late or missed"

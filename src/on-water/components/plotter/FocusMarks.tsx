@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { Path, Polygon } from 'react-native-svg';
+import { Polygon } from 'react-native-svg';
 import type { Contact } from '@/on-water/geometry/contacts';
-import { addVectors, advancePosition, getVectorBearingDeg, getVectorMean } from '@/on-water/geometry/vectors';
-import { findEdgePoint, type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
+import { addVectors, advancePosition, getVectorMean } from '@/on-water/geometry/vectors';
+import { type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
 import { useTheme } from '@/ui/theme';
 import { PlotterLabel } from './PlotterLabel';
 
 /** Zoomed out further, the label is wider than the bow zone. */
 const MAX_LABELED_METERS_PER_POINT = 5;
-const POINTER_PADDING_PT = 16;
 
 interface FocusMarksProps {
   view: PlotterView;
@@ -17,12 +16,10 @@ interface FocusMarksProps {
   entryTimeS: number | null;
 }
 
-/** Marks the ship that matters most: where its zones will be at entry, a label, and a pointer when it is off screen. */
+/** Marks the ship that matters most: where its zones will be at entry, and a label. */
 export function FocusMarks({ view, contact, entryTimeS }: FocusMarksProps): ReactElement {
   const theme = useTheme();
   const { vessel, position } = contact;
-  const edgePoint = findEdgePoint(view, toScreenPoint(view, position), POINTER_PADDING_PT);
-  const pointerAngleDeg = getVectorBearingDeg(position) - view.upBearingDeg;
   return (
     <>
       {entryTimeS !== null && entryTimeS > 0 && (
@@ -47,17 +44,6 @@ export function FocusMarks({ view, contact, entryTimeS }: FocusMarksProps): Reac
         >
           KEEP OUT
         </PlotterLabel>
-      )}
-      {edgePoint && (
-        <Path
-          d="M-10 6L0-6L10 6"
-          transform={`translate(${edgePoint.x} ${edgePoint.y}) rotate(${pointerAngleDeg})`}
-          fill="none"
-          stroke={entryTimeS === null ? theme.labelSecondary : theme.danger}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-          strokeWidth={4}
-        />
       )}
     </>
   );

@@ -8,18 +8,19 @@ interface PlotterLabelProps {
   point: Point;
   color: string;
   fontSize?: number;
+  anchor?: 'start' | 'middle' | 'end';
   children: string;
 }
 
-/** Upright text centered on `point`, with a halo that keeps it readable over lines and hatching. */
-export function PlotterLabel({ point, color, fontSize = 14, children }: PlotterLabelProps): ReactElement {
+/** Upright text at `point`, with a halo that keeps it readable over lines and hatching. */
+export function PlotterLabel({ point, color, fontSize = 14, anchor = 'middle', children }: PlotterLabelProps): ReactElement {
   const theme = useTheme();
   const layout = {
     x: point.x,
     y: point.y + fontSize * 0.36,
     fontSize,
     fontFamily: FONTS.bold,
-    textAnchor: 'middle',
+    textAnchor: anchor,
   } as const;
   return (
     <>

@@ -9,7 +9,7 @@ import { useTheme } from '@/ui/theme';
 
 const CREST_SPACING_PT = 52;
 const CREST_LENGTH_PT = 18;
-const MAX_CREST_COUNT = 30;
+const MAX_CREST_COUNT = 60;
 
 /** Returns short marks along the line to `lineEnd`, each pointing at the other line. */
 function getCrests(lineEnd: Vector, otherEnd: Vector, metersPerPoint: number): Vector[][] {
@@ -26,10 +26,10 @@ function getCrests(lineEnd: Vector, otherEnd: Vector, metersPerPoint: number): V
 interface ShipWakeProps {
   view: PlotterView;
   contact: Contact;
-  isFeatured: boolean;
+  isBest: boolean;
 }
 
-export function ShipWake({ view, contact, isFeatured }: ShipWakeProps): ReactElement | null {
+export function ShipWake({ view, contact, isBest }: ShipWakeProps): ReactElement | null {
   const theme = useTheme();
   const { vessel, position, wakeFormedFraction } = contact;
   const [portEnd, starboardEnd] =
@@ -43,11 +43,12 @@ export function ShipWake({ view, contact, isFeatured }: ShipWakeProps): ReactEle
   ]
     .map((crest) => `M${toSvgPoints(view, crest, position)}`)
     .join('');
+  const color = isBest ? theme.accent : theme.labelSecondary;
   return (
-    <G opacity={isFeatured ? 1 : 0.5}>
-      <Polygon points={points} fill={theme.accent} fillOpacity={0.11} />
-      <Polyline points={points} fill="none" stroke={theme.accent} strokeOpacity={0.85} strokeWidth={1.75} />
-      <Path d={crestPath} stroke={theme.accent} strokeOpacity={0.5} strokeWidth={1.25} />
+    <G opacity={isBest ? 1 : 0.65}>
+      <Polygon points={points} fill={color} fillOpacity={isBest ? 0.11 : 0.06} />
+      <Polyline points={points} fill="none" stroke={color} strokeOpacity={0.85} strokeWidth={1.75} />
+      {isBest && <Path d={crestPath} stroke={color} strokeOpacity={0.5} strokeWidth={1.25} />}
     </G>
   );
 }

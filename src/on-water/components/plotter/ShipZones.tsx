@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Line, Pattern, Polygon } from 'react-native-svg';
+import { Circle, G, Line, Pattern, Polygon } from 'react-native-svg';
 import type { Contact } from '@/on-water/geometry/contacts';
 import { type PlotterView, toScreenPoint, toSvgPoints } from '@/on-water/plotter-view';
 import { useTheme } from '@/ui/theme';
@@ -42,15 +42,12 @@ export function ShipZones({ view, contact, isHatched }: ShipZonesProps): ReactEl
           strokeWidth={1.5}
         />
       )}
-      {/* A round-joined stroke is exactly the margin that the warnings add for the age of the fix. */}
-      <Polygon
-        points={points}
-        fill={theme.danger}
-        stroke={theme.danger}
-        strokeLinejoin="round"
-        strokeWidth={(2 * marginM) / view.metersPerPoint}
-        opacity={0.2}
-      />
+      {/* The shading is exactly what the warnings test: a round-joined stroke adds the margin for the fix's age. */}
+      <G opacity={0.2} fill={theme.danger} stroke={theme.danger} strokeLinejoin="round" strokeWidth={(2 * marginM) / view.metersPerPoint}>
+        {vessel.warningZones.map(({ kind, polygon }) => (
+          <Polygon key={kind} points={toSvgPoints(view, polygon, position)} />
+        ))}
+      </G>
       <Polygon
         points={points}
         fill={isHatched ? `url(#${HATCH_PATTERN_ID})` : 'none'}

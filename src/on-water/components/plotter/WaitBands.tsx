@@ -9,12 +9,13 @@ import { PlotterLabel } from './PlotterLabel';
 /** Zoomed out further, the label would cover more than its band. */
 const MAX_LABELED_METERS_PER_POINT = 9;
 
-export function WaitBands({ view, bands }: { view: PlotterView; bands: Vector[][] }): ReactElement {
+/** Only the nearest band of the first wake is labeled. */
+export function WaitBands({ view, bandsByWake }: { view: PlotterView; bandsByWake: Vector[][][] }): ReactElement {
   const theme = useTheme();
-  const nearestCenter = minBy(bands.map(getVectorMean), getVectorLength);
+  const nearestCenter = minBy((bandsByWake[0] ?? []).map(getVectorMean), getVectorLength);
   return (
     <>
-      {bands.map((band, index) => (
+      {bandsByWake.flat().map((band, index) => (
         <Polygon
           key={index}
           points={toSvgPoints(view, band)}

@@ -7,14 +7,14 @@ import { Text } from '@/ui/Text';
 import { useIsNarrow } from '@/ui/useIsNarrow';
 import { RIDE_TOUCH_SIZE } from './ride-metrics';
 
-interface GateLayoutProps {
+interface SetupLayoutProps {
   title: string;
   action: LabeledAction;
   children: ReactNode;
 }
 
-/** A gate that explains the mode: a title, the zone diagram and its rows, with the action at the bottom. */
-export function GateLayout({ title, action, children }: GateLayoutProps): ReactElement {
+/** A setup step that explains the mode: a title, the zone diagram and its rows, with the action at the bottom. */
+export function SetupLayout({ title, action, children }: SetupLayoutProps): ReactElement {
   const isNarrow = useIsNarrow();
   return (
     <>

@@ -4,12 +4,12 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useIsNarrow } from '@/ui/useIsNarrow';
-import { GateLayout } from './GateLayout';
+import { SetupLayout } from './SetupLayout';
 
-export function SubscriptionGate({ isLapsed }: { isLapsed: boolean }): ReactElement {
+export function SubscriptionOffer({ isLapsed }: { isLapsed: boolean }): ReactElement {
   const isNarrow = useIsNarrow();
   return (
-    <GateLayout
+    <SetupLayout
       title={isLapsed ? 'Your subscription has ended' : 'Meet the wake from your boat'}
       action={{ label: isLapsed ? 'Renew' : 'See plans', onPress: () => router.push('/paywall') }}
     >
@@ -31,6 +31,6 @@ export function SubscriptionGate({ isLapsed }: { isLapsed: boolean }): ReactElem
           )}
         </ListGroup>
       </Section>
-    </GateLayout>
+    </SetupLayout>
   );
 }

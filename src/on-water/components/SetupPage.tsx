@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toggleNightMode, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
+import { setThemeName, usePlotterSettings } from '@/on-water/hooks/usePlotterSettings';
 import { leaveScreen } from '@/ui/leave-screen';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
@@ -10,9 +10,9 @@ import { usePageStyle } from '@/ui/usePageStyle';
 import { MAX_RIDE_FONT_SCALE } from './ride-metrics';
 
 /** A page before the plotter. It draws its own header, because the platform's cannot be made all red. */
-export function GatePage({ children }: { children: ReactNode }): ReactElement {
+export function SetupPage({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isNight } = usePlotterSettings();
+  const isNight = usePlotterSettings().themeName === 'night';
   return (
     <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={usePageStyle()}>
       <View style={styles.header}>
@@ -31,7 +31,7 @@ export function GatePage({ children }: { children: ReactNode }): ReactElement {
           label="Night mode"
           role="switch"
           aria-checked={isNight}
-          onPress={toggleNightMode}
+          onPress={() => setThemeName(isNight ? 'dark' : 'night')}
         />
       </View>
       {children}

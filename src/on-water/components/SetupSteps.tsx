@@ -6,17 +6,17 @@ import { useSubscription } from '@/subscription/hooks/useSubscription';
 import { EmptyState } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
 import { SafetyCard } from './SafetyCard';
-import { SubscriptionGate } from './SubscriptionGate';
+import { SubscriptionOffer } from './SubscriptionOffer';
 
 /** Shows the first step that is still open: subscription, location, then the safety card. */
-export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement {
+export function SetupSteps({ onComplete }: { onComplete: () => void }): ReactElement {
   const { dialogs } = useServices();
   const { isSubscribed, isLapsed } = useSubscription();
   const recording = useRecording();
   const { status, requestPermission } = useLocationPermission();
 
   // A ride that is resumed after the app was closed is still the same ride.
-  if (!isSubscribed && recording.status !== 'recording') return <SubscriptionGate isLapsed={isLapsed} />;
+  if (!isSubscribed && recording.status !== 'recording') return <SubscriptionOffer isLapsed={isLapsed} />;
   if (status === null) return <Skeleton height={280} />;
   if (status === 'undetermined') {
     return (
@@ -39,5 +39,5 @@ export function RideGates({ onPassed }: { onPassed: () => void }): ReactElement 
       />
     );
   }
-  return <SafetyCard onAcknowledge={onPassed} />;
+  return <SafetyCard onAcknowledge={onComplete} />;
 }
