@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const APP_IDENTIFIER = 'app.wakefront.mobile';
 const BACKGROUND_COLOR = '#06111C';
@@ -7,7 +12,16 @@ const ACCENT_COLOR = '#3DDBD0';
 /** Android's default of 6 MB is full after a few long recordings that wait for upload. iOS has no limit. */
 const ANDROID_STORAGE_LIMIT_MB = 200;
 /** A change of network at sea, of text size or of language, or a connected controller. */
-const ANDROID_CONFIG_CHANGES = ['mcc', 'mnc', 'fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection', 'navigation'];
+const ANDROID_CONFIG_CHANGES = [
+  'mcc',
+  'mnc',
+  'fontScale',
+  'fontWeightAdjustment',
+  'density',
+  'locale',
+  'layoutDirection',
+  'navigation',
+];
 
 const COLLECTED_DATA = [
   { type: 'UserID', isLinked: true, purpose: 'AppFunctionality' },
@@ -93,7 +107,10 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
@@ -115,7 +132,9 @@ const withHandledConfigChanges: ConfigPlugin = (baseConfig) =>
   withAndroidManifest(baseConfig, (manifestConfig) => {
     const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
     const declaredChanges = attributes['android:configChanges']?.split('|') ?? [];
-    attributes['android:configChanges'] = [...new Set([...declaredChanges, ...ANDROID_CONFIG_CHANGES])].join('|');
+    attributes['android:configChanges'] = [...new Set([...declaredChanges, ...ANDROID_CONFIG_CHANGES])].join(
+      '|',
+    );
     return manifestConfig;
   });
 

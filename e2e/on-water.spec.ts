@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { OPEN_WATER, startRide, steerBoat } from './support/boat';
+import { OPEN_WATER, setPhoneLocked, startRide, steerBoat } from './support/boat';
 import { expect, test } from './support/fixtures';
+import { endRide, openAsSubscriber, rideFor, startRecordedRide } from './support/sessions';
 import { subscribe } from './support/subscription';
 
 const SHIP_SPEED_M_PER_S = 9.26;
@@ -40,9 +42,9 @@ test.describe('a subscriber', () => {
       passInMinutes: 5,
     });
     await startRide(app);
-    await expect(page.getByText('Pacific Trial')).toBeVisible();
+    await expect(page.getByText('Pacific Trial').first()).toBeVisible();
 
-    // The boat holds west at the speed that puts it on that line as the end of the bow zone arrives.
+    // The boat heads west at the speed that puts it on that line as the end of the bow zone arrives.
     const entryTimeMs = Date.parse(passTime) - (BOW_ZONE_END_M / SHIP_SPEED_M_PER_S) * 1000;
     const getRemainingMs = async () => entryTimeMs - (await app.getServerTimeMs());
     await steerBoat(page, {
@@ -70,7 +72,7 @@ test.describe('a subscriber', () => {
       });
       await page.getByRole('switch', { name: 'Night mode' }).click();
       await startRide(app, nearShore);
-      await expect(page.getByText('Pacific Trial')).toBeVisible();
+      await expect(page.getByText('Pacific Trial').first()).toBeVisible();
     });
 
     test('sees the plotter in red only', async ({ page }) => {
@@ -93,8 +95,41 @@ test.describe('a subscriber', () => {
     await app.postControl('/billing/lapse');
     await app.advanceClock(16 * 60_000);
     await app.postControl('/feed/ships', { ...OPEN_WATER, distanceM: 800, passInMinutes: 1 });
-    await expect(page.getByText('Pacific Trial')).toBeVisible();
+    await expect(page.getByText('Pacific Trial').first()).toBeVisible();
   });
+});
+
+test('a locked phone warns about a ship and records the whole ride', async ({ app, page }) => {
+  await openAsSubscriber(app);
+  await startRecordedRide(app, 0);
+  await setPhoneLocked(page, true);
+  const lockScreen = page.getByRole('region', { name: 'Lock screen' });
+
+  await rideFor(app, 1);
+  await app.postControl('/feed/ships', { ...OPEN_WATER, distanceM: 0, passInMinutes: 2.5 });
+  await expect(lockScreen).toContainText(/Alarm tone: danger“Bow zone in \d+ seconds/, { timeout: 20_000 });
+  await steerBoat(page, { courseDeg: 270, speedKn: 20 });
+  await rideFor(app, 2);
+
+  await setPhoneLocked(page, false);
+  await endRide(page);
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export GPX' }).click();
+  const gpx = await readFile(await (await download).path(), 'utf8');
+  expect(gpx.match(/<trkpt/g)!.length).toBeGreaterThanOrEqual(180);
+});
+
+test('an app that is killed during a ride leaves a notification that warnings have stopped', async ({
+  app,
+  page,
+}) => {
+  await openAsSubscriber(app);
+  await startRide(app);
+  await page.goto('/');
+  await app.advanceClock(31_000);
+  await expect(page.getByRole('region', { name: 'Notification' })).toContainText(
+    'Ship warnings have stopped',
+  );
 });
 
 test.describe('with the sample fleet', () => {
@@ -108,7 +143,7 @@ test.describe('with the sample fleet', () => {
     await page.getByRole('button', { name: 'Scripted ride' }).click();
     await expect(getAlert(page, /zone in \d+ s/)).toBeVisible();
     await app.advanceClock(30_000);
-    await expect(page.getByRole('group', { name: /^Wake in: [01]:\d\d/ })).toBeVisible();
+    await expect(page.getByRole('group', { name: /^Best wake: .* in (1 min )?\d+ s/ })).toBeVisible();
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
 });

@@ -43,6 +43,8 @@ function encodeWav(samples: number[]): Buffer {
 }
 
 for (const [name, { frequenciesHz, beepDurationS, gapDurationS }] of Object.entries(TONES)) {
-  const samples = frequenciesHz.flatMap((frequencyHz) => createBeep(frequencyHz, beepDurationS, gapDurationS));
+  const samples = frequenciesHz.flatMap((frequencyHz) =>
+    createBeep(frequencyHz, beepDurationS, gapDurationS),
+  );
   writeFileSync(`assets/alarm-${name}.wav`, encodeWav(samples));
 }

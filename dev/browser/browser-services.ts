@@ -1,8 +1,8 @@
-import { Asset } from 'expo-asset';
 import { ALARM_TONE_ASSETS } from '@/services/alarm';
 import { deviceLocation } from '@/services/location';
 import type { Services } from '@/services/services';
 import { deviceSpeech } from '@/services/speech';
+import { Asset } from 'expo-asset';
 import { fakeBilling } from '../fakes/billing';
 import { addSimulatedBoat } from '../fakes/boat';
 import { fakeGeocoder } from '../fakes/geocoder';
@@ -13,7 +13,8 @@ import { browserMap } from './map';
 export const browserServices: Services = addSimulatedBoat({
   alarm: {
     // A browser rejects playback on a page that has not been clicked.
-    playTone: (level) => void new Audio(Asset.fromModule(ALARM_TONE_ASSETS[level]).uri).play().catch(() => undefined),
+    playTone: (level) =>
+      void new Audio(Asset.fromModule(ALARM_TONE_ASSETS[level]).uri).play().catch(() => undefined),
     playVibration: () => undefined,
     stopAlarm: () => undefined,
   },

@@ -17,7 +17,7 @@ export async function denyBoatPermission(page: Page) {
   await page.evaluate(() => simulatedBoat.denyPermission());
 }
 
-/** Takes a subscriber from the first gate of /on-water to the plotter, with the boat's own controls hidden. */
+/** Takes a subscriber from the first step of /on-water to the plotter, with the boat's own controls hidden. */
 export async function startRide({ page }: AppDriver, boat: BoatChanges = OPEN_WATER) {
   const continueButton = page.getByRole('button', { name: 'Continue' });
   const safetyButton = page.getByRole('button', { name: 'I’ll keep clear' });
@@ -27,4 +27,22 @@ export async function startRide({ page }: AppDriver, boat: BoatChanges = OPEN_WA
   await steerBoat(page, boat);
   await safetyButton.click();
   await expect(page.getByRole('img', { name: /^Plotter/ })).toBeVisible();
+}
+
+export async function setPhoneLocked(page: Page, isLocked: boolean) {
+  await page.evaluate((value) => simulatedBoat.setPhoneLocked(value), isLocked);
+}
+
+export async function selectTheme(page: Page, name: 'Sun' | 'Dark' | 'Night') {
+  await page.getByRole('button', { name: 'Display and sound' }).click();
+  await page.getByRole('radio', { name }).click();
+  await page.getByRole('button', { name: 'Display and sound' }).click();
+}
+
+export async function holdToEnd(page: Page) {
+  const button = page.getByRole('button', { name: 'Hold to end' });
+  await button.hover();
+  await page.mouse.down();
+  await expect(button).toBeHidden();
+  await page.mouse.up();
 }

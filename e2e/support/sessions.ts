@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { createSignedInAccount } from './account';
 import type { AppDriver } from './app-driver';
-import { OPEN_WATER, startRide } from './boat';
+import { holdToEnd, OPEN_WATER, startRide } from './boat';
 import { createSpot } from './spots';
 import { subscribe } from './subscription';
 
@@ -24,6 +24,6 @@ export async function rideFor(app: AppDriver, minutes: number) {
 }
 
 export async function endRide(page: Page) {
-  await page.getByRole('button', { name: 'End', exact: true }).click();
+  await holdToEnd(page);
   await expect(page.getByRole('img', { name: 'Map of the track' })).toBeVisible();
 }

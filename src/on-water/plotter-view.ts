@@ -53,8 +53,16 @@ export function createPlotterView(options: Omit<PlotterView, 'boatPoint'>, targe
   return {
     ...options,
     boatPoint: {
-      x: getBoatCoordinate(left, right, offsets.map(({ x }) => x)),
-      y: getBoatCoordinate(top, bottom, offsets.map(({ y }) => y)),
+      x: getBoatCoordinate(
+        left,
+        right,
+        offsets.map(({ x }) => x),
+      ),
+      y: getBoatCoordinate(
+        top,
+        bottom,
+        offsets.map(({ y }) => y),
+      ),
     },
   };
 }
@@ -98,12 +106,17 @@ export function findEdgePoint(
 }
 
 /** Returns a point for each of `anchors`, moved sideways in steps until it is clear of the boat and the earlier ones. */
-export function separateMarkers({ boatPoint, clearArea }: PlotterView, anchors: Point[], spacingPt: number): { anchor: Point; point: Point }[] {
+export function separateMarkers(
+  { boatPoint, clearArea }: PlotterView,
+  anchors: Point[],
+  spacingPt: number,
+): { anchor: Point; point: Point }[] {
   const takenPoints = [boatPoint];
   const stepPt = boatPoint.x > (clearArea.left + clearArea.right) / 2 ? -spacingPt : spacingPt;
   return anchors.map((anchor) => {
     const point = { ...anchor };
-    while (takenPoints.some(({ x, y }) => Math.hypot(point.x - x, point.y - y) < spacingPt - 1)) point.x += stepPt;
+    while (takenPoints.some(({ x, y }) => Math.hypot(point.x - x, point.y - y) < spacingPt - 1))
+      point.x += stepPt;
     takenPoints.push(point);
     return { anchor, point };
   });

@@ -73,4 +73,8 @@ const sunTheme: Theme = {
 export const RIDE_THEME_NAMES = ['sun', 'dark', 'night'] as const;
 export type RideThemeName = (typeof RIDE_THEME_NAMES)[number];
 
-export const RIDE_THEMES: Record<RideThemeName, Theme> = { sun: sunTheme, dark: darkTheme, night: nightTheme };
+export const RIDE_THEMES: Record<RideThemeName, Theme> = {
+  sun: sunTheme,
+  dark: darkTheme,
+  night: nightTheme,
+};

@@ -2,7 +2,13 @@ import { clamp, uniq } from 'es-toolkit';
 import { type Coordinate, getDestination } from '@/geometry/coordinates';
 import { SECOND_MS } from '@/time/durations';
 import { type Contact, createContact, mayBeMoving, WARNING_HORIZON_S } from './geometry/contacts';
-import { createProjection, createVector, getVectorLength, type Vector, ZERO_VECTOR } from './geometry/vectors';
+import {
+  createProjection,
+  createVector,
+  getVectorLength,
+  type Vector,
+  ZERO_VECTOR,
+} from './geometry/vectors';
 import { findOpenWaitBands } from './geometry/wait-bands';
 import type { BoatFix, Traffic } from './types';
 import { findWakeMeetings, getBestMeeting, type WakeMeeting } from './wake-meetings';
@@ -30,7 +36,8 @@ export interface TrafficSnapshot {
 function advanceBoat(fix: BoatFix, nowMs: number): TrafficSnapshot['boat'] {
   const ageS = Math.max(0, nowMs - fix.timeMs) / SECOND_MS;
   const { courseDeg, speedMPerS } = fix;
-  if (courseDeg === null) return { position: { lat: fix.lat, lon: fix.lon }, velocity: ZERO_VECTOR, courseDeg };
+  if (courseDeg === null)
+    return { position: { lat: fix.lat, lon: fix.lon }, velocity: ZERO_VECTOR, courseDeg };
   return {
     position: getDestination(fix, speedMPerS * Math.min(ageS, MAX_BOAT_ADVANCE_S), courseDeg),
     velocity: ageS > MAX_BOAT_ADVANCE_S ? ZERO_VECTOR : createVector(courseDeg, speedMPerS),

@@ -24,7 +24,9 @@ function hasArrived({ arrivalTimeMs }: WakeMeeting, nowMs: number): boolean {
  * of `previous` that has arrived stays for 30 s.
  */
 export function findWakeMeetings(contacts: Contact[], previous: WakeMeeting[], nowMs: number): WakeMeeting[] {
-  const firstEntryS = Math.min(...contacts.flatMap(({ zoneEntries }) => zoneEntries.map(({ timeS }) => timeS)));
+  const firstEntryS = Math.min(
+    ...contacts.flatMap(({ zoneEntries }) => zoneEntries.map(({ timeS }) => timeS)),
+  );
   const meetings = contacts.flatMap((contact): WakeMeeting[] => {
     const earlier = previous.find((meeting) => meeting.contact.vessel.mmsi === contact.vessel.mmsi);
     if (earlier && hasArrived(earlier, nowMs)) return [{ ...earlier, contact, timeS: 0 }];

@@ -11,8 +11,16 @@ import {
 
 /** The server addresses this Android channel and this action category. */
 const WAKE_ALERT_ID = 'wakeAlert';
-const REMINDER_CHANNEL = { id: 'reminder', name: 'Rating reminders', importance: Notifications.AndroidImportance.DEFAULT };
-const URGENT_CHANNEL = { id: 'onWater', name: 'On-water warnings', importance: Notifications.AndroidImportance.HIGH };
+const REMINDER_CHANNEL = {
+  id: 'reminder',
+  name: 'Rating reminders',
+  importance: Notifications.AndroidImportance.DEFAULT,
+};
+const URGENT_CHANNEL = {
+  id: 'onWater',
+  name: 'On-water warnings',
+  importance: Notifications.AndroidImportance.HIGH,
+};
 
 export function createDevicePushService(): PushService {
   // Without a handler, a notification that arrives while the app is open is dropped.
@@ -68,7 +76,14 @@ async function registerDevice(options: { shouldPrompt: boolean }): Promise<PushR
   }
 }
 
-async function scheduleNotification({ id, title, body, data, timeMs, isUrgent }: LocalNotification): Promise<void> {
+async function scheduleNotification({
+  id,
+  title,
+  body,
+  data,
+  timeMs,
+  isUrgent,
+}: LocalNotification): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   const { id: channelId, ...channel } = isUrgent ? URGENT_CHANNEL : REMINDER_CHANNEL;
   await Notifications.setNotificationChannelAsync(channelId, channel);

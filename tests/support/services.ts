@@ -22,7 +22,12 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     map: deviceMap,
     push: createTestPush(),
     sharing: { shareFile: jest.fn(async () => undefined) },
-    speech: { speakText: jest.fn(), stopSpeaking: jest.fn(), checkEngine: jest.fn(async () => true), restartEngine: jest.fn(async () => undefined) },
+    speech: {
+      speakText: jest.fn(),
+      stopSpeaking: jest.fn(),
+      checkEngine: jest.fn(async () => true),
+      restartEngine: jest.fn(async () => undefined),
+    },
     TimePicker: () => null,
     tokenStorage: {
       getToken: async (key) => tokens.get(key) ?? null,

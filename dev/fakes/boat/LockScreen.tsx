@@ -30,6 +30,12 @@ export function LockScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: '#000000', alignItems: 'center', justifyContent: 'center', padding: 24, gap: 12 },
+  screen: {
+    backgroundColor: '#000000',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 24,
+    gap: 12,
+  },
   outputs: { minHeight: 240, justifyContent: 'center', gap: 8 },
 });

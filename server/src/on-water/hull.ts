@@ -20,8 +20,8 @@ const ASSUMED_LENGTHS_M: Record<VesselType, number> = {
 const MAX_SMALL_HULL_LENGTH_M = 50;
 /** By AIS ship type. Type 31 tows up to 200 m astern, and type 32 further. */
 const ASSUMED_TOW_LENGTHS_M: Partial<Record<number, number>> = { 31: 200, 32: 700 };
-/** Search aircraft (111), distress beacons (970, 972, 974) and aids to navigation (99). */
-const NON_HULL_MMSI_PATTERN = /^(111\d{6}|97[024]\d{6}|99\d{7})$/;
+/** Search aircraft (111), distress beacons (970, 972, 974) and aids to navigation (99). 999 is no country's code, and boats use it as a placeholder. */
+const NON_HULL_MMSI_PATTERN = /^(111\d{6}|97[024]\d{6}|99[0-8]\d{6})$/;
 
 export type HullReport = Omit<Vessel, 'mmsi' | 'name' | 'timeMs'>;
 

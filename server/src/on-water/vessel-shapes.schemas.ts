@@ -31,11 +31,14 @@ export const onWaterVesselSchema = z
     updatedAt: timeSchema,
     sog: z.number().nullable(),
     velocityMPerS: vectorSchema.describe('East and north'),
+    turnRateDegPerS: z.number().describe('Positive to starboard. 0 when no turn is evident.'),
     hullOutline: shapeSchema,
     standOffZone: shapeSchema.describe('Convex'),
     bowZone: shapeSchema.nullable().describe('Convex'),
     zoneOutline: shapeSchema.describe('Boundary of all zones together'),
-    warningZones: z.array(warningZoneSchema).describe('Every zone, convex, and enlarged when the position of the antenna on the hull is unknown'),
+    warningZones: z
+      .array(warningZoneSchema)
+      .describe('Every zone, convex, and enlarged when the position of the antenna on the hull is unknown'),
     isSmallCraft: z.boolean().describe('Under 50 m, so it can be the boat of the rider'),
     securityRadiusM: z.number().nullable(),
     wake: onWaterWakeSchema.nullable(),

@@ -27,6 +27,19 @@ describe('velocity', () => {
   });
 });
 
+describe('rate of turn', () => {
+  it.each([
+    ['is positive in a turn to starboard across north', 20, { cog: 350 }, 0.5],
+    ['is negative in a turn to port', 20, { cog: 10 }, -0.5],
+    ['ignores a change of 1°', 20, { cog: 1 }, 0],
+    ['ignores a fix 2 min earlier', 120, { cog: 30 }, 0],
+    ['ignores the course of a slow vessel', 20, { cog: 30, sog: 1 }, 0],
+  ])('%s', (_name, ageS, overrides, expectedDegPerS) => {
+    const track = [createVessel({ timeMs: START_TIME_MS - ageS * 1000, ...overrides }), createVessel()];
+    expect(getVesselShapes(createVessel(), null, track).turnRateDegPerS).toBe(expectedDegPerS);
+  });
+});
+
 describe('wake', () => {
   it('reaches 1 km from the track 264 s after a ship at 18 kn has passed', () => {
     const [eastM, northM] = getWake(createVessel()).lineEnds[0]!;

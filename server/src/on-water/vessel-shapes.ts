@@ -4,6 +4,7 @@ import type { Vessel, VesselFix } from '../vessels/vessel.js';
 import type { WakeSource } from '../wakes/wake-model.js';
 import { createHull, getHullOutline, getHullRadiusM, isSmallCraft } from './hull.js';
 import { getOffsetAtBearing, roundShape } from './offsets.js';
+import { getTurnRateDegPerS } from './turn-rate.js';
 import type { OnWaterVessel } from './vessel-shapes.schemas.js';
 import { getWakeShapes } from './wake-shapes.js';
 import { getWarningZones } from './warning-zones.js';
@@ -31,6 +32,7 @@ export function getVesselShapes(
     updatedAt: new Date(vessel.timeMs).toISOString(),
     sog: vessel.sog,
     velocityMPerS: [round(eastMPerS, 3), round(northMPerS, 3)],
+    turnRateDegPerS: getTurnRateDegPerS(vessel, track),
     hullOutline: roundShape(getHullOutline(hull)),
     standOffZone: roundShape(zones.standOff),
     bowZone: zones.bow && roundShape(zones.bow),
@@ -40,7 +42,13 @@ export function getVesselShapes(
     securityRadiusM: securityRadiusM && Math.ceil(securityRadiusM),
     wake:
       wakeSource && courseDeg !== null
-        ? getWakeShapes({ source: wakeSource, courseDeg, keepOutRadiusM, track, isTowing: hull.towLengthM > 0 })
+        ? getWakeShapes({
+            source: wakeSource,
+            courseDeg,
+            keepOutRadiusM,
+            track,
+            isTowing: hull.towLengthM > 0,
+          })
         : null,
   };
 }

@@ -53,7 +53,13 @@ function getWaitBand(outerBearingDeg: number, innerBearingDeg: number, startM: n
 }
 
 /** Returns the wake of a ship that keeps its course and speed, which moves with the ship as one shape. */
-export function getWakeShapes({ source, courseDeg, keepOutRadiusM, track, isTowing }: WakeShapeOptions): OnWaterWake {
+export function getWakeShapes({
+  source,
+  courseDeg,
+  keepOutRadiusM,
+  track,
+  isTowing,
+}: WakeShapeOptions): OnWaterWake {
   const asternDeg = courseDeg + 180;
   const sides = [1, -1];
   const steadySinceMs = findSteadySinceMs(track, courseDeg);

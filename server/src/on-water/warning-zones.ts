@@ -13,7 +13,8 @@ function getZonesForAnyAntenna(hull: Hull): Omit<ZoneShapes, 'outline'> {
   const corners = [-1, 1].flatMap((x) => [-1, 1].map((y): Offset => [(x * beamM) / 2, (y * lengthM) / 2]));
   const shifts = rotateToHeading(corners, bowBearingDeg);
   const expandZone = (zone: Offset[]): Offset[] =>
-    polygonHull(shifts.flatMap(([eastM, northM]) => zone.map(([x, y]): Offset => [x + eastM, y + northM]))) ?? zone;
+    polygonHull(shifts.flatMap(([eastM, northM]) => zone.map(([x, y]): Offset => [x + eastM, y + northM]))) ??
+    zone;
   const { standOff, bow, tow } = getZoneShapes(hull);
   return { standOff: expandZone(standOff), bow: bow && expandZone(bow), tow: tow && expandZone(tow) };
 }
@@ -21,6 +22,10 @@ function getZonesForAnyAntenna(hull: Hull): Omit<ZoneShapes, 'outline'> {
 /** Returns the convex polygons that the app warns about. Verification uses the plain zones. */
 export function getWarningZones(hull: Hull): WarningZone[] {
   const { standOff, bow, tow } = hull.isCenterKnown ? getZoneShapes(hull) : getZonesForAnyAntenna(hull);
-  const zones = [['stand-off', standOff], ['bow', bow], ['tow', tow]] as const;
+  const zones = [
+    ['stand-off', standOff],
+    ['bow', bow],
+    ['tow', tow],
+  ] as const;
   return zones.flatMap(([kind, polygon]) => (polygon ? [{ kind, polygon: roundShape(polygon) }] : []));
 }

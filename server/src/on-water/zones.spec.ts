@@ -107,10 +107,13 @@ describe('findZoneAt', () => {
     [32, 6, 780, 'stand-off'],
     [32, 0, 280, null],
     [52, 6, 280, null],
-  ])('astern of a tug of type %d at %d kn, classifies a point at %d m', (aisShipType, sog, asternM, expected) => {
-    const hull = createTestHull({ type: 'other', lengthM: 30, beamM: 10, aisShipType, sog });
-    expect(findZoneAt(hull, getPosition(0, -asternM))).toBe(expected);
-  });
+  ])(
+    'astern of a tug of type %d at %d kn, classifies a point at %d m',
+    (aisShipType, sog, asternM, expected) => {
+      const hull = createTestHull({ type: 'other', lengthM: 30, beamM: 10, aisShipType, sog });
+      expect(findZoneAt(hull, getPosition(0, -asternM))).toBe(expected);
+    },
+  );
 
   it('puts the bow zone at the leading end of a double-ended ferry', () => {
     expect(findZoneAt(createTestHull({ cog: 180, heading: 0 }), getPosition(0, -500))).toBe('bow');
@@ -209,6 +212,7 @@ describe('getWarningZones', () => {
 it.each([
   [366_999_712, true],
   [1_193_046, true],
+  [999_999_999, true],
   [111_366_501, false],
   [970_123_456, false],
   [972_123_456, false],

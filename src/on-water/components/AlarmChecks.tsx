@@ -65,7 +65,13 @@ export function AlarmChecks(): ReactElement {
           onPress={() => void dialogs.openAppSettings()}
         />
       )}
-      <ListRow icon="wave" title="Spoken countdown" value={isCountdownSpoken ? 'On' : 'Off'} trailing={null} onPress={toggleSpokenCountdown} />
+      <ListRow
+        icon="wave"
+        title="Spoken countdown"
+        value={isCountdownSpoken ? 'On' : 'Off'}
+        trailing={null}
+        onPress={toggleSpokenCountdown}
+      />
     </ListGroup>
   );
 }

@@ -13,10 +13,20 @@ import { WakeNumber } from './WakeNumber';
 function Figure({ parts, color }: { parts: CountdownPart[]; color: ColorRole }): ReactElement {
   const isNarrow = useIsNarrow();
   return (
-    <Text variant={isNarrow ? 'title' : 'hero'} color={color} isTabular style={!isNarrow && styles.figure} numberOfLines={1}>
+    <Text
+      variant={isNarrow ? 'title' : 'hero'}
+      color={color}
+      isTabular
+      style={!isNarrow && styles.figure}
+      numberOfLines={1}
+    >
       {parts.flatMap(({ value, unit }, index) => [
         value,
-        <Text key={unit} variant="row" color={color}>{` ${unit}${index < parts.length - 1 ? '  ' : ''}`}</Text>,
+        <Text
+          key={unit}
+          variant="row"
+          color={color}
+        >{` ${unit}${index < parts.length - 1 ? '  ' : ''}`}</Text>,
       ])}
     </Text>
   );
@@ -33,9 +43,17 @@ export function BestWake({ meeting, number, isOnlyWake }: BestWakeProps): ReactE
   const name = formatVesselName(vessel.name, vessel.type);
   const height = useUnitFormat().formatHeight(meeting.heightM);
   const isNarrow = useIsNarrow();
-  const captionProps = { variant: 'caption', color: 'labelSecondary', maxFontSizeMultiplier: MAX_RIDE_FONT_SCALE } as const;
+  const captionProps = {
+    variant: 'caption',
+    color: 'labelSecondary',
+    maxFontSizeMultiplier: MAX_RIDE_FONT_SCALE,
+  } as const;
   return (
-    <View accessible role="group" aria-label={`Best wake: ${name}, ${height.text}, ${formatCountdown(meeting.timeS)}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`Best wake: ${name}, ${height.text}, ${formatCountdown(meeting.timeS)}`}
+    >
       <View style={styles.row}>
         <WakeNumber number={number} isBest />
         <Text {...captionProps} numberOfLines={1} style={styles.name}>

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { formatDuration, MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { applyOpacity, useTheme } from '@/ui/theme';
@@ -8,7 +14,11 @@ import { RideButton } from './RideButton';
 
 const LONG_PRESS_DURATION_MS = SECOND_MS;
 /** The fill shows how long to keep pressing, so it also runs under reduced motion. */
-const FILL_TIMING = { duration: LONG_PRESS_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+const FILL_TIMING = {
+  duration: LONG_PRESS_DURATION_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
 
 interface EndButtonProps {
   /** Null unless a recording is running. */
@@ -39,7 +49,12 @@ export function EndButton({ recordingStartMs, onEnd }: EndButtonProps): ReactEle
       onAccessibilityAction={onEnd}
     >
       <Animated.View
-        style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: applyOpacity(theme.danger, 0.45) }, fillStyle]}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.fill,
+          { backgroundColor: applyOpacity(theme.danger, 0.45) },
+          fillStyle,
+        ]}
       />
     </RideButton>
   );

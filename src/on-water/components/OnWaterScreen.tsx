@@ -7,10 +7,10 @@ import { RIDE_THEMES } from '@/on-water/ride-themes';
 import { interruptRecording } from '@/sessions/hooks/useRecording';
 import { ThemeContext } from '@/ui/theme';
 import { recordUsageEvent } from '@/usage/hooks/useUsage';
-import { SetupPage } from './SetupPage';
 import { HiddenSystemBars } from './HiddenSystemBars';
-import { SetupSteps } from './SetupSteps';
 import { RideScreen } from './RideScreen';
+import { SetupPage } from './SetupPage';
+import { SetupSteps } from './SetupSteps';
 
 export function OnWaterScreen(): ReactElement {
   const { themeName } = usePlotterSettings();

@@ -16,7 +16,11 @@ export function OwnBoatPrompt({ vessel }: { vessel: OnWaterVessel }): ReactEleme
       <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={MAX_RIDE_FONT_SCALE} style={styles.name}>
         {name}
       </Text>
-      <RideButton label="This is my boat" text="This is my boat" onPress={() => setOwnBoat({ mmsi: vessel.mmsi, name })} />
+      <RideButton
+        label="This is my boat"
+        text="This is my boat"
+        onPress={() => setOwnBoat({ mmsi: vessel.mmsi, name })}
+      />
     </FloatingSurface>
   );
 }

@@ -21,12 +21,25 @@ interface RideButtonProps extends TouchableProps {
   children?: ReactNode;
 }
 
-export function RideButton({ label, text, icon, iconColor, isWide, isSelected, children, ...props }: RideButtonProps): ReactElement {
+export function RideButton({
+  label,
+  text,
+  icon,
+  iconColor,
+  isWide,
+  isSelected,
+  children,
+  ...props
+}: RideButtonProps): ReactElement {
   const theme = useTheme();
   const color = isSelected ? 'onAccent' : 'label';
   const backgroundColor = isSelected ? theme.accent : theme.surfaceRaised;
   return (
-    <Touchable aria-label={label} style={[styles.button, isWide && styles.wide, { backgroundColor }]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, isWide && styles.wide, { backgroundColor }]}
+      {...props}
+    >
       {children}
       {icon && <Icon name={icon} size={22} color={iconColor ?? color} />}
       {text !== undefined && (

@@ -46,7 +46,12 @@ export function RideOptions(): ReactElement {
           onPress={() => applyChange(toggleSpokenCountdown)}
         />
         {ownBoat && (
-          <RideButton isWide label={`Forget ${ownBoat.name}`} text="Forget my boat" onPress={() => applyChange(() => setOwnBoat(null))} />
+          <RideButton
+            isWide
+            label={`Forget ${ownBoat.name}`}
+            text="Forget my boat"
+            onPress={() => applyChange(() => setOwnBoat(null))}
+          />
         )}
       </View>
     </>

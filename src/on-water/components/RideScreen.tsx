@@ -37,12 +37,20 @@ export function RideScreen(): ReactElement {
   };
   // In landscape the panel is at the left, and the warnings and the gap share the rest.
   const sidePadding = isLandscape && { paddingLeft: padding.paddingLeft + SIDE_COLUMN_WIDTH + 8 };
-  const sidePanelStyle = isLandscape && [styles.sidePanel, { left: padding.paddingLeft, bottom: padding.paddingBottom }];
+  const sidePanelStyle = isLandscape && [
+    styles.sidePanel,
+    { left: padding.paddingLeft, bottom: padding.paddingBottom },
+  ];
 
   return (
     <View style={[styles.screen, padding, sidePadding, { backgroundColor: theme.water }]}>
       {snapshot && gap && (
-        <View accessible role="img" aria-label="Plotter of your boat and nearby ships" style={StyleSheet.absoluteFill}>
+        <View
+          accessible
+          role="img"
+          aria-label="Plotter of your boat and nearby ships"
+          style={StyleSheet.absoluteFill}
+        >
           <Plotter
             size={{ width, height }}
             clearArea={{

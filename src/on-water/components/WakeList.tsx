@@ -28,7 +28,12 @@ function WakeRow({ meeting, number }: { meeting: WakeMeeting; number: number }):
   const height = useUnitFormat().formatHeight(meeting.heightM).text;
   const countdown = formatCountdown(meeting.timeS);
   const variant = useIsNarrow() ? 'body' : 'row';
-  const textProps = { variant, weight: 'semibold', isTabular: true, maxFontSizeMultiplier: MAX_RIDE_FONT_SCALE } as const;
+  const textProps = {
+    variant,
+    weight: 'semibold',
+    isTabular: true,
+    maxFontSizeMultiplier: MAX_RIDE_FONT_SCALE,
+  } as const;
   return (
     <View
       accessible
@@ -43,7 +48,11 @@ function WakeRow({ meeting, number }: { meeting: WakeMeeting; number: number }):
       <Text {...textProps} color="labelSecondary">
         {height}
       </Text>
-      <Text {...textProps} align="right" style={variant === 'row' ? styles.countdown : styles.narrowCountdown}>
+      <Text
+        {...textProps}
+        align="right"
+        style={variant === 'row' ? styles.countdown : styles.narrowCountdown}
+      >
         {countdown}
       </Text>
     </View>
@@ -71,7 +80,8 @@ export function WakeList({ ride, isCompact }: { ride: RideState; isCompact: bool
       <BestWake meeting={best} number={meetings.indexOf(best) + 1} isOnlyWake={meetings.length === 1} />
       {meetings.map(
         (meeting, index) =>
-          meeting !== best && !isCompact && <WakeRow key={meeting.contact.vessel.mmsi} meeting={meeting} number={index + 1} />,
+          meeting !== best &&
+          !isCompact && <WakeRow key={meeting.contact.vessel.mmsi} meeting={meeting} number={index + 1} />,
       )}
     </View>
   );

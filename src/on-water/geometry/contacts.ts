@@ -1,6 +1,7 @@
 import type { Coordinate } from '@/geometry/coordinates';
 import type { OnWaterVessel, ZoneKind } from '@/on-water/types';
 import { SECOND_MS } from '@/time/durations';
+import { findTurningEntryTimeS } from './turning-entry';
 import { advancePosition, getVectorLength, subtractVectors, type Vector, ZERO_VECTOR } from './vectors';
 import { findFirstWakeCrossing, getFormedFraction, type WakeCrossing } from './wake-crossings';
 import { findEntryTimeS, getDistanceToPolygonM, type RelativeTrack } from './zone-entry';
@@ -70,8 +71,13 @@ export function createContact(vessel: OnWaterVessel, observer: Observer): Contac
     position: subtractVectors(ZERO_VECTOR, position),
     velocity: subtractVectors(velocity, vessel.velocityMPerS),
   };
+  const boatTrack = { position: subtractVectors(ZERO_VECTOR, project(vessel)), velocity };
   const zoneEntries = vessel.warningZones.flatMap(({ kind, polygon }) => {
-    const timeS = findEntryTimeS(polygon, track, marginM, horizonS);
+    const straightTimeS = findEntryTimeS(polygon, track, marginM, horizonS);
+    // A turning ship can continue its turn or end it at any moment, so the soonest entry counts.
+    const turnHorizonS = Math.min(straightTimeS ?? Infinity, WARNING_HORIZON_S);
+    const timeS =
+      findTurningEntryTimeS(polygon, { vessel, boatTrack, fixAgeS, marginM }, turnHorizonS) ?? straightTimeS;
     return timeS === null ? [] : [{ zone: kind, timeS }];
   });
 

@@ -21,18 +21,22 @@ function interpolateHeightM(heightsM: number[], fraction: number): number {
 }
 
 /** Returns where `track` first crosses one of the wake's lines. `steadyS` is the ship's time on its course. */
-export function findFirstWakeCrossing(wake: OnWaterWake, track: RelativeTrack, steadyS: number, horizonS: number): WakeCrossing | null {
+export function findFirstWakeCrossing(
+  wake: OnWaterWake,
+  track: RelativeTrack,
+  steadyS: number,
+  horizonS: number,
+): WakeCrossing | null {
   const speedMPerS = getVectorLength(track.velocity);
   if (speedMPerS === 0) return null;
   const trackEnd = advancePosition(track.position, track.velocity, horizonS);
-  const crossings = wake.lineEnds
-    .flatMap((lineEnd) => {
-      const offset = lineIntersection([track.position, trackEnd], [ZERO_VECTOR, lineEnd]);
-      if (!offset) return [];
-      const timeS = getVectorLength(subtractVectors(offset, track.position)) / speedMPerS;
-      const fraction = getVectorLength(offset) / getVectorLength(lineEnd);
-      if (fraction > getFormedFraction(wake, steadyS + timeS)) return [];
-      return [{ timeS, heightM: interpolateHeightM(wake.heightsM, fraction) }];
-    });
+  const crossings = wake.lineEnds.flatMap((lineEnd) => {
+    const offset = lineIntersection([track.position, trackEnd], [ZERO_VECTOR, lineEnd]);
+    if (!offset) return [];
+    const timeS = getVectorLength(subtractVectors(offset, track.position)) / speedMPerS;
+    const fraction = getVectorLength(offset) / getVectorLength(lineEnd);
+    if (fraction > getFormedFraction(wake, steadyS + timeS)) return [];
+    return [{ timeS, heightM: interpolateHeightM(wake.heightsM, fraction) }];
+  });
   return minBy(crossings, ({ timeS }) => timeS) ?? null;
 }

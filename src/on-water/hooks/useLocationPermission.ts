@@ -21,5 +21,8 @@ export function useLocationPermission(): LocationPermission {
   }
 
   useAppResumeEffect(() => void location.getPermission().then(setStatus, handleFailure));
-  return { status, requestPermission: () => void location.requestPermission().then(setStatus, handleFailure) };
+  return {
+    status,
+    requestPermission: () => void location.requestPermission().then(setStatus, handleFailure),
+  };
 }

@@ -20,7 +20,11 @@ const settingsState = createPersistedStore<PlotterSettings>({
   key: 'plotter',
   version: 2,
   migrations: {
-    1: ({ isNight, ...state }: { isNight: boolean }) => ({ ...state, themeName: isNight ? 'night' : 'dark', isCountdownSpoken: false }),
+    1: ({ isNight, ...state }: { isNight: boolean }) => ({
+      ...state,
+      themeName: isNight ? 'night' : 'dark',
+      isCountdownSpoken: false,
+    }),
   },
   schema: object({
     themeName: string().oneOf(RIDE_THEME_NAMES).required(),

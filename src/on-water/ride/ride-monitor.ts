@@ -129,7 +129,9 @@ export class RideMonitor {
       nowMs,
     });
     const times = { nowMs, fixTimeMs: fix?.timeMs ?? nowMs };
-    this.activeWarnings = updateActiveWarnings(this.activeWarnings, currentWarnings, times).filter(({ warning }) => !('vessel' in warning && warning.vessel.mmsi === getOwnBoatMmsi()));
+    this.activeWarnings = updateActiveWarnings(this.activeWarnings, currentWarnings, times).filter(
+      ({ warning }) => !('vessel' in warning && warning.vessel.mmsi === getOwnBoatMmsi()),
+    );
     const warnings = selectVisibleWarnings(this.activeWarnings);
     this.state = { snapshot, hasTraffic: traffic !== null, warnings };
 

@@ -1,5 +1,5 @@
-import { getElapsedMs } from '@/on-water/elapsed-time';
 import type { Coordinate } from '@/geometry/coordinates';
+import { getElapsedMs } from '@/on-water/elapsed-time';
 import type { Traffic } from '@/on-water/types';
 import { logFailure } from '@/storage/failure-log';
 import { SECOND_MS } from '@/time/durations';

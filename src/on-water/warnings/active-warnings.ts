@@ -23,7 +23,12 @@ export interface VisibleWarnings {
   cautions: Caution[];
 }
 
-export const NO_WARNINGS: VisibleWarnings = { zoneWarning: null, otherShipCount: 0, dataWarnings: [], cautions: [] };
+export const NO_WARNINGS: VisibleWarnings = {
+  zoneWarning: null,
+  otherShipCount: 0,
+  dataWarnings: [],
+  cautions: [],
+};
 
 /** Two warnings with one key are the same warning at different times. */
 export function getWarningKey(warning: Warning): string {
@@ -67,7 +72,9 @@ export function selectVisibleWarnings(active: ActiveWarning[]): VisibleWarnings 
   return {
     zoneWarning: zoneWarnings.at(0) ?? null,
     otherShipCount: Math.max(0, shipCount - 1),
-    dataWarnings: warnings.filter((warning): warning is DataWarning => warning.kind !== 'zone' && !isCaution(warning)),
+    dataWarnings: warnings.filter(
+      (warning): warning is DataWarning => warning.kind !== 'zone' && !isCaution(warning),
+    ),
     cautions: warnings.filter(isCaution),
   };
 }

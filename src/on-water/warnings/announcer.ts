@@ -42,7 +42,8 @@ export class Announcer {
     const hasNewWarning = newCautions.length > 0 || keys.some((key) => !this.previousKeys.includes(key));
     this.previousKeys = keys;
     const repeatIntervalMs = zoneWarning ? ZONE_REPEAT_INTERVAL_MS : DATA_REPEAT_INTERVAL_MS;
-    const isToneDue = hasNewWarning || (keys.length > 0 && getElapsedMs(this.toneTimeMs, nowMs) >= repeatIntervalMs);
+    const isToneDue =
+      hasNewWarning || (keys.length > 0 && getElapsedMs(this.toneTimeMs, nowMs) >= repeatIntervalMs);
 
     const level = zoneWarning ? 'danger' : 'caution';
     if (isToneDue) {
@@ -50,7 +51,10 @@ export class Announcer {
       this.toneTimeMs = nowMs;
       this.unspokenCautions = newCautions;
     }
-    if (isToneDue || (zoneWarning && getElapsedMs(this.vibrationTimeMs, nowMs) >= ZONE_VIBRATION_INTERVAL_MS)) {
+    if (
+      isToneDue ||
+      (zoneWarning && getElapsedMs(this.vibrationTimeMs, nowMs) >= ZONE_VIBRATION_INTERVAL_MS)
+    ) {
       alarm.playVibration(level);
       this.vibrationTimeMs = nowMs;
     }
@@ -63,7 +67,8 @@ export class Announcer {
 
   private takeNewCautions(cautions: Caution[], nowMs: number): Caution[] {
     const newCautions = cautions.filter(
-      (caution) => nowMs - (this.cautionSeenMsByKey.get(getWarningKey(caution)) ?? -Infinity) >= CAUTION_RESET_DELAY_MS,
+      (caution) =>
+        nowMs - (this.cautionSeenMsByKey.get(getWarningKey(caution)) ?? -Infinity) >= CAUTION_RESET_DELAY_MS,
     );
     for (const caution of cautions) this.cautionSeenMsByKey.set(getWarningKey(caution), nowMs);
     return newCautions;

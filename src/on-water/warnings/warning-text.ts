@@ -9,7 +9,11 @@ export interface WarningText {
   detail: string;
 }
 
-const ZONE_NAMES: Record<ZoneKind, string> = { bow: 'Bow zone', 'stand-off': 'Stand-off zone', tow: 'Tow zone' };
+const ZONE_NAMES: Record<ZoneKind, string> = {
+  bow: 'Bow zone',
+  'stand-off': 'Stand-off zone',
+  tow: 'Tow zone',
+};
 const INSIDE_TITLES: Record<ZoneKind, string> = {
   bow: 'In the bow zone',
   'stand-off': 'Too close to a hull',
@@ -29,7 +33,10 @@ export function getWarningText(warning: DataWarning | Caution): WarningText {
     case 'old-fix':
       return { title: 'Old ship position', detail: 'A ship may not be where shown' };
     case 'security-ring':
-      return { title: 'Inside a security ring', detail: formatVesselName(warning.vessel.name, warning.vessel.type) };
+      return {
+        title: 'Inside a security ring',
+        detail: formatVesselName(warning.vessel.name, warning.vessel.type),
+      };
     case 'storage-full':
       return { title: 'Storage is full', detail: 'Your track is not being saved' };
     case 'time-limit':
@@ -61,6 +68,8 @@ function getSpokenZoneWarning(warning: ZoneWarning, warnings: VisibleWarnings): 
 /** Returns the zone warning, every data warning and `cautions` as sentences. Empty if there are none. */
 export function getSpokenWarnings(warnings: VisibleWarnings, cautions: Caution[]): string {
   const { zoneWarning, dataWarnings } = warnings;
-  const sentences = new Set([...dataWarnings, ...cautions].map((warning) => `${getWarningText(warning).title}.`));
+  const sentences = new Set(
+    [...dataWarnings, ...cautions].map((warning) => `${getWarningText(warning).title}.`),
+  );
   return [...(zoneWarning ? [getSpokenZoneWarning(zoneWarning, warnings)] : []), ...sentences].join(' ');
 }

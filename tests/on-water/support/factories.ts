@@ -15,7 +15,7 @@ export function getCoordinate(eastM: number, northM: number) {
   };
 }
 
-/** A 300 × 40 m cargo ship at the origin, heading north at 18 kn, with the real server's shapes. */
+/** A 300 × 40 m cargo ship at the origin, heading north at 18 kn, with its antenna amidships and the real server's shapes. */
 export function createShip(overrides: Partial<Vessel> = {}, track: VesselFix[] = []): OnWaterVessel {
   const vessel: Vessel = {
     mmsi: 366000001,
@@ -23,8 +23,12 @@ export function createShip(overrides: Partial<Vessel> = {}, track: VesselFix[] =
     type: 'cargo',
     lengthM: 300,
     beamM: 40,
-    antennaToBowM: null,
+    antennaToBowM: (overrides.lengthM ?? 300) / 2,
     antennaToPortM: null,
+    aisShipType: null,
+    draughtM: null,
+    destination: null,
+    navigationalStatus: null,
     ...ORIGIN,
     sog: 18,
     cog: 0,
@@ -33,7 +37,10 @@ export function createShip(overrides: Partial<Vessel> = {}, track: VesselFix[] =
     ...overrides,
   };
   const { lengthM, sog } = vessel;
-  const wakeSource = lengthM && sog && sog >= 8 ? { lengthM, speedKn: sog, isShallowChannel: false } : null;
+  const hasWake = lengthM !== null && sog !== null && sog >= 8;
+  const wakeSource = hasWake
+    ? { lengthM, beamM: 40, draughtM: 12, speedKn: sog, waterSpeedKn: sog, isShallowChannel: false }
+    : null;
   return getVesselShapes(vessel, wakeSource, track);
 }
 

@@ -24,14 +24,36 @@ export function MeetPoints({ view, meetings, boatVelocity }: MeetPointsProps): R
   return (
     <>
       {markers.map(({ point, anchor }, index) => (
-        <Line key={index} x1={anchor.x} y1={anchor.y} x2={point.x} y2={point.y} stroke={theme.accent} strokeWidth={1.5} />
+        <Line
+          key={index}
+          x1={anchor.x}
+          y1={anchor.y}
+          x2={point.x}
+          y2={point.y}
+          stroke={theme.accent}
+          strokeWidth={1.5}
+        />
       ))}
       {markers.map(({ point: { x, y } }, index) => {
         const isBest = meetings[index] === best;
         return (
           <Fragment key={index}>
-            <Circle cx={x} cy={y} r={RADIUS_PT} fill={isBest ? theme.accent : theme.water} stroke={theme.accent} strokeWidth={2} />
-            <SvgText x={x} y={y + 5} fontSize={14} fontFamily={FONTS.bold} textAnchor="middle" fill={isBest ? theme.onAccent : theme.accent}>
+            <Circle
+              cx={x}
+              cy={y}
+              r={RADIUS_PT}
+              fill={isBest ? theme.accent : theme.water}
+              stroke={theme.accent}
+              strokeWidth={2}
+            />
+            <SvgText
+              x={x}
+              y={y + 5}
+              fontSize={14}
+              fontFamily={FONTS.bold}
+              textAnchor="middle"
+              fill={isBest ? theme.onAccent : theme.accent}
+            >
               {index + 1}
             </SvgText>
           </Fragment>

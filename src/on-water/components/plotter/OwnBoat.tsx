@@ -16,7 +16,14 @@ interface OwnBoatProps {
 }
 
 /** The boat, and its track on the present course. */
-export function OwnBoat({ view, boat, trackDurationS, hasZoneWarning, isPositionLost, children }: OwnBoatProps): ReactElement {
+export function OwnBoat({
+  view,
+  boat,
+  trackDurationS,
+  hasZoneWarning,
+  isPositionLost,
+  children,
+}: OwnBoatProps): ReactElement {
   const theme = useTheme();
   const { boatPoint } = view;
   const { velocity, courseDeg } = boat;

@@ -33,14 +33,22 @@ interface PlotterProps {
   isPositionLost: boolean;
 }
 
-export function Plotter({ size, clearArea, snapshot, zoneWarning, isPositionLost }: PlotterProps): ReactElement {
+export function Plotter({
+  size,
+  clearArea,
+  snapshot,
+  zoneWarning,
+  isPositionLost,
+}: PlotterProps): ReactElement {
   const theme = useTheme();
   const { themeName, isCourseUp, zoomLevel } = usePlotterSettings();
   const { boat, contacts, waitBands } = snapshot;
   const meetings = isPositionLost ? [] : snapshot.wakeMeetings;
   const best = getBestMeeting(meetings);
   const threat = contacts.find(({ vessel }) => vessel.mmsi === zoneWarning?.vessel.mmsi);
-  const nearShips = contacts.filter(({ vessel, distanceM }) => !vessel.isSmallCraft && distanceM <= NEAR_RANGE_M);
+  const nearShips = contacts.filter(
+    ({ vessel, distanceM }) => !vessel.isSmallCraft && distanceM <= NEAR_RANGE_M,
+  );
   const keyShips = uniq(compact([threat, ...nearShips, getNearestShip(snapshot), best?.contact]));
   const [focus] = keyShips;
 
@@ -51,7 +59,10 @@ export function Plotter({ size, clearArea, snapshot, zoneWarning, isPositionLost
       metersPerPoint: getMetersPerPointAtLevel(zoomLevel),
       upBearingDeg: isCourseUp ? (boat.courseDeg ?? 0) : 0,
     },
-    [...keyShips.map(({ position }) => position), ...meetings.map(({ timeS }) => scaleVector(boat.velocity, timeS))],
+    [
+      ...keyShips.map(({ position }) => position),
+      ...meetings.map(({ timeS }) => scaleVector(boat.velocity, timeS)),
+    ],
   );
   const viewRadiusM = getViewRadiusPt(view) * view.metersPerPoint;
   const visibleContacts = contacts.filter(
@@ -67,13 +78,23 @@ export function Plotter({ size, clearArea, snapshot, zoneWarning, isPositionLost
         <ZoneHatchPattern />
       </Defs>
       {contacts.map((contact) => (
-        <ShipWake key={contact.vessel.mmsi} view={view} contact={contact} isBest={contact === best?.contact} />
+        <ShipWake
+          key={contact.vessel.mmsi}
+          view={view}
+          contact={contact}
+          isBest={contact === best?.contact}
+        />
       ))}
       <WaitBands view={view} bandsByWake={waitBands} />
       <PlotterChart view={view} center={boat.position} />
       <SpotMarks view={view} center={boat.position} />
       {visibleContacts.map((contact) => (
-        <ShipZones key={contact.vessel.mmsi} view={view} contact={contact} isHatched={themeName === 'night'} />
+        <ShipZones
+          key={contact.vessel.mmsi}
+          view={view}
+          contact={contact}
+          isHatched={themeName === 'night'}
+        />
       ))}
       {visibleContacts.map((contact) => (
         <ShipHull key={contact.vessel.mmsi} view={view} contact={contact} />
@@ -84,7 +105,13 @@ export function Plotter({ size, clearArea, snapshot, zoneWarning, isPositionLost
           key={contact.vessel.mmsi}
           view={view}
           contact={contact}
-          color={contact === threat ? theme.danger : contact === best?.contact ? theme.accent : theme.labelSecondary}
+          color={
+            contact === threat
+              ? theme.danger
+              : contact === best?.contact
+                ? theme.accent
+                : theme.labelSecondary
+          }
         />
       ))}
       <ScaleBar view={view} />

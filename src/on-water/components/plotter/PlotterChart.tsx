@@ -30,7 +30,12 @@ function Lanes({ viewport }: { viewport: Viewport }): ReactElement {
 export function PlotterChart({ view, center }: { view: PlotterView; center: Coordinate }): ReactElement {
   const radiusPt = getViewRadiusPt(view);
   const { x, y } = view.boatPoint;
-  const viewport = { center, zoom: getZoomForScale(center, view.metersPerPoint), width: 2 * radiusPt, height: 2 * radiusPt };
+  const viewport = {
+    center,
+    zoom: getZoomForScale(center, view.metersPerPoint),
+    width: 2 * radiusPt,
+    height: 2 * radiusPt,
+  };
   return (
     <G transform={`translate(${x} ${y}) rotate(${-view.upBearingDeg}) translate(${-radiusPt} ${-radiusPt})`}>
       <Lanes viewport={viewport} />

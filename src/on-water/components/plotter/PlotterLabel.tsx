@@ -13,7 +13,13 @@ interface PlotterLabelProps {
 }
 
 /** Upright text at `point`, with a halo that keeps it readable over lines and hatching. */
-export function PlotterLabel({ point, color, fontSize = 14, anchor = 'middle', children }: PlotterLabelProps): ReactElement {
+export function PlotterLabel({
+  point,
+  color,
+  fontSize = 14,
+  anchor = 'middle',
+  children,
+}: PlotterLabelProps): ReactElement {
   const theme = useTheme();
   const layout = {
     x: point.x,

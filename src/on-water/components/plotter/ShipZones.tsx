@@ -43,7 +43,13 @@ export function ShipZones({ view, contact, isHatched }: ShipZonesProps): ReactEl
         />
       )}
       {/* The shading is exactly what the warnings test: a round-joined stroke adds the margin for the fix's age. */}
-      <G opacity={0.2} fill={theme.danger} stroke={theme.danger} strokeLinejoin="round" strokeWidth={(2 * marginM) / view.metersPerPoint}>
+      <G
+        opacity={0.2}
+        fill={theme.danger}
+        stroke={theme.danger}
+        strokeLinejoin="round"
+        strokeWidth={(2 * marginM) / view.metersPerPoint}
+      >
         {vessel.warningZones.map(({ kind, polygon }) => (
           <Polygon key={kind} points={toSvgPoints(view, polygon, position)} />
         ))}

@@ -23,14 +23,23 @@ export function SpotMarks({ view, center }: { view: PlotterView; center: Coordin
         const isOnRight = point.x > middleX;
         return (
           <Fragment key={spot.id}>
-            <Circle cx={point.x} cy={point.y} r={5.5} fill={theme.label} stroke={theme.water} strokeWidth={2} />
+            <Circle
+              cx={point.x}
+              cy={point.y}
+              r={5.5}
+              fill={theme.label}
+              stroke={theme.water}
+              strokeWidth={2}
+            />
             <PlotterLabel
               point={{ x: point.x + (isOnRight ? -LABEL_OFFSET_PT : LABEL_OFFSET_PT), y: point.y }}
               anchor={isOnRight ? 'end' : 'start'}
               color={theme.label}
               fontSize={13}
             >
-              {spot.name.length > MAX_LABEL_LENGTH ? `${spot.name.slice(0, MAX_LABEL_LENGTH - 1)}…` : spot.name}
+              {spot.name.length > MAX_LABEL_LENGTH
+                ? `${spot.name.slice(0, MAX_LABEL_LENGTH - 1)}…`
+                : spot.name}
             </PlotterLabel>
           </Fragment>
         );

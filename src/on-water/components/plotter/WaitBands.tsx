@@ -10,7 +10,13 @@ import { PlotterLabel } from './PlotterLabel';
 const MAX_LABELED_METERS_PER_POINT = 9;
 
 /** Only the nearest band of the first wake is labeled. */
-export function WaitBands({ view, bandsByWake }: { view: PlotterView; bandsByWake: Vector[][][] }): ReactElement {
+export function WaitBands({
+  view,
+  bandsByWake,
+}: {
+  view: PlotterView;
+  bandsByWake: Vector[][][];
+}): ReactElement {
   const theme = useTheme();
   const nearestCenter = minBy((bandsByWake[0] ?? []).map(getVectorMean), getVectorLength);
   return (

@@ -1,5 +1,9 @@
+import {
+  type ActiveWarning,
+  updateActiveWarnings,
+  selectVisibleWarnings,
+} from '@/on-water/warnings/active-warnings';
 import type { Warning, ZoneWarning } from '@/on-water/warnings/find-warnings';
-import { type HeldWarning, holdWarnings, selectVisibleWarnings } from '@/on-water/warnings/hold-warnings';
 import { createShip } from './support/factories';
 
 function createWarning(mmsi: number, entryTimeS: number, zone: ZoneWarning['zone'] = 'bow'): ZoneWarning {
@@ -8,10 +12,10 @@ function createWarning(mmsi: number, entryTimeS: number, zone: ZoneWarning['zone
 
 /** Feeds one list of warnings a second, and returns what is visible after each. */
 function replayWarnings(updates: Warning[][]) {
-  let held: HeldWarning[] = [];
+  let active: ActiveWarning[] = [];
   return updates.map((warnings, index) => {
-    held = holdWarnings(held, warnings, index * 1000);
-    return selectVisibleWarnings(held);
+    active = updateActiveWarnings(active, warnings, { nowMs: index * 1000, fixTimeMs: index * 1000 });
+    return selectVisibleWarnings(active);
   });
 }
 
@@ -19,7 +23,7 @@ function getShownMmsis(updates: Warning[][]) {
   return replayWarnings(updates).map(({ zoneWarning }) => zoneWarning?.vessel.mmsi ?? null);
 }
 
-it('holds a warning while the course oscillates across the edge of a zone', () => {
+it('keeps a warning while the course oscillates across the edge of a zone', () => {
   expect(getShownMmsis([[createWarning(1, 80)], [], [], [createWarning(1, 77)], []])).toEqual([
     1, 1, 1, 1, 1,
   ]);
