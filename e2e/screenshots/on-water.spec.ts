@@ -69,9 +69,9 @@ test.describe('for a subscriber', () => {
     const position = { lat: 47.666, lon: -122.444 };
     await startRide(app, { ...position, courseDeg: 270, speedKn: 0 });
     for (const ship of [
-      { name: 'EMBER BRIDGE', sog: 20, cog: 180, distanceM: 800, passInMinutes: -0.6 },
-      { name: 'SWIFT LOON', lengthM: 120, beamM: 20, sog: 13, cog: 0, distanceM: -1100, passInMinutes: -4.5 },
-      { name: 'SPIRIT OF THE GREAT NORTHERN STRAITS XII', cog: 0, distanceM: -2600, passInMinutes: 4 },
+      { name: 'EMBER BRIDGE', sog: 20, cog: 180, distanceM: -800, passInMinutes: -0.6 },
+      { name: 'SWIFT LOON', lengthM: 120, beamM: 20, sog: 13, cog: 0, distanceM: 1100, passInMinutes: -4.5 },
+      { name: 'SPIRIT OF THE GREAT NORTHERN STRAITS XII', cog: 0, distanceM: 2600, passInMinutes: 4 },
     ]) {
       await app.postControl('/feed/ships', { ...position, ...ship });
     }
@@ -102,7 +102,7 @@ test.describe('for a subscriber', () => {
     await app.saveScreenshot('on-water-security-ring');
     await setPhoneLocked(page, true);
     await steerBoat(page, { courseDeg: 270, speedKn: 10 });
-    await expect(page.getByText(/^“Stand-off zone/)).toBeVisible();
+    await expect(page.getByText(/^“Bow zone/).first()).toBeVisible();
     await app.saveScreenshot('on-water-phone-locked');
   });
 

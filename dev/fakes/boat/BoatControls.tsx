@@ -95,7 +95,7 @@ export function BoatControls(): ReactElement | null {
 
 const styles = StyleSheet.create({
   // Above the readouts, and far from the warnings.
-  anchor: { position: 'absolute', left: 12, bottom: 280 },
+  anchor: { position: 'absolute', left: 12, bottom: 190 },
   panel: { width: 222, padding: 10, gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1, paddingLeft: 6 },

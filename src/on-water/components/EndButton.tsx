@@ -10,6 +10,7 @@ import Animated, {
 import { formatDuration, MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { COUNTDOWN_INTERVAL_MS, useNow } from '@/time/useNow';
 import { applyOpacity, useTheme } from '@/ui/theme';
+import { useIsNarrow } from '@/ui/useIsNarrow';
 import { RideButton } from './RideButton';
 
 const LONG_PRESS_DURATION_MS = SECOND_MS;
@@ -29,6 +30,7 @@ interface EndButtonProps {
 /** Ends the ride on a long press, so that a double tap or a bump cannot end the warnings. */
 export function EndButton({ recordingStartMs, onEnd }: EndButtonProps): ReactElement {
   const theme = useTheme();
+  const isNarrow = useIsNarrow();
   const nowMs = useNow(COUNTDOWN_INTERVAL_MS);
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
@@ -39,7 +41,7 @@ export function EndButton({ recordingStartMs, onEnd }: EndButtonProps): ReactEle
       isWide
       label="Hold to end"
       text={recordingStartMs === null ? 'Hold to end' : `Hold to end\u00A0· ${duration}`}
-      icon={recordingStartMs === null ? undefined : 'stop'}
+      icon={recordingStartMs === null || isNarrow ? undefined : 'stop'}
       iconColor="danger"
       delayLongPress={LONG_PRESS_DURATION_MS}
       onPressIn={() => progress.set(withTiming(1, FILL_TIMING))}

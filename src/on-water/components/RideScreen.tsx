@@ -7,11 +7,11 @@ import { useRide } from '@/on-water/hooks/useRide';
 import { isPositionLost } from '@/on-water/warnings/active-warnings';
 import { useTheme } from '@/ui/theme';
 import { Plotter } from './plotter/Plotter';
-import { RIDE_MARGIN, RIDE_TOUCH_SIZE, SPEED_PILL_HEIGHT } from './ride-metrics';
+import { RIDE_MARGIN, SPEED_PILL_HEIGHT } from './ride-metrics';
 import { RidePanel } from './RidePanel';
 import { RideStatus } from './RideStatus';
 import { SpeedPill } from './SpeedPill';
-import { ViewControls } from './ViewControls';
+import { getViewControlsWidth, ViewControls } from './ViewControls';
 
 const SIDE_COLUMN_WIDTH = 366;
 /** In a smaller gap between the panels, the whole text of the speed pill would reach the view controls. */
@@ -56,7 +56,7 @@ export function RideScreen(): ReactElement {
             clearArea={{
               left: gap.x,
               top: gap.y + SPEED_PILL_HEIGHT,
-              right: gap.x + gap.width - RIDE_TOUCH_SIZE,
+              right: gap.x + gap.width - getViewControlsWidth(gap.height),
               bottom: gap.y + gap.height,
             }}
             snapshot={snapshot}
@@ -73,7 +73,7 @@ export function RideScreen(): ReactElement {
             isCompact={gap.width < MIN_GAP_FOR_WIDE_PILL.width || gap.height < MIN_GAP_FOR_WIDE_PILL.height}
           />
         )}
-        <ViewControls />
+        {(!gap || getViewControlsWidth(gap.height) > 0) && <ViewControls />}
       </View>
       <View style={sidePanelStyle}>
         <RidePanel ride={ride} onEnd={endRide} />

@@ -15,6 +15,14 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { RIDE_TOUCH_SIZE } from './ride-metrics';
 
+const BUTTON_GAP = 8;
+
+/** Returns the width of the controls once they wrap into `height`, or 0 where they would cover the boat. */
+export function getViewControlsWidth(height: number): number {
+  if (height >= 3 * RIDE_TOUCH_SIZE + 2 * BUTTON_GAP) return RIDE_TOUCH_SIZE;
+  return height >= 2 * RIDE_TOUCH_SIZE + BUTTON_GAP ? 2 * RIDE_TOUCH_SIZE + BUTTON_GAP : 0;
+}
+
 /** Orientation and zoom. They are buttons, because a pinch fails with one wet hand. */
 export function ViewControls(): ReactElement {
   const { haptics } = useServices();
@@ -73,7 +81,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexWrap: 'wrap-reverse',
     justifyContent: 'flex-end',
-    gap: 8,
+    gap: BUTTON_GAP,
     pointerEvents: 'box-none',
   },
   round: { width: RIDE_TOUCH_SIZE, height: RIDE_TOUCH_SIZE, borderRadius: RIDE_TOUCH_SIZE / 2 },

@@ -53,10 +53,10 @@ export function getZoneWarningText(warning: ZoneWarning, warnings: VisibleWarnin
   const { vessel, zone, entryTimeS } = warning;
   const others = warnings.otherShipCount > 0 ? ` and ${warnings.otherShipCount} more` : '';
   const ships = formatVesselName(vessel.name, vessel.type) + others;
-  if (entryTimeS === 0) return { title: INSIDE_TITLES[zone], detail: `${ships} · move away now` };
+  if (entryTimeS === 0) return { title: INSIDE_TITLES[zone], detail: `${ships}\u00A0· move away now` };
   // Without a position the time to the zone is unknown.
   const time = isPositionLost(warnings) ? 'nearby' : `in ${getCountdownS(warning)} s`;
-  return { title: `${ZONE_NAMES[zone]} ${time}`, detail: `${ships} · keep clear` };
+  return { title: `${ZONE_NAMES[zone]} ${time}`, detail: `${ships}\u00A0· keep clear` };
 }
 
 function getSpokenZoneWarning(warning: ZoneWarning, warnings: VisibleWarnings): string {

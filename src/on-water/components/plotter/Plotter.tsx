@@ -85,7 +85,7 @@ export function Plotter({
           isBest={contact === best?.contact}
         />
       ))}
-      <WaitBands view={view} bandsByWake={waitBands} />
+      {!zoneWarning && !isPositionLost && <WaitBands view={view} bandsByWake={waitBands} />}
       <PlotterChart view={view} center={boat.position} />
       <SpotMarks view={view} center={boat.position} />
       {visibleContacts.map((contact) => (
