@@ -81,7 +81,7 @@ describe('a device of release 1.1.0', () => {
     ['muted ships', useMutedShips, [{ mmsi: 366000777, name: 'PACIFIC TRIAL' }]],
     ['board', useBoard, 'tide'],
     ['plan', useSubscription, getStoredState('store/entitlement')],
-    ['plotter settings', usePlotterSettings, getStoredState('store/plotter')],
+    ['plotter settings', usePlotterSettings, { themeName: 'night', isCourseUp: false, zoomLevel: 1 }],
     ['rating prompts', usePrompts, getStoredState('store/rating-prompts').prompts],
     ['reminder switch', useAreRemindersEnabled, false],
     ['units', useUnits, getStoredState('store/units')],

@@ -29,7 +29,7 @@ export function getWarningText(warning: DataWarning | Caution): WarningText {
     case 'feed-delayed':
       return { title: 'Ship feed delayed', detail: 'Ships may be missing' };
     case 'uncovered':
-      return { title: 'We can’t hear ships here', detail: 'You get no ship warnings' };
+      return { title: 'We can’t hear ships here', detail: 'Don’t count on ship warnings' };
     case 'old-fix':
       return { title: 'Old ship position', detail: 'A ship may not be where shown' };
     case 'security-ring':
