@@ -1,6 +1,6 @@
 import { compact, maxBy } from 'es-toolkit';
 import { countClockMinutes, formatAge, formatDuration, MINUTE_MS } from '@/time/durations';
-import { formatClockTime, formatLocalTime } from '@/time/time-zones';
+import { formatBareClockTime, formatClockTime, formatLocalTime } from '@/time/time-zones';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import { formatCount } from '@/units/counts';
 import type { UnitFormat } from '@/units/measurements';
@@ -44,7 +44,7 @@ export function formatArrivalWindow(prediction: Prediction, timeZone: string): s
   const latestMs = Date.parse(prediction.latestArrivalTime);
   const toleranceMinutes = Math.max(1, Math.round((latestMs - earliestMs) / 2 / MINUTE_MS));
   if (toleranceMinutes <= MAX_TOLERANCE_MINUTES) return `± ${toleranceMinutes} min`;
-  return `${formatLocalTime(earliestMs, timeZone, 'h:mm')}–${formatClockTime(latestMs, timeZone)}`;
+  return `${formatLocalTime(earliestMs, timeZone, 'h:mm')}–${formatBareClockTime(latestMs, timeZone)}`;
 }
 
 /** Returns "about 1.4 ft". */
