@@ -53,7 +53,7 @@ test.describe('with traffic', () => {
 
     await app.setOffline(true);
     await page.goto(`/spots/${WEST_POINT.id}`);
-    await expect(page.getByText(/^Forecast from /)).toBeVisible();
+    await expect(page.getByText(/^Forecast from /).last()).toBeVisible();
     await app.saveScreenshot('spot-detail-offline');
   });
 

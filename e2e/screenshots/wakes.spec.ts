@@ -1,6 +1,7 @@
 import { injectPassingShip } from '../support/chart';
+import { openFerryCard } from '../support/ferries';
 import { expect, test } from '../support/fixtures';
-import { createSpot, WEST_POINT } from '../support/spots';
+import { ALKI_BEACH, createSpot, WEST_POINT } from '../support/spots';
 
 const MINUTE_MS = 60_000;
 const BAY_SPOT = createSpot('Mid Bay Shoal', 29.5045, -94.861);
@@ -59,7 +60,30 @@ test('a pin in a shipping lane', async ({ app, page }) => {
 });
 
 test('water that no receiver hears', async ({ app, page }) => {
-  await app.open('/', { spots: [createSpot('Cannon Beach', 45.89, -123.97)] });
+  await app.open('/', { spots: [createSpot('Hood Canal', 47.62, -122.9)] });
   await expect(page.getByText('We can’t hear ships here yet')).toBeVisible();
   await app.saveScreenshot('chart-unheard', ['small-large-text']);
+});
+
+test.describe('with the sample timetable', () => {
+  test.use({ hasSampleData: true });
+
+  test('the wakes of a docked ferry', async ({ app, page }) => {
+    await app.open('/', { spots: [ALKI_BEACH] });
+    await openFerryCard(page, 'Madrona');
+    await expect(
+      page
+        .getByRole('dialog')
+        .getByText(/^Scheduled/)
+        .first(),
+    ).toBeVisible();
+    await app.saveScreenshot('ship-card-docked-ferry');
+  });
+});
+
+test('no ships due, with ships at a berth', async ({ app, page }) => {
+  await app.postControl('/feed/ships', { lat: 47.585, lon: -122.36, sog: 0 });
+  await app.open('/', { spots: [WEST_POINT] });
+  await expect(page.getByText(/at a berth/)).toBeVisible();
+  await app.saveScreenshot('chart-no-ships-hint', ['small-large-text']);
 });

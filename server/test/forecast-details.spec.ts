@@ -104,6 +104,13 @@ describe('a ship of unknown length', () => {
     expect(unsizedShips).toMatchObject([{ mmsi: ship.mmsi, arrivalTime: '2027-01-10T22:11:24.000Z' }]);
   });
 
+  it('has its direction in a channel', async () => {
+    const { server } = await startServerWithShip({ ...TANKER, lengthM: null, beamM: null });
+    expect((await getForecast(server, BAY_PIN)).unsizedShips).toMatchObject([
+      { channel: { direction: 'inbound' } },
+    ]);
+  });
+
   it('is not listed when of another type', async () => {
     const { server } = await startServerWithShip({ type: 'other', lengthM: null, beamM: null });
     expect(await getForecast(server)).not.toHaveProperty('unsizedShips');
@@ -125,15 +132,11 @@ describe('GET /vessels/:mmsi/voyage', () => {
 
 describe('GET /wake-model', () => {
   it('returns the figures that the app draws with', async () => {
-    await (
-      await startTestServerWithFeed()
-    ).http
-      .get('/wake-model')
-      .expect(200, {
-        halfAngleDeg: 22.27,
-        crestAngleDeg: 55,
-        referenceDistanceM: 1000,
-        maxQualityHeightM: 0.6,
-      });
+    await (await startTestServerWithFeed()).http.get('/wake-model').expect(200, {
+      halfAngleDeg: 22.27,
+      crestAngleDeg: 55,
+      referenceDistanceM: 1000,
+      maxQualityHeightM: 0.6,
+    });
   });
 });

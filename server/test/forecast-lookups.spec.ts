@@ -69,7 +69,7 @@ describe('GET /predictions?spotId=', () => {
   });
 
   describe.each(['/predictions', '/predictions/recent'])('at %s', (path) => {
-    it('refuses a request with no token', async () => {
+    it('rejects a request with no token', async () => {
       const server = await startTestServer();
       const spot = await addSpot(server, await signUp(server));
 

@@ -58,7 +58,7 @@ export function formatSetDuration(prediction: Prediction): string {
 }
 
 /** Returns "Inbound" or "Outbound" along a channel, and elsewhere a direction such as "Southbound". */
-export function formatDirection({ courseDeg, channel }: Pick<Prediction, 'courseDeg' | 'channel'>): string {
+export function formatDirection({ courseDeg, channel }: Prediction | UnsizedShip): string {
   if (channel?.direction) return CHANNEL_DIRECTION_LABELS[channel.direction];
   return COMPASS_DIRECTION_LABELS[Math.round(courseDeg / 90) % COMPASS_DIRECTION_LABELS.length] ?? '';
 }

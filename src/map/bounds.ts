@@ -42,7 +42,7 @@ function snapRange(min: number, max: number, cellDeg: number, limitDeg: number):
 
 /**
  * Grows `bounds` by at least one cell to a power-of-two grid, within the world. A request for the result has data
- * ready just off screen, and a small pan or zoom repeats the same request, which the cache then answers.
+ * ready just off screen, and a small pan or zoom repeats the same request, which the cache then serves.
  */
 export function snapBounds([west, south, east, north]: BoundingBox): BoundingBox {
   const cellDeg = 2 ** Math.floor(Math.log2(Math.max(east - west, north - south))) / GRID_CELLS_PER_SPAN;

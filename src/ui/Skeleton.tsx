@@ -11,7 +11,7 @@ interface SkeletonProps {
   radius?: number;
 }
 
-/** A pulsing block in place of content that is loading. Reanimated holds it still under reduced motion. */
+/** A pulsing block in place of content that is loading. Reanimated stops the pulse under reduced motion. */
 export function Skeleton({ width = '100%', height, radius = 8 }: SkeletonProps): ReactElement {
   const theme = useTheme();
   // Translucent, so that it shows on the page, on a card and on a raised card alike.

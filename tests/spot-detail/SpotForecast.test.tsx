@@ -41,7 +41,7 @@ it.each<[Partial<Prediction>, string | RegExp]>([
   [{ vesselType: 'ferry', lengthM: null }, 'Size unknown'],
   [{ filterReason: 'quality' }, 'Below your minimum'],
   [{ isUnsafe: true, quality: 0 }, 'Unsafe: within 300 ft'],
-  [{ isUnsafe: true, quality: 0 }, 'A ship will pass dangerously close to this pin.'],
+  [{ isUnsafe: true, quality: 0 }, 'A ship passes too close to this pin'],
 ])('describes a wake with %j as "%s"', async (overrides, expectedText) => {
   await openWithWake(overrides);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

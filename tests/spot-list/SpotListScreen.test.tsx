@@ -93,6 +93,8 @@ describe('SpotListScreen', () => {
   });
 
   it('restores a deleted spot at its index on undo', async () => {
+    // Undo also restores the spots deleted during the same toast, such as the previous test's.
+    jest.useFakeTimers({ now: Date.now() + MINUTE_MS });
     await chooseMenuItem('Alki Beach', 'Delete spot');
     fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
     await expectSpotNames(['West Point', 'Alki Beach', 'Point No Point']);

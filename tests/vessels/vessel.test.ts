@@ -14,9 +14,9 @@ describe('getVesselCoordinate', () => {
   it.each([
     ['advances 18 kn by 556 m in a minute', {}, MINUTE_MS, 556],
     ['stops advancing a fix after 6 min', {}, 30 * MINUTE_MS, 3334],
-    ['holds a fix from the future of a slow device clock', {}, -MINUTE_MS, 0],
-    ['holds a ship with no course', { cog: null }, MINUTE_MS, 0],
-    ['holds a moored ship despite its GPS noise', { sog: 0.3 }, MINUTE_MS, 0],
+    ['does not advance a fix from the future of a slow device clock', {}, -MINUTE_MS, 0],
+    ['does not advance a ship with no course', { cog: null }, MINUTE_MS, 0],
+    ['does not advance a moored ship despite its GPS noise', { sog: 0.3 }, MINUTE_MS, 0],
   ])('%s', (_name, overrides, ageMs, expectedDistanceM) => {
     const vessel = createVessel(overrides);
     expect(getDistanceM(vessel, getVesselCoordinate(vessel, NOW_MS + ageMs))).toBeCloseTo(

@@ -82,6 +82,7 @@ const unsizedShipSchema = predictionSchema
     filterReason: true,
     isUnsafe: true,
   })
+  .extend({ channel: channelPassSchema.pick({ direction: true }).optional() })
   .meta({ id: 'UnsizedShip' });
 export type UnsizedShipResponse = z.infer<typeof unsizedShipSchema>;
 

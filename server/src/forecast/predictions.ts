@@ -1,6 +1,7 @@
 import { compact, once, round } from 'es-toolkit';
 import { getWindowScale, UNCALIBRATED_SCALES, type WindowScales } from '../accuracy/window-calibration.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
+import { isInShallowChannel } from '../geography/coverage.js';
 import { isWakeBlocked } from '../geography/land.js';
 import { findChannelDirection } from '../geography/lane-segments.js';
 import { getArrivalUncertaintyMs, isPassPossible } from '../route-prediction/arrival-window.js';
@@ -99,6 +100,9 @@ export function listUnsizedShips(
       courseDeg,
       filterReason: getFilterReason(target, type, { courseDeg, arrivalTimeMs }, options.conditions),
       isUnsafe: isInsideStandOff(pass.distanceM, beamM ?? 0) || undefined,
+      channel: isInShallowChannel(pass.point)
+        ? { direction: findChannelDirection(pass.point, courseDeg) ?? undefined }
+        : undefined,
     };
   });
 }

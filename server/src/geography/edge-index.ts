@@ -31,7 +31,7 @@ function findCrossingFraction([from, to]: Edge, [start, end]: Edge): number | nu
   return fraction >= 0 && fraction <= 1 ? fraction : null;
 }
 
-/** A long diagonal path is searched in pieces, because its own bounding box holds most of a coastline. */
+/** A long diagonal path is searched in pieces, because its own bounding box contains most of a coastline. */
 const SEARCH_PIECE_DEG = 0.05;
 
 /** A spatial index of the edges of closed rings. The interior follows the even-odd rule, so holes need no marker. */

@@ -1,15 +1,15 @@
 import type { Station } from '@neaps/tide-database';
 import { round } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import { type Coordinate, getDistanceM } from '../common/geometry.js';
+import type { Coordinate } from '../common/geometry.js';
 import { interpolateSeries } from '../common/time-series.js';
 import { DAY_MS, RADIANS_PER_DEGREE } from '../common/units.js';
 import { predictCurrent } from './current-prediction.js';
 import { PredictionCache } from './prediction-cache.js';
-import { findCurrentStation, getStationCoordinate } from './stations.js';
+import { findCurrentStation } from './stations.js';
 
 /** A farther station says little about the water that a ship is in. */
-const MAX_STATION_DISTANCE_M = 4000;
+const MAX_STATION_DISTANCE_KM = 4;
 /** Positions that round alike, within about 1 km, share one search for a station. */
 const CELL_DECIMALS = 2;
 const MAX_CACHED_CELL_COUNT = 50_000;
@@ -36,9 +36,7 @@ function findStationOfCell({ lat, lon }: Coordinate): Station | null {
   const cachedEntry = stationsByCell.get(key);
   if (cachedEntry) return cachedEntry.station;
 
-  const nearest = findCurrentStation(center);
-  const isNear = nearest && getDistanceM(center, getStationCoordinate(nearest)) <= MAX_STATION_DISTANCE_M;
-  const station = isNear ? nearest : null;
+  const station = findCurrentStation(center, MAX_STATION_DISTANCE_KM);
   stationsByCell.set(key, { station });
   return station;
 }

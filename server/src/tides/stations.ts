@@ -83,8 +83,11 @@ export function findDefaultTideStation(coordinate: Coordinate): Station | null {
   return best?.station ?? null;
 }
 
-export function findCurrentStation(coordinate: Coordinate): Station | null {
-  const candidates = findCandidates(coordinate, MAX_CURRENT_STATION_DISTANCE_KM, isUsableCurrentStation);
+export function findCurrentStation(
+  coordinate: Coordinate,
+  maxDistanceKm = MAX_CURRENT_STATION_DISTANCE_KM,
+): Station | null {
+  const candidates = findCandidates(coordinate, maxDistanceKm, isUsableCurrentStation);
   return candidates.find((candidate) => !rankStation(candidate, coordinate).isAcrossLand) ?? null;
 }
 

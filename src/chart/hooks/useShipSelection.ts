@@ -20,7 +20,7 @@ interface ShipSelection {
   clearSelection: () => void;
 }
 
-/** Holds the ship whose card is open. The camera brings it above the card, and goes back afterwards. */
+/** Stores the ship whose card is open. The camera brings it above the card, and goes back afterwards. */
 export function useShipSelection({ traffic, viewport, showViewport }: Chart): ShipSelection {
   const safeArea = useSafeAreaInsets();
   const [selection, setSelection] = useState<Selection | null>(null);

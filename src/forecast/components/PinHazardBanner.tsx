@@ -3,9 +3,9 @@ import type { Outlook } from '@/forecast/outlook';
 import { Banner } from '@/ui/Banner';
 
 const MESSAGES = {
-  lane: 'This pin is in a shipping lane. Ride well clear of it.',
-  ferryRoute: 'This pin is on a ferry route. Ride well clear of it.',
-  standOff: 'A ship will pass dangerously close to this pin.',
+  lane: 'This pin is in a shipping lane',
+  ferryRoute: 'This pin is on a ferry’s track',
+  standOff: 'A ship passes too close to this pin',
 };
 
 /** Renders for a pin inside a lane or a hull's stand-off zone. */

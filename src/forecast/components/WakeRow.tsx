@@ -48,12 +48,16 @@ export function WakeRow({
     </Text>
   );
   const subtitleText = (
-    <Text color={wake.isUnsafe ? 'danger' : 'labelSecondary'} style={styles.leading}>
+    <Text color={wake.isUnsafe ? 'danger' : 'labelSecondary'} style={[styles.leading, styles.subtitle]}>
       {hasArrow ? `${arrow}\u00A0${subtitle}` : subtitle}
     </Text>
   );
   const timingText = (
-    <Text color={isRunning && isRideable(wake) ? 'accent' : 'labelSecondary'} style={styles.trailing}>
+    <Text
+      variant={isLargeText ? 'body' : 'footnote'}
+      color={isRunning && isRideable(wake) ? 'accent' : 'labelSecondary'}
+      style={styles.trailing}
+    >
       {timing}
     </Text>
   );
@@ -98,7 +102,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12 },
   stackedRow: { alignItems: 'flex-start' },
   lines: { flex: 1 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'baseline', gap: 10 },
+  subtitle: { letterSpacing: -0.2 },
   leading: { flexShrink: 1 },
   trailing: { flexShrink: 0 },
 });

@@ -18,6 +18,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import type { UnitFormat } from '@/units/measurements';
 import { useUnitFormat } from '@/units/useUnits';
 import { VESSEL_TYPE_LABELS } from '@/vessels/vessel-labels';
@@ -57,20 +58,20 @@ export function WakeSheet({
   onClose,
 }: WakeSheetProps): ReactElement {
   const units = useUnitFormat();
+  const isLargeText = useIsLargeText();
   const { title, text } = summarizeWake(wake, units);
   const prediction = 'quality' in wake ? wake : null;
   const readyTimeMs = prediction && getReadyTimeMs(prediction);
+  // The header does not scroll, so with large text the subtitle moves into the content.
+  const subtitle = (
+    <Text color="labelSecondary">
+      {VESSEL_TYPE_LABELS[wake.vesselType]} · {formatDirection(wake)}
+    </Text>
+  );
   return (
-    <Sheet
-      title={formatShipName(wake)}
-      subtitle={
-        <Text color="labelSecondary">
-          {VESSEL_TYPE_LABELS[wake.vesselType]} · {formatDirection(wake)}
-        </Text>
-      }
-      onClose={onClose}
-    >
-      <Card accessible style={styles.summary}>
+    <Sheet title={formatShipName(wake)} subtitle={!isLargeText && subtitle} onClose={onClose}>
+      {isLargeText && subtitle}
+      <Card accessible style={[styles.summary, !isLargeText && styles.summaryRow]}>
         <WakeBadge wake={wake} />
         <View style={styles.summaryText}>
           <Text variant="row">{title}</Text>
@@ -116,6 +117,7 @@ export function WakeSheet({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: 12 },
-  summaryText: { flex: 1, gap: 2 },
+  summary: { gap: 12 },
+  summaryRow: { flexDirection: 'row' },
+  summaryText: { flexShrink: 1, gap: 2 },
 });

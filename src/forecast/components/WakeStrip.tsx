@@ -80,7 +80,7 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
     <View accessible role="img" aria-label={describeWakeStrip(predictions, timeZone)}>
       <View style={{ height: MAX_BAR_HEIGHT * scale, marginRight: BAR_WIDTH * scale }}>
         {layOutBars(predictions, nowMs).map(
-          ({ prediction: { id, quality, filterReason, isPossible }, fraction }) => (
+          ({ prediction: { id, quality, filterReason, isPossible, isUnsafe }, fraction }) => (
             <View
               key={id}
               style={[
@@ -91,7 +91,7 @@ export function WakeStrip({ predictions, nowMs, timeZone, scale = 1 }: WakeStrip
                   left: toPercentage(fraction),
                   width: BAR_WIDTH * scale,
                   height: getBarHeight(quality) * scale,
-                  backgroundColor: theme[getQualityLevel(quality).color],
+                  backgroundColor: theme[isUnsafe ? 'danger' : getQualityLevel(quality).color],
                 },
               ]}
             />

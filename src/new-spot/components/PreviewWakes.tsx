@@ -36,7 +36,7 @@ export function PreviewWakes({ outlook, pin }: { outlook: OutlookResult; pin: Co
           <NoWakeNotice
             outlook={outlook}
             timeZone={timeZone}
-            detail={outlook.noWakeHint ? null : DETAILS[outlook.reason]}
+            detail={outlook.noWakeHint || outlook.pinHazard ? null : DETAILS[outlook.reason]}
           />
         </Card>
       )}

@@ -11,9 +11,9 @@ import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { SpotMapShips } from './SpotMapShips';
 
-const MAP_HEIGHT = 128;
-/** Half the height of the map spans 2.2 km, and half of a phone's width the range of the forecast. */
-const METERS_PER_POINT = 34;
+const MAP_HEIGHT = 148;
+/** Half the height of the map spans 3.6 km, where a ship at 18 kn is as its wake arrives 1.5 km from its track. */
+const METERS_PER_POINT = 48;
 
 /** The water around the pin, with the ships that are making a wake. It opens the chart. */
 export function SpotMap({ spot, wake }: { spot: Spot; wake: Prediction | undefined }): ReactElement {
@@ -37,7 +37,7 @@ export function SpotMap({ spot, wake }: { spot: Spot; wake: Prediction | undefin
     >
       {width > 0 && (
         <Svg width={width} height={MAP_HEIGHT} style={StyleSheet.absoluteFill}>
-          <SpotMapShips viewport={viewport} headlineMmsi={wake?.mmsi ?? null} isActive={isFocused}>
+          <SpotMapShips viewport={viewport} wake={wake} isActive={isFocused}>
             <Shoreline viewport={viewport} shoreBandPt={8} />
           </SpotMapShips>
           <Circle {...center} r={13} fill={theme.accent} fillOpacity={0.25} />
