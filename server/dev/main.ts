@@ -1,5 +1,7 @@
 import { once } from 'node:events';
-import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import express from 'express';
 import type { Adapters } from '../src/adapters.module.js';
 import { exitWithError } from '../src/common/errors.js';
 import { createApp } from '../src/create-app.js';
@@ -40,7 +42,7 @@ async function startDevServer(): Promise<void> {
     Object.assign(environment, standIn.environment);
     Object.assign(adapters, standIn.adapters);
   }
-  const app: NestExpressApplication = await createApp(
+  const app: NestFastifyApplication = await createApp(
     parseEnvironment(settingsSchema, environment),
     adapters,
   );
@@ -74,10 +76,10 @@ async function startDevServer(): Promise<void> {
   }
 
   await once(createControlServer(standIns, advanceClock).listen(controlPort, '127.0.0.1'), 'listening');
-  app.enableCors({ origin: options.DEV_PREVIEW_ORIGIN, maxAge: 600 });
-  for (const { appRouter } of standIns) {
-    if (appRouter) app.use('/dev', appRouter);
-  }
+  app.enableCors({ origin: options.DEV_PREVIEW_ORIGIN, methods: '*', maxAge: 600 });
+  const devRoutes = express().use(express.json(), ...standIns.flatMap(({ appRouter }) => appRouter ?? []));
+  // Called without `next`, Express responds to an unknown path itself. Fastify would wait for a consumed body.
+  app.use('/dev', (request: IncomingMessage, response: ServerResponse) => devRoutes(request, response));
   await app.init();
   const seedLines: string[] = [];
   for (const standIn of standIns) seedLines.push(...((await standIn.seedData?.()) ?? []));

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../src/app.module.js';
 import { SystemClock } from '../src/common/clock.js';
@@ -15,7 +16,7 @@ const appModule = AppModule.register(settings, {
   pushSender: null,
   receiptVerifier: null,
 });
-const app = await NestFactory.create(appModule, { preview: true, logger: ['error'] });
+const app = await NestFactory.create(appModule, new FastifyAdapter(), { preview: true, logger: ['error'] });
 const config = new DocumentBuilder()
   .setTitle('Wakefront API')
   .setVersion('1.1.0')

@@ -1,36 +1,54 @@
+import { constants } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { NestFactory } from '@nestjs/core';
-import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression from 'compression';
-import helmet from 'helmet';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { pino } from 'pino';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
-import { SECOND_MS } from './common/units.js';
+import { MINUTE_MS, SECOND_MS } from './common/units.js';
+import { registerBodyParsers } from './http/body-parsers.js';
 import { MAX_BODY_BYTES } from './http/error.filter.js';
 import { createNestLogger, createRequestLogger } from './http/request-logger.js';
 import type { Settings } from './settings/settings.js';
 
 /** Longer than the app's polling intervals, and than the 60 s for which load balancers reuse a connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
-/** A forecast of one wake is under the default of 1 KB, and still compresses by a third. */
-const MIN_COMPRESSED_BYTES = 256;
+/** For receiving a request. Fastify has no limit by default. */
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 /** The server returns no pages, so a browser may load nothing on behalf of a response. */
 const CONTENT_SECURITY_POLICY = { useDefaults: false, directives: { defaultSrc: "'none'" } };
 
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  zlibOptions: { level: constants.Z_BEST_SPEED },
+  // A forecast of one wake is under the default of 1 KB, and still compresses by a third.
+  threshold: 256,
+  // Up to this size, a compression stream costs more than the compression.
+  syncThreshold: 32_000,
+};
+
 /** Builds the HTTP application. The caller listens and starts the jobs. */
-export async function createApp(settings: Settings, adapters: Adapters): Promise<NestExpressApplication> {
+export async function createApp(settings: Settings, adapters: Adapters): Promise<NestFastifyApplication> {
   const logger = pino({ level: settings.LOG_LEVEL });
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(settings, adapters), {
-    logger: createNestLogger(logger),
-    bodyParser: false,
-    abortOnError: false,
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_BODY_BYTES,
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { ignoreTrailingSlash: true },
+    trustProxy: (_address, hopIndex) => hopIndex < settings.TRUSTED_PROXY_COUNT,
   });
-  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
-  app.set('etag', false);
-  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
-  app.use(createRequestLogger(logger));
-  app.use(compression({ threshold: MIN_COMPRESSED_BYTES }));
-  app.useBodyParser('json', { limit: MAX_BODY_BYTES });
+  registerBodyParsers(adapter.getInstance());
+  adapter.getInstance().addHook('onResponse', createRequestLogger(logger));
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(settings, adapters),
+    adapter,
+    {
+      logger: createNestLogger(logger),
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
+  app.useSecurityHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  await app.register(compress, COMPRESSION_OPTIONS);
   return app;
 }

@@ -6,6 +6,9 @@ import { assertMigrated, runWithConnection } from './database/run-with-data-sour
 import { JobRunner } from './scheduler/job-runner.js';
 import { parseEnvironment, productionSettingsSchema } from './settings/settings.js';
 
+/** With an empty host, Node listens on IPv4 and, where available, IPv6. Fastify's default is loopback only. */
+const ALL_INTERFACES = '';
+
 try {
   const settings = parseEnvironment(productionSettingsSchema, process.env);
   await runWithConnection(assertMigrated);
@@ -15,7 +18,7 @@ try {
     receiptVerifier: null,
   });
   app.enableShutdownHooks();
-  await app.listen(settings.PORT);
+  await app.listen(settings.PORT, ALL_INTERFACES);
   app.get(JobRunner).startJobs();
 } catch (error) {
   exitWithError(error);

@@ -64,7 +64,7 @@ describe('GET /vessels', () => {
     await server.runCycle();
     const response = await server.http
       .get('/vessels')
-      .query({ bbox: GALVESTON_BOX })
+      .query({ bbox: '-180,-90,180,90' })
       .set('Accept-Encoding', encoding);
     expect([response.headers['content-encoding'] ?? 'identity', response.body.feedStatus]).toEqual([
       encoding,

@@ -1,5 +1,5 @@
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Param, Post, Put, Req } from '@nestjs/common';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import {
@@ -42,7 +42,10 @@ export class AccountsController {
   @Public()
   @RateLimit({ perHour: 60 })
   @ResponseSchema(authSessionSchema, HttpStatus.CREATED)
-  signUp(@Body({ schema: signUpSchema }) body: Credentials, @Req() request: Request): Promise<AuthSession> {
+  signUp(
+    @Body({ schema: signUpSchema }) body: Credentials,
+    @Req() request: FastifyRequest,
+  ): Promise<AuthSession> {
     return this.accounts.signUp(body, request.headers.authorization);
   }
 
@@ -50,7 +53,10 @@ export class AccountsController {
   @Public()
   @RateLimit({ perHour: 100, isLimitedByHandle: true })
   @ResponseSchema(authSessionSchema)
-  signIn(@Body({ schema: signInSchema }) body: Credentials, @Req() request: Request): Promise<AuthSession> {
+  signIn(
+    @Body({ schema: signInSchema }) body: Credentials,
+    @Req() request: FastifyRequest,
+  ): Promise<AuthSession> {
     return this.accounts.signIn(body, request.headers.authorization);
   }
 

@@ -1,5 +1,5 @@
 import { Controller, Get, Param, Query, Req } from '@nestjs/common';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import { type MmsiParams, mmsiParamsSchema } from '../vessels/vessels.schemas.js';
@@ -30,7 +30,7 @@ export class ForecastController {
   @ResponseSchema(predictionsResponseSchema)
   getPredictions(
     @Query({ schema: predictionsQuerySchema }) query: PredictionsQuery,
-    @Req() request: Request,
+    @Req() request: FastifyRequest,
   ): Promise<PredictionsResponse> {
     return this.predictions.getForecast(query, request.headers.authorization);
   }
@@ -39,7 +39,7 @@ export class ForecastController {
   @ResponseSchema(recentPredictionsResponseSchema)
   getRecentPredictions(
     @Query({ schema: recentPredictionsQuerySchema }) query: RecentPredictionsQuery,
-    @Req() request: Request,
+    @Req() request: FastifyRequest,
   ): Promise<RecentPredictionsResponse> {
     return this.predictions.getRecentWakes(query, request.headers.authorization);
   }

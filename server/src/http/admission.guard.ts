@@ -8,7 +8,7 @@ import {
 } from '@nestjs/common';
 import { normalizeIp } from '@nestjs/throttler';
 import { memoize } from 'es-toolkit';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SECOND_MS } from '../common/units.js';
 import { RouteQueue } from './route-queue.js';
 
@@ -36,8 +36,8 @@ export class AdmissionGuard implements CanActivate {
   }));
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const client = normalizeIp(context.switchToHttp().getRequest<Request>().ip ?? '');
-    const response = context.switchToHttp().getResponse<Response>();
+    const client = normalizeIp(context.switchToHttp().getRequest<FastifyRequest>().ip ?? '');
+    const response = context.switchToHttp().getResponse<FastifyReply>();
     const load = this.getRouteLoad(context.getHandler());
     if ((load.requestCountsByClient.get(client) ?? 0) >= MAX_CLIENT_REQUEST_COUNT) {
       rejectRequest(response, HttpStatus.TOO_MANY_REQUESTS, 'Too many requests at once. Try again shortly.');
@@ -49,7 +49,7 @@ export class AdmissionGuard implements CanActivate {
     addRequestCount(load, client, 1);
     await load.queue.waitForTurn(client);
     const releaseRequest = (): void => addRequestCount(load, client, -1);
-    finished(response, (error) =>
+    finished(response.raw, (error) =>
       error ? setTimeout(releaseRequest, ABORTED_REQUEST_MS).unref() : releaseRequest(),
     );
     return true;
@@ -63,7 +63,7 @@ function addRequestCount(load: RouteLoad, client: string, change: number): void 
   load.requestCount += change;
 }
 
-function rejectRequest(response: Response, status: HttpStatus, message: string): never {
-  response.set('Retry-After', String(RETRY_AFTER_S));
+function rejectRequest(response: FastifyReply, status: HttpStatus, message: string): never {
+  response.header('Retry-After', String(RETRY_AFTER_S));
   throw new HttpException(message, status);
 }

@@ -6,7 +6,7 @@ import {
   HttpStatus,
   Logger,
 } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { getErrorMessage } from '../common/errors.js';
 import { FieldErrorException } from './field-error.exception.js';
 
@@ -21,7 +21,7 @@ export class ErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ErrorFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const response = host.switchToHttp().getResponse<Response>();
+    const response = host.switchToHttp().getResponse<FastifyReply>();
     if (error instanceof HttpException) {
       const fieldErrors = error instanceof FieldErrorException ? error.fieldErrors : undefined;
       const status = error.getStatus();
@@ -30,16 +30,16 @@ export class ErrorFilter implements ExceptionFilter {
         status === HttpStatus.PAYLOAD_TOO_LARGE
           ? `Request body exceeds ${MAX_BODY_BYTES} bytes`
           : error.message;
-      response.status(status).json({ message, fieldErrors });
+      response.status(status).send({ message, fieldErrors });
     } else if (TIMEOUT_PATTERN.test(getErrorMessage(error))) {
       this.logger.warn(getErrorMessage(error));
       response
         .status(HttpStatus.SERVICE_UNAVAILABLE)
-        .json({ message: 'The server is busy. Try again shortly.' });
+        .send({ message: 'The server is busy. Try again shortly.' });
     } else {
       // Only the stack is logged: a query error object also contains its parameters, which can be coordinates.
       this.logger.error(error instanceof Error && error.stack ? error.stack : getErrorMessage(error));
-      response.status(HttpStatus.INTERNAL_SERVER_ERROR).json({ message: 'Internal server error' });
+      response.status(HttpStatus.INTERNAL_SERVER_ERROR).send({ message: 'Internal server error' });
     }
   }
 }

@@ -1,25 +1,18 @@
 import type { LoggerService } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { onResponseHookHandler } from 'fastify';
 import type { Logger } from 'pino';
-import { type HttpLogger, pinoHttp } from 'pino-http';
 
 /** Logs the route pattern of each request. The URL and headers are left out: they contain coordinates and tokens. */
-export function createRequestLogger(logger: Logger): HttpLogger<Request, Response> {
-  return pinoHttp<Request, Response>({
-    logger,
-    serializers: { req: () => undefined },
-    wrapSerializers: false,
-    customSuccessObject: describeRequest,
-    customErrorObject: (request, response, _error, fields) => describeRequest(request, response, fields),
-  });
-}
-
-function describeRequest(request: Request, response: Response, fields: { responseTime: number }): object {
-  return {
-    method: request.method,
-    route: request.route?.path,
-    status: response.statusCode,
-    durationMs: fields.responseTime,
+export function createRequestLogger(logger: Logger): onResponseHookHandler {
+  return ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const fields = {
+      method,
+      route: routeOptions.url,
+      status: statusCode,
+      durationMs: Math.round(elapsedTime),
+    };
+    logger.info(fields, 'request completed');
+    done();
   };
 }
 
