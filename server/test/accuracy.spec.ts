@@ -11,7 +11,8 @@ import { startTestServer, type TestServer } from './support/test-server.js';
 async function runShip(server: TestServerWithFeed) {
   await server.injectShip({ ...OFFSHORE_START, sog: 15 });
   await server.advanceClock(MINUTE_MS);
-  await server.advanceClock(52 * MINUTE_MS);
+  await server.advanceClock(35 * MINUTE_MS);
+  await server.advanceClock(35 * MINUTE_MS);
   await server.app.get(AccuracyService).loadRecord();
 }
 
@@ -54,7 +55,7 @@ describe('forecast scoring', () => {
     };
     const widthMs = await getWidthMs();
 
-    await storeOutcomes(server, createOutcomes(1000, { leadMin: 10, errorMs: 4 * MINUTE_MS }));
+    await storeOutcomes(server, createOutcomes(5000, { leadMin: 10, errorMs: 4 * MINUTE_MS }));
 
     expect((await getWidthMs()) / widthMs).toBeCloseTo(1.9, 1);
   });

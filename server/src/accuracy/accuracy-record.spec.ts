@@ -20,8 +20,8 @@ describe('window calibration', () => {
   it('makes the window contain about 80% of errors of any spread', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1.5 * MINUTE_MS, max: 6 * MINUTE_MS }), (maxErrorMs) => {
-        const outcomes = range(500).flatMap((index) =>
-          createOutcomes(1, { errorMs: (maxErrorMs * index) / 500 }),
+        const outcomes = range(2000).flatMap((index) =>
+          createOutcomes(1, { errorMs: (maxErrorMs * index) / 2000 }),
         );
 
         const insideFraction = (getScale(outcomes) * 2 * MINUTE_MS) / maxErrorMs;
@@ -41,7 +41,7 @@ describe('window calibration', () => {
     { name: 'half', errorMs: 0, expected: 0.5 },
     { name: 'three times', errorMs: 25 * MINUTE_MS, expected: 3 },
   ])('limits the window to $name its width', ({ errorMs, expected }) => {
-    expect(getScale(createOutcomes(3000, { errorMs }))).toBeCloseTo(expected, 1);
+    expect(getScale(createOutcomes(10_000, { errorMs }))).toBeCloseTo(expected, 1);
   });
 
   it('does not widen the window for wakes that never came', () => {

@@ -28,7 +28,7 @@ function createScorer(legs: Leg[]) {
 
 function getErrorMs(legs: Leg[]) {
   return createScorer(legs)
-    .takeOutcomes(HOUR_MS)
+    .takeOutcomes(2 * HOUR_MS)
     .find(({ leadMin }) => leadMin === 20)?.errorMs;
 }
 
@@ -55,6 +55,14 @@ describe('ForecastScorer', () => {
 
   it('does not score a ship that left the feed before the pass', () => {
     expect(createScorer([FIRST_LEG]).takeOutcomes(2 * HOUR_MS)).toEqual([]);
+  });
+
+  it('does not score a ship that was not heard around the pass', () => {
+    const scorer = createScorer([FIRST_LEG]);
+    const laterTrack = toTrack(createReports([{ ...FIRST_LEG, minutes: 90 }]).slice(80));
+    scorer.addTrack(1, joinTrack(laterTrack, null), RECORD);
+
+    expect(scorer.takeOutcomes(2 * HOUR_MS)).toEqual([]);
   });
 
   it('does not score a pass while a late ship could still make it', () => {

@@ -4,8 +4,8 @@ import { LEADS_MIN } from './accuracy-parameters.js';
 
 /** Gives about 80% at beaches, where headlands and bends add error that the sample points do not have. */
 const TARGET_WINDOW_FRACTION = 0.82;
-/** With this many scored passes, half of the measured correction is applied. */
-const PRIOR_PASS_COUNT = 30;
+/** With this many passes, half of the correction is applied. It is large because one vessel's errors are correlated. */
+const PRIOR_PASS_COUNT = 100;
 
 /** The multiples of the uncalibrated window for which arrivals are counted. A change invalidates stored counts. */
 export const CANDIDATE_SCALES = [0.5, 0.6, 0.7, 0.85, 1, 1.2, 1.4, 1.7, 2, 2.5, 3] as const;

@@ -9,12 +9,11 @@ export function limitProbabilityAfterStop(route: RoutePrediction, vessel: Vessel
   const startMs = route.points[0]?.timeMs ?? 0;
   // Transits do not show every call at a terminal, so a ferry is also assumed to stop after a long crossing.
   const latestStopMs = isShuttle(vessel) ? startMs + parameters.maxCrossingMs : Infinity;
-  const stopIndex = route.points.findIndex(
-    ({ timeMs, speedKn }) => speedKn < parameters.maxStoppedSpeedKn || timeMs > latestStopMs,
-  );
-  if (stopIndex < 0) return route;
-  const points = route.points.map((point, index) =>
-    index > stopIndex ? { ...point, probability: Math.min(point.probability, parameters.afterStop) } : point,
+  const stopMs = route.points.find(({ speedKn }) => speedKn < parameters.maxStoppedSpeedKn)?.timeMs ?? Infinity;
+  const points = route.points.map((point) =>
+    point.timeMs > Math.min(stopMs, latestStopMs)
+      ? { ...point, probability: Math.min(point.probability, parameters.afterStop) }
+      : point,
   );
   return { ...route, points };
 }
