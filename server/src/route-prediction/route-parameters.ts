@@ -95,20 +95,20 @@ export const ROUTE_PARAMETERS = {
 
   /** Terms of the arrival window's half width, fitted by quantile regression to contain 80% of arrivals. */
   uncertainty: {
-    timeSpreadFactor: 1.15,
-    offsetSpreadFactor: 0.67,
-    elapsedFraction: 0.01,
-    untimedElapsedFraction: 0.055,
+    timeSpreadFactor: 1.27,
+    offsetSpreadFactor: 0.64,
+    elapsedFraction: 0.012,
+    untimedElapsedFraction: 0.057,
     /** A ferry can turn or dock between two fixes, so it has larger terms than a ship. */
     ship: {
-      smallSampleElapsedFraction: 0.165,
-      fixIntervalFraction: 0.135,
+      smallSampleElapsedFraction: 0.17,
+      fixIntervalFraction: 0.11,
       deadReckoningElapsedFraction: 0.28,
     },
-    ferry: { smallSampleElapsedFraction: 0.34, fixIntervalFraction: 0.4, deadReckoningElapsedFraction: 0.7 },
+    ferry: { smallSampleElapsedFraction: 0.37, fixIntervalFraction: 0.32, deadReckoningElapsedFraction: 0.9 },
     /** An error in the speed at the pass changes the wake's travel time by the same fraction. */
     wakeDelayFraction: 0.005,
-    speedSpreadFactor: 0.92,
+    speedSpreadFactor: 0.82,
   },
 
   deadReckoning: {
