@@ -40,6 +40,7 @@ test.describe('with traffic', () => {
   test('spot detail', async ({ app, page }) => {
     await app.open(`/spots/${WEST_POINT.id}`, { spots: SPOTS });
     await expect(page.getByText('Coming up')).toBeVisible();
+    await expect(page.getByText(/^Here, 8 of 10 forecasts/)).toBeVisible();
     await app.saveScreenshot('spot-detail', ['small', 'tablet', 'small-large-text', 'tall-large-text']);
     await page.getByText('Delete spot').scrollIntoViewIfNeeded();
     await app.saveScreenshot('spot-detail-end', ['large-text']);

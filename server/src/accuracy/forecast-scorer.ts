@@ -60,7 +60,9 @@ export class ForecastScorer {
         state.forecasts,
         ({ passTimeMs }) => nowMs - passTimeMs >= SCORING_DELAY_MS,
       );
-      outcomes.push(...dueForecasts.flatMap((forecast) => scoreForecast(forecast, state.observedPoints) ?? []));
+      outcomes.push(
+        ...dueForecasts.flatMap((forecast) => scoreForecast(forecast, state.observedPoints) ?? []),
+      );
       state.forecasts = pendingForecasts;
       state.observedPoints = state.observedPoints.filter(({ timeMs }) => nowMs - timeMs <= TRACK_DURATION_MS);
       if (pendingForecasts.length === 0 && state.observedPoints.length === 0) this.states.delete(mmsi);
@@ -70,11 +72,15 @@ export class ForecastScorer {
 }
 
 /** Returns null when the vessel was not observed before and after its predicted pass, so that the outcome is unknown. */
-function scoreForecast(forecast: PendingForecast, observedPoints: readonly TrackPoint[]): ForecastOutcome | null {
+function scoreForecast(
+  forecast: PendingForecast,
+  observedPoints: readonly TrackPoint[],
+): ForecastOutcome | null {
   const { samplePoint, passTimeMs, arrivalTimeMs, ...outcome } = forecast;
   const hasFixWithinGap = (timeMs: number): boolean =>
     observedPoints.some((point) => point.timeMs >= timeMs && point.timeMs - timeMs <= MAX_FIX_GAP_MS);
-  if (!hasFixWithinGap(passTimeMs - MAX_FIX_GAP_MS) || !hasFixWithinGap(passTimeMs + MAX_TRUE_ERROR_MS)) return null;
+  if (!hasFixWithinGap(passTimeMs - MAX_FIX_GAP_MS) || !hasFixWithinGap(passTimeMs + MAX_TRUE_ERROR_MS))
+    return null;
 
   const errorsMs = new PassFinder(observedPoints)
     .findPasses(samplePoint)

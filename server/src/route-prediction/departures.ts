@@ -9,7 +9,8 @@ export function limitProbabilityAfterStop(route: RoutePrediction, vessel: Vessel
   const startMs = route.points[0]?.timeMs ?? 0;
   // Transits do not show every call at a terminal, so a ferry is also assumed to stop after a long crossing.
   const latestStopMs = isShuttle(vessel) ? startMs + parameters.maxCrossingMs : Infinity;
-  const stopMs = route.points.find(({ speedKn }) => speedKn < parameters.maxStoppedSpeedKn)?.timeMs ?? Infinity;
+  const stopMs =
+    route.points.find(({ speedKn }) => speedKn < parameters.maxStoppedSpeedKn)?.timeMs ?? Infinity;
   const points = route.points.map((point) =>
     point.timeMs > Math.min(stopMs, latestStopMs)
       ? { ...point, probability: Math.min(point.probability, parameters.afterStop) }
