@@ -24,6 +24,7 @@ import { SchedulerModule } from './scheduler/scheduler.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import type { Settings } from './settings/settings.js';
 import { SpotsModule } from './spots/spots.module.js';
+import { StatusModule } from './status/status.module.js';
 import { SubscriptionModule } from './subscription/subscription.module.js';
 import { TidesModule } from './tides/tides.module.js';
 import { UsageModule } from './usage/usage.module.js';
@@ -47,6 +48,7 @@ import { WindModule } from './wind/wind.module.js';
     RoutePredictionModule,
     SessionsModule,
     SpotsModule,
+    StatusModule,
     SubscriptionModule,
     TidesModule,
     UsageModule,

@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -20,7 +19,6 @@ const CONTENT_SECURITY_POLICY = { useDefaults: false, directives: { defaultSrc: 
 
 const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['gzip'],
-  zlibOptions: { level: constants.Z_BEST_SPEED },
   // A forecast of one wake is under the default of 1 KB, and still compresses by a third.
   threshold: 256,
   // Up to this size, a compression stream costs more than the compression.

@@ -23,6 +23,7 @@ export class JobRunner implements OnModuleInit, OnModuleDestroy {
   readonly jobs: DiscoveredJob[] = [];
   private readonly logger = new Logger(JobRunner.name);
   private readonly activeRuns = new Map<DiscoveredJob, ActiveRun>();
+  private readonly failureCounts = new Map<string, number>();
   private wasLeader = false;
   private isShuttingDown = false;
 
@@ -51,6 +52,13 @@ export class JobRunner implements OnModuleInit, OnModuleDestroy {
     const runs = [...this.activeRuns.values()];
     for (const { controller } of runs) controller.abort();
     await Promise.all(runs.map(({ completion }) => completion));
+  }
+
+  getStatus(): { isLeader: boolean; jobs: { name: string; failureCount: number }[] } {
+    return {
+      isLeader: this.leaderElection.isLeader(),
+      jobs: this.jobs.map(({ name }) => ({ name, failureCount: this.failureCounts.get(name) ?? 0 })),
+    };
   }
 
   /** Runs every job now, and then on its interval. */
@@ -104,7 +112,9 @@ export class JobRunner implements OnModuleInit, OnModuleDestroy {
     try {
       await job.handler(signal);
     } catch (error) {
-      if (!signal.aborted) this.logger.error(`Job ${job.name} failed: ${getErrorMessage(error)}`);
+      if (signal.aborted) return;
+      this.failureCounts.set(job.name, (this.failureCounts.get(job.name) ?? 0) + 1);
+      this.logger.error(`Job ${job.name} failed: ${getErrorMessage(error)}`);
     }
   }
 }

@@ -11,8 +11,20 @@ import { createWakeSource } from '../wakes/wake-source.js';
 import { isFixStale, type Vessel } from './vessel.js';
 import type { VesselResponse } from './vessels.schemas.js';
 
-/** Rounds each value to the precision that it has in AIS, since further digits do not compress. */
+/** The store replaces a vessel object on change, and many requests list it before then. */
+const responsesByVessel = new WeakMap<Vessel, VesselResponse>();
+
 export function toVesselResponse(vessel: Vessel, nowMs: number): VesselResponse {
+  let response = responsesByVessel.get(vessel);
+  if (response?.isStale !== isFixStale(vessel, nowMs)) {
+    response = createVesselResponse(vessel, nowMs);
+    responsesByVessel.set(vessel, response);
+  }
+  return response;
+}
+
+/** Rounds each value to the precision that it has in AIS, since further digits do not compress. */
+function createVesselResponse(vessel: Vessel, nowMs: number): VesselResponse {
   const { mmsi, name, type, lengthM, beamM, sog, cog, heading } = vessel;
   return {
     mmsi,
