@@ -8,6 +8,7 @@ import { MAX_FEED_BODY_BYTES } from '../src/vessels/feed/json-poller.js';
 import { VesselStore } from '../src/vessels/vessel-store.js';
 import { startHttpServer, startTestServerWithFeed } from './support/feed.js';
 import { START_TIME_MS } from './support/manual-clock.js';
+import { createRecord } from './support/nmea.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 import { listVessels, OFF_WEST_POINT } from './support/vessels.js';
 
@@ -70,6 +71,11 @@ describe('the JSON feed', () => {
     it('reports the error of the clock', async () => {
       expect(getSourceStatuses(await startServerWithRecords(records))).toMatchObject([{ clockLeadS: 90 }]);
     });
+  });
+
+  it("reports the delay of each vessel's newest fix, not that of a backlog", async () => {
+    const records = [-600, -300, -20].map((elapsedS) => createRecord(elapsedS));
+    expect(getSourceStatuses(await startServerWithRecords(records))).toMatchObject([{ delayS: 20 }]);
   });
 
   it('polls at the stated interval', async () => {

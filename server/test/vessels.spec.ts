@@ -72,7 +72,7 @@ describe('GET /vessels', () => {
     ]);
   });
 
-  it('omits the shortest vessel when the box holds too many', async () => {
+  it('omits the shortest vessel when the box contains too many', async () => {
     const server = await startTestServerWithFeed();
     const { mmsi } = server.feed.injectShip({ ...OFF_WEST_POINT, lengthM: 10 });
     range(MAX_LISTED_VESSEL_COUNT).forEach(() => server.feed.injectShip(OFF_WEST_POINT));

@@ -5,7 +5,7 @@ import { getMetersPerPoint, projectCoordinate, toWorldPoint, type Viewport } fro
 import { containsRect, padRect } from '@/map/rects';
 import type { Point, Rect } from '@/services/map';
 import { SECOND_MS } from '@/time/durations';
-import { getVesselCoordinate, hasWake, isUnderWay, type Vessel } from '@/vessels/vessel';
+import { getVesselCoordinate, hasWake, isMoving, type Vessel } from '@/vessels/vessel';
 import { getHullFrame } from '@/vessels/vessel-symbol';
 import { type ChartPin, getPinFrame } from './chart-pin';
 
@@ -68,14 +68,14 @@ export function findVesselsInView(
   );
   return orderBy(
     vesselsInView,
-    [({ mmsi }) => featuredMmsis.includes(mmsi), hasWake, isUnderWay, ({ lengthM }) => lengthM ?? 0],
+    [({ mmsi }) => featuredMmsis.includes(mmsi), hasWake, isMoving, ({ lengthM }) => lengthM ?? 0],
     ['desc'],
   );
 }
 
 function selectDrawnVessels(input: ChartLayoutInput): Vessel[] {
   return uniqBy(findVesselsInView(input, VIEW_MARGIN_PT), (vessel) => {
-    if (isUnderWay(vessel) || input.featuredMmsis.includes(vessel.mmsi)) return vessel.mmsi;
+    if (isMoving(vessel) || input.featuredMmsis.includes(vessel.mmsi)) return vessel.mmsi;
     // Cells are fixed to the world, so that a pan does not change which ship is drawn.
     const { x, y } = toWorldPoint(vessel, input.viewport.zoom);
     return `${Math.round(x / STOPPED_VESSEL_CELL_PT)},${Math.round(y / STOPPED_VESSEL_CELL_PT)}`;

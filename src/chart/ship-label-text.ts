@@ -1,7 +1,7 @@
 import type { LabelText } from '@/map/label-text';
 import { formatClockTime, getTimeZone } from '@/time/time-zones';
 import type { UnitFormat } from '@/units/measurements';
-import { hasWake, isUnderWay, type Vessel } from '@/vessels/vessel';
+import { hasWake, isMoving, type Vessel } from '@/vessels/vessel';
 import { formatVesselName } from '@/vessels/vessel-labels';
 
 // The zoom from which each kind of ship is named.
@@ -19,7 +19,7 @@ interface VesselLabelContext {
 
 function getMinLabelZoom(vessel: Vessel): number {
   if (hasWake(vessel)) return WAKE_MAKER_LABEL_ZOOM;
-  return isUnderWay(vessel) ? UNDER_WAY_LABEL_ZOOM : STOPPED_LABEL_ZOOM;
+  return isMoving(vessel) ? UNDER_WAY_LABEL_ZOOM : STOPPED_LABEL_ZOOM;
 }
 
 /** Returns what the chart writes beside a ship, which is more as the ship matters more or the view closes in. */

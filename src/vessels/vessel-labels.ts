@@ -1,7 +1,7 @@
 import { capitalize } from 'es-toolkit';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitFormat } from '@/units/measurements';
-import { getHeadingDeg, isUnderWay, type Vessel, type VesselType } from './vessel';
+import { getHeadingDeg, isMoving, type Vessel, type VesselType } from './vessel';
 
 export const VESSEL_TYPE_LABELS: Record<VesselType, string> = {
   cargo: 'Cargo',
@@ -42,14 +42,14 @@ export function formatVesselName(name: string | null, type: VesselType = 'other'
 export function formatTypeAndSpeed(vessel: Vessel, { formatSpeed }: UnitFormat): string {
   const typeLabel = VESSEL_TYPE_LABELS[vessel.type];
   if (vessel.sog === null) return typeLabel;
-  return `${typeLabel} · ${isUnderWay(vessel) ? preventLineBreaks(formatSpeed(vessel.sog).text) : 'stopped'}`;
+  return `${typeLabel} · ${isMoving(vessel) ? preventLineBreaks(formatSpeed(vessel.sog).text) : 'stopped'}`;
 }
 
 /** Returns "Cargo, 19.4 kn, heading south" or "Tanker, stopped". */
 export function describeVessel(vessel: Vessel, { formatSpeed }: UnitFormat): string {
   const typeLabel = VESSEL_TYPE_LABELS[vessel.type];
   if (vessel.sog === null) return typeLabel;
-  if (!isUnderWay(vessel)) return `${typeLabel}, stopped`;
+  if (!isMoving(vessel)) return `${typeLabel}, stopped`;
 
   const speed = formatSpeed(vessel.sog).text;
   const headingDeg = getHeadingDeg(vessel);

@@ -21,7 +21,7 @@ export const VESSEL_COLORS: Record<VesselType, ColorRole> = {
   other: 'labelSecondary',
 };
 
-export function isUnderWay({ sog }: Vessel): boolean {
+export function isMoving({ sog }: Vessel): boolean {
   return sog !== null && sog >= MIN_MOVING_SPEED_KN;
 }
 
@@ -31,11 +31,11 @@ export function hasWake({ wakeHeightM, cog }: Vessel): boolean {
 
 /** Returns where the bow points, or null when unknown. The course of a ship at rest is noise. */
 export function getHeadingDeg(vessel: Vessel): number | null {
-  return vessel.heading ?? (isUnderWay(vessel) ? vessel.cog : null);
+  return vessel.heading ?? (isMoving(vessel) ? vessel.cog : null);
 }
 
 export function getSpeedMPerS(vessel: Vessel): number {
-  return isUnderWay(vessel) && vessel.cog !== null ? (vessel.sog ?? 0) * METERS_PER_SECOND_PER_KNOT : 0;
+  return isMoving(vessel) && vessel.cog !== null ? (vessel.sog ?? 0) * METERS_PER_SECOND_PER_KNOT : 0;
 }
 
 /** Advances the ship's last fix along its course to `timeMs`. */

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { enqueueUpload } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
 import { feedbackUpload } from '@/feedback/hooks/useFeedback';
+import { CreditsScreen } from '@/settings/components/CreditsScreen';
 import { FailureLogScreen } from '@/settings/components/FailureLogScreen';
 import { SettingsScreen } from '@/settings/components/SettingsScreen';
 import { UnitsScreen } from '@/settings/components/UnitsScreen';
@@ -60,5 +61,23 @@ describe('Settings', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Meters' }));
 
     expect(await screen.findByRole('radio', { name: 'Meters', checked: true })).toBeOnTheScreen();
+  });
+});
+
+describe('Data credits', () => {
+  it("shows the operator's credit for the ship feed", async () => {
+    installFakeApi({ 'GET /vessels/feed': { credit: 'Sound Receivers Club, CC BY 4.0' } });
+
+    renderScreens({ credits: CreditsScreen }, '/credits');
+
+    expect(await screen.findByText('Sound Receivers Club, CC BY 4.0')).toBeOnTheScreen();
+  });
+
+  it('shows the other credits while the server is unavailable', async () => {
+    installFakeApi({ 'GET /vessels/feed': new ErrorResponse(503) });
+
+    renderScreens({ credits: CreditsScreen }, '/credits');
+
+    expect(await screen.findByText('Past routes')).toBeOnTheScreen();
   });
 });

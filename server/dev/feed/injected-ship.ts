@@ -46,7 +46,7 @@ export interface InjectedShip {
   getRecords: RecordSource;
 }
 
-/** Creates a ship that holds its course and speed for four hours. */
+/** Creates a ship that keeps its course and speed for four hours. */
 export function createInjectedShip(request: ShipRequest, defaultMmsi: number, nowMs: number): InjectedShip {
   const ship = shipRequestSchema.parse(request);
   const { mmsi = defaultMmsi, name, type, lengthM, beamM, sog, cog, distanceM } = ship;

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { chunk, sum, sumBy } from 'es-toolkit';
 import { SECOND_MS } from '../../src/common/units.js';
 import type { FeedIngester } from '../../src/vessels/feed/feed-ingester.js';
@@ -9,6 +9,7 @@ import { startStreamServer, type StreamServer } from './stream-server.js';
 
 /** Fits the default receive buffer of a UDP socket on Linux. */
 const BATCH_MESSAGE_COUNT = 480;
+const POLL_INTERVAL_MS = 1;
 const DELIVERY_TIMEOUT_MS = 20 * SECOND_MS;
 const FIRST_FRAGMENT_PATTERN = /!AIVDM,2,1,/;
 
@@ -73,6 +74,6 @@ async function waitUntil(isDone: () => boolean): Promise<void> {
   while (!isDone()) {
     if (performance.now() > deadlineMs)
       throw new Error(`The server did not read a source within ${DELIVERY_TIMEOUT_MS} ms`);
-    await setImmediate();
+    await sleep(POLL_INTERVAL_MS);
   }
 }

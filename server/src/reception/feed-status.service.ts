@@ -34,7 +34,7 @@ export class FeedStatusService {
       return {
         name,
         ageS: getAgeS(source?.activity?.heardMs, nowMs),
-        ...(source?.health ?? new SourceMonitor().getHealth()),
+        ...(source?.health ?? new SourceMonitor().getHealth(nowMs)),
         ...(!isRead && { isConnected: false, lastError: 'no server is reading this source' }),
       };
     });

@@ -3,6 +3,7 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
+import { useFeedCredit } from '@/vessels/hooks/useFeedCredit';
 
 const CREDITS_BY_TOPIC = {
   Ships: [
@@ -30,9 +31,20 @@ const CREDITS_BY_TOPIC = {
 } as const;
 
 export function CreditsScreen(): ReactElement {
+  const feedCredit = useFeedCredit();
+  const [positionsCredit, ...otherShipCredits] = CREDITS_BY_TOPIC.Ships;
+  const creditsByTopic = {
+    ...CREDITS_BY_TOPIC,
+    Ships: [
+      positionsCredit,
+      ...(feedCredit ? [['Ship feed', feedCredit] as const] : []),
+      ...otherShipCredits,
+    ],
+  };
+
   return (
     <Screen title="Data credits">
-      {Object.entries(CREDITS_BY_TOPIC).map(([topic, credits]) => (
+      {Object.entries(creditsByTopic).map(([topic, credits]) => (
         <Section key={topic} title={topic}>
           <ListGroup>
             {credits.map(([title, source]) => (

@@ -9,7 +9,7 @@ import type { ShorelinePath } from '@/map/shoreline-path';
 import { MIN_TOUCH_SIZE } from '@/ui/metrics';
 import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
-import { getHeadingDeg, isUnderWay, VESSEL_COLORS } from '@/vessels/vessel';
+import { getHeadingDeg, isMoving, VESSEL_COLORS } from '@/vessels/vessel';
 import { describeVessel, formatVesselName } from '@/vessels/vessel-labels';
 import { getHullFrame, getHullSize, getWakeLengthPt } from '@/vessels/vessel-symbol';
 import type { WakeModel } from '@/vessels/wake-shape';
@@ -50,7 +50,7 @@ function VesselMarkerContent({
   const { vessel, metersPerPoint } = motion;
 
   const typeColor = theme[VESSEL_COLORS[vessel.type]];
-  const liveColor = isUnderWay(vessel) ? typeColor : applyOpacity(typeColor, STOPPED_OPACITY);
+  const liveColor = isMoving(vessel) ? typeColor : applyOpacity(typeColor, STOPPED_OPACITY);
   const hullSize = getHullSize(vessel, metersPerPoint);
   const touchSize = Math.max(MIN_TOUCH_SIZE, Math.ceil(hullSize.height) + HULL_MARGIN_PT);
   const touchFrame = createCenteredRect(touchSize, touchSize);
@@ -76,7 +76,7 @@ function VesselMarkerContent({
       <GlidingMarker
         motion={motion}
         frame={touchFrame}
-        zIndex={isGrayed || !isUnderWay(vessel) ? MARKER_Z_INDEXES.inactiveVessel : MARKER_Z_INDEXES.vessel}
+        zIndex={isGrayed || !isMoving(vessel) ? MARKER_Z_INDEXES.inactiveVessel : MARKER_Z_INDEXES.vessel}
         accessibilityLabel={isGrayed ? `${description}. Last known position` : description}
         onPress={handlePress}
       >

@@ -55,7 +55,7 @@ const frameSchema = z.union([
   z.object({
     MessageType: z.string(),
     MetaData: z.object({ time_utc: z.string().optional() }).optional(),
-    Message: z.record(z.string(), z.unknown()),
+    Message: z.record(z.string(), z.unknown()).optional(),
   }),
   z.object({ error: z.string() }),
 ]);
@@ -81,7 +81,7 @@ export function decodeAisStreamFrame(text: string, receivedAtMs: number): Decode
   const { MessageType: type, MetaData, Message } = frame;
   if (!MESSAGE_TYPES.includes(type)) return 'ignored';
 
-  const message = messageSchema.safeParse(Message[type]).data;
+  const message = messageSchema.safeParse(Message?.[type]).data;
   const statedTime = MetaData?.time_utc?.replace(GO_TIME_PATTERN, '$1T$2$3:$4');
   const timeMs = statedTime ? Date.parse(statedTime) : receivedAtMs;
   return message && !Number.isNaN(timeMs) ? createReport(type, message, timeMs) : 'invalid';

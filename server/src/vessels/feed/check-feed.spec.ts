@@ -3,7 +3,7 @@ import { createVessel } from '../../../test/support/vessels.js';
 import { describeFeedCheck } from './check-feed.js';
 import { SourceMonitor } from './source-monitor.js';
 
-const SILENT = { ...new SourceMonitor().getHealth(), isConnected: true };
+const SILENT = { ...new SourceMonitor().getHealth(0), isConnected: true };
 const WORKING = { ...SILENT, acceptedCount: 10, delayS: 2 };
 
 describe('describeFeedCheck', () => {

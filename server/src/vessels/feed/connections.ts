@@ -42,11 +42,7 @@ function connectTcp(host: string, port: number, { onOpen, onText, onClose }: Con
   socket.on('error', (error) => onClose(getErrorMessage(error)));
   socket.on('close', () => onClose('closed by the peer'));
   socket.pipe(split(SPLIT_OPTIONS)).on('data', onText);
-  // Node reads up to 2 MB from a busy socket in one turn. Pausing lets requests in between chunks.
-  socket.on('data', () => {
-    socket.pause();
-    setImmediate(() => socket.resume());
-  });
+  socket.on('data', () => pauseForOneTurn(socket));
   return { close: () => socket.destroy() };
 }
 
@@ -71,17 +67,24 @@ function connectWebSocket(
     auth: !isAisStream && (username || password) ? `${username}:${password}` : undefined,
     handshakeTimeout: WEBSOCKET_HANDSHAKE_TIMEOUT_MS,
     maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES,
-    // One message a turn of the event loop, so that a burst delays no request.
-    allowSynchronousEvents: false,
   });
   socket.on('open', () => {
     if (isAisStream) socket.send(createSubscription(password || username));
     onOpen();
   });
-  socket.on('message', (data) => onText(data.toString()));
+  socket.on('message', (data) => {
+    if (!socket.isPaused) pauseForOneTurn(socket);
+    onText(data.toString());
+  });
   socket.on('error', (error) => onClose(getErrorMessage(error)));
   socket.on('close', (code, reason) =>
     onClose(`closed by the peer with code ${code} ${reason.toString()}`.trim()),
   );
   return { close: () => socket.terminate() };
+}
+
+/** Node reads up to 2 MB from a busy socket in one turn of the event loop. Pausing lets requests in between chunks. */
+function pauseForOneTurn(socket: { pause(): void; resume(): void }): void {
+  socket.pause();
+  setImmediate(() => socket.resume());
 }

@@ -2,9 +2,9 @@ import type { Clock } from '../../common/clock.js';
 import { findCoverageRegion } from '../../geography/coverage.js';
 import type { SourceHealth } from '../../reception/feed-status.schemas.js';
 import { ReceptionRecorder } from '../../reception/reception-recorder.js';
-import { getStationKind, type StationKind } from '../ais-values.js';
+import { getStationKind } from '../ais-values.js';
 import type { ReportOutcome } from '../tracking/tracked-vessel.js';
-import { isUnderWay, type VesselPosition, type VesselReport } from '../vessel.js';
+import { isUnderWay, type VesselReport } from '../vessel.js';
 import { FIX_RETENTION_MS } from '../vessel-history.js';
 import type { VesselTracker } from '../vessel-tracker.js';
 import type { FeedReader, ReaderListener } from './feed-reader.js';
@@ -39,7 +39,7 @@ export class FeedSource implements ReaderListener {
   }
 
   getHealth(): SourceHealth {
-    return this.monitor.getHealth();
+    return this.monitor.getHealth(this.clock.getTimeMs());
   }
 
   addReport(report: VesselReport, clockLeadMs?: number): void {
@@ -58,7 +58,7 @@ export class FeedSource implements ReaderListener {
     }
     const leadMs = clockLeadMs ?? Math.max(0, -ageMs);
     const position = { ...reportedPosition, timeMs: Math.min(nowMs, reportedPosition.timeMs - leadMs) };
-    this.monitor.clockLead.addValue(leadMs);
+    this.monitor.clockLead.setValue(mmsi, leadMs, nowMs);
 
     const isCovered = findCoverageRegion(position) !== null;
     if (isCovered && report.utcSecond !== undefined) {
@@ -66,7 +66,10 @@ export class FeedSource implements ReaderListener {
     }
     const outcome = kind === 'vessel' ? this.tracker.applyReport({ ...report, position }) : 'accepted';
     this.monitor.countRecord(isCovered ? outcome : 'uncovered');
-    if (isCovered && HEARD_OUTCOMES.includes(outcome)) this.recordReception(position, kind, nowMs);
+    if (!isCovered || !HEARD_OUTCOMES.includes(outcome)) return;
+    this.reception.recordFix(position, kind);
+    // A poll repeats the old fixes of vessels at rest, which report only every 3 min.
+    if (isUnderWay(position)) this.monitor.delay.setValue(mmsi, nowMs - position.timeMs, nowMs);
   }
 
   countInvalidRecord(): void {
@@ -82,11 +85,5 @@ export class FeedSource implements ReaderListener {
     this.monitor.isConnected = false;
     this.monitor.lastError = reason;
     this.onFailure(reason);
-  }
-
-  private recordReception(position: VesselPosition, kind: StationKind, nowMs: number): void {
-    this.reception.recordFix(position, kind);
-    // A poll repeats the old fixes of vessels at rest, which report only every 3 min.
-    if (isUnderWay(position)) this.monitor.delay.addValue(nowMs - position.timeMs);
   }
 }

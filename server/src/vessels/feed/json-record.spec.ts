@@ -76,7 +76,7 @@ describe('parseJsonRecord', () => {
     },
   );
 
-  it('never gives a number that is not finite, whatever a field holds', () => {
+  it('never gives a number that is not finite, whatever a field contains', () => {
     const property = fc.property(fc.constantFrom(...Object.keys(RECORD)), fc.anything(), (field, value) => {
       const report = parseJsonRecord({ ...RECORD, [field]: value });
       const values = Object.values({ ...report?.details, ...report?.position });

@@ -1,21 +1,24 @@
-import { median, round } from 'es-toolkit';
-import { SECOND_MS } from '../../common/units.js';
+import { medianBy, round } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import { MINUTE_MS, SECOND_MS } from '../../common/units.js';
 import type { RejectionCause, SourceHealth } from '../../reception/feed-status.schemas.js';
 
-const SAMPLE_COUNT = 101;
+const MAX_SAMPLED_VESSEL_COUNT = 100;
+const MAX_SAMPLE_AGE_MS = 10 * MINUTE_MS;
 
-/** The median of the latest values, which a few vessels with wrong clocks do not change. */
-class RecentMedian {
-  private readonly valuesMs: number[] = [];
-  private addedCount = 0;
+/** The median of each vessel's latest value, which neither a backlog nor a few wrong clocks change. */
+class VesselMedian {
+  private readonly samples = new LRUCache<number, { valueMs: number; timeMs: number }>({
+    max: MAX_SAMPLED_VESSEL_COUNT,
+  });
 
-  addValue(valueMs: number): void {
-    this.valuesMs[this.addedCount % SAMPLE_COUNT] = valueMs;
-    this.addedCount += 1;
+  setValue(mmsi: number, valueMs: number, nowMs: number): void {
+    this.samples.set(mmsi, { valueMs, timeMs: nowMs });
   }
 
-  getSeconds(): number | null {
-    return this.addedCount === 0 ? null : round(median(this.valuesMs) / SECOND_MS);
+  getSeconds(nowMs: number): number | null {
+    const samples = [...this.samples.values()].filter(({ timeMs }) => nowMs - timeMs <= MAX_SAMPLE_AGE_MS);
+    return samples.length === 0 ? null : round(medianBy(samples, ({ valueMs }) => valueMs) / SECOND_MS);
   }
 }
 
@@ -23,8 +26,8 @@ class RecentMedian {
 export class SourceMonitor {
   isConnected = false;
   lastError: string | null = null;
-  readonly delay = new RecentMedian();
-  readonly clockLead = new RecentMedian();
+  readonly delay = new VesselMedian();
+  readonly clockLead = new VesselMedian();
   private acceptedCount = 0;
   private readonly rejectedCounts: Record<RejectionCause, number> = {
     duplicate: 0,
@@ -41,12 +44,12 @@ export class SourceMonitor {
     else this.rejectedCounts[outcome] += 1;
   }
 
-  getHealth(): SourceHealth {
+  getHealth(nowMs: number): SourceHealth {
     return {
       isConnected: this.isConnected,
       lastError: this.lastError,
-      delayS: this.delay.getSeconds(),
-      clockLeadS: this.clockLead.getSeconds(),
+      delayS: this.delay.getSeconds(nowMs),
+      clockLeadS: this.clockLead.getSeconds(nowMs),
       acceptedCount: this.acceptedCount,
       rejectedCounts: { ...this.rejectedCounts },
     };
