@@ -113,7 +113,7 @@ test('storage that cannot be read at start', async ({ app, page }) => {
 });
 
 test('saving a spot twice', async ({ app, page }) => {
-  const spot = { ...WEST_POINT, name: 'West Point, by the lighthouse at low tide'.slice(0, 40) };
+  const spot = { ...WEST_POINT, name: 'West Point, under the lighthouse, at low' };
   await app.open(`/new-spot?lat=${spot.lat}&lon=${spot.lon}`, { spots: [spot] });
   await expect(page.getByText(/^Already saved as/)).toBeVisible();
   await app.saveScreenshot('new-spot-already-saved', ['small', 'large-text']);

@@ -39,7 +39,7 @@ describe('POST /feedback', () => {
     ['blank text', { text: '  ' }, 'text'],
     ['1,001 characters', { text: 'x'.repeat(1001) }, 'text'],
     ['a longitude without a latitude', { text: 'Here', lon: 1 }, 'lat'],
-  ])('refuses %s', async (_name, feedback, field) => {
+  ])('rejects %s', async (_name, feedback, field) => {
     const { postFeedback } = await startWithInstallation();
 
     expect((await postFeedback(feedback)).body.fieldErrors).toHaveProperty(field);

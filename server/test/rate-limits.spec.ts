@@ -6,8 +6,8 @@ import { startTestServer, type TestServer } from './support/test-server.js';
 const FEEDBACK_LIMIT = 30;
 const BEHIND_PROXY = { environment: { TRUSTED_PROXY_COUNT: '1' } };
 
-/** Sends one request for each X-Forwarded-For value, alternating between `servers`, and counts the refusals. */
-async function countRefusals(servers: TestServer[], forwardedForValues: string[]) {
+/** Sends one request for each X-Forwarded-For value, alternating between `servers`, and counts the rejections. */
+async function countRejections(servers: TestServer[], forwardedForValues: string[]) {
   const { headers } = await createInstallation(servers[0]!);
   const responses = await Promise.all(
     forwardedForValues.map((value, index) =>
@@ -27,7 +27,7 @@ describe('the limit per client address', () => {
     const second = await startTestServer({ databaseUrl: first.databaseUrl });
 
     expect(
-      await countRefusals(
+      await countRejections(
         [first, second],
         createValues(() => '192.0.2.1'),
       ),
@@ -38,7 +38,7 @@ describe('the limit per client address', () => {
     const server = await startTestServer(BEHIND_PROXY);
 
     expect(
-      await countRefusals(
+      await countRejections(
         [server],
         createValues((index) => `192.0.2.${index}`),
       ),
@@ -49,7 +49,7 @@ describe('the limit per client address', () => {
     const server = await startTestServer(BEHIND_PROXY);
 
     expect(
-      await countRefusals(
+      await countRejections(
         [server],
         createValues((index) => `192.0.2.${index}, 198.51.100.1`),
       ),
@@ -60,7 +60,7 @@ describe('the limit per client address', () => {
     const server = await startTestServer();
 
     expect(
-      await countRefusals(
+      await countRejections(
         [server],
         createValues((index) => `192.0.2.${index}`),
       ),

@@ -21,7 +21,7 @@ describe('POST /usage', () => {
   it.each([
     ['an event outside the list', { counts: [{ event: 'searched_for_home', count: 1 }] }],
     ['an identifier', { ...REPORT, deviceId: 'a' }],
-  ])('refuses %s', async (_name, report) => {
+  ])('rejects %s', async (_name, report) => {
     const { http } = await startTestServer();
 
     await http.post('/usage').send(report).expect(400);

@@ -1,16 +1,15 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ScrollView } from 'react-native';
 import { logFailure } from '@/storage/failure-log';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { useTheme } from '@/ui/theme';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const theme = useTheme();
   useEffect(() => logFailure('Render a screen', error), [error]);
   return (
-    <View style={{ flex: 1, backgroundColor: theme.background }}>
+    <FailurePage>
       <EmptyState
         icon="warning"
         color="warning"
@@ -18,14 +17,13 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         message="Wakefront couldn’t show this screen. Your spots and sessions are safe."
         action={{ label: 'Try again', onPress: retry }}
       />
-    </View>
+    </FailurePage>
   );
 }
 
 export function StorageFailureScreen({ onRetry }: { onRetry: () => void }): ReactElement {
-  const theme = useTheme();
   return (
-    <View style={{ flex: 1, backgroundColor: theme.background }}>
+    <FailurePage>
       <EmptyState
         icon="warning"
         color="warning"
@@ -33,7 +31,7 @@ export function StorageFailureScreen({ onRetry }: { onRetry: () => void }): Reac
         message="Your spots and sessions are untouched, and Wakefront keeps trying. If this stays, free up some space or restart your phone."
         action={{ label: 'Try again', onPress: onRetry }}
       />
-    </View>
+    </FailurePage>
   );
 }
 
@@ -47,5 +45,19 @@ export function NotFoundScreen(): ReactElement {
         action={{ label: 'Open the chart', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
+  );
+}
+
+/** Stands in for `Screen`, which needs a navigator. */
+function FailurePage({ children }: { children: ReactNode }): ReactElement {
+  const theme = useTheme();
+  return (
+    <ScrollView
+      contentInsetAdjustmentBehavior="automatic"
+      style={{ backgroundColor: theme.background }}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      {children}
+    </ScrollView>
   );
 }

@@ -32,7 +32,7 @@ async function authenticate(server: TestServer, path: string, options: SignInOpt
     .post(path)
     .set(installation?.headers ?? {})
     .send({ handle, password: PASSWORD });
-  if (!response.ok) throw new Error(`POST ${path} answered ${response.status}: ${response.text}`);
+  if (!response.ok) throw new Error(`POST ${path} returned ${response.status}: ${response.text}`);
   return {
     ...(await createCaller(server, response.body.token)),
     userId: String(response.body.user.id),

@@ -7,6 +7,7 @@ import { addSpot, useSpots } from '@/spots/hooks/useSpots';
 import { findSpotAtPosition, MAX_SPOT_COUNT, SPOT_LIMIT_MESSAGE, truncateSpotName } from '@/spots/spot';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
 
 interface SaveSpotButtonProps {
   pin: DraftPin;
@@ -46,11 +47,9 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
   return (
     <>
       {savedSpot && (
-        <Banner
-          icon="pin"
-          message={`Already saved as ${savedSpot.name}`}
-          action={{ label: 'Open', onPress: () => router.dismissTo(`/spots/${savedSpot.id}`) }}
-        />
+        <Text role="alert" weight="semibold" color="warning" align="center" numberOfLines={1} style={{ flexShrink: 0 }}>
+          Already saved as {savedSpot.name}
+        </Text>
       )}
       <Button
         label={savedSpot ? 'Save again' : 'Save spot'}
