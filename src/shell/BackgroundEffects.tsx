@@ -5,11 +5,10 @@ import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
 import { useFeedbackEffects } from '@/feedback/hooks/useFeedback';
 import { useForecastEffects } from '@/forecast/hooks/useForecastEffects';
 import { useRatingEffects } from '@/ratings/hooks/useRatingEffects';
-// Registers the rating upload, whose screens load only when they are opened.
-import '@/ratings/hooks/useRatings';
 import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
 import { useSubscriptionEffects } from '@/subscription/hooks/useSubscriptionEffects';
 import { useUsageEffects } from '@/usage/hooks/useUsageEffects';
+import './upload-kinds';
 
 /** Runs the work that goes on whichever screen is open: sync, uploads, notifications and cache refreshes. */
 export function BackgroundEffects(): null {

@@ -22,5 +22,7 @@ export function TapShield(): ReactElement | null {
   }, [isActive]);
 
   // Being the responder keeps the view from being flattened away, and the touch from the views below.
-  return isActive ? <View testID="tap-shield" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} /> : null;
+  return isActive ? (
+    <View testID="tap-shield" style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
+  ) : null;
 }

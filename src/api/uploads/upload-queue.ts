@@ -30,7 +30,7 @@ interface UploadOptions {
   ownerId?: string | null;
 }
 
-/** Call it at the top level of a module that loads at startup. Uploads of an unregistered kind wait. */
+/** Call it at the top level of a module that `shell/upload-kinds.ts` imports. Uploads of an unregistered kind wait. */
 export function registerUploadKind<Payload extends object>(kind: UploadKind<Payload>): UploadKind<Payload> {
   handlersByKind.set(kind.name, {
     orderingKey: kind.orderingKey ?? kind.name,

@@ -46,7 +46,6 @@ export async function submitFeedback(draft: FeedbackDraft): Promise<'sent' | 'wa
   }
 }
 
-/** Running this at start also registers `feedbackUpload`, whose screen loads only when it is opened. */
 export function useFeedbackEffects(): void {
   useEffect(() => subscribeToAccountDeletion(deleteDraftOf), []);
 }

@@ -47,7 +47,14 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
   return (
     <>
       {savedSpot && (
-        <Text role="alert" weight="semibold" color="warning" align="center" numberOfLines={1} style={{ flexShrink: 0 }}>
+        <Text
+          role="alert"
+          weight="semibold"
+          color="warning"
+          align="center"
+          numberOfLines={1}
+          style={{ flexShrink: 0 }}
+        >
           Already saved as {savedSpot.name}
         </Text>
       )}
