@@ -117,9 +117,10 @@ describe('the sample input', () => {
     return { server, predictions };
   }
 
-  it('of AIS version 3 gives both ships a wake', async () => {
-    const { predictions } = await playFixture('ais-version-3.nmea');
-    expect(predictions).toHaveLength(2);
+  it('of AIS version 3 gives both ships their details and a wake', async () => {
+    const { server, predictions } = await playFixture('ais-version-3.nmea');
+    const details = { name: 'ALDER', type: 'cargo', lengthM: 300 };
+    expect([getVessels(server), predictions.length]).toMatchObject([[details, details], 2]);
   });
 
   it('with four forms of fix time gives four ships one arrival time', async () => {

@@ -29,6 +29,10 @@ export class ReceptionRecorder {
     }
   }
 
+  hasFallenSilent(nowMs: number): boolean {
+    return this.activity !== null && nowMs - this.activity.heardMs > MAX_LIVE_AGE_MS;
+  }
+
   takeChanges(): ReceptionChanges {
     const cells = [...this.changedCells.values()];
     this.changedCells.clear();

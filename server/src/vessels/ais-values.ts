@@ -48,7 +48,7 @@ interface RawAisDetails {
 
 /**
  * Tells vessels from the other AIS stations. A `buoy` transmits from its position on the water. A `remote` station
- * transmits from a height, or from another place than it reports.
+ * transmits from a height, or from another position than it reports.
  */
 export function getStationKind(mmsi: number): StationKind {
   if (PHYSICAL_AID_MMSI_PATTERN.test(String(mmsi))) return 'buoy';

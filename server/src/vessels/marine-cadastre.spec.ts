@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { writeTemporaryFile } from '../../test/support/temporary-files.js';
 import { createVessel } from '../../test/support/vessels.js';
+import { readReports, recordTransits } from '../route-prediction/track-files.js';
+import { isRecordedVessel } from '../route-prediction/transit-recorder.js';
 import { readMarineCadastre } from './marine-cadastre.js';
 
 const HEADER = 'MMSI,BaseDateTime,LAT,LON,SOG,COG,Heading,VesselName,VesselType,Length,Width';
@@ -48,6 +50,11 @@ describe('readMarineCadastre', () => {
     [1020, 'other'],
   ])("reads NOAA's type code %i as %s", async (code, type) => {
     expect(await readFileContent(CSV.replace(',70,', `,${code},`))).toMatchObject([{ type }]);
+  });
+
+  it("gives a transit of a ferry with NOAA's type code", async () => {
+    const reports = await readReports('test/fixtures/ais/cadastre-type-1012.csv', isRecordedVessel);
+    expect(recordTransits(reports)).toHaveLength(1);
   });
 
   it.each(['5', 'moored'])('reads the draught and the status %s', async (status) => {

@@ -1,8 +1,9 @@
-import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { Clock } from '../../common/clock.js';
 import { MINUTE_MS, SECOND_MS } from '../../common/units.js';
 import type { SourceHealth } from '../../reception/feed-status.schemas.js';
+import { MAX_LIVE_AGE_MS } from '../../reception/reception.js';
 import { ReceptionRepository } from '../../reception/reception-repository.js';
 import { Job } from '../../scheduler/job.decorator.js';
 import type { Settings } from '../../settings/settings.js';
@@ -13,7 +14,7 @@ import { listSourceProblems } from './source-problems.js';
 
 /** Reads every source of the vessel feed into the database while this server is the leader. */
 @Injectable()
-export class FeedIngester implements OnModuleDestroy {
+export class FeedIngester implements BeforeApplicationShutdown {
   private readonly logger = new Logger(FeedIngester.name);
   /** Null while another server leads, because its writes would make this state obsolete. */
   private tracker: VesselTracker | null = null;
@@ -26,7 +27,8 @@ export class FeedIngester implements OnModuleDestroy {
     private readonly clock: Clock,
   ) {}
 
-  onModuleDestroy(): void {
+  /** Runs after the jobs have stopped, so that none reopens a connection. */
+  beforeApplicationShutdown(): void {
     this.stopReading();
   }
 
@@ -84,6 +86,11 @@ export class FeedIngester implements OnModuleDestroy {
       const health = source.getHealth();
       // A failed connection is logged when it fails.
       if (!health.isConnected) continue;
+      if (source.reception.hasFallenSilent(this.clock.getTimeMs())) {
+        this.logger.warn(
+          `Vessel source ${source.name}: No new fix inside coverage for ${MAX_LIVE_AGE_MS / MINUTE_MS} min.`,
+        );
+      }
       for (const problem of listSourceProblems(health))
         this.logger.warn(`Vessel source ${source.name}: ${problem}`);
     }
