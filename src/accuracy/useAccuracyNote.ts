@@ -27,6 +27,6 @@ export function describeAccuracy({
   const tenths = Math.min(Math.round((10 * accurateCount) / forecastCount), maxTenths);
   return (
     `Here, ${tenths} of 10 forecasts made ${leadMinutes} min ahead were within ${toleranceMinutes} min this week. ` +
-    'That measures the ships, not the waves.'
+    'It measures ships, not waves.'
   );
 }

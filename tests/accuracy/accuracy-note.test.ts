@@ -5,7 +5,7 @@ const ACCURACY = { leadMinutes: 20, toleranceMinutes: 2, forecastCount: 200, acc
 describe('describeAccuracy', () => {
   it('gives the share in tenths, and says what it measures', () => {
     expect(describeAccuracy(ACCURACY)).toBe(
-      'Here, 8 of 10 forecasts made 20 min ahead were within 2 min this week. That measures the ships, not the waves.',
+      'Here, 8 of 10 forecasts made 20 min ahead were within 2 min this week. It measures ships, not waves.',
     );
   });
 
