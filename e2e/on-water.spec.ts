@@ -84,7 +84,7 @@ test.describe('a subscriber', () => {
       await app.setOffline(true);
       await app.advanceClock(21_000);
       await expect(getAlert(page, 'No connection')).toBeVisible();
-      await expect(getAlert(page, 'Pacific Trial')).toBeVisible();
+      await expect(getAlert(page, /Pacific Trial\s· (keep clear|move away)/)).toBeVisible();
 
       await expectOnlyRedPixels(page);
     });

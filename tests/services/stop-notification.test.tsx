@@ -10,7 +10,9 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => ({
 jest.mock('expo-notifications/build/NotificationPresenterModule', () => ({
   dismissNotificationAsync: jest.fn(),
 }));
-jest.mock('expo-notifications/build/NotificationChannelManager', () => ({ setNotificationChannelAsync: jest.fn() }));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  setNotificationChannelAsync: jest.fn(),
+}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
