@@ -34,7 +34,7 @@ test('paywall and subscription', async ({ app, page }) => {
 
   await page.unroute('**/subscription/receipts');
   await page.goto('/settings/subscription');
-  await expect(page.getByText('Basic plan')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Basic plan' })).toBeVisible();
   await app.saveScreenshot('subscription-active');
 
   await page.getByRole('button', { name: 'Change plan' }).click();

@@ -255,7 +255,7 @@ describe('suppression', () => {
     expect(sender.messages).toEqual([]);
   });
 
-  describe("while the region's feed is delayed", () => {
+  describe("while the spot's feed is delayed", () => {
     async function startDelayedScenario() {
       const scenario = await startAlertScenario();
       await scenario.injectShip(28);

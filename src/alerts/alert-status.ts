@@ -1,5 +1,6 @@
 import type { PushRegistration } from '@/services/push';
 import { formatLocalTime, formatTimeOfDay, getDeviceTimeZone } from '@/time/time-zones';
+import type { FeedState } from '@/vessels/feed-state';
 import { type AlertRule, getSnoozeEndMs } from './alert-rule';
 import { formatSnoozeEnd } from './alert-text';
 
@@ -8,6 +9,7 @@ export interface AlertContext {
   canSendPush: boolean;
   /** Undefined until it is known. */
   pushStatus: PushRegistration['status'] | undefined;
+  feedState: FeedState | null;
 }
 
 export interface AlertStatus {
@@ -35,7 +37,9 @@ function findInactiveReason(rule: AlertRule, context: AlertContext, nowMs: numbe
   if (context.pushStatus === 'denied' || context.pushStatus === 'undetermined') return 'Notifications off';
   if (!context.canSendPush) return 'Not being sent';
   if (snoozeEndMs !== null) return `Snoozed until ${formatSnoozeEnd(snoozeEndMs, nowMs)}`;
-  return isDailyLimitReached(rule, nowMs) ? 'Daily limit reached' : null;
+  if (isDailyLimitReached(rule, nowMs)) return 'Daily limit reached';
+  if (context.feedState === 'unheard') return 'No ships heard here';
+  return context.feedState === 'delayed' ? 'Ship feed delayed' : null;
 }
 
 /** Returns `quietEnd` during quiet hours, else null. */

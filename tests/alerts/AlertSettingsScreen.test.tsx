@@ -22,6 +22,7 @@ import {
 interface Options {
   entitlement?: Entitlement;
   feedStatus?: string;
+  isNeverHeard?: boolean;
   isEnabled?: boolean;
   push?: Partial<PushService>;
   ruleResponse?: object;
@@ -39,7 +40,7 @@ async function renderSettings({
 }: Options = {}) {
   const spotId = addTestSpot().id;
   const requests = installFakeApi({
-    'GET /predictions': createForecastResponse([], options.feedStatus),
+    'GET /predictions': { ...createForecastResponse([], options.feedStatus), isNeverHeard: options.isNeverHeard },
     'POST /installations': { token: 'installation-token' },
     'GET /wake-model': { maxQualityHeightM: 1.22 },
     'PUT /alerts/device': {},
@@ -139,6 +140,7 @@ describe('Alert settings', () => {
       'This phone has no plan. Subscribe, or sign in to the account that has one.',
       { entitlement: NO_ENTITLEMENT },
     ],
+    ['We can’t hear ships here yet', { feedStatus: 'uncovered', isNeverHeard: true }],
     ['Ship feed delayed', { feedStatus: 'delayed' }],
     ['No ships are tracked here', { feedStatus: 'uncovered' }],
     [

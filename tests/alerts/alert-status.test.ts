@@ -12,6 +12,8 @@ describe('getAlertStatus at 2:02 PM', () => {
     ['Notifications off', {}, { pushStatus: 'denied' }],
     ['Notifications off', {}, { pushStatus: 'undetermined' }],
     ['Not being sent', {}, { canSendPush: false }],
+    ['Ship feed delayed', {}, { feedState: 'delayed' }],
+    ['No ships heard here', {}, { feedState: 'unheard' }],
     ['Snoozed until 5:00 PM', { snoozeUntil: '2027-01-11T01:00:00Z' }, {}],
     ['On', { snoozeUntil: '2027-01-10T22:00:00Z' }, {}],
     ['Daily limit reached', { sentToday: { count: 6, resetTime: MIDNIGHT } }, {}],
@@ -22,7 +24,7 @@ describe('getAlertStatus at 2:02 PM', () => {
   ])('is "%s" for %j and %j', (label, rule, context) => {
     const status = getAlertStatus(
       { ...createDefaultRule('spot'), isEnabled: true, ...rule },
-      { isSubscribed: true, canSendPush: true, pushStatus: 'registered', ...context },
+      { isSubscribed: true, canSendPush: true, pushStatus: 'registered', feedState: 'live', ...context },
       NOW_MS,
     );
     expect(status.label.replaceAll('\u00a0', ' ')).toBe(label);

@@ -87,7 +87,7 @@ export async function receiveNotifications(): Promise<void> {
   }
 }
 
-/** The control page answers the permission prompt. */
+/** The control page sets the result of the permission prompt. */
 async function registerDevice({ shouldPrompt }: { shouldPrompt: boolean }): Promise<PushRegistration> {
   const response = await httpClient.get<{ isPermitted: boolean }>('/dev/push/permission').catch(() => null);
   if (response?.data.isPermitted === false) return { status: 'denied' };

@@ -18,7 +18,7 @@ interface DirectionPickerProps {
   onChange: (value: SpotFilters['direction']) => void;
 }
 
-/** Five segments cannot hold large text, so they become a list. */
+/** Five segments cannot fit large text, so they become a list. */
 export function DirectionPicker({ value, onChange }: DirectionPickerProps): ReactElement {
   const isLargeText = useIsLargeText();
   if (!isLargeText) {

@@ -13,8 +13,8 @@ export function LeaveTimeSwitch({ rule, spot }: { rule: AlertRule; spot: Spot })
         title="Count from the time to leave"
         subtitle={
           travelMinutes
-            ? `You need ${travelMinutes} min to get there and get ready`
-            : 'First set your time to get there, on the spot’s page'
+            ? `${travelMinutes} min before the wake`
+            : 'First set your time to get there on the spot’s page'
         }
         value={isCountingFromLeaveTime(rule, spot)}
         disabled={!travelMinutes}

@@ -66,6 +66,11 @@ const NOTICES = {
     title: 'This phone isn’t set up for alerts yet',
     message: 'It couldn’t register for notifications. Wakefront keeps trying while it’s open.',
   },
+  unheard: {
+    icon: 'bellOff',
+    title: 'We can’t hear ships here yet',
+    message: 'No alerts are sent for this spot until a ship receiver is in range.',
+  },
   delayed: {
     icon: 'clock',
     title: 'Ship feed delayed',
@@ -86,6 +91,8 @@ export function useAlertNotice(rule: AlertRule, forecastState: Forecast['state']
   const rejection = ruleUploads.at(-1)?.rejection;
   const isOffline = forecastState === 'offline';
 
+  // This comes first, so that nobody buys a plan for a spot that cannot alert.
+  if (forecastState === 'unheard') return NOTICES.unheard;
   if (!isSubscribed && hasWaitingReceipt) return NOTICES.waitingReceipt;
   if (isLapsed) return NOTICES.lapsed;
   if (!isSubscribed) {

@@ -11,7 +11,7 @@ const VALUE_WIDTH = 100;
 const CLEAR_HIT_SLOP = 12;
 
 interface TimingRowProps {
-  /** Null until the rider answers. Negative if the wave was early. */
+  /** Null until the rider sets it. Negative if the wave was early. */
   lateMinutes: number | null;
   onChange: (lateMinutes: number | null) => void;
 }

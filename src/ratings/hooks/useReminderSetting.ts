@@ -24,9 +24,9 @@ export function useReminderSetting(): ReminderSetting {
   async function setIsOn(isOn: boolean): Promise<void> {
     setRemindersEnabled(isOn);
     if (!isOn) return;
-    const answer = await push.checkPermission({ shouldPrompt: true });
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, answer);
-    if (answer === 'granted') return;
+    const newPermission = await push.checkPermission({ shouldPrompt: true });
+    queryClient.setQueryData(PERMISSION_QUERY_KEY, newPermission);
+    if (newPermission === 'granted') return;
     showToast('Notifications are off for Wakefront.', {
       label: 'Settings',
       onPress: dialogs.openAppSettings,

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeFilters } from '@/alerts/alert-text';
-import { useAlertStatus } from '@/alerts/hooks/useAlertStatus';
+import { AlertStatusRow } from '@/alerts/components/AlertStatusRow';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
 import { SpotTuning } from '@/ratings/components/SpotTuning';
@@ -38,7 +38,6 @@ export function SpotDetailScreen(): ReactElement {
 }
 
 function SpotDetail({ spot }: { spot: Spot }): ReactElement {
-  const alertStatus = useAlertStatus(spot.id);
   const units = useUnitFormat();
   const filters = useChartDatumFilters(spot);
   const isLargeText = useIsLargeText();
@@ -83,7 +82,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
             <SpotTuning spot={spot} />
             <Section title="This spot">
               <ListGroup>
-                <ListRow icon="bell" title="Alerts" value={alertStatus.label} onPress={openAlerts} />
+                <AlertStatusRow spot={spot} onPress={openAlerts} />
                 <ListRow
                   icon="filter"
                   title="Filters"

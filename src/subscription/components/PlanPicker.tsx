@@ -50,7 +50,7 @@ export function PlanPicker({ plansQuery, selectedPlanId, onSelect }: PlanPickerP
           message={
             isSubscribed
               ? 'The plan that you have stays active.'
-              : 'The chart, spots, tides, wind and ratings are free.'
+              : 'The chart, spots, tides, wind and ratings are\u00a0always\u00a0free.'
           }
         />
       </Card>

@@ -29,7 +29,7 @@ const NOTICES = {
   canceled: { message: 'Purchase canceled. You weren’t charged.', isError: false },
   nothingToRestore: { message: 'No active subscription was found for this store account.', isError: false },
   waiting: {
-    message: 'The store has your purchase. Your plan starts as soon as Wakefront can confirm it.',
+    message: 'The store has your purchase. Your plan starts once Wakefront confirms it.',
     isError: false,
   },
   purchaseFailed: {
