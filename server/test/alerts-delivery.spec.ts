@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { insertSubscribers } from '../dev/push/insert-subscribers.js';
 import { AlertMonitor } from '../src/alerts/alert-monitor.js';
-import { AlertScheduler, RULE_PAGE_SIZE } from '../src/alerts/alert-scheduler.js';
+import { AlertScheduler, RULE_BATCH_SIZE } from '../src/alerts/alert-scheduler.js';
 import { RECEIPT_DELAY_MS } from '../src/alerts/alerts-cleanup.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { MINUTE_MS } from '../src/common/units.js';
@@ -74,13 +74,13 @@ describe('gateway failures', () => {
 });
 
 describe('many alerts at once', () => {
-  it('sends each once across several pages of rules', async () => {
+  it('sends each once across several batches of rules', async () => {
     const { server, sender, injectShip } = await startAlertScenario();
-    await insertSubscribers(server, Array(RULE_PAGE_SIZE).fill(OPEN_WATER));
+    await insertSubscribers(server, Array(RULE_BATCH_SIZE).fill(OPEN_WATER));
     await injectShip(15);
     await server.runCycle();
     const tokens = sender.messages.map(({ token }) => token);
-    expect([tokens.length, new Set(tokens).size]).toEqual([RULE_PAGE_SIZE + 1, RULE_PAGE_SIZE + 1]);
+    expect([tokens.length, new Set(tokens).size]).toEqual([RULE_BATCH_SIZE + 1, RULE_BATCH_SIZE + 1]);
   });
 
   it('sends the soonest wake first, although its pushes were queued last', async () => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../src/common/units.js';
 import { DEFAULT_SPOT_FILTERS } from '../src/spots/spot-filters.js';
 import { Entitlement } from '../src/subscription/entitlement.entity.js';
+import { applyGrant } from '../src/subscription/grant-plan.command.js';
 import { createInstallation, signIn, signUp, syncSpots } from './support/accounts.js';
 import {
   addDevice,
@@ -321,6 +322,30 @@ describe('accounts', () => {
     expect(sender.messages.map((message) => message.token).toSorted()).toEqual(
       [token, tabletToken].toSorted(),
     );
+  });
+
+  it("sends an installation's spot to that device only, under the plan of the account signed in there", async () => {
+    const { server, sender, caller, token, injectShip } = await startAlertScenario();
+    const { handle } = await signUp(server, { installation: caller });
+    await addDevice(server, await addPlan(server, await signIn(server, { handle })));
+    await lapsePlan(server, caller);
+    await injectShip(15);
+    expect(sender.messages).toMatchObject([{ token }]);
+  });
+
+  it("applies the account's grant", async () => {
+    const { server, sender, caller, user, injectShip } = await startSignedInScenario();
+    await lapsePlan(server, caller);
+    await applyGrant(server.dataSource, server.clock, { handle: user.handle, plan: 'basic', dayCount: 1 });
+    await injectShip(15);
+    expect(sender.messages).toHaveLength(1);
+  });
+
+  it("applies the account's muted ships", async () => {
+    const { server, sender, user, injectShip } = await startSignedInScenario();
+    await muteShip(server, user, MMSI).expect(204);
+    await injectShip(15, { mmsi: MMSI });
+    expect(sender.messages).toEqual([]);
   });
 
   it('keeps a ship muted after sign-in', async () => {

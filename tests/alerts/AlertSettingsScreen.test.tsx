@@ -40,7 +40,10 @@ async function renderSettings({
 }: Options = {}) {
   const spotId = addTestSpot().id;
   const requests = installFakeApi({
-    'GET /predictions': { ...createForecastResponse([], options.feedStatus), isNeverHeard: options.isNeverHeard },
+    'GET /predictions': {
+      ...createForecastResponse([], options.feedStatus),
+      isNeverHeard: options.isNeverHeard,
+    },
     'POST /installations': { token: 'installation-token' },
     'GET /wake-model': { maxQualityHeightM: 1.22 },
     'PUT /alerts/device': {},

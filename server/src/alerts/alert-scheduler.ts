@@ -1,5 +1,5 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import { NIL as NIL_UUID } from 'uuid';
+import { chunk } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
@@ -18,7 +18,7 @@ import { PushSender } from './push-sender.js';
 
 const DELIVERY_INTERVAL_MS = SECOND_MS;
 /** Bounds the duration of one transaction, and of the parsing that blocks the event loop. */
-export const RULE_PAGE_SIZE = 1000;
+export const RULE_BATCH_SIZE = 1000;
 
 /** Compares every subscriber's rules with the forecast, whether or not the app is open. */
 @Injectable()
@@ -46,12 +46,11 @@ export class AlertScheduler implements OnModuleInit {
 
   async decideAlerts(signal: AbortSignal): Promise<void> {
     if (!this.sender) return;
-    let afterSpotId: string | undefined = NIL_UUID;
-    while (afterSpotId !== undefined && !signal.aborted) {
+    const rules = await this.repository.findActiveRules(new Date(this.clock.getTimeMs()));
+    for (const batch of chunk(rules, RULE_BATCH_SIZE)) {
+      if (signal.aborted) return;
       const nowMs = this.clock.getTimeMs();
-      const rules = await this.repository.findActiveRules(afterSpotId, RULE_PAGE_SIZE, new Date(nowMs));
-      await this.recorder.recordAlerts(await this.findDueSpots(rules, nowMs), nowMs);
-      afterSpotId = rules[RULE_PAGE_SIZE - 1]?.spotId;
+      await this.recorder.recordAlerts(await this.findDueSpots(batch, nowMs), nowMs);
     }
     this.monitor.recordCycle();
   }

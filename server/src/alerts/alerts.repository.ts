@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In, LessThan, LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import type { Principal } from '../accounts/principal.js';
-import { createHasPlanSql, createOwnedBySql, PRINCIPAL_SQL } from '../subscription/entitlement-sql.js';
+import { createOwnedByCallerSql } from '../subscription/entitlement-sql.js';
 import { AlertRecord } from './alert-record.entity.js';
 import type {
   ActiveRuleRow,
@@ -13,6 +13,7 @@ import type {
   QueuedPush,
 } from './alert-rows.js';
 import { AlertRule } from './alert-rule.entity.js';
+import { createAudienceSql } from './audience-sql.js';
 import { MutedShip } from './muted-ship.entity.js';
 import { PendingReceipt } from './pending-receipt.entity.js';
 import { PushDevice } from './push-device.entity.js';
@@ -24,20 +25,7 @@ const CONDITION_COLUMNS_SQL = `min_quality AS "minQuality", lead_mins AS "leadMi
 const RULE_COLUMNS_SQL = `spots.id AS "spotId", spots.client_id AS "spotClientId",
   counts_from_leave_time AS "countsFromLeaveTime", ${CONDITION_COLUMNS_SQL}`;
 
-/** A spot that did not fit into a full account stays with its installation, although a user is signed in there. */
-const SPOT_OWNER_SQL = {
-  userId: 'COALESCE(spots.user_id, (SELECT user_id FROM installations WHERE id = spots.installation_id))',
-  installationId: 'spots.installation_id',
-};
-
-const MUTED_MMSIS_SQL = `ARRAY(
-  SELECT mmsi FROM muted_ships WHERE ${createOwnedBySql('muted_ships', SPOT_OWNER_SQL)})`;
-
-/** Matches the rows of `push_devices` that receive the spot's alerts. */
-const IS_SPOT_DEVICE_SQL = `push_devices.installation_id = ANY(
-  ARRAY(SELECT id FROM installations WHERE user_id = spots.user_id OR id = spots.installation_id))`;
-
-const IS_CALLER_MUTE_SQL = createOwnedBySql('muted_ships', PRINCIPAL_SQL);
+const IS_CALLER_MUTE_SQL = createOwnedByCallerSql('muted_ships');
 
 @Injectable()
 export class AlertsRepository {
@@ -57,17 +45,14 @@ export class AlertsRepository {
   }
 
   /** Omits the rules that a lapse has paused, and those with no device to receive a push. */
-  findActiveRules(afterSpotId: string, limit: number, now: Date): Promise<ActiveRuleRow[]> {
+  findActiveRules(now: Date): Promise<ActiveRuleRow[]> {
     return this.manager.query(
-      `SELECT ${RULE_COLUMNS_SQL}, lat, lon, correction, filters, tide_station_id AS "tideStationId",
+      `${createAudienceSql('true', '$1')}
+       SELECT ${RULE_COLUMNS_SQL}, lat, lon, correction, filters, tide_station_id AS "tideStationId",
          travel_minutes AS "travelMinutes", arrival_offset_minutes AS "arrivalOffsetMinutes",
-         ${MUTED_MMSIS_SQL} AS "mutedMmsis", devices.ids AS "installationIds"
-       FROM alert_rules
-       JOIN spots ON spots.id = spot_id,
-       LATERAL (SELECT array_agg(installation_id) AS ids FROM push_devices WHERE ${IS_SPOT_DEVICE_SQL}) AS devices
-       WHERE spot_id > $1 AND spots.id > $1 AND devices.ids IS NOT NULL AND ${createHasPlanSql(SPOT_OWNER_SQL, '$3')}
-       ORDER BY spot_id LIMIT $2`,
-      [afterSpotId, limit, now],
+         muted_mmsis AS "mutedMmsis", installation_ids AS "installationIds"
+       FROM audience JOIN alert_rules USING (spot_id) JOIN spots ON spots.id = spot_id`,
+      [now],
     );
   }
 
@@ -192,22 +177,24 @@ export class AlertsRepository {
     await this.manager.delete(AlertRecord, { decidedAt: LessThan(time) });
   }
 
-  /** Omits a push whose rule is gone or whose device no longer receives the spot's alerts. Soonest wake first. */
-  findDeliveries(pushes: QueuedPush[]): Promise<DeliveryRow[]> {
+  /** Omits a push whose device no longer receives the spot's alerts. Soonest wake first. */
+  findDeliveries(pushes: QueuedPush[], now: Date): Promise<DeliveryRow[]> {
     return this.manager.query(
-      `SELECT push.*, token, height_unit AS "heightUnit", spots.client_id AS "spotId", spots.name AS "spotName",
+      `${createAudienceSql('spot_id IN (SELECT spot_id FROM alert_records WHERE id = ANY($1))', '$3')}
+       SELECT push.*, token, height_unit AS "heightUnit", spots.client_id AS "spotId", spots.name AS "spotName",
          lat, lon, prediction_id AS "predictionId", mmsi, vessel_name AS "vesselName",
          arrival_time AS "arrivalTime", leave_time AS "leaveTime", quality, height_m AS "heightM",
          decided_at AS "decidedAt",
-         ${CONDITION_COLUMNS_SQL}, ${MUTED_MMSIS_SQL} AS "mutedMmsis"
+         ${CONDITION_COLUMNS_SQL}, muted_mmsis AS "mutedMmsis"
        FROM unnest($1::uuid[], $2::uuid[]) AS push ("alertId", "installationId")
        JOIN alert_records ON alert_records.id = "alertId"
+       JOIN audience USING (spot_id)
        JOIN alert_rules USING (spot_id)
        JOIN spots ON spots.id = spot_id
        JOIN push_devices ON push_devices.installation_id = "installationId"
-       WHERE ${IS_SPOT_DEVICE_SQL}
+       WHERE "installationId" = ANY(audience.installation_ids)
        ORDER BY arrival_time`,
-      [pushes.map(({ alertId }) => alertId), pushes.map(({ installationId }) => installationId)],
+      [pushes.map(({ alertId }) => alertId), pushes.map(({ installationId }) => installationId), now],
     );
   }
 

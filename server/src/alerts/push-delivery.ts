@@ -56,8 +56,8 @@ export class PushDelivery {
 
   private async sendPushes(sender: PushSender, pushes: QueuedPush[]): Promise<SendResult[]> {
     const unsentPushes = pushes.filter((push) => !this.acceptedPushKeys.has(getPushKey(push)));
-    const rows = await this.repository.findDeliveries(unsentPushes);
     const nowMs = this.clock.getTimeMs();
+    const rows = await this.repository.findDeliveries(unsentPushes, new Date(nowMs));
     const deliveries = rows.filter((delivery) => isDeliverable(delivery, nowMs));
     const tickets = await sender.sendMessages(
       deliveries.map((delivery) => createAlertMessage(delivery, nowMs)),

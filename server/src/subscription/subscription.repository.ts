@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { EntityManager, LessThanOrEqual, MoreThan } from 'typeorm';
 import type { Principal } from '../accounts/principal.js';
-import { createOwnedBySql, ENTITLEMENT_END_SQL, PRINCIPAL_SQL } from './entitlement-sql.js';
+import { createOwnedByCallerSql, ENTITLEMENT_END_SQL } from './entitlement-sql.js';
 import { Entitlement } from './entitlement.entity.js';
 import type { Purchase } from './receipt-verifier.js';
 
@@ -24,7 +24,7 @@ export class SubscriptionRepository {
   findEntitlements({ userId, installationId }: Principal): Promise<EntitlementRow[]> {
     return this.manager.query(
       `SELECT plan, expires_at AS "expiresAt", ${ENTITLEMENT_END_SQL} AS "endsAt" FROM entitlements
-       WHERE ${createOwnedBySql('entitlements', PRINCIPAL_SQL)} ORDER BY "endsAt" DESC`,
+       WHERE ${createOwnedByCallerSql('entitlements')} ORDER BY "endsAt" DESC`,
       [userId, installationId],
     );
   }

@@ -21,9 +21,9 @@ export function useAccountEffects(): void {
   const isRevoked = useIsSessionRevoked();
   const hasOverflow = useOverflowSpots().length > 0;
   const pathname = usePathname();
-  // Settings states both conditions in its own cards, where a toast would repeat them.
+  // Settings and Rate wave state both conditions themselves, where a toast would repeat them.
   const showNotice = useEffectEvent((message: string, action: LabeledAction) => {
-    if (pathname !== '/settings') showToast(message, action);
+    if (pathname !== '/settings' && !pathname.startsWith('/rate/')) showToast(message, action);
   });
 
   useEffect(startDeletionChecks, []);
