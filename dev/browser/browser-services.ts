@@ -35,6 +35,7 @@ export const browserServices: Services = addSimulatedBoat({
       link.download = name;
       link.click();
     },
+    shareText: async (text) => window.alert(`On a phone this opens the share sheet with:\n\n${text}`),
   },
   speech: { ...deviceSpeech, checkEngine: async () => true },
   TimePicker: BrowserTimePicker,

@@ -24,6 +24,7 @@ export const test = base.extend<TestOptions & { app: AppDriver }>({
       DEV_TEMPORARY_DATABASE: `wakefront_e2e_${API_PORT}`,
       DEV_START_TIME: startTime,
       DEV_SAMPLE_DATA: String(hasSampleData),
+      DEV_SAMPLE_HISTORY: 'false',
     });
     const serverExit = once(server.child, 'exit');
     if ((await server.summary) === null)

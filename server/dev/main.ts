@@ -28,6 +28,7 @@ async function startDevServer(): Promise<void> {
     clock,
     controlUrl,
     hasSampleData: options.DEV_SAMPLE_DATA,
+    hasSampleHistory: options.DEV_SAMPLE_DATA && options.DEV_SAMPLE_HISTORY,
     getApp: () => app,
     runCycle,
   });

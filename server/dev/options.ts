@@ -12,6 +12,8 @@ const optionsSchema = z.object({
   DEV_START_TIME: z.iso.datetime().optional(),
   DEV_FEED: receiverListSchema.prefault('http'),
   DEV_SAMPLE_DATA: z.stringbool().default(true),
+  /** Four weeks of the sample fleet take seconds to save, so end-to-end tests request them when needed. */
+  DEV_SAMPLE_HISTORY: z.stringbool().default(true),
 });
 
 export function readDevOptions(): z.infer<typeof optionsSchema> {

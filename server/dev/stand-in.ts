@@ -10,6 +10,7 @@ export interface StandInContext {
   controlUrl: string;
   /** Whether to start with the sample fleet, timetable and logins. Most end-to-end tests start without. */
   hasSampleData: boolean;
+  hasSampleHistory: boolean;
   /** The running API application. Available once it has started. */
   getApp: () => INestApplicationContext;
   /** Runs the feed, forecast and alert tasks now, so that a change shows without waiting for their intervals. */

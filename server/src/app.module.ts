@@ -30,6 +30,7 @@ import { TidesModule } from './tides/tides.module.js';
 import { UsageModule } from './usage/usage.module.js';
 import { VesselsModule } from './vessels/vessels.module.js';
 import { WakesModule } from './wakes/wakes.module.js';
+import { WeeklyForecastModule } from './weekly-forecast/weekly-forecast.module.js';
 import { WindModule } from './wind/wind.module.js';
 
 @Module({
@@ -54,6 +55,7 @@ import { WindModule } from './wind/wind.module.js';
     UsageModule,
     VesselsModule,
     WakesModule,
+    WeeklyForecastModule,
     WindModule,
     HealthModule,
     SchedulerModule,

@@ -111,6 +111,10 @@ const ROUTE_CASES: Record<string, RouteCase> = {
       sendRequest(scenario, 'get', `/predictions/recent?spotId=${scenario.spot.id}`),
     statuses: [404, 404],
   },
+  'GET /weekly-forecast': {
+    sendRequests: (scenario) => sendRequest(scenario, 'get', `/weekly-forecast?spotId=${scenario.spot.id}`),
+    statuses: [404, 404],
+  },
   'GET /ratings': {
     sendRequests: (scenario) => sendRequest(scenario, 'get', '/ratings'),
     statuses: [200, 401],

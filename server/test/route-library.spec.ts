@@ -5,6 +5,7 @@ import { getLanes } from '../src/geography/lanes.js';
 import { importTracks } from '../src/route-prediction/import-tracks.js';
 import { recordTransits } from '../src/route-prediction/track-files.js';
 import { TransitRepository } from '../src/route-prediction/transit-repository.js';
+import { ShipHistoryRepository } from '../src/ship-history/ship-history.repository.js';
 import { startTestServerWithFeed, type TestServerWithFeed } from './support/feed.js';
 import { getPredictions } from './support/forecast.js';
 import { createReports, DOGLEG, formatMarineCadastre, OFFSHORE_START } from './support/route-prediction.js';
@@ -16,7 +17,12 @@ const PIN_AFTER_TURN = getDestination(VOYAGE[40]!, 1000, 0);
 
 async function importVoyage(server: TestServer, reports = VOYAGE) {
   const path = await writeTemporaryFile('tracks.csv', formatMarineCadastre(reports));
-  return importTracks(server.app.get(TransitRepository), path, server.clock.timeMs);
+  return importTracks(
+    server.app.get(TransitRepository),
+    server.app.get(ShipHistoryRepository),
+    path,
+    server.clock.timeMs,
+  );
 }
 
 /** Adds a ship that has run the first 5 min of the voyage. */

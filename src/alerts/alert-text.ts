@@ -22,12 +22,13 @@ export function formatSnoozeEnd(endMs: number, nowMs: number): string {
 
 /** Returns "Southbound · No ferries · Tide below 3.0 ft", or "Every wake" when no filter is set. */
 export function describeFilters(filters: SpotFilters, units: UnitFormat): string {
-  const { direction, includeFerries, daylightOnly } = filters;
+  const { direction, includeFerries, daylightOnly, minQuality } = filters;
   const parts = [
     direction !== 'any' && `${capitalize(direction)}bound`,
     !includeFerries && 'No ferries',
     describeTideRange(filters, units),
     daylightOnly && 'Daylight',
+    minQuality !== null && `Quality ${minQuality}+`,
   ];
   return parts.filter(Boolean).join(' · ') || 'Every wake';
 }

@@ -11,15 +11,11 @@ import {
 
 /** The server addresses this Android channel and this action category. */
 const WAKE_ALERT_ID = 'wakeAlert';
-const REMINDER_CHANNEL = {
-  id: 'reminder',
-  name: 'Rating reminders',
-  importance: Notifications.AndroidImportance.DEFAULT,
-};
-const URGENT_CHANNEL = {
-  id: 'onWater',
-  name: 'On-water warnings',
-  importance: Notifications.AndroidImportance.HIGH,
+/** The Android channels of local notifications by id, so that a rider can silence one kind and keep the others. */
+const LOCAL_CHANNELS = {
+  reminder: { name: 'Rating reminders', importance: Notifications.AndroidImportance.DEFAULT },
+  planning: { name: 'Reminders to leave', importance: Notifications.AndroidImportance.HIGH },
+  onWater: { name: 'On-water warnings', importance: Notifications.AndroidImportance.HIGH },
 };
 
 export function createDevicePushService(): PushService {
@@ -82,14 +78,14 @@ async function scheduleNotification({
   body,
   data,
   timeMs,
-  isUrgent,
+  urgentChannel,
 }: LocalNotification): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
-  const { id: channelId, ...channel } = isUrgent ? URGENT_CHANNEL : REMINDER_CHANNEL;
-  await Notifications.setNotificationChannelAsync(channelId, channel);
+  const channelId = urgentChannel ?? 'reminder';
+  await Notifications.setNotificationChannelAsync(channelId, LOCAL_CHANNELS[channelId]);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data, ...(isUrgent && { sound: true }) },
+    content: { title, body, data, ...(urgentChannel && { sound: true, interruptionLevel: 'timeSensitive' }) },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: timeMs,

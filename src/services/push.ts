@@ -19,8 +19,8 @@ export interface LocalNotification {
   body: string;
   data: Record<string, unknown>;
   timeMs: number;
-  /** Shows as a banner, with sound. */
-  isUrgent?: boolean;
+  /** With one, it shows as a banner, with sound, also during an iOS Focus. */
+  urgentChannel?: 'planning' | 'onWater';
 }
 
 /** `undetermined`: a prompt is still possible. */

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
 
 export interface SharedFile {
   name: string;
@@ -11,6 +12,7 @@ export interface SharedFile {
 
 export interface SharingService {
   shareFile: (file: SharedFile) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
 }
 
 export const deviceSharing: SharingService = {
@@ -19,5 +21,8 @@ export const deviceSharing: SharingService = {
     file.create({ overwrite: true });
     file.write(content);
     await Sharing.shareAsync(file.uri, { mimeType, UTI: uti });
+  },
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

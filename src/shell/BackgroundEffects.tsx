@@ -4,6 +4,7 @@ import { useConditionsEffects } from '@/conditions/hooks/useConditionsEffects';
 import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
 import { useFeedbackEffects } from '@/feedback/hooks/useFeedback';
 import { useForecastEffects } from '@/forecast/hooks/useForecastEffects';
+import { usePlanningEffects } from '@/planning/hooks/usePlanningEffects';
 import { useRatingEffects } from '@/ratings/hooks/useRatingEffects';
 import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
 import { useSubscriptionEffects } from '@/subscription/hooks/useSubscriptionEffects';
@@ -18,6 +19,7 @@ export function BackgroundEffects(): null {
   useDisplayEffects();
   useFeedbackEffects();
   useForecastEffects();
+  usePlanningEffects();
   useRatingEffects();
   useSessionEffects();
   useSubscriptionEffects();

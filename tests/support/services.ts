@@ -21,7 +21,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     },
     map: deviceMap,
     push: createTestPush(),
-    sharing: { shareFile: jest.fn(async () => undefined) },
+    sharing: { shareFile: jest.fn(async () => undefined), shareText: jest.fn(async () => undefined) },
     speech: {
       speakText: jest.fn(),
       stopSpeaking: jest.fn(),

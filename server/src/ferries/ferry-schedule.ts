@@ -35,10 +35,10 @@ export class FerrySchedule {
   ) {}
 
   /** Returns the sailings timetabled to be at sea between the two times, and late ones still under way, by departure. */
-  getSailings(fromMs: number, toMs: number): Sailing[] {
+  getSailings(fromMs: number, toMs: number, crossings?: ReadonlySet<Crossing>): Sailing[] {
     const ferries = this.vesselStore.getVessels().filter(({ type }) => type === 'ferry');
     const getLengthM = memoize((crossing: Crossing) => this.findUsualLengthM(crossing, ferries));
-    return this.timetableStore.getSailings(fromMs - MAX_LATENESS_MS, toMs).flatMap((sailing) => {
+    return this.timetableStore.getSailings(fromMs - MAX_LATENESS_MS, toMs, crossings).flatMap((sailing) => {
       const { id, crossing, arrivalMs } = sailing;
       const assignment = this.sailingTracker.getAssignment(id);
       const isUnderWay = assignment?.isUnderWay ?? false;

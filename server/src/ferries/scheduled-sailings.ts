@@ -35,7 +35,7 @@ export class SailingCalendar {
   }
 
   /** Returns the sailings that are at sea at some time from `fromMs` to `toMs`. */
-  getSailings(fromMs: number, toMs: number): ScheduledSailing[] {
+  getSailings(fromMs: number, toMs: number, crossings?: ReadonlySet<Crossing>): ScheduledSailing[] {
     const { timeZone } = this.timetable;
     const firstDayMs = Date.parse(getLocalDate(fromMs, timeZone)) - (MAX_SERVICE_DAY_COUNT - 1) * DAY_MS;
     // The service day on which the clocks go forward starts at 23:00 of the day before.
@@ -43,6 +43,7 @@ export class SailingCalendar {
     const sailings: ScheduledSailing[] = [];
     for (let dayMs = firstDayMs; dayMs <= lastDayMs; dayMs += DAY_MS) {
       for (const sailing of this.sailingsByDate.memo(getLocalDate(dayMs, 'UTC'))) {
+        if (crossings && !crossings.has(sailing.crossing)) continue;
         if (sailing.arrivalMs >= fromMs && sailing.departureMs <= toMs) sailings.push(sailing);
       }
     }

@@ -41,10 +41,10 @@ export class TimetableStore implements OnModuleInit {
     return [...this.calendarsByChecksum.values()].flatMap(({ timetable }) => timetable.crossings);
   }
 
-  /** Returns the sailings that are at sea at some time from `fromMs` to `toMs`, by departure. */
-  getSailings(fromMs: number, toMs: number): ScheduledSailing[] {
+  /** Returns the sailings that are at sea at some time from `fromMs` to `toMs`, by departure. `crossings` limits them. */
+  getSailings(fromMs: number, toMs: number, crossings?: ReadonlySet<Crossing>): ScheduledSailing[] {
     const sailings = [...this.calendarsByChecksum.values()].flatMap((calendar) =>
-      calendar.getSailings(fromMs, toMs),
+      calendar.getSailings(fromMs, toMs, crossings),
     );
     return sortBy(uniqBy(sailings, getDuplicateKey), ['departureMs']);
   }

@@ -47,7 +47,11 @@ export function isInDirection(courseDeg: number, direction: SpotFilters['directi
 }
 
 /** An unknown tide excludes nothing. */
-function isOutsideTideRange(target: FilterTarget, timeMs: number, conditions: ConditionReader): boolean {
+export function isOutsideTideRange(
+  target: FilterTarget,
+  timeMs: number,
+  conditions: ConditionReader,
+): boolean {
   const { minTideFt, maxTideFt } = target.filters;
   if (minTideFt === null && maxTideFt === null) return false;
   const heightFt = conditions.getFilterHeightFt(target, target.tideStationId, timeMs);

@@ -42,6 +42,6 @@ import { VesselForecaster } from './vessel-forecaster.js';
     SailingForecaster,
     VesselForecaster,
   ],
-  exports: [ForecastService, PassageStore, RecentWakesService],
+  exports: [PredictionsService, ForecastService, PassageStore, RecentWakesService],
 })
 export class ForecastModule {}

@@ -33,7 +33,7 @@ const channelPassSchema = z.object({
 export type ChannelPass = z.infer<typeof channelPassSchema>;
 
 // A field that few wakes have is optional, and not nullable, so that it adds nothing to the others.
-const predictionSchema = z
+export const predictionSchema = z
   .object({
     id: z.uuid().describe('Stable for one pin and passage, on every server and across recomputation'),
     passageId: z.uuid().describe('Stays the same when a live vessel takes over a scheduled sailing'),

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { findCoverageRegion } from '../geography/coverage.js';
+import type { ShipHistoryRepository } from '../ship-history/ship-history.repository.js';
 import { readReports, recordTransits } from './track-files.js';
 import { isRecordedVessel } from './transit-recorder.js';
 import { MAX_LIBRARY_POINT_COUNT, type TransitRepository } from './transit-repository.js';
@@ -7,6 +8,7 @@ import { MAX_LIBRARY_POINT_COUNT, type TransitRepository } from './transit-repos
 /** Saves the transits of one Marine Cadastre file, and returns a summary for the operator. */
 export async function importTracks(
   repository: TransitRepository,
+  historyRepository: ShipHistoryRepository,
   path: string,
   nowMs: number,
 ): Promise<string> {
@@ -21,6 +23,7 @@ export async function importTracks(
     );
   }
   await repository.saveTransits(transits, nowMs);
+  await historyRepository.saveImportedTransits(transits, nowMs);
   const deletedCount = await repository.deleteOldTransits(nowMs);
 
   const pointCount = sumBy(transits, ({ track }) => track.length);

@@ -4,6 +4,7 @@ import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { MINUTE_MS } from '../common/units.js';
 import { Job } from '../scheduler/job.decorator.js';
+import { ShipHistoryRepository } from '../ship-history/ship-history.repository.js';
 import { VesselStore } from '../vessels/vessel-store.js';
 import { createLaneTransits } from './lane-transits.js';
 import { RouteLibrary } from './route-library.js';
@@ -25,6 +26,7 @@ export class RouteLibraryService implements OnModuleInit {
 
   constructor(
     private readonly repository: TransitRepository,
+    private readonly historyRepository: ShipHistoryRepository,
     private readonly vessels: VesselStore,
     private readonly clock: Clock,
   ) {}
@@ -44,7 +46,9 @@ export class RouteLibraryService implements OnModuleInit {
     });
     const nowMs = this.clock.getTimeMs();
     this.recorder.deleteIdleVessels(nowMs);
-    await this.repository.saveTransits([...this.unsavedTransits.values()], nowMs);
+    const transits = [...this.unsavedTransits.values()];
+    await this.repository.saveTransits(transits, nowMs);
+    await this.historyRepository.saveTransits(transits, nowMs);
     this.unsavedTransits.clear();
     await this.repository.deleteOldTransits(nowMs);
   }

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_QUALITY } from '@/forecast/quality';
 import { updateSpot } from '@/spots/hooks/useSpots';
 import { DEFAULT_FILTERS, type Spot, type SpotFilters } from '@/spots/spot';
 import { useChartDatumFilters, useFilterDatumFt } from '@/tides/hooks/useChartDatumFilters';
@@ -8,10 +9,12 @@ import { useTideDescription } from '@/tides/hooks/useTides';
 import { shiftTideLimits } from '@/tides/tide-filter';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 import { DirectionPicker } from './DirectionPicker';
+import { Stepper } from './Stepper';
 import { TideRangeEditor } from './TideRangeEditor';
 
 export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
@@ -42,6 +45,20 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
           title="Daylight only"
           value={filters.daylightOnly}
           onValueChange={(daylightOnly) => updateFilters({ daylightOnly })}
+        />
+        <ListRow
+          icon="wave"
+          title="Minimum quality"
+          trailing={
+            <Stepper
+              label="the minimum quality"
+              value={filters.minQuality ?? 0}
+              valueText={String(filters.minQuality ?? 'Any')}
+              min={0}
+              max={MAX_QUALITY}
+              onChange={(minQuality) => updateFilters({ minQuality: minQuality === 0 ? null : minQuality })}
+            />
+          }
         />
       </ListGroup>
       <Section title="Tide when the wake arrives" footer={tideDescription ?? undefined}>

@@ -5,6 +5,7 @@ import type { Chart } from '@/chart/hooks/useChart';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
 import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
 import type { Insets } from '@/map/projection';
+import { LeaveByBand } from '@/planning/components/LeaveByBand';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import type { Rect } from '@/services/map';
 import { InterruptedRecordingCard } from '@/sessions/components/InterruptedRecordingCard';
@@ -30,7 +31,13 @@ export function useCardInsets(): Partial<Insets> {
 }
 
 function SpotHeadline({ spot }: { spot: Spot }): ReactElement {
-  return <HeadlineCard spot={spot} detail={useTideDescription(spot)} />;
+  return (
+    <HeadlineCard
+      spot={spot}
+      detail={useTideDescription(spot)}
+      footer={<LeaveByBand isCompact spot={spot} />}
+    />
+  );
 }
 
 interface ChartCardsProps {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOutlook } from '@/forecast/hooks/usePredictions';
 import type { Outlook } from '@/forecast/outlook';
@@ -53,10 +53,11 @@ interface HeadlineCardProps {
   spot: Spot;
   /** Shown when there is no wake to show, such as the tide. */
   detail?: string | null;
+  footer?: ReactNode;
 }
 
 /** Says when the next wake reaches the selected spot. */
-export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement {
+export function HeadlineCard({ spot, detail, footer }: HeadlineCardProps): ReactElement {
   const outlook = useOutlook(spot);
   // With large text, the lines that explain the headline take the room that the detail needs.
   const hasExplanation = outlook.noWakeHint || outlook.staleAgeMs !== null || outlook.dueWakes.length > 0;
@@ -76,6 +77,7 @@ export function HeadlineCard({ spot, detail }: HeadlineCardProps): ReactElement 
           maxFontScale={MAX_OVERLAY_FONT_SCALE}
         />
       )}
+      {footer}
     </FloatingSurface>
   );
 }

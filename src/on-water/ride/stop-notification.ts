@@ -30,7 +30,7 @@ export class StopNotification {
         body: 'Wakefront lost your position or was closed. Keep a lookout, and open on-water mode again.',
         data: { kind: NOTIFICATION_ID },
         timeMs: nowMs + NOTIFICATION_DELAY_MS,
-        isUrgent: true,
+        urgentChannel: 'onWater',
       }),
     );
   }

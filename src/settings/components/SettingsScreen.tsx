@@ -63,6 +63,7 @@ export function SettingsScreen(): ReactElement {
             value={`${height}, ${speed}, ${distance}`}
             onPress={() => router.push('/settings/units')}
           />
+          <ListRow icon="clock" title="Reminders" onPress={() => router.push('/settings/reminders')} />
           <ListRow icon="display" title="Display mode" onPress={() => router.push('/display')} />
           <ReminderSwitch />
           <SwitchRow

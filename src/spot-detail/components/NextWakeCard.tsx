@@ -8,6 +8,7 @@ import { WakeStrip } from '@/forecast/components/WakeStrip';
 import type { OutlookResult } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs } from '@/forecast/prediction';
 import { formatCountdown } from '@/forecast/wake-text';
+import { LeaveByBand } from '@/planning/components/LeaveByBand';
 import type { Spot } from '@/spots/spot';
 import { getTimeZone } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
@@ -48,6 +49,7 @@ export function NextWakeCard({ spot, outlook }: { spot: Spot; outlook: OutlookRe
           <NoWakeNotice outlook={outlook} timeZone={timeZone} />
         </View>
       )}
+      <LeaveByBand spot={spot} />
     </Card>
   );
 }

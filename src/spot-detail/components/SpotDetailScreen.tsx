@@ -1,8 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeFilters } from '@/alerts/alert-text';
 import { AlertStatusRow } from '@/alerts/components/AlertStatusRow';
+import { ShareWakeButton } from '@/planning/components/ShareWakeButton';
+import { SpotReminders } from '@/planning/components/SpotReminders';
+import { TravelTimeRow } from '@/planning/components/TravelTimeRow';
+import { WeekStrip } from '@/planning/components/WeekStrip';
 import { RatingPromptCard } from '@/ratings/components/RatingPromptCard';
 import { RecentWaves } from '@/ratings/components/RecentWaves';
 import { SpotTuning } from '@/ratings/components/SpotTuning';
@@ -63,13 +67,20 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
     <Screen
       hasColumns
       title={spot.name}
-      headerRight={<RoundButton variant="plain" icon="bell" label="Alert settings" onPress={openAlerts} />}
+      headerRight={
+        <View style={styles.headerButtons}>
+          <ShareWakeButton spot={spot} />
+          <RoundButton variant="plain" icon="bell" label="Alert settings" onPress={openAlerts} />
+        </View>
+      }
     >
       <RatingPromptCard spotId={spot.id} />
       <Columns
         leading={<SpotForecast spot={spot} />}
         trailing={
           <>
+            <WeekStrip spot={spot} />
+            <SpotReminders spotId={spot.id} />
             <Touchable
               accessibilityHint="Opens Tide & Wind"
               onPress={openConditions}
@@ -89,6 +100,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
                   value={describeFilters(filters, units)}
                   onPress={() => router.push(`/filters/${spot.id}`)}
                 />
+                <TravelTimeRow spot={spot} />
                 <ListRow icon="chart" title="Show on the chart" onPress={() => showSpotOnChart(spot.id)} />
                 <ListRow icon="edit" title="Rename" trailing={null} onPress={() => setIsRenaming(true)} />
                 <ListRow isDestructive icon="delete" title="Delete spot" onPress={deleteSpot} />
@@ -110,6 +122,7 @@ function SpotDetail({ spot }: { spot: Spot }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row' },
   tiles: { flexDirection: 'row', gap: 12 },
   stackedTiles: { flexDirection: 'column' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
+import { BestOfWeekCard } from '@/planning/components/BestOfWeekCard';
 import { moveSpot, useSpot, useSpots } from '@/spots/hooks/useSpots';
 import { MAX_SPOT_COUNT } from '@/spots/spot';
 import { EmptyState } from '@/ui/EmptyState';
@@ -65,7 +66,12 @@ export function SpotListScreen(): ReactElement {
               </SwipeToAlerts>
             </View>
           )}
-          ListHeaderComponent={<ForecastBanner spots={spots} />}
+          ListHeaderComponent={
+            <>
+              <ForecastBanner spots={spots} />
+              <BestOfWeekCard spots={spots} />
+            </>
+          }
           ListFooterComponent={
             <Text variant="footnote" color="labelTertiary" align="center">
               Swipe a spot for alerts. Hold and drag to reorder.

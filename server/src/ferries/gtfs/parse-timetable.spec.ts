@@ -96,6 +96,15 @@ describe('sailings of a GTFS feed', () => {
     expect(await listSailings({ 'stops.txt': stops })).toContain('Colman Dock Bainbridge 2:10 PM');
   });
 
+  it('omits "Ferry Terminal" from a name', async () => {
+    const stops = [
+      STOPS_HEADER,
+      'SEA,Denman Ferry Terminal (West),47.6,-122.34',
+      'BAI,Buckley Bay,47.6,-122.49',
+    ];
+    expect(await listSailings({ 'stops.txt': stops })).toContain('Denman (West) Buckley Bay 2:10 PM');
+  });
+
   it('omits a bus route, even a malformed one named Ferry', async () => {
     const files = {
       'routes.txt': ['\uFEFFroute_id,route_long_name,route_type', 'r1,Boat,4', 'r2,Ferry Take Home,3'],

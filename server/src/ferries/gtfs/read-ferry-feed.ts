@@ -17,6 +17,8 @@ import {
 
 /** GTFS's own ferry type, and the water transport and ferry types of the extended list. */
 const FERRY_ROUTE_TYPE_PATTERN = /^(4|10\d\d|1200)$/;
+/** BC Ferries adds it to every name, which pushes the destination out of a row. */
+const TERMINAL_SUFFIX_PATTERN = / Ferry Terminal\b/i;
 
 export type Agency = RowOf<typeof AGENCIES>;
 type ServiceCalendar = Omit<Service, 'departures'>;
@@ -102,7 +104,12 @@ async function readTerminals(archive: GtfsArchive, trips: FerryTrip[]): Promise<
       const station = stations.find(({ stop_id }) => stop_id === stop.parent_station) ?? stop;
       return [
         stop.stop_id,
-        { id: station.stop_id, name: station.stop_name, lat: stop.stop_lat, lon: stop.stop_lon },
+        {
+          id: station.stop_id,
+          name: station.stop_name.replace(TERMINAL_SUFFIX_PATTERN, ''),
+          lat: stop.stop_lat,
+          lon: stop.stop_lon,
+        },
       ];
     }),
   );

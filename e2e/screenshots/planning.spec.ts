@@ -1,0 +1,46 @@
+import { expect, test } from '../support/fixtures';
+import { seedShipHistory } from '../support/planning';
+import { ALKI_BEACH, createSpot, WEST_POINT } from '../support/spots';
+
+test.use({ hasSampleData: true, startTime: '2027-01-14T16:15:00Z' });
+
+const FERRY_SPOT = { ...ALKI_BEACH, correction: 1.4, travelMinutes: 15 };
+
+test('the week, a day and reminders', async ({ app, page }) => {
+  await seedShipHistory(app);
+  await app.open('/spots', { spots: [FERRY_SPOT, WEST_POINT] });
+  await expect(page.getByText(/Best (this|of a poor) week/)).toBeVisible();
+  await app.saveScreenshot('spots-best-of-week', ['small-large-text']);
+
+  await page.goto(`/spots/${FERRY_SPOT.id}`);
+  await page.getByRole('button', { name: 'Remind me' }).click();
+  await app.saveScreenshot('leave-by', ['small', 'tall-large-text']);
+  await page.getByRole('button', { name: /This week/ }).click();
+  await app.saveScreenshot('week', ['small', 'tall-large-text']);
+  await page.getByRole('button', { name: /^Saturday: scores/ }).click();
+  await app.saveScreenshot('day', ['small', 'tablet', 'tall-large-text']);
+  await page.getByRole('button', { name: 'Remind me', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Reminder set' }).last()).toBeVisible();
+
+  await page.goto('/settings/reminders');
+  await app.saveScreenshot('reminders', ['small-large-text']);
+  await page.goto(`/spots/${FERRY_SPOT.id}`);
+  await page.getByRole('button', { name: /Time to get there/ }).click();
+  await app.saveScreenshot('travel-time', ['small-large-text']);
+});
+
+test.describe('with no history or timetable', () => {
+  test.use({ hasSampleData: false });
+
+  test('the states of the week', async ({ app, page }) => {
+    const spot = createSpot('The long beach behind the old lighthouse', WEST_POINT.lat, WEST_POINT.lon);
+    await app.setOffline(true);
+    await app.open(`/week/${spot.id}`, { spots: [spot] });
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await app.saveScreenshot('week-offline');
+    await app.setOffline(false);
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByText('Nothing to plan yet')).toBeVisible();
+    await app.saveScreenshot('week-empty', ['small-large-text']);
+  });
+});
