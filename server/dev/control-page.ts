@@ -1,4 +1,4 @@
-/** Returns the control page. A form's answer is printed below it. */
+/** Returns the control page. A form's response is printed below it. */
 export function renderControlPage(sections: string[]): string {
   return `<!doctype html>
 <html lang="en">

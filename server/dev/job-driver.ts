@@ -31,8 +31,9 @@ export class JobDriver {
   async runDueJobs(): Promise<void> {
     const runner = this.app.get(JobRunner);
     const clock = this.app.get(Clock);
-    await this.app.get(LeaderElection).tryAcquireLock();
-    const isLeader = this.app.get(LeaderElection).isLeader();
+    const election = this.app.get(LeaderElection);
+    await election.tryAcquireLock();
+    const isLeader = election.isLeader();
     // A poll that a timer started has read the feed at an earlier time.
     await this.app.get(FeedIngester).waitForPolls();
     for (const job of sortBy(runner.jobs, [getRunOrder])) {
@@ -40,6 +41,8 @@ export class JobDriver {
       const isDue = clock.getTimeMs() >= (this.dueTimesMs.get(job.name) ?? -Infinity);
       if (!isDue || (job.isLeaderOnly && !isLeader)) continue;
       this.dueTimesMs.set(job.name, clock.getTimeMs() + job.intervalMs);
+      // No timer renews the lock here, so it can time out during a slow job.
+      if (isLeader && !election.isLeader()) await election.tryAcquireLock();
       await runner.runJob(job);
       if (job.name === 'read-vessel-sources') await this.app.get(FeedIngester).waitForPolls();
     }

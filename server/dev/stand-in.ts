@@ -13,7 +13,7 @@ export interface StandInContext {
   hasSampleHistory: boolean;
   /** The running API application. Available once it has started. */
   getApp: () => INestApplicationContext;
-  /** Runs the feed, forecast and alert tasks now, so that a change shows without waiting for their intervals. */
+  /** Runs the feed, forecast and alert jobs now, so that a change shows without waiting for their intervals. */
   runCycle: () => Promise<void>;
 }
 

@@ -59,7 +59,7 @@ describe.each<ShutdownMode>(['fast', 'immediate'])('a restart of PostgreSQL in %
     expect(stored.map(({ predictionId }) => predictionId).toSorted()).toEqual(acknowledgedIds.toSorted());
   });
 
-  it('leaves the forecast answering from memory', async () => {
+  it('leaves the forecast responding from memory', async () => {
     const { server, stopDatabase } = await startServerBehindProxy(mode);
     const { mmsi } = await server.injectShip(PASSING_SHIP);
 

@@ -58,7 +58,7 @@ describe.each(
     API.paths[path]!.get?.parameters.some(({ name }) => name === 'bbox'),
   ),
 )('GET %s', (path) => {
-  it('gives a bounded answer for the whole world', async () => {
+  it('gives a bounded response for the whole world', async () => {
     const { http } = await startTestServerWithFeed();
 
     const { text } = await http.get(path).query({ bbox: WORLD_BOX }).expect(200);
@@ -66,7 +66,7 @@ describe.each(
     expect(text.length).toBeLessThan(MAX_RESPONSE_LENGTH);
   });
 
-  it('refuses a box beyond the world', async () => {
+  it('rejects a box beyond the world', async () => {
     const { http } = await startTestServerWithFeed();
 
     const { body } = await http.get(path).query({ bbox: '-181,-90,180,90' }).expect(400);

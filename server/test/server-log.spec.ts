@@ -4,7 +4,7 @@ import { PROCESS_TEST_TIMEOUT_MS, spawnServerWithUser } from './support/server-p
 
 const SPOT = createSpotInput({ lat: 47.612345, lon: -122.454321 });
 
-/** Sends private data in requests that succeed, are refused and fail, and returns the process's whole log. */
+/** Sends private data in requests that succeed, are rejected and fail, and returns the process's whole log. */
 async function captureLog() {
   const { observer, user, child, http, log } = await spawnServerWithUser({ LOG_LEVEL: 'debug' });
   const pinQuery = `lat=${SPOT.lat}&lon=${SPOT.lon}`;

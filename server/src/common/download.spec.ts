@@ -6,7 +6,7 @@ import { downloadBody, redactUrl } from './download.js';
 
 const LIMITS = { maxBytes: 1000, timeoutMs: 20_000 };
 
-/** Starts a server that answers with the request's Authorization header, and returns its host and port. */
+/** Starts a server that responds with the request's Authorization header, and returns its host and port. */
 async function startEchoServer() {
   const server = createServer((request, response) => response.end(request.headers.authorization ?? 'none'));
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -12,7 +12,7 @@ export class HttpStatusError extends Error {
   }
 }
 
-/** Returns the body at `url`. Errors leave the address out, because it can hold a key. */
+/** Returns the body at `url`. Errors leave the address out, because it can contain a key. */
 export async function downloadBody(url: string, limits: DownloadLimits): Promise<Buffer> {
   const controller = new AbortController();
   const abortDownload = (): void => controller.abort();
@@ -43,13 +43,13 @@ export async function downloadBody(url: string, limits: DownloadLimits): Promise
   }
 }
 
-/** Returns `url` without the parts that can hold a secret, for a log line or an error message. */
+/** Returns `url` without the parts that can contain a secret, for a log line or an error message. */
 export function redactUrl(url: string): string {
   const { origin, pathname } = new URL(url);
   return origin + pathname;
 }
 
-/** fetch refuses an address with a user or password, and quotes both in its error. */
+/** fetch rejects an address with a user or password, and quotes both in its error. */
 function createRequest(url: string): Request {
   const { origin, pathname, search, username, password } = new URL(url);
   const credentials = Buffer.from(`${unescape(username)}:${unescape(password)}`).toString('base64');

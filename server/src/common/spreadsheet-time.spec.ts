@@ -21,7 +21,7 @@ describe('parseSpreadsheetTime', () => {
   });
 
   it.each(['', '2025-02-30T00:00:00', '5/7/2025 13:09', '2025-05-07', '07.05.2025 25:00'])(
-    'refuses "%s"',
+    'rejects "%s"',
     (text) => {
       expect(parseSpreadsheetTime(text, null)).toBeNull();
     },

@@ -5,7 +5,7 @@ import { type Info, type Options, parse } from 'csv-parse';
 import { mapValues, noop } from 'es-toolkit';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-/** A spreadsheet can hold a title and notes above the header. */
+/** A spreadsheet can contain a title and notes above the header. */
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_ROW_BYTES = 10_000;
 /** The forms in which the archives publish their tables, and in which spreadsheets save by default. */

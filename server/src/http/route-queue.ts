@@ -5,6 +5,7 @@ const SLICE_DURATION_MS = 3;
 /** A slice that overran this is followed by a pause of its own length, which leaves half the time to other routes. */
 const SLOW_SLICE_DURATION_MS = 8;
 const MAX_PAUSE_MS = 100;
+const MICROSECONDS_PER_MS = 1000;
 
 /** Starts the requests of one route in time slices, round-robin by client. */
 export class RouteQueue {
@@ -33,6 +34,7 @@ export class RouteQueue {
   /** Returns the time that the started requests took until they finished or began to wait for I/O. */
   private async runSlice(): Promise<number> {
     const startMs = performance.now();
+    const startUsage = process.cpuUsage();
     // A client that is inserted again comes up again at the end of this iteration.
     for (const [client, [startRequest, ...laterWaiters]] of this.waitersByClient) {
       this.waitersByClient.delete(client);
@@ -41,7 +43,9 @@ export class RouteQueue {
       await waitForMicrotasks();
       if (performance.now() - startMs >= SLICE_DURATION_MS) break;
     }
-    return performance.now() - startMs;
+    // Elapsed time includes other processes, and CPU time includes other threads.
+    const { user, system } = process.cpuUsage(startUsage);
+    return Math.min(performance.now() - startMs, (user + system) / MICROSECONDS_PER_MS);
   }
 }
 

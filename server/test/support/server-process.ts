@@ -49,7 +49,7 @@ export async function spawnServerWithUser(environment: Environment = {}) {
   return { observer, user, ...(await spawnServer(observer, environment)) };
 }
 
-/** Makes writes to `table` wait, which holds a request in the middle of its transaction. */
+/** Makes writes to `table` wait, which blocks a request in the middle of its transaction. */
 export async function blockWrites({ dataSource }: TestServer, table: string) {
   const runner = dataSource.createQueryRunner();
   await runner.startTransaction();
