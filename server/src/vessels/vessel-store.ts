@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox, Coordinate } from '../common/geometry.js';
 import { HOUR_MS } from '../common/units.js';
+import { isInBox } from '../geography/boxes.js';
 import type { FeedState } from '../reception/reception.js';
 import { ReceptionStore } from '../reception/reception-store.js';
 import { isImpossibleJump } from './tracking/track-speed.js';
@@ -40,6 +41,16 @@ export class VesselStore implements OnModuleInit {
     return Array.from(this.storedVessels.values(), ({ vessel }) => vessel).filter(
       (vessel) => !isFixExpired(vessel, nowMs),
     );
+  }
+
+  /** Like `getVessels`, without copying the vessels outside `box`. */
+  findVesselsInBox(box: BoundingBox): Vessel[] {
+    const nowMs = this.clock.getTimeMs();
+    const vessels: Vessel[] = [];
+    for (const { vessel } of this.storedVessels.values()) {
+      if (isInBox(vessel, box) && !isFixExpired(vessel, nowMs)) vessels.push(vessel);
+    }
+    return vessels;
   }
 
   getVessel(mmsi: number): Vessel | null {

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox } from '../common/geometry.js';
-import { isInBox } from '../geography/boxes.js';
 import type { Settings } from '../settings/settings.js';
 import { toVesselResponse } from './vessel-response.js';
 import { VesselStore } from './vessel-store.js';
@@ -23,8 +22,7 @@ export class VesselsService {
     const nowMs = this.clock.getTimeMs();
     const { feedStatus, asOfMs, isNeverHeard } = this.store.getBoxFeedStatus(box);
     const vessels = this.store
-      .getVessels()
-      .filter((vessel) => isInBox(vessel, box))
+      .findVesselsInBox(box)
       .sort((a, b) => (b.lengthM ?? 0) - (a.lengthM ?? 0))
       .slice(0, MAX_LISTED_VESSEL_COUNT)
       .map((vessel) => toVesselResponse(vessel, nowMs));
