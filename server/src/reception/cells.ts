@@ -30,6 +30,13 @@ export function getRingOffsets(cell: number): number[][] {
   return getRowRingOffsets(Math.floor(cell / COLUMN_COUNT));
 }
 
+/** Returns the cells of the innermost `ringCount` rings around `cell`. */
+export function getDiscCells(cell: number, ringCount: number): number[] {
+  return getRingOffsets(cell)
+    .slice(0, ringCount)
+    .flatMap((offsets) => offsets.map((offset) => cell + offset));
+}
+
 const getRowRingOffsets = memoize((row: number): number[][] => {
   const cell = row * COLUMN_COUNT + COLUMN_COUNT / 2;
   const steps = range(-MAX_CELL_OFFSET, MAX_CELL_OFFSET + 1);

@@ -82,6 +82,16 @@ describe('ReceptionMap', () => {
       [{ km: 4, to: 30, kind: 'buoy' }, { km: 0, to: 30, kind: 'buoy' }, { km: 25 }],
       'delayed',
     ],
+    [
+      'a harbor fell silent with the last boat nearby, while the other side is heard',
+      [{ km: 3, to: 30 }, { km: -12, to: 30 }, { km: -12, to: 30 }, { km: 12 }],
+      'delayed',
+    ],
+    [
+      'a harbor fell silent while the water was quiet',
+      [{ km: 3, to: 10 }, ...range(3).map(() => ({ km: -12, to: 30 })), { km: 12 }],
+      'delayed',
+    ],
     ['a ship under way fell silent', [{ km: 3, to: 30, sog: 18 }, { km: 25 }], 'delayed'],
     [
       'a harbor further away fell silent',

@@ -1,7 +1,7 @@
 import { maxBy, minBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common/units.js';
 import { isUnderWay, type Vessel } from '../vessels/vessel.js';
-import { getCell, getRingOffsets } from './cells.js';
+import { getCell, getDiscCells, getRingOffsets } from './cells.js';
 import { type HeardCell, MAX_LIVE_AGE_MS, RECEPTION_RETENTION_MS, type SourceActivity } from './reception.js';
 
 /** Vessels that one failure silences have their last fixes within one reporting interval. */
@@ -49,7 +49,7 @@ export class ReceptionMap {
     const { cell, waterHeardMs } = heardCell;
     const { cells } = this.getSource(sourceName);
     if (waterHeardMs !== null && !cells.get(cell)?.waterHeardMs) {
-      for (const offset of getRingOffsets(cell)[0] ?? []) this.knownCells.add(cell + offset);
+      for (const nearbyCell of getDiscCells(cell, 1)) this.knownCells.add(nearbyCell);
     }
     cells.set(cell, heardCell);
   }
@@ -96,22 +96,30 @@ export class ReceptionMap {
       if (nowMs - asOfMs <= MAX_LIVE_AGE_MS) return { isLive: true, asOfMs, continuousSinceMs };
       // After an outage of the whole source, the vessels that it lost say nothing about its receivers.
       if (asOfMs < continuousSinceMs) continue;
-      const innerCells = rings.slice(0, ringIndex + 1).flatMap((ring) => ring.map((offset) => cell + offset));
-      const lostFixes = this.listLastFixes(innerCells, cells).filter(
-        ({ timeMs }) => Math.abs(timeMs - asOfMs) <= LOSS_WINDOW_MS && nowMs - timeMs > MAX_LIVE_AGE_MS,
-      );
-      if (isReceiverFailure(lostFixes, ringIndex === 0)) break;
+      const listLostFixes = (ringCount: number): LastFix[] =>
+        this.listLostFixes(getDiscCells(cell, ringCount), cells, asOfMs, nowMs);
+      if (ringIndex === 0 && isNearbyFailure(listLostFixes(1))) break;
+      // The second ring always counts, because it can be live on one side while a receiver has failed on the other.
+      if (isDistantFailure(listLostFixes(Math.max(ringIndex + 1, 2)))) break;
     }
     return { isLive: false, asOfMs, continuousSinceMs };
   }
 
-  /** Returns the latest fix of each vessel and buoy that was last heard in one of `cells`. */
-  private listLastFixes(cells: number[], heardCells: Source['cells']): LastFix[] {
-    return cells.flatMap((cell) => {
-      const vesselFixes = [...(this.lastFixesByCell.get(cell)?.values() ?? [])];
-      const timeMs = heardCells.get(cell)?.buoyHeardMs;
-      return timeMs ? [...vesselFixes, { timeMs, isShipUnderWay: false }] : vesselFixes;
-    });
+  /** Returns the last fixes of the vessels and buoys in `cells` that fell silent at about `silenceStartMs`, or later. */
+  private listLostFixes(
+    cells: number[],
+    heardCells: Source['cells'],
+    silenceStartMs: number,
+    nowMs: number,
+  ): LastFix[] {
+    return cells
+      .flatMap((cell) => heardCells.get(cell) ?? [])
+      .filter(({ heardMs }) => nowMs - heardMs > MAX_LIVE_AGE_MS)
+      .flatMap(({ cell, buoyHeardMs }) => [
+        ...(this.lastFixesByCell.get(cell)?.values() ?? []),
+        ...(buoyHeardMs === null ? [] : [{ timeMs: buoyHeardMs, isShipUnderWay: false }]),
+      ])
+      .filter(({ timeMs }) => timeMs >= silenceStartMs - LOSS_WINDOW_MS && nowMs - timeMs > MAX_LIVE_AGE_MS);
   }
 
   private getSource(name: string): Source {
@@ -121,10 +129,15 @@ export class ReceptionMap {
   }
 }
 
-/** `lostFixes` are those of the transmitters that were still present when the water fell silent. */
-function isReceiverFailure(lostFixes: LastFix[], isNearby: boolean): boolean {
-  if (!isNearby) return lostFixes.length >= MIN_DISTANT_LOSS_COUNT;
+function isNearbyFailure(lostFixes: LastFix[]): boolean {
   return lostFixes.length >= MIN_NEARBY_LOSS_COUNT || lostFixes.some(({ isShipUnderWay }) => isShipUnderWay);
+}
+
+function isDistantFailure(lostFixes: LastFix[]): boolean {
+  const timesMs = lostFixes.map(({ timeMs }) => timeMs).sort((a, b) => a - b);
+  return timesMs.some(
+    (timeMs, index) => (timesMs[index + MIN_DISTANT_LOSS_COUNT - 1] ?? Infinity) - timeMs <= LOSS_WINDOW_MS,
+  );
 }
 
 function hasHeardWater(
