@@ -88,7 +88,7 @@ describe('with a spot', () => {
     await openChart();
     fireEvent.press(screen.getByRole('button', { name: 'List the 1 ship in view' }));
     await advanceTime();
-    expect(screen.getByRole('button', { name: `${SHIP_LABEL}. 1.4 ft wake` })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: `${SHIP_LABEL}. Wake about 1.4 ft` })).toBeOnTheScreen();
   });
 
   it('draws the predicted route of the headline ship', async () => {

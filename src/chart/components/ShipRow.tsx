@@ -29,8 +29,8 @@ export function ShipRow({ vessel, isGrayed, onPress }: ShipRowProps): ReactEleme
   const unitFormat = useUnitFormat();
   const isLargeText = useIsLargeText();
   const name = formatVesselName(vessel.name, vessel.type);
-  const wakeHeight = vessel.wakeHeightM ? unitFormat.formatHeight(vessel.wakeHeightM).text : null;
-  const label = [name, describeVessel(vessel, unitFormat), wakeHeight && `${wakeHeight} wake`];
+  const wakeHeight = vessel.wakeHeightM ? `about ${unitFormat.formatHeight(vessel.wakeHeightM).text}` : null;
+  const label = [name, describeVessel(vessel, unitFormat), wakeHeight && `Wake ${wakeHeight}`];
 
   return (
     <Touchable aria-label={label.filter(Boolean).join('. ')} onPress={onPress} style={styles.row}>
@@ -46,11 +46,11 @@ export function ShipRow({ vessel, isGrayed, onPress }: ShipRowProps): ReactEleme
       <View style={styles.text}>
         <Text variant="row">{name}</Text>
         <Text color="labelSecondary">{formatTypeAndSpeed(vessel, unitFormat)}</Text>
-        {wakeHeight && isLargeText && <Text weight="semibold">{wakeHeight} wake</Text>}
+        {wakeHeight && isLargeText && <Text weight="semibold">Wake {wakeHeight}</Text>}
       </View>
       {wakeHeight && !isLargeText && (
         <View style={styles.wake}>
-          <Text variant="row" isTabular>
+          <Text weight="semibold" isTabular>
             {wakeHeight}
           </Text>
           <Text color="labelSecondary">wake</Text>
