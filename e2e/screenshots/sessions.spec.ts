@@ -25,6 +25,23 @@ test.describe('with sample sessions', () => {
     await app.saveScreenshot('log-public');
     await page.getByRole('button', { name: /^Saturday/ }).click();
     await app.saveScreenshot('session-public');
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await page.getByRole('button', { name: /^Friday/ }).click();
+    await page.getByText('Block this rider').scrollIntoViewIfNeeded();
+    await app.saveScreenshot('session-public-actions');
+    await page.getByText('Report session').click();
+    await page.getByText('Dangerous riding').click();
+    await app.saveScreenshot('session-report', ['small-large-text']);
+    await page.getByRole('button', { name: 'Send report' }).click();
+    await expect(page.getByText('Report sent. Thank you.')).toBeVisible();
+    await page.getByText('Block this rider').click();
+    await app.saveScreenshot('session-blocked');
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('button', { name: /^Friday/ })).toBeHidden();
+    await app.saveScreenshot('log-public-blocked');
+    await page.getByText('Blocked riders').click();
+    await app.saveScreenshot('blocked-riders', ['small-large-text']);
 
     await app.setOffline(true);
     await page.goto('/log');
@@ -62,7 +79,7 @@ test('recorded session', async ({ app, page }) => {
   await page.reload();
   await page.getByRole('checkbox').click();
   await expect(page.getByText(/^Not verified/)).toBeVisible();
-  await app.saveScreenshot('session-not-verified');
+  await app.saveScreenshot('session-not-verified', ['tall-large-text']);
 
   await page.goto('/sessions/5e551000-0000-4000-8000-000000000009');
   await expect(page.getByText('Session not available')).toBeVisible();

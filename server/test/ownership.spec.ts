@@ -236,6 +236,11 @@ const ROUTE_CASES: Record<string, RouteCase> = {
     sendRequests: (scenario) => sendRequest(scenario, 'get', `/public-sessions/${scenario.owner.session.id}`),
     statuses: [404, 404],
   },
+  'POST /public-sessions/{id}/reports': {
+    sendRequests: (scenario) =>
+      sendRequest(scenario, 'post', `/public-sessions/${scenario.owner.session.id}/reports`, { reason: 'fake' }),
+    statuses: [404, 404],
+  },
   'GET /on-water/traffic': {
     sendRequests: (scenario) => sendRequest(scenario, 'get', '/on-water/traffic?lat=48.25&lon=-123.6'),
     statuses: [200, 200],

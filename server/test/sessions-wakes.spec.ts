@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getDestination } from '../src/common/geometry.js';
-import { MINUTE_MS } from '../src/common/units.js';
+import { MINUTE_MS, SECOND_MS } from '../src/common/units.js';
 import { RIDDEN_BY_WINDOW_MS } from '../src/sessions/session-log.service.js';
 import { FIX_RETENTION_MS } from '../src/vessels/vessel-history.js';
 import { signUp } from './support/accounts.js';
@@ -12,11 +12,13 @@ import {
   createBoatTrack,
   createShipTrack,
   getRiderCount,
+  OPEN_WATER,
   PASS_TIME_MS,
   SHIP_MMSI,
   type ShipOptions,
   tickWake,
   uploadSession,
+  uploadSessionWith,
 } from './support/sessions.js';
 import { startTestServer } from './support/test-server.js';
 
@@ -64,6 +66,59 @@ describe('wakes met', () => {
     await server.advanceClock(FIX_RETENTION_MS);
 
     expect(await uploadSession(server, user)).toMatchObject({ wakes: [], isArchiveExpired: true });
+  });
+});
+
+describe('a meeting with two crossings', () => {
+  /** The boat waits 250 m off for the wake, overtakes it at 35 kn from 100 s on, and ends `endOffsetM` off. */
+  function createChase(endOffsetM: number) {
+    return createBoatTrack({ fromS: -60, toS: 330 }).map((fix) => {
+      const chaseS = Math.max(0, (fix.timeMs - PASS_TIME_MS) / SECOND_MS - 100);
+      const offsetM = 250 + (endOffsetM - 250) * Math.min(1, chaseS / 30);
+      // OPEN_WATER is 122 m from the side of the ship.
+      return { ...fix, ...getDestination(getDestination(OPEN_WATER, offsetM - 122, 90), chaseS * 18, 0) };
+    });
+  }
+
+  async function uploadWakes(fixes: ReturnType<typeof createChase>) {
+    const server = await startTestServer();
+    await addShipHistory(server);
+    return (await uploadSession(server, await signUp(server), fixes)).wakes;
+  }
+
+  const isOutsideGap = ({ timeMs }: { timeMs: number }) =>
+    timeMs < PASS_TIME_MS + 50 * SECOND_MS || timeMs > PASS_TIME_MS + 75 * SECOND_MS;
+
+  it('fails when the second is beside the hull', async () => {
+    expect(await uploadWakes(createChase(30))).toMatchObject([{ inZone: true, failure: 'stand-off-zone' }]);
+  });
+
+  it('has the smallest distance of both', async () => {
+    expect((await uploadWakes(createChase(30)))[0]!.minDistanceFt).toBeLessThan(110);
+  });
+
+  it('passes when the first has a track gap and the second is clean', async () => {
+    expect(await uploadWakes(createChase(250).filter(isOutsideGap))).toMatchObject([{ failure: null }]);
+  });
+});
+
+describe('a transmitter beside the boat', () => {
+  const BOAT_MMSI = 338_000_001;
+
+  it.each([
+    ['another small boat', 'stand-off-zone', { mmsi: BOAT_MMSI, lengthM: 7 }, undefined],
+    ['the own boat', null, { mmsi: BOAT_MMSI, lengthM: 7 }, BOAT_MMSI],
+    ['a ship claimed as the own boat', 'stand-off-zone', { mmsi: BOAT_MMSI, lengthM: 200 }, BOAT_MMSI],
+    ['a distress beacon', null, { mmsi: 972_000_001, lengthM: null }, undefined],
+    ['a buoy', null, { mmsi: 993_660_001, lengthM: null }, undefined],
+  ])('that is %s gives the failure %s', async (_name, expected, details, ownBoatMmsi) => {
+    const server = await startTestServer();
+    await addShipHistory(server);
+    await addShipHistory(server, createShipTrack({ type: 'other', clearanceFt: 0, sog: 0, ...details }));
+
+    const { wakes } = await uploadSessionWith(server, await signUp(server), createBoatTrack(), { ownBoatMmsi });
+
+    expect(wakes).toMatchObject([{ failure: expected }]);
   });
 });
 

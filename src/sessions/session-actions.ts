@@ -3,10 +3,10 @@ import { getUserId } from '@/api/auth-state';
 import { discardUpload, enqueueUpload, getUploads, submitUpload } from '@/api/uploads/upload-queue';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import type { TrackPoint } from './recording/track-storage';
-import type { OwnSession, SessionOverview, WakeMet } from './session';
+import type { OwnSession, ReportReason, SessionOverview, WakeMet } from './session';
 import { refreshSessionLists, updateCachedSession } from './session-cache';
 import { formatSessionTitle } from './session-text';
-import { deletionUpload, sessionUpload, tickUpload } from './session-uploads';
+import { deletionUpload, reportUpload, sessionUpload, tickUpload } from './session-uploads';
 
 export function tickWake(sessionId: string, wake: WakeMet, rodeIt: boolean): void {
   const label = `Ride on the wake of ${formatVesselName(wake.vesselName, wake.vesselType)}`;
@@ -30,6 +30,11 @@ export function deleteSession(session: SessionOverview): Promise<'sent' | 'waiti
     { sessionId: session.id },
     { label: `Deletion of ${formatSessionTitle(session)}` },
   );
+}
+
+export function reportSession(session: SessionOverview, reason: ReportReason): Promise<'sent' | 'waiting'> {
+  const label = `Report of ${formatSessionTitle(session)}`;
+  return submitUpload(reportUpload, { sessionId: session.id, reason }, { key: session.id, label });
 }
 
 export async function downloadTrack({ id, batchCount }: OwnSession): Promise<TrackPoint[]> {

@@ -3,14 +3,14 @@ import { formatStopwatch, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations
 import { formatBareClockTime, formatClockTime, formatLocalTime, getTimeZone } from '@/time/time-zones';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import type { UnitPreferences } from '@/units/measurements';
-import type { SessionOverview, WakeMet } from './session';
+import type { SessionOverview, SessionPeriod, WakeMet } from './session';
 
 export function describeFailure(
   failure: NonNullable<WakeMet['failure']>,
   lengthUnit: UnitPreferences['height'],
 ): string {
   const reasons = {
-    'stand-off-zone': `you were within ${STAND_OFF_DISTANCE_TEXTS[lengthUnit]} of a hull around this wake`,
+    'stand-off-zone': `you were within ${STAND_OFF_DISTANCE_TEXTS[lengthUnit]} of a hull or a tow around this wake`,
     'bow-zone': 'you were in the zone ahead of a bow around this wake',
     'track-gap': 'your track doesn’t cover the 30 seconds before and after this wake',
     'no-archived-wave': 'we weren’t tracking this ship when it made the wave',
@@ -34,10 +34,9 @@ export function formatSessionDate(session: SessionOverview, nowMs: number): stri
 }
 
 /** Returns "11:04 AM to 12:46 PM". */
-export function formatSessionHours(session: SessionOverview): string {
-  const timeZone = getTimeZone(session);
-  const start = formatBareClockTime(Date.parse(session.startedAt), timeZone);
-  const end = formatClockTime(Date.parse(session.endedAt), timeZone);
+export function formatPeriod({ startedAt, endedAt }: SessionPeriod, timeZone: string): string {
+  const start = formatBareClockTime(Date.parse(startedAt), timeZone);
+  const end = formatClockTime(Date.parse(endedAt), timeZone);
   return `${preventLineBreaks(start)} to ${preventLineBreaks(end)}`;
 }
 

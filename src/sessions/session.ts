@@ -3,6 +3,9 @@ import type { Schemas } from '@/api/client';
 export type OwnSession = Schemas['OwnSession'];
 export type ListedSession = Schemas['ListedSession'];
 export type WakeMet = Schemas['WakeMet'];
+export type SessionPeriod = Schemas['SessionPeriod'];
+export type TruncationReason = Schemas['TruncationReason'];
+export type ReportReason = Schemas['ReportReason'];
 
 export type TrackStatistics = Pick<OwnSession, 'durationS' | 'distanceM' | 'avgKn' | 'topKn'>;
 
@@ -13,4 +16,9 @@ export type SessionOverview = TrackStatistics &
 /** An ended session whose track is still on the device. */
 export interface DeviceSession extends SessionOverview {
   chunkCount: number;
+  /** Server time minus the time of the fixes. Absent if the server was never reached during the ride. */
+  clockOffsetMs?: number;
+  ownBoatMmsi?: number;
+  /** Absent if the rider ended the recording. */
+  truncationReason?: TruncationReason;
 }

@@ -9,7 +9,8 @@ import type { TrackStatistics } from './session';
 
 const MAX_BOAT_SPEED_KN = 70;
 const SPEED_WINDOW_SIZE = 5;
-const MAX_TRACK_GAP_MS = 5 * MINUTE_MS;
+const MIN_STEP_LENGTH_M = 10;
+export const MAX_TRACK_GAP_MS = 5 * MINUTE_MS;
 
 function splitTrack(
   track: TrackPoint[],
@@ -62,26 +63,39 @@ export function removeBadFixes(points: TrackPoint[]): TrackPoint[] {
   return earlier.slice(0, -1).concat(keepReachablePoints(track.slice(anchorIndex)));
 }
 
+function measureDistanceM(segment: TrackPoint[]): number {
+  let distanceM = 0;
+  let stepStart = segment[0];
+  for (const point of segment) {
+    const stepLengthM = getDistanceM(stepStart ?? point, point);
+    if (stepLengthM < MIN_STEP_LENGTH_M && point !== segment.at(-1)) continue;
+    distanceM += stepLengthM;
+    stepStart = point;
+  }
+  return distanceM;
+}
+
+function getPointSpeedKn(point: TrackPoint, index: number, track: TrackPoint[]): number {
+  if (point.speedKn !== null && point.speedKn <= MAX_BOAT_SPEED_KN) return point.speedKn;
+  const neighbor = track[index - SPEED_WINDOW_SIZE] ?? track[index + SPEED_WINDOW_SIZE] ?? track[index - 1] ?? track[index + 1];
+  return getStepSpeedKn(neighbor ?? point, point);
+}
+
 /** `track` must be free of bad fixes. */
 export function measureTrack(track: TrackPoint[]): TrackStatistics {
-  const steps = splitAtGaps(track).flatMap((line) =>
-    line.map((to, index) => ({ from: line[index - 1] ?? to, to })),
-  );
-  const durationMs = sumBy(steps, ({ from, to }) => to.timeMs - from.timeMs);
-  const distanceM = sumBy(steps, ({ from, to }) => getDistanceM(from, to));
-  const speedsKn = track.map((point, index) =>
-    point.speedKn !== null && point.speedKn <= MAX_BOAT_SPEED_KN
-      ? point.speedKn
-      : getStepSpeedKn(track[index - 1] ?? track[1] ?? point, point),
-  );
+  const segments = splitAtGaps(track);
+  const durationMs = sumBy(segments, (points) => (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0));
+  const distanceM = sumBy(segments, measureDistanceM);
+  const speedsKn = track.map(getPointSpeedKn);
   const windowStarts = [...speedsKn.keys()].slice(0, Math.max(1, speedsKn.length - SPEED_WINDOW_SIZE + 1));
   const medianSpeedsKn = windowStarts.map((start) =>
     median(speedsKn.slice(start, start + SPEED_WINDOW_SIZE)),
   );
+  const topKn = maxBy(medianSpeedsKn, (speedKn) => speedKn) ?? 0;
   return {
     durationS: durationMs / SECOND_MS,
     distanceM,
-    avgKn: getSpeedKn(distanceM, durationMs),
-    topKn: maxBy(medianSpeedsKn, (speedKn) => speedKn) ?? 0,
+    avgKn: Math.min(topKn, getSpeedKn(distanceM, durationMs)),
+    topKn,
   };
 }

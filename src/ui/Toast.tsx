@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { proxy, useSnapshot } from 'valtio';
 import { SECOND_MS } from '@/time/durations';
@@ -7,25 +7,22 @@ import { Banner, type LabeledAction } from './Banner';
 export const TOAST_DURATION_MS = 6 * SECOND_MS;
 
 const toastState = proxy<{ toast: { message: string; action?: LabeledAction } | null }>({ toast: null });
+/** Not an effect of `Toast`, which is unmounted on the water and would show an old toast afterwards. */
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Shows a short confirmation at the bottom of the screen, in place of any earlier one. */
 export function showToast(message: string, action?: LabeledAction): void {
   toastState.toast = { message, action };
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideToast, TOAST_DURATION_MS);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   toastState.toast = null;
 }
 
 export function Toast(): ReactElement | null {
   const { toast } = useSnapshot(toastState);
-
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   if (!toast) return null;
   const { message, action } = toast;
   const runAction = (): void => {

@@ -5,6 +5,7 @@ import { clearAuthSession } from '@/api/auth-state';
 import type { Schemas } from '@/api/client';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
+import { setOwnBoat } from '@/safety/own-boat';
 import {
   endRecording,
   getRecordingFault,
@@ -40,7 +41,7 @@ function installSessionApi(sessionId: string | null, isAvailable = (_batchIndex:
       if (!isAvailable(batchIndex)) return new ErrorResponse(503);
       batches.set(batchIndex, points);
       receivedIndexes.push(batchIndex);
-      return { storedBatchIndexes: [...batches.keys()] };
+      return { storedBatchIndexes: [...batches.keys()], serverTime: new Date().toISOString() };
     },
     [`POST /sessions/${sessionId}/end`]: createSession(),
   });
@@ -261,6 +262,94 @@ describe('the upload', () => {
     await runEffects();
 
     expect(await getTrackEntries()).toHaveLength(1);
+  });
+});
+
+describe('the request that ends a session', () => {
+  const OFFSET_MS = 180_000;
+
+  async function sendEndRequest(serverClockOffsetMs = 0) {
+    await sendUploads();
+    const route = `/sessions/${getUploads(sessionUpload)[0]!.payload.id}/end`;
+    const serverTime = new Date(Date.now() + serverClockOffsetMs).toISOString();
+    const requests = installFakeApi({
+      'POST /sessions': { storedBatchIndexes: [], serverTime },
+      [`POST ${route}`]: createSession(),
+    });
+    await sendUploads();
+    return JSON.parse(requests.find(({ url }) => url === route)!.data);
+  }
+
+  it('has no remark on an ordinary ride', async () => {
+    await recordSession();
+
+    expect(await sendEndRequest()).toEqual({ batchCount: 1, clockOffsetMs: 0 });
+  });
+
+  it('names the own boat', async () => {
+    setOwnBoat({ mmsi: 338_000_001, name: 'TOW BOAT' });
+    await recordSession();
+
+    expect(await sendEndRequest()).toMatchObject({ ownBoatMmsi: 338_000_001 });
+  });
+
+  it('has the clock offset of the ride, although the clock was set afterwards', async () => {
+    recordFixes(createFixes(61), OFFSET_MS);
+    await endRecording();
+
+    expect(await sendEndRequest(0)).toMatchObject({ clockOffsetMs: OFFSET_MS });
+  });
+
+  it('has the clock offset of the upload after a ride with no signal', async () => {
+    await recordSession();
+
+    expect(await sendEndRequest(OFFSET_MS)).toMatchObject({ clockOffsetMs: OFFSET_MS });
+  });
+
+  it.each([OFFSET_MS, -OFFSET_MS])('has no offset for satellite time on a clock that is %i ms off', async (offsetMs) => {
+    jest.setSystemTime(START_TIME_MS - offsetMs);
+    startRecording();
+    for (const fix of createFixes(61)) {
+      jest.setSystemTime(fix.timeMs - offsetMs);
+      recordFix(fix, offsetMs);
+    }
+    await endRecording();
+
+    expect(await sendEndRequest(offsetMs)).toMatchObject({ clockOffsetMs: 0 });
+  });
+
+  it('marks a track that reached the time limit', async () => {
+    recordFixes([...createFixes(61), ...createFixes(1, MAX_RECORDING_DURATION_MS / 1000 + 1)]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await sendEndRequest()).toMatchObject({ truncationReason: 'time-limit' });
+  });
+
+  it('marks a track that was finished after a restart', async () => {
+    recordFixes(createFixes(61));
+    await restartApp();
+    await endRecording();
+
+    expect(await sendEndRequest()).toMatchObject({ truncationReason: 'interrupted' });
+  });
+
+  it('marks a track that was interrupted with storage full', async () => {
+    const freeStorage = fillStorage();
+    recordFixes(createFixes(61));
+    await flushWrites();
+    freeStorage();
+    await restartApp();
+    await endRecording();
+
+    expect(await sendEndRequest()).toMatchObject({ truncationReason: 'storage-full' });
+  });
+
+  it('marks a track whose last chunk never reached storage', async () => {
+    const sessionId = await recordSession(createFixes(200));
+    await sendUploads();
+    await AsyncStorage.removeItem(`track/${sessionId}/1`);
+
+    expect(await sendEndRequest()).toMatchObject({ truncationReason: 'storage-full' });
   });
 });
 

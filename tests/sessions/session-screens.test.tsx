@@ -87,6 +87,26 @@ describe('the summary', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('does not say that no wakes were met during a feed outage', async () => {
+    const { startedAt, endedAt } = createSession();
+    const completeness = { gaps: [], unheardIntervals: [{ startedAt, endedAt }], truncationReason: null, clockOffsetMs: 0 };
+
+    await renderSummary({}, createSession({ wakes: [], completeness }));
+
+    expect(screen.getByText('No ship data for 1 h 42 min')).toBeOnTheScreen();
+    expect(screen.queryByText('No wakes met')).toBeNull();
+  });
+
+  it('shows a wake across the Canadian border in the zone of its session', async () => {
+    // In January 2027 British Columbia is an hour ahead of Washington.
+    const wake = createWake({ lat: 49.02, lon: -123.2 });
+
+    await renderSummary({}, createSession({ lat: 48.97, lon: -123.07, wakes: [wake] }));
+
+    expect(screen.getByText('Jan 10 · 11:04 AM to 12:46 PM')).toBeOnTheScreen();
+    expect(screen.getByText(/^11:31\sAM ·/)).toBeOnTheScreen();
+  });
+
   it('keeps an offline tick', async () => {
     await tickWakeOffline();
 
@@ -193,6 +213,31 @@ describe('the log', () => {
     await waitFor(() => expect(screen.queryByLabelText('Loading sessions')).toBeNull());
 
     expect(screen.queryByText('No sessions yet')).toBeNull();
+  });
+
+  it('says how far the track of an interrupted recording is saved', async () => {
+    await signInTestUser();
+    recordFixes(createFixes(121));
+    await restartApp();
+
+    renderPath('/log');
+
+    expect(await screen.findByText('The track is saved up to 11:06 AM.')).toBeOnTheScreen();
+  });
+
+  it('takes a session that was deleted offline out of the totals', async () => {
+    const { sessions, totals } = createLogPage();
+    await renderSummary({
+      'GET /sessions': {
+        sessions: [...sessions, { ...sessions[0], id: 'other', durationS: 600 }],
+        nextCursor: null,
+        totals: { ...totals, sessionCount: 2, durationS: 6720 },
+      },
+    });
+
+    fireEvent.press(screen.getByText('Delete session'));
+
+    expect(await screen.findByText('10:00 min')).toBeOnTheScreen();
   });
 
   it('finishes an interrupted recording', async () => {

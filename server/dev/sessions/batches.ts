@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { toApiPoint } from '../../src/sessions/session-log.service.js';
+import { toApiPoint } from '../../src/sessions/session-responses.js';
 import { type BatchUpload, MAX_BATCH_POINT_COUNT } from '../../src/sessions/sessions.schemas.js';
 import type { BoatFix } from '../../src/sessions/track-statistics.js';
 

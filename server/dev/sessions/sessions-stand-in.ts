@@ -1,11 +1,9 @@
 import { sortBy } from 'es-toolkit';
-import { DataSource } from 'typeorm';
 import { AccountsService } from '../../src/accounts/accounts.service.js';
 import { type Coordinate, getDistanceM } from '../../src/common/geometry.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/common/units.js';
-import { Session } from '../../src/sessions/session.entity.js';
-import { SessionLogService } from '../../src/sessions/session-log.service.js';
 import { SessionUploadService } from '../../src/sessions/session-upload.service.js';
+import { SessionsRepository } from '../../src/sessions/sessions.repository.js';
 import { SessionsService } from '../../src/sessions/sessions.service.js';
 import { parseJsonRecord } from '../../src/vessels/feed/json-record.js';
 import { VesselRepository } from '../../src/vessels/vessel-repository.js';
@@ -35,7 +33,7 @@ export function createSessionsStandIn({ hasSampleData, getApp, clock }: StandInC
   async function seedRide(ride: SampleRide): Promise<void> {
     const app = getApp();
     const user = await app.get(AccountsService).findUser(ride.handle);
-    if (!user || (await app.get(DataSource).manager.existsBy(Session, { id: ride.id }))) return;
+    if (!user || (await app.get(SessionsRepository).hasSession(ride.id))) return;
 
     const dayStartMs = (Math.floor(clock.getTimeMs() / DAY_MS) - ride.daysAgo) * DAY_MS;
     const fixes = simulateRide(ride, dayStartMs + START_TIME_OF_DAY_MS);
@@ -44,11 +42,10 @@ export function createSessionsStandIn({ hasSampleData, getApp, clock }: StandInC
     const uploads = app.get(SessionUploadService);
     const batches = createBatches(ride.id, fixes);
     for (const batch of batches) await uploads.storeBatch(user.id, batch);
-    await uploads.endSession(user.id, ride.id, batches.length);
+    const { wakes } = await uploads.endSession(user.id, ride.id, { batchCount: batches.length });
 
     const sessions = app.get(SessionsService);
     await sessions.setPublic(user.id, ride.id, ride.isPublic);
-    const { wakes } = await app.get(SessionLogService).getOwnSession(user.id, ride.id);
     for (const wake of sortBy(wakes, ['heightM']).slice(-TICKED_WAKE_COUNT))
       await sessions.tickWake(user.id, wake.id, true);
   }

@@ -83,7 +83,7 @@ export function createHull(report: HullReport): Hull {
 }
 
 /** Whether the vessel is small enough to be a rider's own boat. */
-export function isSmallCraft({ type, lengthM }: HullReport): boolean {
+export function isSmallCraft({ type, lengthM }: Pick<HullReport, 'type' | 'lengthM'>): boolean {
   return lengthM === null ? type === 'other' : lengthM < MAX_SMALL_HULL_LENGTH_M;
 }
 

@@ -3,7 +3,7 @@ import type { TrackPoint } from '../wakes/track.js';
 import { splitTrack } from './track-statistics.js';
 
 export const HIDDEN_DISTANCE_M = 500;
-/** Points on the edge of a circle give away its center, so the center is moved off the end by up to this much. */
+/** Points on the edge of a circle reveal its center, so the center is moved off the end by up to this much. */
 const MAX_CENTER_OFFSET_M = 100;
 const HIDDEN_RADIUS_M = HIDDEN_DISTANCE_M + MAX_CENTER_OFFSET_M;
 

@@ -1,22 +1,19 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import {
-  ConflictException,
-  Injectable,
-  NotFoundException,
-  UnprocessableEntityException,
-} from '@nestjs/common';
+import { ConflictException, Injectable, UnprocessableEntityException } from '@nestjs/common';
 import { difference, range } from 'es-toolkit';
-import { DataSource, type EntityManager, Not } from 'typeorm';
 import { Clock } from '../common/clock.js';
 import { HOUR_MS } from '../common/units.js';
 import { PlacesService } from '../places/places.service.js';
 import { FIX_RETENTION_MS } from '../vessels/vessel-history.js';
 import type { TrackPoint } from '../wakes/track.js';
-import { lockOwnedSession, SESSION_NOT_FOUND_MESSAGE } from './owned-session.js';
+import { findGaps } from './completeness.js';
 import { getPublicSegments, isWithinSegments } from './public-track.js';
-import { type Audience, Session, SessionSummary, TrackBatch, WakeMet } from './session.entity.js';
-import type { BatchReceipt, BatchUpload } from './sessions.schemas.js';
-import { removeBadFixes, smoothSpeeds, splitAtGaps } from './track-statistics.js';
+import type { Audience, SessionSummary } from './session.entity.js';
+import { SessionLogService } from './session-log.service.js';
+import { SessionNotFoundException } from './session-not-found.exception.js';
+import { SessionsRepository } from './sessions.repository.js';
+import type { BatchReceipt, BatchUpload, OwnSession, SessionEnd } from './sessions.schemas.js';
+import { removeBadFixes, shiftFixes, smoothSpeeds, splitAtGaps } from './track-statistics.js';
 import { summarizeTrack } from './track-summary.js';
 import { type WakeMeeting, WaveArchive } from './wave-archive.js';
 
@@ -30,40 +27,40 @@ const EARLIEST_SESSION_TIME_MS = Date.parse('2020-01-01T00:00:00Z');
 @Injectable()
 export class SessionUploadService {
   constructor(
-    private readonly dataSource: DataSource,
+    private readonly repository: SessionsRepository,
+    private readonly log: SessionLogService,
     private readonly archive: WaveArchive,
     private readonly places: PlacesService,
     private readonly clock: Clock,
   ) {}
 
   /** The first batch to arrive creates the session. A batch that is stored, or comes after the end, changes nothing. */
-  storeBatch(userId: string, { id, batchIndex, points }: BatchUpload): Promise<BatchReceipt> {
-    return this.dataSource.transaction(async (manager) => {
-      await this.createSessionIfAbsent(manager, userId, id);
-      const { state } = await lockOwnedSession(manager, userId, id);
-      if (state === 'deleted') throw new NotFoundException(SESSION_NOT_FOUND_MESSAGE);
-      if (state === 'recording') {
+  async storeBatch(userId: string, { id, batchIndex, points }: BatchUpload): Promise<BatchReceipt> {
+    const storedBatchIndexes = await this.repository.runInTransaction(async (repository) => {
+      await this.createSessionIfAbsent(repository, userId, id);
+      const session = await repository.lockSession(userId, id);
+      if (!session || session.state === 'deleted') throw new SessionNotFoundException();
+      if (session.state === 'recording') {
         const fixes = points.map(({ t, lat, lon, kn }) => ({ timeMs: Date.parse(t), lat, lon, speedKn: kn }));
-        const batch = { sessionId: id, batchIndex, fixes };
-        await manager.createQueryBuilder().insert().into(TrackBatch).values(batch).orIgnore().execute();
+        await repository.insertBatch({ sessionId: id, batchIndex, fixes });
       }
-      const batches = await manager.find(TrackBatch, {
-        select: { batchIndex: true },
-        where: { sessionId: id },
-        order: { batchIndex: 'ASC' },
-      });
-      return { storedBatchIndexes: batches.map((batch) => batch.batchIndex) };
+      return repository.listBatchIndexes(id);
     });
+    return { storedBatchIndexes, serverTime: new Date(this.clock.getTimeMs()).toISOString() };
   }
 
-  async endSession(userId: string, id: string, batchCount: number): Promise<void> {
-    const session = await this.dataSource.manager.findOneBy(Session, { id, userId });
-    if (!session) throw new NotFoundException(SESSION_NOT_FOUND_MESSAGE);
-    if (session.state !== 'recording') return;
+  async endSession(userId: string, id: string, end: SessionEnd): Promise<OwnSession> {
+    const session = await this.repository.findSession(userId, id);
+    if (session?.state === 'recording') await this.summarizeSession(userId, id, end);
+    return this.log.getOwnSession(userId, id);
+  }
 
-    const track = await this.loadTrack(id, batchCount);
+  private async summarizeSession(userId: string, id: string, end: SessionEnd): Promise<void> {
+    const { batchCount, clockOffsetMs = 0, ownBoatMmsi = null, truncationReason = null } = end;
+    const track = shiftFixes(await this.loadTrack(id, batchCount), clockOffsetMs);
     const startMs = this.validateTrack(track);
-    const meetings = await this.archive.findMeetings(track);
+    const meetings = await this.archive.findMeetings(track, ownBoatMmsi);
+    const unheardIntervals = await this.archive.findUnheardIntervals(track);
     const publicSegments = getPublicSegments(track).flatMap(splitAtGaps);
     const summaries = [
       ...(await this.createSummary(id, 'owner', splitAtGaps(track), meetings)),
@@ -76,31 +73,32 @@ export class SessionUploadService {
       isOnPublicTrack: isWithinSegments(publicSegments, meeting.timeMs),
     }));
 
-    // No lock is held during the computation, so a concurrent retry or deletion may have finished meanwhile.
-    await this.dataSource.transaction(async (manager) => {
-      if ((await lockOwnedSession(manager, userId, id)).state !== 'recording') return;
+    // The computation runs without a lock, so a concurrent retry or deletion may have finished meanwhile.
+    await this.repository.runInTransaction(async (repository) => {
+      if ((await repository.lockSession(userId, id))?.state !== 'recording') return;
       const nowMs = this.clock.getTimeMs();
-      await manager.insert(SessionSummary, summaries);
-      await manager.insert(WakeMet, wakes);
-      await manager.update(Session, id, {
+      await repository.insertSummaries(summaries);
+      await repository.insertWakes(wakes);
+      await repository.updateSession(id, {
         state: 'ended',
         updatedAt: new Date(nowMs),
         isArchiveExpired: nowMs - startMs > FIX_RETENTION_MS,
+        completeness: { gaps: findGaps(track), unheardIntervals, truncationReason, clockOffsetMs },
       });
     });
   }
 
-  private async createSessionIfAbsent(manager: EntityManager, userId: string, id: string): Promise<void> {
-    if (await manager.existsBy(Session, { id })) return;
-    if ((await manager.countBy(Session, { userId, state: Not('deleted') })) >= MAX_SESSION_COUNT) {
+  private async createSessionIfAbsent(repository: SessionsRepository, userId: string, id: string): Promise<void> {
+    if (await repository.hasSession(id)) return;
+    if ((await repository.countSessions(userId)) >= MAX_SESSION_COUNT) {
       throw new UnprocessableEntityException(`Limit of ${MAX_SESSION_COUNT} sessions; delete one first`);
     }
-    const session = { id, userId, state: 'recording' as const, updatedAt: new Date(this.clock.getTimeMs()) };
-    await manager.createQueryBuilder().insert().into(Session).values(session).orIgnore().execute();
+    const updatedAt = new Date(this.clock.getTimeMs());
+    await repository.insertSession({ id, userId, state: 'recording', updatedAt });
   }
 
   private async loadTrack(sessionId: string, batchCount: number): Promise<TrackPoint[]> {
-    const batches = await this.dataSource.manager.findBy(TrackBatch, { sessionId });
+    const batches = await this.repository.listBatches(sessionId);
     const storedIndexes = batches.map(({ batchIndex }) => batchIndex);
     const missingIndexes = difference(range(Math.max(batchCount, batches.length)), storedIndexes);
     if (missingIndexes.length > 0) {

@@ -1,6 +1,7 @@
 import { Column, Entity, ForeignKey, Index, PrimaryColumn, PrimaryGeneratedColumn } from 'typeorm';
 import { User } from '../accounts/user.entity.js';
 import type { VesselType } from '../vessels/vessel.js';
+import type { Completeness } from './completeness.js';
 import type { BoatFix } from './track-statistics.js';
 import type { VerificationFailure } from './verification.js';
 
@@ -36,6 +37,10 @@ export class Session {
   /** Whether the session arrived after the ship tracks of its time were deleted. */
   @Column('boolean', { name: 'is_archive_expired', default: false })
   isArchiveExpired!: boolean;
+
+  /** Null unless the session has ended, and for one that release 1.1.0 summarized. */
+  @Column('jsonb', { nullable: true })
+  completeness!: Completeness | null;
 }
 
 @Entity('track_batches')
@@ -102,7 +107,7 @@ export class SessionSummary {
   thumbnailLines!: string[];
 }
 
-/** A copy of the archived wave where the boat met it. It outlives the ship's track, so a tick can come any time. */
+/** A copy of the archived wave where the boat met it. It remains after the ship's track is deleted, so a tick has no deadline. */
 @Entity('wakes_met')
 @Index(['mmsi', 'time'], { where: 'verified' })
 export class WakeMet {

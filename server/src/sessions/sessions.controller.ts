@@ -64,13 +64,12 @@ export class SessionsController {
   @Post('sessions/:id/end')
   @RateLimit({ perHour: 200 })
   @ResponseSchema(ownSessionSchema)
-  async endSession(
+  endSession(
     @CurrentUserId() userId: string,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
-    @Body({ schema: sessionEndSchema }) { batchCount }: SessionEnd,
+    @Body({ schema: sessionEndSchema }) end: SessionEnd,
   ): Promise<OwnSession> {
-    await this.uploads.endSession(userId, id, batchCount);
-    return this.log.getOwnSession(userId, id);
+    return this.uploads.endSession(userId, id, end);
   }
 
   @Get('sessions')
@@ -102,13 +101,12 @@ export class SessionsController {
 
   @Patch('sessions/:id')
   @ResponseSchema(ownSessionSchema)
-  async updateSession(
+  updateSession(
     @CurrentUserId() userId: string,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
     @Body({ schema: sessionChangesSchema }) changes: SessionChanges,
   ): Promise<OwnSession> {
-    await this.sessions.setPublic(userId, id, changes.public);
-    return this.log.getOwnSession(userId, id);
+    return this.sessions.setPublic(userId, id, changes.public);
   }
 
   @Delete('sessions/:id')

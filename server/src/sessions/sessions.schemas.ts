@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { coordinateSchema, createQueryNumberSchema, timeSchema } from '../common/schemas.js';
-import { vesselTypeSchema } from '../vessels/vessels.schemas.js';
+import { mmsiSchema, vesselTypeSchema } from '../vessels/vessels.schemas.js';
+import { TRUNCATION_REASONS } from './completeness.js';
+import { REPORT_REASONS } from './session-report.entity.js';
 import { VERIFICATION_FAILURES } from './verification.js';
 
 export const MAX_BATCH_POINT_COUNT = 1000;
-/** Holds the longest session at just over 1 Hz. */
+/** Enough for the longest session at just over 1 Hz. */
 export const MAX_BATCH_COUNT = 50;
 
 const batchIndexSchema = z
@@ -35,14 +37,25 @@ export type Batch = z.infer<typeof batchSchema>;
 export const batchUploadSchema = batchSchema.extend({ id: z.uuid(), batchIndex: batchIndexSchema });
 export type BatchUpload = z.infer<typeof batchUploadSchema>;
 
-export const batchReceiptSchema = z.object({ storedBatchIndexes: z.array(z.int()) });
+export const batchReceiptSchema = z.object({ storedBatchIndexes: z.array(z.int()), serverTime: timeSchema });
 export type BatchReceipt = z.infer<typeof batchReceiptSchema>;
 
-export const sessionEndSchema = z.object({ batchCount: z.int().min(1).max(MAX_BATCH_COUNT) });
+const truncationReasonSchema = z.enum(TRUNCATION_REASONS).meta({ id: 'TruncationReason' });
+const clockOffsetSchema = z.int().describe('Server time minus device time, which is added to each fix');
+
+export const sessionEndSchema = z.object({
+  batchCount: z.int().min(1).max(MAX_BATCH_COUNT),
+  clockOffsetMs: clockOffsetSchema.optional(),
+  ownBoatMmsi: mmsiSchema.optional().describe('Has no zones in verification, if it is a small craft'),
+  truncationReason: truncationReasonSchema.optional(),
+});
 export type SessionEnd = z.infer<typeof sessionEndSchema>;
 
 export const sessionChangesSchema = z.object({ public: z.boolean() });
 export type SessionChanges = z.infer<typeof sessionChangesSchema>;
+
+export const reportSchema = z.object({ reason: z.enum(REPORT_REASONS).meta({ id: 'ReportReason' }) });
+export type Report = z.infer<typeof reportSchema>;
 
 export const tickSchema = z.object({ rodeIt: z.boolean().default(true) }).prefault({});
 export type Tick = z.infer<typeof tickSchema>;
@@ -94,7 +107,7 @@ const overviewSchema = coordinateSchema.extend({
 });
 
 const listedSessionSchema = overviewSchema
-  .extend({ thumbnailLines: z.array(z.string()), wakeCount: z.int(), verifiedCount: z.int() })
+  .extend({ thumbnailLines: z.array(z.string()), wakeCount: z.int(), verifiedCount: z.int(), mayMissWakes: z.boolean().describe('Whether ship tracks were unavailable for a part of the session') })
   .meta({ id: 'ListedSession' });
 export type ListedSession = z.infer<typeof listedSessionSchema>;
 
@@ -127,6 +140,18 @@ export const publicSessionSchema = overviewSchema
   .meta({ id: 'PublicSession' });
 export type PublicSession = z.infer<typeof publicSessionSchema>;
 
+const periodSchema = z.object({ startedAt: timeSchema, endedAt: timeSchema }).meta({ id: 'SessionPeriod' });
+
+const completenessSchema = z
+  .object({
+    gaps: z.array(periodSchema).describe('Periods of over 1 min with no boat fix'),
+    unheardIntervals: z.array(periodSchema).describe('Periods in which the feed did not cover the boat'),
+    truncationReason: truncationReasonSchema.nullable(),
+    clockOffsetMs: clockOffsetSchema,
+  })
+  .meta({ id: 'SessionCompleteness' });
+export type CompletenessResponse = z.infer<typeof completenessSchema>;
+
 export const ownSessionSchema = publicSessionSchema
   .extend({
     wakes: z.array(wakeMetSchema),
@@ -134,6 +159,7 @@ export const ownSessionSchema = publicSessionSchema
     hasPublicTrack: z.boolean().describe('False if nothing is left of the track without its ends'),
     isHidden: z.boolean(),
     isArchiveExpired: z.boolean(),
+    completeness: completenessSchema.optional(),
   })
   .meta({ id: 'OwnSession' });
 export type OwnSession = z.infer<typeof ownSessionSchema>;

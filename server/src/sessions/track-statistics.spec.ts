@@ -77,3 +77,26 @@ it('drops an outlier that follows a long gap', () => {
 
   expect(measureFixes(displaced)).toEqual(measureFixes(fixes));
 });
+
+describe.each([0, 0.3, null])('20 min at rest with 1 m of noise and a reported speed of %s', (speedKn) => {
+  const track = createBoatTrack({ fromS: 0, toS: 1200 });
+  const bearingsDeg = fc.sample(fc.noBias(fc.nat(359)), { seed: 1, numRuns: track.length });
+  const fixes = track.map((fix, index) => ({ ...fix, ...getDestination(fix, 1, bearingsDeg[index]!), speedKn }));
+  const { distanceM, avgKn, topKn } = measureTrack([smoothSpeeds(fixes)]);
+
+  it('covers at most 2 m', () => {
+    expect(distanceM).toBeLessThanOrEqual(2);
+  });
+
+  it('has a top speed under 1 kn', () => {
+    expect(topKn).toBeLessThan(1);
+  });
+
+  it('has an average no higher than its top speed', () => {
+    expect(avgKn).toBeLessThanOrEqual(topKn);
+  });
+});
+
+it('measures a drift of 0.2 kn', () => {
+  expect(measureFixes(createBoatTrack({ speedKn: 0.2, fromS: 0, toS: 1200 })).distanceM).toBe(123);
+});

@@ -4,11 +4,13 @@ import { type Coordinate, getDistanceM } from '../common/geometry.js';
 import { METERS_PER_SECOND_PER_KNOT, MINUTE_MS, SECOND_MS } from '../common/units.js';
 import type { TrackPoint } from '../wakes/track.js';
 
-/** Faster than a tow boat, so a step that needs this speed holds a bad fix. */
+/** Faster than a tow boat, so a step that needs this speed contains a bad fix. */
 const MAX_BOAT_SPEED_KN = 70;
-/** A speed is the median of this many fixes, which outvotes both steps to and from one displaced fix. */
+/** A speed is the median of this many fixes, which excludes both steps to and from one displaced fix. */
 const SPEED_WINDOW_SIZE = 5;
-/** Across a longer gap between fixes, nothing says that the boat was on the water. */
+/** Distance is summed over steps of at least this length, so that GPS noise around a still boat adds none. */
+const MIN_STEP_LENGTH_M = 10;
+/** Across a longer gap between fixes, the boat may not have been on the water. */
 export const MAX_TRACK_GAP_MS = 5 * MINUTE_MS;
 
 export interface BoatFix extends Coordinate {
@@ -23,7 +25,7 @@ export interface TrackStatistics {
   topKn: number;
 }
 
-/** Splits `track` between each two neighbors for which `isBreak` holds. */
+/** Splits `track` between each two neighbors for which `isBreak` returns true. */
 export function splitTrack<Point>(track: Point[], isBreak: (from: Point, to: Point) => boolean): Point[][] {
   const segments: Point[][] = [];
   for (const point of track) {
@@ -37,6 +39,10 @@ export function splitTrack<Point>(track: Point[], isBreak: (from: Point, to: Poi
 
 export function splitAtGaps(track: TrackPoint[]): TrackPoint[][] {
   return splitTrack(track, (from, to) => to.timeMs - from.timeMs > MAX_TRACK_GAP_MS);
+}
+
+export function shiftFixes<Fix extends BoatFix>(fixes: Fix[], offsetMs: number): Fix[] {
+  return fixes.map((fix) => ({ ...fix, timeMs: fix.timeMs + offsetMs }));
 }
 
 function getStepSpeedKn(from: BoatFix, to: BoatFix): number {
@@ -77,11 +83,12 @@ export function removeBadFixes(fixes: BoatFix[]): BoatFix[] {
   return earlier.slice(0, -1).concat(keepReachableFixes(sorted.slice(anchorIndex)));
 }
 
-/** Gives each fix a median speed. Where the receiver reported none or an impossible one, it comes from the step to a neighbor. */
+/** Gives each fix a median speed. Where the receiver reported none or an impossible one, it comes from the positions. */
 export function smoothSpeeds(fixes: BoatFix[]): TrackPoint[] {
   const speedsKn = fixes.map((fix, index) => {
-    const neighbor = fixes[index - 1] ?? fixes[index + 1];
     if (fix.speedKn !== null && fix.speedKn <= MAX_BOAT_SPEED_KN) return fix.speedKn;
+    // Between adjacent fixes, 1 m of noise reads as 2 kn.
+    const neighbor = fixes[index - SPEED_WINDOW_SIZE] ?? fixes[index + SPEED_WINDOW_SIZE] ?? fixes[index - 1] ?? fixes[index + 1];
     return neighbor ? getStepSpeedKn(neighbor, fix) : 0;
   });
   return fixes.map(({ timeMs, lat, lon }, index) => {
@@ -91,18 +98,24 @@ export function smoothSpeeds(fixes: BoatFix[]): TrackPoint[] {
   });
 }
 
+function measureDistanceM(segment: Coordinate[]): number {
+  let distanceM = 0;
+  let stepStart = segment[0];
+  for (const point of segment) {
+    const stepLengthM = getDistanceM(stepStart ?? point, point);
+    if (stepLengthM < MIN_STEP_LENGTH_M && point !== segment.at(-1)) continue;
+    distanceM += stepLengthM;
+    stepStart = point;
+  }
+  return distanceM;
+}
+
 /** Adds up the segments, and nothing between them. */
 export function measureTrack(segments: TrackPoint[][]): TrackStatistics {
-  const sumSteps = (measureStep: (from: TrackPoint, to: TrackPoint) => number): number =>
-    sumBy(segments, (points) =>
-      sumBy(points, (point, index) => measureStep(points[index - 1] ?? point, point)),
-    );
-  const durationS = sumSteps((from, to) => to.timeMs - from.timeMs) / SECOND_MS;
-  const distanceM = sumSteps(getDistanceM);
-  return {
-    durationS,
-    distanceM,
-    avgKn: durationS > 0 ? distanceM / durationS / METERS_PER_SECOND_PER_KNOT : 0,
-    topKn: maxBy(segments.flat(), ({ speedKn }) => speedKn)?.speedKn ?? 0,
-  };
+  const durationS = sumBy(segments, (points) => (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0)) / SECOND_MS;
+  const distanceM = sumBy(segments, measureDistanceM);
+  const topKn = maxBy(segments.flat(), ({ speedKn }) => speedKn)?.speedKn ?? 0;
+  // Distance comes from positions and `topKn` from the receiver, which reports 0 kn for a slow drift.
+  const avgKn = durationS > 0 ? Math.min(topKn, distanceM / durationS / METERS_PER_SECOND_PER_KNOT) : 0;
+  return { durationS, distanceM, avgKn, topKn };
 }

@@ -35,7 +35,7 @@ function findOnWaveStretches(track: TrackPoint[], meetingTimesMs: number[]): Tra
   ).filter((stretch) => stretch.length > 1);
 }
 
-/** Reads nothing but its arguments, so the summary of a public track tells nothing of the hidden parts. */
+/** Reads nothing but its arguments, so the summary of a public track reveals nothing of the hidden parts. */
 export function summarizeTrack(segments: TrackPoint[][], meetingTimesMs: number[]): TrackSummary | null {
   const points = segments.flat();
   const [first, middle, last] = [points[0], points[Math.floor(points.length / 2)], points.at(-1)];

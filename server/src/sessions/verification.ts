@@ -9,7 +9,7 @@ import { MAX_FIX_GAP_MS } from '../wakes/passes.js';
 import { getPointAtTime, interpolate, type TrackPoint } from '../wakes/track.js';
 import type { WakeCrossing } from './wake-crossings.js';
 
-/** Checked on each side of the meeting. */
+/** Checked on each side of a crossing. */
 const VERIFICATION_WINDOW_MS = 30 * SECOND_MS;
 const MAX_BOAT_GAP_MS = 10 * SECOND_MS;
 /** The age at which the chart grays a moving ship. */
@@ -18,7 +18,7 @@ const MAX_SHIP_GAP_MS = 6 * MINUTE_MS;
 export const VERIFICATION_FAILURES = ['stand-off-zone', 'bow-zone', 'track-gap', 'no-archived-wave'] as const;
 export type VerificationFailure = (typeof VERIFICATION_FAILURES)[number];
 
-export interface MeetingCheck {
+export interface CheckedCrossing extends WakeCrossing {
   /** From the hull of the ship that made the wake, within the window. Null if its position is unknown. */
   minDistanceM: number | null;
   inZone: boolean;
@@ -26,18 +26,18 @@ export interface MeetingCheck {
   failure: VerificationFailure | null;
 }
 
-/** Checks a meeting with the wake of `ship` against the zones of all `vessels`, which include `ship`. */
-export function checkMeeting(
+/** Checks one crossing of the wake of `ship` against the zones of all `vessels`, which include `ship`. */
+export function checkCrossing(
   crossing: WakeCrossing,
   boatTrack: TrackPoint[],
   ship: VesselTrack,
   vessels: VesselTrack[],
-): MeetingCheck {
+): CheckedCrossing {
   const fromMs = crossing.timeMs - VERIFICATION_WINDOW_MS;
   const toMs = crossing.timeMs + VERIFICATION_WINDOW_MS;
   const boatFixes = sliceAround(boatTrack, fromMs, toMs);
   const hasTrackGap = !spansWithoutGap(boatFixes, fromMs, toMs, MAX_BOAT_GAP_MS);
-  // Across a gap only recorded positions count, so that a guessed one never places the boat in a zone.
+  // Across a gap only recorded positions count, so that a guessed one never puts the boat in a zone.
   const positions = hasTrackGap
     ? boatFixes.filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs)
     : range(fromMs, toMs + 1, SECOND_MS).flatMap((timeMs) => getPointAtTime(boatFixes, timeMs) ?? []);
@@ -59,13 +59,25 @@ export function checkMeeting(
     'no-archived-wave': !isWaveArchived(ship, crossing),
   };
   return {
+    ...crossing,
     minDistanceM: distancesM.length > 0 ? Math.min(...distancesM) : null,
     inZone: zones.has('stand-off') || zones.has('bow'),
     failure: VERIFICATION_FAILURES.find((failure) => isFailed[failure]) ?? null,
   };
 }
 
-/** Whether the feed was following the ship when it made the wave. */
+/**
+ * Returns the result of a meeting from its crossings, which are in time order. A crossing in a zone fails the
+ * meeting. Otherwise one verifiable crossing is enough.
+ */
+export function judgeMeeting(crossings: [CheckedCrossing, ...CheckedCrossing[]]): CheckedCrossing {
+  const decisiveCrossing =
+    crossings.find(({ inZone }) => inZone) ?? crossings.find(({ failure }) => failure === null) ?? crossings[0];
+  const distancesM = crossings.flatMap(({ minDistanceM }) => minDistanceM ?? []);
+  return { ...decisiveCrossing, minDistanceM: distancesM.length > 0 ? Math.min(...distancesM) : null };
+}
+
+/** Whether the feed was tracking the ship when it made the wave. */
 function isWaveArchived({ fixes }: VesselTrack, { passTimeMs }: WakeCrossing): boolean {
   const previous = fixes.findLast(({ timeMs }) => timeMs <= passTimeMs);
   const next = fixes.find(({ timeMs }) => timeMs >= passTimeMs);

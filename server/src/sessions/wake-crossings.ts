@@ -17,7 +17,7 @@ const MAX_PASS_SHIFT_MS = 5 * MINUTE_MS;
 /** A session can be uploaded before the feed has delivered the ship's latest fixes. */
 const SHIP_EXTRAPOLATION_MS = 3 * MINUTE_MS;
 
-/** The moment at which the boat and the front of a wake were in the same place. */
+/** The moment at which the boat and the front of a wake were at the same position. */
 export interface WakeCrossing extends Coordinate {
   timeMs: number;
   heightM: number;

@@ -9,7 +9,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../src/common/units.js';
-import type { OwnSession } from '../../src/sessions/sessions.schemas.js';
+import type { OwnSession, SessionEnd } from '../../src/sessions/sessions.schemas.js';
 import type { BoatFix } from '../../src/sessions/track-statistics.js';
 import { advanceFix, UNKNOWN_DETAILS, type VesselDetails } from '../../src/vessels/vessel.js';
 import type { VesselTrack } from '../../src/vessels/vessel-history.js';
@@ -116,6 +116,19 @@ export async function uploadSession(
 ): Promise<OwnSession> {
   const batchCount = await sendBatches(server, user, id, fixes);
   return (await endSession(server, user, id, batchCount).expect(200)).body;
+}
+
+/** Uploads `fixes` with the optional fields of the request that ends a session. */
+export async function uploadSessionWith(
+  server: TestServer,
+  user: Caller,
+  fixes: BoatFix[],
+  end: Partial<SessionEnd>,
+): Promise<OwnSession> {
+  const id = randomUUID();
+  const batchCount = await sendBatches(server, user, id, fixes);
+  const request = server.http.post(`/sessions/${id}/end`).set(user.headers);
+  return (await request.send({ batchCount, ...end }).expect(200)).body;
 }
 
 /** Uploads a session that lies still while one ship passes. */

@@ -1,5 +1,6 @@
-import { clamp, round } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { requestApi } from '@/api/client';
+import { getServerClockOffsetMs } from '@/api/server-clock';
 import type { Coordinate } from '@/geometry/coordinates';
 import type { OnWaterVessel, Traffic } from '@/on-water/types';
 
@@ -11,8 +12,6 @@ export async function fetchTraffic({ lat, lon }: Coordinate, signal: AbortSignal
   const sentAtMs = Date.now();
   const { feedStatus, serverTime, vessels } = await requestApi('get', '/on-water/traffic', { query, signal });
   const receivedAtMs = Date.now();
-  // The server read its clock during the request, so only a reading outside that interval proves an offset.
-  const serverTimeMs = Date.parse(serverTime);
-  const serverClockOffsetMs = serverTimeMs - clamp(serverTimeMs, sentAtMs, receivedAtMs);
+  const serverClockOffsetMs = getServerClockOffsetMs(serverTime, sentAtMs, receivedAtMs);
   return { feedStatus, vessels: vessels as OnWaterVessel[], receivedAtMs, serverClockOffsetMs };
 }

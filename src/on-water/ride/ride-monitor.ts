@@ -97,7 +97,7 @@ export class RideMonitor {
     for (const fix of fixes) this.fix = mergeBoatFix(this.fix, fix, nowMs);
     if (this.fix !== previousFix) this.stopNotification.postponeNotification(nowMs);
     this.updateState();
-    fixes.forEach(recordFix);
+    for (const fix of fixes) recordFix(fix, this.poller.traffic?.serverClockOffsetMs);
   }
 
   private handleTimer(): void {

@@ -1,9 +1,11 @@
+import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/client';
 import { useUploadsOfKind } from '@/api/uploads/upload-queue';
 import { useRecording } from '@/sessions/hooks/useRecording';
 import { useLog } from '@/sessions/hooks/useSessionLists';
+import { applyPendingChanges } from '@/sessions/log-totals';
 import { formatElapsedTime } from '@/sessions/session-text';
 import { deletionUpload, sessionUpload } from '@/sessions/session-uploads';
 import { EmptyState } from '@/ui/EmptyState';
@@ -36,11 +38,12 @@ export function OwnSessionList({ userId }: { userId: string }): ReactElement {
   const isInterrupted = useRecording().status === 'interrupted';
   const deletedIds = useUploadsOfKind(deletionUpload).map(({ payload }) => payload.sessionId);
   const pages = query.data?.pages ?? [];
-  const sessions = pages.flatMap((page) => page.sessions).filter(({ id }) => !deletedIds.includes(id));
+  const [deletedSessions, sessions] = partition(pages.flatMap((page) => page.sessions), ({ id }) => deletedIds.includes(id));
   const uploads = useUploadsOfKind(sessionUpload)
     .filter(({ payload }) => !sessions.some(({ id }) => id === payload.id))
     .reverse();
-  const totals = pages[0]?.totals;
+  const waitingSessions = uploads.map(({ payload }) => payload);
+  const totals = pages[0] && applyPendingChanges(pages[0].totals, waitingSessions, deletedSessions);
 
   return (
     <SessionList
@@ -49,7 +52,7 @@ export function OwnSessionList({ userId }: { userId: string }): ReactElement {
       header={
         <>
           <InterruptedRecordingCard />
-          {totals && sessions.length > 0 && <LogTotals totals={totals} />}
+          {totals && totals.sessionCount > 0 && <LogTotals totals={totals} />}
           {uploads.map(({ payload, rejection }) => (
             <SessionCard
               key={payload.id}

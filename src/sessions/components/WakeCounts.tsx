@@ -5,13 +5,14 @@ import { formatCount } from '@/units/counts';
 
 /** "3 wakes · 2 verified", to nest in a line of text. */
 export function WakeCounts({
-  session: { wakeCount, verifiedCount },
+  session: { wakeCount, verifiedCount, mayMissWakes },
 }: {
   session: ListedSession;
 }): ReactElement {
+  if (wakeCount === 0) return <>{mayMissWakes ? 'Wakes unknown' : 'No wakes'}</>;
   return (
     <>
-      {wakeCount === 0 ? 'No wakes' : formatCount(wakeCount, 'wake')}
+      {formatCount(wakeCount, 'wake')}
       {verifiedCount > 0 && (
         <>
           {' · '}

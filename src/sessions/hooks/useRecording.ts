@@ -6,8 +6,9 @@ import type { PositionFix } from '@/services/location';
 import { queueSession } from '@/sessions/recording/queue-session';
 import { type Recording, recordingsState } from '@/sessions/recording/recording-store';
 import { type TrackPoint, writeChunk } from '@/sessions/recording/track-storage';
+import type { TruncationReason } from '@/sessions/session';
 import { flushWrites } from '@/storage/storage-writer';
-import { HOUR_MS, MINUTE_MS } from '@/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/time/durations';
 
 export const MAX_RECORDING_DURATION_MS = 12 * HOUR_MS;
 const CHUNK_POINT_COUNT = 120;
@@ -16,11 +17,13 @@ const MIN_FIX_INTERVAL_MS = 900;
 const MAX_FIX_ERROR_M = 50;
 /** A fix further than this outside the time of the recording is a cached position, or has a wrong date. */
 const MAX_FIX_TIME_OFFSET_MS = 2 * MINUTE_MS;
+/** Successive measurements differ by network latency, which is no reason to write the store. */
+const MIN_CLOCK_OFFSET_CHANGE_MS = SECOND_MS;
 
 export type RecordingState =
   | { status: 'idle' }
   /** `interrupted` is a recording that the app was closed on. It can be resumed or ended. */
-  | { status: 'recording' | 'interrupted'; startedAtMs: number };
+  | { status: 'recording' | 'interrupted'; startedAtMs: number; id: string; chunkCount: number };
 
 /** `storage-full`: the latest fixes are only in memory. `time-limit`: the recording ended by itself. */
 export type RecordingFault = 'storage-full' | 'time-limit';
@@ -43,7 +46,8 @@ export function useRecording(): RecordingState {
   const recording = findRecording(useSnapshot(recordingsState).recordings, activity, userId);
   if (!recording) return { status: 'idle' };
   const status = recording.id === activity.runningId ? 'recording' : 'interrupted';
-  return { status, startedAtMs: recording.startedAtMs };
+  const { id, startedAtMs, chunkCount } = recording;
+  return { status, startedAtMs, id, chunkCount };
 }
 
 /** Starts a recording, or resumes the interrupted one. Returns false when signed out. */
@@ -63,11 +67,12 @@ export function startRecording(): boolean {
   return true;
 }
 
-/** Stores a fix. Does nothing unless a recording is running. */
-export function recordFix(fix: PositionFix): void {
+/** Stores a fix. Does nothing unless a recording is running. `serverClockOffsetMs` is server time minus device time. */
+export function recordFix(fix: PositionFix, serverClockOffsetMs?: number): void {
   endExpiredRecording();
   const recording = getRecording();
-  if (recording?.id !== activityState.runningId || !isRecordable(fix, recording)) return;
+  if (recording?.id !== activityState.runningId || !isRecordable(fix, recording, serverClockOffsetMs)) return;
+  if (serverClockOffsetMs !== undefined) updateClockOffset(recording, fix, serverClockOffsetMs);
   if (openChunk.length === CHUNK_POINT_COUNT) openChunk = [];
   if (openChunk.length === 0) recording.chunkCount += 1;
   // Android reports an unknown speed and course as two zeros.
@@ -75,8 +80,19 @@ export function recordFix(fix: PositionFix): void {
   lastFixTimeMs = fix.timeMs;
   writeChunk(recording.id, recording.chunkCount - 1, openChunk);
   void flushWrites().then((isWritten) => {
-    if (activityState.runningId === recording.id) fault = isWritten ? null : 'storage-full';
+    if (activityState.runningId !== recording.id) return;
+    fault = isWritten ? null : 'storage-full';
+    recording.hasFailedWrite = !isWritten;
   });
+}
+
+/** Android can date a fix by the satellites, and such a fix needs no correction whatever the device's clock says. */
+function updateClockOffset(recording: Recording, fix: PositionFix, serverClockOffsetMs: number): void {
+  const leadMs = fix.timeMs - Date.now();
+  const isDatedCorrectly = Math.abs(leadMs - serverClockOffsetMs) < Math.abs(leadMs);
+  const clockOffsetMs = isDatedCorrectly ? 0 : serverClockOffsetMs;
+  if (Math.abs(clockOffsetMs - (recording.clockOffsetMs ?? Infinity)) >= MIN_CLOCK_OFFSET_CHANGE_MS)
+    recording.clockOffsetMs = clockOffsetMs;
 }
 
 /** On-water mode reads this on each update, also while the phone is locked and nothing renders. */
@@ -93,19 +109,30 @@ export function interruptRecording(): void {
 /** Ends the recording. Resolves to the session's id, or to null if there is no session to show. */
 export async function endRecording(): Promise<string | null> {
   const recording = getRecording();
+  const truncationReason = recording && getTruncationReason(recording);
   interruptRecording();
   if (!recording) return null;
   activityState.endingIds = [...activityState.endingIds, recording.id];
   try {
-    return (await queueSession(recording)) ? recording.id : null;
+    return (await queueSession(recording, truncationReason)) ? recording.id : null;
   } finally {
     activityState.endingIds = activityState.endingIds.filter((id) => id !== recording.id);
   }
 }
 
+function isExpired({ startedAtMs }: Recording): boolean {
+  return Date.now() - startedAtMs > MAX_RECORDING_DURATION_MS;
+}
+
+/** A running recording has its whole track in memory, also when storage is full. */
+function getTruncationReason(recording: Recording): TruncationReason | undefined {
+  if (recording.id === activityState.runningId) return isExpired(recording) ? 'time-limit' : undefined;
+  return recording.hasFailedWrite ? 'storage-full' : 'interrupted';
+}
+
 function endExpiredRecording(): void {
   const recording = getRecording();
-  if (!recording || Date.now() - recording.startedAtMs <= MAX_RECORDING_DURATION_MS) return;
+  if (!recording || !isExpired(recording)) return;
   const wasRunning = recording.id === activityState.runningId;
   void endRecording();
   if (wasRunning) fault = 'time-limit';
@@ -126,11 +153,12 @@ function findRecording(
   );
 }
 
-function isRecordable({ timeMs, accuracyM }: PositionFix, { startedAtMs }: Recording): boolean {
+/** The time of the fix must be plausible by the device's clock or by the server's. */
+function isRecordable({ timeMs, accuracyM }: PositionFix, { startedAtMs }: Recording, serverClockOffsetMs = 0): boolean {
   return (
     (accuracyM === null || accuracyM <= MAX_FIX_ERROR_M) &&
-    timeMs >= startedAtMs - MAX_FIX_TIME_OFFSET_MS &&
-    timeMs <= Date.now() + MAX_FIX_TIME_OFFSET_MS &&
+    timeMs >= startedAtMs + Math.min(0, serverClockOffsetMs) - MAX_FIX_TIME_OFFSET_MS &&
+    timeMs <= Date.now() + Math.max(0, serverClockOffsetMs) + MAX_FIX_TIME_OFFSET_MS &&
     Math.abs(timeMs - lastFixTimeMs) >= MIN_FIX_INTERVAL_MS
   );
 }

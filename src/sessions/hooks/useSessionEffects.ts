@@ -10,6 +10,7 @@ import {
 } from '@/sessions/recording/recording-store';
 import { deleteUnusedTracks } from '@/sessions/recording/track-storage';
 import { sessionUpload } from '@/sessions/session-uploads';
+import { removeUserBlocks } from './useBlockedRiders';
 
 /** Looks at every user's recordings and uploads, since a signed-out user's tracks must stay. */
 function isTrackInUse(sessionId: string): boolean {
@@ -26,6 +27,7 @@ export function useSessionEffects(): void {
     ({ kind }) => kind === sessionUpload.name,
   ).length;
   useEffect(() => subscribeToAccountDeletion(removeUserRecordings), []);
+  useEffect(() => subscribeToAccountDeletion(removeUserBlocks), []);
 
   useEffect(() => {
     removeAbandonedRecordings(getUserId(), Date.now());

@@ -1,4 +1,4 @@
-import { array, type InferType, number, object, string } from 'yup';
+import { array, boolean, type InferType, number, object, string } from 'yup';
 import { createPersistedStore } from '@/storage/persisted-store';
 import { DAY_MS } from '@/time/durations';
 
@@ -9,6 +9,10 @@ const recordingSchema = object({
   ownerId: string().required(),
   startedAtMs: number().required(),
   chunkCount: number().integer().min(0).required(),
+  /** Server time minus the time of the fixes, as last measured during the ride. */
+  clockOffsetMs: number().integer(),
+  /** Whether the latest fixes are only in memory. Full storage can also prevent this field from being written. */
+  hasFailedWrite: boolean(),
 });
 
 export type Recording = InferType<typeof recordingSchema>;

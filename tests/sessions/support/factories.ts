@@ -23,12 +23,12 @@ export function createFixes(count: number, fromS = 0): PositionFix[] {
 }
 
 /** Needs Jest's fake timers, since it moves the clock to each fix. */
-export function recordFixes(fixes: PositionFix[]) {
+export function recordFixes(fixes: PositionFix[], serverClockOffsetMs?: number) {
   jest.setSystemTime(fixes[0]?.timeMs ?? START_TIME_MS);
   startRecording();
   for (const fix of fixes) {
     jest.setSystemTime(fix.timeMs);
-    recordFix(fix);
+    recordFix(fix, serverClockOffsetMs);
   }
 }
 
@@ -88,7 +88,7 @@ export function createSession(overrides: Partial<OwnSession> = {}): OwnSession {
 }
 
 export function createLogPage(count = 1) {
-  const session: ListedSession = { ...createSession(), thumbnailLines: [], wakeCount: 2, verifiedCount: 1 };
+  const session: ListedSession = { ...createSession(), thumbnailLines: [], wakeCount: 2, verifiedCount: 1, mayMissWakes: false };
   return {
     sessions: Array(count).fill(session),
     nextCursor: null,
