@@ -238,7 +238,9 @@ const ROUTE_CASES: Record<string, RouteCase> = {
   },
   'POST /public-sessions/{id}/reports': {
     sendRequests: (scenario) =>
-      sendRequest(scenario, 'post', `/public-sessions/${scenario.owner.session.id}/reports`, { reason: 'fake' }),
+      sendRequest(scenario, 'post', `/public-sessions/${scenario.owner.session.id}/reports`, {
+        reason: 'fake',
+      }),
     statuses: [404, 404],
   },
   'GET /on-water/traffic': {

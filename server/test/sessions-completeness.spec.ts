@@ -42,7 +42,9 @@ it('reports a 45 min gap in the track', async () => {
 it('keeps the reason for a truncated track', async () => {
   const { server, user } = await startWithUser();
 
-  const session = await uploadSessionWith(server, user, createBoatTrack(), { truncationReason: 'time-limit' });
+  const session = await uploadSessionWith(server, user, createBoatTrack(), {
+    truncationReason: 'time-limit',
+  });
 
   expect(session.completeness?.truncationReason).toBe('time-limit');
 });

@@ -116,7 +116,9 @@ describe('a transmitter beside the boat', () => {
     await addShipHistory(server);
     await addShipHistory(server, createShipTrack({ type: 'other', clearanceFt: 0, sog: 0, ...details }));
 
-    const { wakes } = await uploadSessionWith(server, await signUp(server), createBoatTrack(), { ownBoatMmsi });
+    const { wakes } = await uploadSessionWith(server, await signUp(server), createBoatTrack(), {
+      ownBoatMmsi,
+    });
 
     expect(wakes).toMatchObject([{ failure: expected }]);
   });

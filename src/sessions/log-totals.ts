@@ -5,7 +5,11 @@ import type { DeviceSession, ListedSession } from './session';
 type Totals = Schemas['SessionTotals'];
 
 /** Applies the uploads and deletions that the server has not received, so that the totals agree with the list. */
-export function applyPendingChanges(totals: Totals, added: DeviceSession[], deleted: ListedSession[]): Totals {
+export function applyPendingChanges(
+  totals: Totals,
+  added: DeviceSession[],
+  deleted: ListedSession[],
+): Totals {
   const subtractDeleted = (field: Exclude<keyof Totals, 'sessionCount'>): number =>
     Math.max(0, totals[field] - sumBy(deleted, (session) => session[field]));
   return {

@@ -1,5 +1,5 @@
-import { requestApi } from '@/api/client';
 import { getUserId } from '@/api/auth-state';
+import { requestApi } from '@/api/client';
 import { discardUpload, enqueueUpload, getUploads, submitUpload } from '@/api/uploads/upload-queue';
 import { formatVesselName } from '@/vessels/vessel-labels';
 import type { TrackPoint } from './recording/track-storage';

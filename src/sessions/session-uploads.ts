@@ -89,7 +89,9 @@ export const deletionUpload = registerUploadKind<{ sessionId: string }>({
 export const reportUpload = registerUploadKind<{ sessionId: string; reason: ReportReason }>({
   name: 'session-report',
   send: ({ sessionId, reason }, { signal }) =>
-    requestApi('post', '/public-sessions/{id}/reports', { path: { id: sessionId }, body: { reason }, signal }).catch(
-      ignoreNotFoundError,
-    ),
+    requestApi('post', '/public-sessions/{id}/reports', {
+      path: { id: sessionId },
+      body: { reason },
+      signal,
+    }).catch(ignoreNotFoundError),
 });

@@ -77,7 +77,11 @@ function measureDistanceM(segment: TrackPoint[]): number {
 
 function getPointSpeedKn(point: TrackPoint, index: number, track: TrackPoint[]): number {
   if (point.speedKn !== null && point.speedKn <= MAX_BOAT_SPEED_KN) return point.speedKn;
-  const neighbor = track[index - SPEED_WINDOW_SIZE] ?? track[index + SPEED_WINDOW_SIZE] ?? track[index - 1] ?? track[index + 1];
+  const neighbor =
+    track[index - SPEED_WINDOW_SIZE] ??
+    track[index + SPEED_WINDOW_SIZE] ??
+    track[index - 1] ??
+    track[index + 1];
   return getStepSpeedKn(neighbor ?? point, point);
 }
 

@@ -306,17 +306,20 @@ describe('the request that ends a session', () => {
     expect(await sendEndRequest(OFFSET_MS)).toMatchObject({ clockOffsetMs: OFFSET_MS });
   });
 
-  it.each([OFFSET_MS, -OFFSET_MS])('has no offset for satellite time on a clock that is %i ms off', async (offsetMs) => {
-    jest.setSystemTime(START_TIME_MS - offsetMs);
-    startRecording();
-    for (const fix of createFixes(61)) {
-      jest.setSystemTime(fix.timeMs - offsetMs);
-      recordFix(fix, offsetMs);
-    }
-    await endRecording();
+  it.each([OFFSET_MS, -OFFSET_MS])(
+    'has no offset for satellite time on a clock that is %i ms off',
+    async (offsetMs) => {
+      jest.setSystemTime(START_TIME_MS - offsetMs);
+      startRecording();
+      for (const fix of createFixes(61)) {
+        jest.setSystemTime(fix.timeMs - offsetMs);
+        recordFix(fix, offsetMs);
+      }
+      await endRecording();
 
-    expect(await sendEndRequest(offsetMs)).toMatchObject({ clockOffsetMs: 0 });
-  });
+      expect(await sendEndRequest(offsetMs)).toMatchObject({ clockOffsetMs: 0 });
+    },
+  );
 
   it('marks a track that reached the time limit', async () => {
     recordFixes([...createFixes(61), ...createFixes(1, MAX_RECORDING_DURATION_MS / 1000 + 1)]);

@@ -5,7 +5,9 @@ const GAP = { startedAt: '2027-01-10T19:30:00Z', endedAt: '2027-01-10T20:15:00Z'
 const SESSION_WITH_GAP = createSession({ durationS: 6120 - 2700 });
 
 function getTexts(...parameters: Parameters<typeof getSessionNotes>) {
-  return getSessionNotes(...parameters).map(({ title, subtitle }) => `${title}: ${subtitle}`.replace(/\s/g, ' '));
+  return getSessionNotes(...parameters).map(({ title, subtitle }) =>
+    `${title}: ${subtitle}`.replace(/\s/g, ' '),
+  );
 }
 
 it('has no note for a complete session', () => {

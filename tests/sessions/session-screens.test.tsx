@@ -89,7 +89,12 @@ describe('the summary', () => {
 
   it('does not say that no wakes were met during a feed outage', async () => {
     const { startedAt, endedAt } = createSession();
-    const completeness = { gaps: [], unheardIntervals: [{ startedAt, endedAt }], truncationReason: null, clockOffsetMs: 0 };
+    const completeness = {
+      gaps: [],
+      unheardIntervals: [{ startedAt, endedAt }],
+      truncationReason: null,
+      clockOffsetMs: 0,
+    };
 
     await renderSummary({}, createSession({ wakes: [], completeness }));
 

@@ -23,7 +23,10 @@ import { SessionsService } from './sessions.service.js';
 
 @Controller()
 export class PublicSessionsController {
-  constructor(private readonly log: SessionLogService, private readonly sessions: SessionsService) {}
+  constructor(
+    private readonly log: SessionLogService,
+    private readonly sessions: SessionsService,
+  ) {}
 
   @Get('public-sessions')
   @Public()

@@ -88,7 +88,11 @@ export class SessionUploadService {
     });
   }
 
-  private async createSessionIfAbsent(repository: SessionsRepository, userId: string, id: string): Promise<void> {
+  private async createSessionIfAbsent(
+    repository: SessionsRepository,
+    userId: string,
+    id: string,
+  ): Promise<void> {
     if (await repository.hasSession(id)) return;
     if ((await repository.countSessions(userId)) >= MAX_SESSION_COUNT) {
       throw new UnprocessableEntityException(`Limit of ${MAX_SESSION_COUNT} sessions; delete one first`);

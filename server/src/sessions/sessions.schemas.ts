@@ -107,7 +107,12 @@ const overviewSchema = coordinateSchema.extend({
 });
 
 const listedSessionSchema = overviewSchema
-  .extend({ thumbnailLines: z.array(z.string()), wakeCount: z.int(), verifiedCount: z.int(), mayMissWakes: z.boolean().describe('Whether ship tracks were unavailable for a part of the session') })
+  .extend({
+    thumbnailLines: z.array(z.string()),
+    wakeCount: z.int(),
+    verifiedCount: z.int(),
+    mayMissWakes: z.boolean().describe('Whether ship tracks were unavailable for a part of the session'),
+  })
   .meta({ id: 'ListedSession' });
 export type ListedSession = z.infer<typeof listedSessionSchema>;
 

@@ -32,7 +32,12 @@ export class SessionsService {
       if (!(await repository.lockSession(userId, id))) throw new SessionNotFoundException();
       await repository.deleteSessionContent(id);
       const updatedAt = new Date(this.clock.getTimeMs());
-      await repository.updateSession(id, { state: 'deleted', isPublic: false, completeness: null, updatedAt });
+      await repository.updateSession(id, {
+        state: 'deleted',
+        isPublic: false,
+        completeness: null,
+        updatedAt,
+      });
     });
   }
 

@@ -81,7 +81,11 @@ it('drops an outlier that follows a long gap', () => {
 describe.each([0, 0.3, null])('20 min at rest with 1 m of noise and a reported speed of %s', (speedKn) => {
   const track = createBoatTrack({ fromS: 0, toS: 1200 });
   const bearingsDeg = fc.sample(fc.noBias(fc.nat(359)), { seed: 1, numRuns: track.length });
-  const fixes = track.map((fix, index) => ({ ...fix, ...getDestination(fix, 1, bearingsDeg[index]!), speedKn }));
+  const fixes = track.map((fix, index) => ({
+    ...fix,
+    ...getDestination(fix, 1, bearingsDeg[index]!),
+    speedKn,
+  }));
   const { distanceM, avgKn, topKn } = measureTrack([smoothSpeeds(fixes)]);
 
   it('covers at most 2 m', () => {

@@ -88,7 +88,11 @@ export function smoothSpeeds(fixes: BoatFix[]): TrackPoint[] {
   const speedsKn = fixes.map((fix, index) => {
     if (fix.speedKn !== null && fix.speedKn <= MAX_BOAT_SPEED_KN) return fix.speedKn;
     // Between adjacent fixes, 1 m of noise reads as 2 kn.
-    const neighbor = fixes[index - SPEED_WINDOW_SIZE] ?? fixes[index + SPEED_WINDOW_SIZE] ?? fixes[index - 1] ?? fixes[index + 1];
+    const neighbor =
+      fixes[index - SPEED_WINDOW_SIZE] ??
+      fixes[index + SPEED_WINDOW_SIZE] ??
+      fixes[index - 1] ??
+      fixes[index + 1];
     return neighbor ? getStepSpeedKn(neighbor, fix) : 0;
   });
   return fixes.map(({ timeMs, lat, lon }, index) => {
@@ -112,7 +116,8 @@ function measureDistanceM(segment: Coordinate[]): number {
 
 /** Adds up the segments, and nothing between them. */
 export function measureTrack(segments: TrackPoint[][]): TrackStatistics {
-  const durationS = sumBy(segments, (points) => (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0)) / SECOND_MS;
+  const durationS =
+    sumBy(segments, (points) => (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0)) / SECOND_MS;
   const distanceM = sumBy(segments, measureDistanceM);
   const topKn = maxBy(segments.flat(), ({ speedKn }) => speedKn)?.speedKn ?? 0;
   // Distance comes from positions and `topKn` from the receiver, which reports 0 kn for a slow drift.

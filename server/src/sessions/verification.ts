@@ -72,7 +72,9 @@ export function checkCrossing(
  */
 export function judgeMeeting(crossings: [CheckedCrossing, ...CheckedCrossing[]]): CheckedCrossing {
   const decisiveCrossing =
-    crossings.find(({ inZone }) => inZone) ?? crossings.find(({ failure }) => failure === null) ?? crossings[0];
+    crossings.find(({ inZone }) => inZone) ??
+    crossings.find(({ failure }) => failure === null) ??
+    crossings[0];
   const distancesM = crossings.flatMap(({ minDistanceM }) => minDistanceM ?? []);
   return { ...decisiveCrossing, minDistanceM: distancesM.length > 0 ? Math.min(...distancesM) : null };
 }

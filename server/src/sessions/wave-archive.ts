@@ -34,7 +34,10 @@ interface CrossingGroup {
 /** Reconstructs past waves from the recorded ship tracks, which determine every wave wherever it ran. */
 @Injectable()
 export class WaveArchive {
-  constructor(private readonly history: VesselHistory, private readonly reception: ReceptionHistory) {}
+  constructor(
+    private readonly history: VesselHistory,
+    private readonly reception: ReceptionHistory,
+  ) {}
 
   /** Returns the wakes that a boat on `track` met, in time order. */
   async findMeetings(track: TrackPoint[], ownBoatMmsi: number | null): Promise<WakeMeeting[]> {
@@ -86,7 +89,8 @@ function isOtherHull(vessel: VesselTrack, ownBoatMmsi: number | null): boolean {
 
 function addCrossing(groups: CrossingGroup[], ship: VesselTrack, crossing: CheckedCrossing): void {
   const group = groups.findLast((candidate) => candidate.ship.mmsi === ship.mmsi);
-  if (group && crossing.timeMs - group.crossings[0].timeMs < MEETING_DURATION_MS) group.crossings.push(crossing);
+  if (group && crossing.timeMs - group.crossings[0].timeMs < MEETING_DURATION_MS)
+    group.crossings.push(crossing);
   else groups.push({ ship, crossings: [crossing] });
 }
 

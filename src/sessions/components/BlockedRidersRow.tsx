@@ -12,7 +12,12 @@ export function BlockedRidersRow({ handles }: { handles: string[] }): ReactEleme
   return (
     <>
       <ListGroup>
-        <ListRow icon="block" title="Blocked riders" value={String(handles.length)} onPress={() => setIsOpen(true)} />
+        <ListRow
+          icon="block"
+          title="Blocked riders"
+          value={String(handles.length)}
+          onPress={() => setIsOpen(true)}
+        />
       </ListGroup>
       {isOpen && (
         <Sheet
@@ -25,7 +30,9 @@ export function BlockedRidersRow({ handles }: { handles: string[] }): ReactEleme
               <ListRow
                 key={handle}
                 title={handle}
-                trailing={<Button isCompact variant="plain" label="Unblock" onPress={() => unblockRider(handle)} />}
+                trailing={
+                  <Button isCompact variant="plain" label="Unblock" onPress={() => unblockRider(handle)} />
+                }
               />
             ))}
           </ListGroup>

@@ -12,7 +12,12 @@ export function ModerationActions({ session }: { session: Schemas['PublicSession
     <>
       <ListGroup>
         <ListRow icon="flag" title="Report session" onPress={() => setIsReporting(true)} />
-        <ListRow icon="block" title="Block this rider" isDestructive onPress={() => blockRider(session.handle)} />
+        <ListRow
+          icon="block"
+          title="Block this rider"
+          isDestructive
+          onPress={() => blockRider(session.handle)}
+        />
       </ListGroup>
       {isReporting && <ReportSheet session={session} onClose={() => setIsReporting(false)} />}
     </>

@@ -38,7 +38,10 @@ export function OwnSessionList({ userId }: { userId: string }): ReactElement {
   const isInterrupted = useRecording().status === 'interrupted';
   const deletedIds = useUploadsOfKind(deletionUpload).map(({ payload }) => payload.sessionId);
   const pages = query.data?.pages ?? [];
-  const [deletedSessions, sessions] = partition(pages.flatMap((page) => page.sessions), ({ id }) => deletedIds.includes(id));
+  const [deletedSessions, sessions] = partition(
+    pages.flatMap((page) => page.sessions),
+    ({ id }) => deletedIds.includes(id),
+  );
   const uploads = useUploadsOfKind(sessionUpload)
     .filter(({ payload }) => !sessions.some(({ id }) => id === payload.id))
     .reverse();

@@ -11,7 +11,9 @@ import { WakeCounts } from './WakeCounts';
 export function PublicSessionList({ onShowOwn }: { onShowOwn: () => void }): ReactElement {
   const query = usePublicSessions();
   const blockedHandles = useBlockedRiders();
-  const pages = (query.data?.pages ?? []).map((page) => page.sessions.filter(({ handle }) => !blockedHandles.includes(handle)));
+  const pages = (query.data?.pages ?? []).map((page) =>
+    page.sessions.filter(({ handle }) => !blockedHandles.includes(handle)),
+  );
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   // A page of only blocked riders does not lengthen the list, so the list would never request the next one.
   const shouldSkipPage = pages.at(-1)?.length === 0 && hasNextPage && !isFetching && !isError;
@@ -24,13 +26,15 @@ export function PublicSessionList({ onShowOwn }: { onShowOwn: () => void }): Rea
       query={query}
       sessions={pages.flat()}
       header={blockedHandles.length > 0 && <BlockedRidersRow handles={blockedHandles} />}
-      emptyState={hasNextPage ? null :
-        <EmptyState
-          icon="people"
-          title={blockedHandles.length > 0 ? 'No other public sessions' : 'No public sessions yet'}
-          message="Turn on Public in one of your sessions to share it here."
-          action={{ label: 'See my sessions', onPress: onShowOwn }}
-        />
+      emptyState={
+        hasNextPage ? null : (
+          <EmptyState
+            icon="people"
+            title={blockedHandles.length > 0 ? 'No other public sessions' : 'No public sessions yet'}
+            message="Turn on Public in one of your sessions to share it here."
+            action={{ label: 'See my sessions', onPress: onShowOwn }}
+          />
+        )
       }
       renderSession={(session) => (
         <SessionCard

@@ -47,7 +47,12 @@ export function ReportSheet({ session, onClose }: ReportSheetProps): ReactElemen
           {toApiError(error).message}
         </Text>
       )}
-      <Button label="Send report" disabled={!reason} isLoading={isPending} onPress={() => reason && mutate(reason)} />
+      <Button
+        label="Send report"
+        disabled={!reason}
+        isLoading={isPending}
+        onPress={() => reason && mutate(reason)}
+      />
     </Sheet>
   );
 }

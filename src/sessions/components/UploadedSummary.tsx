@@ -45,7 +45,11 @@ export function UploadedSummary({ session }: { session: OwnSession }): ReactElem
       )}
       {wakes.length === 0 && !mayMissWakes && (
         <ListGroup>
-          <ListRow icon="wave" title="No wakes met" subtitle="No tracked ship’s wake crossed your recorded track." />
+          <ListRow
+            icon="wave"
+            title="No wakes met"
+            subtitle="No tracked ship’s wake crossed your recorded track."
+          />
         </ListGroup>
       )}
       <PublicSwitch session={session} />

@@ -154,7 +154,11 @@ function findRecording(
 }
 
 /** The time of the fix must be plausible by the device's clock or by the server's. */
-function isRecordable({ timeMs, accuracyM }: PositionFix, { startedAtMs }: Recording, serverClockOffsetMs = 0): boolean {
+function isRecordable(
+  { timeMs, accuracyM }: PositionFix,
+  { startedAtMs }: Recording,
+  serverClockOffsetMs = 0,
+): boolean {
   return (
     (accuracyM === null || accuracyM <= MAX_FIX_ERROR_M) &&
     timeMs >= startedAtMs + Math.min(0, serverClockOffsetMs) - MAX_FIX_TIME_OFFSET_MS &&

@@ -12,7 +12,10 @@ import { type Recording, removeRecording } from './recording-store';
 import { readTrack, type TrackPoint } from './track-storage';
 
 /** Moves a recording to the upload queue. Resolves to whether that made a session. */
-export async function queueSession(recording: Recording, truncationReason?: TruncationReason): Promise<boolean> {
+export async function queueSession(
+  recording: Recording,
+  truncationReason?: TruncationReason,
+): Promise<boolean> {
   const session = createDeviceSession(
     recording,
     removeBadFixes(await readTrack(recording.id, recording.chunkCount)),
@@ -25,10 +28,14 @@ export async function queueSession(recording: Recording, truncationReason?: Trun
   if (session) {
     // A toast about an earlier recording would appear on this one's summary.
     hideToast();
-    enqueueUpload(sessionUpload, { ...session, truncationReason }, {
-      key: session.id,
-      label: `Session: ${formatSessionTitle(session)}`,
-    });
+    enqueueUpload(
+      sessionUpload,
+      { ...session, truncationReason },
+      {
+        key: session.id,
+        label: `Session: ${formatSessionTitle(session)}`,
+      },
+    );
     recordUsageEvent('session_recorded');
     // The upload reaches the device first, so that a kill in between leaves one of the two.
     await flushWrites();
@@ -39,7 +46,10 @@ export async function queueSession(recording: Recording, truncationReason?: Trun
   return session !== null;
 }
 
-function createDeviceSession({ id, chunkCount, clockOffsetMs }: Recording, track: TrackPoint[]): DeviceSession | null {
+function createDeviceSession(
+  { id, chunkCount, clockOffsetMs }: Recording,
+  track: TrackPoint[],
+): DeviceSession | null {
   const [first, last] = [track[0], track.at(-1)];
   if (!first || !last || first === last) return null;
   return {

@@ -88,7 +88,13 @@ export function createSession(overrides: Partial<OwnSession> = {}): OwnSession {
 }
 
 export function createLogPage(count = 1) {
-  const session: ListedSession = { ...createSession(), thumbnailLines: [], wakeCount: 2, verifiedCount: 1, mayMissWakes: false };
+  const session: ListedSession = {
+    ...createSession(),
+    thumbnailLines: [],
+    wakeCount: 2,
+    verifiedCount: 1,
+    mayMissWakes: false,
+  };
   return {
     sessions: Array(count).fill(session),
     nextCursor: null,
