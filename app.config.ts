@@ -33,7 +33,8 @@ const COLLECTED_DATA = [
 ];
 
 const REASONS_BY_ACCESSED_API = {
-  UserDefaults: ['CA92.1'],
+  // 1C8F.1 covers the app group, through which the app hands frames to its widgets.
+  UserDefaults: ['CA92.1', '1C8F.1'],
   FileTimestamp: ['C617.1'],
   DiskSpace: ['E174.1'],
   SystemBootTime: ['35F9.1'],
@@ -51,6 +52,8 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: process.env.BUILD_NUMBER,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     // Lets a wake alert through a Focus.
@@ -73,12 +76,15 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: Number(process.env.BUILD_NUMBER) || undefined,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // Without it expo-notifications sets inexact alarms on Android 12 and later, which delays reminders.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -102,7 +108,9 @@ const config: ExpoConfig = {
           'Wakefront uses your location to drop a pin where you stand, and in on-water mode to show your boat and warn you near ships, also while your phone is locked.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // App Store Connect rejects a binary that links CoreMotion, as expo-location does, without this text.
+        motionUsagePermission:
+          'Wakefront’s location component can use motion data to tell whether you are moving. Wakefront does not ask for it or store it.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -112,6 +120,10 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    './plugins/with-widgets',
+    './plugins/with-release-signing',
+    // Mods run in reverse order, so this check precedes any plugin that would fail on a missing value.
+    './plugins/with-required-settings',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },

@@ -6,7 +6,7 @@ const IMPORT_ORDER = [
   'geometry time storage units api ui services',
   'usage safety map spots vessels forecast',
   'tides wind ferries account feedback subscription alerts ratings sessions on-water planning',
-  'ship-card chart new-spot spot-list spot-detail conditions display settings welcome',
+  'ship-card chart new-spot spot-list spot-detail conditions display widgets settings welcome',
   'shell app',
 ].flatMap((layer) => layer.split(' '));
 

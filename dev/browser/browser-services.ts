@@ -7,6 +7,7 @@ import { fakeBilling } from '../fakes/billing';
 import { addSimulatedBoat } from '../fakes/boat';
 import { fakeGeocoder } from '../fakes/geocoder';
 import { fakePush } from '../fakes/push';
+import { fakeWidgets } from '../fakes/widgets';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { browserMap } from './map';
 
@@ -44,4 +45,5 @@ export const browserServices: Services = addSimulatedBoat({
     setToken: async (key, token) => localStorage.setItem(`token/${key}`, token),
     deleteToken: async (key) => localStorage.removeItem(`token/${key}`),
   },
+  widgets: fakeWidgets,
 });

@@ -12,7 +12,7 @@ export type ForecastTarget = Spot | Coordinate;
 
 export const FORECAST_HORIZON_MS = 3 * HOUR_MS;
 /** How long after its arrival a wake stays in the headline. */
-const ARRIVING_DURATION_MS = 2 * MINUTE_MS;
+export const ARRIVING_DURATION_MS = 2 * MINUTE_MS;
 
 export function getArrivalTimeMs({ arrivalTime }: Prediction | UnsizedShip): number {
   return Date.parse(arrivalTime);

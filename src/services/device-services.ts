@@ -13,7 +13,8 @@ import { deviceSpeech } from './speech';
 import { DeviceTimePicker } from './time-picker-device';
 import { deviceTracking } from './tracking-device';
 
-export const deviceServices: Services = {
+/** The entry point adds the widgets, because Expo Go lacks their native modules and fails on importing them. */
+export const deviceServices: Omit<Services, 'widgets'> = {
   alarm: deviceAlarm,
   billing: deviceBilling,
   dialogs: deviceDialogs,

@@ -12,6 +12,7 @@ import type { SharingService } from './sharing';
 import type { SpeechService } from './speech';
 import type { TimePickerComponent } from './time-picker';
 import type { TrackingService } from './tracking';
+import type { WidgetService } from './widgets';
 
 /** Everything that needs a phone or a store. The entry point hands these in. */
 export interface Services {
@@ -28,6 +29,7 @@ export interface Services {
   TimePicker: TimePickerComponent;
   tokenStorage: TokenStorage;
   tracking: TrackingService;
+  widgets: WidgetService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -9,6 +9,7 @@ import { useRatingEffects } from '@/ratings/hooks/useRatingEffects';
 import { useSessionEffects } from '@/sessions/hooks/useSessionEffects';
 import { useSubscriptionEffects } from '@/subscription/hooks/useSubscriptionEffects';
 import { useUsageEffects } from '@/usage/hooks/useUsageEffects';
+import { useWidgetEffects } from '@/widgets/hooks/useWidgetEffects';
 import './upload-kinds';
 
 /** Runs the work that goes on whichever screen is open: sync, uploads, notifications and cache refreshes. */
@@ -24,5 +25,6 @@ export function BackgroundEffects(): null {
   useSessionEffects();
   useSubscriptionEffects();
   useUsageEffects();
+  useWidgetEffects();
   return null;
 }

@@ -25,6 +25,8 @@ export interface PersistedStoreOptions<State> {
 
 /** Null until every entry has been read. */
 let storedTextByKey: Map<string, string | null> | null = null;
+/** The read that is running or has succeeded. */
+let storesLoad: Promise<void> | null = null;
 const hydrators: (() => void)[] = [];
 
 /**
@@ -32,7 +34,20 @@ const hydrators: (() => void)[] = [];
  * renders only after a successful read, because the stores depend on each other: an empty queue would make the
  * tracks of its sessions look unused.
  */
-export async function loadStores(): Promise<void> {
+export function loadStores(): Promise<void> {
+  storesLoad = readEntries().catch((error: unknown) => {
+    storesLoad = null;
+    throw error;
+  });
+  return storesLoad;
+}
+
+/** For a task that can run with or without the app. A second read would reset the stores of the running app. */
+export function ensureStoresLoaded(): Promise<void> {
+  return storesLoad ?? loadStores();
+}
+
+async function readEntries(): Promise<void> {
   storedTextByKey = null;
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   storedTextByKey = new Map(

@@ -71,6 +71,7 @@ export const ICONS = {
   usage: ['chart.bar.fill', 'bar_chart'],
   warning: ['exclamationmark.triangle.fill', 'warning'],
   wave: ['water.waves', 'waves'],
+  widgets: ['square.grid.2x2', 'widgets'],
   wind: ['wind', 'air'],
 } as const satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 

@@ -1,17 +1,20 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { createRef, type ReactNode } from 'react';
 import { PixelRatio, Platform, Text } from 'react-native';
 import NativeMapView, { MapMarker, MapPolyline } from 'react-native-maps';
 import type { MapHandle, MapViewProps, MarkerHandle } from '@/services/map';
 import { deviceMap } from '@/services/map-device';
 
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
 const { MapView, Marker, Polyline } = deviceMap;
 const COORDINATE = { lat: 47.5, lon: -122.5 };
 const REGION = { latitude: 47.5, longitude: -122.5, latitudeDelta: 1, longitudeDelta: 1 };
 const FRAME = { x: -20, y: -60, width: 40, height: 80 };
 
-function renderMap(children: ReactNode = null, props: Partial<MapViewProps> = {}) {
-  render(
+function createMap(children: ReactNode = null, props: Partial<MapViewProps> = {}) {
+  return (
     <MapView
       initialBounds={[-123, 47, -122, 48]}
       size={{ width: 400, height: 600 }}
@@ -21,13 +24,25 @@ function renderMap(children: ReactNode = null, props: Partial<MapViewProps> = {}
       {...props}
     >
       {children}
-    </MapView>,
+    </MapView>
   );
+}
+
+function renderMap(children: ReactNode = null, props: Partial<MapViewProps> = {}) {
+  render(createMap(children, props));
   fireEvent(screen.getByTestId('map'), 'mapReady');
   return screen.UNSAFE_getByType(NativeMapView);
 }
 
-beforeEach(() => jest.useFakeTimers());
+function setFocused(isFocused: boolean, props: Partial<MapViewProps> = {}) {
+  jest.mocked(useIsFocused).mockReturnValue(isFocused);
+  screen.rerender(createMap(null, props));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(useIsFocused).mockReturnValue(true);
+});
 
 describe('MapView', () => {
   it('starts on its initial bounds', () => {
@@ -77,7 +92,7 @@ describe('MapView', () => {
     const animateToRegion = jest
       .spyOn(renderMap(null, { ref }).instance, 'animateToRegion')
       .mockImplementation();
-    ref.current?.fitBounds([-123, 47, -122, 48], { isAnimated: false });
+    act(() => ref.current?.fitBounds([-123, 47, -122, 48], { isAnimated: false }));
     expect(animateToRegion).toHaveBeenCalledWith(REGION, 0);
   });
 });
@@ -119,4 +134,48 @@ it('gives a polyline its dashes in the unit of the platform', () => {
   );
   const scale = Platform.OS === 'android' ? PixelRatio.get() : 1;
   expect(screen.UNSAFE_getByType(MapPolyline).props.lineDashPattern).toEqual([3 * scale, 5 * scale]);
+});
+
+describe('a map on a screen that loses focus', () => {
+  const isAndroid = Platform.OS === 'android';
+  const MOVED_REGION = { ...REGION, latitude: 48.5 };
+
+  it('is unmounted only on Android', () => {
+    renderMap();
+    setFocused(false);
+    expect(screen.queryAllByTestId('map')).toHaveLength(isAndroid ? 0 : 1);
+  });
+
+  it('is remounted on its last region', () => {
+    renderMap();
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { nativeEvent: { region: MOVED_REGION } });
+    setFocused(false);
+    setFocused(true);
+    expect(screen.UNSAFE_getByType(NativeMapView).props.initialRegion).toEqual(
+      isAndroid ? MOVED_REGION : REGION,
+    );
+  });
+
+  it('is remounted on bounds that were fitted while it was hidden', () => {
+    const ref = createRef<MapHandle>();
+    jest.spyOn(renderMap(null, { ref }).instance, 'animateToRegion').mockImplementation(() => undefined);
+    setFocused(false, { ref });
+    act(() => ref.current!.fitBounds([-123, 48, -122, 49], { isAnimated: false }));
+    setFocused(true, { ref });
+    expect(screen.UNSAFE_getByType(NativeMapView).props.initialRegion).toEqual(
+      isAndroid ? MOVED_REGION : REGION,
+    );
+  });
+});
+
+it('replaces a marker whose zIndex changes', () => {
+  const createMarker = (zIndex: number) => (
+    <Marker coordinate={COORDINATE} frame={FRAME} zIndex={zIndex}>
+      <Text>Pin</Text>
+    </Marker>
+  );
+  renderMap(createMarker(5));
+  const firstMarker = screen.UNSAFE_getByType(MapMarker).instance;
+  screen.rerender(createMap(createMarker(6)));
+  expect(screen.UNSAFE_getByType(MapMarker).instance === firstMarker).toBe(false);
 });

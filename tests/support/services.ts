@@ -35,6 +35,11 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       deleteToken: async (key) => void tokens.delete(key),
     },
     tracking: { startTracking: jest.fn(async () => undefined), stopTracking: jest.fn(async () => undefined) },
+    widgets: {
+      hasTimeline: true,
+      hasWidgets: jest.fn(async () => false),
+      showFrames: jest.fn(async () => undefined),
+    },
     ...overrides,
   };
 }

@@ -18,6 +18,8 @@ export function DeviceMarker({
 }: MarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
   const { x, y, width, height } = frame;
+  // Apple Maps only ever grows a marker's bounds, and Android reads `zIndex` only when it creates a marker.
+  const markerKey = `${width}x${height}@${zIndex}`;
 
   useImperativeHandle(
     ref,
@@ -31,12 +33,11 @@ export function DeviceMarker({
   useEffect(() => {
     const timeoutId = setTimeout(() => markerRef.current?.redraw(), REDRAW_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [children]);
+  }, [children, markerKey]);
 
   return (
     <Marker
-      // Apple Maps only ever grows a marker's bounds, and shifts it when it does, so a new size needs a new marker.
-      key={`${width}x${height}`}
+      key={markerKey}
       ref={markerRef}
       coordinate={toLatLng(coordinate)}
       // Google Maps reads `anchor` and Apple Maps reads `centerOffset`.

@@ -64,6 +64,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.push('/settings/units')}
           />
           <ListRow icon="clock" title="Reminders" onPress={() => router.push('/settings/reminders')} />
+          <ListRow icon="widgets" title="Widgets" onPress={() => router.push('/settings/widgets')} />
           <ListRow icon="display" title="Display mode" onPress={() => router.push('/display')} />
           <ReminderSwitch />
           <SwitchRow
