@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'cheap-ruler',
   'lineclip',
+  '@use-voltra',
   'three',
 ];
 

@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
-import { createCurveSvg } from '@/services/widgets-device/curve-svg';
 import type { StackNode, WidgetNode } from '@/services/widgets';
+import { createCurveSvg } from '@/services/widgets-device/curve-svg';
 import { formatStopwatch } from '@/time/durations';
 
 const ALIGNMENTS = { start: 'flex-start', center: 'center', end: 'flex-end' };

@@ -8,7 +8,7 @@ test('settings, signed out', async ({ app, page }) => {
   await expect(page.getByText('Up to date')).toBeVisible();
   await app.saveScreenshot('settings-signed-out', ['small', 'tablet', 'tall-large-text', 'small-large-text']);
 
-  for (const name of ['Uploads', 'Units', 'Safety', 'Privacy', 'Data credits', 'Problem log']) {
+  for (const name of ['Uploads', 'Units', 'Widgets', 'Safety', 'Privacy', 'Data credits', 'Problem log']) {
     await page.getByRole('button', { name }).click();
     await app.saveScreenshot(`settings-${name.toLowerCase().replace(' ', '-')}`, ['large-text']);
     await page.goBack();

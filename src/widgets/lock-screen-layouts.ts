@@ -37,10 +37,15 @@ export function createWakeRectangle(
   const { clockTime, zoneLabel, quality, isPossible, asOf } = wake;
   const title = createRow([
     createText('title', spotName ?? '', { color: 'label' }),
-    createText('title', `\u00A0· ${isPossible ? 'possible ' : ''}${quality}`, { color: 'label' }),
+    createText('title', `\u00A0· ${quality}`, { color: 'label' }),
   ]);
   return createPane(
-    [title, createText('smallFigure', compact([clockTime, zoneLabel]).join(' ')), status, createDetail(asOf)],
+    [
+      title,
+      createText('smallFigure', compact([clockTime, zoneLabel]).join(' ')),
+      status,
+      createDetail(isPossible ? `Possible · ${asOf}` : asOf),
+    ],
     { gap: 0 },
   );
 }

@@ -45,6 +45,8 @@ const BAR_HEIGHT = { min: 6, max: 26 };
 /** Keeps a calm day from filling the bars. */
 const MIN_FULL_SCALE_KN = 15;
 const CONDITIONS_WIDTH = 108;
+/** A longer line overflows the lock screen's rectangle at full size. */
+const MAX_LARGE_LINE_LENGTH = 18;
 
 function createBadge(quality: number): StackNode {
   const { color } = getQualityLevel(quality);
@@ -160,9 +162,9 @@ function createWindLayouts({ spotName, wind }: WidgetEntry): WidgetLayouts {
       createTitle(spotName),
       createFigure(speed.text, direction),
       createDetail(verdict, 2),
+      createDetail(asOf),
       SPACER,
       createWindBars(wind),
-      createDetail(asOf),
     ]),
     rectangular: createRectangle(spotName, [
       createText('smallFigure', describeWind(wind)),
@@ -189,6 +191,7 @@ function createCombinedLayouts(
   if (spotName === null && isNotice(wake))
     return { home: createCard(wakeLines), rectangular: createNoticeRectangle(null, wake) };
 
+  const wakeText = describeWakeInline(wake);
   const tideText = isNotice(tide) ? '–' : `${tide.height.text} ${tide.arrow}`;
   const windText = isNotice(wind) ? '–' : describeWind(wind);
   const conditions = [
@@ -205,8 +208,8 @@ function createCombinedLayouts(
   return {
     home: createCard([createRow(panes, { width: 'fill', height: 'fill', gap: 12 })]),
     rectangular: createRectangle(spotName, [
-      createText('status', describeWakeInline(wake), { color: 'label' }),
-      createDetail(`${tideText} · ${windText}`),
+      createText(wakeText.length > MAX_LARGE_LINE_LENGTH ? 'title' : 'status', wakeText, { color: 'label' }),
+      createDetail(compact([!isNotice(tide) && tideText, !isNotice(wind) && windText]).join(' · ')),
       createDetail(isNotice(wake) ? wake.detail : wake.asOf),
     ]),
   };

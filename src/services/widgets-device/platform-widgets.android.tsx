@@ -31,9 +31,14 @@ const ALIGNMENTS = { start: 'flex-start', center: 'center', end: 'flex-end' } as
 /** iOS rounds a widget itself, and Android only from version 12. */
 const CORNER_RADIUS = 22;
 
+/** Along a LinearLayout's direction a weight fills, since `match_parent` would leave no room for later children. */
+function toLength(length: StackNode['width'], isAlongParent: boolean): FlexWidgetStyle['width'] {
+  if (length !== 'fill') return length ?? 'wrap_content';
+  return isAlongParent ? 0 : 'match_parent';
+}
+
 function getStackStyle(node: StackNode, parentType?: StackNode['type']): FlexWidgetStyle {
   const { type, alignment = 'start', gap, padding, width, height, backgroundColor, borderRadius } = node;
-  // Along a LinearLayout's direction, `match_parent` would leave no room for the later children.
   const isWeighted =
     (parentType === 'row' && width === 'fill') || (parentType === 'column' && height === 'fill');
   return {
@@ -43,8 +48,8 @@ function getStackStyle(node: StackNode, parentType?: StackNode['type']): FlexWid
     justifyContent: 'center',
     flexGap: gap,
     flex: isWeighted ? 1 : undefined,
-    width: width !== 'fill' ? width : parentType === 'row' ? 0 : 'match_parent',
-    height: height !== 'fill' ? height : parentType === 'column' ? 0 : 'match_parent',
+    width: toLength(width, parentType === 'row'),
+    height: toLength(height, parentType === 'column'),
     padding,
     backgroundColor: backgroundColor as ColorProp | undefined,
     borderRadius,
