@@ -7,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/api/query-client';
 import { useServices } from '@/services/services';
 import { SelectionFeedbackContext } from '@/ui/Choice';
-import { TapShield } from '@/ui/TapShield';
 import { darkTheme } from '@/ui/theme';
 import { useStackOptions } from '@/ui/useStackOptions';
 import { WelcomeScreen } from '@/welcome/components/WelcomeScreen';
@@ -15,6 +14,7 @@ import { useWelcome } from '@/welcome/hooks/useWelcome';
 import { BackgroundEffects } from './BackgroundEffects';
 import { StorageFailureScreen } from './FailureScreens';
 import { Notices } from './Notices';
+import { SecondTapGuard } from './SecondTapGuard';
 import { useStartup } from './useStartup';
 
 const NAVIGATION_THEME = {
@@ -50,7 +50,7 @@ export function RootLayout(): ReactElement | null {
             <WelcomeScreen />
           )}
           <Notices />
-          <TapShield />
+          <SecondTapGuard />
         </ThemeProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

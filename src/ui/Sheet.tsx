@@ -5,6 +5,7 @@ import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actio
 import { CardColorContext } from './Card';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII } from './metrics';
 import { RoundButton } from './RoundButton';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -64,6 +65,8 @@ export function Sheet({
       defaultOverlayOpacity={backdropOpacity}
       containerStyle={{ ...styles.container, backgroundColor: theme.surface }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: theme.coastline }}
+      // The second tap of a double tap would close the sheet, or press a row that slides under the finger.
+      ExtraOverlayComponent={<TapShield />}
       onClose={() => onClose()}
     >
       <View style={{ maxHeight: height * MAX_HEIGHT_SHARE }}>

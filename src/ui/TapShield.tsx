@@ -1,25 +1,15 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { proxy, useSnapshot } from 'valtio';
+import { DOUBLE_TAP_INTERVAL_MS } from './second-tap';
 
-/** Longer than the double-tap interval of both platforms. */
-const SHIELD_DURATION_MS = 400;
-
-const shieldState = proxy({ isActive: false });
-
-/** Call it from a control that disappears when tapped, so that a double tap does not reach what lay beneath. */
-export function ignoreSecondTap(): void {
-  shieldState.isActive = true;
-}
-
+/** Covers its parent and absorbs touches for the double-tap interval after it mounts. */
 export function TapShield(): ReactElement | null {
-  const { isActive } = useSnapshot(shieldState);
+  const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
-    if (!isActive) return;
-    const timer = setTimeout(() => (shieldState.isActive = false), SHIELD_DURATION_MS);
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [isActive]);
+  }, []);
 
   // Being the responder keeps the view from being flattened away, and the touch from the views below.
   return isActive ? (

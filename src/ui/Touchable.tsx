@@ -1,16 +1,32 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { usePressRecorder } from './second-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** A button with the app's pressed and disabled looks. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const recordPress = usePressRecorder();
+
+  function handlePress(event: GestureResponderEvent): void {
+    recordPress();
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      onPress={handlePress}
       {...props}
     />
   );

@@ -4,7 +4,6 @@ import { object } from 'yup';
 import { spotNameSchema } from '@/spots/spot';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
-import { ignoreSecondTap } from '@/ui/TapShield';
 import { TextField } from '@/ui/TextField';
 
 const validationSchema = object({ name: spotNameSchema });
@@ -27,7 +26,7 @@ export function SpotNameSheet({ title, initialName, onSubmit, onClose }: SpotNam
       if (isSavedRef.current) return;
       const message = onSubmit(name.trim());
       isSavedRef.current = !message;
-      if (!message) return ignoreSecondTap();
+      if (!message) return;
       setFieldError('name', message);
       setSubmitting(false);
     },
