@@ -1,24 +1,47 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeQuality, getQualityLevel, MAX_QUALITY } from '@/forecast/quality';
 import { Card } from '@/ui/Card';
 import { Choice } from '@/ui/Choice';
+import { MIN_TOUCH_SIZE, RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
+import { applyOpacity, useTheme } from '@/ui/theme';
 import { useUnitFormat } from '@/units/useUnits';
 import { useWakeModel } from '@/vessels/hooks/useWakeModel';
 
-const MIN_BAR_HEIGHT = 14;
-const BAR_HEIGHT_STEP = 3.4;
+/** Ten targets in one row would each be narrower than a thumb. */
+const QUALITY_ROWS = chunk(range(1, MAX_QUALITY + 1), 5);
+const INCLUDED_TINT_OPACITY = 0.16;
 
 interface QualityPickerProps {
   value: number;
   onChange: (value: number) => void;
 }
 
-export function QualityPicker({ value, onChange }: QualityPickerProps): ReactElement {
+/** The minimum is filled, and the qualities above it, which also alert, are tinted. */
+function QualityTile({ quality, value, onChange }: QualityPickerProps & { quality: number }): ReactElement {
   const theme = useTheme();
+  const { color } = getQualityLevel(quality);
+  const isSelected = quality === value;
+  const isIncluded = quality >= value;
+  const tint = isIncluded ? applyOpacity(theme[color], INCLUDED_TINT_OPACITY) : theme.background;
+  const textColor = isIncluded ? color : 'labelTertiary';
+  return (
+    <Choice
+      isSelected={isSelected}
+      aria-label={describeQuality(quality)}
+      style={[styles.tile, { backgroundColor: isSelected ? theme[color] : tint }]}
+      onPress={() => onChange(quality)}
+    >
+      <Text variant="row" weight="bold" color={isSelected ? 'onAccent' : textColor}>
+        {quality}
+      </Text>
+    </Choice>
+  );
+}
+
+export function QualityPicker({ value, onChange }: QualityPickerProps): ReactElement {
   const units = useUnitFormat();
   const wakeModel = useWakeModel();
   const level = getQualityLevel(value);
@@ -38,25 +61,13 @@ export function QualityPicker({ value, onChange }: QualityPickerProps): ReactEle
           </Text>
         )}
       </View>
-      <View role="radiogroup" aria-label="Minimum quality" style={styles.bars}>
-        {range(1, MAX_QUALITY + 1).map((quality) => (
-          <Choice
-            key={quality}
-            isSelected={quality === value}
-            aria-label={describeQuality(quality)}
-            style={styles.column}
-            onPress={() => onChange(quality)}
-          >
-            <View
-              style={[
-                styles.bar,
-                {
-                  height: MIN_BAR_HEIGHT + (quality - 1) * BAR_HEIGHT_STEP,
-                  backgroundColor: quality < value ? theme.separator : theme[getQualityLevel(quality).color],
-                },
-              ]}
-            />
-          </Choice>
+      <View role="radiogroup" aria-label="Minimum quality" style={styles.grid}>
+        {QUALITY_ROWS.map((qualities) => (
+          <View key={qualities[0]} style={styles.row}>
+            {qualities.map((quality) => (
+              <QualityTile key={quality} quality={quality} value={value} onChange={onChange} />
+            ))}
+          </View>
         ))}
       </View>
     </Card>
@@ -64,7 +75,7 @@ export function QualityPicker({ value, onChange }: QualityPickerProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingBottom: 0 },
+  card: { paddingHorizontal: 14, gap: 12 },
   summary: {
     paddingHorizontal: 2,
     flexDirection: 'row',
@@ -73,8 +84,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  bars: { flexDirection: 'row' },
-  // Each target runs to the card's edge and touches its neighbors, since ten must share the width.
-  column: { flex: 1, height: 68, paddingHorizontal: 2, paddingBottom: 16, justifyContent: 'flex-end' },
-  bar: { borderRadius: 6 },
+  grid: { gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
+  tile: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADII.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
