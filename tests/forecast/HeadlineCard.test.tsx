@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { queryClient } from '@/api/query-client';
 import { HeadlineCard } from '@/forecast/components/HeadlineCard';
@@ -27,6 +27,17 @@ describe('HeadlineCard', () => {
     installFakeApi({ 'GET /predictions': createForecastResponse() });
     renderHeadline();
     expect(await screen.findByText('2:20 PM, in 18 min')).toBeOnTheScreen();
+  });
+
+  it('explains the wake of a tapped bar', async () => {
+    const wakes = [createPrediction(18), createPrediction(90, { vesselName: 'GULF SPIRIT' })];
+    installFakeApi({ 'GET /predictions': createForecastResponse(wakes) });
+    renderHeadline();
+    const tapAreas = await screen.findAllByTestId('wake-tap-area', { includeHiddenElements: true });
+
+    fireEvent.press(tapAreas[1]!);
+
+    expect(await screen.findByRole('heading', { name: 'Gulf Spirit' })).toBeOnTheScreen();
   });
 
   it('gives the countdown its own line with large text', async () => {

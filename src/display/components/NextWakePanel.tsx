@@ -18,6 +18,7 @@ import { BoardText } from './BoardText';
 import { DataAgeNote } from './DataAgeNote';
 
 const RING_SIZE = 116;
+const STRIP_BAR_HEIGHT = 54;
 const STRIP_SCALE = 1.6;
 
 function NextWake({
@@ -82,14 +83,13 @@ export function NextWakePanel({ spot }: { spot: Spot }): ReactElement {
       )}
       {staleNote && <DataAgeNote message={staleNote} />}
       {hasStrip && (
-        <View style={{ marginTop: 28 * scale }}>
-          <WakeStrip
-            predictions={dueWakes}
-            nowMs={nowMs}
-            timeZone={timeZone}
-            scale={Math.max(1, STRIP_SCALE * scale)}
-          />
-        </View>
+        <WakeStrip
+          predictions={dueWakes}
+          nowMs={nowMs}
+          timeZone={timeZone}
+          maxBarHeight={STRIP_BAR_HEIGHT * scale}
+          scale={Math.max(1, STRIP_SCALE * scale)}
+        />
       )}
     </View>
   );

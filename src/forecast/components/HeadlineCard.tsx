@@ -16,7 +16,7 @@ import { ArrivalTime } from './ArrivalTime';
 import { NextWakeDetails } from './NextWakeDetails';
 import { NoWakeNotice } from './NoWakeNotice';
 import { QualityRing } from './QualityRing';
-import { WakeStrip } from './WakeStrip';
+import { SpotWakeStrip } from './SpotWakeStrip';
 
 const RING_SIZE = 60;
 
@@ -27,7 +27,7 @@ function NextWake({
   spot: Spot;
   outlook: Outlook & { nextWake: Prediction };
 }): ReactElement {
-  const { nextWake, dueWakes, nowMs } = outlook;
+  const { nextWake, nowMs } = outlook;
   const timeZone = getTimeZone(spot);
   return (
     <Touchable
@@ -41,7 +41,6 @@ function NextWake({
         style={styles.besideRing}
       />
       <NextWakeDetails outlook={outlook} timeZone={timeZone} maxFontScale={MAX_OVERLAY_FONT_SCALE} />
-      <WakeStrip predictions={dueWakes} nowMs={nowMs} timeZone={timeZone} />
       <View style={styles.ring}>
         <QualityRing quality={nextWake.quality} size={RING_SIZE} />
       </View>
@@ -68,7 +67,10 @@ export function HeadlineCard({ spot, detail, footer }: HeadlineCardProps): React
         <SpotPicker spot={spot} variant="inline" />
       </View>
       {outlook.nextWake ? (
-        <NextWake spot={spot} outlook={outlook} />
+        <>
+          <NextWake spot={spot} outlook={outlook} />
+          <SpotWakeStrip spot={spot} outlook={outlook} />
+        </>
       ) : (
         <NoWakeNotice
           outlook={outlook}

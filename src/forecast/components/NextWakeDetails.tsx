@@ -46,5 +46,5 @@ export function NextWakeDetails({
 }
 
 const styles = StyleSheet.create({
-  details: { gap: 2, marginTop: 2, marginBottom: 6 },
+  details: { gap: 2, marginTop: 2 },
 });

@@ -41,7 +41,7 @@ export function NoWakeNotice({
           </View>
           <Skeleton width={SKELETON_RING_SIZE} height={SKELETON_RING_SIZE} radius={RADII.pill} />
         </View>
-        <Skeleton height={44} />
+        <Skeleton height={66} />
       </View>
     );
   }

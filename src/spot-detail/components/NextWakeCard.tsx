@@ -4,7 +4,7 @@ import { ArrivalTime } from '@/forecast/components/ArrivalTime';
 import { NextWakeDetails } from '@/forecast/components/NextWakeDetails';
 import { NoWakeNotice } from '@/forecast/components/NoWakeNotice';
 import { QualityRing } from '@/forecast/components/QualityRing';
-import { WakeStrip } from '@/forecast/components/WakeStrip';
+import { SpotWakeStrip } from '@/forecast/components/SpotWakeStrip';
 import type { OutlookResult } from '@/forecast/hooks/usePredictions';
 import { getArrivalTimeMs } from '@/forecast/prediction';
 import { formatCountdown } from '@/forecast/wake-text';
@@ -41,7 +41,7 @@ export function NextWakeCard({ spot, outlook }: { spot: Spot; outlook: OutlookRe
             <QualityRing quality={outlook.nextWake.quality} size={RING_SIZE} />
           </View>
           <NextWakeDetails outlook={outlook} timeZone={timeZone} />
-          <WakeStrip predictions={outlook.dueWakes} nowMs={outlook.nowMs} timeZone={timeZone} />
+          <SpotWakeStrip spot={spot} outlook={outlook} />
         </View>
       ) : (
         <View style={styles.content}>
