@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { type AppDriver, VIEWPORTS } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
-import { createSpot, UNCOVERED_SPOT, WEST_POINT } from '../support/spots';
+import { ALKI_BEACH, createSpot, UNCOVERED_SPOT, WEST_POINT } from '../support/spots';
 
 const MINUTE_MS = 60_000;
 const SIZES = {
@@ -48,7 +48,7 @@ test.describe('with the sample fleet', () => {
       arrivalInMinutes: 18,
     });
     await app.open('/display', { spots: [WEST_POINT] });
-    await expect(page.getByTestId('next-wake')).toContainText(/[AP]M/);
+    await expect(page.getByTestId('next-wake')).toContainText(/\d\sft/);
     await hideControls(page);
     await saveSizes(app, 'display-combined', [
       'tablet',
@@ -79,7 +79,7 @@ test.describe('with the sample fleet', () => {
     await app.open('/display', {
       spots: [createSpot('Discovery Park North Beach by the Lights', 47.662, -122.4375)],
     });
-    await expect(page.getByTestId('next-wake')).toContainText(/[AP]M/);
+    await expect(page.getByTestId('next-wake')).toContainText(/\d\sft/);
     await app.postControl('/feed/silence');
     await app.advanceClock(7 * MINUTE_MS);
     await expect(page.getByText(/Ship feed delayed/)).toBeVisible();
@@ -124,6 +124,15 @@ test('display outside coverage', async ({ app, page }) => {
   await expect(page.getByTestId('next-wake')).toContainText('Ships aren’t tracked here');
   await hideControls(page);
   await app.saveScreenshot('display-uncovered-tablet');
+});
+
+test('display rotation', async ({ app, page }) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await app.open('/display', { spots: [WEST_POINT, ALKI_BEACH] });
+  await page.getByRole('button', { name: 'Rotate spots' }).click();
+  await page.getByRole('switch', { name: 'West Point' }).click();
+  await page.getByRole('switch', { name: 'Alki Beach' }).click();
+  await app.saveScreenshot('display-rotation', ['small-large-text']);
 });
 
 test('display without a spot', async ({ app, page }) => {

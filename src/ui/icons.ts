@@ -50,6 +50,7 @@ export const ICONS = {
   record: ['record.circle', 'radio_button_checked'],
   refresh: ['arrow.clockwise', 'refresh'],
   remove: ['minus', 'remove'],
+  rotate: ['repeat', 'repeat'],
   ruler: ['ruler', 'straighten'],
   safety: ['lifepreserver', 'support'],
   search: ['magnifyingglass', 'search'],

@@ -1,8 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Stack } from 'expo-router';
 import { DisplayScreen } from '@/display/components/DisplayScreen';
-import { type Board, isDisplayRunning, selectBoard, setDisplayRunning } from '@/display/hooks/useDisplay';
+import {
+  type Board,
+  isDisplayRunning,
+  selectBoard,
+  setDisplayRunning,
+  setSpotInRotation,
+} from '@/display/hooks/useDisplay';
 import { useDisplayEffects } from '@/display/hooks/useDisplayEffects';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { advanceTime } from '../support/chart';
@@ -70,6 +76,12 @@ describe('with a spot', () => {
     selectBoard('boat');
     await launchApp('/display', { ...LIVE_ROUTES, 'GET /predictions': createForecastResponse([]) });
     expect(screen.getByText(/ft (rising|falling)/)).toBeOnTheScreen();
+  });
+
+  it('shows the current time', async () => {
+    await launchApp('/display');
+    await advanceTime(MINUTE_MS);
+    expect(screen.getByLabelText('Now 2:03 PM')).toBeOnTheScreen();
   });
 
   it('keeps the screen awake', async () => {
@@ -150,5 +162,34 @@ describe('with a spot', () => {
     await launchApp('/display');
     await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Exit display mode' })));
     expect(isDisplayRunning()).toBe(false);
+  });
+});
+
+describe('with three spots', () => {
+  function addSpots() {
+    return ['Alki', 'Ballard', 'Carkeek'].map((name, index) => addTestSpot({ name, lat: 47.6 + index / 20 }));
+  }
+
+  async function collectShownNames(turnCount: number) {
+    const names = [];
+    for (let turn = 0; turn < turnCount; turn += 1) {
+      const heading = within(screen.getByRole('heading', { name: /next boat/ }));
+      names.push(heading.getByText(/^[A-Z]/).props.children);
+      await advanceTime(20 * SECOND_MS);
+    }
+    return names;
+  }
+
+  it('rotates through the chosen spots every 20 s', async () => {
+    for (const { id } of addSpots().slice(0, 2)) setSpotInRotation(id, true);
+    await launchApp('/display');
+    expect(await collectShownNames(3)).toEqual(['Alki', 'Ballard', 'Alki']);
+  });
+
+  it('stays on the selected spot when only one chosen spot exists', async () => {
+    setSpotInRotation(addSpots()[0]!.id, true);
+    setSpotInRotation('deleted-spot', true);
+    await launchApp('/display');
+    expect(await collectShownNames(2)).toEqual(['Carkeek', 'Carkeek']);
   });
 });

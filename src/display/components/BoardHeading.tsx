@@ -2,17 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBoardLayout } from '@/display/hooks/useBoardLayout';
 import type { ColorRole } from '@/ui/theme';
+import { BoardClock } from './BoardClock';
 import { BoardText } from './BoardText';
 
 export function BoardTitle({ spotName, subject }: { spotName: string; subject: string }): ReactElement {
   return (
-    <View accessible role="heading" style={styles.row}>
-      <BoardText size={30} weight="semibold" color="labelSecondary" numberOfLines={1} style={styles.name}>
-        {spotName}
-      </BoardText>
-      <BoardText size={30} weight="semibold" color="labelSecondary" style={styles.subject}>
-        {` · ${subject}`}
-      </BoardText>
+    <View style={styles.titleLine}>
+      <View accessible role="heading" style={[styles.row, styles.name]}>
+        <BoardText size={30} weight="semibold" color="labelSecondary" numberOfLines={1} style={styles.name}>
+          {spotName}
+        </BoardText>
+        <BoardText size={30} weight="semibold" color="labelSecondary" style={styles.subject}>
+          {` · ${subject}`}
+        </BoardText>
+      </View>
+      <BoardClock />
     </View>
   );
 }
@@ -45,6 +49,7 @@ export function BoardFigure({ value, unit, qualifier, qualifierColor }: BoardFig
 }
 
 const styles = StyleSheet.create({
+  titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   row: { flexDirection: 'row', alignItems: 'baseline' },
   name: { flexShrink: 1 },
   subject: { flexShrink: 0 },

@@ -4,7 +4,6 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Board, selectBoard } from '@/display/hooks/useDisplay';
 import { MAX_OVERLAY_FONT_SCALE } from '@/map/overlay-text';
-import { SpotPicker } from '@/spots/components/SpotPicker';
 import type { Spot } from '@/spots/spot';
 import { SECOND_MS } from '@/time/durations';
 import { FloatingSurface } from '@/ui/FloatingSurface';
@@ -12,6 +11,7 @@ import { PAGE_MARGIN } from '@/ui/metrics';
 import { RoundButton } from '@/ui/RoundButton';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
+import { SpotControls } from './SpotControls';
 
 const AUTO_HIDE_MS = 12 * SECOND_MS;
 const MAX_PANEL_WIDTH = 420;
@@ -24,13 +24,13 @@ const BOARD_OPTIONS: { value: Board; label: string }[] = [
 ];
 
 interface DisplayControlsProps {
-  spot: Spot;
+  selectedSpot: Spot;
   board: Board;
   onExit: () => void;
 }
 
 /** The panel that a tap anywhere shows or hides. It hides itself, so that a wall display needs no tidying. */
-export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): ReactElement {
+export function DisplayControls({ selectedSpot, board, onExit }: DisplayControlsProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(true);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isShown ? 1 : 0) }));
@@ -40,7 +40,7 @@ export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): 
     if (!isShown) return;
     const timeoutId = setTimeout(() => setIsShown(false), AUTO_HIDE_MS);
     return () => clearTimeout(timeoutId);
-  }, [isShown, board, spot.id]);
+  }, [isShown, board, selectedSpot.id]);
 
   return (
     <>
@@ -50,7 +50,7 @@ export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): 
         onPress={() => setIsShown(!isShown)}
         style={StyleSheet.absoluteFill}
       />
-      {/* Hidden and not unmounted, so that the timeout does not close an open spot list. */}
+      {/* Hidden and not unmounted, so that the timeout does not close an open sheet. */}
       <Animated.View
         aria-hidden={!isShown}
         style={[
@@ -62,7 +62,7 @@ export function DisplayControls({ spot, board, onExit }: DisplayControlsProps): 
       >
         <FloatingSurface style={styles.panel}>
           <View style={styles.topLine}>
-            <SpotPicker spot={spot} variant="pill" />
+            <SpotControls selectedSpot={selectedSpot} />
             <RoundButton icon="close" label="Exit display mode" onPress={onExit} />
           </View>
           <SegmentedControl label="Board" options={BOARD_OPTIONS} value={board} onChange={selectBoard} />

@@ -6,6 +6,8 @@ import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { type Board, setDisplayRunning, useBoard } from '@/display/hooks/useDisplay';
+import { useRotatingSpot } from '@/display/hooks/useSpotRotation';
+import { NEW_SPOT_FOR_DISPLAY_HREF } from '@/new-spot/return-route';
 import { useSelectedSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
@@ -29,7 +31,8 @@ const BOARD_COMPONENTS: Record<Board, ComponentType<{ spot: Spot }>> = {
   wind: WindBoard,
 };
 
-function RunningDisplay({ spot }: { spot: Spot }): ReactElement {
+function RunningDisplay({ selectedSpot }: { selectedSpot: Spot }): ReactElement {
+  const spot = useRotatingSpot() ?? selectedSpot;
   const theme = useTheme();
   const board = useBoard();
   const BoardComponent = BOARD_COMPONENTS[board];
@@ -52,21 +55,21 @@ function RunningDisplay({ spot }: { spot: Spot }): ReactElement {
       <Animated.View key={board} entering={FadeIn} style={styles.screen}>
         <BoardComponent spot={spot} />
       </Animated.View>
-      <DisplayControls spot={spot} board={board} onExit={() => leaveScreen('/')} />
+      <DisplayControls selectedSpot={selectedSpot} board={board} onExit={() => leaveScreen('/')} />
     </View>
   );
 }
 
 export function DisplayScreen(): ReactElement {
   const spot = useSelectedSpot();
-  if (spot) return <RunningDisplay spot={spot} />;
+  if (spot) return <RunningDisplay selectedSpot={spot} />;
   return (
     <Screen title="Display mode">
       <EmptyState
         icon="display"
         title="Choose a spot to show"
-        message="Turn a spare tablet into a wall board with one spot’s next boat, tide and wind."
-        action={{ label: 'Find a spot', onPress: () => router.push('/new-spot') }}
+        message="Turn a spare tablet into a wall board with your spots’ next boat, tide and wind."
+        action={{ label: 'Find a spot', onPress: () => router.push(NEW_SPOT_FOR_DISPLAY_HREF) }}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import type { DraftPin } from '@/new-spot/draft-pin';
+import { useReturnRoute } from '@/new-spot/return-route';
 import { useServices } from '@/services/services';
 import { SpotNameSheet } from '@/spots/components/SpotNameSheet';
 import { addSpot, useSpots } from '@/spots/hooks/useSpots';
@@ -17,6 +18,7 @@ interface SaveSpotButtonProps {
 
 export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonProps): ReactElement {
   const { haptics } = useServices();
+  const returnRoute = useReturnRoute();
   const spots = useSpots();
   const isAtLimit = spots.length >= MAX_SPOT_COUNT;
   const savedSpot = findSpotAtPosition(spots, pin);
@@ -32,7 +34,7 @@ export function SaveSpotButton({ pin, suggestedName, disabled }: SaveSpotButtonP
     if (!addSpot({ name, lat: pin.lat, lon: pin.lon, source: pin.source })) return SPOT_LIMIT_MESSAGE;
     setStep('previewing');
     haptics.playEffect('success');
-    router.dismissTo('/');
+    router.dismissTo(returnRoute);
   }
 
   if (step === 'blocked' && isAtLimit) {

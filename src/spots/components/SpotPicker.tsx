@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectSpot, useSpots } from '@/spots/hooks/useSpots';
@@ -20,10 +20,12 @@ const MAX_FONT_SCALE = 1.5;
 interface SpotPickerProps {
   spot: Spot;
   variant: 'inline' | 'pill';
+  /** Where "Add a spot" goes. */
+  newSpotHref?: Href;
 }
 
 /** Shows the selected spot's name and opens the list of spots to choose from. */
-export function SpotPicker({ spot, variant }: SpotPickerProps): ReactElement {
+export function SpotPicker({ spot, variant, newSpotHref = '/new-spot' }: SpotPickerProps): ReactElement {
   const theme = useTheme();
   const spots = useSpots();
   const [isOpen, setIsOpen] = useState(false);
@@ -76,7 +78,7 @@ export function SpotPicker({ spot, variant }: SpotPickerProps): ReactElement {
             label="Add a spot"
             onPress={() => {
               setIsOpen(false);
-              router.push('/new-spot');
+              router.push(newSpotHref);
             }}
           />
         </Sheet>
