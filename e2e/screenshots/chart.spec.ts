@@ -1,5 +1,5 @@
 import { DEFAULT_FILTERS } from '../../src/spots/spot';
-import { injectPassingShip } from '../support/chart';
+import { getMapMarker, injectPassingShip } from '../support/chart';
 import { expect, test } from '../support/fixtures';
 import { ALKI_BEACH, createSpot, UNCOVERED_SPOT, WEST_POINT } from '../support/spots';
 
@@ -21,8 +21,19 @@ test.describe('with the sample fleet', () => {
     await page.getByRole('button', { name: 'Close' }).click();
     await expect(page.getByText('Ships in view')).toBeHidden();
 
+    await page.getByTestId('wake-tap-area').nth(2).click();
+    await expect(page.getByText(/Why it scores/)).toBeVisible();
+    await app.saveScreenshot('chart-tapped-wake');
+    await page.getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByText(/Why it scores/)).toBeHidden();
+
+    await getMapMarker(page, 'Pin: West Point').hover();
+    await page.mouse.wheel(0, -1000);
+    await expect(page.getByRole('img', { name: /^Scale/ })).toBeVisible();
+    await app.saveScreenshot('chart-zoomed-in', ['small']);
+
     await page.mouse.move(195, 480);
-    await page.mouse.wheel(0, 1000);
+    await page.mouse.wheel(0, 2000);
     await app.saveScreenshot('chart-zoomed-out');
 
     await page.setViewportSize({ width: 844, height: 390 });

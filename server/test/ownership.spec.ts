@@ -58,6 +58,7 @@ const OPEN_ROUTES = [
   'GET /lanes',
   'GET /places',
   'GET /places/nearest',
+  'GET /places/landmarks',
   'GET /places/towns',
   'GET /tides',
   'GET /tides/stations',

@@ -55,6 +55,22 @@ describe('GET /places/nearest', () => {
   });
 });
 
+describe('GET /places/landmarks', () => {
+  async function findNames(bbox: string) {
+    const { http } = await startTestServer();
+    const response = await http.get(`/places/landmarks?bbox=${bbox}`).expect(200);
+    return response.body.places.map(({ name }: { name: string }) => name);
+  }
+
+  it('lists the shore features of a box', async () => {
+    expect(await findNames('-122.5,47.55,-122.3,47.7')).toContain('West Point');
+  });
+
+  it('omits towns', async () => {
+    expect(await findNames('-122.5,47.55,-122.3,47.7')).not.toContain('Seattle');
+  });
+});
+
 describe('GET /places/towns', () => {
   it('lists the most prominent town of a box first', async () => {
     const { http } = await startTestServer();

@@ -1,8 +1,8 @@
 import { orderBy, uniqBy } from 'es-toolkit';
-import { type LabelSide, type MapSymbol, placeLabels } from '@/map/label-placement';
+import { getOccupiedAreas, type LabelSide, type MapSymbol, placeLabels } from '@/map/label-placement';
 import { getLabelSize, type LabelText } from '@/map/label-text';
 import { getMetersPerPoint, projectCoordinate, toWorldPoint, type Viewport } from '@/map/projection';
-import { containsRect, padRect } from '@/map/rects';
+import { containsRect, getScreenRect, padRect } from '@/map/rects';
 import type { Point, Rect } from '@/services/map';
 import { SECOND_MS } from '@/time/durations';
 import { getVesselCoordinate, hasWake, isMoving, type Vessel } from '@/vessels/vessel';
@@ -17,6 +17,8 @@ export const MAX_DRAWN_VESSEL_COUNT = 200;
 const STOPPED_VESSEL_CELL_PT = 10;
 /** Longer than the time to the next poll, which places labels again. */
 const LABEL_HORIZON_MS = 15 * SECOND_MS;
+/** Keeps labels out of the shadows of cards and buttons. */
+const OBSTACLE_CLEARANCE_PT = 6;
 
 export interface PlacedLabel {
   text: LabelText;
@@ -26,6 +28,8 @@ export interface PlacedLabel {
 export interface ChartLayout {
   vessels: { vessel: Vessel; label: PlacedLabel | null }[];
   pins: { pin: ChartPin; label: PlacedLabel | null }[];
+  /** The screen areas of obstacles, symbols and labels. */
+  occupiedAreas: Rect[];
 }
 
 export interface ChartLayoutInput {
@@ -33,7 +37,7 @@ export interface ChartLayoutInput {
   timeMs: number;
   vessels: readonly Vessel[];
   pins: readonly ChartPin[];
-  /** These ships are drawn and labeled before any other. */
+  /** These ships are drawn and labeled before any other, even among the hulls of a crowded dock. */
   featuredMmsis: readonly (number | null)[];
   /** The cards and buttons over the chart. */
   obstacles: readonly Rect[];
@@ -42,10 +46,6 @@ export interface ChartLayoutInput {
 
 interface LabeledSymbol extends MapSymbol {
   text: LabelText | null;
-}
-
-function getScreenRect({ width, height }: Viewport): Rect {
-  return { x: 0, y: 0, width, height };
 }
 
 /** Returns the ships within `marginPt` of the screen, those that matter most to a rider first. */
@@ -95,15 +95,16 @@ function createSymbol(
 
 function createVesselSymbol(
   vessel: Vessel,
-  { viewport, timeMs, getVesselLabel }: ChartLayoutInput,
+  { viewport, timeMs, featuredMmsis, getVesselLabel }: ChartLayoutInput,
 ): LabeledSymbol {
-  return createSymbol(
+  const symbol = createSymbol(
     `vessel/${vessel.mmsi}`,
     projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs)),
     projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs + LABEL_HORIZON_MS)),
     getHullFrame(vessel, getMetersPerPoint(viewport)),
     getVesselLabel(vessel),
   );
+  return { ...symbol, isLabelEssential: featuredMmsis.includes(vessel.mmsi) };
 }
 
 function createPinSymbol(pin: ChartPin, viewport: Viewport): LabeledSymbol {
@@ -123,7 +124,8 @@ export function layOutChart(input: ChartLayoutInput): ChartLayout {
     symbol: createPinSymbol(pin, input.viewport),
   }));
   const symbols = [...pins, ...vessels].map(({ symbol }) => symbol);
-  const sideById = placeLabels(symbols, getScreenRect(input.viewport), input.obstacles);
+  const obstacles = input.obstacles.map((rect) => padRect(rect, OBSTACLE_CLEARANCE_PT));
+  const sideById = placeLabels(symbols, getScreenRect(input.viewport), obstacles);
 
   function getPlacedLabel({ id, text }: LabeledSymbol): PlacedLabel | null {
     const side = sideById.get(id);
@@ -137,5 +139,6 @@ export function layOutChart(input: ChartLayoutInput): ChartLayout {
       label: getPlacedLabel(symbol),
     })),
     pins: pins.map(({ pin, symbol }) => ({ pin, label: getPlacedLabel(symbol) })),
+    occupiedAreas: [...obstacles, ...getOccupiedAreas(symbols, sideById)],
   };
 }

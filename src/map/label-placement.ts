@@ -1,9 +1,19 @@
 import type { Point, Rect, Size } from '@/services/map';
 import { containsRect, intersectsRect, sweepRect, translateRect } from './rects';
 
-export type LabelSide = 'right' | 'left' | 'above' | 'below';
+/** In order of preference. */
+const SIDES = [
+  'right',
+  'left',
+  'above',
+  'below',
+  'above-left',
+  'below-left',
+  'above-right',
+  'below-right',
+] as const;
+export type LabelSide = (typeof SIDES)[number];
 
-const SIDES: readonly LabelSide[] = ['right', 'left', 'above', 'below'];
 const LABEL_GAP_PT = 4;
 
 export interface MapSymbol {
@@ -15,21 +25,27 @@ export interface MapSymbol {
   /** How far the symbol moves before labels are placed again. */
   drift: Point;
   labelSize: Size | null;
+  /** An essential label with no free side may overlap other symbols, but no label or obstacle. */
+  isLabelEssential?: boolean;
 }
 
 export function getLabelFrame(symbolFrame: Rect, { width, height }: Size, side: LabelSide): Rect {
+  const right = symbolFrame.x + symbolFrame.width;
   const centeredX = symbolFrame.x + (symbolFrame.width - width) / 2;
   const centeredY = symbolFrame.y + (symbolFrame.height - height) / 2;
-  switch (side) {
-    case 'right':
-      return { x: symbolFrame.x + symbolFrame.width + LABEL_GAP_PT, y: centeredY, width, height };
-    case 'left':
-      return { x: symbolFrame.x - LABEL_GAP_PT - width, y: centeredY, width, height };
-    case 'above':
-      return { x: centeredX, y: symbolFrame.y - LABEL_GAP_PT - height, width, height };
-    case 'below':
-      return { x: centeredX, y: symbolFrame.y + symbolFrame.height + LABEL_GAP_PT, width, height };
-  }
+  const aboveY = symbolFrame.y - LABEL_GAP_PT - height;
+  const belowY = symbolFrame.y + symbolFrame.height + LABEL_GAP_PT;
+  const origins: Record<LabelSide, Point> = {
+    right: { x: right + LABEL_GAP_PT, y: centeredY },
+    left: { x: symbolFrame.x - LABEL_GAP_PT - width, y: centeredY },
+    above: { x: centeredX, y: aboveY },
+    below: { x: centeredX, y: belowY },
+    'above-left': { x: right - width, y: aboveY },
+    'below-left': { x: right - width, y: belowY },
+    'above-right': { x: symbolFrame.x, y: aboveY },
+    'below-right': { x: symbolFrame.x, y: belowY },
+  };
+  return { ...origins[side], width, height };
 }
 
 function getSweptArea({ point, drift }: MapSymbol, frame: Rect): Rect {
@@ -38,33 +54,54 @@ function getSweptArea({ point, drift }: MapSymbol, frame: Rect): Rect {
 
 /**
  * Gives each symbol, in order of priority, the first side on which its label stays inside `area` and clear of
- * `obstacles`, other symbols and earlier labels, for as long as everything drifts. A label with no such side is left out.
+ * `obstacles`, other symbols and earlier labels, for as long as everything drifts. A label with no such side is left out,
+ * as is the label of a symbol that is off screen or under an obstacle.
  */
 export function placeLabels(
   symbols: readonly MapSymbol[],
   area: Rect,
   obstacles: readonly Rect[] = [],
 ): Map<string, LabelSide> {
-  const occupiedAreas = [
-    ...obstacles.map((rect) => ({ ownerId: null, rect })),
-    ...symbols.map((symbol) => ({ ownerId: symbol.id, rect: getSweptArea(symbol, symbol.frame) })),
-  ];
+  const symbolAreas = symbols.map((symbol) => ({ id: symbol.id, rect: getSweptArea(symbol, symbol.frame) }));
+  const reservedAreas = [...obstacles];
   const sideById = new Map<string, LabelSide>();
 
   for (const symbol of symbols) {
-    if (!symbol.labelSize) continue;
-    for (const side of SIDES) {
-      const frame = getLabelFrame(symbol.frame, symbol.labelSize, side);
-      const labelArea = getSweptArea(symbol, frame);
-      const isFree =
-        containsRect(area, labelArea) &&
-        !occupiedAreas.some(({ ownerId, rect }) => ownerId !== symbol.id && intersectsRect(rect, labelArea));
-      if (isFree) {
-        sideById.set(symbol.id, side);
-        occupiedAreas.push({ ownerId: symbol.id, rect: labelArea });
-        break;
-      }
-    }
+    const { id, point, frame, labelSize } = symbol;
+    const center = {
+      x: point.x + frame.x + frame.width / 2,
+      y: point.y + frame.y + frame.height / 2,
+      width: 0,
+      height: 0,
+    };
+    const isVisible = containsRect(area, center) && !obstacles.some((rect) => containsRect(rect, center));
+    if (!labelSize || !isVisible) continue;
+
+    const candidates = SIDES.map((side) => ({
+      side,
+      labelArea: getSweptArea(symbol, getLabelFrame(frame, labelSize, side)),
+    })).filter(
+      ({ labelArea }) =>
+        containsRect(area, labelArea) && !reservedAreas.some((rect) => intersectsRect(rect, labelArea)),
+    );
+    const freeCandidate = candidates.find(
+      ({ labelArea }) =>
+        !symbolAreas.some((other) => other.id !== id && intersectsRect(other.rect, labelArea)),
+    );
+    const placement = freeCandidate ?? (symbol.isLabelEssential ? candidates[0] : undefined);
+    if (!placement) continue;
+    sideById.set(id, placement.side);
+    reservedAreas.push(placement.labelArea);
   }
   return sideById;
+}
+
+/** Returns the areas that `symbols` and their placed labels cover while they drift. */
+export function getOccupiedAreas(symbols: readonly MapSymbol[], sideById: Map<string, LabelSide>): Rect[] {
+  return symbols.flatMap((symbol) => {
+    const { id, frame, labelSize } = symbol;
+    const side = sideById.get(id);
+    const frames = side && labelSize ? [frame, getLabelFrame(frame, labelSize, side)] : [frame];
+    return frames.map((rect) => getSweptArea(symbol, rect));
+  });
 }

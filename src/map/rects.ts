@@ -1,8 +1,12 @@
-import type { Point, Rect } from '@/services/map';
+import type { Point, Rect, Size } from '@/services/map';
 import { RADIANS_PER_DEGREE } from '@/units/conversions';
 
 export function createCenteredRect(width: number, height: number): Rect {
   return { x: -width / 2, y: -height / 2, width, height };
+}
+
+export function getScreenRect({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
 }
 
 export function translateRect(rect: Rect, offset: Point): Rect {

@@ -27,7 +27,7 @@ export interface UnitFormat {
   formatSpeed: (speedKn: number, fractionDigits?: number) => Measurement;
 }
 
-const METERS_PER_UNIT = {
+export const METERS_PER_UNIT = {
   ft: METERS_PER_FOOT,
   m: 1,
   nm: METERS_PER_NAUTICAL_MILE,

@@ -91,6 +91,20 @@ describe('with a spot', () => {
     expect(screen.getByRole('button', { name: `${SHIP_LABEL}. Wake about 1.4 ft` })).toBeOnTheScreen();
   });
 
+  it('lists the next sailing of a ferry', async () => {
+    const nextSailing = {
+      departureTime: new Date(NOW_MS + 5 * MINUTE_MS).toISOString(),
+      destination: 'Kingston',
+    };
+    await openChart({
+      ...LIVE_ROUTES,
+      'GET /ferries': { routes: [], ferries: [{ mmsi: 366000001, nextSailing }] },
+    });
+    fireEvent.press(screen.getByRole('button', { name: 'List the 1 ship in view' }));
+    await advanceTime();
+    expect(screen.getByText('Next 2:07 PM to Kingston')).toBeOnTheScreen();
+  });
+
   it('draws the predicted route of the headline ship', async () => {
     const points = [
       { lat: 47.7, lon: -122.46 },

@@ -14,14 +14,20 @@ describe('ferry map', () => {
     installFakeApi({
       'GET /ferries': {
         routes: [{ id: 'route', name: 'Route', polyline: '_p~iF~ps|U', sailings: [] }],
-        ferries: [{ mmsi: 366000001, nextSailing: { departureTime: DEPARTURE_TIME } }],
+        ferries: [
+          { mmsi: 366000001, nextSailing: { departureTime: DEPARTURE_TIME, destination: 'Kingston' } },
+        ],
       },
     });
   });
 
-  it('gives the next departure by MMSI', async () => {
+  it('gives the next sailing by MMSI', async () => {
     const { result } = renderHook(() => useNextSailings(BOUNDS, true), { wrapper: createWrapper() });
-    await waitFor(() => expect(result.current).toEqual({ 366000001: Date.parse(DEPARTURE_TIME) }));
+    await waitFor(() =>
+      expect(result.current).toEqual({
+        366000001: { departureMs: Date.parse(DEPARTURE_TIME), destination: 'Kingston' },
+      }),
+    );
   });
 
   it('caches the routes for an offline start', async () => {

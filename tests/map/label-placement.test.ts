@@ -35,6 +35,25 @@ describe('placeLabels', () => {
     expect(placeLabels([createSymbol('a', 150, 100)], SCREEN, [card]).has('a')).toBe(false);
   });
 
+  it('omits the label of a symbol that an obstacle hides', () => {
+    const button = { x: 135, y: 285, width: 25, height: 30 };
+    expect(placeLabels([createSymbol('a', 150, 300)], SCREEN, [button]).has('a')).toBe(false);
+  });
+
+  it('takes a corner when every side is blocked', () => {
+    const neighbor = createSymbol('neighbor', 330, 300, { labelSize: null });
+    expect(placeLabels([createSymbol('a', 375, 300), neighbor], SCREEN).get('a')).toBe('above-left');
+  });
+
+  it.each([false, true])('overlaps another symbol only for an essential label (%s)', (isLabelEssential) => {
+    const neighbor = createSymbol('neighbor', 150, 300, {
+      frame: createCenteredRect(80, 80),
+      labelSize: null,
+    });
+    const sideById = placeLabels([createSymbol('a', 150, 300, { isLabelEssential }), neighbor], SCREEN);
+    expect(sideById.has('a')).toBe(isLabelEssential);
+  });
+
   it('keeps every label clear of other labels and symbols during their drift', () => {
     const driftArbitrary = fc.integer({ min: -40, max: 40 });
     const sceneArbitrary = fc.array(fc.tuple(fc.nat(390), fc.nat(790), driftArbitrary, driftArbitrary), {

@@ -61,7 +61,7 @@ export function TownLabels({ coveredLeftWidth }: { coveredLeftWidth: number }): 
               transform: `translate(${x}px, ${y}px) translate(-50%, -50%)`,
               opacity: 0,
               transition: 'opacity 200ms',
-              color: theme.labelTertiary,
+              color: theme.labelSecondary,
               font: `10px ${FONTS.semibold}`,
               letterSpacing: 1.6,
               whiteSpace: 'nowrap',

@@ -3,6 +3,7 @@ import type { Coordinate } from '../common/geometry.js';
 import { type BoxQuery, boxQuerySchema, coordinateQuerySchema } from '../common/schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
+import { findLandmarks } from './landmarks.js';
 import {
   type PinDescription,
   pinDescriptionSchema,
@@ -32,6 +33,12 @@ export class PlacesController {
   @ResponseSchema(pinDescriptionSchema)
   describePin(@Query({ schema: coordinateQuerySchema }) coordinate: Coordinate): PinDescription {
     return this.places.describePin(coordinate);
+  }
+
+  @Get('landmarks')
+  @ResponseSchema(placeListSchema)
+  getLandmarks(@Query({ schema: boxQuerySchema }) { bbox }: BoxQuery): PlaceList {
+    return { places: findLandmarks(bbox) };
   }
 
   @Get('towns')

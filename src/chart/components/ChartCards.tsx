@@ -17,7 +17,7 @@ import { FirstRunCard } from './FirstRunCard';
 import { TrafficBanner } from './TrafficBanner';
 
 const MAX_CARD_WIDTH = 420;
-const USUAL_HEADLINE_HEIGHT = 170;
+const USUAL_HEADLINE_HEIGHT = 192;
 /** Keeps the scroll view from cutting off the last card's shadow. */
 const SHADOW_HEIGHT = 20;
 

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DETAIL_ZOOM } from '@/chart/hooks/useChart';
+import { SCALE_BAR_MAX_SIZE, ScaleBar } from '@/map/components/ScaleBar';
+import { getMetersPerPoint, type Insets, type Viewport } from '@/map/projection';
 import type { Rect, Size } from '@/services/map';
 import { FloatingSurface } from '@/ui/FloatingSurface';
 import { Icon } from '@/ui/Icon';
@@ -21,19 +24,37 @@ const SHIP_LIST_BUTTON_WIDTH = 130;
 /** A larger label would cover the chart and outgrow the corner that map labels avoid. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 const COLUMN_HEIGHT = BUTTON_COUNT * (BUTTON_SIZE + BUTTON_GAP) + CHART_MARGIN;
+const COLUMN_WIDTH = BUTTON_SIZE + CHART_MARGIN;
+const SCALE_BAR_RIGHT = COLUMN_WIDTH + BUTTON_GAP;
 const SHIP_LIST_CORNER_HEIGHT = MIN_TOUCH_SIZE + ATTRIBUTION_HEIGHT;
 
-/** Returns the corners that the controls cover on a chart of `size`. */
-export function getControlRects({ width, height }: Size): Rect[] {
-  const columnWidth = BUTTON_SIZE + CHART_MARGIN;
+/** Returns the areas that the status bar, a notch, the controls and the scale cover. */
+export function getControlRects({ width, height, zoom }: Viewport, safeArea: Insets): Rect[] {
+  function getBottomRightRect(rectWidth: number, rectHeight: number): Rect {
+    return {
+      x: width - safeArea.right - rectWidth,
+      y: height - rectHeight,
+      width: rectWidth,
+      height: rectHeight,
+    };
+  }
+
+  const scaleRect = getBottomRightRect(
+    SCALE_BAR_RIGHT + SCALE_BAR_MAX_SIZE.width,
+    ATTRIBUTION_HEIGHT + SCALE_BAR_MAX_SIZE.height,
+  );
   return [
-    { x: width - columnWidth, y: height - COLUMN_HEIGHT, width: columnWidth, height: COLUMN_HEIGHT },
+    { x: 0, y: 0, width, height: safeArea.top },
+    { x: 0, y: 0, width: safeArea.left, height },
+    { x: width - safeArea.right, y: 0, width: safeArea.right, height },
+    getBottomRightRect(COLUMN_WIDTH, COLUMN_HEIGHT),
     {
-      x: 0,
+      x: safeArea.left,
       y: height - SHIP_LIST_CORNER_HEIGHT,
       width: SHIP_LIST_BUTTON_WIDTH + CHART_MARGIN,
       height: SHIP_LIST_CORNER_HEIGHT,
     },
+    ...(zoom >= DETAIL_ZOOM ? [scaleRect] : []),
   ];
 }
 
@@ -43,12 +64,14 @@ export function getHeightAboveControls({ width, height }: Size): number {
 }
 
 interface ChartControlsProps {
+  viewport: Viewport | null;
   shipCount: number;
   onShipListPress: () => void;
   onRecenterPress: () => void;
 }
 
 export function ChartControls({
+  viewport,
   shipCount,
   onShipListPress,
   onRecenterPress,
@@ -70,6 +93,11 @@ export function ChartControls({
             </Text>
           </Touchable>
         </FloatingSurface>
+      )}
+      {viewport && viewport.zoom >= DETAIL_ZOOM && (
+        <View style={[styles.scale, { right: insets.right + SCALE_BAR_RIGHT }]}>
+          <ScaleBar metersPerPoint={getMetersPerPoint(viewport)} />
+        </View>
       )}
       <View style={[styles.column, { right: insets.right + CHART_MARGIN }]}>
         <RoundButton
@@ -101,6 +129,7 @@ export function ChartControls({
 const styles = StyleSheet.create({
   column: { position: 'absolute', bottom: CHART_MARGIN + 4, gap: BUTTON_GAP },
   list: { position: 'absolute', bottom: ATTRIBUTION_HEIGHT },
+  scale: { position: 'absolute', bottom: ATTRIBUTION_HEIGHT, pointerEvents: 'none' },
   listButton: {
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 14,

@@ -1,6 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { findVesselsInView } from '@/chart/chart-layout';
 import { createSpotPins } from '@/chart/chart-pin';
 import { useChart } from '@/chart/hooks/useChart';
@@ -19,6 +20,7 @@ import { ShipListSheet } from './ShipListSheet';
 export function ChartScreen(): ReactElement {
   const { haptics } = useServices();
   const isActive = useIsFocused();
+  const safeArea = useSafeAreaInsets();
   const spots = useSpots();
   const spot = useSelectedSpot();
   const wake = useHeadlineWake(spot, isActive);
@@ -27,7 +29,8 @@ export function ChartScreen(): ReactElement {
   const [cardsRect, setCardsRect] = useState<Rect | null>(null);
   const [isShipListOpen, setIsShipListOpen] = useState(false);
 
-  const { viewport, traffic } = chart;
+  const { viewport, dataBounds, traffic } = chart;
+  const controlRects = viewport ? getControlRects(viewport, safeArea) : [];
   const headlineMmsi = wake?.mmsi ?? null;
   const vesselsInView = viewport
     ? findVesselsInView({
@@ -67,20 +70,22 @@ export function ChartScreen(): ReactElement {
         headlineMmsi={headlineMmsi}
         headlinePassDistanceM={wake?.distanceM}
         selectedMmsi={selectedShip?.vessel.mmsi}
-        obstacles={viewport && cardsRect && !selectedShip ? [cardsRect, ...getControlRects(viewport)] : []}
+        obstacles={cardsRect && !selectedShip ? [cardsRect, ...controlRects] : controlRects}
         onPinPress={openSpot}
         onVesselPress={openShipCard}
         onLongPress={dropPin}
       />
       {!selectedShip && <ChartCards spot={spot} chart={chart} onRectChange={setCardsRect} />}
       <ChartControls
+        viewport={viewport}
         shipCount={vesselsInView.length}
         onShipListPress={() => setIsShipListOpen(true)}
         onRecenterPress={recenterChart}
       />
-      {isShipListOpen && (
+      {isShipListOpen && dataBounds && (
         <ShipListSheet
           vessels={vesselsInView}
+          bounds={dataBounds}
           isCurrent={traffic.isCurrent}
           onSelect={openShipCard}
           onClose={() => setIsShipListOpen(false)}

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { NextSailing } from '@/ferries/hooks/useNextSailings';
 import { createCenteredRect } from '@/map/rects';
+import { formatClockTime, getTimeZone } from '@/time/time-zones';
+import { preventLineBreaks } from '@/ui/line-breaks';
 import { RADII } from '@/ui/metrics';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -18,19 +21,25 @@ const SYMBOL_METERS_PER_POINT = 70;
 
 interface ShipRowProps {
   vessel: Vessel;
+  nextSailing: NextSailing | undefined;
   /** Whether `vessel` is a last known position. */
   isGrayed: boolean;
   onPress: () => void;
 }
 
-/** A ship with the symbol that it has on the chart, and the height of its wake. */
-export function ShipRow({ vessel, isGrayed, onPress }: ShipRowProps): ReactElement {
+function describeSailing(vessel: Vessel, { departureMs, destination }: NextSailing): string {
+  return `Next ${preventLineBreaks(formatClockTime(departureMs, getTimeZone(vessel)))} to ${destination}`;
+}
+
+/** A ship with the symbol that it has on the chart, the height of its wake and a ferry's next sailing. */
+export function ShipRow({ vessel, nextSailing, isGrayed, onPress }: ShipRowProps): ReactElement {
   const theme = useTheme();
   const unitFormat = useUnitFormat();
   const isLargeText = useIsLargeText();
   const name = formatVesselName(vessel.name, vessel.type);
   const wakeHeight = vessel.wakeHeightM ? `about ${unitFormat.formatHeight(vessel.wakeHeightM).text}` : null;
-  const label = [name, describeVessel(vessel, unitFormat), wakeHeight && `Wake ${wakeHeight}`];
+  const sailing = nextSailing && describeSailing(vessel, nextSailing);
+  const label = [name, describeVessel(vessel, unitFormat), wakeHeight && `Wake ${wakeHeight}`, sailing];
 
   return (
     <Touchable aria-label={label.filter(Boolean).join('. ')} onPress={onPress} style={styles.row}>
@@ -44,18 +53,27 @@ export function ShipRow({ vessel, isGrayed, onPress }: ShipRowProps): ReactEleme
         />
       </View>
       <View style={styles.text}>
-        <Text variant="row">{name}</Text>
-        <Text color="labelSecondary">{formatTypeAndSpeed(vessel, unitFormat)}</Text>
-        {wakeHeight && isLargeText && <Text weight="semibold">Wake {wakeHeight}</Text>}
-      </View>
-      {wakeHeight && !isLargeText && (
-        <View style={styles.wake}>
-          <Text weight="semibold" isTabular>
-            {wakeHeight}
-          </Text>
-          <Text color="labelSecondary">wake</Text>
+        <View style={styles.summary}>
+          <View style={styles.text}>
+            <Text variant="row">{name}</Text>
+            <Text color="labelSecondary">{formatTypeAndSpeed(vessel, unitFormat)}</Text>
+            {wakeHeight && isLargeText && <Text weight="semibold">Wake {wakeHeight}</Text>}
+          </View>
+          {wakeHeight && !isLargeText && (
+            <View style={styles.wake}>
+              <Text weight="semibold" isTabular>
+                {wakeHeight}
+              </Text>
+              <Text color="labelSecondary">wake</Text>
+            </View>
+          )}
         </View>
-      )}
+        {sailing && (
+          <Text weight="semibold" color="ferry">
+            {sailing}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -63,6 +81,7 @@ export function ShipRow({ vessel, isGrayed, onPress }: ShipRowProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 10 },
   symbol: { borderRadius: RADII.tile },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
   wake: { alignItems: 'flex-end' },
 });

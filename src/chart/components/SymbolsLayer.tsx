@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layOutChart } from '@/chart/chart-layout';
 import type { ChartPin } from '@/chart/chart-pin';
-import type { Chart } from '@/chart/hooks/useChart';
+import { selectLabeledFerries } from '@/chart/ferry-labels';
+import { type Chart, DETAIL_ZOOM } from '@/chart/hooks/useChart';
 import { createVesselLabel } from '@/chart/ship-label-text';
 import { useNextSailings } from '@/ferries/hooks/useNextSailings';
 import { useShoreline } from '@/map/hooks/useShoreline';
@@ -12,6 +13,7 @@ import type { BoundingBox, Rect } from '@/services/map';
 import { useUnitFormat } from '@/units/useUnits';
 import { VesselMarker } from '@/vessels/components/VesselMarker';
 import { useWakeModel } from '@/vessels/hooks/useWakeModel';
+import { LandmarksLayer } from './LandmarksLayer';
 import { PinMarker } from './PinMarker';
 
 export interface SymbolsProps {
@@ -34,7 +36,7 @@ interface SymbolsLayerProps extends SymbolsProps {
   dataBounds: BoundingBox;
 }
 
-/** Ships and pins, which share one layout so that their labels avoid each other. */
+/** Ships, pins and place names, which share one layout so that their labels avoid each other. */
 export function SymbolsLayer({
   chart,
   viewport,
@@ -53,7 +55,8 @@ export function SymbolsLayer({
   const wakeModel = useWakeModel();
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
-  const featuredMmsis = [selectedMmsi, headlineMmsi];
+  const ferries = selectLabeledFerries(vessels, nextSailings, viewport, timeMs);
+  const departingMmsis = ferries.filter(({ isDeparting }) => isDeparting).map(({ mmsi }) => mmsi);
   // Rounding keeps a pan, which changes the scale a little, from rendering every marker.
   const metersPerPoint = Number(getMetersPerPoint(viewport).toPrecision(2));
   const zoom = round(viewport.zoom, 2);
@@ -64,15 +67,19 @@ export function SymbolsLayer({
     timeMs,
     vessels,
     pins,
-    featuredMmsis,
+    featuredMmsis: [selectedMmsi, headlineMmsi, ...departingMmsis],
     obstacles,
     getVesselLabel(vessel) {
       const isGrayed = !isCurrent || vessel.isStale;
       if (isGrayed && vessel.mmsi !== selectedMmsi) return null;
+      const isFeatured = vessel.mmsi === selectedMmsi || vessel.mmsi === headlineMmsi;
+      const sailing = isFeatured
+        ? nextSailings[vessel.mmsi]
+        : ferries.find(({ mmsi }) => mmsi === vessel.mmsi);
       return createVesselLabel(vessel, {
         zoom: viewport.zoom,
-        isFeatured: featuredMmsis.includes(vessel.mmsi),
-        nextSailingMs: nextSailings[vessel.mmsi],
+        isFeatured,
+        nextSailingMs: sailing?.departureMs,
         unitFormat,
       });
     },
@@ -80,6 +87,9 @@ export function SymbolsLayer({
 
   return (
     <>
+      {viewport.zoom >= DETAIL_ZOOM && (
+        <LandmarksLayer viewport={viewport} dataBounds={dataBounds} occupiedAreas={layout.occupiedAreas} />
+      )}
       {layout.vessels.map(({ vessel, label }) => (
         <VesselMarker
           key={vessel.mmsi}

@@ -15,6 +15,8 @@ import { type Traffic, useTraffic } from '@/vessels/hooks/useTraffic';
 
 /** About 20 km across a phone, which shows a ship half an hour before it passes. */
 export const DEFAULT_ZOOM = 11;
+/** From this zoom the chart names the shore and shows its scale. */
+export const DETAIL_ZOOM = 11.5;
 /** Seattle's main channel, for a rider who has no spot yet. */
 const DEFAULT_CENTER: Coordinate = { lat: 47.65, lon: -122.45 };
 

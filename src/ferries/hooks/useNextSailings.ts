@@ -3,25 +3,35 @@ import { requestApi, type Schemas } from '@/api/client';
 import type { BoundingBox } from '@/services/map';
 import { MINUTE_MS } from '@/time/durations';
 
-const NO_DEPARTURE_TIMES = {};
+export interface NextSailing {
+  departureMs: number;
+  destination: string;
+}
 
-function selectDepartureTimes({ ferries }: Schemas['FerryMap']): Record<number, number> {
+export type NextSailingsByMmsi = Partial<Record<number, NextSailing>>;
+
+const NO_SAILINGS = {};
+
+function selectNextSailings({ ferries }: Schemas['FerryMap']): NextSailingsByMmsi {
   return Object.fromEntries(
-    ferries.map(({ mmsi, nextSailing }) => [mmsi, Date.parse(nextSailing.departureTime)]),
+    ferries.map(({ mmsi, nextSailing: { departureTime, destination } }) => [
+      mmsi,
+      { departureMs: Date.parse(departureTime), destination },
+    ]),
   );
 }
 
-/** Returns the next departure of each ferry in `bounds`, in epoch milliseconds by MMSI. Polls while `isActive`. */
-export function useNextSailings(bounds: BoundingBox, isActive: boolean): Partial<Record<number, number>> {
+/** Returns the next sailing of each ferry in `bounds`. Polls while `isActive`. */
+export function useNextSailings(bounds: BoundingBox, isActive: boolean): NextSailingsByMmsi {
   const bbox = bounds.join(',');
   const { data } = useQuery({
     queryKey: ['ferries', bbox],
     queryFn: ({ signal }) => requestApi('get', '/ferries', { query: { bbox }, signal }),
-    select: selectDepartureTimes,
+    select: selectNextSailings,
     placeholderData: keepPreviousData,
     staleTime: MINUTE_MS,
     refetchInterval: MINUTE_MS,
     subscribed: isActive,
   });
-  return data ?? NO_DEPARTURE_TIMES;
+  return data ?? NO_SAILINGS;
 }

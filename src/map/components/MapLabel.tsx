@@ -11,6 +11,10 @@ const ALIGNMENTS: Record<LabelSide, ViewStyle['alignItems']> = {
   left: 'flex-end',
   above: 'center',
   below: 'center',
+  'above-left': 'flex-end',
+  'below-left': 'flex-end',
+  'above-right': 'flex-start',
+  'below-right': 'flex-start',
 };
 
 /** Fills a marker whose frame is `getLabelSize(text)`. It ignores the system's text size, which would break placement. */

@@ -50,6 +50,7 @@ export function NewSpotScreen(): ReactElement {
       <ChartMap
         chart={chart}
         pins={pin ? [{ id: 'draft', lat: pin.lat, lon: pin.lon, name: '', badge: '+' }] : []}
+        obstacles={[{ x: 0, y: 0, width: Infinity, height: insets.top + SEARCH_AREA_HEIGHT }]}
         onLongPress={dropPin}
       />
       <KeyboardAvoidingView behavior="padding" enabled={isSearching} style={styles.overlay}>

@@ -6,12 +6,12 @@ export function createGoogleMapStyle(theme: Theme): MapStyleElement[] {
   return [
     { elementType: 'geometry', stylers: [{ color: theme.land }] },
     { elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
-    { elementType: 'labels.text.fill', stylers: [{ color: theme.labelTertiary }] },
+    { elementType: 'labels.text.fill', stylers: [{ color: theme.labelSecondary }] },
     { elementType: 'labels.text.stroke', stylers: [{ color: theme.background }] },
     { featureType: 'administrative', elementType: 'geometry', stylers: [{ visibility: 'off' }] },
     { featureType: 'poi', stylers: [{ visibility: 'off' }] },
     { featureType: 'transit', stylers: [{ visibility: 'off' }] },
-    { featureType: 'road', elementType: 'geometry', stylers: [{ color: theme.separator }] },
+    { featureType: 'road', elementType: 'geometry', stylers: [{ color: theme.surfaceRaised }] },
     { featureType: 'water', elementType: 'geometry', stylers: [{ color: theme.water }] },
   ];
 }

@@ -9,7 +9,7 @@ import { applyOpacity, useTheme } from '@/ui/theme';
 export function RideBadge({ rodeIt, verified }: { rodeIt: boolean; verified: boolean }): ReactElement {
   const theme = useTheme();
   const color = verified ? 'accent' : 'label';
-  const unverifiedBackground = rodeIt ? theme.coastline : theme.surfaceRaised;
+  const unverifiedBackground = rodeIt ? applyOpacity(theme.coastline, 0.7) : theme.surfaceRaised;
   return (
     <View
       style={[
