@@ -37,12 +37,14 @@ export function mergeBoatFix(previous: BoatFix | null, fix: PositionFix, nowMs: 
   if (nowMs - fix.timeMs > GPS_TIMEOUT_MS) return previous;
   if (fix.accuracyM !== null && fix.accuracyM > MAX_FIX_ERROR_M) return previous;
   if (fix.timeMs === previous?.timeMs) return previous;
-  const motion = getReportedMotion(fix) ?? deriveMotion(previous, fix);
+  // Android can date a fix by the satellites' clock. A time in the device's future would hide a loss of GPS.
+  const timeMs = Math.min(fix.timeMs, nowMs);
+  const motion = getReportedMotion(fix) ?? deriveMotion(previous, { ...fix, timeMs });
   const isMoving = motion !== null && motion.speedMPerS >= MIN_COURSE_SPEED_M_PER_S;
   return {
     lat: fix.lat,
     lon: fix.lon,
-    timeMs: fix.timeMs,
+    timeMs,
     ...(isMoving ? motion : { speedMPerS: 0, courseDeg: previous?.courseDeg ?? null }),
   };
 }
