@@ -5,6 +5,7 @@ import type { OnWaterTraffic } from '../src/on-water/on-water.schemas.js';
 import { MAX_STATIONARY_VESSEL_COUNT } from '../src/on-water/on-water.service.js';
 import { createInstallation } from './support/accounts.js';
 import { startTestServerWithFeed } from './support/feed.js';
+import { getPredictions } from './support/forecast.js';
 import { addPlan, lapsePlan } from './support/subscription.js';
 
 /** Open water off West Point, Seattle. */
@@ -136,5 +137,18 @@ describe('GET /on-water/traffic', () => {
       feedStatus: 'uncovered',
       vessels: [],
     });
+  });
+});
+
+describe('the wake of a ship that is still far away', () => {
+  it('has the height that the forecast gives, although the current differs where the ship is', async () => {
+    const server = await startSubscriberServer();
+    const admiraltyInlet = { lat: 48.03, lon: -122.625 };
+    const ship = { ...admiraltyInlet, sog: 13, cog: 350, distanceM: 1000, passInMinutes: 14 };
+    const { mmsi } = await server.injectShip(ship);
+    const [prediction] = await getPredictions(server, admiraltyInlet);
+    const vessel = await server.findVessel(mmsi, admiraltyInlet);
+    const indexAt1Km = 20;
+    expect(vessel?.wake?.heightsM[indexAt1Km]).toBeCloseTo(prediction!.heightM, 2);
   });
 });

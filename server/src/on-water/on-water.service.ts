@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { partition, sortBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { type Coordinate, getBearingDeg, getDestination, getDistanceM } from '../common/geometry.js';
-import { RADIANS_PER_DEGREE } from '../common/units.js';
+import { METERS_PER_SECOND_PER_KNOT, RADIANS_PER_DEGREE, SECOND_MS } from '../common/units.js';
 import { findLandfall, isWakeBlocked } from '../geography/land.js';
 import { advanceFix, isMoving, type Vessel } from '../vessels/vessel.js';
 import { isRelevantVessel } from '../vessels/vessel-classes.js';
@@ -21,22 +21,25 @@ const STATIONARY_VESSEL_RANGE_M = 5_000;
 /** Bounds the response beside a large marina. The farthest are left out, and never a moving vessel. */
 export const MAX_STATIONARY_VESSEL_COUNT = 60;
 
-/** Returns the point of the ship's track that is abeam of `position`. The wake that reaches it starts there. */
-function getAbeamPoint(ship: Coordinate, courseDeg: number, position: Coordinate): Coordinate {
+/** Returns how far ahead of the ship its track is abeam of `position`. Negative once the ship has passed. */
+function getDistanceToPassM(ship: Coordinate, courseDeg: number, position: Coordinate): number {
   const relativeBearingRad = (getBearingDeg(ship, position) - courseDeg) * RADIANS_PER_DEGREE;
-  return getDestination(ship, getDistanceM(ship, position) * Math.cos(relativeBearingRad), courseDeg);
+  return getDistanceM(ship, position) * Math.cos(relativeBearingRad);
 }
 
 /** Returns null unless `vessel` makes a wake that can reach `position`. */
 function findWakeSource(vessel: Vessel, position: Coordinate): WakeSource | null {
-  const { lat, lon, timeMs, sog, cog } = vessel;
+  const { sog, cog } = vessel;
   if (sog === null || cog === null || sog < MIN_WAKE_SPEED_KN) return null;
   if (!isRelevantVessel(vessel)) return null;
-  const abeamPoint = getAbeamPoint(vessel, cog, position);
+  const distanceToPassM = getDistanceToPassM(vessel, cog, position);
+  const abeamPoint = getDestination(vessel, distanceToPassM, cog);
   if (isWakeBlocked(abeamPoint, position)) return null;
   // A ship whose straight course meets land first will turn or stop before it passes.
   if (findLandfall(vessel, abeamPoint)) return null;
-  return createWakeSource(vessel, { lat, lon, timeMs, speedKn: sog, courseDeg: cog });
+  // The wake that reaches `position` starts at the pass, so the channel and the current there set its height.
+  const timeMs = vessel.timeMs + (distanceToPassM / (sog * METERS_PER_SECOND_PER_KNOT)) * SECOND_MS;
+  return createWakeSource(vessel, { ...abeamPoint, timeMs, speedKn: sog, courseDeg: cog });
 }
 
 function getRangeM(vessel: Vessel): number {
