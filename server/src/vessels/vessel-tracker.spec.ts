@@ -234,6 +234,16 @@ describe('a reported speed', () => {
     expect(applyReports(reports).vessels).toMatchObject([{ sog: 9 }]);
   });
 
+  it('yields to the track for a moored ship that reports every 3 min', () => {
+    const reports = [createReport(0, { sog: 0 }), createReport(180, { sog: 0 }, { sog: 18 })];
+    expect(applyReports(reports).vessels).toMatchObject([{ sog: 0 }]);
+  });
+
+  it('is kept for a ferry that departs shortly before its next report', () => {
+    const reports = [createReport(0, { sog: 0 }), createReport(180, { sog: 6, timeMs: 140_000 }, { sog: 12 })];
+    expect(applyReports(reports).vessels).toMatchObject([{ sog: 12 }]);
+  });
+
   it('is kept for a ferry that accelerates from its berth', () => {
     const reports = [
       ...createReports(0, 120, { sog: 0 }),

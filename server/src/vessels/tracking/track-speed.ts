@@ -12,7 +12,9 @@ const MAX_WINDOW_DURATION_MS = 11 * MINUTE_MS;
 const TOLERANCE_RATIO = 1.5;
 const TOLERANCE_KN = 2;
 const MAX_SPEED_STEP_KN = 5;
-const MAX_ACCELERATION_KN_PER_S = 0.1;
+const USUAL_ACCELERATION_KN_PER_S = 0.1;
+/** That of a fast ferry. */
+const MAX_ACCELERATION_KN_PER_S = 0.5;
 /** Covers GPS error, and receivers that deliver the same fix some seconds apart. */
 const JUMP_TOLERANCE_M = 500;
 
@@ -79,10 +81,19 @@ function correctSpike(
 ): VesselPosition | null {
   const elapsedS = (position.timeMs - previous.timeMs) / SECOND_MS;
   if (previous.sog === null || elapsedS < 1) return null;
-  if (sog - previous.sog <= MAX_SPEED_STEP_KN + MAX_ACCELERATION_KN_PER_S * elapsedS) return null;
-  // A vessel that accelerates evenly covers the distance at the mean of its two speeds.
+  if (sog - previous.sog <= MAX_SPEED_STEP_KN) return null;
   const speedKn = getSpeedKn(previous, position);
-  return speedKn < previous.sog + (sog - previous.sog) / 4 ? { ...position, sog: round(speedKn, 1) } : null;
+  return speedKn < getMinTrackSpeedKn(previous.sog, sog, elapsedS) ? { ...position, sog: round(speedKn, 1) } : null;
+}
+
+/** Returns the lowest mean speed over `elapsedS` that agrees with an increase from `fromKn` to `toKn`. */
+function getMinTrackSpeedKn(fromKn: number, toKn: number, elapsedS: number): number {
+  const stepKn = toKn - fromKn;
+  // A sudden increase fills the interval, so the distance is covered at about the mean of the two speeds.
+  if (stepKn > MAX_SPEED_STEP_KN + USUAL_ACCELERATION_KN_PER_S * elapsedS) return fromKn + stepKn / 4;
+  // In a long interval the vessel can have accelerated only at the end, which still takes some distance.
+  const accelerationS = Math.min(elapsedS, stepKn / MAX_ACCELERATION_KN_PER_S);
+  return ((stepKn / 2) * accelerationS) / elapsedS;
 }
 
 function exceedsTolerance(higherSpeedKn: number, lowerSpeedKn: number): boolean {
