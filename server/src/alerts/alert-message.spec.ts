@@ -19,6 +19,7 @@ function createMessage(overrides: Partial<AlertDelivery> = {}) {
     timeZone: 'America/Los_Angeles',
     quality: 7,
     heightM: 0.42,
+    isPossible: false,
     ...overrides,
   };
   return createAlertMessage(delivery, NOW_MS);

@@ -27,6 +27,7 @@ export interface AlertDelivery {
   timeZone: string;
   quality: number;
   heightM: number;
+  isPossible: boolean;
 }
 
 /** Counts the minutes from `nowMs`, so that a late or retried alert still tells the true time. */
@@ -38,12 +39,13 @@ export function createAlertMessage(delivery: AlertDelivery, nowMs: number): Push
     formatClockTime(time.getTime(), getTimeZone(delivery), delivery.timeZone);
   const headline = leaveTime ? `Leave by ${formatTime(leaveTime)}` : formatTime(arrivalTime);
   const wake = leaveTime ? `wake at ${formatTime(arrivalTime)}` : 'wake';
+  const prefix = delivery.isPossible ? 'Possible · ' : '';
   const vesselName = delivery.vesselName ? formatVesselName(delivery.vesselName) : null;
   return {
     token,
     // The time comes first because a lock screen truncates a long title.
     title: `${headline}, in ${remainingMin} min · ${spotName}`,
-    body: `Quality ${quality} ${wake}, about ${formatHeight(delivery)}, from ${vesselName ?? 'an unnamed ship'}`,
+    body: `${prefix}Quality ${quality} ${wake}, about ${formatHeight(delivery)}, from ${vesselName ?? 'an unnamed ship'}`,
     data: {
       kind: 'wake-alert',
       spotId,

@@ -60,4 +60,8 @@ export class AlertRecord {
 
   @Column({ name: 'height_m', type: 'double precision' })
   heightM!: number;
+
+  /** Whether the wake depended on a fork or a departure at `decidedAt`. */
+  @Column({ name: 'is_possible', type: 'boolean', default: false })
+  isPossible!: boolean;
 }

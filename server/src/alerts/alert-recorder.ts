@@ -86,6 +86,7 @@ function createRecords(
     leaveTime: wake.leaveTimeMs === null ? null : new Date(wake.leaveTimeMs),
     quality: wake.quality,
     heightM: wake.heightM,
+    isPossible: wake.isPossible,
   }));
 }
 

@@ -151,11 +151,12 @@ export class AlertsRepository {
     if (records.length === 0) return;
     await this.manager.query(
       `INSERT INTO alert_records (id, spot_id, spot_client_id, installation_ids, mmsi, passage_id, lead_min, outcome,
-         decided_at, local_date, prediction_id, vessel_name, arrival_time, leave_time, quality, height_m)
+         decided_at, local_date, prediction_id, vessel_name, arrival_time, leave_time, quality, height_m, is_possible)
        SELECT record.* FROM json_to_recordset($1) AS record (id uuid, "spotId" uuid, "spotClientId" uuid,
          "installationIds" uuid[], mmsi integer, "passageId" uuid, "leadMin" smallint, outcome text,
          "decidedAt" timestamptz, "localDate" date, "predictionId" uuid, "vesselName" text,
-         "arrivalTime" timestamptz, "leaveTime" timestamptz, quality smallint, "heightM" double precision)
+         "arrivalTime" timestamptz, "leaveTime" timestamptz, quality smallint, "heightM" double precision,
+         "isPossible" boolean)
        JOIN spots ON spots.id = "spotId" FOR KEY SHARE OF spots`,
       [JSON.stringify(records)],
     );
@@ -184,7 +185,7 @@ export class AlertsRepository {
        SELECT push.*, token, height_unit AS "heightUnit", spots.client_id AS "spotId", spots.name AS "spotName",
          lat, lon, prediction_id AS "predictionId", mmsi, vessel_name AS "vesselName",
          arrival_time AS "arrivalTime", leave_time AS "leaveTime", quality, height_m AS "heightM",
-         decided_at AS "decidedAt",
+         is_possible AS "isPossible", decided_at AS "decidedAt",
          ${CONDITION_COLUMNS_SQL}, muted_mmsis AS "mutedMmsis"
        FROM unnest($1::uuid[], $2::uuid[]) AS push ("alertId", "installationId")
        JOIN alert_records ON alert_records.id = "alertId"

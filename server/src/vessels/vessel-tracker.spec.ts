@@ -240,7 +240,10 @@ describe('a reported speed', () => {
   });
 
   it('is kept for a ferry that departs shortly before its next report', () => {
-    const reports = [createReport(0, { sog: 0 }), createReport(180, { sog: 6, timeMs: 140_000 }, { sog: 12 })];
+    const reports = [
+      createReport(0, { sog: 0 }),
+      createReport(180, { sog: 6, timeMs: 140_000 }, { sog: 12 }),
+    ];
     expect(applyReports(reports).vessels).toMatchObject([{ sog: 12 }]);
   });
 

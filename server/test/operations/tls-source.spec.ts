@@ -38,7 +38,11 @@ async function startTlsSource() {
     }),
   );
   const { port } = server.address() as AddressInfo;
-  return { url: `wss://:${API_KEY}@127.0.0.1:${port}/stream#format=aisstream`, certificatePath, receivedKeys };
+  return {
+    url: `wss://:${API_KEY}@127.0.0.1:${port}/stream#format=aisstream`,
+    certificatePath,
+    receivedKeys,
+  };
 }
 
 /** Returns the output of `check-feed`. Node reads NODE_EXTRA_CA_CERTS only at start, so it needs its own process. */

@@ -83,7 +83,9 @@ function correctSpike(
   if (previous.sog === null || elapsedS < 1) return null;
   if (sog - previous.sog <= MAX_SPEED_STEP_KN) return null;
   const speedKn = getSpeedKn(previous, position);
-  return speedKn < getMinTrackSpeedKn(previous.sog, sog, elapsedS) ? { ...position, sog: round(speedKn, 1) } : null;
+  return speedKn < getMinTrackSpeedKn(previous.sog, sog, elapsedS)
+    ? { ...position, sog: round(speedKn, 1) }
+    : null;
 }
 
 /** Returns the lowest mean speed over `elapsedS` that agrees with an increase from `fromKn` to `toKn`. */
