@@ -4,7 +4,7 @@ import { MutedShip } from '../src/alerts/muted-ship.entity.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { HOUR_MS } from '../src/common/units.js';
 import { Spot } from '../src/spots/spot.entity.js';
-import { type Caller, createInstallation, createSpotInput, signIn, signUp } from './support/accounts.js';
+import { type Caller, createInstallation, createSpotInput, signIn, signUp, syncSpots } from './support/accounts.js';
 import {
   addDevice,
   addRule,
@@ -153,6 +153,37 @@ describe('PATCH /alerts/rules/:spotId', () => {
       await patchRule(server, phone, spot.id, changes).expect(400);
     },
   );
+});
+
+describe("the installation's copy of an account's rule", () => {
+  /** The phone stores the copy while signed out, the tablet sets `minQuality` to 8, and the phone signs in again. */
+  async function signInWithOutdatedCopy() {
+    const { server, caller: installation } = await startServerWithSubscriber();
+    const tablet = await addPlan(server, await signUp(server));
+    const spot = await addRule(server, tablet);
+    await putRule(server, installation, spot).expect(204);
+    await patchRule(server, tablet, spot.id, { minQuality: 8 }).expect(204);
+    return { server, spot, phone: await signIn(server, { handle: tablet.handle, installation }) };
+  }
+
+  it("does not replace another device's change at sign-in", async () => {
+    const { server, spot, phone } = await signInWithOutdatedCopy();
+    await syncSpots(server, phone, { spots: [spot], mergeableIds: [] });
+    expect((await getAlerts(server, phone)).rules).toMatchObject([{ minQuality: 8 }]);
+  });
+
+  it('does not receive a change that is sent to the account before the sync', async () => {
+    const { server, spot, phone } = await signInWithOutdatedCopy();
+    await patchRule(server, phone, spot.id, { dailyLimit: 2 }).expect(204);
+    await syncSpots(server, phone, { spots: [spot], mergeableIds: [] });
+    expect((await getAlerts(server, phone)).rules).toMatchObject([{ dailyLimit: 2 }]);
+  });
+
+  it('is kept for a 1.1.0 app, which sends a signed-out change to the installation only', async () => {
+    const { server, spot, phone } = await signInWithOutdatedCopy();
+    await syncSpots(server, phone, { spots: [spot] });
+    expect((await getAlerts(server, phone)).rules).toMatchObject([{ minQuality: 5 }]);
+  });
 });
 
 describe('GET /alerts', () => {

@@ -5,7 +5,7 @@ import {
   type AlertConditions,
   type AlertHistory,
   type AlertInput,
-  decideAlerts,
+  decideAlerts, getReadyTimeMs,
   type DecidedLead,
   LEAD_MINUTES,
   type UpcomingWake,
@@ -168,5 +168,17 @@ describe('decideAlerts', () => {
       ),
       { seed: 6 },
     );
+  });
+});
+
+describe('getReadyTimeMs', () => {
+  const wake = { passTimeMs: 0, earliestArrivalTimeMs: 5 * MINUTE_MS };
+
+  it('is the early edge of the arrival window in open water', () => {
+    expect(getReadyTimeMs(wake)).toBe(5 * MINUTE_MS);
+  });
+
+  it("is the ship's pass in a channel", () => {
+    expect(getReadyTimeMs({ ...wake, channel: {} })).toBe(0);
   });
 });

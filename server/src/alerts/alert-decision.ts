@@ -81,6 +81,11 @@ export function decideAlerts<Wake extends UpcomingWake>(
   return decisions;
 }
 
+/** The time to leave counts back from this, as in the app. In a channel the long wave can come at the ship's pass. */
+export function getReadyTimeMs(wake: { earliestArrivalTimeMs: number; passTimeMs: number; channel?: object }): number {
+  return Math.min(wake.earliestArrivalTimeMs, wake.channel ? wake.passTimeMs : Infinity);
+}
+
 /** Returns the shortest lead that the wake is inside, or null if it is too small, too far off or past. */
 export function findDueLeadMin(rule: AlertConditions, wake: UpcomingWake, nowMs: number): number | null {
   const remainingMs = (wake.leaveTimeMs ?? wake.arrivalTimeMs) - nowMs;

@@ -7,7 +7,7 @@ import { ForecastService } from '../forecast/forecast.service.js';
 import type { Prediction } from '../forecast/predictions.js';
 import { Job } from '../scheduler/job.decorator.js';
 import { VesselStore } from '../vessels/vessel-store.js';
-import { findDueLeadMin } from './alert-decision.js';
+import { findDueLeadMin, getReadyTimeMs } from './alert-decision.js';
 import { AlertMonitor } from './alert-monitor.js';
 import { AlertRecorder, type DueSpot, type TrackedWake } from './alert-recorder.js';
 import type { ActiveRuleRow } from './alert-rows.js';
@@ -76,7 +76,7 @@ export class AlertScheduler implements OnModuleInit {
       .filter(isAlertable)
       .map((wake) => ({
         ...wake,
-        leaveTimeMs: travelMs === null ? null : wake.earliestArrivalTimeMs - travelMs,
+        leaveTimeMs: travelMs === null ? null : getReadyTimeMs(wake) - travelMs,
       }))
       .filter((wake) => findDueLeadMin(rule, wake, nowMs) !== null);
   }

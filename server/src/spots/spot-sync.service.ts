@@ -69,7 +69,7 @@ async function deleteSpots(
 /** A device offers all of its spots in every request, and usually the account has each of them already. */
 async function addSpots(
   context: SyncContext,
-  { spots = [], mergeableIds = [] }: SpotChanges,
+  { spots = [], mergeableIds }: SpotChanges,
 ): Promise<Omit<SpotSyncResult, 'spots'>> {
   const { repository, userId, installationId } = context;
   const offeredIds = spots.map(({ id }) => id);
@@ -90,8 +90,13 @@ async function addSpots(
     const installationSpot = installationSpots.find(({ clientId }) => clientId === input.id);
     const storedSpot = userSpots.find(({ clientId }) => clientId === input.id);
     if (storedSpot && !installationSpot) continue;
+    if (storedSpot && mergeableIds?.includes(input.id) === false) {
+      // The installation's row only continued the account's alerts after a sign-out, and its rule can be outdated.
+      await repository.deleteSpots({ installationId }, [input.id]);
+      continue;
+    }
 
-    const userSpot = storedSpot ?? findSpotAtSamePosition(input, userSpots, mergeableIds);
+    const userSpot = storedSpot ?? findSpotAtSamePosition(input, userSpots, mergeableIds ?? []);
     if (!userSpot && userSpots.length >= MAX_SPOT_COUNT) {
       overflowIds.push(input.id);
       continue;

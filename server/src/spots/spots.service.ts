@@ -15,11 +15,11 @@ export class SpotsService {
     private readonly spotSync: SpotSyncService,
   ) {}
 
-  /** Responds with 404 for a missing spot and for another caller's alike. */
+  /** Prefers the user's row to the installation's copy. Responds with 404 for a missing spot and for another caller's alike. */
   async getOwnedSpot({ userId, installationId }: Principal, clientId: string): Promise<Spot> {
     const spot =
-      (await this.repository.findInstallationSpot(installationId, clientId)) ??
-      (userId ? await this.repository.findUserSpot(userId, clientId) : null);
+      (userId ? await this.repository.findUserSpot(userId, clientId) : null) ??
+      (await this.repository.findInstallationSpot(installationId, clientId));
     if (!spot) throw new NotFoundException(SPOT_NOT_FOUND_MESSAGE);
     return spot;
   }
