@@ -12,9 +12,10 @@ import { alertsState, findRule, storeRule } from './alerts-state';
  * account there is no spot sync, so an edit or a deletion is also sent as part of the rule. Returns the cleanup.
  */
 export function watchSpotChanges(): () => void {
-  alertsState.rules = alertsState.rules.filter(({ spotId }) => isSpotOnDevice(spotId));
+  deleteUnusedRules();
   const deletedIds = new Set<string>();
   let previousSpots = deepClone(spotsState.spots);
+  let previousOwnerId = spotsState.ownerId;
   return subscribe(spotsState, () => {
     const userId = getUserId();
     for (const { spotId } of alertsState.rules.filter(({ isEnabled }) => isEnabled)) {
@@ -26,7 +27,16 @@ export function watchSpotChanges(): () => void {
       if (userId ? isRestored : isChanged) enqueueRule(spotId, userId);
     }
     previousSpots = deepClone(spotsState.spots);
+    if (spotsState.ownerId === previousOwnerId) return;
+    // Undo ends here. A spot that returns at a later sign-in takes its rule from the account.
+    previousOwnerId = spotsState.ownerId;
+    deletedIds.clear();
+    deleteUnusedRules();
   });
+}
+
+function deleteUnusedRules(): void {
+  alertsState.rules = alertsState.rules.filter(({ spotId }) => isSpotOnDevice(spotId));
 }
 
 /** Keeps the alerts of a spot that the account's spot at the same position has replaced. */

@@ -15,7 +15,7 @@ import { clearAuthSession, saveInstallationToken } from '@/api/auth-state';
 import type { Schemas } from '@/api/client';
 import { getUploads } from '@/api/uploads/upload-queue';
 import { sendUploads } from '@/api/uploads/upload-sender';
-import { deleteSpot, updateSpot } from '@/spots/hooks/useSpots';
+import { deleteSpot, spotsState, updateSpot } from '@/spots/hooks/useSpots';
 import { clearVisibleSpots, releaseSpotsOf } from '@/spots/sync/spot-owner';
 import { flushWrites } from '@/storage/storage-writer';
 import { HOUR_MS } from '@/time/durations';
@@ -307,5 +307,14 @@ describe('after sign-out', () => {
       { method: 'delete', url: ruleUrl, caller: 'installation' },
       { method: 'delete', url: SHIP_URL, caller: 'installation' },
     ]);
+  });
+
+  it("does not replace the account's rule when removed spots return at sign-in", async () => {
+    const spots = [...spotsState.spots];
+    clearVisibleSpots();
+    await collectChanges(installServer());
+    await signInTestUser();
+    spotsState.spots = spots;
+    expect(await collectChanges(installServer())).toEqual([]);
   });
 });

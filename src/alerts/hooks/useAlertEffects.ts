@@ -9,6 +9,7 @@ import { releaseMutedShips } from '@/alerts/alerts-state';
 import { moveRule, watchSpotChanges } from '@/alerts/spot-watcher';
 import { useUploadsOfKind } from '@/api/uploads/upload-queue';
 import { useServices } from '@/services/services';
+import { spotsUpload } from '@/spots/sync/spot-sync';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { subscribeToSpotMerge } from '@/spots/sync/spot-owner';
 import { useSubscription } from '@/subscription/hooks/useSubscription';
@@ -25,7 +26,9 @@ export function useAlertEffects(): void {
   const { ownerId } = useSnapshot(spotsState);
   const hasAnyRule = useHasAnyRule();
   const hasEverSubscribed = useSubscription().expiresAt !== null;
-  const hasWaitingChange = useUploadsOfKind(alertsUpload).some(({ rejection }) => !rejection);
+  // A spot sync can add, merge or delete rules, so a refresh follows it too.
+  const uploads = [...useUploadsOfKind(alertsUpload), ...useUploadsOfKind(spotsUpload)];
+  const hasWaitingChange = uploads.some(({ rejection }) => !rejection);
 
   usePushRegistration();
   usePendingAlerts();
