@@ -3,6 +3,7 @@ import { createRunSubject, createSailingSubject, createWindowSubject } from '@/p
 import {
   addReminder,
   deleteReminder,
+  MAX_REMINDER_COUNT,
   remindersState,
   updateReminders,
 } from '@/planning/reminders/reminders-state';
@@ -59,6 +60,12 @@ describe('a reminder of a run', () => {
     expect(getReminder().isForecast).toBe(false);
   });
 
+  it('is suspended while a filter excludes its wake', () => {
+    const predictions = [createPrediction(60, { filterReason: 'tide' })];
+    updateReminders(addRunReminder(), { predictions }, NOW_MS);
+    expect(getReminder().isForecast).toBe(false);
+  });
+
   it('stays without a current forecast', () => {
     updateReminders(addRunReminder(), {}, NOW_MS);
     expect(getReminder()).toMatchObject({ isForecast: true, notifyTimeMs: NOW_MS + 34 * MINUTE_MS });
@@ -86,6 +93,25 @@ it("moves a sailing's reminder with the live ferry", () => {
   addReminder(spot, createSailingSubject(createScheduledWake({ passageId: 'passage-60' })));
   updateReminders(spot, { ...moveWake(70), week: createWeek() }, NOW_MS);
   expect(getReminder().readyTimeMs).toBe(NOW_MS + 69 * MINUTE_MS);
+});
+
+it("keeps a sailing's delay while only the timetable is current", () => {
+  const spot = addTestSpot();
+  const earliestArrivalTime = new Date(NOW_MS + 59 * MINUTE_MS).toISOString();
+  const sailing = createScheduledWake({ passageId: 'passage-60', earliestArrivalTime });
+  const week = createWeek({ saturday: { scheduledWakes: [sailing] } });
+  addReminder(spot, createSailingSubject(sailing));
+  updateReminders(spot, { ...moveWake(70), week }, NOW_MS);
+  updateReminders(spot, { week }, NOW_MS);
+  expect(getReminder().readyTimeMs).toBe(NOW_MS + 69 * MINUTE_MS);
+});
+
+it("does not count a deleted spot's reminders toward the limit", () => {
+  const deletedSpot = addTestSpot();
+  const subject = createSailingSubject(createScheduledWake());
+  for (let index = 0; index < MAX_REMINDER_COUNT; index++) addReminder(deletedSpot, subject);
+  deleteSpot(deletedSpot.id);
+  expect(addReminder(addTestSpot(), subject)).toBe(true);
 });
 
 describe('the notification of a reminder', () => {

@@ -1,5 +1,5 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
-import type { Prediction } from '@/forecast/prediction';
+import { FORECAST_HORIZON_MS, isRideable, type Prediction } from '@/forecast/prediction';
 import { getEarliestWaveTimeMs, getLeaveTimeMs, type WakeRun } from '@/planning/wake-run';
 import { type DayWithWindow, getWindowSpan, type ScheduledWake, type WeeklyForecast } from '@/planning/week';
 import type { Spot } from '@/spots/spot';
@@ -74,8 +74,9 @@ export interface CurrentForecasts {
 
 /** Returns the reminder's ready time in `forecasts`: null if its subject is gone, and undefined if they cannot tell. */
 export function findReadyTimeMs(
-  { kind, subjectIds }: Reminder,
+  { kind, subjectIds, readyTimeMs }: Reminder,
   { predictions, week }: CurrentForecasts,
+  nowMs: number,
 ): number | null | undefined {
   if (kind === 'window') {
     const day = week?.days.find(({ date }) => subjectIds.includes(date));
@@ -83,9 +84,11 @@ export function findReadyTimeMs(
   }
 
   const isSubject = ({ passageId }: { passageId: string }): boolean => subjectIds.includes(passageId);
-  const liveWakes = predictions?.filter(isSubject) ?? [];
+  const liveWakes = predictions?.filter((wake) => isSubject(wake) && (kind === 'sailing' || isRideable(wake))) ?? [];
   if (liveWakes.length > 0) return Math.min(...liveWakes.map(getEarliestWaveTimeMs));
   if (kind === 'run') return predictions && null;
+  // The timetable lacks a delay that an earlier live forecast may have shown.
+  if (!predictions && readyTimeMs - nowMs <= FORECAST_HORIZON_MS) return undefined;
 
   const scheduledWake = week?.days.flatMap(({ scheduledWakes }) => scheduledWakes).find(isSubject);
   return scheduledWake ? Date.parse(scheduledWake.earliestArrivalTime) : week && null;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useSnapshot } from 'valtio';
 import { array, object } from 'yup';
-import { useSpots } from '@/spots/hooks/useSpots';
+import { findSpot, useSpots } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { createPersistedStore } from '@/storage/persisted-store';
 import { SECOND_MS } from '@/time/durations';
@@ -42,9 +42,10 @@ export function useSpotReminders(): SpotReminder[] {
     .sort((a, b) => a.reminder.notifyTimeMs - b.reminder.notifyTimeMs);
 }
 
-/** Returns false at the limit. */
+/** Returns false at the limit. Reminders of deleted and hidden spots do not count, since the rider cannot cancel them. */
 export function addReminder(spot: Spot, subject: ReminderSubject): boolean {
-  if (remindersState.reminders.length >= MAX_REMINDER_COUNT) return false;
+  const listedCount = remindersState.reminders.filter(({ spotId }) => findSpot(spotId)).length;
+  if (listedCount >= MAX_REMINDER_COUNT) return false;
   const notifyTimeMs = getNotifyTimeMs(subject.readyTimeMs, spot);
   remindersState.reminders.push({
     ...subject,
@@ -71,7 +72,7 @@ export function deletePastReminders(nowMs: number): void {
 export function updateReminders(spot: Spot, forecasts: CurrentForecasts, nowMs: number): void {
   deletePastReminders(nowMs);
   for (const reminder of remindersState.reminders.filter(({ spotId }) => spotId === spot.id)) {
-    const readyTimeMs = findReadyTimeMs(reminder, forecasts);
+    const readyTimeMs = findReadyTimeMs(reminder, forecasts, nowMs);
     if (readyTimeMs !== undefined) reminder.isForecast = readyTimeMs !== null;
     reminder.readyTimeMs = readyTimeMs ?? reminder.readyTimeMs;
     const notifyTimeMs = getNotifyTimeMs(reminder.readyTimeMs, spot);
