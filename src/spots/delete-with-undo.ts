@@ -1,16 +1,13 @@
-import { showToast, TOAST_DURATION_MS } from '@/ui/Toast';
+import { isToastActionShown, showToast } from '@/ui/Toast';
 import { deleteSpot } from './hooks/useSpots';
 import { type Spot, SPOT_LIMIT_MESSAGE } from './spot';
 
 /** The deletions that the visible toast can undo, latest first. */
 let restorers: (() => boolean)[] = [];
-let toastEndMs = 0;
 
 /** Deletes a spot and offers Undo, which also restores the spots whose toast this one replaces. */
 export function deleteSpotWithUndo(spot: Spot): void {
-  const nowMs = Date.now();
-  restorers = [deleteSpot(spot.id), ...(nowMs < toastEndMs ? restorers : [])];
-  toastEndMs = nowMs + TOAST_DURATION_MS;
+  restorers = [deleteSpot(spot.id), ...(isToastActionShown(undoDeletions) ? restorers : [])];
   showToast(`Deleted ${restorers.length > 1 ? `${restorers.length} spots` : spot.name}`, {
     label: 'Undo',
     onPress: undoDeletions,

@@ -21,6 +21,10 @@ export function hideToast(): void {
   toastState.toast = null;
 }
 
+export function isToastActionShown(onPress: LabeledAction['onPress']): boolean {
+  return toastState.toast?.action?.onPress === onPress;
+}
+
 export function Toast(): ReactElement | null {
   const { toast } = useSnapshot(toastState);
   if (!toast) return null;

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SpotListScreen } from '@/spot-list/components/SpotListScreen';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { MINUTE_MS } from '@/time/durations';
-import { Toast } from '@/ui/Toast';
+import { hideToast, Toast } from '@/ui/Toast';
 import { advanceTime } from '../support/chart';
 import { ErrorResponse, hangRequest, installFakeApi } from '../support/fake-api';
 import { createForecastResponse, createPrediction, NOW_MS } from '../support/predictions';
@@ -35,6 +35,8 @@ function renderList(routes: Parameters<typeof installFakeApi>[0]) {
   jest.useFakeTimers({ now: NOW_MS });
   renderScreens({ index: SpotListScreen });
 }
+
+beforeEach(hideToast);
 
 describe('SpotListScreen', () => {
   it('marks a forecast of 34 min while requests hang', async () => {
@@ -93,8 +95,6 @@ describe('SpotListScreen', () => {
   });
 
   it('restores a deleted spot at its index on undo', async () => {
-    // Undo also restores the spots deleted during the same toast, such as the previous test's.
-    jest.useFakeTimers({ now: Date.now() + MINUTE_MS });
     await chooseMenuItem('Alki Beach', 'Delete spot');
     fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
     await expectSpotNames(['West Point', 'Alki Beach', 'Point No Point']);
