@@ -4,7 +4,14 @@ import { MutedShip } from '../src/alerts/muted-ship.entity.js';
 import { PushDevice } from '../src/alerts/push-device.entity.js';
 import { HOUR_MS } from '../src/common/units.js';
 import { Spot } from '../src/spots/spot.entity.js';
-import { type Caller, createInstallation, createSpotInput, signIn, signUp, syncSpots } from './support/accounts.js';
+import {
+  type Caller,
+  createInstallation,
+  createSpotInput,
+  signIn,
+  signUp,
+  syncSpots,
+} from './support/accounts.js';
 import {
   addDevice,
   addRule,

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/api/query-client';
 import { useConditionsEffects } from '@/conditions/hooks/useConditionsEffects';
-import { deleteSpot } from '@/spots/hooks/useSpots';
+import { deleteSpot, spotsState } from '@/spots/hooks/useSpots';
+import { clearVisibleSpots } from '@/spots/sync/spot-owner';
 import { TideSummary } from '@/tides/components/TideSummary';
 import { DAY_MS } from '@/time/durations';
 import { WindTile } from '@/wind/components/WindTile';
@@ -49,6 +50,15 @@ describe('the conditions cache', () => {
     for (const key of await getCacheKeys()) await AsyncStorage.setItem(key, '{"state":');
     renderWithServices(<TideSummary spot={spot} />);
     expect(await screen.findByText('No tide saved')).toBeOnTheScreen();
+  });
+
+  it('evicts the entries of spots that are removed from the device', async () => {
+    await cacheTwoSpots();
+    spotsState.ownerId = 'owner';
+    renderHook(useConditionsEffects, { wrapper: createWrapper() });
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    await act(async () => clearVisibleSpots());
+    await waitFor(async () => expect(await getCacheKeys()).toEqual([]));
   });
 
   it('evicts the entries of a deleted spot at the next start', async () => {

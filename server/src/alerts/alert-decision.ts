@@ -82,7 +82,11 @@ export function decideAlerts<Wake extends UpcomingWake>(
 }
 
 /** The time to leave counts back from this, as in the app. In a channel the long wave can come at the ship's pass. */
-export function getReadyTimeMs(wake: { earliestArrivalTimeMs: number; passTimeMs: number; channel?: object }): number {
+export function getReadyTimeMs(wake: {
+  earliestArrivalTimeMs: number;
+  passTimeMs: number;
+  channel?: object;
+}): number {
   return Math.min(wake.earliestArrivalTimeMs, wake.channel ? wake.passTimeMs : Infinity);
 }
 

@@ -1,8 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useEffect } from 'react';
+import { useSnapshot } from 'valtio';
 import { deleteCachedResponses } from '@/api/query-client';
-import { spotsState, useSpots } from '@/spots/hooks/useSpots';
+import { spotsState } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
 import { createTidesQuery, TIDES_QUERY_NAME } from '@/tides/hooks/useTides';
 import { HOUR_MS } from '@/time/durations';
@@ -12,7 +13,7 @@ const BACKGROUND_WIND_INTERVAL_MS = HOUR_MS;
 
 /** Keeps the tide and wind of every saved spot on the device, whether or not a screen shows it. */
 export function useConditionsEffects(): void {
-  const spots = useSpots();
+  const { spots, ownerId } = useSnapshot(spotsState);
   // Two spots can share a position, and a query may be listed only once.
   useQueries({
     queries: uniqBy(spots, ({ lat, lon, tideStationId }) => `${lat},${lon},${tideStationId}`).map((spot) => ({
@@ -29,8 +30,8 @@ export function useConditionsEffects(): void {
     })),
   });
 
-  // Only at start, so that an undone deletion still has its tide offline.
-  useEffect(() => void deleteUnusedResponses(spotsState.spots), []);
+  // Only at start and on a change of owner, so that an undone deletion still has its tide offline.
+  useEffect(() => void deleteUnusedResponses(spotsState.spots), [ownerId]);
 }
 
 async function deleteUnusedResponses(spots: readonly Spot[]): Promise<void> {

@@ -84,7 +84,8 @@ export function findReadyTimeMs(
   }
 
   const isSubject = ({ passageId }: { passageId: string }): boolean => subjectIds.includes(passageId);
-  const liveWakes = predictions?.filter((wake) => isSubject(wake) && (kind === 'sailing' || isRideable(wake))) ?? [];
+  const liveWakes =
+    predictions?.filter((wake) => isSubject(wake) && (kind === 'sailing' || isRideable(wake))) ?? [];
   if (liveWakes.length > 0) return Math.min(...liveWakes.map(getEarliestWaveTimeMs));
   if (kind === 'run') return predictions && null;
   // The timetable lacks a delay that an earlier live forecast may have shown.

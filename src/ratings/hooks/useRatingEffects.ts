@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useSnapshot } from 'valtio';
 import { useAlertedWakes } from '@/alerts/hooks/useAlerts';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { subscribeToSpotMerge } from '@/spots/sync/spot-owner';
@@ -8,8 +9,9 @@ import { deleteUnusedRecentWaves } from './useRecentWaves';
 import { useReminders } from './useReminders';
 
 export function useRatingEffects(): void {
+  const { ownerId } = useSnapshot(spotsState);
   usePromptTracking(useAlertedWakes());
   useReminders();
   useEffect(() => subscribeToSpotMerge(movePrompts), []);
-  useEffect(() => void deleteUnusedRecentWaves(spotsState.spots), []);
+  useEffect(() => void deleteUnusedRecentWaves(spotsState.spots), [ownerId]);
 }
