@@ -50,6 +50,34 @@ test.describe('with sample sessions', () => {
     await page.getByText('Public', { exact: true }).click();
     await app.saveScreenshot('log-error');
   });
+
+  test('summary with missing parts', async ({ app, page }) => {
+    await page.route('**/sessions/5e551000-*', async (route) => {
+      if (route.request().resourceType() === 'document' || route.request().method() !== 'GET')
+        return route.fallback();
+      const response = await route.fetch();
+      const session = await response.json();
+      const getTime = (minute: number) =>
+        new Date(Date.parse(session.startedAt) + minute * 60_000).toISOString();
+      const completeness = {
+        gaps: [
+          { startedAt: getTime(4), endedAt: getTime(6) },
+          { startedAt: getTime(20), endedAt: getTime(32) },
+        ],
+        unheardIntervals: [{ startedAt: getTime(0), endedAt: getTime(18) }],
+        truncationReason: 'storage-full',
+        clockOffsetMs: 180_000,
+      };
+      const changes = { completeness, durationS: session.durationS - 720, wakes: [], onWaveLines: [] };
+      await route.fulfill({ response, json: { ...session, ...changes } });
+    });
+    await app.open('/log');
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await submitSignIn(page, 'subscriber');
+    await page.getByRole('button', { name: /^Saturday/ }).click();
+    await page.getByText('Times corrected').scrollIntoViewIfNeeded();
+    await app.saveScreenshot('session-incomplete', ['small', 'small-large-text']);
+  });
 });
 
 test('recorded session', async ({ app, page }) => {

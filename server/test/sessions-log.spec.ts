@@ -73,7 +73,7 @@ describe('the log', () => {
   });
 
   it.each(['', 'x', '0000-01-01T00:00:00Z_5e551000-0000-4000-8000-000000000001'])(
-    'refuses the cursor "%s"',
+    'rejects the cursor "%s"',
     async (cursor) => {
       const { http } = await startTestServer();
 

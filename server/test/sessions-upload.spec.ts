@@ -128,7 +128,7 @@ describe('an upload', () => {
   });
 });
 
-describe('the server refuses', () => {
+describe('the server rejects', () => {
   it('to end a session with a missing batch', async () => {
     const { server, user, sendBatch, id } = await startWithUser();
     await sendBatch(createBatches(id, THREE_BATCH_TRACK)[0]!);

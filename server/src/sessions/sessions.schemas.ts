@@ -12,7 +12,7 @@ export const MAX_BATCH_COUNT = 50;
 const batchIndexSchema = z
   .int()
   .min(0)
-  .max(MAX_BATCH_COUNT - 1, `A session holds at most ${MAX_BATCH_COUNT} batches`);
+  .max(MAX_BATCH_COUNT - 1, `A session contains at most ${MAX_BATCH_COUNT} batches`);
 
 export const idParamsSchema = z.object({ id: z.uuid() });
 export type IdParams = z.infer<typeof idParamsSchema>;
@@ -30,7 +30,7 @@ export const batchSchema = z.object({
   points: z
     .array(trackPointSchema)
     .min(1)
-    .max(MAX_BATCH_POINT_COUNT, `A batch holds at most ${MAX_BATCH_POINT_COUNT} points`),
+    .max(MAX_BATCH_POINT_COUNT, `A batch contains at most ${MAX_BATCH_POINT_COUNT} points`),
 });
 export type Batch = z.infer<typeof batchSchema>;
 

@@ -3,8 +3,8 @@ import { unblockRider } from '@/sessions/hooks/useBlockedRiders';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 
 /** Opens the list of blocked riders, each of whom can be unblocked. */
 export function BlockedRidersRow({ handles }: { handles: string[] }): ReactElement {
@@ -20,22 +20,20 @@ export function BlockedRidersRow({ handles }: { handles: string[] }): ReactEleme
         />
       </ListGroup>
       {isOpen && (
-        <Sheet
-          title="Blocked riders"
-          subtitle={<Text color="labelSecondary">Their sessions are hidden on this device.</Text>}
-          onClose={() => setIsOpen(false)}
-        >
-          <ListGroup>
-            {handles.map((handle) => (
-              <ListRow
-                key={handle}
-                title={handle}
-                trailing={
-                  <Button isCompact variant="plain" label="Unblock" onPress={() => unblockRider(handle)} />
-                }
-              />
-            ))}
-          </ListGroup>
+        <Sheet title="Blocked riders" onClose={() => setIsOpen(false)}>
+          <Section footer="Their sessions are hidden on this device.">
+            <ListGroup>
+              {handles.map((handle) => (
+                <ListRow
+                  key={handle}
+                  title={handle}
+                  trailing={
+                    <Button isCompact variant="plain" label="Unblock" onPress={() => unblockRider(handle)} />
+                  }
+                />
+              ))}
+            </ListGroup>
+          </Section>
         </Sheet>
       )}
     </>

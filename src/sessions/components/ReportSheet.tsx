@@ -6,6 +6,7 @@ import { reportSession } from '@/sessions/session-actions';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { Section } from '@/ui/Section';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
@@ -32,16 +33,19 @@ export function ReportSheet({ session, onClose }: ReportSheetProps): ReactElemen
     },
   });
   return (
-    <Sheet
-      title="Report session"
-      subtitle={<Text color="labelSecondary">The rider won’t know who reported it.</Text>}
-      onClose={onClose}
-    >
-      <ListGroup>
-        {REASONS.map(({ value, label }) => (
-          <ListRow key={value} title={label} isSelected={value === reason} onPress={() => setReason(value)} />
-        ))}
-      </ListGroup>
+    <Sheet title="Report session" onClose={onClose}>
+      <Section footer="The rider won’t know who reported it.">
+        <ListGroup>
+          {REASONS.map(({ value, label }) => (
+            <ListRow
+              key={value}
+              title={label}
+              isSelected={value === reason}
+              onPress={() => setReason(value)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
       {error && (
         <Text role="alert" color="danger">
           {toApiError(error).message}
