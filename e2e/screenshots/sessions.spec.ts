@@ -95,6 +95,9 @@ test('recorded session', async ({ app, page }) => {
   await rideFor(app, 4);
   await page.goto('/log');
   await expect(page.getByRole('button', { name: 'Finish' })).toBeVisible();
+  // Closing the app during a ride raises the notification that warnings have stopped.
+  await app.advanceClock(60_000);
+  await page.getByRole('button', { name: 'Dismiss notification' }).click();
   await app.saveScreenshot('log-interrupted', ['small-large-text']);
 
   await app.setOffline(true);
