@@ -2,9 +2,14 @@ import { expect, test } from '../support/fixtures';
 import { seedShipHistory } from '../support/planning';
 import { ALKI_BEACH, createSpot, WEST_POINT } from '../support/spots';
 
-test.use({ hasSampleData: true, startTime: '2027-01-14T16:15:00Z' });
+test.use({ hasSampleData: true, startTime: '2027-01-14T21:15:00Z' });
 
-const FERRY_SPOT = { ...ALKI_BEACH, correction: 1.4, travelMinutes: 15 };
+const FERRY_SPOT = {
+  ...ALKI_BEACH,
+  correction: 1.2,
+  travelMinutes: 15,
+  filters: { ...ALKI_BEACH.filters, maxTideFt: 9 },
+};
 
 test('the week, a day and reminders', async ({ app, page }) => {
   await seedShipHistory(app);

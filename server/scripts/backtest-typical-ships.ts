@@ -48,7 +48,7 @@ for (const spot of await readSpots(spotsPath)) {
     for (const startMs of range(dayStartMs, dayStartMs + dayMs, BLOCK_HOUR_COUNT * HOUR_MS)) {
       const endMs = startMs + BLOCK_HOUR_COUNT * HOUR_MS;
       const trueCount = wakes.filter(
-        ({ pass }) => pass.arrivalTimeMs >= startMs && pass.arrivalTimeMs < endMs,
+        ({ arrivalTimeMs }) => arrivalTimeMs >= startMs && arrivalTimeMs < endMs,
       ).length;
       const hourlyCount = sum(
         range(startMs, endMs, HOUR_MS).map((hourMs) => counts[getLocalHour(hourMs, timeZone)] ?? 0),

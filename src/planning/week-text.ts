@@ -1,8 +1,7 @@
 import { compact, sumBy, uniq, upperFirst } from 'es-toolkit';
-import { describeExtreme } from '@/tides/tide-reading';
 import type { TideTimeline } from '@/tides/tide-timeline';
 import { DAY_MS, formatAge, HOUR_MS } from '@/time/durations';
-import { formatClockHour, formatLocalTime } from '@/time/time-zones';
+import { formatClockHour, formatClockTime, formatLocalTime } from '@/time/time-zones';
 import { preventLineBreaks } from '@/ui/line-breaks';
 import { formatCount } from '@/units/counts';
 import type { UnitFormat } from '@/units/measurements';
@@ -65,7 +64,7 @@ export function describeTypicalShips(hours: readonly ForecastHour[]): string | n
   return shipCount >= 0.2 ? 'Sometimes a ship' : 'Usually no ships';
 }
 
-/** Returns "Low at 10:20 AM, wind up to 6 kn. 4 ferry wakes, and usually 2 ships." */
+/** Returns "Low tide at 10:20 AM, wind up to 6 kn. 4 ferry wakes, and usually 2 ships." */
 export function describeWindow(
   day: DayWithWindow,
   tide: TideTimeline | null | undefined,
@@ -97,8 +96,10 @@ export function describeWindow(
 function describeTideInSpan({ extremes, timeZone }: TideTimeline, span: TimeSpan): string | undefined {
   const nextExtreme = extremes.find(({ timeMs }) => timeMs >= span.startMs);
   if (!nextExtreme) return undefined;
-  if (isInSpan(nextExtreme.timeMs, span)) return `tide ${describeExtreme(nextExtreme, timeZone)}`;
-  return nextExtreme.isHigh ? 'rising tide' : 'falling tide';
+  const { isHigh, timeMs } = nextExtreme;
+  if (isInSpan(timeMs, span))
+    return `${isHigh ? 'high' : 'low'} tide at ${preventLineBreaks(formatClockTime(timeMs, timeZone))}`;
+  return isHigh ? 'rising tide' : 'falling tide';
 }
 
 /** Returns a sentence for each kind of data that `days` lack. */

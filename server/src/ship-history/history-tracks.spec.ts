@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { getDestination } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
 import { getCell, getCellsAround } from './history-grid.js';
-import { thinPoints } from './history-tracks.js';
+import { splitIntoSections, thinPoints } from './history-tracks.js';
 
 describe('thinPoints', () => {
   it('keeps a point every 5 min, and both ends', () => {
@@ -14,6 +14,17 @@ describe('thinPoints', () => {
       speedKn: 10,
     }));
     expect(thinPoints(points).map(({ timeMs }) => timeMs / MINUTE_MS)).toEqual([0, 5, 10, 12]);
+  });
+});
+
+describe('splitIntoSections', () => {
+  it('puts every three consecutive points in one section', () => {
+    const property = fc.property(fc.integer({ min: 3, max: 80 }), (length) => {
+      const points = Array.from({ length }, (_, timeMs) => ({ timeMs, lat: 0, lon: 0, speedKn: 10 }));
+      const innerPoints = splitIntoSections(points).flatMap((section) => section.slice(1, -1));
+      expect(innerPoints).toEqual(points.slice(1, -1));
+    });
+    fc.assert(property, { seed: 1 });
   });
 });
 

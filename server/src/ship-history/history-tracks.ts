@@ -7,11 +7,20 @@ import type { TrackPoint } from '../wakes/track.js';
 import { getCell } from './history-grid.js';
 
 const MAX_POINT_INTERVAL_MS = 5 * MINUTE_MS;
+/** About an hour. A spot then reads little more than the parts of each transit that came near it. */
+const SECTION_POINT_COUNT = 14;
 /** A file with no ship under way for longer than this has a hole, rather than a quiet night. */
 const MAX_QUIET_DURATION_MS = 12 * HOUR_MS;
 
 export function unpackPoints(track: PackedTrack): TrackPoint[] {
   return range(track.length).map((index) => track.getPoint(index));
+}
+
+/** Splits a track into sections that share one segment, so that a pass at a boundary lies inside one of them. */
+export function splitIntoSections(points: readonly TrackPoint[]): TrackPoint[][] {
+  return range(0, Math.max(1, points.length - 2), SECTION_POINT_COUNT - 2).map((index) =>
+    points.slice(index, index + SECTION_POINT_COUNT),
+  );
 }
 
 /** Omits each point whose omission leaves an interval of at most 5 min. */

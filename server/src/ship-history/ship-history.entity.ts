@@ -1,11 +1,11 @@
 import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import type { VesselType } from '../vessels/vessel.js';
 
-/** A transit with few enough points to keep for weeks at any traffic volume, which the route library cannot. */
+/** A section of a transit, with few enough points to keep for weeks at any traffic volume, which the route library cannot. */
 @Entity('history_tracks')
 @Index('history_tracks_cells', { synchronize: false })
 export class HistoryTrackEntity {
-  /** The id of the transit. */
+  /** The id of the transit and the index of the section. */
   @PrimaryColumn('text')
   id!: string;
 

@@ -6,11 +6,18 @@ import type { TimeInterval } from '../reception/reception.js';
 import { PackedTrack } from '../route-prediction/packed-track.js';
 import type { RecordedTransit } from '../route-prediction/transit.js';
 import { isRelevantVessel } from '../vessels/vessel-classes.js';
-import { findRecordedIntervals, getTrackCells, thinPoints, unpackPoints } from './history-tracks.js';
+import {
+  findRecordedIntervals,
+  getTrackCells,
+  splitIntoSections,
+  thinPoints,
+  unpackPoints,
+} from './history-tracks.js';
 import { HistoryTrackEntity, ImportedPeriodEntity } from './ship-history.entity.js';
 
 /** Counted from the save, because an imported track can be months old. */
 const RETENTION_MS = 30 * DAY_MS;
+const BATCH_TRANSIT_COUNT = 20;
 const BATCH_ROW_COUNT = 200;
 
 type TrackRow = Omit<RecordedTransit, 'track'> & { startMs: number; points: Buffer };
@@ -19,19 +26,22 @@ type TrackRow = Omit<RecordedTransit, 'track'> & { startMs: number; points: Buff
 export class ShipHistoryRepository {
   constructor(private readonly dataSource: DataSource) {}
 
-  /** Saves the transits of vessels whose wakes are forecast. A transit that has grown replaces its earlier row. */
+  /** Saves the transits of vessels whose wakes are forecast. A transit that has grown replaces its earlier rows. */
   async saveTransits(transits: readonly RecordedTransit[], nowMs: number): Promise<void> {
-    for (const batch of chunk(transits.filter(isRelevantVessel), BATCH_ROW_COUNT)) {
-      const rows = batch.map(({ track, ...vessel }): HistoryTrackEntity => {
-        const points = unpackPoints(track);
-        return {
-          ...vessel,
-          startTime: new Date(track.startMs),
-          points: Buffer.from(PackedTrack.fromPoints(thinPoints(points)).bytes),
-          cells: getTrackCells(points),
-          savedAt: new Date(nowMs),
-        };
-      });
+    for (const transitBatch of chunk(transits.filter(isRelevantVessel), BATCH_TRANSIT_COUNT)) {
+      const rows = transitBatch.flatMap(({ track, ...vessel }) =>
+        splitIntoSections(thinPoints(unpackPoints(track))).map((points, index): HistoryTrackEntity => {
+          const { startMs, bytes } = PackedTrack.fromPoints(points);
+          return {
+            ...vessel,
+            id: `${vessel.id}/${index}`,
+            startTime: new Date(startMs),
+            points: Buffer.from(bytes),
+            cells: getTrackCells(points),
+            savedAt: new Date(nowMs),
+          };
+        }),
+      );
       await this.dataSource.manager.upsert(HistoryTrackEntity, rows, ['id']);
     }
   }
@@ -52,15 +62,23 @@ export class ShipHistoryRepository {
       await this.dataSource.manager.upsert(ImportedPeriodEntity, batch, ['cell', 'startTime', 'endTime']);
   }
 
-  /** Returns the transits that touch one of `cells` and start within `interval`. */
-  async findTransits(cells: number[], { startMs, endMs }: TimeInterval): Promise<RecordedTransit[]> {
+  /** Returns the sections of transits that touch one of `cells` and start within `interval`. */
+  async findTransits(cells: number[], interval: TimeInterval): Promise<RecordedTransit[]> {
     const rows = await this.dataSource.query<TrackRow[]>(
       `SELECT id, mmsi, type, length_m AS "lengthM", beam_m AS "beamM", draught_m AS "draughtM", points,
               (extract(epoch FROM start_time) * 1000)::float8 AS "startMs"
        FROM history_tracks WHERE cells && $1 AND start_time BETWEEN $2 AND $3`,
-      [cells, new Date(startMs), new Date(endMs)],
+      [cells, new Date(interval.startMs), new Date(interval.endMs)],
     );
-    return rows.map((row) => ({ ...row, track: new PackedTrack(row.startMs, row.points) }));
+    return rows.map(({ id, mmsi, type, lengthM, beamM, draughtM, startMs, points }) => ({
+      id,
+      mmsi,
+      type,
+      lengthM,
+      beamM,
+      draughtM,
+      track: new PackedTrack(startMs, points),
+    }));
   }
 
   async findImportedIntervals(cells: number[]): Promise<TimeInterval[]> {

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { forEachInSlices } from '../common/event-loop.js';
-import type { Coordinate } from '../common/geometry.js';
+import { type Coordinate, createRuler } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
 import { isInsideStandOff } from '../forecast/pin-hazards.js';
 import { isWakeBlocked } from '../geography/land.js';
@@ -8,46 +8,51 @@ import type { RecordedTransit } from '../route-prediction/transit.js';
 import { unpackPoints } from '../ship-history/history-tracks.js';
 import type { VesselType } from '../vessels/vessel.js';
 import { isShuttle } from '../vessels/vessel-classes.js';
-import { type Pass, PassFinder } from '../wakes/passes.js';
-import { getWakeHeightM } from '../wakes/wake-model.js';
+import { PassFinder } from '../wakes/passes.js';
+import { getWakeHeightM, MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
 import { createWakeSource } from '../wakes/wake-source.js';
 
-/** Transits of one vessel overlap after a change of leader, and where an import repeats the live feed. */
+/** Tracks of one vessel overlap at their ends, after a change of leader, and where an import repeats the live feed. */
 const DUPLICATE_INTERVAL_MS = 10 * MINUTE_MS;
+/** Every segment of 5 min that comes within the largest pass distance has an end within this radius. */
+export const PAST_WAKE_SEARCH_RADIUS_M = MAX_PASS_DISTANCE_M + 1000;
 
-export interface PastWake {
-  mmsi: number;
+/** It has few fields, because a busy spot has thousands. */
+export interface PastWake extends Coordinate {
   vesselType: VesselType;
-  pass: Pass;
+  courseDeg: number;
+  arrivalTimeMs: number;
   /** Before the spot's correction. */
   heightM: number;
 }
 
-/** Returns the wakes of `transits` that reached `spot` from a safe distance, each once. */
+/** Returns the wakes of `transits` that reached `spot` from a safe distance, each once, at the position of its pass. */
 export async function findPastWakes(
   transits: readonly RecordedTransit[],
   spot: Coordinate,
 ): Promise<PastWake[]> {
+  const ruler = createRuler(spot.lat);
+  const lastPassTimesMsByMmsi = new Map<number, number>();
   const wakes: PastWake[] = [];
-  await forEachInSlices(transits, (transit) => {
-    for (const pass of new PassFinder(unpackPoints(transit.track)).findPasses(spot)) {
-      if (isWakeBlocked(pass.point, spot)) continue;
-      const source = createWakeSource(transit, { ...pass.point, courseDeg: pass.courseDeg });
-      if (isInsideStandOff(pass.distanceM, source.beamM)) continue;
-      const heightM = getWakeHeightM(source, pass.distanceM);
+  await forEachInSlices(sortBy(transits, [({ track }) => track.startMs]), (transit) => {
+    const vesselType = isShuttle(transit) ? 'ferry' : transit.type;
+    const passes = new PassFinder(unpackPoints(transit.track)).findPasses(spot, { ruler });
+    for (const { point, distanceM, courseDeg, arrivalTimeMs } of passes) {
+      const { lat, lon, timeMs, speedKn } = point;
+      if (timeMs - (lastPassTimesMsByMmsi.get(transit.mmsi) ?? -Infinity) <= DUPLICATE_INTERVAL_MS) continue;
+      lastPassTimesMsByMmsi.set(transit.mmsi, timeMs);
+      // The current is left out: it averages out over four weeks, and predicting each day of it is slow.
+      const source = createWakeSource(transit, { lat, lon, timeMs, speedKn, courseDeg: null });
+      if (isInsideStandOff(distanceM, source.beamM) || isWakeBlocked(point, spot)) continue;
       wakes.push({
-        mmsi: transit.mmsi,
-        vesselType: isShuttle(transit) ? 'ferry' : transit.type,
-        pass,
-        heightM,
+        lat,
+        lon,
+        vesselType,
+        courseDeg,
+        arrivalTimeMs,
+        heightM: getWakeHeightM(source, distanceM),
       });
     }
   });
-  return sortBy(wakes, ['mmsi', ({ pass }) => pass.point.timeMs]).filter((wake, index, sortedWakes) => {
-    const previous = sortedWakes[index - 1];
-    return (
-      previous?.mmsi !== wake.mmsi ||
-      wake.pass.point.timeMs - previous.pass.point.timeMs > DUPLICATE_INTERVAL_MS
-    );
-  });
+  return wakes;
 }

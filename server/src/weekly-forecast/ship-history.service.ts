@@ -6,13 +6,13 @@ import { ReceptionHistory } from '../reception/reception-history.js';
 import { Job } from '../scheduler/job.decorator.js';
 import { getCellsAround } from '../ship-history/history-grid.js';
 import { ShipHistoryRepository } from '../ship-history/ship-history.repository.js';
-import { PASS_SEARCH_RADIUS_M } from '../wakes/passes.js';
-import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
 import { HISTORY_DAY_COUNT, selectHeardHours } from './heard-hours.js';
-import { findPastWakes, type PastWake } from './past-wakes.js';
+import { findPastWakes, PAST_WAKE_SEARCH_RADIUS_M, type PastWake } from './past-wakes.js';
 
 /** Transits are saved every 10 min, so the newest hour can still lack ships. */
 const RECORDING_DELAY_MS = HOUR_MS;
+/** With its stops, and the time that a wake travels. */
+const MAX_SECTION_DURATION_MS = 6 * HOUR_MS;
 
 export interface SpotHistory {
   /** The starts of the hours in which the water was heard live, or is covered by an import. */
@@ -30,16 +30,16 @@ export class ShipHistoryService {
 
   async getSpotHistory(spot: Coordinate): Promise<SpotHistory> {
     const endMs = this.clock.getTimeMs() - RECORDING_DELAY_MS;
+    const cells = getCellsAround(spot, PAST_WAKE_SEARCH_RADIUS_M);
     const heardHoursMs = selectHeardHours([
       ...(await this.receptionHistory.findHeardIntervals(spot, endMs - HISTORY_DAY_COUNT * DAY_MS, endMs)),
-      ...(await this.repository.findImportedIntervals(getCellsAround(spot, MAX_PASS_DISTANCE_M))),
+      ...(await this.repository.findImportedIntervals(cells)),
     ]);
     const [firstHourMs, lastHourMs] = [heardHoursMs[0], heardHoursMs.at(-1)];
     if (firstHourMs === undefined || lastHourMs === undefined) return { heardHoursMs, wakes: [] };
 
-    // A transit can start many hours before its pass.
-    const interval = { startMs: firstHourMs - DAY_MS, endMs: lastHourMs + HOUR_MS };
-    const transits = await this.repository.findTransits(getCellsAround(spot, PASS_SEARCH_RADIUS_M), interval);
+    const interval = { startMs: firstHourMs - MAX_SECTION_DURATION_MS, endMs: lastHourMs + HOUR_MS };
+    const transits = await this.repository.findTransits(cells, interval);
     return { heardHoursMs, wakes: await findPastWakes(transits, spot) };
   }
 

@@ -1,4 +1,4 @@
-import { groupBy, mean, round } from 'es-toolkit';
+import { mean, round } from 'es-toolkit';
 import { getBearingDifferenceDeg, getDistanceM } from '../common/geometry.js';
 import { isInDirection } from '../forecast/filters.js';
 import { type ForecastTarget, getArrivalOffsetMs } from '../forecast/predictions.js';
@@ -29,22 +29,19 @@ export function getTypicalHours(
   timetabledCrossings: readonly NearbyCrossing[],
 ): TypicalHour[] {
   const { direction, includeFerries, minQuality } = target.filters;
-  const includedWakes = wakes
-    .filter(({ pass }) => isInDirection(pass.courseDeg, direction))
-    .filter(
-      (wake) => wake.vesselType !== 'ferry' || (includeFerries && !isOnCrossing(wake, timetabledCrossings)),
-    )
-    .map(({ pass, heightM }) => ({
-      hourMs: getHourStartMs(pass.arrivalTimeMs + getArrivalOffsetMs(target)),
-      quality: getWakeQuality(heightM * target.correction),
-    }))
-    .filter(({ quality }) => quality >= (minQuality ?? 0));
-  const wakesByHourMs = groupBy(includedWakes, ({ hourMs }) => hourMs);
+  const qualitiesByHourMs = new Map<number, number[]>();
+  for (const wake of wakes) {
+    const quality = getWakeQuality(wake.heightM * target.correction);
+    if (quality < (minQuality ?? 0) || !isInDirection(wake.courseDeg, direction)) continue;
+    if (wake.vesselType === 'ferry' && (!includeFerries || isOnCrossing(wake, timetabledCrossings))) continue;
+    const hourMs = getHourStartMs(wake.arrivalTimeMs + getArrivalOffsetMs(target));
+    const qualities = qualitiesByHourMs.get(hourMs) ?? [];
+    qualities.push(quality);
+    qualitiesByHourMs.set(hourMs, qualities);
+  }
 
   return heardHoursMsByHourOfDay.map((hoursMs) => {
-    const qualitiesByHour = hoursMs.map((hourMs) =>
-      (wakesByHourMs[hourMs] ?? []).map(({ quality }) => quality),
-    );
+    const qualitiesByHour = hoursMs.map((hourMs) => qualitiesByHourMs.get(hourMs) ?? []);
     const pastQualities = qualitiesByHour.map((qualities) => Math.max(0, ...qualities));
     if (hoursMs.length === 0) return { pastQualities, typicalShips: null };
     const count = mean(qualitiesByHour.map(({ length }) => length));
@@ -54,10 +51,10 @@ export function getTypicalHours(
   });
 }
 
-function isOnCrossing({ pass }: PastWake, crossings: readonly NearbyCrossing[]): boolean {
+function isOnCrossing(wake: PastWake, crossings: readonly NearbyCrossing[]): boolean {
   return crossings.some(
     ({ abeamPoint, courseDeg, corridorHalfWidthM }) =>
-      getBearingDifferenceDeg(pass.courseDeg, courseDeg) <= MAX_COURSE_DIFFERENCE_DEG &&
-      getDistanceM(pass.point, abeamPoint) <= corridorHalfWidthM,
+      getBearingDifferenceDeg(wake.courseDeg, courseDeg) <= MAX_COURSE_DIFFERENCE_DEG &&
+      getDistanceM(wake, abeamPoint) <= corridorHalfWidthM,
   );
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { partition, range, Semaphore, uniqBy } from 'es-toolkit';
+import { memoize, partition, range, Semaphore, uniqBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { forEachInSlices } from '../common/event-loop.js';
 import { interpolateSeries } from '../common/time-series.js';
@@ -19,7 +19,7 @@ import { MAX_WAKE_DELAY_MS } from '../wakes/passes.js';
 import { type WindHour, WindService } from '../wind/wind.service.js';
 import { createForecastDay } from './forecast-day.js';
 import { getLocalHour, groupByHourOfDay, HOURS_PER_DAY, MIN_HOURLY_DAY_COUNT } from './heard-hours.js';
-import { findNearbyCrossings } from './nearby-crossings.js';
+import { findNearbyCrossings, type NearbyCrossing } from './nearby-crossings.js';
 import { findScheduledWakes } from './scheduled-wakes.js';
 import { ShipHistoryService } from './ship-history.service.js';
 import { getTypicalHours } from './typical-ships.js';
@@ -88,6 +88,12 @@ export class WeeklyForecastService {
       isTideFiltered: (timeMs: number): boolean => isOutsideTideRange(target, timeMs, this.tides),
     };
 
+    // Most weeks have the same timetables on every day.
+    const getTypicalHoursOfDay = memoize(
+      (timetabled: NearbyCrossing[]) => getTypicalHours(wakes, heardHoursMsByHourOfDay, target, timetabled),
+      { getCacheKey: (timetabled) => timetabled.map((crossing) => nearbyCrossings.indexOf(crossing)).join() },
+    );
+
     const days: ForecastDay[] = [];
     await forEachInSlices(range(DAY_COUNT), (dayIndex) => {
       const day = getAlmanacDay(target, addDays(today, dayIndex), timeZone);
@@ -97,7 +103,7 @@ export class WeeklyForecastService {
       const [untimetabled, timetabled] = partition(nearbyCrossings, ({ crossing }) =>
         gapCrossings.has(crossing),
       );
-      const typicalHours = getTypicalHours(wakes, heardHoursMsByHourOfDay, target, timetabled);
+      const typicalHours = getTypicalHoursOfDay(timetabled);
       const missingCrossings = untimetabled
         .filter(({ isInWakeRange }) => isInWakeRange)
         .map(({ crossing }) => crossing);

@@ -101,7 +101,7 @@ export function DayChart({ spot, day, hours, cursorTimeMs, onCursorChange }: Day
         </View>
       </GestureDetector>
       <Text variant="footnote" color="labelTertiary">
-        Colored bars are timetabled ferry wakes. Gray blocks are how many ships are typical.
+        Bars: timetabled ferries. Gray: typical ships.
       </Text>
     </Card>
   );

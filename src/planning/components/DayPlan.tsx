@@ -61,6 +61,7 @@ export function DayPlan({ spot, forecast, day, nowMs }: DayPlanProps): ReactElem
             cursorTimeMs={cursorTimeMs}
             onCursorChange={setSelectedTimeMs}
           />
+          {bestWindow && <WindowActions spot={spot} day={{ ...day, bestWindow }} nowMs={nowMs} />}
           <MissingDataNotes notes={listMissingData([day], timeZone, nowMs)} />
         </>
       }
@@ -68,13 +69,10 @@ export function DayPlan({ spot, forecast, day, nowMs }: DayPlanProps): ReactElem
         <>
           <Section title={`${isInWindow ? 'Best window · ' : ''}${formatHourSpan(listedSpan, timeZone)}`}>
             <ListGroup>
-              {listedWakes.map(renderWakeRow)}
               <TypicalShipsRow hours={getHoursInSpan(day, listedSpan)} />
+              {listedWakes.map(renderWakeRow)}
             </ListGroup>
           </Section>
-          {isInWindow && bestWindow && (
-            <WindowActions spot={spot} day={{ ...day, bestWindow }} nowMs={nowMs} />
-          )}
           <Section title={isWholeDayListed ? 'All sailings' : undefined} footer={describeSources(forecast)}>
             {isWholeDayListed && <ListGroup>{scheduledWakes.map(renderWakeRow)}</ListGroup>}
             {!isWholeDayListed && scheduledWakes.length > listedWakes.length && (

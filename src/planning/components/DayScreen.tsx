@@ -11,6 +11,7 @@ import { formatLocalTime, getTimeZone } from '@/time/time-zones';
 import { useNow } from '@/time/useNow';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
+import { useIsLargeText } from '@/ui/useIsLargeText';
 import { DayPlan } from './DayPlan';
 import { PlanLoader } from './PlanLoader';
 import { ShareWindowButton } from './WindowActions';
@@ -29,12 +30,19 @@ export function DayScreen(): ReactElement {
 function SpotDay({ spot, date }: { spot: Spot; date: string }): ReactElement {
   const { forecast } = useWeeklyForecast(spot);
   const nowMs = useNow(MINUTE_MS);
+  const isLargeText = useIsLargeText();
   const day = forecast && getComingDays(forecast, nowMs).find((comingDay) => comingDay.date === date);
   return (
     <Screen
       hasColumns
       title={
-        day ? formatLocalTime(getSpanOfHours(day.hours).startMs, getTimeZone(spot), 'dddd, MMM D') : spot.name
+        day
+          ? formatLocalTime(
+              getSpanOfHours(day.hours).startMs,
+              getTimeZone(spot),
+              isLargeText ? 'ddd, MMM D' : 'dddd, MMM D',
+            )
+          : spot.name
       }
       headerRight={
         day?.bestWindow && <ShareWindowButton spot={spot} day={{ ...day, bestWindow: day.bestWindow }} />

@@ -34,10 +34,10 @@ export function ScheduledWakeRow({
       <QualityBadge quality={wake.quality} isDimmed={filterReason !== null} />
       <View accessible style={styles.text}>
         <Text variant="row" color={filterReason ? 'labelSecondary' : 'label'}>
-          {time} · to {wake.destination}
+          {time} <Text color="labelSecondary">Scheduled</Text>
         </Text>
         <Text color="labelSecondary">
-          Scheduled from {wake.origin} at {formatLocalTime(Date.parse(wake.departureTime), timeZone, 'h:mm')}
+          To {wake.destination}, leaving {formatLocalTime(Date.parse(wake.departureTime), timeZone, 'h:mm')}
         </Text>
         {notes.length > 0 && (
           <Text variant="footnote" color={isUnsafe ? 'danger' : 'labelSecondary'}>

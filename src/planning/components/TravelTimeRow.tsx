@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Stepper } from '@/alerts/components/Stepper';
 import { updateSpot } from '@/spots/hooks/useSpots';
 import { MAX_TRAVEL_MINUTES, type Spot } from '@/spots/spot';
 import { formatDuration, MINUTE_MS } from '@/time/durations';
 import { Button } from '@/ui/Button';
-import { ListGroup } from '@/ui/ListGroup';
+import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -42,22 +43,17 @@ function TravelTimeSheet({ spot, onClose }: { spot: Spot; onClose: () => void })
         From your door until you’re ready in the water. We’ll show when to leave for the best wakes you can
         still reach.
       </Text>
-      <ListGroup>
-        <ListRow
-          title="Travel and gear"
-          trailing={
-            <Stepper
-              label="the travel time"
-              value={minutes}
-              valueText={formatDuration(minutes * MINUTE_MS)}
-              min={STEP_MINUTES}
-              max={MAX_TRAVEL_MINUTES}
-              step={STEP_MINUTES}
-              onChange={setMinutes}
-            />
-          }
+      <Card style={styles.stepperCard}>
+        <Stepper
+          label="the travel time"
+          value={minutes}
+          valueText={formatDuration(minutes * MINUTE_MS)}
+          min={STEP_MINUTES}
+          max={MAX_TRAVEL_MINUTES}
+          step={STEP_MINUTES}
+          onChange={setMinutes}
         />
-      </ListGroup>
+      </Card>
       <Button label="Save" onPress={() => saveTravelMinutes(minutes)} />
       {spot.travelMinutes !== null && (
         <Button variant="plain" label="Remove" onPress={() => saveTravelMinutes(null)} />
@@ -65,3 +61,7 @@ function TravelTimeSheet({ spot, onClose }: { spot: Spot; onClose: () => void })
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  stepperCard: { alignItems: 'center' },
+});

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_QUALITY } from '@/forecast/quality';
 import { openDay } from '@/planning/open-plan';
-import { type ForecastDay, type ForecastHour, getDaylightHours, getHourSpan } from '@/planning/week';
+import {
+  type ForecastDay,
+  type ForecastHour,
+  getDaylightHours,
+  getHourSpan,
+  getWindowSpan,
+  isInSpan,
+} from '@/planning/week';
 import { describeDay, formatDayName } from '@/planning/week-text';
 import { formatLocalTime, formatTimeOfDay } from '@/time/time-zones';
 import { Card } from '@/ui/Card';
@@ -15,7 +21,9 @@ const NAME_WIDTH = 52;
 const BADGE_SIZE = 40;
 const COLUMN_GAP = 10;
 /** An hour with this score or more has the full accent color. */
-const FULL_COLOR_SCORE = MAX_QUALITY - 3;
+const FULL_COLOR_SCORE = 7;
+const MIN_CELL_OPACITY = 0.3;
+const OUTSIDE_WINDOW_OPACITY = 0.45;
 
 interface WeekTableProps {
   spotId: string;
@@ -31,10 +39,14 @@ export function WeekTable({ spotId, days, timeZone, nowMs }: WeekTableProps): Re
     Number(formatLocalTime(getHourSpan(hour).startMs, timeZone, 'H'));
   const daylightClockHours = days.flatMap(getDaylightHours).map(getClockHour);
   const [firstHour, lastHour] = [Math.min(...daylightClockHours), Math.max(...daylightClockHours)];
-  const getCellColor = ({ score }: ForecastHour): string =>
-    score === 0
-      ? theme.surfaceRaised
-      : applyOpacity(theme.accent, 0.12 + 0.88 * Math.min(1, score / FULL_COLOR_SCORE) ** 2);
+
+  function getCellColor(hour: ForecastHour, { bestWindow }: ForecastDay): string {
+    if (hour.score === 0) return theme.surfaceRaised;
+    const opacity =
+      MIN_CELL_OPACITY + (1 - MIN_CELL_OPACITY) * Math.min(1, hour.score / FULL_COLOR_SCORE) ** 2;
+    const isInWindow = bestWindow !== null && isInSpan(getHourSpan(hour).startMs, getWindowSpan(bestWindow));
+    return applyOpacity(theme.accent, isInWindow ? opacity : opacity * OUTSIDE_WINDOW_OPACITY);
+  }
 
   return (
     <Card style={styles.card}>
@@ -60,7 +72,7 @@ export function WeekTable({ spotId, days, timeZone, nowMs }: WeekTableProps): Re
               {day.hours
                 .filter((hour) => getClockHour(hour) >= firstHour && getClockHour(hour) <= lastHour)
                 .map((hour) => (
-                  <View key={hour.time} style={[styles.cell, { backgroundColor: getCellColor(hour) }]} />
+                  <View key={hour.time} style={[styles.cell, { backgroundColor: getCellColor(hour, day) }]} />
                 ))}
             </View>
             <Text variant="footnote" color="labelSecondary" maxFontSizeMultiplier={1.5}>
