@@ -18,11 +18,13 @@ import {
 } from './widget-content';
 import type { WidgetSpot } from './widget-spot';
 
+const TIMELINE_DURATION_MS = 3 * DAY_MS;
 /** iOS keeps a drawn view of every entry within a small memory limit, so later entries are further apart. */
-const NEAR_STEP_MS = 20 * MINUTE_MS;
-const NEAR_DURATION_MS = 4 * HOUR_MS;
-const FAR_STEP_MS = HOUR_MS;
-export const TIMELINE_DURATION_MS = 3 * DAY_MS;
+const STEP_RANGES = [
+  { startMs: 0, endMs: 4 * HOUR_MS, stepMs: 20 * MINUTE_MS },
+  { startMs: 4 * HOUR_MS, endMs: 18 * HOUR_MS, stepMs: HOUR_MS },
+  { startMs: 18 * HOUR_MS, endMs: TIMELINE_DURATION_MS, stepMs: 2 * HOUR_MS },
+];
 
 const MISSING_SPOT_ENTRIES = {
   noSpot: {
@@ -73,7 +75,7 @@ export function createEntry({ spot, forecast, tide, wind, units }: WidgetData, t
 /** Returns the entries from `nowMs` on, in order. The last has no reading, since it stays until the next refresh. */
 export function createEntries(data: WidgetData, nowMs: number): WidgetEntry[] {
   const endMs = nowMs + TIMELINE_DURATION_MS;
-  const timesMs = uniq([...listStepTimesMs(nowMs, endMs), ...listEventTimesMs(data)])
+  const timesMs = uniq([...listStepTimesMs(nowMs), ...listEventTimesMs(data)])
     .filter((timeMs) => timeMs > nowMs && timeMs < endMs)
     .sort((first, second) => first - second);
   return [
@@ -82,10 +84,11 @@ export function createEntries(data: WidgetData, nowMs: number): WidgetEntry[] {
   ];
 }
 
-function listStepTimesMs(nowMs: number, endMs: number): number[] {
+function listStepTimesMs(nowMs: number): number[] {
   const hourStartMs = nowMs - (nowMs % HOUR_MS);
-  const farStartMs = hourStartMs + NEAR_DURATION_MS;
-  return [...range(hourStartMs, farStartMs, NEAR_STEP_MS), ...range(farStartMs, endMs, FAR_STEP_MS)];
+  return STEP_RANGES.flatMap(({ startMs, endMs, stepMs }) =>
+    range(hourStartMs + startMs, hourStartMs + endMs, stepMs),
+  );
 }
 
 /** Returns the moments at which a wake, the forecast or a tide's next extreme stops being true. */

@@ -32,8 +32,8 @@ const INSTRUCTIONS =
       ] as const);
 
 const WIDGET_DESCRIPTIONS = [
-  { icon: 'ship', title: 'Next Boat', subtitle: 'When the next wake arrives, and its quality' },
-  { icon: 'tide', title: 'Tide', subtitle: 'Height and the next high or low, also offline' },
+  { icon: 'ship', title: 'Next Boat', subtitle: 'The next wake’s time and quality' },
+  { icon: 'tide', title: 'Tide', subtitle: 'Height and next turn, also offline' },
   { icon: 'wind', title: 'Wind', subtitle: 'Speed, direction and the next hours' },
   { icon: 'display', title: 'Board', subtitle: 'Wakes, tide and wind together' },
 ] as const;
@@ -44,9 +44,7 @@ export function WidgetsScreen(): ReactElement {
 
   return (
     <Screen title="Widgets">
-      {widgetSpot === 'deleted' && (
-        <Banner icon="pin" message="Your widgets’ spot was deleted. Pick another." />
-      )}
+      {widgetSpot === 'deleted' && <Banner icon="pin" message="That spot was deleted. Pick another." />}
       {widgetSpot === 'noSpot' ? (
         <Banner
           icon="pin"

@@ -23,9 +23,9 @@ export function useWidgetEffects(): void {
   // Leaving the app is when widgets come into view. It draws with none added, since iOS shows a new one at once.
   useEffect(
     () =>
-      focusManager.subscribe(
-        (isFocused) => void (isFocused ? refreshWidgets(widgets) : drawWidgets(widgets)),
-      ),
+      focusManager.subscribe((isFocused) => {
+        if (!isFocused) void drawWidgets(widgets);
+      }),
     [widgets],
   );
 }
