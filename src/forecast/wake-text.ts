@@ -70,13 +70,13 @@ export function formatShipName(wake: Pick<Prediction, 'vesselName' | 'vesselType
     : formatVesselName(wake.vesselName, wake.vesselType);
 }
 
-/** Returns "Pacific Meridian · about 1.4 ft", led by "Possible" or "Scheduled" where that applies. */
+/** Returns "Pacific Meridian · about 1.4 ft", led by "Possible" or "Scheduled" where that applies. A ferry of unknown size has no height. */
 export function describeWake(prediction: Prediction, units: UnitFormat): string {
   return compact([
     prediction.isPossible && 'Possible',
     prediction.source === 'schedule' && 'Scheduled',
     formatShipName(prediction),
-    preventLineBreaks(formatWakeHeight(prediction, units)),
+    prediction.lengthM === null ? 'size unknown' : preventLineBreaks(formatWakeHeight(prediction, units)),
   ]).join(' · ');
 }
 

@@ -1,4 +1,5 @@
-import { describeWakeStrip, formatArrivalWindow, formatCountdown } from '@/forecast/wake-text';
+import { describeWake, describeWakeStrip, formatArrivalWindow, formatCountdown } from '@/forecast/wake-text';
+import { getUnitFormat } from '@/units/useUnits';
 import { createPrediction, NOW_MS } from '../support/predictions';
 
 const TIME_ZONE = 'America/Los_Angeles';
@@ -46,5 +47,12 @@ describe('describeWakeStrip', () => {
   it('does not count a filtered wake', () => {
     const predictions = [createPrediction(18), createPrediction(58, { filterReason: 'ferry' })];
     expect(describeWakeStrip(predictions, TIME_ZONE)).toBe('1 wake in the next 3 hours');
+  });
+});
+
+describe('describeWake', () => {
+  it('gives no height for a ferry of unknown size', () => {
+    const wake = createPrediction(18, { source: 'schedule', destination: 'Kingston', lengthM: null });
+    expect(describeWake(wake, getUnitFormat())).toBe('Scheduled · Ferry to Kingston · size unknown');
   });
 });
