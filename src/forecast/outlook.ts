@@ -65,6 +65,12 @@ export function getOutlook(forecast: Forecast, nowMs: number): Outlook {
   return nextWake ? { ...details, nextWake } : { ...details, reason: getNoWakeReason(details, ageMs) };
 }
 
+/** Returns no wake once the forecast is too old to count down, for a view that has no room for its age. */
+export function getCurrentWakes(forecast: Forecast, nowMs: number): Prediction[] {
+  const { isCurrent, dueWakes } = getOutlook(forecast, nowMs);
+  return isCurrent ? dueWakes : [];
+}
+
 function getNoWakeReason(details: OutlookDetails, ageMs: number): NoWakeReason {
   const { state, isCurrent, dueWakes, unsizedShips, nowMs } = details;
   if (isCurrent && findNextWake(unsizedShips, nowMs)) return 'sizeUnknown';

@@ -6,7 +6,7 @@ import { useTideCursor } from '@/tides/hooks/useTideCursor';
 import { toTideTimeline } from '@/tides/tide-timeline';
 import { MINUTE_MS, SECOND_MS } from '@/time/durations';
 import { CONDITIONS_TIME_MS, createTides } from '../support/conditions';
-import { installFakeApi } from '../support/fake-api';
+import { hangRequest, installFakeApi } from '../support/fake-api';
 import { createForecastResponse, createPrediction } from '../support/predictions';
 import { renderWithServices } from '../support/render';
 import { addTestSpot } from '../support/spots';
@@ -122,6 +122,16 @@ describe('the tide card', () => {
     await renderCard();
     await dragByHours(1);
     expect(screen.getByText(/^Wake 3:05 PM · quality 7/)).toBeOnTheScreen();
+  });
+
+  it('names no wake of a forecast that is 20 min old', async () => {
+    installFakeApi({ 'GET /predictions': createForecastResponse([createPrediction(63)]) });
+    await renderCard();
+    await dragByHours(1);
+    installFakeApi({ 'GET /predictions': hangRequest });
+    jest.setSystemTime(Date.now() + 19 * MINUTE_MS);
+    await advanceTime(MINUTE_MS);
+    expect(screen.queryByText(/^Wake 3:05 PM/)).toBeNull();
   });
 
   it('returns to the present', async () => {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
-import { getArrivalTimeMs, getDueWakes } from '@/forecast/prediction';
+import { getCurrentWakes } from '@/forecast/outlook';
+import { getArrivalTimeMs } from '@/forecast/prediction';
 import type { Spot } from '@/spots/spot';
 import { type CurveScale, getX, getY } from '@/tides/curve-geometry';
 import { getCurveValue, type TideTimeline } from '@/tides/tide-timeline';
@@ -24,8 +25,8 @@ interface TideMarksProps {
 export function TideMarks({ spot, timeline, scale }: TideMarksProps): ReactElement {
   const theme = useTheme();
   const nowMs = useNow(MINUTE_MS);
-  const { predictions } = usePredictions(spot);
-  const wakes = selectMarkedWakes(getDueWakes(predictions, nowMs), MIN_DOT_SPACING / scale.pointsPerMs);
+  const forecast = usePredictions(spot);
+  const wakes = selectMarkedWakes(getCurrentWakes(forecast, nowMs), MIN_DOT_SPACING / scale.pointsPerMs);
   return (
     <>
       <View

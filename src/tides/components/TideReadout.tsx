@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { usePredictions } from '@/forecast/hooks/usePredictions';
-import { getArrivalTimeMs, getDueWakes, type Prediction } from '@/forecast/prediction';
+import { getCurrentWakes } from '@/forecast/outlook';
+import { getArrivalTimeMs, type Prediction } from '@/forecast/prediction';
 import { formatShipName } from '@/forecast/wake-text';
 import type { Spot } from '@/spots/spot';
 import type { TideCursor } from '@/tides/hooks/useTideCursor';
@@ -37,12 +38,12 @@ export function TideReadout({ spot, timeline, cursor }: TideReadoutProps): React
   const detailLineHeight = TEXT_STYLES.body.lineHeight * Math.min(fontScale, MAX_DETAIL_FONT_SCALE);
   const { scrubbedTimeMs } = useSnapshot(cursor.state);
   const nowMs = useNow(MINUTE_MS);
-  const { predictions } = usePredictions(spot);
+  const forecast = usePredictions(spot);
   const { current, timeZone } = timeline;
   const timeMs = scrubbedTimeMs ?? nowMs;
   const isScrubbed = scrubbedTimeMs !== null;
   const reading = getTideReading(timeline, timeMs);
-  const wake = isScrubbed ? findWakeAt(getDueWakes(predictions, nowMs), timeMs) : undefined;
+  const wake = isScrubbed ? findWakeAt(getCurrentWakes(forecast, nowMs), timeMs) : undefined;
   const detail = current
     ? describeCurrent(current, timeMs, timeZone, format)
     : reading?.nextExtreme && describeExtreme(reading.nextExtreme, timeZone);
