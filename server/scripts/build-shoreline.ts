@@ -1,9 +1,9 @@
-// Writes data/shoreline/level-N.json from the source land polygons and the bundled lanes. See data/SOURCES.md.
+// Writes data/shoreline/ from the source land polygons and the bundled lanes. See data/SOURCES.md.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { gunzipSync } from 'node:zlib';
 import { buffer } from '@turf/buffer';
-import type { GeometryCollection, Polygon as GeoJsonPolygon } from 'geojson';
+import type { FeatureCollection, GeometryCollection, MultiPolygon, Polygon as GeoJsonPolygon } from 'geojson';
 import { clipPolygon } from 'lineclip';
 import polygonClipping, { type Polygon } from 'polygon-clipping';
 import simplify from 'simplify-js';
@@ -11,15 +11,39 @@ import { feature } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
 import { resolveDataFile } from '../src/common/data-files.js';
 import type { BoundingBox, LonLat } from '../src/common/geometry.js';
-import { getBoundingBox } from '../src/geography/boxes.js';
+import { getBoundingBox, hasBoxOverlap } from '../src/geography/boxes.js';
 import { getLaneLegs, getLegLines } from '../src/geography/lanes.js';
 import { encodePolyline } from '../src/geography/polyline.js';
+import { smoothRing } from '../src/geography/ring-smoothing.js';
 import {
-  DETAILED_SHORELINE_BOXES,
   getShorelineFileName,
+  LAND_TEST_FILE_NAME,
   SHORELINE_TOLERANCES_DEG,
 } from '../src/geography/shoreline-data.js';
 
+/** The extent of both detailed sources. */
+const DETAILED_BOXES: BoundingBox[] = [
+  [-134.4, 32.1, -116.6, 55.4],
+  [-98.1, 25.7, -93.4, 30.2],
+];
+/** OpenStreetMap replaces GSHHG in these boxes. Each ends where OpenStreetMap stops mapping a river or bay. */
+const OSM_BOXES: BoundingBox[] = [
+  [-123.22, 49.26, -122.8, 49.5], // Burrard Inlet
+  [-124.2, 46.05, -122.965, 46.34], // The Columbia below Longview
+  [-122.75, 37.35, -121.6, 38.3], // San Francisco Bay
+  [-118.45, 33.6, -118, 33.82], // Los Angeles and Long Beach
+  [-117.35, 32.55, -117.05, 32.82], // San Diego
+  // Freeport to Galveston Bay, without Clear Lake and the San Jacinto River.
+  [-95.4, 28.8, -94.4, 29.53],
+  [-95.019, 29.53, -94.4, 29.57],
+  [-95.04, 29.57, -94.4, 29.695],
+  [-95.005, 29.695, -94.4, 29.85],
+];
+/** OpenStreetMap has the channels in its boxes, so a leg's full corridor would erase real banks there. */
+const OSM_CORRIDOR_WIDTH_M = 250;
+const LAND_TEST_TOLERANCE_DEG = 0.0001;
+/** Keeps the smoothed land under polygon-clipping's limit of 500,000 edges. */
+const SMOOTHED_TOLERANCE_DEG = 0.00006;
 /** The coarse outline fills this box, so that a chart of the whole coverage shows a continent. */
 const CONTINENT_BOX: BoundingBox = [-170, 5, -50, 75];
 /** The coarse outline reaches this far into the detailed boxes, so that rounding leaves no gap at the seam. */
@@ -27,10 +51,28 @@ const SEAM_OVERLAP_DEG = 0.001;
 /** A ring whose extent is under this many tolerances is a speck at its level. */
 const MIN_RING_EXTENT_IN_TOLERANCES = 4;
 
-function readDetailedLand(): Polygon[] {
-  const text = gunzipSync(readFileSync(resolveDataFile('sources/land.geojson.gz'))).toString();
-  const collection: GeometryCollection<GeoJsonPolygon> = JSON.parse(text);
+function readSourceText(fileName: string): string {
+  return gunzipSync(readFileSync(resolveDataFile(`sources/${fileName}`))).toString();
+}
+
+function readGshhgLand(): Polygon[] {
+  const collection: GeometryCollection<GeoJsonPolygon> = JSON.parse(readSourceText('land.geojson.gz'));
   return collection.geometries.map(({ coordinates }) => coordinates as Polygon);
+}
+
+/** Returns the land inside `OSM_BOXES`. */
+function readOsmLand(): Polygon[] {
+  const collection: FeatureCollection<GeoJsonPolygon | MultiPolygon> = JSON.parse(
+    readSourceText('osm-land.geojson.gz'),
+  );
+  const polygons = collection.features
+    .flatMap(({ geometry }) => (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates))
+    .map((rings) => rings as Polygon)
+    .filter(([outline = []]) => {
+      const outlineBox = getBoundingBox(outline);
+      return OSM_BOXES.some((box) => hasBoxOverlap(box, outlineBox));
+    });
+  return polygonClipping.intersection(polygons, OSM_BOXES.map((box) => createBoxPolygon(box)));
 }
 
 function readCoarseLand(): Polygon[] {
@@ -45,24 +87,24 @@ function readCoarseLand(): Polygon[] {
     .filter((outline) => getBoundingBox(outline)[2] < 0)
     .map((outline) => [clipPolygon(outline, CONTINENT_BOX)])
     .filter(([outline]) => outline?.length);
-  return polygonClipping.difference(outlines, DETAILED_SHORELINE_BOXES.map(createSeamPolygon));
+  return polygonClipping.difference(outlines, DETAILED_BOXES.map((box) => createBoxPolygon(box, SEAM_OVERLAP_DEG)));
 }
 
-function createSeamPolygon([west, south, east, north]: BoundingBox): Polygon {
+function createBoxPolygon([west, south, east, north]: BoundingBox, insetDeg = 0): Polygon {
   return [
     [
-      [west + SEAM_OVERLAP_DEG, south + SEAM_OVERLAP_DEG],
-      [east - SEAM_OVERLAP_DEG, south + SEAM_OVERLAP_DEG],
-      [east - SEAM_OVERLAP_DEG, north - SEAM_OVERLAP_DEG],
-      [west + SEAM_OVERLAP_DEG, north - SEAM_OVERLAP_DEG],
+      [west + insetDeg, south + insetDeg],
+      [east - insetDeg, south + insetDeg],
+      [east - insetDeg, north - insetDeg],
+      [west + insetDeg, north - insetDeg],
     ],
   ];
 }
 
-function createLaneCorridors(): Polygon[] {
+function createLaneCorridors(maxWidthM = Infinity): Polygon[] {
   return getLaneLegs().flatMap((leg) =>
     getLegLines(leg).map((coordinates) => {
-      const corridor = buffer({ type: 'LineString', coordinates }, leg.corridorWidthM / 2, {
+      const corridor = buffer({ type: 'LineString', coordinates }, Math.min(leg.corridorWidthM, maxWidthM) / 2, {
         units: 'meters',
       });
       if (corridor?.geometry.type !== 'Polygon')
@@ -83,20 +125,36 @@ function isVisibleRing(ring: LonLat[], toleranceDeg: number): boolean {
   return ring.length > 3 && extentDeg >= MIN_RING_EXTENT_IN_TOLERANCES * toleranceDeg;
 }
 
-function encodeLevel(land: Polygon[], toleranceDeg: number): string[][] {
+function encodeLand(land: Polygon[], toleranceDeg: number): string[][] {
   return land
     .map((rings) => rings.map((ring) => simplifyRing(ring, toleranceDeg)))
     .filter(([outline = []]) => isVisibleRing(outline, toleranceDeg))
     .map((rings) => rings.filter((ring) => isVisibleRing(ring, toleranceDeg)).map(encodePolyline));
 }
 
-const land = polygonClipping.difference([...readDetailedLand(), ...readCoarseLand()], createLaneCorridors());
+function writeLand(fileName: string, land: Polygon[], toleranceDeg: number): void {
+  const polygons = encodeLand(land, toleranceDeg);
+  writeFileSync(new URL(`../data/${fileName}`, import.meta.url), `${JSON.stringify(polygons, null, 1)}\n`);
+  console.log(`${fileName}: ${polygons.length} polygons`);
+}
 
-for (const [level, toleranceDeg] of SHORELINE_TOLERANCES_DEG.entries()) {
-  const polygons = encodeLevel(land, toleranceDeg);
-  writeFileSync(
-    new URL(`../data/${getShorelineFileName(level)}`, import.meta.url),
-    `${JSON.stringify(polygons, null, 1)}\n`,
+function joinLandSources(gshhgLand: Polygon[]): Polygon[] {
+  const landOutsideOsmBoxes = polygonClipping.difference(
+    [...gshhgLand, ...readCoarseLand()],
+    createLaneCorridors(),
+    OSM_BOXES.map((box) => createBoxPolygon(box)),
   );
-  console.log(`Level ${level}: ${polygons.length} polygons`);
+  const osmLand = polygonClipping.difference(readOsmLand(), createLaneCorridors(OSM_CORRIDOR_WIDTH_M));
+  return polygonClipping.union(landOutsideOsmBoxes, osmLand);
+}
+
+const gshhgLand = readGshhgLand();
+writeLand(LAND_TEST_FILE_NAME, joinLandSources(gshhgLand), LAND_TEST_TOLERANCE_DEG);
+
+// Only GSHHG was traced from a grid. Smoothing OpenStreetMap would round off real piers.
+const chartLand = joinLandSources(
+  gshhgLand.map((rings) => rings.map((ring) => simplifyRing(smoothRing(ring), SMOOTHED_TOLERANCE_DEG))),
+);
+for (const [level, toleranceDeg] of SHORELINE_TOLERANCES_DEG.entries()) {
+  writeLand(getShorelineFileName(level), chartLand, toleranceDeg);
 }

@@ -3,7 +3,7 @@ import { type BoxQuery, boxQuerySchema } from '../common/schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
 import { type LaneLines, laneLinesSchema, type Shoreline, shorelineSchema } from './geography.schemas.js';
-import { findLaneLinesInBox } from './lane-lines.js';
+import { encodeLaneLine, findLaneLinesInBox } from './lane-lines.js';
 import { encodePolyline } from './polyline.js';
 import { getShoreline } from './shoreline.js';
 
@@ -19,12 +19,6 @@ export class GeographyController {
   @Get('lanes')
   @ResponseSchema(laneLinesSchema)
   getLanes(@Query({ schema: boxQuerySchema }) { bbox }: BoxQuery): LaneLines {
-    return {
-      lanes: findLaneLinesInBox(bbox).map(({ id, name, points }) => ({
-        id,
-        name,
-        polyline: encodePolyline(points),
-      })),
-    };
+    return { lanes: findLaneLinesInBox(bbox).map(encodeLaneLine) };
   }
 }

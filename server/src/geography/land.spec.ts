@@ -46,6 +46,18 @@ describe('isWakeBlocked', () => {
   });
 });
 
+describe('isOnLand', () => {
+  it.each([
+    ['Burrard Inlet off Cates Park', 49.297, -122.955],
+    ['the Cathlamet Channel', 46.2, -123.392],
+    ['Grizzly Bay', 38.11, -122.03],
+    ['Corpus Christi Bay', 27.76, -97.3],
+    ['Sabine Lake', 29.87, -93.83],
+  ])('maps %s as water', (_, lat, lon) => {
+    expect(isOnLand({ lat, lon })).toBe(false);
+  });
+});
+
 describe('findLandfall', () => {
   it('stops a ship at the first coast', () => {
     const landfall = findLandfall(OFF_WEST_POINT, { lat: 47.662, lon: -122.7 });
@@ -72,6 +84,11 @@ describe('findLandfall', () => {
 describe('findNearestWater', () => {
   it('keeps a coordinate that is on the water', () => {
     expect(findNearestWater(OFF_WEST_POINT, 1000)).toEqual(OFF_WEST_POINT);
+  });
+
+  it('skips a creek that is too narrow for a point', () => {
+    const sanRafael = { lat: 37.97353, lon: -122.53109 };
+    expect(findNearestWater(sanRafael, 4000)).not.toBeNull();
   });
 
   it('returns null when the water is beyond the limit', () => {

@@ -1,4 +1,4 @@
-import { chunk, meanBy, minBy, once, range } from 'es-toolkit';
+import { chunk, meanBy, minBy, once, range, sortBy } from 'es-toolkit';
 import {
   type Coordinate,
   createRuler,
@@ -10,7 +10,7 @@ import {
 import { interpolate } from '../wakes/track.js';
 import { findCoverageRegion, isInShallowChannel } from './coverage.js';
 import { EdgeIndex } from './edge-index.js';
-import { getShorelinePolygons } from './shoreline-data.js';
+import { LAND_TEST_FILE_NAME, readShorelinePolygons } from './shoreline-data.js';
 
 // The shoreline is off by a few hundred meters in places, so every rule here errs toward showing the wave.
 
@@ -18,7 +18,7 @@ import { getShorelinePolygons } from './shoreline-data.js';
 const SLIVER_WIDTH_M = 150;
 /** Land within this distance of either end of a wake's path is ignored. */
 const END_TOLERANCE_M = 400;
-/** Rivers are mapped only as the corridor around their lane, so a real bank can lie well inside the mapped land. */
+/** Some rivers are mapped only as the corridor around their lane, so a real bank can lie well inside the mapped land. */
 const CHANNEL_BANK_TOLERANCE_M = 1000;
 const FAR_INLAND_DISTANCE_M = 2000;
 /** `findNearestWater` tries these distances from the shore in order; a narrow inlet fits only the last. */
@@ -31,7 +31,7 @@ interface LandInterval {
   endM: number;
 }
 
-const getLandIndex = once(() => new EdgeIndex(getShorelinePolygons(0).flatMap(({ rings }) => rings)));
+const getLandIndex = once(() => new EdgeIndex(readShorelinePolygons(LAND_TEST_FILE_NAME).flatMap(({ rings }) => rings)));
 
 /** Builds the index now, so that the first request does not wait for it. */
 export function loadLandIndex(): void {
@@ -71,9 +71,16 @@ export function findLandfall(from: Coordinate, to: Coordinate): Coordinate | nul
 /** Returns `coordinate` if it is on the water, else a point just off the nearest shore within `maxDistanceM`, else null. */
 export function findNearestWater(coordinate: Coordinate, maxDistanceM: number): Coordinate | null {
   if (!isOnLand(coordinate)) return coordinate;
-  const shore = findNearestShore(coordinate, maxDistanceM);
-  if (!shore) return null;
+  const shores = findShorePoints(coordinate, maxDistanceM);
+  // The nearest shore can belong to a creek that is too narrow for a point.
+  for (const { point } of sortBy(shores, ['distanceM'])) {
+    const water = findWaterBesideShore(point);
+    if (water) return water;
+  }
+  return null;
+}
 
+function findWaterBesideShore(shore: Coordinate): Coordinate | null {
   for (const offshoreDistanceM of OFFSHORE_DISTANCES_M) {
     const candidates = COMPASS_BEARINGS_DEG.map((bearingDeg) =>
       getDestination(shore, offshoreDistanceM, bearingDeg),
@@ -88,13 +95,18 @@ export function findNearestWater(coordinate: Coordinate, maxDistanceM: number): 
 
 /** Returns the nearest point of the shoreline within `maxDistanceM`, from land or from the water. */
 export function findNearestShore(coordinate: Coordinate, maxDistanceM: number): Coordinate | null {
+  return minBy(findShorePoints(coordinate, maxDistanceM), ({ distanceM }) => distanceM)?.point ?? null;
+}
+
+/** Returns the nearest point of each shoreline edge within `maxDistanceM`. */
+function findShorePoints(coordinate: Coordinate, maxDistanceM: number): { point: Coordinate; distanceM: number }[] {
   const ruler = createRuler(coordinate.lat);
-  const point = toLonLat(coordinate);
-  const edges = getLandIndex().findEdges(ruler.bufferPoint(point, maxDistanceM));
-  const edge = minBy(edges, ([start, end]) => ruler.pointToSegmentDistance(point, start, end));
-  if (!edge) return null;
-  const shore = ruler.pointOnLine(edge, point).point;
-  return ruler.distance(point, shore) <= maxDistanceM ? toCoordinate(shore) : null;
+  const center = toLonLat(coordinate);
+  return getLandIndex()
+    .findEdges(ruler.bufferPoint(center, maxDistanceM))
+    .map((edge) => ruler.pointOnLine(edge, center).point)
+    .map((point) => ({ point: toCoordinate(point), distanceM: ruler.distance(center, point) }))
+    .filter(({ distanceM }) => distanceM <= maxDistanceM);
 }
 
 /** Always false outside coverage, where the shoreline has no rivers or is too coarse to tell. */
@@ -106,7 +118,7 @@ export function isFarInland(coordinate: Coordinate): boolean {
   );
 }
 
-/** Returns the parts of the path that lie on land, given that `from` is on the water. That test is slow, so callers do it last. */
+/** Returns the parts of the path that lie on land, assuming that `from` is on the water. `isOnLand(from)` is slow, so callers check it last. */
 function findLandIntervals(from: Coordinate, to: Coordinate): LandInterval[] {
   const fractions = getLandIndex().findCrossingFractions(toLonLat(from), toLonLat(to));
   if (fractions.length === 0) return [];

@@ -1,7 +1,9 @@
 import { once } from 'es-toolkit';
 import { clipPolyline } from 'lineclip';
 import type { BoundingBox, LonLat } from '../common/geometry.js';
+import type { LaneLines } from './geography.schemas.js';
 import { getLaneLegs, getLegLines } from './lanes.js';
+import { encodePolyline } from './polyline.js';
 
 export interface LaneLine {
   id: string;
@@ -33,4 +35,8 @@ const getLaneLines = once((): LaneLine[] => {
 /** Returns whole lines, so that their dashes stay in place as the chart moves. */
 export function findLaneLinesInBox(bbox: BoundingBox): LaneLine[] {
   return getLaneLines().filter(({ points }) => clipPolyline(points, bbox).length > 0);
+}
+
+export function encodeLaneLine({ id, name, points }: LaneLine): LaneLines['lanes'][number] {
+  return { id, name, polyline: encodePolyline(points) };
 }

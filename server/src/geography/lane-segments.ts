@@ -25,7 +25,7 @@ const MAX_CHANNEL_ANGLE_DEG = 50;
 
 export type ChannelDirection = 'inbound' | 'outbound';
 
-/** It points from the sea toward the port. */
+/** `start` is the seaward end, and `end` is toward the port. */
 interface LaneSegment {
   start: LonLat;
   end: LonLat;

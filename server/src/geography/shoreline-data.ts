@@ -5,13 +5,10 @@ import { getBoundingBox } from './boxes.js';
 import { readDataFile } from './bundled-data.js';
 import { decodePolyline } from './polyline.js';
 
-/** Inside these boxes the shoreline is GSHHG at full resolution; elsewhere it is a coarse outline for the chart. */
-export const DETAILED_SHORELINE_BOXES: BoundingBox[] = [
-  [-134.4, 32.1, -116.6, 55.4],
-  [-98.1, 25.7, -93.4, 30.2],
-];
+/** The land test reads the shoreline before smoothing, which narrows spits and islets. */
+export const LAND_TEST_FILE_NAME = 'shoreline/land-test.json';
 
-/** The simplification tolerance of each level of detail. Level 0 is the finest, and the one that the land test reads. */
+/** The simplification tolerance of each level of detail on the chart. Level 0 is the finest. */
 export const SHORELINE_TOLERANCES_DEG = [0.0001, 0.0005, 0.002, 0.008, 0.03, 0.12];
 
 export interface ShorelinePolygon {
@@ -26,9 +23,13 @@ export function getShorelineFileName(level: number): string {
   return `shoreline/level-${level}.json`;
 }
 
-export const getShorelinePolygons = memoize((level: number): ShorelinePolygon[] =>
-  readDataFile(getShorelineFileName(level), shorelineFileSchema).map((encodedRings) => {
+export function readShorelinePolygons(fileName: string): ShorelinePolygon[] {
+  return readDataFile(fileName, shorelineFileSchema).map((encodedRings) => {
     const rings = encodedRings.map(decodePolyline);
     return { rings, bbox: getBoundingBox(rings[0] ?? []) };
-  }),
+  });
+}
+
+export const getShorelinePolygons = memoize((level: number): ShorelinePolygon[] =>
+  readShorelinePolygons(getShorelineFileName(level)),
 );

@@ -22,7 +22,7 @@ const CREDITS_BY_TOPIC = {
   Chart: [
     [
       'Shoreline',
-      'GSHHG 2.3.7 by Paul Wessel and Walter H. F. Smith. Modified, under LGPL 3.0 or later. Other land is from Natural Earth.',
+      'GSHHG 2.3.7 by Paul Wessel and Walter H. F. Smith. Modified, under LGPL 3.0 or later. Major harbors and the lower Columbia are © OpenStreetMap contributors, ODbL. Other land is from Natural Earth.',
     ],
     ['Place names', 'USGS Geographic Names Information System (public domain) and GeoNames (CC BY 4.0).'],
     ['Time zones', 'Timezone Boundary Builder, from data © OpenStreetMap contributors. ODbL.'],
