@@ -88,6 +88,23 @@ describe('NewSpotScreen', () => {
     expect(await screen.findByRole('heading', { name: '8498 Seaview Pl' })).toBeOnTheScreen();
   });
 
+  it('does not geocode a name whose search failed', async () => {
+    const geocoder = { needsLocationPermission: false, geocodeAddress: jest.fn(async () => null) };
+    renderNewSpot({ services: { geocoder } });
+    installFakeApi();
+    submitSearch('Shilshole');
+    await screen.findByText(/Can’t reach Wakefront/);
+    expect(geocoder.geocodeAddress).not.toHaveBeenCalled();
+  });
+
+  it('does not report an address as nonexistent while offline', async () => {
+    renderNewSpot({ services: { geocoder: { needsLocationPermission: false, geocodeAddress: async () => null } } });
+    installFakeApi();
+    submitSearch('8498 Seaview Pl');
+    await screen.findByText(/Couldn’t look up that address/);
+    expect(screen.queryByText(/No such address/)).toBeNull();
+  });
+
   it('offers a button, not a prompt, where the geocoder needs the permission', async () => {
     const location = createLocation('undetermined');
     renderNewSpot({

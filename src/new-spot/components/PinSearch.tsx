@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { isOfflineError } from '@/api/api-error';
 import type { Coordinate } from '@/geometry/coordinates';
 import { createPlacePin, type DraftPin, isStreetAddress } from '@/new-spot/draft-pin';
 import { usePinLookup } from '@/new-spot/hooks/usePinLookup';
@@ -25,6 +26,8 @@ export function PinSearch({ near, isSearching, onSearchStart, onPinFound }: PinS
   const query = isSearching ? text.trim() : '';
   const search = usePlaceSearch(query, near);
   const { startLookup, resetLookup, pendingType, failure } = usePinLookup(choosePin);
+  // A geocoder without a connection can return no result instead of an error.
+  const shownFailure = failure === 'addressNotFound' && isOfflineError(search.error) ? 'addressUnavailable' : failure;
 
   function choosePin(pin: DraftPin): void {
     Keyboard.dismiss();
@@ -41,9 +44,10 @@ export function PinSearch({ near, isSearching, onSearchStart, onPinFound }: PinS
     if (!query) return;
     if (isStreetAddress(query)) return searchAddress();
     // The list on screen may still belong to an earlier keystroke.
-    const [bestPlace] = (await search.refetch({ cancelRefetch: false })).data ?? [];
+    const { data: places, isError } = await search.refetch({ cancelRefetch: false });
+    const bestPlace = places?.[0];
     if (bestPlace) choosePin(createPlacePin(bestPlace));
-    else searchAddress();
+    else if (!isError) searchAddress();
   }
 
   return (
@@ -71,7 +75,7 @@ export function PinSearch({ near, isSearching, onSearchStart, onPinFound }: PinS
           />
         </FloatingSurface>
       )}
-      {failure && <LookupGuidance failure={failure} onAllowLocation={() => searchAddress(true)} />}
+      {shownFailure && <LookupGuidance failure={shownFailure} onAllowLocation={() => searchAddress(true)} />}
       {query !== '' && (
         <SearchResults
           search={search}
