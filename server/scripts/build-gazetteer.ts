@@ -10,13 +10,15 @@ import { getDistanceM } from '../src/common/geometry.js';
 import { coordinateQuerySchema } from '../src/common/schemas.js';
 import { readDataFile } from '../src/geography/bundled-data.js';
 import { findCoverageRegion } from '../src/geography/coverage.js';
-import { findNearestShore, findNearestWater } from '../src/geography/land.js';
+import { findNearestShore, findNearestWater, isOnLand } from '../src/geography/land.js';
 import { PlaceIndex } from '../src/places/place-index.js';
 import { movePlaceToWater } from '../src/places/place-pin.js';
 import { type Place, placeSchema } from '../src/places/places.schemas.js';
 import type { RankedTown } from '../src/places/towns.js';
 
 const MAX_LANDMARK_SHORE_DISTANCE_M = 1000;
+/** The pin of a bay, a strait or a reef can be in open water. */
+const MAX_WATERWAY_SHORE_DISTANCE_M = 8000;
 /** A ranked city is kept even when its center is this far from mapped water, as Houston's is. */
 const MAX_RANKED_TOWN_SHIFT_M = 30_000;
 const MAX_STATION_TOWN_DISTANCE_M = 20_000;
@@ -44,17 +46,19 @@ interface SourceTown {
   fullName: string;
 }
 
+function isNearShore(landmark: Place): boolean {
+  const isWaterway = (landmark.kind === 'bay' || landmark.kind === 'landmark') && !isOnLand(landmark);
+  const maxDistanceM = isWaterway ? MAX_WATERWAY_SHORE_DISTANCE_M : MAX_LANDMARK_SHORE_DISTANCE_M;
+  return findNearestShore(landmark, maxDistanceM) !== null;
+}
+
 function readLandmarks(): Place[] {
   const rows = parse(readFileSync(resolveDataFile('sources/landmarks.csv')), { columns: true });
   const landmarks = z.array(placeSchema.extend(coordinateQuerySchema.shape)).parse(rows);
-  const misplaced = landmarks.filter(
-    (landmark) => !findNearestShore(landmark, MAX_LANDMARK_SHORE_DISTANCE_M) || !movePlaceToWater(landmark),
-  );
+  const misplaced = landmarks.filter((landmark) => !isNearShore(landmark) || !movePlaceToWater(landmark));
   if (misplaced.length > 0) {
     const names = misplaced.map(({ name }) => name).join(', ');
-    throw new Error(
-      `Outside coverage or over ${MAX_LANDMARK_SHORE_DISTANCE_M} m from the shoreline: ${names}`,
-    );
+    throw new Error(`Outside coverage or too far from the shoreline: ${names}`);
   }
   return compact(landmarks.map(movePlaceToWater));
 }
@@ -81,7 +85,7 @@ function readTowns(): SourceTown[] {
 }
 
 /** Current stations are left out: they lie in mid-channel, away from the feature that they are named after. */
-function readStationLandmarks(towns: SourceTown[]): Place[] {
+function readStationLandmarks(towns: SourceTown[], landmarks: Place[]): Place[] {
   const places = stations
     .filter(({ kind, name }) => kind === 'tide' && !GAUGE_NAME_PATTERN.test(name))
     .map(({ name, latitude, longitude }): Place => ({
@@ -92,14 +96,14 @@ function readStationLandmarks(towns: SourceTown[]): Place[] {
       locality: null,
     }))
     .filter((place) => findCoverageRegion(place))
-    .map((place) => ({ ...place, locality: findLocality(place, towns) }));
+    .map((place) => ({ ...place, locality: findLocality(place, towns, landmarks) }));
   return compact(places.map(movePlaceToWater));
 }
 
-function findLocality(place: Place, towns: SourceTown[]): string | null {
+function findLocality(place: Place, towns: SourceTown[], landmarks: Place[]): string | null {
   const town = minBy(towns, ({ center }) => getDistanceM(center, place));
   if (town && getDistanceM(town.center, place) <= MAX_STATION_TOWN_DISTANCE_M) return `Near ${town.fullName}`;
-  return findCoverageRegion(place)?.name ?? null;
+  return minBy(landmarks, (landmark) => getDistanceM(landmark, place))?.locality ?? null;
 }
 
 function createTownLabel({ center: { name, lat, lon }, fullName }: SourceTown): RankedTown {
@@ -114,10 +118,11 @@ function writeRecords(fileName: string, records: readonly object[]): void {
   console.log(`${fileName}: ${records.length} records`);
 }
 
+const landmarks = readLandmarks();
 const towns = readTowns();
 const index = new PlaceIndex()
-  .addPlaces(readLandmarks())
+  .addPlaces(landmarks)
   .addPlaces(towns.map(({ pin }) => pin))
-  .addPlaces(readStationLandmarks(towns));
+  .addPlaces(readStationLandmarks(towns, landmarks));
 writeRecords('places.json', index.getPlaces());
 writeRecords('towns.json', towns.map(createTownLabel));

@@ -72,7 +72,10 @@ function readOsmLand(): Polygon[] {
       const outlineBox = getBoundingBox(outline);
       return OSM_BOXES.some((box) => hasBoxOverlap(box, outlineBox));
     });
-  return polygonClipping.intersection(polygons, OSM_BOXES.map((box) => createBoxPolygon(box)));
+  return polygonClipping.intersection(
+    polygons,
+    OSM_BOXES.map((box) => createBoxPolygon(box)),
+  );
 }
 
 function readCoarseLand(): Polygon[] {
@@ -87,7 +90,10 @@ function readCoarseLand(): Polygon[] {
     .filter((outline) => getBoundingBox(outline)[2] < 0)
     .map((outline) => [clipPolygon(outline, CONTINENT_BOX)])
     .filter(([outline]) => outline?.length);
-  return polygonClipping.difference(outlines, DETAILED_BOXES.map((box) => createBoxPolygon(box, SEAM_OVERLAP_DEG)));
+  return polygonClipping.difference(
+    outlines,
+    DETAILED_BOXES.map((box) => createBoxPolygon(box, SEAM_OVERLAP_DEG)),
+  );
 }
 
 function createBoxPolygon([west, south, east, north]: BoundingBox, insetDeg = 0): Polygon {
@@ -104,9 +110,13 @@ function createBoxPolygon([west, south, east, north]: BoundingBox, insetDeg = 0)
 function createLaneCorridors(maxWidthM = Infinity): Polygon[] {
   return getLaneLegs().flatMap((leg) =>
     getLegLines(leg).map((coordinates) => {
-      const corridor = buffer({ type: 'LineString', coordinates }, Math.min(leg.corridorWidthM, maxWidthM) / 2, {
-        units: 'meters',
-      });
+      const corridor = buffer(
+        { type: 'LineString', coordinates },
+        Math.min(leg.corridorWidthM, maxWidthM) / 2,
+        {
+          units: 'meters',
+        },
+      );
       if (corridor?.geometry.type !== 'Polygon')
         throw new Error(`The corridor of leg "${leg.id}" is not a polygon`);
       return corridor.geometry.coordinates as Polygon;

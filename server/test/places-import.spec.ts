@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../src/common/units.js';
 import { isOnLand } from '../src/geography/land.js';
 import { importPlaces } from '../src/places/import-places.js';
 import { ImportedPlace } from '../src/places/imported-place.entity.js';
+import { PlacesRepository } from '../src/places/places.repository.js';
 import { writeTemporaryFile } from './support/temporary-files.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
@@ -16,7 +17,7 @@ const COASTAL_ROW = '1|Quillback Spit|Cape|Washington|King|47.64|-122.412';
 
 async function importRows(server: TestServer, ...rows: string[]) {
   return importPlaces(
-    server.dataSource,
+    new PlacesRepository(server.dataSource.getRepository(ImportedPlace)),
     await writeTemporaryFile('names.txt', [GNIS_HEADER, ...rows].join('\n')),
   );
 }

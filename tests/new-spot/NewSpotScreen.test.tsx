@@ -98,7 +98,9 @@ describe('NewSpotScreen', () => {
   });
 
   it('does not report an address as nonexistent while offline', async () => {
-    renderNewSpot({ services: { geocoder: { needsLocationPermission: false, geocodeAddress: async () => null } } });
+    renderNewSpot({
+      services: { geocoder: { needsLocationPermission: false, geocodeAddress: async () => null } },
+    });
     installFakeApi();
     submitSearch('8498 Seaview Pl');
     await screen.findByText(/Couldn’t look up that address/);

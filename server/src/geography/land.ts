@@ -31,7 +31,9 @@ interface LandInterval {
   endM: number;
 }
 
-const getLandIndex = once(() => new EdgeIndex(readShorelinePolygons(LAND_TEST_FILE_NAME).flatMap(({ rings }) => rings)));
+const getLandIndex = once(
+  () => new EdgeIndex(readShorelinePolygons(LAND_TEST_FILE_NAME).flatMap(({ rings }) => rings)),
+);
 
 /** Builds the index now, so that the first request does not wait for it. */
 export function loadLandIndex(): void {
@@ -99,7 +101,10 @@ export function findNearestShore(coordinate: Coordinate, maxDistanceM: number): 
 }
 
 /** Returns the nearest point of each shoreline edge within `maxDistanceM`. */
-function findShorePoints(coordinate: Coordinate, maxDistanceM: number): { point: Coordinate; distanceM: number }[] {
+function findShorePoints(
+  coordinate: Coordinate,
+  maxDistanceM: number,
+): { point: Coordinate; distanceM: number }[] {
   const ruler = createRuler(coordinate.lat);
   const center = toLonLat(coordinate);
   return getLandIndex()

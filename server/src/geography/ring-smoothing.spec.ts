@@ -12,7 +12,10 @@ function createGridRing(cells: number[][]): LonLat[] {
 
 describe('smoothRing', () => {
   it('turns grid steps into a straight line', () => {
-    const steps = range(20).flatMap((index) => [[index, index], [index + 1, index]]);
+    const steps = range(20).flatMap((index) => [
+      [index, index],
+      [index + 1, index],
+    ]);
     const offsetsInSteps = smoothRing(createGridRing([...steps, [20, 20], [-20, 20], [-20, 0]]))
       .filter(([lon, lat]) => lon > 0 && lat > 5 * STEP_DEG && lat < 15 * STEP_DEG)
       .map(([lon, lat]) => (lon - lat) / STEP_DEG);
@@ -20,7 +23,16 @@ describe('smoothRing', () => {
   });
 
   it('keeps the size of an islet of one grid cell', () => {
-    const [west, , east] = getBoundingBox(smoothRing(createGridRing([[0, 0], [1, 0], [1, 1], [0, 1]])));
+    const [west, , east] = getBoundingBox(
+      smoothRing(
+        createGridRing([
+          [0, 0],
+          [1, 0],
+          [1, 1],
+          [0, 1],
+        ]),
+      ),
+    );
     expect((east - west) / STEP_DEG).toBeGreaterThan(0.9);
   });
 });

@@ -1,8 +1,9 @@
 import { Command } from 'commander';
-import type { DataSource } from 'typeorm';
 import { getErrorMessage } from '../common/errors.js';
 import { runWithDataSource } from '../database/run-with-data-source.js';
 import { importPlaces } from './import-places.js';
+import { ImportedPlace } from './imported-place.entity.js';
+import { PlacesRepository } from './places.repository.js';
 
 export function createImportPlacesCommand(): Command {
   return new Command('import-places')
@@ -10,14 +11,15 @@ export function createImportPlacesCommand(): Command {
     .argument('<files...>', 'unzipped DomesticNames_*.txt files')
     .action((paths: string[]) =>
       runWithDataSource(async (dataSource) => {
-        for (const path of paths) await importFile(dataSource, path);
+        const repository = new PlacesRepository(dataSource.getRepository(ImportedPlace));
+        for (const path of paths) await importFile(repository, path);
       }),
     );
 }
 
-async function importFile(dataSource: DataSource, path: string): Promise<void> {
+async function importFile(repository: PlacesRepository, path: string): Promise<void> {
   try {
-    const summary = await importPlaces(dataSource, path);
+    const summary = await importPlaces(repository, path);
     console.log(
       `${path}: ${summary.importedCount} places imported, ${summary.ignoredCount} rows ignored (other class, inland or outside coverage)`,
     );

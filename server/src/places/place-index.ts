@@ -2,15 +2,30 @@ import { minBy, sumBy, uniq } from 'es-toolkit';
 import { type Coordinate, createRuler, getDistanceM, toLonLat } from '../common/geometry.js';
 import { isInBox } from '../geography/boxes.js';
 import type { Place } from './places.schemas.js';
-import { createWordScorer, getSynonyms, splitWords } from './words.js';
+import { createWordScorer, getLocalityWords, getSynonyms, PREFIX_SCORE, splitWords } from './words.js';
 
 const MAX_RESULT_COUNT = 10;
 const MAX_QUERY_WORD_COUNT = 8;
 /** Two places with one name within this distance are the same place from two sources. */
 const DUPLICATE_DISTANCE_M = 3000;
+/** A name followed by a town matches places within this distance of the town. */
+const TOWN_RADIUS_M = 30_000;
 
 /** People add these words to a name that lacks them, as in "Golden Gardens Park". */
-const OPTIONAL_WORDS = new Set(['the', 'beach', 'park', 'state', 'county', 'lighthouse', 'usa', 'canada']);
+const OPTIONAL_WORDS = new Set([
+  'the',
+  'beach',
+  'park',
+  'state',
+  'county',
+  'lighthouse',
+  'ferry',
+  'terminal',
+  'dock',
+  'landing',
+  'usa',
+  'canada',
+]);
 
 // The score of a match is the mean score of the query's words, from 0 to 1, plus the bonuses below.
 const LOCALITY_WORD_WEIGHT = 0.6;
@@ -40,6 +55,11 @@ interface WordMatch {
   isInName: boolean;
 }
 
+interface QueryWord {
+  isOptional: boolean;
+  matches: Map<Entry, WordMatch>;
+}
+
 /** An in-memory index of places by the words of their names and localities. */
 export class PlaceIndex {
   private readonly placesByName = new Map<string, Place[]>();
@@ -59,7 +79,7 @@ export class PlaceIndex {
       const entry = { place, nameWordCount: nameWords.length };
       // The joined form matches a name that is typed without its spaces.
       this.addPosting([...nameWords, nameWords.join('')], { entry, isInName: true });
-      this.addPosting(splitWords(place.locality ?? ''), { entry, isInName: false });
+      this.addPosting(getLocalityWords(place.locality ?? ''), { entry, isInName: false });
     }
     return this;
   }
@@ -70,24 +90,11 @@ export class PlaceIndex {
 
   /** Returns the best matches first. Nearness to `origin` decides between matches of similar quality. */
   searchPlaces(query: string, origin: Coordinate | null): Place[] {
-    const words = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-    const wordMatches = words.map((word) => ({
-      isOptional: OPTIONAL_WORDS.has(word),
-      matches: this.matchWord(word),
-    }));
-    const required = wordMatches.filter(({ isOptional }) => !isOptional);
-    const candidates =
-      (minBy(required, ({ matches }) => matches.size) ?? wordMatches[0])?.matches.keys() ?? [];
-
-    return [...candidates]
-      .filter((entry) => required.every(({ matches }) => matches.has(entry)))
-      .map((entry) => {
-        const entryMatches = wordMatches.map(({ matches }) => matches.get(entry));
-        return { place: entry.place, score: getScore(entry, entryMatches, origin) };
-      })
-      .sort((a, b) => b.score - a.score)
-      .slice(0, MAX_RESULT_COUNT)
-      .map(({ place }) => place);
+    const words = splitWords(query)
+      .slice(0, MAX_QUERY_WORD_COUNT)
+      .map((word) => ({ isOptional: OPTIONAL_WORDS.has(word), matches: this.matchWord(word) }));
+    const places = rankMatches(words, origin);
+    return (places.length > 0 ? places : rankMatchesNearTown(words, origin)).slice(0, MAX_RESULT_COUNT);
   }
 
   findNearestPlace(coordinate: Coordinate, maxDistanceM: number): Place | null {
@@ -121,13 +128,46 @@ export class PlaceIndex {
   }
 }
 
+/** Returns the places that match every required word, best first. */
+function rankMatches(words: QueryWord[], origin: Coordinate | null): Place[] {
+  const requiredWords = words.filter(({ isOptional }) => !isOptional);
+  const candidates = (minBy(requiredWords, ({ matches }) => matches.size) ?? words[0])?.matches.keys() ?? [];
+  return [...candidates]
+    .filter((entry) => requiredWords.every(({ matches }) => matches.has(entry)))
+    .map((entry) => {
+      const entryMatches = words.map(({ matches }) => matches.get(entry));
+      return { place: entry.place, score: getScore(entry, entryMatches, origin) };
+    })
+    .sort((a, b) => b.score - a.score)
+    .map(({ place }) => place);
+}
+
+/**
+ * Reads `words` as a name followed by a nearby town or island that is not the place's own locality,
+ * as in "Cabrillo Beach San Pedro". The longest name that has a match wins.
+ */
+function rankMatchesNearTown(words: QueryWord[], origin: Coordinate | null): Place[] {
+  for (let nameWordCount = words.length - 1; nameWordCount > 0; nameWordCount--) {
+    const towns = rankMatches(words.slice(nameWordCount), origin)
+      .slice(0, MAX_RESULT_COUNT)
+      .filter(({ kind }) => kind === 'town' || kind === 'island');
+    if (towns.length === 0) continue;
+    const places = rankMatches(words.slice(0, nameWordCount), origin).filter((place) =>
+      towns.some((town) => getDistanceM(town, place) <= TOWN_RADIUS_M),
+    );
+    if (places.length > 0) return places;
+  }
+  return [];
+}
+
 function getScore(
   { place, nameWordCount }: Entry,
   matches: (WordMatch | undefined)[],
   origin: Coordinate | null,
 ): number {
   const meanWordScore = sumBy(matches, (match) => match?.score ?? 0) / matches.length;
-  const nameFraction = Math.min(1, matches.filter((match) => match?.isInName).length / nameWordCount);
+  const nameMatches = matches.filter((match) => match?.isInName && match.score >= PREFIX_SCORE);
+  const nameFraction = Math.min(1, nameMatches.length / nameWordCount);
   const nearness = origin ? 1 / (1 + getDistanceM(origin, place) / HALF_NEARNESS_DISTANCE_M) : 0;
   return (
     meanWordScore +

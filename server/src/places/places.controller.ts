@@ -24,9 +24,8 @@ export class PlacesController {
 
   @Get()
   @ResponseSchema(placeListSchema)
-  searchPlaces(@Query({ schema: placeSearchQuerySchema }) { query, lat, lon }: PlaceSearchQuery): PlaceList {
-    const origin = lat === undefined || lon === undefined ? null : { lat, lon };
-    return { places: this.places.searchPlaces(query, origin) };
+  searchPlaces(@Query({ schema: placeSearchQuerySchema }) query: PlaceSearchQuery): PlaceList {
+    return { places: this.places.searchPlaces(query) };
   }
 
   @Get('nearest')

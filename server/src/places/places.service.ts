@@ -1,16 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import { isEqual } from 'es-toolkit';
-import { MoreThan, Repository } from 'typeorm';
 import type { Coordinate } from '../common/geometry.js';
 import { MINUTE_MS } from '../common/units.js';
 import { findCoverageRegion } from '../geography/coverage.js';
 import { isFarInland } from '../geography/land.js';
 import { Job } from '../scheduler/job.decorator.js';
 import { getBundledPlaces } from './bundled-places.js';
-import { ImportedPlace } from './imported-place.entity.js';
+import type { ImportedPlace } from './imported-place.entity.js';
 import { PlaceIndex } from './place-index.js';
-import type { PinDescription, Place } from './places.schemas.js';
+import { PlacesRepository } from './places.repository.js';
+import type { PinDescription, Place, PlaceSearchQuery } from './places.schemas.js';
 import { formatCoordinates, parseCoordinates } from './typed-coordinates.js';
 
 const NEAREST_PLACE_DISTANCE_M = 5000;
@@ -22,9 +21,10 @@ export class PlacesService {
   private index = new PlaceIndex().addPlaces(getBundledPlaces());
   private loadedImportIds: string[] = [];
 
-  constructor(@InjectRepository(ImportedPlace) private readonly importedPlaces: Repository<ImportedPlace>) {}
+  constructor(private readonly repository: PlacesRepository) {}
 
-  searchPlaces(query: string, origin: Coordinate | null): Place[] {
+  searchPlaces({ query, lat, lon }: PlaceSearchQuery): Place[] {
+    const origin = lat === undefined || lon === undefined ? null : { lat, lon };
     const coordinate = parseCoordinates(query);
     if (!coordinate) return this.index.searchPlaces(query, origin);
     const locality = this.findNearestPlace(coordinate)?.locality ?? null;
@@ -45,20 +45,13 @@ export class PlacesService {
 
   @Job({ name: 'load-imported-places', intervalMs: MINUTE_MS, isLeaderOnly: false })
   async loadImportedPlaces(): Promise<void> {
-    const rows: { import_id: string }[] = await this.importedPlaces.query(
-      'SELECT DISTINCT import_id FROM imported_places ORDER BY import_id',
-    );
-    const importIds = rows.map((row) => row.import_id);
+    const importIds = await this.repository.findImportIds();
     if (isEqual(importIds, this.loadedImportIds)) return;
 
     const index = new PlaceIndex().addPlaces(getBundledPlaces());
     let lastFeatureId: number | undefined = -1;
     while (lastFeatureId !== undefined) {
-      const page: ImportedPlace[] = await this.importedPlaces.find({
-        where: { featureId: MoreThan(lastFeatureId) },
-        order: { featureId: 'ASC' },
-        take: LOAD_PAGE_SIZE,
-      });
+      const page: ImportedPlace[] = await this.repository.findPlacesAfter(lastFeatureId, LOAD_PAGE_SIZE);
       index.addPlaces(page.map(({ name, kind, lat, lon, locality }) => ({ name, kind, lat, lon, locality })));
       lastFeatureId = page.at(-1)?.featureId;
     }

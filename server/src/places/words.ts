@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
 const EXACT_SCORE = 1;
-const PREFIX_SCORE = 0.85;
+/** A lower score means a typo. */
+export const PREFIX_SCORE = 0.85;
 const ONE_TYPO_SCORE = 0.65;
 const TYPO_IN_PREFIX_SCORE = 0.5;
 const TWO_TYPOS_SCORE = 0.45;
@@ -16,11 +17,20 @@ const SYNONYM_GROUPS = [
   ['mount', 'mt'],
   ['harbor', 'harbour'],
   ['lighthouse', 'light'],
-  ['wa', 'washington'],
-  ['or', 'oregon'],
-  ['ca', 'california'],
-  ['tx', 'texas'],
+  ['center', 'centre'],
 ];
+
+/** Other ways to type a part of a locality such as "San Francisco, CA". */
+const LOCALITY_ALIASES = new Map([
+  ['BC', 'British Columbia'],
+  ['CA', 'California'],
+  ['LA', 'Louisiana'],
+  ['OR', 'Oregon'],
+  ['TX', 'Texas'],
+  ['WA', 'Washington'],
+  ['Los Angeles', 'LA'],
+  ['San Francisco', 'SF'],
+]);
 
 /** Splits text into lowercase words without accents or punctuation. */
 export function splitWords(text: string): string[] {
@@ -29,6 +39,11 @@ export function splitWords(text: string): string[] {
     .replace(/[\p{M}'’]/gu, '')
     .toLowerCase();
   return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Returns the words of `locality` and of its aliases. */
+export function getLocalityWords(locality: string): string[] {
+  return locality.split(', ').flatMap((part) => splitWords(`${part} ${LOCALITY_ALIASES.get(part) ?? ''}`));
 }
 
 /** Returns `word` and its other spellings. */

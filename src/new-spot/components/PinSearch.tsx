@@ -27,7 +27,8 @@ export function PinSearch({ near, isSearching, onSearchStart, onPinFound }: PinS
   const search = usePlaceSearch(query, near);
   const { startLookup, resetLookup, pendingType, failure } = usePinLookup(choosePin);
   // A geocoder without a connection can return no result instead of an error.
-  const shownFailure = failure === 'addressNotFound' && isOfflineError(search.error) ? 'addressUnavailable' : failure;
+  const shownFailure =
+    failure === 'addressNotFound' && isOfflineError(search.error) ? 'addressUnavailable' : failure;
 
   function choosePin(pin: DraftPin): void {
     Keyboard.dismiss();
