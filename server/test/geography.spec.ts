@@ -16,7 +16,7 @@ describe('GET /shoreline', () => {
     expect(land.containsPoint([lon, 47.69])).toBe(isLand);
   });
 
-  it('refuses a box whose west is east of its east', async () => {
+  it('rejects a box whose west is east of its east', async () => {
     const { http } = await startTestServer();
     const response = await http.get('/shoreline?bbox=-122,47,-123,48').expect(400);
     expect(response.body.fieldErrors).toHaveProperty('bbox');

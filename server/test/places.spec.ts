@@ -37,7 +37,7 @@ describe('GET /places', () => {
     ['a blank query', { query: ' ' }, 'query'],
     ['a query of 201 characters', { query: 'a'.repeat(201) }, 'query'],
     ['a latitude without a longitude', { query: 'alki', lat: 47 }, 'lat'],
-  ])('refuses %s', async (_, query, field) => {
+  ])('rejects %s', async (_, query, field) => {
     const { http } = await startTestServer();
     const response = await http.get('/places').query(query).expect(400);
     expect(response.body.fieldErrors).toHaveProperty(field);

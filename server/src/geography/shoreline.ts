@@ -12,8 +12,8 @@ const TOLERANCE_FRACTION = 1 / 700;
 /** Clipping outside the box keeps the stroke along the cut out of view. */
 const PADDING_FRACTION = 0.05;
 const MAX_SMOOTHING_PASS_COUNT = 2;
-/** Smoothing moves no corner farther than this, so that it stays within the error of the data. */
-const MAX_CORNER_CUT_DEG = 0.0006;
+/** The error of the source data. A corner is cut by at most this plus the error of its level's simplification. */
+const SOURCE_ERROR_DEG = 0.0005;
 
 /** An outline, then its holes. */
 type Polygon = LonLat[][];
@@ -34,7 +34,7 @@ export function getShoreline(bbox: BoundingBox): Polygon[] {
   while (countPoints(polygons) > MAX_SHORELINE_POINT_COUNT && level < SHORELINE_TOLERANCES_DEG.length - 1) {
     polygons = clipLevel(++level, clipBox);
   }
-  return level === 0 ? smoothPolygons(polygons) : polygons;
+  return smoothPolygons(polygons, SOURCE_ERROR_DEG + 2 * (SHORELINE_TOLERANCES_DEG[level] ?? 0));
 }
 
 function clipLevel(level: number, clipBox: BoundingBox): Polygon[] {
@@ -48,22 +48,22 @@ function countPoints(polygons: Polygon[]): number {
   return sumBy(polygons.flat(), (ring) => ring.length);
 }
 
-/** Close up, the source's vertices show as sharp corners. Each pass doubles the point count. */
-function smoothPolygons(polygons: Polygon[]): Polygon[] {
+/** Rounds the corners that simplification leaves. Each pass doubles the point count. */
+function smoothPolygons(polygons: Polygon[], maxCutDeg: number): Polygon[] {
   let smoothed = polygons;
   for (let pass = 0; pass < MAX_SMOOTHING_PASS_COUNT; pass++) {
     if (2 * countPoints(smoothed) > MAX_SHORELINE_POINT_COUNT / 2) break;
-    smoothed = smoothed.map((rings) => rings.map(cutCorners));
+    smoothed = smoothed.map((rings) => rings.map((ring) => cutCorners(ring, maxCutDeg)));
   }
   return smoothed;
 }
 
 /** One pass of Chaikin's algorithm, with a limit on the length of each cut. */
-function cutCorners(ring: LonLat[]): LonLat[] {
+function cutCorners(ring: LonLat[], maxCutDeg: number): LonLat[] {
   return getRingEdges(ring).flatMap(([[startLon, startLat], [endLon, endLat]]): LonLat[] => {
     const lonSpan = endLon - startLon;
     const latSpan = endLat - startLat;
-    const fraction = Math.min(0.25, MAX_CORNER_CUT_DEG / Math.hypot(lonSpan, latSpan));
+    const fraction = Math.min(0.25, maxCutDeg / Math.hypot(lonSpan, latSpan));
     return [
       [startLon + lonSpan * fraction, startLat + latSpan * fraction],
       [endLon - lonSpan * fraction, endLat - latSpan * fraction],
