@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 /** Each directory of src/ may import only those before it, which rules out cycles between features. */
 const IMPORT_ORDER = [
   'geometry time storage units api ui services',
-  'usage safety map spots vessels forecast',
+  'usage safety map spots vessels forecast accuracy',
   'tides wind ferries account feedback subscription alerts ratings sessions on-water planning',
   'ship-card chart new-spot spot-list spot-detail conditions display widgets settings welcome',
   'shell app',

@@ -122,7 +122,7 @@ describe('stored wind data', () => {
 describe('WindService', () => {
   it('has hours for the whole of the seventh local day', async () => {
     const { app } = await startServerWithWeather();
-    const hours = await app.get(WindService).getWindHours(FAR_FROM_BUOYS);
+    const { hours } = (await app.get(WindService).getWindHours(FAR_FROM_BUOYS))!;
     expect(hours.map(({ timeMs }) => timeMs)).toContain(Date.parse('2027-01-17T07:00Z'));
   });
 

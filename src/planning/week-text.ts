@@ -5,7 +5,7 @@ import { formatClockHour, formatClockTime, formatLocalTime } from '@/time/time-z
 import { preventLineBreaks } from '@/ui/line-breaks';
 import { formatCount } from '@/units/counts';
 import type { UnitFormat } from '@/units/measurements';
-import { getWindLevel } from '@/wind/wind-verdict';
+import { getWindLevel, MAX_FRESH_RUN_AGE_MS } from '@/wind/wind-verdict';
 import {
   type DayWithWindow,
   type ForecastDay,
@@ -103,7 +103,15 @@ function describeTideInSpan({ extremes, timeZone }: TideTimeline, span: TimeSpan
 }
 
 /** Returns a sentence for each kind of data that `days` lack. */
-export function listMissingData(days: readonly ForecastDay[], timeZone: string, nowMs: number): string[] {
+export function listMissingData(
+  { timeZone, windIssuedAt }: WeeklyForecast,
+  days: readonly ForecastDay[],
+  nowMs: number,
+): string[] {
+  const windAgeMs = windIssuedAt === null ? 0 : nowMs - Date.parse(windIssuedAt);
+  const hasUnsizedFerry = days.some(({ scheduledWakes }) =>
+    scheduledWakes.some(({ lengthM }) => lengthM === null),
+  );
   const windlessDays = days.filter((day) =>
     getDaylightHours(day).some((hour) => hour.windKn === null && getHourSpan(hour).startMs >= nowMs),
   );
@@ -117,9 +125,18 @@ export function listMissingData(days: readonly ForecastDay[], timeZone: string, 
       : ` (${selectedDays.map((day) => formatDayName(day, 'ddd', timeZone, nowMs)).join(', ')})`;
   return compact([
     windlessDays.length > 0 && `No wind forecast${formatDays(windlessDays)}. Check it before you go.`,
+    windAgeMs > MAX_FRESH_RUN_AGE_MS && `The wind forecast is from ${formatAge(windAgeMs)}.`,
+    hasUnsizedFerry && 'A ferry’s size is unknown, so it’s scored as a small boat.',
     gapDays.length > 0 &&
       `No current timetable for ${routeNames}${formatDays(gapDays)}. Ferries may still be running.`,
   ]);
+}
+
+/** Returns the verdict on a week with no worthwhile window. It is poor only if no wakes can be missing from it. */
+export function getPoorWeekTitle({ history }: WeeklyForecast, days: readonly ForecastDay[]): string {
+  const hasUnknownWakes =
+    !history.isHourly || days.some(({ untimetabledRoutes }) => untimetabledRoutes.length > 0);
+  return hasUnknownWakes ? 'Too little to go on' : 'A poor week';
 }
 
 export function describeSources({ history, asOf, timeZone }: WeeklyForecast): string {

@@ -9,7 +9,7 @@ export const VERDICT_HOUR_COUNT = 12;
 /** The server refreshes a forecast hourly, so an older one means an outage or an offline device. */
 const MAX_FRESH_DOWNLOAD_AGE_MS = 3 * HOUR_MS;
 /** Every model has a new run at least twice a day, so an older newest run means a stalled source. */
-const MAX_FRESH_RUN_AGE_MS = 13 * HOUR_MS;
+export const MAX_FRESH_RUN_AGE_MS = 13 * HOUR_MS;
 
 export interface WindLevel {
   rank: number;

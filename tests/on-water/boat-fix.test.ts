@@ -44,6 +44,10 @@ it('dates a fix by its receipt when the clock of the device is 3 min slow', () =
   expect(mergeBoatFix(null, createFix({ timeMs: NOW_MS + 180_000 }), NOW_MS)?.timeMs).toBe(NOW_MS);
 });
 
+it('accepts a fix in satellite time when the clock of the device is 3 min fast', () => {
+  expect(mergeBoatFix(null, createFix({ timeMs: NOW_MS - 180_000 }), NOW_MS, -180_000)?.timeMs).toBe(NOW_MS);
+});
+
 it('ignores an approximate location', () => {
   expect(mergeBoatFix(PREVIOUS, createFix({ accuracyM: 2000 }), NOW_MS + 1000)).toBe(PREVIOUS);
 });

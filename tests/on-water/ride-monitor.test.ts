@@ -39,6 +39,17 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
+it('uses fixes in satellite time on a device whose clock is 3 min fast', async () => {
+  const getServerTime = () => new Date(Date.now() - 180_000).toISOString();
+  installFakeApi({
+    'GET /on-water/traffic': () => ({ feedStatus: 'live', serverTime: getServerTime(), vessels: [] }),
+  });
+  const { receiver, getWarnings } = startRide();
+  receiver.clockOffsetMs = -180_000;
+  await advanceSeconds(60);
+  expect(getWarnings().dataWarnings).toEqual([]);
+});
+
 describe('a ship on a collision course with the boat', () => {
   beforeEach(() => installFakeApi(createTrafficRoute([createShip()])));
 

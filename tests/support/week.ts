@@ -73,6 +73,7 @@ export function createWeek(
     asOf: toTime(NOW_MS),
     timeZone: 'America/Los_Angeles',
     isCovered: true,
+    windIssuedAt: toTime(NOW_MS),
     history: { dayCount: 28, isHourly: true, endTime: toTime(NOW_MS) },
     days,
     ...weekOverrides,

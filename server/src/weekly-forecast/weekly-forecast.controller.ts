@@ -1,5 +1,5 @@
 import { Controller, Get, Query, Req } from '@nestjs/common';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { type PredictionsQuery, predictionsQuerySchema } from '../forecast/forecast.schemas.js';
 import { Public } from '../http/public.decorator.js';
 import { ResponseSchema } from '../http/response-schema.decorator.js';
@@ -15,7 +15,7 @@ export class WeeklyForecastController {
   @ResponseSchema(weeklyForecastSchema)
   getWeeklyForecast(
     @Query({ schema: predictionsQuerySchema }) query: PredictionsQuery,
-    @Req() request: Request,
+    @Req() request: FastifyRequest,
   ): Promise<WeeklyForecast> {
     return this.service.getWeeklyForecast(query, request.headers.authorization);
   }

@@ -71,6 +71,7 @@ export const weeklyForecastSchema = z
     asOf: timeSchema,
     timeZone: z.string(),
     isCovered: z.boolean(),
+    windIssuedAt: timeSchema.nullable().describe('Of the newest model run'),
     history: z.object({
       dayCount: z.int().describe('Heard hours behind the typical ships, in whole days, up to 28'),
       isHourly: z.boolean().describe('False when there are too few days to tell the hours of the day apart'),

@@ -16,7 +16,7 @@ import { findCoverageRegion } from '../geography/coverage.js';
 import { getAlmanacDay } from '../tides/daylight.js';
 import { TidesService } from '../tides/tides.service.js';
 import { MAX_WAKE_DELAY_MS } from '../wakes/passes.js';
-import { type WindHour, WindService } from '../wind/wind.service.js';
+import { type HourlyWind, WindService } from '../wind/wind.service.js';
 import { createForecastDay } from './forecast-day.js';
 import { getLocalHour, groupByHourOfDay, HOURS_PER_DAY, MIN_HOURLY_DAY_COUNT } from './heard-hours.js';
 import { findNearbyCrossings, type NearbyCrossing } from './nearby-crossings.js';
@@ -49,16 +49,16 @@ export class WeeklyForecastService {
   ): Promise<WeeklyForecast> {
     const target = await this.predictions.resolveTarget(query, authorization);
     // A new wind point waits for a download, which must not block other riders' weeks.
-    const windHours = await this.wind.getWindHours(target);
+    const wind = await this.wind.getWindHours(target);
     await this.semaphore.acquire();
     try {
-      return await this.createWeeklyForecast(target, windHours);
+      return await this.createWeeklyForecast(target, wind);
     } finally {
       this.semaphore.release();
     }
   }
 
-  private async createWeeklyForecast(target: ForecastTarget, windHours: WindHour[]): Promise<WeeklyForecast> {
+  private async createWeeklyForecast(target: ForecastTarget, wind: HourlyWind | null): Promise<WeeklyForecast> {
     const nowMs = this.clock.getTimeMs();
     const timeZone = getTimeZone(target);
     const today = getLocalDate(nowMs, timeZone);
@@ -80,7 +80,7 @@ export class WeeklyForecastService {
     const weekInputs = {
       nowMs,
       scheduledWakes: await findScheduledWakes(sailings, target, this.tides),
-      windHoursByTimeMs: new Map(windHours.map((hour) => [hour.timeMs, hour])),
+      windHoursByTimeMs: new Map(wind?.hours.map((hour) => [hour.timeMs, hour])),
       getTideFt(timeMs: number): number | null {
         const heightM = tide && interpolateSeries(tide.curve, timeMs);
         return heightM === null ? null : heightM / METERS_PER_FOOT;
@@ -121,6 +121,7 @@ export class WeeklyForecastService {
       asOf: new Date(nowMs).toISOString(),
       timeZone,
       isCovered,
+      windIssuedAt: wind && new Date(wind.issuedAtMs).toISOString(),
       history: summarizeHistory(heardHoursMs),
       days,
     };

@@ -23,6 +23,12 @@ export interface WindHour {
   directionDeg: number | null;
 }
 
+export interface HourlyWind {
+  hours: WindHour[];
+  /** Of the newest model run. */
+  issuedAtMs: number;
+}
+
 @Injectable()
 export class WindService {
   private readonly responseQueue = new SerialQueue();
@@ -48,16 +54,17 @@ export class WindService {
   }
 
   /** Returns the hours from the present one on, for up to eight days. An hour that no model gives is left out. */
-  async getWindHours(coordinate: Coordinate): Promise<WindHour[]> {
+  async getWindHours(coordinate: Coordinate): Promise<HourlyWind | null> {
     const { forecast } = await this.getWind(coordinate);
-    if (!forecast) return [];
+    if (!forecast) return null;
     const startMs = Date.parse(forecast.start);
     const { speedsKn, gustsKn, directionsDeg } = forecast.blend;
-    return speedsKn.flatMap((speedKn, index) => {
+    const hours = speedsKn.flatMap((speedKn, index) => {
       if (speedKn === null) return [];
       const timeMs = startMs + index * HOUR_MS;
       return { timeMs, speedKn, gustKn: gustsKn[index] ?? null, directionDeg: directionsDeg[index] ?? null };
     });
+    return { hours, issuedAtMs: Math.max(...forecast.models.map(({ issuedAt }) => Date.parse(issuedAt))) };
   }
 
   async getStatus(): Promise<WindStatus> {

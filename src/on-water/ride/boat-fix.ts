@@ -31,14 +31,25 @@ function deriveMotion(previous: BoatFix | null, fix: PositionFix): Motion | null
   return { speedMPerS, courseDeg: getVectorBearingDeg(displacement) };
 }
 
+/** Android can date a fix by the satellites' clock, which agrees with the server's and not always with the device's. */
+function getFixAgeMs({ timeMs }: PositionFix, nowMs: number, serverClockOffsetMs: number): number {
+  const deviceAgeMs = nowMs - timeMs;
+  return Math.max(0, deviceAgeMs > GPS_TIMEOUT_MS ? deviceAgeMs + serverClockOffsetMs : deviceAgeMs);
+}
+
 /** Returns the boat's fix after `fix`: `previous` if `fix` is unusable, and with a velocity even if it has none. */
-export function mergeBoatFix(previous: BoatFix | null, fix: PositionFix, nowMs: number): BoatFix | null {
+export function mergeBoatFix(
+  previous: BoatFix | null,
+  fix: PositionFix,
+  nowMs: number,
+  serverClockOffsetMs = 0,
+): BoatFix | null {
+  const ageMs = getFixAgeMs(fix, nowMs, serverClockOffsetMs);
   // A new subscription often starts with a cached position.
-  if (nowMs - fix.timeMs > GPS_TIMEOUT_MS) return previous;
+  if (ageMs > GPS_TIMEOUT_MS) return previous;
   if (fix.accuracyM !== null && fix.accuracyM > MAX_FIX_ERROR_M) return previous;
   if (fix.timeMs === previous?.timeMs) return previous;
-  // Android can date a fix by the satellites' clock. A time in the device's future would hide a loss of GPS.
-  const timeMs = Math.min(fix.timeMs, nowMs);
+  const timeMs = nowMs - ageMs;
   const motion = getReportedMotion(fix) ?? deriveMotion(previous, { ...fix, timeMs });
   const isMoving = motion !== null && motion.speedMPerS >= MIN_COURSE_SPEED_M_PER_S;
   return {

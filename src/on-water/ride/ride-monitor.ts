@@ -93,11 +93,15 @@ export class RideMonitor {
   private receiveFixes(fixes: PositionFix[]): void {
     const nowMs = Date.now();
     const previousFix = this.fix;
+    const isFirstDelivery = this.fixReceivedAtMs === this.startedAtMs;
     this.fixReceivedAtMs = nowMs;
-    for (const fix of fixes) this.fix = mergeBoatFix(this.fix, fix, nowMs);
+    const clockOffsetMs = this.poller.traffic?.serverClockOffsetMs;
+    for (const fix of fixes) this.fix = mergeBoatFix(this.fix, fix, nowMs, clockOffsetMs);
+    // A fast device clock makes every fix look cached, and only a response reveals its offset.
+    if (!this.fix && !isFirstDelivery && fixes[0]) void this.poller.pollIfDue(fixes[0], nowMs);
     if (this.fix !== previousFix) this.stopNotification.postponeNotification(nowMs);
     this.updateState();
-    for (const fix of fixes) recordFix(fix, this.poller.traffic?.serverClockOffsetMs);
+    for (const fix of fixes) recordFix(fix, clockOffsetMs);
   }
 
   private handleTimer(): void {

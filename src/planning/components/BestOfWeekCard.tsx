@@ -10,7 +10,13 @@ import {
   getWindowSpan,
   MIN_WORTHWHILE_SCORE,
 } from '@/planning/week';
-import { describePlanAge, formatDayName, formatHourSpan } from '@/planning/week-text';
+import {
+  describePlanAge,
+  formatDayName,
+  formatHourSpan,
+  getPoorWeekTitle,
+  listMissingData,
+} from '@/planning/week-text';
 import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
 import { useNow } from '@/time/useNow';
@@ -35,17 +41,23 @@ export function BestOfWeekCard({ spots }: { spots: readonly Spot[] }): ReactElem
   const isPoor = day.bestWindow.score < MIN_WORTHWHILE_SCORE;
   const hours = formatHourSpan(getWindowSpan(day.bestWindow), forecast.timeZone);
   const age = describePlanAge(forecast, nowMs);
+  const [caveat] = listMissingData(forecast, [day], nowMs);
   return (
     <Touchable onPress={() => openWeek(spot.id)} style={styles.container}>
       <Card style={[styles.card, !isPoor && { backgroundColor: applyOpacity(theme.accent, 0.17) }]}>
         <View style={styles.text}>
           <Text variant="caption" color="labelSecondary">
-            {isPoor ? 'Best of a poor week' : 'Best this week'}
+            {isPoor ? `${getPoorWeekTitle(forecast, [day])} · at best` : 'Best this week'}
           </Text>
           <Text variant="row" weight="bold" color={isPoor ? 'label' : 'accent'}>
             {formatDayName(day, 'dddd', forecast.timeZone, nowMs)}, {hours}
           </Text>
           <Text color="labelSecondary">{age ? `${spot.name} · ${age}` : `at ${spot.name}`}</Text>
+          {caveat && (
+            <Text variant="footnote" color="labelSecondary">
+              {caveat}
+            </Text>
+          )}
         </View>
         <ScoreBadge day={day} />
       </Card>

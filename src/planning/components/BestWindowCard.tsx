@@ -16,10 +16,12 @@ import { ScoreBadge } from './ScoreBadge';
 export function BestWindowCard({
   spot,
   day,
+  poorWeekTitle,
   nowMs,
 }: {
   spot: Spot;
   day: DayWithWindow;
+  poorWeekTitle: string;
   nowMs: number;
 }): ReactElement {
   const theme = useTheme();
@@ -37,7 +39,7 @@ export function BestWindowCard({
         </Text>
         <View style={styles.summary}>
           <View style={styles.text}>
-            <Text variant="title">{isPoor ? 'A poor week' : dayName}</Text>
+            <Text variant="title">{isPoor ? poorWeekTitle : dayName}</Text>
             <Text variant="row" weight="bold" color={isPoor ? 'label' : 'accent'}>
               {isPoor ? `At best: ${dayName}, ${hours}` : hours}
             </Text>

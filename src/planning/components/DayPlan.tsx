@@ -62,7 +62,7 @@ export function DayPlan({ spot, forecast, day, nowMs }: DayPlanProps): ReactElem
             onCursorChange={setSelectedTimeMs}
           />
           {bestWindow && <WindowActions spot={spot} day={{ ...day, bestWindow }} nowMs={nowMs} />}
-          <MissingDataNotes notes={listMissingData([day], timeZone, nowMs)} />
+          <MissingDataNotes notes={listMissingData(forecast, [day], nowMs)} />
         </>
       }
       trailing={

@@ -20,7 +20,7 @@ export function ShareWakeButton({ spot }: { spot: Spot }): ReactElement {
     const timeMs = getArrivalTimeMs(nextWake);
     const time = `${formatLocalTime(timeMs, timeZone, 'ddd')} ${formatClockTime(timeMs, timeZone)}`;
     const subject = nextWake.isPossible ? 'Possible wake' : 'Wake';
-    return `${subject} at ${spot.name}, ${time}: ${formatShipName(nextWake)}. ${describeQuality(nextWake.quality)}.`;
+    return `${subject} at ${spot.name}, ${time}: ${formatShipName(nextWake)}. ${nextWake.lengthM === null ? 'Size unknown' : describeQuality(nextWake.quality)}.`;
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { findBestDay } from '@/planning/week';
-import { describeSources, listMissingData, SCORE_EXPLANATION } from '@/planning/week-text';
+import { describeSources, getPoorWeekTitle, listMissingData, SCORE_EXPLANATION } from '@/planning/week-text';
 import { MissingSpotState } from '@/spots/components/MissingSpotState';
 import { useSpot } from '@/spots/hooks/useSpots';
 import type { Spot } from '@/spots/spot';
@@ -32,25 +32,23 @@ export function WeekScreen(): ReactElement {
 function Week({ spot, forecast, days, nowMs }: LoadedPlan & { spot: Spot }): ReactElement {
   const { timeZone } = forecast;
   const bestDay = findBestDay(days);
-  const hasHistory = forecast.history.endTime !== null;
+  const poorWeekTitle = getPoorWeekTitle(forecast, days);
   return (
     <>
       {bestDay ? (
-        <BestWindowCard spot={spot} day={bestDay} nowMs={nowMs} />
+        <BestWindowCard spot={spot} day={bestDay} poorWeekTitle={poorWeekTitle} nowMs={nowMs} />
       ) : (
         <Card>
           <Text variant="caption" color="labelSecondary">
             {spot.name}
           </Text>
-          <Text variant="title">{hasHistory ? 'A poor week' : 'Nothing to plan yet'}</Text>
+          <Text variant="title">{poorWeekTitle}</Text>
           <Text color="labelSecondary">
-            {hasHistory
-              ? 'No hour looks worth the trip. A ship can still turn up, so check the live forecast.'
-              : 'No ferry wake scores here, and we haven’t heard ships here long enough to know what’s typical.'}
+            No hour scores from what we know here. A ship can still turn up, so check the live forecast.
           </Text>
         </Card>
       )}
-      <MissingDataNotes notes={listMissingData(days, timeZone, nowMs)} />
+      <MissingDataNotes notes={listMissingData(forecast, days, nowMs)} />
       <Section footer={`${describeSources(forecast)}\n\n${SCORE_EXPLANATION}`}>
         <WeekTable spotId={spot.id} days={days} timeZone={timeZone} nowMs={nowMs} />
       </Section>

@@ -4,7 +4,13 @@ import { toApiError } from '@/api/api-error';
 import { useWeeklyForecast } from '@/planning/hooks/useWeeklyForecast';
 import { openDay, openWeek } from '@/planning/open-plan';
 import { findBestDay, getComingDays, getWindowSpan, MIN_WORTHWHILE_SCORE } from '@/planning/week';
-import { describeDay, describePlanAge, formatDayName } from '@/planning/week-text';
+import {
+  describeDay,
+  describePlanAge,
+  formatDayName,
+  getPoorWeekTitle,
+  listMissingData,
+} from '@/planning/week-text';
 import type { Spot } from '@/spots/spot';
 import { MINUTE_MS } from '@/time/durations';
 import { formatClockHour, getTimeZone } from '@/time/time-zones';
@@ -33,9 +39,13 @@ export function WeekStrip({ spot }: { spot: Spot }): ReactElement | null {
   const summary =
     bestDay && bestDay.bestWindow.score >= MIN_WORTHWHILE_SCORE
       ? `Best: ${formatDayName(bestDay, 'ddd', timeZone, nowMs)} ${formatClockHour(getWindowSpan(bestDay.bestWindow).startMs, timeZone)}`
-      : 'A poor week';
+      : forecast && getPoorWeekTitle(forecast, days);
   const note =
-    forecast && days.length > 0 ? describePlanAge(forecast, nowMs) : error ? toApiError(error).message : null;
+    forecast && days.length > 0
+      ? (describePlanAge(forecast, nowMs) ?? listMissingData(forecast, days, nowMs)[0])
+      : error
+        ? toApiError(error).message
+        : null;
 
   return (
     <Card style={styles.card}>

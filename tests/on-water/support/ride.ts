@@ -10,10 +10,17 @@ export function createTestGps(eastM: number, northM: number) {
     eastM,
     northM,
     hasSignal: true,
+    clockOffsetMs: 0,
     isTracking: () => listener !== null,
     reportFix() {
       const position = getCoordinate(receiver.eastM, receiver.northM);
-      const fix = { ...position, timeMs: Date.now(), speedKn: 0, courseDeg: null, accuracyM: 5 };
+      const fix = {
+        ...position,
+        timeMs: Date.now() + receiver.clockOffsetMs,
+        speedKn: 0,
+        courseDeg: null,
+        accuracyM: 5,
+      };
       if (receiver.hasSignal) listener?.([fix]);
     },
   };
