@@ -43,7 +43,7 @@ const REASONS_BY_ACCESSED_API = {
 const config: ExpoConfig = {
   name: 'Wakefront',
   slug: 'wakefront',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'wakefront',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',

@@ -19,7 +19,7 @@ const appModule = AppModule.register(settings, {
 const app = await NestFactory.create(appModule, new FastifyAdapter(), { preview: true, logger: ['error'] });
 const config = new DocumentBuilder()
   .setTitle('Wakefront API')
-  .setVersion('1.1.0')
+  .setVersion('1.2.0')
   .addBearerAuth({ type: 'http', scheme: 'bearer', bearerFormat: 'opaque' })
   .addSecurityRequirements('bearer')
   .build();

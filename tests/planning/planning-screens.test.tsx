@@ -27,8 +27,16 @@ function renderSaturday(overrides: Parameters<typeof createWeek>[0] = {}, servic
 
 describe('the week', () => {
   it.each<[string, Parameters<typeof createWeek>[0], string | RegExp]>([
-    ['does not call a week with an expired timetable poor', { saturday: { bestWindow: null, untimetabledRoutes: ['A – B'] } }, 'Too little to go on'],
-    ['dates an old wind forecast', { windIssuedAt: new Date(NOW_MS - 96 * HOUR_MS).toISOString() }, 'The wind forecast is from 4 days ago.'],
+    [
+      'does not call a week with an expired timetable poor',
+      { saturday: { bestWindow: null, untimetabledRoutes: ['A – B'] } },
+      'Too little to go on',
+    ],
+    [
+      'dates an old wind forecast',
+      { windIssuedAt: new Date(NOW_MS - 96 * HOUR_MS).toISOString() },
+      'The wind forecast is from 4 days ago.',
+    ],
     ['describes the best window', {}, 'Wind up to 5 kn. 1 ferry wake, and usually 2 ships.'],
     [
       'calls a poor week poor',

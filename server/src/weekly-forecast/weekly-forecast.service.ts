@@ -58,7 +58,10 @@ export class WeeklyForecastService {
     }
   }
 
-  private async createWeeklyForecast(target: ForecastTarget, wind: HourlyWind | null): Promise<WeeklyForecast> {
+  private async createWeeklyForecast(
+    target: ForecastTarget,
+    wind: HourlyWind | null,
+  ): Promise<WeeklyForecast> {
     const nowMs = this.clock.getTimeMs();
     const timeZone = getTimeZone(target);
     const today = getLocalDate(nowMs, timeZone);
