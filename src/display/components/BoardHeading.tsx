@@ -5,17 +5,24 @@ import type { ColorRole } from '@/ui/theme';
 import { BoardClock } from './BoardClock';
 import { BoardText } from './BoardText';
 
+/** About what fits beside the clock. A longer title omits its subject, so that the spot's name is not truncated. */
+const MAX_TITLE_LENGTH = 24;
+
 export function BoardTitle({ spotName, subject }: { spotName: string; subject: string }): ReactElement {
+  const title = `${spotName} · ${subject}`;
   return (
     <View style={styles.titleLine}>
-      <View accessible role="heading" style={[styles.row, styles.name]}>
-        <BoardText size={30} weight="semibold" color="labelSecondary" numberOfLines={1} style={styles.name}>
-          {spotName}
-        </BoardText>
-        <BoardText size={30} weight="semibold" color="labelSecondary" style={styles.subject}>
-          {` · ${subject}`}
-        </BoardText>
-      </View>
+      <BoardText
+        role="heading"
+        aria-label={title}
+        size={30}
+        weight="semibold"
+        color="labelSecondary"
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {title.length <= MAX_TITLE_LENGTH ? title : spotName}
+      </BoardText>
       <BoardClock />
     </View>
   );
@@ -52,5 +59,4 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   row: { flexDirection: 'row', alignItems: 'baseline' },
   name: { flexShrink: 1 },
-  subject: { flexShrink: 0 },
 });
