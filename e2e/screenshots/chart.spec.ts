@@ -30,7 +30,7 @@ test.describe('with the sample fleet', () => {
     await getMapMarker(page, 'Pin: West Point').hover();
     await page.mouse.wheel(0, -1000);
     await expect(page.getByRole('img', { name: /^Scale/ })).toBeVisible();
-    await app.saveScreenshot('chart-zoomed-in', ['small']);
+    await app.saveScreenshot('chart-zoomed-in');
 
     await page.mouse.move(195, 480);
     await page.mouse.wheel(0, 2000);

@@ -73,6 +73,10 @@ export function findVesselsInView(
   );
 }
 
+export function padObstacles(obstacles: readonly Rect[]): Rect[] {
+  return obstacles.map((rect) => padRect(rect, OBSTACLE_CLEARANCE_PT));
+}
+
 function selectDrawnVessels(input: ChartLayoutInput): Vessel[] {
   return uniqBy(findVesselsInView(input, VIEW_MARGIN_PT), (vessel) => {
     if (isMoving(vessel) || input.featuredMmsis.includes(vessel.mmsi)) return vessel.mmsi;
@@ -124,7 +128,7 @@ export function layOutChart(input: ChartLayoutInput): ChartLayout {
     symbol: createPinSymbol(pin, input.viewport),
   }));
   const symbols = [...pins, ...vessels].map(({ symbol }) => symbol);
-  const obstacles = input.obstacles.map((rect) => padRect(rect, OBSTACLE_CLEARANCE_PT));
+  const obstacles = padObstacles(input.obstacles);
   const sideById = placeLabels(symbols, getScreenRect(input.viewport), obstacles);
 
   function getPlacedLabel({ id, text }: LabeledSymbol): PlacedLabel | null {

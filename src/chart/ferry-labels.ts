@@ -1,9 +1,12 @@
 import { orderBy } from 'es-toolkit';
 import type { NextSailingsByMmsi } from '@/ferries/hooks/useNextSailings';
-import { projectCoordinate, type Viewport } from '@/map/projection';
+import { isPointVisible } from '@/map/label-placement';
+import { projectCoordinate } from '@/map/projection';
+import { getScreenRect } from '@/map/rects';
 import type { Point } from '@/services/map';
 import { MINUTE_MS } from '@/time/durations';
-import { isMoving, type Vessel } from '@/vessels/vessel';
+import { getVesselCoordinate, isMoving } from '@/vessels/vessel';
+import { type ChartLayoutInput, padObstacles } from './chart-layout';
 
 /** Two sailing labels closer than this read as one pile, and neither clearly belongs to its ferry. */
 const MIN_LABEL_SPACING_PT = 140;
@@ -19,18 +22,23 @@ export interface LabeledFerry {
   isDeparting: boolean;
 }
 
-/** Returns the ferries that show their next sailing. Of those close together one does: a departing one, then the soonest. */
+/** Returns the visible ferries that show their next sailing. Of those close together one does: a departing one, then the soonest. */
 export function selectLabeledFerries(
-  vessels: readonly Vessel[],
   nextSailings: NextSailingsByMmsi,
-  viewport: Viewport,
-  timeMs: number,
+  {
+    vessels,
+    viewport,
+    timeMs,
+    obstacles,
+  }: Pick<ChartLayoutInput, 'vessels' | 'viewport' | 'timeMs' | 'obstacles'>,
 ): LabeledFerry[] {
   const ferries = vessels.flatMap((vessel): LabeledFerry[] => {
     const departureMs = nextSailings[vessel.mmsi]?.departureMs;
     if (departureMs === undefined || vessel.isStale) return [];
+    const point = projectCoordinate(viewport, getVesselCoordinate(vessel, timeMs));
+    if (!isPointVisible(point, getScreenRect(viewport), padObstacles(obstacles))) return [];
     const isDeparting = !isMoving(vessel) && departureMs - timeMs <= DEPARTURE_NOTICE_MS;
-    return [{ mmsi: vessel.mmsi, point: projectCoordinate(viewport, vessel), departureMs, isDeparting }];
+    return [{ mmsi: vessel.mmsi, point, departureMs, isDeparting }];
   });
   const selectedFerries: LabeledFerry[] = [];
   for (const ferry of orderBy(ferries, ['isDeparting', 'departureMs'], ['desc', 'asc'])) {

@@ -11,12 +11,14 @@ import {
 } from '@/map/rects';
 import type { Rect } from '@/services/map';
 
-const CLEARANCE_PT = 8;
+const CLEARANCE_PT = 4;
+/** A name moves sideways by these shares of its width, in order of preference, and so stays over its landmark. */
+const SHIFT_FRACTIONS = [0, 0.2, -0.2, 0.5, -0.5];
 const MAX_LANDMARK_LABEL_COUNT = 16;
 
 export interface LandmarkLabel {
   landmark: Landmark;
-  /** Centered on the landmark. */
+  /** Relative to the landmark. */
   frame: Rect;
 }
 
@@ -28,18 +30,23 @@ export function layOutLandmarks(
 ): LandmarkLabel[] {
   const areas = [...occupiedAreas];
   const labels: LandmarkLabel[] = [];
+
+  function isFree(area: Rect): boolean {
+    const paddedArea = padRect(area, CLEARANCE_PT);
+    return (
+      containsRect(getScreenRect(viewport), area) && !areas.some((other) => intersectsRect(other, paddedArea))
+    );
+  }
+
   for (const landmark of landmarks) {
     const { width, height } = getLabelSize({ title: landmark.name, color: 'labelSecondary' });
-    const frame = createCenteredRect(width, height);
-    const area = translateRect(frame, projectCoordinate(viewport, landmark));
-    const paddedArea = padRect(area, CLEARANCE_PT);
-    if (
-      containsRect(getScreenRect(viewport), area) &&
-      !areas.some((other) => intersectsRect(other, paddedArea))
-    ) {
-      areas.push(area);
-      labels.push({ landmark, frame });
-    }
+    const point = projectCoordinate(viewport, landmark);
+    const frame = SHIFT_FRACTIONS.map((fraction) =>
+      translateRect(createCenteredRect(width, height), { x: fraction * width, y: 0 }),
+    ).find((candidate) => isFree(translateRect(candidate, point)));
+    if (!frame) continue;
+    areas.push(translateRect(frame, point));
+    labels.push({ landmark, frame });
   }
   return labels.slice(0, MAX_LANDMARK_LABEL_COUNT);
 }

@@ -1,5 +1,5 @@
 import type { Point, Rect, Size } from '@/services/map';
-import { containsRect, intersectsRect, sweepRect, translateRect } from './rects';
+import { containsPoint, containsRect, intersectsRect, sweepRect, translateRect } from './rects';
 
 /** In order of preference. */
 const SIDES = [
@@ -48,6 +48,10 @@ export function getLabelFrame(symbolFrame: Rect, { width, height }: Size, side: 
   return { ...origins[side], width, height };
 }
 
+export function isPointVisible(point: Point, area: Rect, obstacles: readonly Rect[]): boolean {
+  return containsPoint(area, point) && !obstacles.some((rect) => containsPoint(rect, point));
+}
+
 function getSweptArea({ point, drift }: MapSymbol, frame: Rect): Rect {
   return sweepRect(translateRect(frame, point), drift);
 }
@@ -68,14 +72,8 @@ export function placeLabels(
 
   for (const symbol of symbols) {
     const { id, point, frame, labelSize } = symbol;
-    const center = {
-      x: point.x + frame.x + frame.width / 2,
-      y: point.y + frame.y + frame.height / 2,
-      width: 0,
-      height: 0,
-    };
-    const isVisible = containsRect(area, center) && !obstacles.some((rect) => containsRect(rect, center));
-    if (!labelSize || !isVisible) continue;
+    const center = { x: point.x + frame.x + frame.width / 2, y: point.y + frame.y + frame.height / 2 };
+    if (!labelSize || !isPointVisible(center, area, obstacles)) continue;
 
     const candidates = SIDES.map((side) => ({
       side,

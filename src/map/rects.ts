@@ -45,6 +45,10 @@ export function containsRect(outer: Rect, inner: Rect): boolean {
   );
 }
 
+export function containsPoint(rect: Rect, point: Point): boolean {
+  return containsRect(rect, { ...point, width: 0, height: 0 });
+}
+
 export function toViewBox({ x, y, width, height }: Rect): string {
   return `${x} ${y} ${width} ${height}`;
 }

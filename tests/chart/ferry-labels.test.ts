@@ -1,4 +1,5 @@
 import { selectLabeledFerries } from '@/chart/ferry-labels';
+import type { Rect } from '@/services/map';
 import { MINUTE_MS } from '@/time/durations';
 import type { Vessel } from '@/vessels/vessel';
 import { CHART_SIZE, createVessel } from '../support/chart';
@@ -7,7 +8,10 @@ import { NOW_MS } from '../support/predictions';
 const VIEWPORT = { center: { lat: 47.7, lon: -122.46 }, zoom: 11, ...CHART_SIZE };
 
 /** Each ferry's MMSI is its index. */
-function selectFerries(ferries: [leadMinutes: number, overrides?: Partial<Vessel>][]) {
+function selectFerries(
+  ferries: [leadMinutes: number, overrides?: Partial<Vessel>][],
+  obstacles: Rect[] = [],
+) {
   const vessels = ferries.map(([, overrides], mmsi) =>
     createVessel({ mmsi, type: 'ferry', sog: 0, ...overrides }),
   );
@@ -15,7 +19,7 @@ function selectFerries(ferries: [leadMinutes: number, overrides?: Partial<Vessel
     departureMs: NOW_MS + leadMinutes * MINUTE_MS,
     destination: 'Kingston',
   }));
-  return selectLabeledFerries(vessels, sailings, VIEWPORT, NOW_MS);
+  return selectLabeledFerries(sailings, { vessels, viewport: VIEWPORT, timeMs: NOW_MS, obstacles });
 }
 
 it('labels only the soonest of the ferries at one terminal', () => {
@@ -24,6 +28,11 @@ it('labels only the soonest of the ferries at one terminal', () => {
 
 it('labels a departing ferry before one that is still arriving', () => {
   expect(selectFerries([[4, { sog: 12 }], [5]])).toMatchObject([{ mmsi: 1 }]);
+});
+
+it('gives the label to a visible ferry when a button hides the soonest', () => {
+  const button = { x: 171, y: 371, width: 48, height: 48 };
+  expect(selectFerries([[5], [40, { lon: -122.5 }]], [button])).toMatchObject([{ mmsi: 1 }]);
 });
 
 it('labels ferries that are far apart', () => {

@@ -18,6 +18,10 @@ it('omits a name that would touch a ship or a control', () => {
   expect(getLabeledNames([WEST_POINT], [{ x: 190, y: 390, width: 10, height: 10 }])).toEqual([]);
 });
 
+it('shifts a name away from a label beside it', () => {
+  expect(getLabeledNames([WEST_POINT], [{ x: 70, y: 390, width: 100, height: 16 }])).toEqual(['West Point']);
+});
+
 it('omits a name off screen', () => {
   expect(getLabeledNames([{ ...WEST_POINT, lat: 48 }])).toEqual([]);
 });

@@ -55,7 +55,7 @@ export function SymbolsLayer({
   const wakeModel = useWakeModel();
   const isMotionReduced = useReducedMotion();
   const { vessels, isCurrent, receivedAtMs: timeMs } = chart.traffic;
-  const ferries = selectLabeledFerries(vessels, nextSailings, viewport, timeMs);
+  const ferries = selectLabeledFerries(nextSailings, { vessels, viewport, timeMs, obstacles });
   const departingMmsis = ferries.filter(({ isDeparting }) => isDeparting).map(({ mmsi }) => mmsi);
   // Rounding keeps a pan, which changes the scale a little, from rendering every marker.
   const metersPerPoint = Number(getMetersPerPoint(viewport).toPrecision(2));
