@@ -32,7 +32,7 @@ export function createVesselLabel(
     nextSailingMs === undefined ? null : `next ${formatClockTime(nextSailingMs, getTimeZone(vessel))}`;
 
   if (isFeatured) {
-    const speed = vessel.sog === null ? null : unitFormat.formatSpeed(vessel.sog).text;
+    const speed = vessel.sog === null || !isMoving(vessel) ? null : unitFormat.formatSpeed(vessel.sog).text;
     const subtitle = [speed, nextSailing].filter((part) => part !== null).join(' · ');
     return { title, subtitle: subtitle || undefined, color: 'label' };
   }

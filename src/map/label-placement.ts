@@ -1,5 +1,13 @@
+import { minBy, sumBy } from 'es-toolkit';
 import type { Point, Rect, Size } from '@/services/map';
-import { containsPoint, containsRect, intersectsRect, sweepRect, translateRect } from './rects';
+import {
+  containsPoint,
+  containsRect,
+  getOverlapArea,
+  intersectsRect,
+  sweepRect,
+  translateRect,
+} from './rects';
 
 /** In order of preference. */
 const SIDES = [
@@ -25,7 +33,7 @@ export interface MapSymbol {
   /** How far the symbol moves before labels are placed again. */
   drift: Point;
   labelSize: Size | null;
-  /** An essential label with no free side may overlap other symbols, but no label or obstacle. */
+  /** An essential label with no free side takes the one that overlaps other symbols least. */
   isLabelEssential?: boolean;
 }
 
@@ -82,12 +90,11 @@ export function placeLabels(
       ({ labelArea }) =>
         containsRect(area, labelArea) && !reservedAreas.some((rect) => intersectsRect(rect, labelArea)),
     );
-    const freeCandidate = candidates.find(
-      ({ labelArea }) =>
-        !symbolAreas.some((other) => other.id !== id && intersectsRect(other.rect, labelArea)),
-    );
-    const placement = freeCandidate ?? (symbol.isLabelEssential ? candidates[0] : undefined);
-    if (!placement) continue;
+    const otherAreas = symbolAreas.filter((other) => other.id !== id);
+    const getOverlap = (labelArea: Rect): number =>
+      sumBy(otherAreas, ({ rect }) => getOverlapArea(rect, labelArea));
+    const placement = minBy(candidates, ({ labelArea }) => getOverlap(labelArea));
+    if (!placement || (getOverlap(placement.labelArea) > 0 && !symbol.isLabelEssential)) continue;
     sideById.set(id, placement.side);
     reservedAreas.push(placement.labelArea);
   }

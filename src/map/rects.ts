@@ -36,6 +36,12 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
   );
 }
 
+export function getOverlapArea(first: Rect, second: Rect): number {
+  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  return Math.max(0, width) * Math.max(0, height);
+}
+
 export function containsRect(outer: Rect, inner: Rect): boolean {
   return (
     inner.x >= outer.x &&

@@ -54,6 +54,15 @@ describe('placeLabels', () => {
     expect(sideById.has('a')).toBe(isLabelEssential);
   });
 
+  it('gives an essential label the side with the least overlap', () => {
+    const neighbor = createSymbol('neighbor', 150, 310, {
+      frame: createCenteredRect(240, 56),
+      labelSize: null,
+    });
+    const sideById = placeLabels([createSymbol('a', 150, 300, { isLabelEssential: true }), neighbor], SCREEN);
+    expect(sideById.get('a')).toBe('above');
+  });
+
   it('keeps every label clear of other labels and symbols during their drift', () => {
     const driftArbitrary = fc.integer({ min: -40, max: 40 });
     const sceneArbitrary = fc.array(fc.tuple(fc.nat(390), fc.nat(790), driftArbitrary, driftArbitrary), {
