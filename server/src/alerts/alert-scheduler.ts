@@ -72,12 +72,9 @@ export class AlertScheduler implements OnModuleInit {
     // The time to leave counts from the start of the arrival window, whose width has no fixed limit.
     const untilMs = travelMs === null ? nowMs + Math.max(...rule.leadMins) * MINUTE_MS : Infinity;
     return this.forecast
-      .getPredictions(rule, { untilMs })
+      .getPredictions(rule, { afterMs: nowMs, untilMs })
       .filter(isAlertable)
-      .map((wake) => ({
-        ...wake,
-        leaveTimeMs: travelMs === null ? null : getReadyTimeMs(wake) - travelMs,
-      }))
+      .map((wake) => Object.assign(wake, { leaveTimeMs: travelMs === null ? null : getReadyTimeMs(wake) - travelMs }))
       .filter((wake) => findDueLeadMin(rule, wake, nowMs) !== null);
   }
 }

@@ -24,6 +24,12 @@ import { SailingForecaster } from './sailing-forecaster.js';
 import { TrackIndex } from './track-index.js';
 import { type VesselForecast, VesselForecaster } from './vessel-forecaster.js';
 
+/** Limits the arrival times of the wakes. A caller that needs only the next few saves time with it. */
+interface ArrivalRange {
+  afterMs?: number;
+  untilMs?: number;
+}
+
 /** Keeps an index of every relevant vessel's track, and reads any spot's wakes from it. */
 @Injectable()
 export class ForecastService implements OnApplicationBootstrap {
@@ -44,15 +50,15 @@ export class ForecastService implements OnApplicationBootstrap {
     return this.refreshForecasts();
   }
 
-  /** Returns the wakes due or running at `target` in order of arrival. A caller that needs only the next few saves time with `untilMs`. */
-  getPredictions(target: ForecastTarget, options?: { untilMs?: number }): Prediction[] {
-    return this.getWakes(target, options).predictions;
+  /** Returns the wakes due or running at `target` in order of arrival. */
+  getPredictions(target: ForecastTarget, range?: ArrivalRange): Prediction[] {
+    return this.getWakes(target, range).predictions;
   }
 
   /** As `getPredictions`, with the ships of unknown size beside them. */
   getWakes(
     target: ForecastTarget,
-    { untilMs = Infinity }: { untilMs?: number } = {},
+    { afterMs = -Infinity, untilMs = Infinity }: ArrivalRange = {},
   ): { predictions: Prediction[]; unsizedShips: UnsizedShip[] } {
     const region = findCoverageRegion(target);
     if (!region) return { predictions: [], unsizedShips: [] };
@@ -62,7 +68,7 @@ export class ForecastService implements OnApplicationBootstrap {
       conditions: this.tides,
       windowScales: this.accuracy.getWindowScales(region.id),
       isPassIncluded: ({ passTimeMs, arrivalTimeMs, endTimeMs }) =>
-        passTimeMs <= nowMs + FORECAST_HORIZON_MS && endTimeMs > nowMs && arrivalTimeMs <= untilMs,
+        passTimeMs <= nowMs + FORECAST_HORIZON_MS && endTimeMs > nowMs && arrivalTimeMs > afterMs && arrivalTimeMs <= untilMs,
     };
     return {
       predictions: createPredictions(trackPasses, target, options),

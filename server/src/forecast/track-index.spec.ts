@@ -30,6 +30,23 @@ describe('TrackIndex', () => {
     },
   );
 
+  it.each([
+    { passageMinutes: [0], passCount: 3 },
+    { passageMinutes: [0, 60, 120], passCount: 1 },
+  ])(
+    'finds $passCount of 3 passes until the first when passages start at minutes $passageMinutes',
+    ({ passageMinutes, passCount }) => {
+      const track = createTrack([0, 180, 0].map((cog) => ({ cog, sog: 15, minutes: 60 })));
+      const getTimeMs = (minute: number) => track.points[minute]!.timeMs;
+      const passages = passageMinutes.map((minute) => ({ id: String(minute), startMs: getTimeMs(minute) }));
+      const spot = getDestination(track.points[20]!, 1000, 90);
+
+      const [found] = new TrackIndex([{ ...track, passages }]).findPasses(spot, getTimeMs(30));
+
+      expect(found!.passes).toHaveLength(passCount);
+    },
+  );
+
   it('finds the same passes as a search of every whole track', () => {
     const bearing = fc.integer({ min: 0, max: 359 });
     const leg = fc.record({

@@ -1,7 +1,7 @@
 import { type BoundingBox, type Coordinate, createRuler, toLonLat } from '../common/geometry.js';
 import { BoxIndex } from '../geography/box-index.js';
 import { getBoundingBox } from '../geography/boxes.js';
-import { type Pass, PassFinder } from '../wakes/passes.js';
+import { MERGE_INTERVAL_MS, type Pass, PassFinder } from '../wakes/passes.js';
 import { MAX_PASS_DISTANCE_M } from '../wakes/wake-model.js';
 import type { ForecastTrack } from './forecast-track.js';
 
@@ -13,6 +13,8 @@ interface TrackSection {
   passFinder: PassFinder;
   firstIndex: number;
   lastIndex: number;
+  /** The section has no effect on a pass before this time. */
+  effectStartMs: number;
   startMs: number;
   box: BoundingBox;
 }
@@ -37,7 +39,7 @@ export class TrackIndex {
 
   /**
    * Gives the same passes as a search of every whole track, leaving out the tracks that come near `spot` only
-   * after `untilMs`.
+   * after `untilMs`. The passes of a passage that starts after `untilMs` can be incomplete.
    */
   findPasses(spot: Coordinate, untilMs = Infinity): TrackPasses[] {
     const ruler = createRuler(spot.lat);
@@ -45,7 +47,7 @@ export class TrackIndex {
     const rangesByTrack = new Map<ForecastTrack, { first: TrackSection; last: TrackSection }>();
     for (const sectionIndex of this.boxIndex.findIndexes(reachBox)) {
       const section = this.sections[sectionIndex];
-      if (!section) continue;
+      if (!section || section.effectStartMs > untilMs) continue;
       const range = rangesByTrack.get(section.track);
       if (!range) rangesByTrack.set(section.track, { first: section, last: section });
       else if (section.firstIndex < range.first.firstIndex) range.first = section;
@@ -72,8 +74,16 @@ function getSections(track: ForecastTrack): TrackSection[] {
     const points = track.points.slice(firstIndex, firstIndex + SECTION_SEGMENT_COUNT + 1);
     const box = getBoundingBox(points.map(toLonLat));
     const startMs = points[0]?.timeMs ?? Infinity;
-    sections.push({ track, passFinder, firstIndex, lastIndex: firstIndex + points.length - 1, startMs, box });
+    const lastIndex = firstIndex + points.length - 1;
+    const effectStartMs = getEffectStartMs(track, startMs);
+    sections.push({ track, passFinder, firstIndex, lastIndex, effectStartMs, startMs, box });
   }
   sectionsByTrack.set(track, sections);
   return sections;
+}
+
+/** A pass can merge with one shortly before it, and it decides the ids of the other passes of that passage. */
+function getEffectStartMs({ passages }: ForecastTrack, timeMs: number): number {
+  // The first passage also contains the points before its start.
+  return passages.slice(1).findLast(({ startMs }) => startMs < timeMs - MERGE_INTERVAL_MS)?.startMs ?? -Infinity;
 }

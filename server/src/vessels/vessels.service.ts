@@ -23,9 +23,9 @@ export class VesselsService {
     const { feedStatus, asOfMs, isNeverHeard } = this.store.getBoxFeedStatus(box);
     const vessels = this.store
       .findVesselsInBox(box)
+      .map((vessel) => toVesselResponse(vessel, nowMs))
       .sort((a, b) => (b.lengthM ?? 0) - (a.lengthM ?? 0))
-      .slice(0, MAX_LISTED_VESSEL_COUNT)
-      .map((vessel) => toVesselResponse(vessel, nowMs));
+      .slice(0, MAX_LISTED_VESSEL_COUNT);
     return {
       feedStatus,
       isNeverHeard: isNeverHeard || undefined,

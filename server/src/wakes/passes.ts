@@ -5,7 +5,7 @@ import { interpolatePoint, measureDistanceM, projectVector, type TrackPoint } fr
 import { getWakeDelayS, MAX_PASS_DISTANCE_M, MIN_WAKE_SPEED_KN } from './wake-model.js';
 
 /** Position noise makes several minima of one approach, so those this close in time are one pass. */
-const MERGE_INTERVAL_MS = 10 * MINUTE_MS;
+export const MERGE_INTERVAL_MS = 10 * MINUTE_MS;
 /** Across a longer gap between fixes, the path of the ship is unknown. */
 export const MAX_FIX_GAP_MS = 20 * MINUTE_MS;
 /** The slowest wake needs 49 min to cover the largest pass distance. */
@@ -38,17 +38,19 @@ export class PassFinder {
   private readonly lats: Float64Array;
   private readonly lons: Float64Array;
   private readonly timesMs: Float64Array;
+  private readonly speedsKn: Float64Array;
 
-  constructor(private readonly track: readonly TrackPoint[]) {
+  constructor(track: readonly TrackPoint[]) {
     this.lats = new Float64Array(track.map(({ lat }) => lat));
     this.lons = new Float64Array(track.map(({ lon }) => lon));
     this.timesMs = new Float64Array(track.map(({ timeMs }) => timeMs));
+    this.speedsKn = new Float64Array(track.map(({ speedKn }) => speedKn));
   }
 
   /** Returns the passes of `spot` in time order. The two ends of the track are no passes. */
   findPasses(
     { lat, lon }: Coordinate,
-    { firstIndex = 0, lastIndex = this.track.length - 1, ruler = createRuler(lat) }: PassSearchOptions = {},
+    { firstIndex = 0, lastIndex = this.lats.length - 1, ruler = createRuler(lat) }: PassSearchOptions = {},
   ): Pass[] {
     const { lats, lons, timesMs } = this;
     const passes: Pass[] = [];
@@ -77,9 +79,8 @@ export class PassFinder {
 
   /** Returns null for an approach that is too far or too slow. */
   private createPass(endIndex: number, fraction: number, spot: Coordinate, ruler: CheapRuler): Pass | null {
-    const from = this.track[endIndex - 1];
-    const to = this.track[endIndex];
-    if (!from || !to) return null;
+    const from = this.getPoint(endIndex - 1);
+    const to = this.getPoint(endIndex);
     const point = interpolatePoint(from, to, fraction);
     const distanceM = measureDistanceM(ruler, point, spot);
     if (distanceM > MAX_PASS_DISTANCE_M || point.speedKn < MIN_WAKE_SPEED_KN) return null;
@@ -89,6 +90,15 @@ export class PassFinder {
       distanceM,
       courseDeg: normalizeBearingDeg(ruler.bearing(toLonLat(from), toLonLat(to))),
       arrivalTimeMs: point.timeMs + getWakeDelayS(point.speedKn, distanceM) * SECOND_MS,
+    };
+  }
+
+  private getPoint(index: number): TrackPoint {
+    return {
+      timeMs: getValue(this.timesMs, index),
+      lat: getValue(this.lats, index),
+      lon: getValue(this.lons, index),
+      speedKn: getValue(this.speedsKn, index),
     };
   }
 }
