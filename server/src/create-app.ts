@@ -1,4 +1,3 @@
-import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { pino } from 'pino';
@@ -6,6 +5,7 @@ import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import { MINUTE_MS, SECOND_MS } from './common/units.js';
 import { registerBodyParsers } from './http/body-parsers.js';
+import { registerCompression } from './http/compression.js';
 import { MAX_BODY_BYTES } from './http/error.filter.js';
 import { createNestLogger, createRequestLogger } from './http/request-logger.js';
 import type { Settings } from './settings/settings.js';
@@ -16,14 +16,6 @@ const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 /** The server returns no pages, so a browser may load nothing on behalf of a response. */
 const CONTENT_SECURITY_POLICY = { useDefaults: false, directives: { defaultSrc: "'none'" } };
-
-const COMPRESSION_OPTIONS: FastifyCompressOptions = {
-  encodings: ['gzip'],
-  // A forecast of one wake is under the default of 1 KB, and still compresses by a third.
-  threshold: 256,
-  // Up to this size, a compression stream costs more than the compression.
-  syncThreshold: 32_000,
-};
 
 /** Builds the HTTP application. The caller listens and starts the jobs. */
 export async function createApp(settings: Settings, adapters: Adapters): Promise<NestFastifyApplication> {
@@ -47,6 +39,6 @@ export async function createApp(settings: Settings, adapters: Adapters): Promise
     },
   );
   app.useSecurityHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  await app.register(compress, COMPRESSION_OPTIONS);
+  await registerCompression(app);
   return app;
 }

@@ -74,7 +74,9 @@ export class AlertScheduler implements OnModuleInit {
     return this.forecast
       .getPredictions(rule, { afterMs: nowMs, untilMs })
       .filter(isAlertable)
-      .map((wake) => Object.assign(wake, { leaveTimeMs: travelMs === null ? null : getReadyTimeMs(wake) - travelMs }))
+      .map((wake) =>
+        Object.assign(wake, { leaveTimeMs: travelMs === null ? null : getReadyTimeMs(wake) - travelMs }),
+      )
       .filter((wake) => findDueLeadMin(rule, wake, nowMs) !== null);
   }
 }

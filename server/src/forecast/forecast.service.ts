@@ -68,7 +68,10 @@ export class ForecastService implements OnApplicationBootstrap {
       conditions: this.tides,
       windowScales: this.accuracy.getWindowScales(region.id),
       isPassIncluded: ({ passTimeMs, arrivalTimeMs, endTimeMs }) =>
-        passTimeMs <= nowMs + FORECAST_HORIZON_MS && endTimeMs > nowMs && arrivalTimeMs > afterMs && arrivalTimeMs <= untilMs,
+        passTimeMs <= nowMs + FORECAST_HORIZON_MS &&
+        endTimeMs > nowMs &&
+        arrivalTimeMs > afterMs &&
+        arrivalTimeMs <= untilMs,
     };
     return {
       predictions: createPredictions(trackPasses, target, options),

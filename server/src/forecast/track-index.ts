@@ -85,5 +85,7 @@ function getSections(track: ForecastTrack): TrackSection[] {
 /** A pass can merge with one shortly before it, and it decides the ids of the other passes of that passage. */
 function getEffectStartMs({ passages }: ForecastTrack, timeMs: number): number {
   // The first passage also contains the points before its start.
-  return passages.slice(1).findLast(({ startMs }) => startMs < timeMs - MERGE_INTERVAL_MS)?.startMs ?? -Infinity;
+  return (
+    passages.slice(1).findLast(({ startMs }) => startMs < timeMs - MERGE_INTERVAL_MS)?.startMs ?? -Infinity
+  );
 }

@@ -1,9 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { chunk } from 'es-toolkit';
+import { at, chunk } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import type { BoundingBox, Coordinate } from '../common/geometry.js';
 import { HOUR_MS } from '../common/units.js';
-import { isInBox } from '../geography/boxes.js';
+import { BoxIndex } from '../geography/box-index.js';
 import type { FeedState } from '../reception/reception.js';
 import { ReceptionStore } from '../reception/reception-store.js';
 import { isImpossibleJump } from './tracking/track-speed.js';
@@ -19,11 +19,18 @@ interface StoredVessel {
   historyFixes: VesselFix[];
 }
 
+interface PositionIndex {
+  vessels: Vessel[];
+  boxIndex: BoxIndex;
+}
+
 /** The current vessels, in memory on every server and refreshed from the database each second. */
 @Injectable()
 export class VesselStore implements OnModuleInit {
   private readonly storedVessels = new Map<number, StoredVessel>();
   private revision = 0;
+  /** Built by the first search after a change. */
+  private positionIndex: PositionIndex | null = null;
 
   constructor(
     private readonly repository: VesselRepository,
@@ -43,14 +50,15 @@ export class VesselStore implements OnModuleInit {
     );
   }
 
-  /** Like `getVessels`, without copying the vessels outside `box`. */
+  /** Returns those of `getVessels` that lie in `box`, in the same order. */
   findVesselsInBox(box: BoundingBox): Vessel[] {
     const nowMs = this.clock.getTimeMs();
-    const vessels: Vessel[] = [];
-    for (const { vessel } of this.storedVessels.values()) {
-      if (isInBox(vessel, box) && !isFixExpired(vessel, nowMs)) vessels.push(vessel);
-    }
-    return vessels;
+    this.positionIndex ??= createPositionIndex(
+      Array.from(this.storedVessels.values(), ({ vessel }) => vessel),
+    );
+    const { vessels, boxIndex } = this.positionIndex;
+    const indexes = boxIndex.findIndexes(box).sort((a, b) => a - b);
+    return at(vessels, indexes).filter((vessel) => !isFixExpired(vessel, nowMs));
   }
 
   getVessel(mmsi: number): Vessel | null {
@@ -84,7 +92,9 @@ export class VesselStore implements OnModuleInit {
       await this.loadTracks(batch, trackStartMs);
     await this.reception.loadChanges(vessels);
     for (const [mmsi, { vessel }] of this.storedVessels) {
-      if (vessel.timeMs < trackStartMs) this.storedVessels.delete(mmsi);
+      if (vessel.timeMs >= trackStartMs) continue;
+      this.storedVessels.delete(mmsi);
+      this.positionIndex = null;
     }
     this.revision = revision;
   }
@@ -101,10 +111,15 @@ export class VesselStore implements OnModuleInit {
       const historyFixes = getHistoryFixes(vessel.mmsi).filter(({ timeMs }) => timeMs >= trackStartMs);
       this.storedVessels.set(vessel.mmsi, { vessel, historyFixes });
     }
+    this.positionIndex = null;
     for (const { mmsi, timeMs, lat, lon, sog, cog } of newFixes) {
       appendFix(getHistoryFixes(mmsi), { timeMs, lat, lon, sog, cog });
     }
   }
+}
+
+function createPositionIndex(vessels: Vessel[]): PositionIndex {
+  return { vessels, boxIndex: new BoxIndex(vessels.map(({ lat, lon }) => [lon, lat, lon, lat])) };
 }
 
 /** Appends in place. A jump that the tracker accepted proves the earlier fixes wrong, so they are dropped. */
