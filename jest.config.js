@@ -26,6 +26,8 @@ function createProject(platform) {
         { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['dynamic-import-node'] },
       ],
     },
+    // Looking up a global is slow in Jest's sandbox, and the geometry tests read this one millions of times.
+    sandboxInjectedGlobals: ['Math'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     moduleNameMapper: {
       '^@/assets/(.*)$': '<rootDir>/assets/$1',

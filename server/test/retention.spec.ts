@@ -4,12 +4,15 @@ import { expect, it } from 'vitest';
 import { FakePushSender } from '../dev/push/fake-push-sender.js';
 import { FakeWeatherSource } from '../dev/weather/fake-weather-source.js';
 import { DAY_MS, MINUTE_MS } from '../src/common/units.js';
+import { recordTransits } from '../src/route-prediction/track-files.js';
+import { ShipHistoryRepository } from '../src/ship-history/ship-history.repository.js';
 import { createOutcomes, storeOutcomes } from './support/accuracy.js';
 import { OPEN_WATER } from './support/alerts.js';
 import { startHttpServer, startTestServerWithFeed } from './support/feed.js';
 import { createGtfsZip } from './support/gtfs.js';
 import { ManualClock } from './support/manual-clock.js';
 import { createAnonymousOwner } from './support/owned-data.js';
+import { createReports, DOGLEG } from './support/route-prediction.js';
 import type { TestServer } from './support/test-server.js';
 
 /**
@@ -62,6 +65,8 @@ async function startPopulatedServer() {
   });
   await createAnonymousOwner(server);
   await storeOutcomes(server, createOutcomes(1));
+  const transits = recordTransits(createReports(DOGLEG));
+  await server.app.get(ShipHistoryRepository).saveImportedTransits(transits, clock.timeMs);
   await server.http.get('/wind').query(OPEN_WATER).expect(200);
   await server.http
     .post('/usage')

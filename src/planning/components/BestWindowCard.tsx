@@ -41,7 +41,7 @@ export function BestWindowCard({
           <View style={styles.text}>
             <Text variant="title">{isPoor ? poorWeekTitle : dayName}</Text>
             <Text variant="row" weight="bold" color={isPoor ? 'label' : 'accent'}>
-              {isPoor ? `At best: ${dayName}, ${hours}` : hours}
+              {isPoor ? `At best: ${dayName}\n${hours}` : hours}
             </Text>
           </View>
           <ScoreBadge day={day} size={56} />

@@ -16,7 +16,7 @@ export function TypicalShipsRow({ hours }: { hours: ForecastHour[] }): ReactElem
   const detail =
     goodDayCount === 0
       ? 'Rarely a good one'
-      : `A good one ${hours.length === 1 ? 'at this hour' : 'in the best hour'} on ${goodDayCount} of 10 days`;
+      : `A good one ${hours.length === 1 ? 'at this hour' : 'at the peak'} on ${goodDayCount} of 10 days`;
   return (
     <View accessible style={styles.row}>
       <View style={[styles.badge, { backgroundColor: theme.surfaceRaised }]}>
