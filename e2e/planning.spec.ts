@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { THURSDAY_BEFORE_CLOCK_CHANGE, THURSDAY_NIGHT } from './support/planning';
 import { ALKI_BEACH, WEST_POINT } from './support/spots';
 import { injectWake } from './support/subscription';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
+/** 8 PM in Seattle. */
+const THURSDAY_NIGHT = '2027-01-15T04:00:00Z';
+/** 8 PM in Seattle, before the clocks go forward on Sunday. */
+const THURSDAY_BEFORE_CLOCK_CHANGE = '2027-03-12T04:00:00Z';
 /** The correction keeps the sample ferries' wakes above the penalty for any but a blown-out wind. */
 const FERRY_SPOT = { ...ALKI_BEACH, correction: 3 };
 

@@ -1,8 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { seedShipHistory } from '../support/planning';
 import { ALKI_BEACH, createSpot, WEST_POINT } from '../support/spots';
 
-test.use({ hasSampleData: true, startTime: '2027-01-14T21:15:00Z' });
+test.use({ hasSampleData: true, hasSampleHistory: true, startTime: '2027-01-14T21:15:00Z' });
 
 const FERRY_SPOT = {
   ...ALKI_BEACH,
@@ -12,7 +11,6 @@ const FERRY_SPOT = {
 };
 
 test('the week, a day and reminders', async ({ app, page }) => {
-  await seedShipHistory(app);
   await app.open('/spots', { spots: [FERRY_SPOT, WEST_POINT] });
   await expect(page.getByText(/Best this week|at best/)).toBeVisible();
   await app.saveScreenshot('spots-best-of-week', ['small-large-text']);

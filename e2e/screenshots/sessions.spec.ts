@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { openAsSubscriber, rideFor, startRecordedRide } from '../support/sessions';
 
 test.describe('with sample sessions', () => {
-  test.use({ hasSampleData: true });
+  test.use({ hasSampleData: true, hasSampleHistory: true });
 
   test('log and summaries', async ({ app, page }) => {
     await app.open('/log');

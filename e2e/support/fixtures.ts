@@ -7,6 +7,8 @@ import { AppDriver } from './app-driver';
 export interface TestOptions {
   /** Starts the sample fleet, ferry timetable and test logins. */
   hasSampleData: boolean;
+  /** With `hasSampleData`, adds the sample rides and four weeks of ships. */
+  hasSampleHistory: boolean;
   startTime: string;
   /** Without it, `saveScreenshot` only checks the large-text variants for clipped text. */
   shouldWriteScreenshots: boolean;
@@ -15,16 +17,17 @@ export interface TestOptions {
 /** Gives each test its own server and empty database, and fails it on any console error or warning of the app. */
 export const test = base.extend<TestOptions & { app: AppDriver }>({
   hasSampleData: [false, { option: true }],
+  hasSampleHistory: [false, { option: true }],
   startTime: ['2027-01-10T22:02:00Z', { option: true }],
   shouldWriteScreenshots: [false, { option: true }],
-  async app({ page, hasSampleData, startTime, shouldWriteScreenshots }, use) {
+  async app({ page, hasSampleData, hasSampleHistory, startTime, shouldWriteScreenshots }, use) {
     const server = spawnDevServer({
       PORT: String(API_PORT),
       DEV_PREVIEW_ORIGIN: PREVIEW_URL,
       DEV_TEMPORARY_DATABASE: `wakefront_e2e_${API_PORT}`,
       DEV_START_TIME: startTime,
       DEV_SAMPLE_DATA: String(hasSampleData),
-      DEV_SAMPLE_HISTORY: 'false',
+      DEV_SAMPLE_HISTORY: String(hasSampleHistory),
     });
     const serverExit = once(server.child, 'exit');
     if ((await server.summary) === null)

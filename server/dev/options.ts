@@ -12,7 +12,7 @@ const optionsSchema = z.object({
   DEV_START_TIME: z.iso.datetime().optional(),
   DEV_FEED: receiverListSchema.prefault('http'),
   DEV_SAMPLE_DATA: z.stringbool().default(true),
-  /** Four weeks of the sample fleet take seconds to save, so end-to-end tests request them when needed. */
+  /** The sample rides and four weeks of the fleet take seconds to save, so most end-to-end tests leave them out. */
   DEV_SAMPLE_HISTORY: z.stringbool().default(true),
 });
 

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { DAY_MS } from '../../src/common/units.js';
 import { getCell } from '../../src/ship-history/history-grid.js';
 import { ShipHistoryRepository } from '../../src/ship-history/ship-history.repository.js';
@@ -8,25 +7,16 @@ import { createPastTransits } from './past-transits.js';
 
 /** Gives the weekly forecast the last four weeks of the sample fleet's ships. */
 export function createHistoryStandIn({ clock, getApp, hasSampleHistory }: StandInContext): StandIn {
-  async function seedHistory(): Promise<void> {
+  async function seedData(): Promise<string[]> {
     const repository = getApp().get(ShipHistoryRepository);
     const nowMs = clock.getTimeMs();
     const transits = createFleetShips().flatMap((ship) => createPastTransits(ship, nowMs));
     const cells = transits.slice(0, 1).map(({ track }) => getCell(track.getPoint(0)));
     const intervals = await repository.findImportedIntervals(cells);
-    if (intervals.some(({ endMs }) => nowMs - endMs < DAY_MS)) return;
+    if (intervals.some(({ endMs }) => nowMs - endMs < DAY_MS)) return [];
     await repository.saveImportedTransits(transits, nowMs);
+    return [];
   }
 
-  const router = Router().post('/history/seed', async (_request, response) => {
-    await seedHistory();
-    response.end();
-  });
-  return {
-    router,
-    async seedData() {
-      if (hasSampleHistory) await seedHistory();
-      return [];
-    },
-  };
+  return hasSampleHistory ? { seedData } : {};
 }

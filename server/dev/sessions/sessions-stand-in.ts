@@ -19,7 +19,7 @@ const TRAFFIC_RADIUS_M = 15_000;
 const TICKED_WAKE_COUNT = 2;
 
 /** Uploads a few rides among the sample fleet, so that their wakes and badges come from the real rules. */
-export function createSessionsStandIn({ hasSampleData, getApp, clock }: StandInContext): StandIn {
+export function createSessionsStandIn({ hasSampleHistory, getApp, clock }: StandInContext): StandIn {
   async function seedTraffic(center: Coordinate, endMs: number): Promise<void> {
     const tracker = new VesselTracker();
     for (const record of getFleetRecords(0, endMs)) {
@@ -55,5 +55,5 @@ export function createSessionsStandIn({ hasSampleData, getApp, clock }: StandInC
     return [];
   }
 
-  return hasSampleData ? { seedData } : {};
+  return hasSampleHistory ? { seedData } : {};
 }
