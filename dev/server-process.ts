@@ -16,10 +16,13 @@ export function buildDevServer(): void {
   execFileSync(process.execPath, tscArguments, { cwd: 'server', stdio: 'inherit' });
 }
 
-export function spawnDevServer(environment: Record<string, string>): DevServerProcess {
+export function spawnDevServer(
+  environment: Record<string, string>,
+  execArgv: string[] = [],
+): DevServerProcess {
   const child = fork('dist-dev/dev/main.js', {
     cwd: 'server',
-    execArgv: ['--enable-source-maps'],
+    execArgv,
     env: { ...process.env, ...environment },
   });
   const summary = Promise.race([

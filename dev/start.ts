@@ -49,11 +49,14 @@ async function startDevEnvironment(): Promise<void> {
 
   console.log('Starting the server…');
   buildDevServer();
-  const server = spawnDevServer({
-    PORT: String(API_PORT),
-    DEV_API_HOST: isPhone ? '0.0.0.0' : '127.0.0.1',
-    DEV_PREVIEW_ORIGIN: previewUrl,
-  });
+  const server = spawnDevServer(
+    {
+      PORT: String(API_PORT),
+      DEV_API_HOST: isPhone ? '0.0.0.0' : '127.0.0.1',
+      DEV_PREVIEW_ORIGIN: previewUrl,
+    },
+    ['--enable-source-maps'],
+  );
   superviseChild(server.child);
   const serverSummary = await server.summary;
   if (serverSummary === null) return;

@@ -46,21 +46,24 @@ export function SpotFiltersEditor({ spot }: { spot: Spot }): ReactElement {
           value={filters.daylightOnly}
           onValueChange={(daylightOnly) => updateFilters({ daylightOnly })}
         />
-        <ListRow
-          icon="wave"
-          title="Minimum quality"
-          trailing={
-            <Stepper
-              label="the minimum quality"
-              value={filters.minQuality ?? 0}
-              valueText={String(filters.minQuality ?? 'Any')}
-              min={0}
-              max={MAX_QUALITY}
-              onChange={(minQuality) => updateFilters({ minQuality: minQuality === 0 ? null : minQuality })}
-            />
-          }
-        />
       </ListGroup>
+      <Section title="Quality">
+        <ListGroup>
+          <ListRow
+            title="At least"
+            trailing={
+              <Stepper
+                label="the minimum quality"
+                value={filters.minQuality ?? 0}
+                valueText={String(filters.minQuality ?? 'Any')}
+                min={0}
+                max={MAX_QUALITY}
+                onChange={(minQuality) => updateFilters({ minQuality: minQuality === 0 ? null : minQuality })}
+              />
+            }
+          />
+        </ListGroup>
+      </Section>
       <Section title="Tide when the wake arrives" footer={tideDescription ?? undefined}>
         <TideRangeEditor
           minTideFt={minTideFt}
