@@ -1,6 +1,6 @@
 import { signIn } from '@/account/hooks/useAccount';
-import { requestApi } from '@/api/client';
 import { getUserId, loadAuthState, saveInstallationToken } from '@/api/auth-state';
+import { requestApi } from '@/api/client';
 import { spotsState } from '@/spots/hooks/useSpots';
 import { KAI, signInTestUser } from '../support/account';
 import { ErrorResponse, installFakeApi } from '../support/fake-api';
