@@ -103,6 +103,21 @@ describe('AlertMonitor', () => {
     expect(await server.app.get(AlertMonitor).getStatus()).toMatchObject({ waitingBatchCount: 1 });
   });
 
+  it('reports the error of a gateway that accepts no push', async () => {
+    const { server, sender, injectShip } = await startAlertScenario();
+    sender.remainingFailureCount = 1;
+    await injectShip(15);
+    expect((await server.app.get(AlertMonitor).getStatus()).gatewayError).toContain('set to fail');
+  });
+
+  it('clears that error once a push is accepted', async () => {
+    const { server, sender, injectShip, advanceMinutes } = await startAlertScenario();
+    sender.remainingFailureCount = 1;
+    await injectShip(15);
+    await advanceMinutes(1);
+    expect((await server.app.get(AlertMonitor).getStatus()).gatewayError).toBeNull();
+  });
+
   it('reports the delay of a retried push', async () => {
     const { server, sender, injectShip, advanceMinutes } = await startAlertScenario();
     sender.remainingFailureCount = 1;

@@ -5,6 +5,7 @@ import { HOUR_MS } from '../src/common/units.js';
 import { MAX_CONCURRENT_DOWNLOAD_COUNT } from '../src/wind/forecast-source.js';
 import { WindPoint } from '../src/wind/wind-point.entity.js';
 import { MAX_WORLDWIDE_POINT_COUNT } from '../src/wind/wind-points.service.js';
+import { WindService } from '../src/wind/wind.service.js';
 import { startHttpServer } from './support/feed.js';
 import { START_TIME_MS } from './support/manual-clock.js';
 import { startTestServer } from './support/test-server.js';
@@ -36,6 +37,15 @@ async function startServerWithBudget({
   }
   return { ...server, source, requestPins };
 }
+
+it.each([
+  ['inside', PUGET_SOUND_PINS, true],
+  ['outside', AFRICAN_PINS, false],
+])('sets isOverBudget by a spent share %s coverage', async (_area, pins, isOverBudget) => {
+  const server = await startServerWithBudget();
+  await server.requestPins(pins);
+  expect(await server.app.get(WindService).getStatus()).toMatchObject({ isOverBudget });
+});
 
 describe('requests outside coverage', () => {
   it('use only their share of the budget', async () => {

@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { AlertsRepository } from './alerts.repository.js';
 import { PushQueue } from './push-queue.js';
-import { PushSender } from './push-sender.js';
+import { PushSender, type PushTicket } from './push-sender.js';
 
 /** Pending receipts are stored at least this long. */
 const DELAY_WINDOW_MS = 15 * MINUTE_MS;
@@ -12,6 +12,7 @@ const DELAY_WINDOW_MS = 15 * MINUTE_MS;
 export const alertStatusSchema = z.object({
   lastCycleAgeS: z.number().nullable().describe('Null if this server has not completed an alert cycle'),
   waitingBatchCount: z.int().describe('Queued batches of up to 100 pushes'),
+  gatewayError: z.string().nullable().describe("Set if no push of this server's last batch in 15 min was accepted"),
   maxDeliveryDelayS: z
     .number()
     .nullable()
@@ -23,6 +24,7 @@ export type AlertStatus = z.infer<typeof alertStatusSchema>;
 @Injectable()
 export class AlertMonitor {
   private lastCycleTimeMs: number | null = null;
+  private lastFailure: { reason: string; timeMs: number } | null = null;
 
   constructor(
     @Inject(PushSender) private readonly sender: PushSender | null,
@@ -35,6 +37,12 @@ export class AlertMonitor {
     this.lastCycleTimeMs = this.clock.getTimeMs();
   }
 
+  recordTickets(tickets: PushTicket[]): void {
+    const failure = tickets.find((ticket) => 'reason' in ticket);
+    if (tickets.some(({ status }) => status === 'accepted')) this.lastFailure = null;
+    else if (failure) this.lastFailure = { reason: failure.reason, timeMs: this.clock.getTimeMs() };
+  }
+
   /** Rejects if the database is unreachable. */
   async getStatus(): Promise<AlertStatus> {
     const nowMs = this.clock.getTimeMs();
@@ -42,6 +50,7 @@ export class AlertMonitor {
       lastCycleAgeS: this.lastCycleTimeMs === null ? null : (nowMs - this.lastCycleTimeMs) / SECOND_MS,
       // The queue is started only on a server with a push gateway.
       waitingBatchCount: this.sender ? await this.queue.countWaitingJobs() : 0,
+      gatewayError: this.lastFailure && nowMs - this.lastFailure.timeMs <= DELAY_WINDOW_MS ? this.lastFailure.reason : null,
       maxDeliveryDelayS: await this.repository.findMaxDeliveryDelayS(new Date(nowMs - DELAY_WINDOW_MS)),
     };
   }

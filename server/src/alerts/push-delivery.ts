@@ -4,6 +4,7 @@ import { Clock } from '../common/clock.js';
 import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import { findSuppression } from './alert-decision.js';
 import { createAlertMessage } from './alert-message.js';
+import { AlertMonitor } from './alert-monitor.js';
 import type { DeliveryRow, QueuedPush } from './alert-rows.js';
 import { AlertsRepository } from './alerts.repository.js';
 import { logPushFailures } from './log-push-failures.js';
@@ -33,6 +34,7 @@ export class PushDelivery {
   constructor(
     private readonly queue: PushQueue,
     private readonly repository: AlertsRepository,
+    private readonly monitor: AlertMonitor,
     private readonly clock: Clock,
   ) {}
 
@@ -63,6 +65,7 @@ export class PushDelivery {
       deliveries.map((delivery) => createAlertMessage(delivery, nowMs)),
     );
     logPushFailures(this.logger, tickets);
+    this.monitor.recordTickets(tickets);
     const results = deliveries.map((delivery, index) => ({ delivery, ticket: tickets[index] }));
     for (const { delivery, ticket } of results) {
       if (ticket?.status === 'accepted') this.acceptedPushKeys.set(getPushKey(delivery), true);

@@ -3,7 +3,7 @@ import { findProblems } from './problems.js';
 import type { StatusReport } from './status.schemas.js';
 
 const SOURCE = { name: 'pier', isConnected: true, lastError: null, ageS: 5 };
-const WIND = { weightedCallCount: 10, dailyCallLimit: 100, lastError: null };
+const WIND = { isOverBudget: false, lastError: null };
 const ALERTS = { lastCycleAgeS: 10, maxDeliveryDelayS: 2 };
 
 function createReport(overrides: object = {}) {
@@ -31,7 +31,8 @@ describe('findProblems', () => {
     ['Ferries has expired', { timetables: [{ agencyName: 'Ferries', expiresInS: 0 }] }],
     ['Ferries expires within 7 days', { timetables: [{ agencyName: 'Ferries', expiresInS: 3600 }] }],
     ['wind source fails: 429', { wind: { ...WIND, lastError: '429' } }],
-    ['wind budget is spent', { wind: { ...WIND, weightedCallCount: 100 } }],
+    ['wind budget is spent', { wind: { ...WIND, isOverBudget: true } }],
+    ['push gateway fails: 401', { alerts: { ...ALERTS, gatewayError: '401' } }],
     ['No alert cycle', { alerts: { ...ALERTS, lastCycleAgeS: 61 } }],
     ['A push took over 60 s', { alerts: { ...ALERTS, maxDeliveryDelayS: 61 } }],
   ])('reports "%s"', (text, overrides) => {

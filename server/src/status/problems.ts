@@ -14,7 +14,8 @@ export function findProblems({ sources, regions, timetables, wind, alerts }: Sta
   }
   if (!wind || !alerts) problems.push('The database does not respond');
   if (wind?.lastError) problems.push(`The wind source fails: ${wind.lastError}`);
-  if (wind && wind.weightedCallCount >= wind.dailyCallLimit) problems.push("Today's wind budget is spent");
+  if (wind?.isOverBudget) problems.push('The wind budget is spent, so some spots get no new forecast');
+  if (alerts?.gatewayError) problems.push(`The push gateway fails: ${alerts.gatewayError}`);
   if ((alerts?.lastCycleAgeS ?? 0) > MAX_ALERT_DELAY_S) {
     problems.push(`No alert cycle has completed in ${MAX_ALERT_DELAY_S} s`);
   }

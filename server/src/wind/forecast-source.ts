@@ -6,7 +6,7 @@ import { Clock } from '../common/clock.js';
 import { downloadBody, HttpStatusError } from '../common/download.js';
 import { getErrorMessage } from '../common/errors.js';
 import { getLocalDate } from '../common/time-zones.js';
-import { SECOND_MS } from '../common/units.js';
+import { MINUTE_MS, SECOND_MS } from '../common/units.js';
 import type { Settings } from '../settings/settings.js';
 import { getCallAllowance, getMaxRefreshedPointCount } from './call-budget.js';
 import type { GridPoint } from './grid.js';
@@ -28,6 +28,7 @@ const DOWNLOAD_TIMEOUT_MS = 4 * SECOND_MS;
 const MAX_RESPONSE_BYTES = 1_000_000;
 /** After a failure or a used-up allowance, requests get what is stored without waiting. */
 const BACKOFF_MS = 30 * SECOND_MS;
+const OVER_BUDGET_REPORT_MS = 15 * MINUTE_MS;
 const MAX_BACKOFF_COUNT = 2000;
 const SOURCE_BACKOFF_KEY = 'source';
 
@@ -42,6 +43,7 @@ export class ForecastSource {
   readonly dailyCallLimit: number;
   readonly baseUrl: string | undefined;
 
+  private lastOverBudgetTimeMs = -Infinity;
   private readonly logger = new Logger(ForecastSource.name);
   private readonly downloadSlots = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
   private readonly pendingCounts: Record<CallPurpose, number> = { refresh: 0, coverage: 0, worldwide: 0 };
@@ -59,6 +61,11 @@ export class ForecastSource {
 
   getMaxRefreshedPointCount(): number {
     return this.baseUrl ? getMaxRefreshedPointCount(this.dailyCallLimit, getCallWeight(this.baseUrl)) : 0;
+  }
+
+  /** Whether the budget has recently prevented a download inside coverage. */
+  isOverBudget(): boolean {
+    return this.clock.getTimeMs() - this.lastOverBudgetTimeMs <= OVER_BUDGET_REPORT_MS;
   }
 
   async downloadForecasts(point: GridPoint, purpose: CallPurpose): Promise<DownloadResult> {
@@ -83,6 +90,7 @@ export class ForecastSource {
     const day = getLocalDate(nowMs, 'UTC');
     const isReserved = await this.repository.tryAddCall(day, purpose, getCallWeight(baseUrl), allowance);
     if (!isReserved) this.startBackoff(purpose);
+    if (!isReserved && purpose !== 'worldwide') this.lastOverBudgetTimeMs = nowMs;
     return isReserved;
   }
 

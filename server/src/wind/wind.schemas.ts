@@ -56,6 +56,7 @@ export const windStatusSchema = z
     newestBuoyReadingAgeS: z.number().nullable(),
     weightedCallCount: z.number().describe('Since midnight UTC, by all servers'),
     dailyCallLimit: z.number(),
+    isOverBudget: z.boolean().describe('The budget prevented a download inside coverage in the last 15 min'),
     lastError: z.string().nullable().describe("Set while this server's last download has failed"),
   })
   .meta({ id: 'WindStatus' });

@@ -79,6 +79,7 @@ export class WindService {
       newestBuoyReadingAgeS: getAgeS(summary.newestBuoyReadingAt),
       weightedCallCount: summary.weightedCallCount,
       dailyCallLimit: this.source.dailyCallLimit,
+      isOverBudget: this.source.isOverBudget(),
       lastError: this.source.lastError,
     };
   }
