@@ -4,6 +4,7 @@ import { requestApi } from '@/api/client';
 import { queryPersister } from '@/api/query-client';
 import { getServerClockOffsetMs } from '@/api/server-clock';
 import { registerUploadKind } from '@/api/uploads/upload-queue';
+import { getFixClockOffsetMs } from './recording/fix-clock';
 import { readTrack, type TrackPoint } from './recording/track-storage';
 import type { DeviceSession, ReportReason } from './session';
 import { getSessionQueryKey, refreshSessionLists, updateCachedSession } from './session-cache';
@@ -34,7 +35,7 @@ async function sendBatches(id: string, batches: TrackPoint[][], signal: AbortSig
 /** The payload refers to the track and does not contain it, which keeps the queue's entry small. */
 export const sessionUpload = registerUploadKind<DeviceSession>({
   name: 'session',
-  async send({ id, chunkCount, endedAt, clockOffsetMs, ownBoatMmsi, truncationReason }, { ownerId, signal }) {
+  async send({ id, chunkCount, endedAt, clockOffsetMs, fixLeadMs = 0, ownBoatMmsi, truncationReason }, { ownerId, signal }) {
     const track = await readTrack(id, chunkCount);
     if (track.length === 0)
       throw new ApiError('rejected', 'The track of this session is no longer on this device.');
@@ -45,7 +46,7 @@ export const sessionUpload = registerUploadKind<DeviceSession>({
     const hasLastPoint = track.some(({ timeMs }) => timeMs >= Date.parse(endedAt));
     const body = {
       batchCount: batches.length,
-      clockOffsetMs: clockOffsetMs ?? currentClockOffsetMs,
+      clockOffsetMs: clockOffsetMs ?? getFixClockOffsetMs(fixLeadMs, currentClockOffsetMs),
       ownBoatMmsi,
       truncationReason: hasLastPoint ? truncationReason : 'storage-full',
     };

@@ -18,6 +18,8 @@ export interface DeviceSession extends SessionOverview {
   chunkCount: number;
   /** Server time minus the time of the fixes. Absent if the server was never reached during the ride. */
   clockOffsetMs?: number;
+  /** The time of the fixes minus the device's time. Absent if they agreed. */
+  fixLeadMs?: number;
   ownBoatMmsi?: number;
   /** Absent if the rider ended the recording. */
   truncationReason?: TruncationReason;

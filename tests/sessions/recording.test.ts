@@ -306,6 +306,21 @@ describe('the request that ends a session', () => {
     expect(await sendEndRequest(OFFSET_MS)).toMatchObject({ clockOffsetMs: OFFSET_MS });
   });
 
+  it.each([180_000, 90_000, -180_000])(
+    'has no offset for satellite time with no signal on a clock that is %i ms off',
+    async (offsetMs) => {
+      jest.setSystemTime(START_TIME_MS - offsetMs);
+      startRecording();
+      for (const fix of createFixes(61)) {
+        jest.setSystemTime(fix.timeMs - offsetMs);
+        recordFix(fix);
+      }
+      await endRecording();
+
+      expect(await sendEndRequest(offsetMs)).toMatchObject({ clockOffsetMs: 0 });
+    },
+  );
+
   it.each([OFFSET_MS, -OFFSET_MS])(
     'has no offset for satellite time on a clock that is %i ms off',
     async (offsetMs) => {

@@ -3,6 +3,7 @@ import { proxy, useSnapshot } from 'valtio';
 import { useAccount } from '@/account/hooks/useAccount';
 import { getUserId } from '@/api/auth-state';
 import type { PositionFix } from '@/services/location';
+import { getFixClockOffsetMs } from '@/sessions/recording/fix-clock';
 import { queueSession } from '@/sessions/recording/queue-session';
 import { type Recording, recordingsState } from '@/sessions/recording/recording-store';
 import { type TrackPoint, writeChunk } from '@/sessions/recording/track-storage';
@@ -19,6 +20,10 @@ const MAX_FIX_ERROR_M = 50;
 const MAX_FIX_TIME_OFFSET_MS = 2 * MINUTE_MS;
 /** Successive measurements differ by network latency, which is no reason to write the store. */
 const MIN_CLOCK_OFFSET_CHANGE_MS = SECOND_MS;
+// A fix's lead is its time minus the device's time at its receipt.
+const MAX_LEAD_JITTER_MS = 500;
+const MIN_LEAD_CHANGE_MS = 5 * SECOND_MS;
+const MAX_LEAD_MS = 2 * HOUR_MS;
 
 export type RecordingState =
   | { status: 'idle' }
@@ -38,6 +43,7 @@ interface ActivityState {
 const activityState = proxy<ActivityState>({ runningId: null, endingIds: [] });
 let openChunk: TrackPoint[] = [];
 let lastFixTimeMs = -Infinity;
+let previousFix: { timeMs: number; leadMs: number } | null = null;
 let fault: RecordingFault | null = null;
 
 export function useRecording(): RecordingState {
@@ -62,6 +68,7 @@ export function startRecording(): boolean {
   }
   openChunk = [];
   lastFixTimeMs = -Infinity;
+  previousFix = null;
   fault = null;
   activityState.runningId = recording.id;
   return true;
@@ -71,7 +78,9 @@ export function startRecording(): boolean {
 export function recordFix(fix: PositionFix, serverClockOffsetMs?: number): void {
   endExpiredRecording();
   const recording = getRecording();
-  if (recording?.id !== activityState.runningId || !isRecordable(fix, recording, serverClockOffsetMs)) return;
+  if (recording?.id !== activityState.runningId) return;
+  updateFixLead(recording, fix);
+  if (!isRecordable(fix, recording, serverClockOffsetMs ?? recording.fixLeadMs)) return;
   if (serverClockOffsetMs !== undefined) updateClockOffset(recording, fix, serverClockOffsetMs);
   if (openChunk.length === CHUNK_POINT_COUNT) openChunk = [];
   if (openChunk.length === 0) recording.chunkCount += 1;
@@ -86,11 +95,18 @@ export function recordFix(fix: PositionFix, serverClockOffsetMs?: number): void 
   });
 }
 
-/** Android can date a fix by the satellites, and such a fix needs no correction whatever the device's clock says. */
+/** Two successive fixes with one lead come from a live stream, unlike a cached position or one with a wrong date. */
+function updateFixLead(recording: Recording, { timeMs }: PositionFix): void {
+  const leadMs = timeMs - Date.now();
+  const isSteady =
+    previousFix !== null && timeMs > previousFix.timeMs && Math.abs(leadMs - previousFix.leadMs) <= MAX_LEAD_JITTER_MS;
+  previousFix = { timeMs, leadMs };
+  const hasChanged = Math.abs(leadMs - (recording.fixLeadMs ?? 0)) >= MIN_LEAD_CHANGE_MS;
+  if (isSteady && hasChanged && Math.abs(leadMs) <= MAX_LEAD_MS) recording.fixLeadMs = Math.round(leadMs);
+}
+
 function updateClockOffset(recording: Recording, fix: PositionFix, serverClockOffsetMs: number): void {
-  const leadMs = fix.timeMs - Date.now();
-  const isDatedCorrectly = Math.abs(leadMs - serverClockOffsetMs) < Math.abs(leadMs);
-  const clockOffsetMs = isDatedCorrectly ? 0 : serverClockOffsetMs;
+  const clockOffsetMs = getFixClockOffsetMs(fix.timeMs - Date.now(), serverClockOffsetMs);
   if (Math.abs(clockOffsetMs - (recording.clockOffsetMs ?? Infinity)) >= MIN_CLOCK_OFFSET_CHANGE_MS)
     recording.clockOffsetMs = clockOffsetMs;
 }
@@ -153,16 +169,16 @@ function findRecording(
   );
 }
 
-/** The time of the fix must be plausible by the device's clock or by the server's. */
+/** The time of the fix must be plausible by the device's clock, or by that clock plus `offsetMs`. */
 function isRecordable(
   { timeMs, accuracyM }: PositionFix,
   { startedAtMs }: Recording,
-  serverClockOffsetMs = 0,
+  offsetMs = 0,
 ): boolean {
   return (
     (accuracyM === null || accuracyM <= MAX_FIX_ERROR_M) &&
-    timeMs >= startedAtMs + Math.min(0, serverClockOffsetMs) - MAX_FIX_TIME_OFFSET_MS &&
-    timeMs <= Date.now() + Math.max(0, serverClockOffsetMs) + MAX_FIX_TIME_OFFSET_MS &&
+    timeMs >= startedAtMs + Math.min(0, offsetMs) - MAX_FIX_TIME_OFFSET_MS &&
+    timeMs <= Date.now() + Math.max(0, offsetMs) + MAX_FIX_TIME_OFFSET_MS &&
     Math.abs(timeMs - lastFixTimeMs) >= MIN_FIX_INTERVAL_MS
   );
 }

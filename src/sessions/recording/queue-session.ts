@@ -47,7 +47,7 @@ export async function queueSession(
 }
 
 function createDeviceSession(
-  { id, chunkCount, clockOffsetMs }: Recording,
+  { id, chunkCount, clockOffsetMs, fixLeadMs }: Recording,
   track: TrackPoint[],
 ): DeviceSession | null {
   const [first, last] = [track[0], track.at(-1)];
@@ -57,6 +57,7 @@ function createDeviceSession(
     id,
     chunkCount,
     clockOffsetMs,
+    fixLeadMs,
     ownBoatMmsi: getOwnBoatMmsi() ?? undefined,
     startedAt: new Date(first.timeMs).toISOString(),
     endedAt: new Date(last.timeMs).toISOString(),

@@ -11,6 +11,8 @@ const recordingSchema = object({
   chunkCount: number().integer().min(0).required(),
   /** Server time minus the time of the fixes, as last measured during the ride. */
   clockOffsetMs: number().integer(),
+  /** The time of the fixes minus the device's time. Absent while they agree. */
+  fixLeadMs: number().integer(),
   /** Whether the latest fixes are only in memory. Full storage can also prevent this field from being written. */
   hasFailedWrite: boolean(),
 });
