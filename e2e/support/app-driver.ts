@@ -135,6 +135,8 @@ export class AppDriver {
       (variant) => this.shouldWriteScreenshots || SCREENSHOT_VARIANTS[variant].fontScale > 1,
     );
     if (selectedVariants.length === 0) return;
+    // A sheet that is still opening would stop at its position for the previous viewport.
+    if (!this.shouldWriteScreenshots) await this.waitUntilSettled();
     for (const variant of selectedVariants) {
       const { viewport, fontScale } = SCREENSHOT_VARIANTS[variant];
       await this.page.setViewportSize(viewport ?? originalViewport);
@@ -145,13 +147,17 @@ export class AppDriver {
     await this.page.setViewportSize(originalViewport);
   }
 
-  private async captureViewport(name: string) {
+  private async waitUntilSettled() {
     // A request that a test holds open by its own route must not hold up the picture.
     for (let waitCount = 0; waitCount < MAX_SETTLE_WAIT_COUNT; waitCount += 1) {
       const isIdle = this.pendingRequests.size === 0;
       await this.page.waitForTimeout(ANIMATION_DURATION_MS);
       if (isIdle && this.pendingRequests.size === 0) break;
     }
+  }
+
+  private async captureViewport(name: string) {
+    await this.waitUntilSettled();
     if (this.shouldWriteScreenshots) await this.page.screenshot({ path: `screenshots/${name}.png` });
     expect.soft(await this.page.evaluate(findClippedText), `Clipped text in ${name}.png`).toEqual([]);
   }

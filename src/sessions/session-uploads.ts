@@ -35,7 +35,10 @@ async function sendBatches(id: string, batches: TrackPoint[][], signal: AbortSig
 /** The payload refers to the track and does not contain it, which keeps the queue's entry small. */
 export const sessionUpload = registerUploadKind<DeviceSession>({
   name: 'session',
-  async send({ id, chunkCount, endedAt, clockOffsetMs, fixLeadMs = 0, ownBoatMmsi, truncationReason }, { ownerId, signal }) {
+  async send(
+    { id, chunkCount, endedAt, clockOffsetMs, fixLeadMs = 0, ownBoatMmsi, truncationReason },
+    { ownerId, signal },
+  ) {
     const track = await readTrack(id, chunkCount);
     if (track.length === 0)
       throw new ApiError('rejected', 'The track of this session is no longer on this device.');

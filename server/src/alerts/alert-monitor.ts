@@ -12,7 +12,10 @@ const DELAY_WINDOW_MS = 15 * MINUTE_MS;
 export const alertStatusSchema = z.object({
   lastCycleAgeS: z.number().nullable().describe('Null if this server has not completed an alert cycle'),
   waitingBatchCount: z.int().describe('Queued batches of up to 100 pushes'),
-  gatewayError: z.string().nullable().describe("Set if no push of this server's last batch in 15 min was accepted"),
+  gatewayError: z
+    .string()
+    .nullable()
+    .describe("Set if no push of this server's last batch in 15 min was accepted"),
   maxDeliveryDelayS: z
     .number()
     .nullable()
@@ -50,7 +53,10 @@ export class AlertMonitor {
       lastCycleAgeS: this.lastCycleTimeMs === null ? null : (nowMs - this.lastCycleTimeMs) / SECOND_MS,
       // The queue is started only on a server with a push gateway.
       waitingBatchCount: this.sender ? await this.queue.countWaitingJobs() : 0,
-      gatewayError: this.lastFailure && nowMs - this.lastFailure.timeMs <= DELAY_WINDOW_MS ? this.lastFailure.reason : null,
+      gatewayError:
+        this.lastFailure && nowMs - this.lastFailure.timeMs <= DELAY_WINDOW_MS
+          ? this.lastFailure.reason
+          : null,
       maxDeliveryDelayS: await this.repository.findMaxDeliveryDelayS(new Date(nowMs - DELAY_WINDOW_MS)),
     };
   }

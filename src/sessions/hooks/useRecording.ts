@@ -99,7 +99,9 @@ export function recordFix(fix: PositionFix, serverClockOffsetMs?: number): void 
 function updateFixLead(recording: Recording, { timeMs }: PositionFix): void {
   const leadMs = timeMs - Date.now();
   const isSteady =
-    previousFix !== null && timeMs > previousFix.timeMs && Math.abs(leadMs - previousFix.leadMs) <= MAX_LEAD_JITTER_MS;
+    previousFix !== null &&
+    timeMs > previousFix.timeMs &&
+    Math.abs(leadMs - previousFix.leadMs) <= MAX_LEAD_JITTER_MS;
   previousFix = { timeMs, leadMs };
   const hasChanged = Math.abs(leadMs - (recording.fixLeadMs ?? 0)) >= MIN_LEAD_CHANGE_MS;
   if (isSteady && hasChanged && Math.abs(leadMs) <= MAX_LEAD_MS) recording.fixLeadMs = Math.round(leadMs);
@@ -170,11 +172,7 @@ function findRecording(
 }
 
 /** The time of the fix must be plausible by the device's clock, or by that clock plus `offsetMs`. */
-function isRecordable(
-  { timeMs, accuracyM }: PositionFix,
-  { startedAtMs }: Recording,
-  offsetMs = 0,
-): boolean {
+function isRecordable({ timeMs, accuracyM }: PositionFix, { startedAtMs }: Recording, offsetMs = 0): boolean {
   return (
     (accuracyM === null || accuracyM <= MAX_FIX_ERROR_M) &&
     timeMs >= startedAtMs + Math.min(0, offsetMs) - MAX_FIX_TIME_OFFSET_MS &&
